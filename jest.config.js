@@ -1,0 +1,5 @@
+module.exports = {
+    preset: '@react-native/jest-preset',
+    testMatch: ['<rootDir>/__tests__/app/**/*.test.js'],
+    testTimeout: 60000,
+};

@@ -1,0 +1,9 @@
+// Suites that run as real ES modules. Which folders run is chosen on the command line: see scripts/test.js.
+module.exports = {
+    testEnvironment: 'node',
+    testMatch: ['<rootDir>/__tests__/**/*.test.js'],
+    testPathIgnorePatterns: ['<rootDir>/__tests__/app/'],
+    modulePathIgnorePatterns: ['<rootDir>/dist/'],
+    transform: {},
+    testTimeout: 60000,
+};

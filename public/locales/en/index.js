@@ -1,0 +1,13 @@
+import account from './account.json';
+import codes from './codes.json';
+import common from './common.json';
+import events from './events.json';
+import layers from './layers.json';
+import location from './location.json';
+import map from './map.json';
+import missions from './missions.json';
+import regions from './regions.json';
+import sync from './sync.json';
+import verification from './verification.json';
+
+export default {account, codes, common, events, layers, location, map, missions, regions, sync, verification};

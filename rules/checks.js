@@ -1,0 +1,14 @@
+import {distanceM} from './geo.js';
+
+export const OUT_OF_RANGE = 'out of range';
+export const FRESH_FIX_MS = 30000;
+
+const MAX_ACCURACY_ALLOWANCE_M = 50;
+
+/** How far a fix is from an objective, and whether that is near enough for a pass. */
+export const measureRange = (objective, fix) => {
+    const distance = distanceM(fix, objective);
+    const allowedM = objective.radiusM + Math.min(fix.accuracyM, MAX_ACCURACY_ALLOWANCE_M);
+
+    return {distanceM: distance, allowedM, inRange: distance <= allowedM};
+};

@@ -1,0 +1,46 @@
+import * as v from 'valibot';
+import {DEFAULT_RADIUS_M, LIMITS, MISSION_STATUSES} from '../terms.js';
+import {accuracyM, id, lat, lng, name, requiredText, text, time, wholeBetween} from './fields.js';
+
+const revision = wholeBetween(0, 2 ** 31 - 1);
+
+export const Objective = v.object({
+    id: v.optional(id),
+    label: name,
+    lat,
+    lng,
+    radiusM: v.optional(wholeBetween(1, LIMITS.radiusM), DEFAULT_RADIUS_M),
+    requiresCheck: v.optional(v.boolean(), false),
+});
+
+const missionFields = {
+    number: wholeBetween(0, LIMITS.missionNumber),
+    title: name,
+    factionId: id,
+    points: wholeBetween(0, LIMITS.points),
+    briefing: text(LIMITS.briefingLength),
+    objectives: v.pipe(v.array(Objective), v.maxLength(LIMITS.objectives)),
+};
+
+export const NewMission = v.object({
+    id: v.optional(id),
+    ...missionFields,
+    briefing: v.optional(missionFields.briefing, ''),
+    objectives: v.optional(missionFields.objectives, []),
+});
+
+export const MissionChange = v.object({...v.partial(v.object(missionFields)).entries, revision, reason: v.optional(text(LIMITS.noteLength))});
+
+export const Reason = v.object({reason: requiredText(LIMITS.noteLength)});
+
+export const Transition = v.object({to: v.picklist(MISSION_STATUSES), reason: v.nullish(text(LIMITS.noteLength)), revision: v.optional(revision)});
+
+export const Check = v.object({
+    checkpointId: id,
+    lat: v.nullish(lat),
+    lng: v.nullish(lng),
+    accuracyM: v.nullish(accuracyM),
+    result: v.picklist(['pass', 'fail']),
+    note: v.nullish(text(LIMITS.noteLength), ''),
+    capturedAt: time,
+});
