@@ -1,0 +1,18 @@
+export const STALE_AFTER_MS = 2 * 60 * 1000;
+export const HIDDEN_AFTER_MS = 10 * 60 * 1000;
+
+const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
+
+/** 'live', 'stale' (drawn grey) or 'hidden'. Both times are milliseconds on the server's clock. */
+export const freshnessOf = (recordedAt, now) => {
+    const age = now - recordedAt;
+
+    if (age > HIDDEN_AFTER_MS) {
+        return 'hidden';
+    }
+
+    return age > STALE_AFTER_MS ? 'stale' : 'live';
+};
+
+/** The time that a fix counts from. One that cannot be right would freeze or hide a marker, so it counts as the time of arrival. */
+export const believableTime = (recordedAt, arrivedAt) => (recordedAt <= arrivedAt && recordedAt >= arrivedAt - YEAR_MS ? recordedAt : arrivedAt);
