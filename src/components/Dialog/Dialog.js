@@ -1,0 +1,70 @@
+import {KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import Modal from 'react-native-modal';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useTheme} from '../../hooks/useTheme';
+import {useThemedSheet} from '../../hooks/useThemedSheet';
+import {RADIUS} from '../../Styles';
+import {Footer} from '../Footer/Footer';
+import {IconAction} from '../IconAction/IconAction';
+import {Text} from '../Text/Text';
+
+/**
+ * The one wrapper of react-native-modal: a panel that rises from the bottom, in thumb's reach. Its content is mounted only while it shows.
+ * `flush` drops the padding, for rows. A tap outside closes it unless `keep` is set, as while it holds typed text.
+ * iOS shows one modal at a time: to ask something on top of a dialog, put the second one inside it.
+ */
+export const Dialog = ({visible = true, title, onClose, footer, flush = false, keep = false, children}) => {
+    const {t} = useTranslation();
+    const {sheet} = useTheme();
+    const styles = useThemedSheet(describeStyles);
+    const {top, bottom} = useSafeAreaInsets();
+
+    return visible ? (
+        <Modal
+            isVisible
+            aria-label={title}
+            animationInTiming={150}
+            backdropTransitionInTiming={150}
+            useNativeDriver={false}
+            backdropOpacity={0.55}
+            onBackButtonPress={onClose}
+            style={styles.modal}
+        >
+            <KeyboardAvoidingView behavior="padding" style={[styles.stage, {paddingTop: top + 16}]}>
+                <Pressable aria-hidden focusable={false} tabIndex={-1} onPress={keep ? undefined : onClose} style={StyleSheet.absoluteFill} />
+                <View style={[styles.panel, {paddingBottom: bottom}]}>
+                    <View style={styles.head}>
+                        <Text role="heading" aria-level={2} variant="title" style={styles.title}>
+                            {title}
+                        </Text>
+                        <IconAction icon="close" label={t('close')} onPress={onClose} />
+                    </View>
+                    <ScrollView style={styles.body} contentContainerStyle={!flush && sheet.padded} keyboardShouldPersistTaps="handled">
+                        {children}
+                    </ScrollView>
+                    {footer ? <Footer>{footer}</Footer> : null}
+                </View>
+            </KeyboardAvoidingView>
+        </Modal>
+    ) : null;
+};
+
+const describeStyles = (palette) => ({
+    modal: {margin: 0},
+    stage: {flex: 1, justifyContent: 'flex-end', alignItems: 'center'},
+    panel: {
+        width: '100%',
+        maxWidth: 560,
+        flexShrink: 1,
+        overflow: 'hidden',
+        backgroundColor: palette.panel,
+        borderWidth: 0.5,
+        borderColor: palette.outline,
+        borderTopLeftRadius: RADIUS,
+        borderTopRightRadius: RADIUS,
+    },
+    head: {flexDirection: 'row', alignItems: 'center', padding: 4, paddingLeft: 16, borderBottomWidth: 0.5, borderColor: palette.outline},
+    title: {flex: 1, fontVariant: ['small-caps']},
+    body: {flexGrow: 0, backgroundColor: palette.page},
+});

@@ -1,0 +1,23 @@
+import {StyleSheet, View} from 'react-native';
+import {Text} from '../Text/Text';
+
+/** The label, hint and error around a control. `error` is worded to follow the label: "Name" + "is required". */
+export const Field = ({label, hint, error, style, children}) => (
+    <View style={[styles.field, style]}>
+        <Text variant="label" tone="secondary">
+            {label}
+        </Text>
+        {children}
+        {error ? (
+            <Text role="alert" variant="caption" tone="danger" style={styles.error}>
+                {`${label} ${error}.`}
+            </Text>
+        ) : null}
+        {hint && !error ? <Text variant="caption">{hint}</Text> : null}
+    </View>
+);
+
+const styles = StyleSheet.create({
+    field: {gap: 4},
+    error: {fontWeight: 'bold'},
+});

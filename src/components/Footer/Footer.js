@@ -1,0 +1,20 @@
+import {View} from 'react-native';
+import {useTheme} from '../../hooks/useTheme';
+import {useThemedSheet} from '../../hooks/useThemedSheet';
+
+/** The bar at the foot of a screen or tab that keeps its main actions in thumb's reach. */
+export const Footer = ({children}) => {
+    const {sheet} = useTheme();
+    const styles = useThemedSheet(describeStyles);
+
+    return (
+        <View style={styles.bar}>
+            <View style={[sheet.column, styles.content]}>{children}</View>
+        </View>
+    );
+};
+
+const describeStyles = (palette) => ({
+    bar: {backgroundColor: palette.panel, borderTopWidth: 0.5, borderColor: palette.outline},
+    content: {paddingHorizontal: 16, paddingVertical: 10, gap: 8},
+});

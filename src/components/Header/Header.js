@@ -1,0 +1,39 @@
+import {View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useNavigation} from '@react-navigation/native';
+import {useThemedSheet} from '../../hooks/useThemedSheet';
+import {TOUCH} from '../../Styles';
+import {IconAction} from '../IconAction/IconAction';
+import {Text} from '../Text/Text';
+
+export const Header = ({title, subtitle, back = true, onBack, action}) => {
+    const {t} = useTranslation();
+    const navigation = useNavigation();
+    const {top} = useSafeAreaInsets();
+    const styles = useThemedSheet(describeStyles);
+
+    return (
+        <View style={[styles.header, {paddingTop: top + 4}]}>
+            <View style={styles.zone}>{back && <IconAction icon="chevron-left" label={t('back')} onPress={onBack ?? navigation.goBack} />}</View>
+            <View style={styles.titles}>
+                <Text role="heading" aria-level={1} variant="title" center numberOfLines={1} style={styles.title}>
+                    {title}
+                </Text>
+                {subtitle ? (
+                    <Text variant="caption" center numberOfLines={1}>
+                        {subtitle}
+                    </Text>
+                ) : null}
+            </View>
+            <View style={styles.zone}>{action}</View>
+        </View>
+    );
+};
+
+const describeStyles = (palette) => ({
+    header: {flexDirection: 'row', alignItems: 'center', padding: 4, backgroundColor: palette.panel, borderBottomWidth: 0.5, borderColor: palette.outline},
+    zone: {minWidth: TOUCH, minHeight: TOUCH, flexDirection: 'row', alignItems: 'center'},
+    titles: {flex: 1, paddingHorizontal: 4},
+    title: {fontVariant: ['small-caps']},
+});

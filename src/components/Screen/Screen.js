@@ -1,0 +1,31 @@
+import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useTheme} from '../../hooks/useTheme';
+import {ConnectionBanner} from '../ConnectionBanner/ConnectionBanner';
+import {Footer} from '../Footer/Footer';
+import {Header} from '../Header/Header';
+
+/**
+ * The frame of a stack screen: header, connection banner, content and footer, clear of the system bars and the keyboard.
+ * Content scrolls in a readable column and has no padding (see Section). With `scroll={false}` it fills the screen, for lists and maps.
+ */
+export const Screen = ({scroll = true, scrollRef, footer, banner = true, eventId, children, ...header}) => {
+    const {sheet, palette} = useTheme();
+    const {bottom, left, right} = useSafeAreaInsets();
+
+    return (
+        <KeyboardAvoidingView behavior="padding" style={[sheet.page, {paddingLeft: left, paddingRight: right}]}>
+            <Header {...header} />
+            {banner && <ConnectionBanner eventId={eventId} />}
+            {scroll ? (
+                <ScrollView ref={scrollRef} style={sheet.grow} contentContainerStyle={sheet.column} keyboardShouldPersistTaps="handled">
+                    {children}
+                </ScrollView>
+            ) : (
+                <View style={sheet.grow}>{children}</View>
+            )}
+            {footer ? <Footer>{footer}</Footer> : null}
+            <View style={{height: bottom, backgroundColor: palette.panel}} />
+        </KeyboardAvoidingView>
+    );
+};

@@ -1,0 +1,38 @@
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useNavigation, usePreventRemove} from '@react-navigation/native';
+
+/**
+ * Asks before a screen with unsaved text is left. Render `<Confirm {...guard.question} />`, and after a save leave by `guard.leave(navigate)`.
+ */
+export const useLeaveGuard = (dirty) => {
+    const navigation = useNavigation();
+    const {t} = useTranslation();
+    const [heldAction, setHeldAction] = useState(null);
+    const [exit, setExit] = useState(null);
+
+    usePreventRemove(dirty && !exit, ({data}) => setHeldAction(data.action));
+
+    // The guard must be down in a committed render before the navigation runs.
+    useEffect(() => {
+        exit?.navigate();
+    }, [exit]);
+
+    const leave = (navigate = () => navigation.goBack()) => {
+        setHeldAction(null);
+        setExit({navigate});
+    };
+
+    const question = {
+        visible: heldAction !== null,
+        title: t('discard.title'),
+        text: t('discard.text'),
+        confirmLabel: t('discard.confirm'),
+        cancelLabel: t('discard.keep'),
+        danger: true,
+        onConfirm: () => leave(() => navigation.dispatch(heldAction)),
+        onCancel: () => setHeldAction(null),
+    };
+
+    return {question, leave};
+};
