@@ -1,0 +1,48 @@
+import {CachesDirectoryPath, unlink, writeFile} from '@dr.pogodin/react-native-fs';
+import {errorCodes, pick, saveDocuments} from '@react-native-documents/picker';
+
+const unlessCancelled = async (work, answerIfCancelled) => {
+    try {
+        return await work();
+    } catch (error) {
+        if (error?.code === errorCodes.OPERATION_CANCELED) {
+            return answerIfCancelled;
+        }
+
+        throw error;
+    }
+};
+
+export const documents = {
+    // Any type may be picked: phones label KML, GPX and GeoJSON unreliably, and the server reads the content.
+    pick: () =>
+        unlessCancelled(async () => {
+            const [picked] = await pick({mode: 'import'});
+            const name = picked.name ?? 'file';
+
+            return {name, size: picked.size, part: {uri: picked.uri, name, type: picked.type ?? 'application/octet-stream'}};
+        }, null),
+
+    /** Gives false when the user cancels. */
+    save: async ({name, type, text}) => {
+        const fileName = name.replace(/[/\\:]/g, '-');
+        const draft = `${CachesDirectoryPath}/${fileName}`;
+
+        await writeFile(draft, text, 'utf8');
+
+        try {
+            return await unlessCancelled(async () => {
+                const sourceUri = `file://${CachesDirectoryPath}/${encodeURIComponent(fileName)}`;
+                const [saved] = await saveDocuments({sourceUris: [sourceUri], fileName, mimeType: type, copy: true});
+
+                if (saved.error) {
+                    throw new Error(saved.error);
+                }
+
+                return true;
+            }, false);
+        } finally {
+            await unlink(draft);
+        }
+    },
+};

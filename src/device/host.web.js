@@ -1,0 +1,1 @@
+export const host = {defaultServerUrl: window.location.origin, locale: navigator.language};
