@@ -1,0 +1,82 @@
+import {MOST_POINTS_IN_A_SHAPE} from '../schemas/layers.js';
+import {LIMITS} from '../terms.js';
+import {defineProblems} from './problem.js';
+
+const aboutFile = (wordings) => ({status: 400, field: 'file', ...wordings});
+
+export const {tooManyLayerFeatures, tooManyItemsInFile, notAMapFile, brokenJson, brokenXml, foreignProjection, nothingToImport} = defineProblems({
+    tooManyLayerFeatures: {
+        status: 409,
+        en: () => `An event holds at most ${LIMITS.layerFeatures} layer features. Delete some, or import fewer.`,
+        de: () => `Ein Event fasst höchstens ${LIMITS.layerFeatures} Kartenobjekte. Lösche einige oder importiere weniger.`,
+    },
+    tooManyItemsInFile: {
+        status: 413,
+        field: 'file',
+        en: () => `The file holds more than ${LIMITS.layerFeatures} features, which is the most for an event. Export only the playing area.`,
+        de: () => `Die Datei enthält mehr als ${LIMITS.layerFeatures} Objekte, mehr fasst ein Event nicht. Exportiere nur das Spielgebiet.`,
+    },
+    notAMapFile: aboutFile({
+        en: () => 'This is not a GeoJSON, KML, KMZ or GPX file, or a TAK data package. Export it again in one of these formats.',
+        de: () => 'Das ist keine GeoJSON-, KML-, KMZ- oder GPX-Datei und kein TAK-Datenpaket. Exportiere sie noch einmal in einem dieser Formate.',
+    }),
+    brokenJson: aboutFile({
+        en: ({detail}) => `The file is cut off or not valid JSON (${detail}). Export it again.`,
+        de: ({detail}) => `Die Datei ist unvollständig oder kein gültiges JSON (${detail}). Exportiere sie noch einmal.`,
+    }),
+    brokenXml: aboutFile({
+        en: ({line, detail}) => `The file is cut off or not valid XML (line ${line}: ${detail}). Export it again.`,
+        de: ({line, detail}) => `Die Datei ist unvollständig oder kein gültiges XML (Zeile ${line}: ${detail}). Exportiere sie noch einmal.`,
+    }),
+    foreignProjection: aboutFile({
+        en: ({system}) => `The file uses the coordinate system ${system}. Export it again with WGS 84 (EPSG:4326).`,
+        de: ({system}) => `Die Datei verwendet das Koordinatensystem ${system}. Exportiere sie noch einmal mit WGS 84 (EPSG:4326).`,
+    }),
+    nothingToImport: aboutFile({
+        en: () => 'The file holds no points, lines or areas.',
+        de: () => 'Die Datei enthält keine Punkte, Linien oder Flächen.',
+    }),
+});
+
+/** Why an import leaves one item of a file out. */
+export const skipReasons = defineProblems({
+    link: {
+        en: () =>
+            'This is only a link to another map, and links are never fetched. Export the map again with its data: in Google My Maps, untick "Keep data up to date with network link KML"; in Google Earth, save the places inside the link.',
+        de: () =>
+            'Das ist nur ein Link auf eine andere Karte, und Links werden nie abgerufen. Exportiere die Karte noch einmal mit ihren Daten: Wähle in Google My Maps die Option mit dem Netzwerklink ab, oder speichere in Google Earth die Orte innerhalb des Links.',
+    },
+    picture: {
+        en: () => 'This is a picture overlay. Only points, lines and areas are imported.',
+        de: () => 'Das ist ein Bild-Overlay. Importiert werden nur Punkte, Linien und Flächen.',
+    },
+    otherShape: {
+        en: () => 'This kind of shape is not supported. Only points, lines and areas are imported.',
+        de: () => 'Diese Art von Form wird nicht unterstützt. Importiert werden nur Punkte, Linien und Flächen.',
+    },
+    noGeometry: {en: () => 'It has no coordinates.', de: () => 'Es hat keine Koordinaten.'},
+    tooFewPoints: {
+        en: () => 'It has too few points: a line or track needs two, and an area three.',
+        de: () => 'Es hat zu wenige Punkte: Eine Linie oder ein Track braucht zwei, eine Fläche drei.',
+    },
+    tooManyPoints: {
+        en: () => `It has more than ${MOST_POINTS_IN_A_SHAPE} points. Simplify or split it.`,
+        de: () => `Es hat mehr als ${MOST_POINTS_IN_A_SHAPE} Punkte. Vereinfache oder teile es.`,
+    },
+    offTheGlobe: {
+        en: () => 'Its coordinates are not a longitude and then a latitude, in degrees. Export it again with WGS 84 (EPSG:4326).',
+        de: () => 'Seine Koordinaten sind nicht Länge und dann Breite in Grad. Exportiere es noch einmal mit WGS 84 (EPSG:4326).',
+    },
+    badCoordinates: {
+        en: () => 'Its coordinates cannot be read. They must be numbers with a decimal point.',
+        de: () => 'Seine Koordinaten sind nicht lesbar. Es müssen Zahlen mit Dezimalpunkt sein.',
+    },
+    shapefile: {
+        en: () => 'Shapefiles are not read. Convert it to GeoJSON with WGS 84, for example in QGIS.',
+        de: () => 'Shapefiles werden nicht gelesen. Wandle es in GeoJSON mit WGS 84 um, zum Beispiel in QGIS.',
+    },
+    nestedTooDeep: {
+        en: () => 'It is packed inside too many other zip files. Unpack it, and import it by itself.',
+        de: () => 'Es steckt in zu vielen anderen Zip-Dateien. Entpacke es und importiere es einzeln.',
+    },
+});

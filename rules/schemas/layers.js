@@ -1,0 +1,71 @@
+import * as v from 'valibot';
+import {positionsOf} from '../geo.js';
+import {LAYERS, LAYER_VISIBILITIES, LIMITS} from '../terms.js';
+import {says} from '../validation.js';
+import {id, lat, lng, text} from './fields.js';
+
+export const MOST_POINTS_IN_A_SHAPE = 200000;
+
+export const TOO_MANY_POINTS = says({
+    en: `must have at most ${MOST_POINTS_IN_A_SHAPE} points`,
+    de: `darf höchstens ${MOST_POINTS_IN_A_SHAPE} Punkte haben`,
+});
+const OPEN_RING = says({en: 'must end at the point where it starts', de: 'muss am Anfangspunkt enden'});
+const NOT_A_SHAPE = says({
+    en: 'must be a GeoJSON geometry, such as Point, LineString or Polygon',
+    de: 'muss eine GeoJSON-Geometrie wie Point, LineString oder Polygon sein',
+});
+const NEEDS_FACTION = says({en: 'is required when one faction sees it', de: 'wird benötigt, wenn eine Fraktion es sieht'});
+
+export const isClosed = (ring) => ring[0]?.[0] === ring.at(-1)?.[0] && ring[0]?.[1] === ring.at(-1)?.[1];
+
+const atLeast = (count, item) => v.pipe(v.array(item), v.minLength(count));
+
+const position = v.pipe(v.tupleWithRest([lng, lat], v.pipe(v.number(), v.finite())), v.maxLength(4));
+const line = atLeast(2, position);
+const polygon = atLeast(1, v.pipe(atLeast(4, position), v.check(isClosed, OPEN_RING)));
+
+const SHAPES = Object.entries({
+    Point: position,
+    LineString: line,
+    Polygon: polygon,
+    MultiPoint: atLeast(1, position),
+    MultiLineString: atLeast(1, line),
+    MultiPolygon: atLeast(1, polygon),
+}).map(([type, coordinates]) => v.object({type: v.literal(type), coordinates}));
+
+const collection = v.object({type: v.literal('GeometryCollection'), geometries: atLeast(1, v.variant('type', SHAPES, NOT_A_SHAPE))});
+
+export const geometry = v.pipe(
+    v.variant('type', [...SHAPES, collection], NOT_A_SHAPE),
+    v.check((shape) => positionsOf(shape).length <= MOST_POINTS_IN_A_SHAPE, TOO_MANY_POINTS),
+);
+
+const layer = v.picklist(LAYERS);
+const visibility = v.optional(v.picklist(LAYER_VISIBILITIES));
+const factionId = v.nullish(id);
+const name = text(LIMITS.nameLength);
+
+const withFactionWhereNeeded = (entries) =>
+    v.pipe(
+        v.object(entries),
+        v.forward(
+            v.check((fields) => fields.visibility !== 'faction' || Boolean(fields.factionId), NEEDS_FACTION),
+            ['factionId'],
+        ),
+    );
+
+export const newLayerFeature = withFactionWhereNeeded({id: v.optional(id), layer, name: v.optional(name, ''), geometry, visibility, factionId});
+
+export const layerFeatureChange = v.partial(v.object({layer, name, geometry, visibility, factionId}));
+
+export const layerImportQuery = withFactionWhereNeeded({layer: v.optional(layer), visibility, factionId, preview: v.optional(v.picklist(['true', 'false']))});
+
+/** Who sees a feature when nobody has said. A headquarters is a secret, so it never starts as visible to everyone. */
+export const startingVisibility = (fields) => {
+    if (fields.factionId) {
+        return 'faction';
+    }
+
+    return fields.layer === 'hq' ? 'staff' : 'everyone';
+};

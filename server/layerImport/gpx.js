@@ -1,0 +1,23 @@
+import {childNamed, childrenNamed, toNumber} from './xmlRecords.js';
+
+const positionOf = (point) => [toNumber(point.attributes.lon), toNumber(point.attributes.lat), toNumber(childNamed(point, 'ele')?.text)];
+
+const trackOf = (track) => {
+    const segments = childrenNamed(track, 'trkseg').map((segment) => childrenNamed(segment, 'trkpt').map(positionOf));
+    // Receivers start a segment at each pause, and some of those never get a second point.
+    const lines = segments.filter((segment) => segment.length > 1);
+
+    return lines.length > 1 ? {type: 'MultiLineString', coordinates: lines} : {type: 'LineString', coordinates: lines[0] ?? segments.flat().slice(0, 1)};
+};
+
+const SHAPES = {
+    wpt: (point) => ({type: 'Point', coordinates: positionOf(point)}),
+    rte: (route) => ({type: 'LineString', coordinates: childrenNamed(route, 'rtept').map(positionOf)}),
+    trk: trackOf,
+};
+
+export const gpx = {
+    records: new Set(Object.keys(SHAPES)),
+    parts: new Set(['name', 'trkseg', 'trkpt', 'rtept', 'ele']),
+    read: (record) => ({name: childNamed(record, 'name')?.text, geometry: SHAPES[record.tag](record)}),
+};
