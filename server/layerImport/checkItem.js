@@ -4,14 +4,24 @@ import {TOO_MANY_POINTS, geometry as geometrySchema, isClosed} from '../../rules
 import {LIMITS} from '../../rules/terms.js';
 
 const DEEPEST_COLLECTION = 8;
+const DECIMAL = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
 
 const each = (tidy) => (list) => (Array.isArray(list) ? list.map(tidy) : list);
 
-const tidyPosition = (position) => (Array.isArray(position) ? position.slice(0, Number.isFinite(position[2]) ? 3 : 2) : position);
+// Anything but a plain decimal stays as it is and fails the check, where parseFloat would read "42,53" as 42.
+const toNumber = (value) => (typeof value === 'string' && DECIMAL.test(value.trim()) ? Number(value) : value);
+
+const tidyPosition = (position) => {
+    const [lng, lat, height] = Array.isArray(position) ? position.slice(0, 3).map(toNumber) : [];
+
+    return Number.isFinite(height) ? [lng, lat, height] : [lng, lat];
+};
 
 const tidyLine = each(tidyPosition);
 
-const tidyRing = (ring) => tidyLine(Array.isArray(ring) && !isClosed(ring) ? [...ring, ring[0]] : ring);
+const close = (ring) => (Array.isArray(ring) && !isClosed(ring) ? [...ring, ring[0]] : ring);
+
+const tidyRing = (ring) => close(tidyLine(ring));
 
 const TIDY = new Map([
     ['Point', tidyPosition],
@@ -27,7 +37,7 @@ const partsOf = (shape, depth = 0) =>
 
 const tidyPart = (part) => ({type: part?.type, coordinates: TIDY.get(part?.type)?.(part.coordinates)});
 
-/** Mends what has only one meaning: an open ring, a missing height, collections in a collection, empty parts. */
+/** Mends what has only one meaning: numbers as text, an open ring, a missing height, collections in a collection, empty parts. */
 const tidyShape = (shape) => {
     const parts = partsOf(shape)
         .filter((part) => part && part.coordinates?.length !== 0)

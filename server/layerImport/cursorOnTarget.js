@@ -1,7 +1,7 @@
 // The markers, routes and drawings of a TAK data package: one Cursor on Target event a file.
 import {skipReasons} from '../../rules/problems/layers.js';
 import {isClosed} from '../../rules/schemas/layers.js';
-import {childNamed, childrenNamed, toNumber} from './xmlRecords.js';
+import {childNamed, childrenNamed} from './xmlRecords.js';
 
 const RECTANGLE = 'u-d-r';
 const ROUTE = 'b-m-r';
@@ -11,7 +11,7 @@ const shapeOf = (event, detail) => {
     const point = childNamed(event, 'point')?.attributes;
     const corners = childrenNamed(detail, 'link')
         .filter(({attributes}) => attributes.point)
-        .map(({attributes}) => attributes.point.split(',', 2).map(toNumber).reverse());
+        .map(({attributes}) => attributes.point.split(',', 2).reverse());
 
     if (corners.length > 1) {
         const isArea = type === RECTANGLE || (type !== ROUTE && corners.length > 3 && isClosed(corners));
@@ -23,7 +23,7 @@ const shapeOf = (event, detail) => {
         return {reason: skipReasons.otherShape()};
     }
 
-    return {geometry: point && {type: 'Point', coordinates: [toNumber(point.lon), toNumber(point.lat)]}};
+    return {geometry: point && {type: 'Point', coordinates: [point.lon, point.lat]}};
 };
 
 export const cursorOnTarget = {

@@ -1,6 +1,6 @@
-import {childNamed, childrenNamed, toNumber} from './xmlRecords.js';
+import {childNamed, childrenNamed} from './xmlRecords.js';
 
-const positionOf = (point) => [toNumber(point.attributes.lon), toNumber(point.attributes.lat), toNumber(childNamed(point, 'ele')?.text)];
+const positionOf = (point) => [point.attributes.lon, point.attributes.lat, childNamed(point, 'ele')?.text];
 
 const trackOf = (track) => {
     const segments = childrenNamed(track, 'trkseg').map((segment) => childrenNamed(segment, 'trkpt').map(positionOf));

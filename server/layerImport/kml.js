@@ -1,9 +1,9 @@
 import {skipReasons} from '../../rules/problems/layers.js';
 import {MOST_POINTS_IN_A_SHAPE} from '../../rules/schemas/layers.js';
-import {childNamed, childrenNamed, toNumber} from './xmlRecords.js';
+import {childNamed, childrenNamed} from './xmlRecords.js';
 
 // More than three numbers means decimal commas, which must not pass for a longitude and a latitude.
-const toPosition = (numbers) => (numbers.length > 3 ? [NaN, NaN] : numbers.filter((number, index) => index < 2 || number !== '').map(toNumber));
+const toPosition = (numbers) => (numbers.length > 3 ? [NaN, NaN] : numbers);
 
 // Google Earth allows spaces beside the commas of one position, so files have them.
 const coordinatesOf = (element) =>

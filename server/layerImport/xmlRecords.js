@@ -9,11 +9,6 @@ const DEEPEST = 200;
 // A point takes at most two elements: itself and its height.
 const MOST_ELEMENTS = 2 * MOST_POINTS_IN_A_SHAPE + 1000;
 
-const DECIMAL = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
-
-/** NaN for anything but a plain decimal, where parseFloat would read "42,53" as 42. */
-export const toNumber = (text = '') => (DECIMAL.test(text.trim()) ? Number(text) : NaN);
-
 export const childrenNamed = (element, tag) => element?.children.filter((child) => child.tag === tag) ?? [];
 
 export const childNamed = (element, tag) => element?.children.find((child) => child.tag === tag);
