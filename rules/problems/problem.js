@@ -8,6 +8,7 @@ export class Problem extends Error {
         this.code = code;
         this.status = status;
         this.field = details.field ?? field;
+        this.details = details;
         this.describe = (language) => wordings[language](details);
     }
 

@@ -46,3 +46,5 @@ export const Member = v.pipe(v.object(memberFields), factionWhereNeeded);
 export const NewMember = v.pipe(v.object({id: v.optional(id), email, ...memberFields}), factionWhereNeeded);
 
 export const MemberChange = v.partial(v.object(memberFields));
+
+export const AccountLookup = v.object({email});

@@ -1,0 +1,60 @@
+import {mkdtemp, rm} from 'node:fs/promises';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
+import {setTimeout} from 'node:timers/promises';
+import {buildServer} from '../../server/app.js';
+import {readSettings} from '../../server/settings.js';
+import {clientsOf} from './client.js';
+import {createTestDatabase} from './database.js';
+
+export {ok, PASSWORD} from './client.js';
+export {eventFields, FIELD, seedEvent} from './seed.js';
+
+/** A clock that runs, and that a test can put forward. */
+export const createClock = () => {
+    let offsetMs = 0;
+
+    return {now: () => Date.now() + offsetMs, advance: (ms) => (offsetMs += ms)};
+};
+
+/** A real server on a free port with data of its own. `env` goes through readSettings, and `settings` is laid over the result. */
+export const startServer = async ({env, settings: overrides, clock} = {}) => {
+    const dataDir = await mkdtemp(join(tmpdir(), 'event-server-'));
+    const database = await createTestDatabase();
+    const settings = {...readSettings({LOG_LEVEL: 'error', DATABASE_URL: database.url, ...env}, {port: 0, data: dataDir}), ...overrides};
+    let running = await buildServer({settings, clock});
+    const url = await running.listen();
+    const clients = clientsOf(url);
+
+    const stop = async () => {
+        await running.close();
+        // Lets fetch see its kept connections close, or it would send the next request down one.
+        await setTimeout(20);
+    };
+
+    const start = async () => {
+        running = await buildServer({settings: {...settings, port: Number(new URL(url).port)}, clock});
+        await running.listen();
+    };
+
+    return {
+        url,
+        settings,
+        ...clients,
+        get context() {
+            return running.context;
+        },
+        get app() {
+            return running.app;
+        },
+        stop,
+        start,
+        restart: () => stop().then(start),
+        close: async () => {
+            clients.hangUp();
+            await stop();
+            await database.drop();
+            await rm(dataDir, {recursive: true, force: true});
+        },
+    };
+};

@@ -1,0 +1,105 @@
+import compress from '@fastify/compress';
+import cors from '@fastify/cors';
+import fastifyStatic from '@fastify/static';
+import swagger from '@fastify/swagger';
+import Fastify, {LogController} from 'fastify';
+import {generalProblems} from '../rules/problems/general.js';
+import {createChanges} from './changes.js';
+import {openDatabase} from './database/index.js';
+import {claimDataFolder} from './database/sqlite.js';
+import {api} from './http/api.js';
+import {sendProblem} from './http/errors.js';
+import {OPENAPI_OPTIONS} from './http/openapi.js';
+import {addSecurityHeaders} from './http/securityHeaders.js';
+import {createLog} from './log.js';
+import {attachRealtime} from './realtime/index.js';
+import health from './routes/health.js';
+import {createAttemptLimiter} from './services/attempts.js';
+import {SetupError} from './settings.js';
+
+const LISTEN_MISTAKES = {
+    EADDRINUSE: 'is already in use. Choose another port with --port.',
+    EACCES: 'needs more rights. Choose a port above 1023 with --port.',
+    EADDRNOTAVAIL: 'is not an address of this machine. Check --host.',
+    ENOTFOUND: 'is not an address of this machine. Check --host.',
+};
+
+const buildApp = async (context) => {
+    const {settings, clock, log} = context;
+    const app = Fastify({
+        loggerInstance: log,
+        logController: new LogController({disableRequestLogging: true}),
+        trustProxy: settings.trustProxy.length > 0 && settings.trustProxy,
+        frameworkErrors: sendProblem,
+        requestTimeout: 10 * 60 * 1000,
+        return503OnClosing: false,
+    });
+
+    app.decorate('routeList', []);
+    app.addHook('onRoute', ({method, url, config}) => app.routeList.push(...[method].flat().map((each) => ({method: each, url, access: config?.access}))));
+    app.setErrorHandler(sendProblem);
+    app.setNotFoundHandler((request, reply) => sendProblem(generalProblems.notFound(), request, reply));
+    // Apps correct their clock by this header, and tell this server from a Wi-Fi login page by it.
+    app.addHook('onRequest', async (_request, reply) => {
+        reply.header('x-server-time', clock.now());
+    });
+    app.addHook('onResponse', async (req, res) => log.debug({req, res, ms: Math.round(res.elapsedTime)}, 'Request'));
+
+    await addSecurityHeaders(app, settings.webDir);
+    // Tokens travel in a header and never in a cookie, so another origin gains nothing by calling.
+    await app.register(cors, {
+        methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
+        exposedHeaders: ['etag', 'date', 'content-range', 'content-disposition', 'retry-after', 'x-server-time'],
+        maxAge: 7200,
+    });
+    await app.register(compress, {encodings: ['gzip'], customTypes: /^text\/|json|javascript/, globalDecompression: false, zlibOptions: {level: 4}});
+    await app.register(swagger, OPENAPI_OPTIONS);
+    await attachRealtime(app, context);
+    await app.register(api, {context, prefix: '/api/v1'});
+    await app.register(health, {context});
+    await app.register(fastifyStatic, {root: settings.webDir, redirect: true, suppressWarning: true});
+
+    return app;
+};
+
+const listen = async (app, {host, port}) => {
+    try {
+        await app.listen({host, port});
+    } catch (error) {
+        throw error.code in LISTEN_MISTAKES ? new SetupError(`${host}:${port} ${LISTEN_MISTAKES[error.code]}`) : error;
+    }
+
+    return `http://${host.includes(':') ? `[${host}]` : host}:${app.server.address().port}`;
+};
+
+/** The whole server, not yet listening. `listen()` gives its address. */
+export const buildServer = async ({settings, clock = {now: () => Date.now()}}) => {
+    const log = createLog(settings);
+    const cleanups = [];
+
+    const close = async () => {
+        while (cleanups.length > 0) {
+            await cleanups.pop()();
+        }
+    };
+
+    try {
+        if (!settings.databaseUrl) {
+            cleanups.push(claimDataFolder(settings.dataDir));
+        }
+
+        const db = await openDatabase(settings, log);
+
+        cleanups.push(() => db.destroy());
+
+        const context = {db, clock, settings, log, changes: createChanges(log), attempts: createAttemptLimiter(clock)};
+        const app = await buildApp(context);
+
+        cleanups.push(() => app.close());
+
+        return {app, context, listen: () => listen(app, settings), close};
+    } catch (error) {
+        await close();
+        throw error;
+    }
+};

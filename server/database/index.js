@@ -1,0 +1,23 @@
+import {Kysely, Migrator} from 'kysely';
+import {SetupError} from '../settings.js';
+import * as tables from './migrations/001-tables.js';
+import {postgresDialect} from './postgres.js';
+import {sqliteDialect} from './sqlite.js';
+
+const MIGRATIONS = {'001-tables': tables};
+
+/** Opens PostgreSQL, or else SQLite in the data folder, and brings its tables up to date. */
+export const openDatabase = async (settings, log) => {
+    const db = new Kysely({
+        dialect: settings.databaseUrl ? postgresDialect(settings.databaseUrl, log) : sqliteDialect(settings.dataDir),
+        log: settings.onQuery,
+    });
+    const {error} = await new Migrator({db, provider: {getMigrations: async () => MIGRATIONS}}).migrateToLatest();
+
+    if (error) {
+        await db.destroy();
+        throw new SetupError(`The database could not be opened: ${error.message || error.code}`, {cause: error});
+    }
+
+    return db;
+};

@@ -1,0 +1,44 @@
+// Both engines limit the parameters of one statement.
+const ROWS_PER_INSERT = 500;
+
+const matching = (query, where) => query.where((eb) => eb.and(where));
+
+export const findRow = (db, table, where) => matching(db.selectFrom(table).selectAll(), where).limit(1).executeTakeFirst();
+
+export const findRows = (db, table, where, ...order) =>
+    order.reduce((query, column) => query.orderBy(column), matching(db.selectFrom(table).selectAll(), where)).execute();
+
+export const countRows = async (db, table, where) =>
+    (await matching(db.selectFrom(table).select(db.fn.countAll().as('count')), where).executeTakeFirst()).count;
+
+export const updateRows = (db, table, where, values) => matching(db.updateTable(table).set(values), where).execute();
+
+export const deleteRows = (db, table, where) => matching(db.deleteFrom(table), where).execute();
+
+export const insertRows = async (db, table, rows) => {
+    for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
+        await db
+            .insertInto(table)
+            .values(rows.slice(start, start + ROWS_PER_INSERT))
+            .execute();
+    }
+};
+
+/** Inserts the row unless its id or another unique value is taken, and says whether it did. */
+export const insertIfFree = async (db, table, row) =>
+    (
+        await db
+            .insertInto(table)
+            .values(row)
+            .onConflict((conflict) => conflict.doNothing())
+            .executeTakeFirst()
+    ).numInsertedOrUpdatedRows > 0;
+
+/** Reads a user or an event and holds it until the transaction ends. SQLite has no FOR UPDATE, but an update that changes nothing locks on both engines. */
+export const lockRow = (trx, table, id) =>
+    trx
+        .updateTable(table)
+        .set((eb) => ({createdAt: eb.ref('createdAt')}))
+        .where('id', '=', id)
+        .returningAll()
+        .executeTakeFirst();

@@ -1,0 +1,60 @@
+import {mkdirSync} from 'node:fs';
+import {join} from 'node:path';
+import Database from 'better-sqlite3';
+import {SqliteAdapter, SqliteDialect} from 'kysely';
+import {LRUCache} from 'lru-cache';
+import {SetupError} from '../settings.js';
+
+export const sqliteFile = (dataDir) => join(dataDir, 'database.sqlite');
+
+const openFile = (dataDir, file, options) => {
+    try {
+        mkdirSync(dataDir, {recursive: true, mode: 0o700});
+
+        return new Database(file, options);
+    } catch (error) {
+        throw new SetupError(`The data folder ${dataDir} cannot be used: ${error.message}`, {cause: error});
+    }
+};
+
+// Kysely otherwise migrates SQLite outside a transaction, and a crash would leave half of the tables.
+class TransactionalAdapter extends SqliteAdapter {
+    get supportsTransactionalDdl() {
+        return true;
+    }
+}
+
+class Dialect extends SqliteDialect {
+    createAdapter() {
+        return new TransactionalAdapter();
+    }
+}
+
+export const sqliteDialect = (dataDir) => {
+    const database = openFile(dataDir, sqliteFile(dataDir));
+    const statements = new LRUCache({max: 300, memoMethod: (text) => database.prepare(text)});
+
+    database.pragma('journal_mode = WAL');
+    database.pragma('synchronous = FULL');
+    database.pragma('foreign_keys = ON');
+    database.pragma('secure_delete = ON');
+
+    return new Dialect({database: {prepare: (text) => statements.memo(text), close: () => database.close()}});
+};
+
+/** Keeps a second server off the folder, and gives the function that frees it. The system drops the lock with the process, also after a crash. */
+export const claimDataFolder = (dataDir) => {
+    const lock = openFile(dataDir, join(dataDir, 'server.lock'), {timeout: 0});
+
+    try {
+        lock.pragma('journal_mode = MEMORY');
+        lock.exec('BEGIN EXCLUSIVE');
+    } catch (error) {
+        lock.close();
+        throw error.code === 'SQLITE_BUSY'
+            ? new SetupError(`Another server is already using ${dataDir}. Stop it, choose another folder with --data, or set DATABASE_URL to run several.`)
+            : error;
+    }
+
+    return () => lock.close();
+};

@@ -1,0 +1,10 @@
+/**
+ * A route's options. `body`, `query` and `params` are valibot schemas, which both check the request and describe it in OpenAPI.
+ * `access` is 'account', 'player' (an anonymous player's token will do too) or 'public'. `status` is that of a success.
+ * `consumes` and `produces` name media types other than JSON. Anything else goes to Fastify as it is.
+ */
+export const route = (summary, {body, query, params, consumes, produces, access = 'account', status = 200, config, ...options} = {}) => ({
+    ...options,
+    schema: {summary, ...(body && {body}), ...(query && {querystring: query}), ...(params && {params})},
+    config: {access, status, consumes, produces, ...config},
+});

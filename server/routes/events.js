@@ -1,0 +1,17 @@
+import {EventChange, NewEvent} from '../../rules/schemas/events.js';
+import {route} from '../http/route.js';
+import {createEvent, deleteEvent, getEvent, listEvents, updateEvent} from '../services/events.js';
+
+export default async (app, {context}) => {
+    app.get('/events', route("The user's events"), ({actor}) => listEvents(context, actor));
+
+    app.post('/events', route('Create a draft event', {body: NewEvent, status: 201}), ({actor, body}) => createEvent(context, actor, body));
+
+    app.get('/events/:id', route('One event'), ({actor, params}) => getEvent(context, actor, params.id));
+
+    app.patch('/events/:id', route('Edit, start, end or reopen an event', {body: EventChange}), ({actor, params, body}) =>
+        updateEvent(context, actor, params.id, body),
+    );
+
+    app.delete('/events/:id', route('Delete an event and all that it holds', {status: 204}), ({actor, params}) => deleteEvent(context, actor, params.id));
+};

@@ -1,0 +1,19 @@
+import {AccountLookup, MemberChange, NewMember} from '../../rules/schemas/events.js';
+import {route} from '../http/route.js';
+import {addMember, listMembers, lookUpAccount, removeMember, updateMember} from '../services/members.js';
+
+export default async (app, {context}) => {
+    app.get('/events/:id/members', route("An event's members"), ({actor, params}) => listMembers(context, actor, params.id));
+
+    app.post('/events/:id/members', route('Add an account to the event', {body: NewMember, status: 201}), ({actor, params, body}) =>
+        addMember(context, actor, params.id, body),
+    );
+
+    app.post('/events/:id/members/lookup', route('Find an account before adding it', {body: AccountLookup}), ({actor, params, body}) =>
+        lookUpAccount(context, actor, params.id, body),
+    );
+
+    app.patch('/members/:id', route('Change a member', {body: MemberChange}), ({actor, params, body}) => updateMember(context, actor, params.id, body));
+
+    app.delete('/members/:id', route('Remove a member, or leave', {status: 204}), ({actor, params}) => removeMember(context, actor, params.id));
+};

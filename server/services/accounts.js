@@ -1,0 +1,52 @@
+import {randomUUID} from 'node:crypto';
+import {hash, verify} from '@node-rs/argon2';
+import {accountProblems as problems} from '../../rules/problems/accounts.js';
+import {findRow, findRows, insertIfFree} from '../database/queries.js';
+import {transact, transactAs} from './scope.js';
+import {randomCode} from './secrets.js';
+import {endSessions, startSession} from './sessions.js';
+
+export const describeUser = async (db, {id, email, displayName, passwordHash, shortCode, emailConfirmed, createdAt}) => ({
+    id,
+    email,
+    displayName,
+    authProviders: [...(passwordHash ? ['email'] : []), ...(await findRows(db, 'identities', {userId: id}, 'provider')).map(({provider}) => provider)],
+    shortCode,
+    emailConfirmed: Boolean(emailConfirmed),
+    createdAt,
+});
+
+/** What a sign-in answers with. */
+export const admit = async (db, clock, user) => ({token: await startSession(db, clock, {userId: user.id}), user: await describeUser(db, user)});
+
+export const createUser = async ({trx, now}, fields) => {
+    const user = {id: randomUUID(), passwordHash: null, emailConfirmed: 0, shortCode: randomCode(6), createdAt: now, ...fields};
+
+    if (!(await insertIfFree(trx, 'users', user))) {
+        throw problems.emailTaken();
+    }
+
+    return user;
+};
+
+export const signUp = async (context, {email, password, displayName}) => {
+    const passwordHash = await hash(password);
+
+    return transact(context, async (scope) => admit(scope.trx, context.clock, await createUser(scope, {email, displayName, passwordHash})));
+};
+
+export const signInWithPassword = (context, address, {email, password}) =>
+    context.attempts.guess(['password', email, address], async () => {
+        const user = await findRow(context.db, 'users', {email});
+
+        // An unknown address costs a hash too, so that the time taken tells nothing.
+        if (!(user?.passwordHash ? await verify(user.passwordHash, password) : await hash(password).then(() => false))) {
+            throw problems.wrongCredentials();
+        }
+
+        return admit(context.db, context.clock, user);
+    });
+
+export const signOut = (context, actor) => transactAs(context, actor, (scope) => endSessions(scope, actor.userId, {id: actor.sessionId}));
+
+export const getAccount = async ({db}, actor) => describeUser(db, await findRow(db, 'users', {id: actor.userId}));

@@ -1,0 +1,78 @@
+import {eventProblems as problems} from '../../rules/problems/events.js';
+import {NewEvent} from '../../rules/schemas/events.js';
+import {DEFAULT_ORGA_COLOR} from '../../rules/terms.js';
+import {parse} from '../../rules/validation.js';
+import {deleteRows, findRows, updateRows} from '../database/queries.js';
+import {enrol} from './members.js';
+import {insertNew, readInEvent, writeInEvent, writeIntoEvent} from './scope.js';
+import {eventFor} from './views.js';
+
+export const listEvents = async ({db}, {userId}) => {
+    const events = await db
+        .selectFrom('events')
+        .innerJoin('memberships', 'memberships.eventId', 'events.id')
+        .selectAll('events')
+        .where('memberships.userId', '=', userId)
+        .orderBy('startsAt', 'desc')
+        .orderBy('events.id')
+        .execute();
+    const memberships = new Map((await findRows(db, 'memberships', {userId})).map((membership) => [membership.eventId, membership]));
+
+    return events.filter(({id}) => memberships.has(id)).map((event) => eventFor(memberships.get(event.id), event));
+};
+
+export const getEvent = async (context, actor, eventId) => {
+    const {event, membership} = await readInEvent(context, actor, {eventId});
+
+    return eventFor(membership, event);
+};
+
+/** A draft with the acting user as its owner and game master. */
+export const foundEvent = async (scope, fields) => {
+    const {trx, now, user} = scope;
+    const event = await insertNew(trx, 'events', {orgaColor: DEFAULT_ORGA_COLOR, ...fields, state: 'draft', ownerId: user.id, createdAt: now});
+
+    return eventFor(await enrol({...scope, event}, user, {role: 'gameMaster'}), event);
+};
+
+export const createEvent = (context, actor, fields) => writeIntoEvent(context, actor, (scope) => foundEvent(scope, fields));
+
+export const updateEvent = (context, actor, eventId, change) => {
+    const onlyState = Object.keys(change).every((field) => field === 'state');
+    const target = {eventId, action: 'manageEvent', afterEnd: onlyState || change.state === 'active'};
+
+    return writeInEvent(context, actor, target, async ({trx, event, membership, publish}) => {
+        const changed = {...event, ...change};
+        const ends = changed.state === 'ended';
+
+        parse(NewEvent, changed);
+        if (changed.state === 'draft' && event.state !== 'draft') {
+            throw problems.invalidEventState();
+        }
+        await updateRows(trx, 'events', {id: event.id}, {state: event.state, ...change});
+        if (ends) {
+            await updateRows(trx, 'memberships', {eventId: event.id}, {sharingSince: null});
+            await deleteRows(trx, 'positions', {eventId: event.id});
+        }
+        publish({type: 'event'});
+
+        return eventFor(ends ? {...membership, sharingSince: null} : membership, changed);
+    });
+};
+
+export const eraseEvent = async ({trx, publish}, eventId) => {
+    const members = await trx.selectFrom('memberships').select('userId').where('eventId', '=', eventId).where('userId', 'is not', null).execute();
+
+    await deleteRows(trx, 'events', {id: eventId});
+    await deleteRows(trx, 'idempotencyKeys', {eventId});
+    publish({type: 'event', eventId, removed: true, userIds: members.map(({userId}) => userId)});
+};
+
+export const deleteEvent = (context, actor, eventId) =>
+    writeInEvent(context, actor, {eventId, action: 'manageEvent', afterEnd: true}, (scope) => {
+        if (scope.event.ownerId !== actor.userId) {
+            throw problems.ownerOnly();
+        }
+
+        return eraseEvent(scope, scope.event.id);
+    });

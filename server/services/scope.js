@@ -1,0 +1,139 @@
+// How every service loads, authorises and writes.
+//
+// A target is `{eventId}`, or `{table, id, visible(membership, row)}` for a record inside an event. It may also name
+// `kind`, which the member must be able to read (else 404), and `action`, which their role must allow (else 403).
+
+import {randomUUID} from 'node:crypto';
+import {may, reach} from '../../rules/access.js';
+import {generalProblems as problems} from '../../rules/problems/general.js';
+import {findRow, insertIfFree, lockRow} from '../database/queries.js';
+import {findFirstWrite, rememberWrite, viewpointOf} from './idempotency.js';
+import {timestamp} from './time.js';
+
+// An id from a path can be any text, and PostgreSQL refuses some.
+const cleanId = (id) => (typeof id === 'string' && /^[\w-]+$/.test(id) ? id.toLowerCase() : '');
+
+export const findMembership = (db, actor, eventId) =>
+    findRow(db, 'memberships', actor.userId ? {eventId, userId: actor.userId} : {eventId, id: actor.membershipId});
+
+const findRecord = (db, {table, id}) => table && findRow(db, table, {id: cleanId(id)});
+
+const authorise = (target, scope) => {
+    const {event, membership, record} = scope;
+    const {table, visible = () => true, kind, action} = target;
+
+    if (!event || !membership || (table && !(record && visible(membership, record))) || (kind && reach(membership, kind) === 'none')) {
+        throw problems.notFound();
+    }
+    if (action && !may(membership, action)) {
+        throw problems.notAllowed();
+    }
+
+    return scope;
+};
+
+/** `{event, membership, record}`, if the actor may have them. */
+export const readInEvent = async ({db}, actor, target) => {
+    const record = await findRecord(db, target);
+    const eventId = record?.eventId ?? cleanId(target.eventId);
+
+    return authorise(target, {record, event: await findRow(db, 'events', {id: eventId}), membership: await findMembership(db, actor, eventId)});
+};
+
+/**
+ * Runs `work({trx, now, publish})` in one transaction, and delivers what it published after the commit.
+ * Inside, query through `trx` only: SQLite has one connection, so `context.db` would wait for ever.
+ */
+export const transact = async (context, work) => {
+    const published = [];
+    const answer = await context.db.transaction().execute((trx) => work({trx, now: timestamp(context.clock), publish: (change) => published.push(change)}));
+
+    for (const change of published) {
+        await context.changes.publish(change);
+    }
+
+    return answer;
+};
+
+/** A transaction that has the actor's account, as `user`, to itself. Accounts are always locked before events. */
+export const transactAs = (context, actor, work) =>
+    transact(context, async (scope) => {
+        const user = actor.userId ? await lockRow(scope.trx, 'users', actor.userId) : null;
+
+        if (user === undefined) {
+            throw problems.signInNeeded();
+        }
+
+        return work({...scope, user});
+    });
+
+const remember = async ({trx, now}, actor, eventId, answer) => {
+    if (actor.key) {
+        await rememberWrite(trx, actor, {eventId, membership: await findMembership(trx, actor, eventId), answer, now});
+    }
+
+    return answer;
+};
+
+const isSameViewpoint = async (trx, actor, first) => first.viewpoint === viewpointOf(await findMembership(trx, actor, first.eventId));
+
+/** A write that brings the actor into an event, and answers with that event. */
+export const writeIntoEvent = (context, actor, work) =>
+    transactAs(context, actor, async (scope) => {
+        const first = await findFirstWrite(scope.trx, actor);
+
+        if (first && !(await findMembership(scope.trx, actor, first.eventId))) {
+            throw problems.notFound();
+        }
+
+        const event = first?.answer ?? (await work(scope));
+
+        return first ? event : remember(scope, actor, event.id, event);
+    });
+
+const lockTarget = async (trx, actor, target) => {
+    const eventId = (await findRecord(trx, target))?.eventId ?? cleanId(target.eventId);
+    const event = await lockRow(trx, 'events', eventId);
+
+    // Read again, since whoever held the lock may have changed the record.
+    return {event, record: await findRecord(trx, target), membership: await findMembership(trx, actor, eventId)};
+};
+
+/**
+ * Runs `work({trx, now, publish, event, membership, record})` with the event to itself, once per idempotency key.
+ * An ended event refuses it unless the target says `afterEnd`. A `secret` answer is never stored.
+ */
+export const writeInEvent = (context, actor, target, work) =>
+    transactAs(context, actor, async (scope) => {
+        const first = target.secret ? null : await findFirstWrite(scope.trx, actor);
+
+        if (first && (await isSameViewpoint(scope.trx, actor, first))) {
+            return first.answer;
+        }
+
+        const loaded = authorise(target, await lockTarget(scope.trx, actor, target));
+
+        if (first) {
+            if (!target.action && loaded.membership.role !== 'gameMaster') {
+                throw problems.notAllowed();
+            }
+
+            return first.answer;
+        }
+        if (loaded.event.state === 'ended' && !target.afterEnd) {
+            throw problems.eventEnded();
+        }
+
+        const answer = await work({...scope, ...loaded, publish: (change) => scope.publish({eventId: loaded.event.id, ...change})});
+
+        return target.secret ? answer : remember(scope, actor, loaded.event.id, answer);
+    });
+
+/** Stores a new row under the id that the device chose, or a fresh one, and gives it back. */
+export const insertNew = async (trx, table, {id = randomUUID(), ...fields}) => {
+    if (!(await insertIfFree(trx, table, {id, ...fields}))) {
+        throw problems.idTaken();
+    }
+
+    return {id, ...fields};
+};
