@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">TacticalEventCompanion</string>
+    <string name="app_name">Field Control</string>
 </resources>

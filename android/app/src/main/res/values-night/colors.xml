@@ -1,0 +1,4 @@
+<resources>
+    <color name="page">#05232b</color>
+    <color name="accent">#7cc0f0</color>
+</resources>
