@@ -55,3 +55,24 @@ export const whoConfuses = (one, other) => {
 
     return difference(...pair.map((channels) => transform(DEUTERANOPIA, channels))) < 0.06 ? 'colorBlind' : null;
 };
+
+/** Colours that stand out on a forest map, in the order in which new factions get them. */
+export const MARKER_COLORS = {
+    red: '#d32f2f',
+    blue: '#1e63d6',
+    yellow: '#ffee33',
+    cyan: '#26d0e0',
+    black: '#212121',
+    pink: '#ff7ab8',
+    purple: '#7b1fa2',
+    white: '#ffffff',
+    green: '#00a651',
+    orange: '#ff9800',
+    tan: '#c2a878',
+    brown: '#6d4c41',
+};
+
+export const isColor = (text) => /^#[0-9a-f]{6}$/i.test(text);
+
+/** The first marker colour that no one would confuse with those in use. */
+export const suggestColor = (taken) => Object.values(MARKER_COLORS).find((color) => !taken.some((other) => whoConfuses(color, other))) ?? MARKER_COLORS.red;

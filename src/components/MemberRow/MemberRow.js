@@ -1,0 +1,26 @@
+import {useTranslation} from 'react-i18next';
+import {Badge} from '../Badge/Badge';
+import {Row} from '../Row/Row';
+import {Swatch} from '../Swatch/Swatch';
+
+export const MemberRow = ({member, side, onPress}) => {
+    const {t} = useTranslation();
+
+    const facts = [
+        t(`role.${member.role}`),
+        member.factionId && side?.name,
+        member.rank !== 'unit' && member.rank !== member.role && t(`rank.${member.rank}`),
+        member.specialRole !== 'none' && t(`specialRole.${member.specialRole}`),
+        member.email,
+    ];
+
+    return (
+        <Row
+            title={member.callsign ?? member.email}
+            detail={facts.filter(Boolean).join(' · ')}
+            left={<Swatch color={side?.color} />}
+            right={member.waiting && <Badge icon="cloud-upload-outline" tone="warning" label={t('waiting')} />}
+            onPress={onPress}
+        />
+    );
+};

@@ -1,0 +1,87 @@
+import {Fragment, useMemo} from 'react';
+import {StatusBar, View} from 'react-native';
+import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {ThemeContext} from '../../contexts/ThemeContext';
+import {useShell} from '../../hooks/useShell';
+import {LocationPrompts} from '../LocationPrompts/LocationPrompts';
+import {MissionAlerts} from '../MissionAlerts/MissionAlerts';
+import {PushMessages} from '../PushMessages/PushMessages';
+import {CodeScreen} from '../Screens/CodeScreen';
+import {DeleteAccountScreen} from '../Screens/DeleteAccountScreen';
+import {EventFormScreen} from '../Screens/EventFormScreen';
+import {EventHomeScreen} from '../Screens/EventHomeScreen';
+import {EventListScreen} from '../Screens/EventListScreen';
+import {JoinCodesScreen} from '../Screens/JoinCodesScreen';
+import {LayersScreen} from '../Screens/LayersScreen';
+import {MembersScreen} from '../Screens/MembersScreen';
+import {MissionDetailScreen} from '../Screens/MissionDetailScreen';
+import {MissionFormScreen} from '../Screens/MissionFormScreen';
+import {MissionImportScreen} from '../Screens/MissionImportScreen';
+import {OfflineRegionsScreen} from '../Screens/OfflineRegionsScreen';
+import {OutboxScreen} from '../Screens/OutboxScreen';
+import {QrIssueScreen} from '../Screens/QrIssueScreen';
+import {SettingsScreen} from '../Screens/SettingsScreen';
+import {SignInScreen} from '../Screens/SignInScreen';
+import {VerifyScreen} from '../Screens/VerifyScreen';
+import {Toasts} from '../Toasts/Toasts';
+
+const Stack = createNativeStackNavigator();
+
+const SIGNED_OUT = {SignIn: SignInScreen};
+
+const SIGNED_IN = {
+    EventList: EventListScreen,
+    EventForm: EventFormScreen,
+    EventHome: EventHomeScreen,
+    Members: MembersScreen,
+    JoinCodes: JoinCodesScreen,
+    MissionDetail: MissionDetailScreen,
+    MissionForm: MissionFormScreen,
+    MissionImport: MissionImportScreen,
+    QrIssue: QrIssueScreen,
+    Code: CodeScreen,
+    Verify: VerifyScreen,
+    Layers: LayersScreen,
+    OfflineRegions: OfflineRegionsScreen,
+    Outbox: OutboxScreen,
+    Settings: SettingsScreen,
+    DeleteAccount: DeleteAccountScreen,
+};
+
+export const Navigator = () => {
+    const {theme, ready, userId} = useShell();
+    const navigationTheme = useMemo(() => ({...DefaultTheme, dark: theme.dark, colors: {...DefaultTheme.colors, background: theme.palette.page}}), [theme]);
+
+    return (
+        <ThemeContext value={theme}>
+            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+                <View style={theme.sheet.page}>
+                    <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
+                    {ready && (
+                        // Keyed by user, so that no screen, dialog or toast outlives a sign-out.
+                        <Fragment key={userId ?? 'nobody'}>
+                            <Toasts>
+                                <NavigationContainer theme={navigationTheme} documentTitle={{enabled: false}}>
+                                    <Stack.Navigator screenOptions={{headerShown: false}}>
+                                        {Object.entries(userId ? SIGNED_IN : SIGNED_OUT).map(([name, component]) => (
+                                            <Stack.Screen key={name} name={name} component={component} />
+                                        ))}
+                                    </Stack.Navigator>
+                                    {userId && (
+                                        <>
+                                            <LocationPrompts />
+                                            <MissionAlerts />
+                                            <PushMessages />
+                                        </>
+                                    )}
+                                </NavigationContainer>
+                            </Toasts>
+                        </Fragment>
+                    )}
+                </View>
+            </SafeAreaProvider>
+        </ThemeContext>
+    );
+};

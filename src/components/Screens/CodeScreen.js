@@ -1,0 +1,61 @@
+import {useState} from 'react';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import QRCode from 'react-native-qrcode-svg';
+import {usePlayerPage} from '../../hooks/usePlayerPage';
+import {useServices} from '../../hooks/useServices';
+import {useTheme} from '../../hooks/useTheme';
+import {useToast} from '../../hooks/useToast';
+import {Button} from '../Button/Button';
+import {Screen} from '../Screen/Screen';
+import {Text} from '../Text/Text';
+
+const ROOM_FOR_TEXT = 300;
+
+/** A code as large as the screen allows, black on white in both themes so that every camera reads it. */
+export const CodeScreen = ({route}) => {
+    const {code, title, caption, forPlayers = false} = route.params;
+    const {t} = useTranslation('codes');
+    const {sheet} = useTheme();
+    const {device} = useServices();
+    const toast = useToast();
+    const playerPage = usePlayerPage();
+    const {width, height} = useWindowDimensions();
+    const [showsAddress, setShowsAddress] = useState(false);
+    const shown = showsAddress ? playerPage : code;
+    const size = Math.max(200, Math.min(width, height - ROOM_FOR_TEXT));
+
+    const copy = async () => {
+        await device.clipboard.copy(shown);
+        toast(t('common:copied'));
+    };
+
+    const footer = (
+        <View style={sheet.inline}>
+            <Button grow variant="quiet" icon="content-copy" label={t('common:copy')} onPress={copy} />
+            {forPlayers && <Button grow variant="quiet" label={t(showsAddress ? 'showCode' : 'showAddress')} onPress={() => setShowsAddress(!showsAddress)} />}
+        </View>
+    );
+
+    return (
+        <Screen title={title} scroll={false} banner={false} footer={footer}>
+            <ScrollView style={styles.paper} contentContainerStyle={styles.content}>
+                <View accessible role="img" aria-label={t('qrLabel')}>
+                    <QRCode value={shown} size={size} quietZone={size / 7} color="#000000" backgroundColor="#ffffff" ecl="M" />
+                </View>
+                <Text selectable variant="title" center style={styles.ink}>
+                    {shown}
+                </Text>
+                <Text center style={styles.ink}>
+                    {showsAddress ? t('addressCaption') : (caption ?? t('playerCaption', {address: playerPage}))}
+                </Text>
+            </ScrollView>
+        </Screen>
+    );
+};
+
+const styles = StyleSheet.create({
+    paper: {backgroundColor: '#ffffff'},
+    content: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 8, paddingBottom: 16},
+    ink: {color: '#000000', paddingHorizontal: 16},
+});

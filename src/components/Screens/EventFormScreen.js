@@ -1,0 +1,72 @@
+import {useTranslation} from 'react-i18next';
+import {useDispatch, useSelector} from 'react-redux';
+import {addHours} from 'date-fns/addHours';
+import {startOfHour} from 'date-fns/startOfHour';
+import {NewEvent} from '../../../rules/schemas/events';
+import {GAME_TYPES} from '../../../rules/terms';
+import {useChoices} from '../../hooks/useChoices';
+import {useForm} from '../../hooks/useForm';
+import {useLeaveGuard} from '../../hooks/useLeaveGuard';
+import {useServices} from '../../hooks/useServices';
+import {selectEvent} from '../../reducers/selectors';
+import {copyEvent, createEvent, updateEvent} from '../../reducers/writes';
+import {Button} from '../Button/Button';
+import {Choice} from '../Choice/Choice';
+import {Confirm} from '../Confirm/Confirm';
+import {DateTimeField} from '../DateTimeField/DateTimeField';
+import {Notice} from '../Notice/Notice';
+import {Screen} from '../Screen/Screen';
+import {Section} from '../Section/Section';
+import {TextField} from '../TextField/TextField';
+
+const USUAL_HOURS = 8;
+const WRITES = {create: createEvent, edit: updateEvent, copy: copyEvent};
+
+const lengthOf = ({startsAt, endsAt}) => Date.parse(endsAt) - Date.parse(startsAt);
+
+const startingAt = (startsAt, event) => ({startsAt, endsAt: new Date(Date.parse(startsAt) + lengthOf(event)).toISOString()});
+
+const firstValues = (mode, event, now) => {
+    const nextHour = startOfHour(addHours(now, 1));
+    const {name, gameType, startsAt, endsAt} = event ?? {name: '', gameType: 'airsoft', startsAt: nextHour.toISOString(), endsAt: addHours(nextHour, USUAL_HOURS).toISOString()};
+
+    return {name, gameType, startsAt, endsAt, ...(mode === 'copy' && startingAt(nextHour.toISOString(), event))};
+};
+
+export const EventFormScreen = ({navigation, route}) => {
+    const {eventId, mode = 'create'} = route.params ?? {};
+    const {t} = useTranslation('events');
+    const {clock} = useServices();
+    const dispatch = useDispatch();
+    const choices = useChoices();
+    const event = useSelector((state) => eventId && selectEvent(state, eventId));
+    const form = useForm({schema: NewEvent, initial: firstValues(event ? mode : 'create', event, clock.now())});
+    const guard = useLeaveGuard(form.dirty);
+
+    // The end follows the start, as in a calendar.
+    const moveStart = (startsAt) => form.change((current) => (startsAt && lengthOf(current) > 0 ? startingAt(startsAt, current) : {startsAt}));
+
+    const save = async () => {
+        const outcome = await form.submit((fields) => dispatch(WRITES[mode]({...(eventId && {eventId}), ...fields})));
+
+        if (outcome && mode === 'edit') {
+            guard.leave();
+        } else if (outcome) {
+            guard.leave(() => navigation.reset({index: 1, routes: [{name: 'EventList'}, {name: 'EventHome', params: {eventId: outcome.id}}]}));
+        }
+    };
+
+    return (
+        <Screen title={t(`form.${mode}`)} footer={<Button label={t('common:save')} busy={form.busy} onPress={save} />}>
+            <Section>
+                <Notice tone="danger" text={form.problem?.message} />
+                {mode === 'copy' && <Notice text={t('form.copyExplain')} />}
+                <TextField label={t('common:name')} {...form.field('name')} />
+                <DateTimeField label={t('form.start')} {...form.field('startsAt')} onChange={moveStart} />
+                <DateTimeField label={t('form.end')} {...form.field('endsAt')} />
+                {mode !== 'copy' && <Choice label={t('form.gameType')} options={choices('gameType', GAME_TYPES)} {...form.field('gameType')} />}
+            </Section>
+            <Confirm {...guard.question} />
+        </Screen>
+    );
+};

@@ -1,0 +1,96 @@
+import {useCallback, useState} from 'react';
+import {Linking} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {useDispatch, useSelector} from 'react-redux';
+import {useFocusEffect} from '@react-navigation/native';
+import {may, reach} from '../../../rules/access';
+import {useEventActions} from '../../hooks/useEventActions';
+import {usePlayerPage} from '../../hooks/usePlayerPage';
+import {openEvent} from '../../reducers/events';
+import {selectEvent, selectFactions, selectLoad, selectMissions, selectOpenCheckpoints, selectUser} from '../../reducers/selectors';
+import {Confirm} from '../Confirm/Confirm';
+import {EmptyState} from '../EmptyState/EmptyState';
+import {EventMenu} from '../EventMenu/EventMenu';
+import {IconAction} from '../IconAction/IconAction';
+import {LoadState} from '../LoadState/LoadState';
+import {NextStep} from '../NextStep/NextStep';
+import {Screen} from '../Screen/Screen';
+import {SharingToggle} from '../SharingToggle/SharingToggle';
+import {TopTabs} from '../TopTabs/TopTabs';
+import {MapScreen} from './MapScreen';
+import {MissionsScreen} from './MissionsScreen';
+import {VerificationScreen} from './VerificationScreen';
+
+export const EventHomeScreen = ({navigation, route}) => {
+    const {eventId} = route.params;
+    const {t} = useTranslation('events');
+    const dispatch = useDispatch();
+    const playerPage = usePlayerPage();
+    const userId = useSelector((state) => selectUser(state)?.id);
+    const event = useSelector((state) => selectEvent(state, eventId));
+    const load = useSelector((state) => selectLoad(state, eventId));
+    const hasFactions = useSelector((state) => selectFactions(state, eventId).length > 0);
+    const offers = useSelector((state) => selectMissions(state, eventId).filter(({status, calledOff, waiting}) => status === 'offered' && !calledOff && !waiting).length);
+    const openChecks = useSelector((state) => selectOpenCheckpoints(state, eventId).length);
+    const {choose, question} = useEventActions(event);
+    const [menuOpen, setMenuOpen] = useState(false);
+
+    const open = useCallback(() => {
+        dispatch(openEvent(eventId));
+    }, [dispatch, eventId]);
+
+    useFocusEffect(open);
+
+    if (!event) {
+        return (
+            <Screen title={t('home.title')}>
+                <LoadState load={load} ready={load.problem?.status === 404 || (!load.loading && !load.problem)} onRetry={open}>
+                    <EmptyState icon="flag-off-outline" text={t('home.gone')} action={{label: t('list.title'), onPress: () => navigation.popTo('EventList')}} />
+                </LoadState>
+            </Screen>
+        );
+    }
+
+    const {membership} = event;
+    const playsOnly = reach(membership, 'missions') === 'none';
+
+    const tabs = [
+        {key: 'map', title: t('home.map'), render: (active) => <MapScreen eventId={eventId} active={active} />},
+        {
+            key: 'missions',
+            title: t('home.missions'),
+            count: may(membership, 'answerMissions') && event.state !== 'ended' ? offers : 0,
+            render: (active) => <MissionsScreen eventId={eventId} active={active} />,
+        },
+        may(membership, 'check') && {key: 'checks', title: t('home.verification'), count: openChecks, render: (active) => <VerificationScreen eventId={eventId} active={active} />},
+    ].filter(Boolean);
+
+    const chooseFromMenu = (key) => {
+        setMenuOpen(false);
+        choose(key);
+    };
+
+    return (
+        <Screen
+            title={event.name}
+            subtitle={`${t(`common:role.${membership.role}`)} · ${t(`common:eventState.${event.state}`)}`}
+            eventId={eventId}
+            scroll={false}
+            action={
+                <>
+                    {!playsOnly && <SharingToggle eventId={eventId} />}
+                    <IconAction icon="dots-vertical" label={t('menu.title')} onPress={() => setMenuOpen(true)} />
+                </>
+            }
+        >
+            {may(membership, 'manageEvent') && <NextStep event={event} hasFactions={hasFactions || !load.fetchedAt} onChoose={choose} />}
+            {playsOnly ? (
+                <EmptyState icon="qrcode-scan" text={t('home.player')} detail={playerPage} action={{label: t('home.openPlayerPage'), onPress: () => Linking.openURL(playerPage)}} />
+            ) : (
+                <TopTabs tabs={tabs} />
+            )}
+            {menuOpen && <EventMenu event={event} isOwner={event.ownerId === userId} onChoose={chooseFromMenu} onClose={() => setMenuOpen(false)} />}
+            {question && <Confirm {...question} />}
+        </Screen>
+    );
+};

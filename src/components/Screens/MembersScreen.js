@@ -1,0 +1,142 @@
+import {useCallback, useState} from 'react';
+import {FlatList, View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {useDispatch, useSelector} from 'react-redux';
+import {useFocusEffect} from '@react-navigation/native';
+import {may} from '../../../rules/access';
+import {useFormat} from '../../hooks/useFormat';
+import {sideIdOf, useRoster} from '../../hooks/useRoster';
+import {useServerCall} from '../../hooks/useServerCall';
+import {useTheme} from '../../hooks/useTheme';
+import {useWrite} from '../../hooks/useWrite';
+import {refreshMembers} from '../../reducers/events';
+import {selectLoad} from '../../reducers/selectors';
+import {addMember, createFaction, deleteFaction, removeMember, updateEvent, updateFaction, updateMember} from '../../reducers/writes';
+import {Button} from '../Button/Button';
+import {Confirm} from '../Confirm/Confirm';
+import {EmptyState} from '../EmptyState/EmptyState';
+import {FactionDialog} from '../FactionDialog/FactionDialog';
+import {FactionList} from '../FactionList/FactionList';
+import {Heading} from '../Heading/Heading';
+import {InviteDialog} from '../InviteDialog/InviteDialog';
+import {LoadState} from '../LoadState/LoadState';
+import {MemberDialog} from '../MemberDialog/MemberDialog';
+import {MemberFilters} from '../MemberFilters/MemberFilters';
+import {MemberRow} from '../MemberRow/MemberRow';
+import {Screen} from '../Screen/Screen';
+
+const NO_FILTER = {query: '', sideId: '', role: ''};
+const FILTERS_FROM = 9;
+
+export const MembersScreen = ({navigation, route}) => {
+    const {eventId} = route.params;
+    const {t} = useTranslation('events');
+    const {sheet} = useTheme();
+    const dispatch = useDispatch();
+    const write = useWrite();
+    const format = useFormat();
+    const {call} = useServerCall();
+    const [filter, setFilter] = useState(NO_FILTER);
+    const [dialog, setDialog] = useState(null);
+    const {event, factions, sides, headcounts, total, shown} = useRoster(eventId, filter);
+    const load = useSelector((state) => selectLoad(state, `${eventId}/members`));
+    const manages = Boolean(event) && may(event.membership, 'manageMembers');
+    const running = event?.state !== 'ended';
+
+    const refresh = useCallback(() => {
+        dispatch(refreshMembers(eventId));
+    }, [dispatch, eventId]);
+
+    useFocusEffect(refresh);
+
+    const close = () => setDialog(null);
+    const {kind, side, member} = dialog ?? {};
+
+    const saveSide = (fields) => {
+        if (side?.organisers) {
+            return dispatch(updateEvent({eventId, orgaColor: fields.color}));
+        }
+
+        return dispatch(side ? updateFaction({eventId, factionId: side.id, ...fields}) : createFaction({eventId, ...fields}));
+    };
+
+    const remove = () => {
+        close();
+        write(member ? removeMember({eventId, membershipId: member.id}) : deleteFaction({eventId, factionId: side.id}));
+    };
+
+    const showInvite = (outcome) => {
+        close();
+
+        if (outcome) {
+            const {code, expiresAt} = outcome.result;
+
+            navigation.navigate('Code', {code, title: t('codes:invite.title'), caption: t('codes:invite.caption', {time: format.time(expiresAt)})});
+        }
+    };
+
+    const header = (
+        <>
+            <FactionList
+                sides={sides}
+                headcounts={load.fetchedAt ? headcounts : new Map()}
+                editable={manages && running}
+                onEdit={(chosen) => setDialog({kind: 'faction', side: chosen})}
+                onJoinCode={({id}) => navigation.navigate('JoinCodes', {eventId, factionId: id})}
+            />
+            <Heading text={t('members.title')} />
+            {(total >= FILTERS_FROM || filter !== NO_FILTER) && <MemberFilters filter={filter} sides={sides.filter(({id}) => headcounts.has(id))} onChange={setFilter} />}
+        </>
+    );
+
+    const footer = manages && (
+        <View style={sheet.inline}>
+            {running && <Button grow variant="quiet" label={t('codes:invite.title')} onPress={() => setDialog({kind: 'invite'})} />}
+            <Button grow icon="account-plus-outline" label={t('members.add')} onPress={() => setDialog({kind: 'member'})} />
+        </View>
+    );
+
+    return (
+        <Screen title={t('menu.members')} subtitle={event?.name} eventId={eventId} scroll={false} footer={footer}>
+            <FlatList
+                data={shown}
+                contentContainerStyle={sheet.column}
+                keyboardShouldPersistTaps="handled"
+                windowSize={7}
+                ListHeaderComponent={header}
+                ListEmptyComponent={
+                    <LoadState load={load} onRetry={refresh}>
+                        <EmptyState icon="account-search-outline" text={t('members.noMatch')} action={{label: t('members.showAll'), onPress: () => setFilter(NO_FILTER)}} />
+                    </LoadState>
+                }
+                renderItem={({item}) => (
+                    <MemberRow member={item} side={sides.find(({id}) => id === sideIdOf(item))} onPress={manages ? () => setDialog({kind: 'member', member: item}) : undefined} />
+                )}
+            />
+            {kind === 'faction' && (
+                <FactionDialog faction={side} others={sides.filter(({id}) => id !== side?.id)} onSave={saveSide} onDelete={() => setDialog({kind: 'remove', side})} onClose={close} />
+            )}
+            {kind === 'member' && (
+                <MemberDialog
+                    member={member}
+                    factions={factions}
+                    onLookUp={(email) => call({method: 'POST', url: `/events/${eventId}/members/lookup`, data: {email}})}
+                    onSave={(fields) => dispatch(member ? updateMember({eventId, membershipId: member.id, ...fields}) : addMember({eventId, ...fields}))}
+                    onRemove={() => setDialog({kind: 'remove', member})}
+                    onClose={close}
+                />
+            )}
+            {kind === 'invite' && <InviteDialog factions={factions} onCreate={(data) => call({method: 'POST', url: `/events/${eventId}/invites`, data})} onClose={showInvite} />}
+            {kind === 'remove' && (
+                <Confirm
+                    danger
+                    title={t(member ? 'members.remove' : 'factions.delete')}
+                    text={member ? t('members.removeAsk', {name: member.callsign}) : t('factions.deleteAsk', {name: side.name})}
+                    confirmLabel={t(member ? 'common:remove' : 'common:delete')}
+                    onConfirm={remove}
+                    onCancel={close}
+                />
+            )}
+        </Screen>
+    );
+};

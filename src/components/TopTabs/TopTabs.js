@@ -1,0 +1,67 @@
+import {useState} from 'react';
+import {Platform, View} from 'react-native';
+import {TabView} from 'react-native-tab-view';
+import {useTheme} from '../../hooks/useTheme';
+import {useThemedSheet} from '../../hooks/useThemedSheet';
+import {TOUCH} from '../../Styles';
+import {Tappable} from '../Tappable/Tappable';
+import {Text} from '../Text/Text';
+
+/** Underlined tabs (`{key, title, count?, render(active)}`). They do not swipe, since the map needs that gesture. */
+export const TopTabs = ({tabs}) => {
+    const {sheet} = useTheme();
+    const styles = useThemedSheet(describeStyles);
+    const [chosenKey, setChosenKey] = useState(tabs[0].key);
+    const index = Math.max(
+        0,
+        tabs.findIndex(({key}) => key === chosenKey),
+    );
+
+    const renderTabBar = () => (
+        <View style={styles.bar}>
+            <View role="tablist" style={[sheet.column, styles.tabs]}>
+                {tabs.map(({key, title, count}, position) => (
+                    <Tappable key={key} role="tab" label={title} aria-selected={position === index} onPress={() => setChosenKey(key)} style={[styles.tab, position === index && styles.chosen]}>
+                        <Text variant="label" tone={position === index ? 'accent' : 'secondary'} numberOfLines={1} style={styles.title}>
+                            {title}
+                        </Text>
+                        {count > 0 && (
+                            <Text variant="caption" tone="page" center style={styles.count}>
+                                {count}
+                            </Text>
+                        )}
+                    </Tappable>
+                ))}
+            </View>
+        </View>
+    );
+
+    const renderScene = ({route}) => {
+        const active = route.key === tabs[index].key;
+
+        return <View style={[sheet.grow, !active && styles.away]}>{route.render(active)}</View>;
+    };
+
+    return (
+        <TabView
+            lazy
+            swipeEnabled={false}
+            animationEnabled={false}
+            navigationState={{index, routes: tabs}}
+            onIndexChange={(position) => setChosenKey(tabs[position].key)}
+            renderTabBar={renderTabBar}
+            renderScene={renderScene}
+        />
+    );
+};
+
+const describeStyles = (palette) => ({
+    bar: {backgroundColor: palette.page, borderBottomWidth: 0.5, borderColor: palette.outline},
+    tabs: {flexDirection: 'row'},
+    tab: {flexGrow: 1, flexShrink: 1, minHeight: TOUCH, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6, paddingTop: 4, paddingHorizontal: 4, borderBottomWidth: 4, borderColor: 'transparent'},
+    chosen: {borderColor: palette.accent},
+    title: {flexShrink: 1},
+    count: {minWidth: 22, paddingHorizontal: 5, borderRadius: 10, overflow: 'hidden', fontWeight: 'bold', backgroundColor: palette.accent},
+    // A browser would otherwise move the keyboard's focus into a tab that is out of view.
+    away: Platform.select({web: {visibility: 'hidden'}, default: {}}),
+});

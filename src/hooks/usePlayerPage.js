@@ -1,0 +1,4 @@
+import {useSelector} from 'react-redux';
+import {selectServerUrl} from '../reducers/selectors';
+
+export const usePlayerPage = () => `${useSelector(selectServerUrl)}/play`;
