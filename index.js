@@ -1,0 +1,7 @@
+// Hermes has no crypto.getRandomValues, which device-made ids need.
+import 'react-native-get-random-values';
+import {AppRegistry} from 'react-native';
+import App from './App';
+import {name} from './app.json';
+
+AppRegistry.registerComponent(name, () => App);

@@ -1,0 +1,36 @@
+import {createEmitter} from './emitter';
+
+/**
+ * A PushChannel is `{register(), onMessage(cb), unregister()}`, and a message is `{title, body}`.
+ * This local one needs no vendor. It delivers test messages only, and only while registered.
+ */
+export const createLocalPushChannel = ({translator}) => {
+    const {on, fire} = createEmitter();
+    const timers = new Set();
+    let registered = false;
+
+    const deliver = () => fire('message', {title: translator.t('sync:push.title'), body: translator.t('sync:push.body')});
+
+    return {
+        async register() {
+            registered = true;
+        },
+
+        onMessage: (listener) => on('message', listener),
+
+        async unregister() {
+            registered = false;
+            timers.forEach((timer) => clearTimeout(timer));
+            timers.clear();
+        },
+
+        /** At once for a button, or from a timer. */
+        sendTest({delayMs = 0} = {}) {
+            if (registered && delayMs > 0) {
+                timers.add(setTimeout(deliver, delayMs));
+            } else if (registered) {
+                deliver();
+            }
+        },
+    };
+};

@@ -1,0 +1,53 @@
+/** Runs tasks one after another. A failed task rejects for its own caller only. */
+export const createQueue = () => {
+    let last = Promise.resolve();
+
+    return (task) => {
+        const result = last.then(task);
+
+        last = result.catch(() => {});
+
+        return result;
+    };
+};
+
+/** One run per key at a time. Calls that come meanwhile share a single further run, since the one under way may be too early for them. */
+export const createSingleFlight = () => {
+    const flights = new Map();
+
+    const run = (key, work) => {
+        const flight = flights.get(key);
+
+        if (flight) {
+            const again = () => run(key, work);
+
+            flight.next ??= flight.current.then(again, again);
+
+            return flight.next;
+        }
+
+        const current = work().finally(() => flights.delete(key));
+
+        flights.set(key, {current});
+
+        return current;
+    };
+
+    return {run, underWay: (key) => flights.get(key)?.current};
+};
+
+/** The promise's value, or the fallback if that takes too long. */
+export const orAfter = (delayMs, fallback, promise) => {
+    let timer;
+    const late = new Promise((resolve) => {
+        timer = setTimeout(resolve, delayMs, fallback);
+    });
+
+    return Promise.race([promise, late]).finally(() => clearTimeout(timer));
+};
+
+const FIRST_RETRY_MS = 5000;
+const LONGEST_RETRY_MS = 5 * 60 * 1000;
+
+/** Doubles from 5 s to 5 min. The jitter keeps a whole field of phones from retrying in step. */
+export const retryDelayMs = (failures) => Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** (failures - 1) * (1 + Math.random() / 4));

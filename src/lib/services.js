@@ -1,0 +1,70 @@
+import {v4 as uuid} from 'uuid';
+import {pickLanguage} from '../../rules/problems/problem';
+import {createRecords} from '../database/records';
+import {openAccount} from './account';
+import {createApi} from './api';
+import {createClock} from './clock';
+import {createConnection} from './connection';
+import {createPositionFeed} from './positionFeed';
+import {createLocalPushChannel} from './PushChannel';
+import {createRealtime} from './realtime';
+import {createRegions} from './regions';
+import {createQueue, orAfter, retryDelayMs} from './scheduling';
+import {createSessions} from './sessions';
+import {createTileSource} from './tileSource';
+import {createTranslator} from './translations';
+
+/** Builds what thunks and screens work with. Nothing here runs until `startApp`. */
+export const createServices = ({device, clock: timeSource, openSocket}) => {
+    const clock = createClock(timeSource);
+    const translator = createTranslator(pickLanguage(device.locale));
+    const connection = createConnection();
+    const api = createApi({clock, connection, translator});
+    const realtime = createRealtime({openSocket, translator});
+
+    const signedIn = () => {
+        if (!services.account) {
+            throw new Error('No user is signed in.');
+        }
+
+        return services.account;
+    };
+
+    const services = {
+        device,
+        clock,
+        translator,
+        connection,
+        api,
+        realtime,
+        newId: () => uuid(),
+        orAfter,
+        retryDelayMs,
+        deviceStore: createRecords(device.storage, ''),
+        sessions: createSessions({keychain: device.keychain, api}),
+        push: createLocalPushChannel({translator}),
+
+        /** Signing in, signing out and changing server take turns here. */
+        inSessionTurn: createQueue(),
+        account: null,
+        openAccount: (who) => openAccount(who, services),
+        userFolder: () => signedIn().folder,
+        userStore: {
+            read: async (key) => signedIn().store.read(key),
+            write: async (key, data) => signedIn().store.write(key, data),
+            remove: async (key) => signedIn().store.remove(key),
+        },
+    };
+
+    services.positions = createPositionFeed(services);
+    services.regions = createRegions(services);
+    services.tiles = createTileSource(services);
+
+    /** Ends what the other services hold or do for the user who is leaving. */
+    services.releaseUser = () =>
+        Promise.allSettled([services.positions.forget(), services.push.unregister(), services.regions.close(), services.tiles.close()]);
+
+    services.stop = () => Promise.allSettled([services.positions.stop(), services.regions.stop(), services.tiles.stop()]);
+
+    return services;
+};

@@ -1,0 +1,78 @@
+import {commitChanges, readContent} from './cached';
+import {catchUp, openEvent, refreshEvents} from './events';
+import {accessOf} from './records';
+
+// The server answers a check with the check alone. Until the mission follows, its row must not come back.
+const withCheck = (mission, check) => {
+    const changed = check.result === 'pass' ? {state: 'passed', verifiedBy: check.userId, verifiedAt: check.capturedAt} : {};
+
+    return {...mission, checkpoints: mission.checkpoints?.map((point) => (point.id === check.checkpointId ? {...point, ...changed} : point))};
+};
+
+const changesFrom = (item, result, {events, content}) => {
+    const {kind, effect, collection, eventId, targetId: id} = item;
+    const event = events[eventId];
+
+    if (kind === 'setSharing') {
+        return event ? [{collection: 'events', id: eventId, record: {...event, membership: {...event.membership, sharing: item.request.data.on}}}] : [];
+    }
+    if (kind === 'submitCheck') {
+        const mission = content[eventId]?.missions[item.missionId];
+
+        return mission ? [{collection: 'missions', eventId, id: mission.id, record: withCheck(mission, result)}] : [];
+    }
+    if (collection === 'members' && effect === 'remove' && id === event?.membership.id) {
+        return [{collection: 'events', id: eventId}];
+    }
+
+    return collection && (effect === 'remove' || result?.id === id) ? [{collection, eventId, id, record: effect === 'remove' ? undefined : result}] : [];
+};
+
+/** Refetches what a write may have changed beyond its answer, or what its refusal shows to be out of date. */
+export const refetchAfter = (item) => (dispatch, getState) => {
+    if (item.collection === 'events' || item.kind === 'setSharing') {
+        dispatch(refreshEvents());
+    }
+    if (getState().records.events[item.eventId]) {
+        dispatch(catchUp(item.eventId));
+    }
+};
+
+/** Sends a write, and puts its answer into the store and the cache. */
+export const trackWrite = (item, deliver) => async (dispatch, getState, services) => {
+    const {account, realtime} = services;
+    const {eventId} = item;
+    const changedSince = account.freshness.mark();
+    const accessBefore = accessOf(getState().records.events[eventId]);
+    const result = await deliver();
+
+    await dispatch(readContent(eventId));
+
+    if (account.closed) {
+        return result;
+    }
+
+    const {records, loads} = getState();
+    const isOpen = loads.openEventId === eventId;
+    const changes = accessOf(records.events[eventId]) === accessBefore ? changesFrom(item, result, records) : [];
+    // What the socket has brought meanwhile is at least as new, unless a revision says otherwise.
+    const isNews = ({collection, id, record}) =>
+        !record || !changedSince(id) || item.kind === 'setSharing' || record.revision > records.content[eventId]?.[collection]?.[id]?.revision;
+    // A repeat is answered with the first reply, which may be old by now.
+    const mayBeOld = item.attempts > 0 || item.restored;
+
+    dispatch(commitChanges(changes.filter(isNews)));
+    await account.cache.flush();
+
+    if (account.closed) {
+        return result;
+    }
+
+    if (item.collection === 'events' && item.effect === 'create' && isOpen) {
+        dispatch(openEvent(eventId));
+    } else if (mayBeOld || (item.changesMore && !(isOpen && realtime.isConnected()))) {
+        dispatch(refetchAfter(item));
+    }
+
+    return result;
+};

@@ -1,0 +1,20 @@
+import {createAction} from '@reduxjs/toolkit';
+import {outcomeOf} from './outcome';
+
+/** Also picks up what another tab has queued. */
+export const sendNow = () => (_dispatch, _getState, services) => {
+    const outbox = services.account?.outbox;
+
+    return outcomeOf(() => outbox?.reload().finally(outbox.wake), services);
+};
+
+export const dismissRefusal = (id) => (_dispatch, _getState, services) => outcomeOf(() => services.account.outbox.dismiss(id), services);
+
+export const sendWithoutPhoto = (id) => (_dispatch, _getState, services) => outcomeOf(() => services.account.outbox.sendWithoutPhoto(id), services);
+
+export const outboxChanged = createAction('outbox/changed');
+
+// The outbox service owns the items. This is their copy for screens.
+const outboxReducer = (state = [], action) => (outboxChanged.match(action) ? action.payload : state);
+
+export default outboxReducer;

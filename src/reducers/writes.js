@@ -1,0 +1,243 @@
+import {outcomeOf} from './outcome';
+import {selectEvent, selectFactions, selectLayerFeatures, selectMembers, selectMission, selectMissions} from './selectors';
+
+// Names that order the writes of one event. A write waits while an earlier one marks a name that it comes after.
+const lane = (eventId, name) => `${eventId}/${name}`;
+
+const eventOrder = (eventId) => ({marks: [eventId], after: [eventId, lane(eventId, 'content')]});
+
+const contentOrder = (eventId, ...names) => ({
+    marks: [lane(eventId, 'content'), ...names],
+    after: [eventId, lane(eventId, 'factions'), ...names],
+});
+
+const byId = (list, id) => list.find((record) => record.id === id);
+
+const words = (...texts) => texts.filter(Boolean).join('\n\n');
+
+/** Makes a thunk from a function that describes the outbox item. */
+const write = (kind, describe) => (input) => async (_dispatch, getState, services) => {
+    const item = {kind, eventId: input.eventId, label: '', typed: '', marks: [], after: [], ...describe(input, getState(), services)};
+    const stored = await outcomeOf(() => services.account.outbox.add(item), services);
+
+    return stored.state === 'sent' ? {...stored.result, id: item.createdId ?? item.targetId} : stored;
+};
+
+const creation = (collection, url, data) => ({collection, effect: 'create', targetId: data.id, request: {method: 'POST', url, data}});
+
+const edit = (collection, path, id, data) => ({collection, effect: 'edit', targetId: id, request: {method: 'PATCH', url: `/${path}/${id}`, data}});
+
+const removal = (collection, path, id) => ({collection, effect: 'remove', targetId: id, request: {method: 'DELETE', url: `/${path}/${id}`}});
+
+export const createEvent = write('createEvent', ({eventId: _none, ...fields}, _state, {newId}) => {
+    const id = fields.id ?? newId();
+
+    return {...creation('events', '/events', {...fields, id}), ...eventOrder(id), eventId: id, label: fields.name};
+});
+
+export const copyEvent = write('copyEvent', ({eventId, ...fields}, state, {newId}) => {
+    const id = fields.id ?? newId();
+    const {gameType, orgaColor} = selectEvent(state, eventId) ?? {};
+
+    return {
+        ...creation('events', `/events/${eventId}/copy`, {...fields, id}),
+        ...eventOrder(eventId),
+        marks: [eventId, id],
+        eventId: id,
+        label: fields.name,
+        inherited: {gameType, orgaColor},
+        changesMore: true,
+    };
+});
+
+export const updateEvent = write('updateEvent', ({eventId, ...fields}, state) => ({
+    ...edit('events', 'events', eventId, fields),
+    ...eventOrder(eventId),
+    label: fields.name ?? selectEvent(state, eventId)?.name,
+    to: fields.state,
+}));
+
+export const deleteEvent = write('deleteEvent', ({eventId}, state) => ({
+    ...removal('events', 'events', eventId),
+    ...eventOrder(eventId),
+    label: selectEvent(state, eventId)?.name,
+}));
+
+const aboutFaction = (state, eventId, factionId, name) => ({
+    ...contentOrder(eventId, lane(eventId, 'factions')),
+    label: name ?? byId(selectFactions(state, eventId), factionId)?.name,
+});
+
+export const createFaction = write('createFaction', ({eventId, ...fields}, state, {newId}) => ({
+    ...creation('factions', `/events/${eventId}/factions`, {...fields, id: fields.id ?? newId()}),
+    ...aboutFaction(state, eventId, null, fields.name),
+}));
+
+export const updateFaction = write('updateFaction', ({eventId, factionId, ...fields}, state) => ({
+    ...edit('factions', 'factions', factionId, fields),
+    ...aboutFaction(state, eventId, factionId, fields.name),
+}));
+
+export const deleteFaction = write('deleteFaction', ({eventId, factionId}, state) => ({
+    ...removal('factions', 'factions', factionId),
+    ...aboutFaction(state, eventId, factionId),
+    // Whatever used the faction has to go first.
+    after: eventOrder(eventId).after,
+}));
+
+const aboutMember = (state, eventId, membershipId) => {
+    const own = selectEvent(state, eventId)?.membership;
+    const isOwn = own?.id === membershipId;
+
+    return {
+        // Giving up one's own rights has to wait for the writes that need them.
+        ...(isOwn ? eventOrder(eventId) : contentOrder(eventId, lane(eventId, 'members'))),
+        label: (isOwn ? own : byId(selectMembers(state, eventId), membershipId))?.callsign,
+        changesMore: isOwn,
+    };
+};
+
+export const addMember = write('addMember', ({eventId, ...fields}, _state, {newId}) => ({
+    ...creation('members', `/events/${eventId}/members`, {...fields, id: fields.id ?? newId()}),
+    ...contentOrder(eventId, lane(eventId, 'members')),
+    label: fields.callsign ?? fields.email,
+    typed: fields.email,
+}));
+
+export const updateMember = write('updateMember', ({eventId, membershipId, ...fields}, state) => ({
+    ...edit('members', 'members', membershipId, fields),
+    ...aboutMember(state, eventId, membershipId),
+    typed: words(fields.callsign),
+}));
+
+export const removeMember = write('removeMember', ({eventId, membershipId}, state) => ({
+    ...removal('members', 'members', membershipId),
+    ...aboutMember(state, eventId, membershipId),
+}));
+
+export const removeJoinedPlayers = write('removeJoinedPlayers', ({eventId, joinCodeId, label = ''}) => ({
+    targetId: joinCodeId,
+    request: {method: 'DELETE', url: `/join-codes/${joinCodeId}/members`},
+    ...contentOrder(eventId, lane(eventId, 'members')),
+    label,
+    changesMore: true,
+}));
+
+export const revokeToken = write('revokeToken', ({tokenId, label = ''}) => ({...removal(null, 'tokens', tokenId), label}));
+
+const aboutMission = (state, eventId, missionId, fields = {}) => {
+    const known = selectMission(state, eventId, missionId);
+    const {number, title} = {...known, ...fields};
+    // A number that one mission gives up may be the next one's.
+    const numbers = [known?.number, number].filter((value) => value !== undefined).map((value) => lane(eventId, `number/${value}`));
+
+    return {
+        ...contentOrder(eventId, missionId, ...numbers),
+        collection: 'missions',
+        targetId: missionId,
+        label: [number, title].filter((part) => part !== undefined).join(' '),
+        typed: words(fields.briefing, fields.objectives?.map(({label, lat, lng}) => `${label}: ${lat}, ${lng}`).join('\n'), fields.reason),
+    };
+};
+
+const withObjectiveIds = (fields, newId) =>
+    fields.objectives ? {...fields, objectives: fields.objectives.map((objective) => ({...objective, id: objective.id ?? newId()}))} : fields;
+
+export const createMission = write('createMission', ({eventId, ...fields}, state, {newId}) => {
+    const id = fields.id ?? newId();
+
+    return {...creation('missions', `/events/${eventId}/missions`, {...withObjectiveIds(fields, newId), id}), ...aboutMission(state, eventId, id, fields)};
+});
+
+export const updateMission = write('updateMission', ({eventId, missionId, ...fields}, state, {newId}) => ({
+    ...edit('missions', 'missions', missionId, {
+        ...withObjectiveIds(fields, newId),
+        revision: fields.revision ?? selectMission(state, eventId, missionId)?.revision,
+    }),
+    ...aboutMission(state, eventId, missionId, fields),
+}));
+
+export const deleteMission = write('deleteMission', ({eventId, missionId}, state) => ({
+    ...removal('missions', 'missions', missionId),
+    ...aboutMission(state, eventId, missionId),
+}));
+
+export const moveMission = write('moveMission', ({eventId, missionId, to, reason, revision}, state) => ({
+    ...aboutMission(state, eventId, missionId, {reason}),
+    request: {method: 'POST', url: `/missions/${missionId}/transitions`, data: {to, reason, revision}},
+    to,
+    isAnswer: to === 'accepted' || to === 'declined',
+}));
+
+export const callOffMission = write('callOffMission', ({eventId, missionId, reason}, state) => ({
+    ...aboutMission(state, eventId, missionId, {reason}),
+    request: {method: 'POST', url: `/missions/${missionId}/call-off`, data: {reason}},
+}));
+
+export const reinstateMission = write('reinstateMission', ({eventId, missionId}, state) => ({
+    ...aboutMission(state, eventId, missionId),
+    request: {method: 'DELETE', url: `/missions/${missionId}/call-off`},
+}));
+
+export const markMissionOpened = write('markMissionOpened', ({eventId, missionId, revision}, state) => ({
+    targetId: missionId,
+    request: {method: 'POST', url: `/missions/${missionId}/opened`, data: {revision: revision ?? selectMission(state, eventId, missionId)?.revision}},
+    replaces: `${missionId}/opened`,
+    quiet: true,
+}));
+
+export const submitCheck = write('submitCheck', ({eventId, photoPath, ...fields}, state, {newId, clock}) => {
+    const id = newId();
+    const isTarget = (checkpoint) => checkpoint.id === fields.checkpointId;
+    const mission = selectMissions(state, eventId).find(({checkpoints}) => checkpoints?.some(isTarget));
+    const objective = mission && byId(mission.objectives, mission.checkpoints.find(isTarget).objectiveId);
+
+    return {
+        targetId: fields.checkpointId,
+        createdId: id,
+        missionId: mission?.id,
+        request: {method: 'PUT', url: `/verifications/${id}`, data: {capturedAt: new Date(clock.serverNow()).toISOString(), ...fields}},
+        photo: photoPath ? {path: photoPath, url: `/verifications/${id}/photo?checkpointId=${fields.checkpointId}`} : undefined,
+        // Only other checks wait for a check, so a stuck photo holds up nothing else.
+        marks: ['checks'],
+        after: ['checks', mission?.id],
+        label: mission ? `${mission.number} ${mission.title}: ${objective?.label ?? ''}` : '',
+        typed: words(fields.note),
+        alwaysListed: true,
+        changesMore: true,
+    };
+});
+
+export const setSharing = write('setSharing', ({eventId, on}, state) => ({
+    targetId: eventId,
+    request: {method: 'PUT', url: `/events/${eventId}/sharing`, data: {on}},
+    marks: [lane(eventId, 'sharing')],
+    after: on ? [lane(eventId, 'sharing'), eventId] : [lane(eventId, 'sharing')],
+    replaces: lane(eventId, 'sharing'),
+    urgent: !on,
+    // An "off" is refused only where there is no sharing left to stop.
+    quietRefusal: !on,
+    to: on ? 'on' : 'off',
+    label: selectEvent(state, eventId)?.name,
+}));
+
+const aboutFeature = (state, eventId, featureId, name) => ({
+    ...contentOrder(eventId, featureId),
+    label: name ?? byId(selectLayerFeatures(state, eventId), featureId)?.properties.name,
+});
+
+export const createLayerFeature = write('createLayerFeature', ({eventId, ...fields}, state, {newId}) => {
+    const id = fields.id ?? newId();
+
+    return {...creation('layerFeatures', `/events/${eventId}/layers`, {...fields, id}), ...aboutFeature(state, eventId, id, fields.name)};
+});
+
+export const updateLayerFeature = write('updateLayerFeature', ({eventId, featureId, ...fields}, state) => ({
+    ...edit('layerFeatures', 'layers', featureId, fields),
+    ...aboutFeature(state, eventId, featureId, fields.name),
+}));
+
+export const deleteLayerFeature = write('deleteLayerFeature', ({eventId, featureId}, state) => ({
+    ...removal('layerFeatures', 'layers', featureId),
+    ...aboutFeature(state, eventId, featureId),
+}));
