@@ -52,7 +52,12 @@ export const useForm = ({schema, initial, toInput = (typed) => typed}) => {
         }
     };
 
+    const clearErrors = () => {
+        setShowErrors(false);
+        setProblem(null);
+    };
+
     const field = (name) => ({value: values[name], onChange: (value) => change({[name]: value}), error: errors[name]});
 
-    return {values, errors, problem, busy, dirty: JSON.stringify(values) !== JSON.stringify(saved), change, field, submit};
+    return {values, errors, problem, busy, dirty: JSON.stringify(values) !== JSON.stringify(saved), change, field, submit, clearErrors};
 };

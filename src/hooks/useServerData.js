@@ -1,22 +1,26 @@
 import {useCallback, useEffect, useState} from 'react';
+import {useSelector} from 'react-redux';
+import {selectOnline, selectServerUrl} from '../reducers/selectors';
 import {useServerCall} from './useServerCall';
 
-/** Reads something that is not cached, such as issued tokens. `load` fits LoadState. */
+/** Reads something that is not cached, such as issued tokens, and again when the connection returns. `load` fits LoadState. */
 export const useServerData = (url) => {
     const {call, busy, problem} = useServerCall();
+    const online = useSelector(selectOnline);
+    const source = `${useSelector(selectServerUrl)}${url}`;
     const [loaded, setLoaded] = useState(null);
 
     const reload = useCallback(async () => {
         const outcome = await call({method: 'GET', url});
 
         if (outcome.state === 'sent') {
-            setLoaded({url, data: outcome.result});
+            setLoaded({source, data: outcome.result});
         }
-    }, [call, url]);
+    }, [call, url, source]);
 
     useEffect(() => {
         reload();
-    }, [reload]);
+    }, [reload, online]);
 
-    return {data: loaded?.url === url ? loaded.data : undefined, load: {loading: busy, problem}, reload};
+    return {data: loaded?.source === source ? loaded.data : undefined, load: {loading: busy, problem}, reload};
 };

@@ -2,10 +2,9 @@ import {useState} from 'react';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import QRCode from 'react-native-qrcode-svg';
+import {useCopy} from '../../hooks/useCopy';
 import {usePlayerPage} from '../../hooks/usePlayerPage';
-import {useServices} from '../../hooks/useServices';
 import {useTheme} from '../../hooks/useTheme';
-import {useToast} from '../../hooks/useToast';
 import {Button} from '../Button/Button';
 import {Screen} from '../Screen/Screen';
 import {Text} from '../Text/Text';
@@ -17,22 +16,16 @@ export const CodeScreen = ({route}) => {
     const {code, title, caption, forPlayers = false} = route.params;
     const {t} = useTranslation('codes');
     const {sheet} = useTheme();
-    const {device} = useServices();
-    const toast = useToast();
+    const copy = useCopy();
     const playerPage = usePlayerPage();
     const {width, height} = useWindowDimensions();
     const [showsAddress, setShowsAddress] = useState(false);
     const shown = showsAddress ? playerPage : code;
     const size = Math.max(200, Math.min(width, height - ROOM_FOR_TEXT));
 
-    const copy = async () => {
-        await device.clipboard.copy(shown);
-        toast(t('common:copied'));
-    };
-
     const footer = (
         <View style={sheet.inline}>
-            <Button grow variant="quiet" icon="content-copy" label={t('common:copy')} onPress={copy} />
+            <Button grow variant="quiet" icon="content-copy" label={t('common:copy')} onPress={() => copy(shown)} />
             {forPlayers && <Button grow variant="quiet" label={t(showsAddress ? 'showCode' : 'showAddress')} onPress={() => setShowsAddress(!showsAddress)} />}
         </View>
     );
