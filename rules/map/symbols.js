@@ -24,7 +24,7 @@ const BADGES = {
 
 const STATUS_MARKS = {
     planned: 'M-4 4L-3.4 1.2L2 -4.2L4.2 -2L-1.2 3.4Z',
-    offered: 'M-4.2 0H4M0.4 -3.8L4.2 0L0.4 3.8',
+    offered: 'M-4.8 -3.6H4.8V3.6H-4.8ZM-4.8 -3.2L0 0.8L4.8 -3.2',
     accepted: 'M-2.8 -4.2L4 0L-2.8 4.2Z',
     declined: 'M-3.5 -3.5L3.5 3.5M3.5 -3.5L-3.5 3.5',
     inVerification: `${disc(3.1, -1, -1)}M1.4 1.4L4.4 4.4`,
@@ -45,32 +45,42 @@ export const badgeSymbol = (specialRole, at = [0, 0]) =>
 
 export const personSymbol = ({color, rank, specialRole}) => [...rimmed(RANK_SHAPES[rank] ?? RANK_SHAPES.unit, color), ...badgeSymbol(specialRole, [9, -8])];
 
-export const clusterSymbol = ({color}) => rimmed('M-7 -9H7A9 9 0 0 1 7 9H-7A9 9 0 0 1 -7 -9Z', color);
-
-export const meSymbol = ({color}) => [
-    {path: disc(12), stroke: WHITE, width: 4.5},
-    {path: disc(12), stroke: color, width: 2},
-    {path: disc(5.5), fill: color, stroke: WHITE, width: 2},
+const ring = (radius, color) => [
+    {path: disc(radius), stroke: WHITE, width: 4.5},
+    {path: disc(radius), stroke: color, width: 2},
 ];
 
-export const statusSymbol = (status, color, at = [0, 0]) => (STATUS_MARKS[status] ? [{path: STATUS_MARKS[status], stroke: color, width: 1.8, at}] : []);
+export const selectedSymbol = (person) => [...ring(19, OUTLINE), ...personSymbol(person)];
 
-export const objectiveWidth = ({number, status}) => 12 + (STATUS_MARKS[status] ? 14 : 0) + Math.max(1, String(number ?? '').length) * 8;
+export const meSymbol = ({color}) => [...ring(14, color), {path: disc(5.5), fill: color, stroke: WHITE, width: 2}];
 
-/** A tag whose tip, at (0, 0), is the place. It is dark so that it never reads as a person or a cluster; the faction's colour carries the status. */
+export const clusterWidth = (digits) => 16 + 7 * Math.max(digits, 1.5);
+
+/** The plate behind a cluster's count. */
+export const clusterSymbol = ({color, digits}) => {
+    const half = clusterWidth(digits) / 2 - 11;
+
+    return rimmed(`M${-half} -8.5H${half}A8.5 8.5 0 0 1 ${half} 8.5H${-half}A8.5 8.5 0 0 1 ${-half} -8.5Z`, color);
+};
+
+export const statusSymbol = (status, color, at = [0, 0]) => (STATUS_MARKS[status] ? [{path: STATUS_MARKS[status], stroke: color, width: 1.6, at}] : []);
+
+export const objectiveWidth = ({number, status}) => 10 + (STATUS_MARKS[status] ? 18 : 0) + Math.max(1, String(number ?? '').length) * 7.5;
+
+/** A tag whose tip, at its foot, is the place. It is dark, so that it never reads as a person or a cluster; the status stands on the faction's colour. */
 export const objectiveSymbol = ({color, number, status}) => {
     const hasStatus = Boolean(STATUS_MARKS[status]);
-    const half = objectiveWidth({number, status}) / 2 + (hasStatus ? 2 : 0);
-    const tag = `M${-half} -29H${half}V-8H5L0 -1.5L-5 -8H${-half}Z`;
+    const half = objectiveWidth({number, status}) / 2;
 
     return [
-        ...rimmed(tag, hasStatus ? OUTLINE : color),
-        ...(hasStatus ? [{path: `M${-half} -29h20v21h-20Z`, fill: color}, ...statusSymbol(status, inkOn(color), [10 - half, -18.5])] : []),
-        {text: String(number ?? ''), size: 13, fill: hasStatus ? WHITE : inkOn(color), at: [hasStatus ? 10 : 0, -13.8]},
+        ...rimmed(`M${-half} -13H${half}V7H5L0 14L-5 7H${-half}Z`, hasStatus ? OUTLINE : color),
+        ...(hasStatus ? [{path: `M${-half} -13h19v20h-19Z`, fill: color}, ...statusSymbol(status, inkOn(color), [9.5 - half, -3])] : []),
+        {text: String(number ?? ''), size: 13, fill: hasStatus ? WHITE : inkOn(color), at: [hasStatus ? 9.5 : 0, 1.7]},
     ];
 };
 
-export const headquartersSymbol = ({color}) => rimmed('M-1.2 0V-25H17L12.5 -18.5L17 -12H1.2V0Z', color);
+/** A flag whose pole stands at (-8, 13). */
+export const headquartersSymbol = ({color}) => rimmed('M-9 13V-13H9L4.5 -6.5L9 0H-6.6V13Z', color);
 
 export const spotSymbol = ({color}) => rimmed('M0 -6L6 0L0 6L-6 0Z', color);
 
@@ -101,3 +111,6 @@ export const landmarkSymbol = (name, palette) => {
         solid && {path: solid, fill: palette[color]},
     ].filter(Boolean);
 };
+
+/** Organisers have no faction. Someone whose faction is not known yet is grey rather than the wrong side. */
+export const colorOfPerson = ({factionId}, {factionColors, orgaColor}) => (factionId ? (factionColors[factionId] ?? STALE_COLOR) : orgaColor);

@@ -1,1 +1,110 @@
-export const MapView = () => null;
+import {useImperativeHandle, useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {MAP_PALETTES} from '../../../rules/map/palette';
+import {NO_FILTER} from '../../../rules/map/people';
+import {useEventMap} from '../../hooks/useEventMap';
+import {useMapBridge} from '../../hooks/useMapBridge';
+import {DEFAULT_MAP_LAYERS} from '../../hooks/useMapLayers';
+import {useServices} from '../../hooks/useServices';
+import {useSlow} from '../../hooks/useSlow';
+import {useTheme} from '../../hooks/useTheme';
+import {EmptyState} from '../EmptyState/EmptyState';
+
+const NONE = [];
+
+/**
+ * An event's map: the base map and its layer features, with whatever the props add. docs/live-map.md lists them.
+ * `ref` gets `goHome()` and `show({lat, lng})`.
+ */
+export const MapView = ({
+    ref,
+    eventId,
+    objectives = NONE,
+    people = false,
+    filter = NO_FILTER,
+    selectedId = null,
+    me = null,
+    follow = false,
+    fit = 'event',
+    layers = DEFAULT_MAP_LAYERS,
+    boxes = NONE,
+    previewFeatures = NONE,
+    hiddenFeatureId = null,
+    draggableObjectives = false,
+    drawing = null,
+    coveredHeight = 0,
+    onDrawingChange,
+    onMapPress,
+    onMarkersPress,
+    onObjectivePress,
+    onObjectiveMove,
+    onFeaturePress,
+    onCameraChange,
+    onCounts,
+    onFollowEnd,
+    style,
+}) => {
+    const {t} = useTranslation('map');
+    const {MapFrame} = useServices().device;
+    const {name: theme, palette} = useTheme();
+    const {features: allFeatures, factionColors, orgaColor} = useEventMap(eventId);
+    const features = useMemo(() => allFeatures.filter(({id}) => id !== hiddenFeatureId), [allFeatures, hiddenFeatureId]);
+    const texts = useMemo(() => t('page', {returnObjects: true}), [t]);
+
+    const handlePress = ({place, membershipIds, objectiveIds, featureIds}) => {
+        const pressed = objectives.filter(({id}) => objectiveIds.includes(id));
+
+        if (onMarkersPress && membershipIds.length + pressed.length > 0) {
+            onMarkersPress({membershipIds, objectives: pressed});
+        } else if (onObjectivePress && pressed.length > 0) {
+            onObjectivePress(pressed[0]);
+        } else if (onFeaturePress && featureIds.length > 0) {
+            onFeaturePress(featureIds[0]);
+        } else {
+            onMapPress?.(place);
+        }
+    };
+
+    const {bridge, state, restart, frameKey, frameProps} = useMapBridge({
+        eventId,
+        people,
+        filter,
+        scene: {
+            ...{theme, texts, layers, features, factionColors, orgaColor, coveredHeight},
+            ...{objectives, draggableObjectives, selectedId, me, follow, fit, boxes, previewFeatures, drawing},
+        },
+        handlers: {
+            press: handlePress,
+            drawing: ({geometry, finished}) => onDrawingChange?.(geometry, {finished}),
+            camera: ({bbox, zoom, center}) => onCameraChange?.({bbox, zoom, center}),
+            objectiveMoved: onObjectiveMove,
+            counts: onCounts,
+            followEnded: onFollowEnd,
+        },
+    });
+    const slow = useSlow(state === 'loading');
+    const ground = {backgroundColor: MAP_PALETTES[theme].void};
+
+    useImperativeHandle(ref, () => bridge && {goHome: bridge.goHome, show: bridge.show}, [bridge]);
+
+    return (
+        <View style={[styles.map, ground, style]}>
+            {frameProps && state !== 'failed' ? <MapFrame key={frameKey} label={texts.map} {...frameProps} /> : null}
+            {/* The cover also hides the white of a page that is still loading. */}
+            {state === 'shown' ? null : (
+                <View style={[StyleSheet.absoluteFill, styles.cover, ground]}>
+                    {slow ? <ActivityIndicator size="large" color={palette.accent} aria-label={t('common:loading')} /> : null}
+                    {state === 'failed' ? (
+                        <EmptyState icon="map-marker-alert-outline" text={t('failed')} action={{label: t('common:retry'), onPress: restart}} />
+                    ) : null}
+                </View>
+            )}
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({
+    map: {overflow: 'hidden'},
+    cover: {alignItems: 'center', justifyContent: 'center'},
+});

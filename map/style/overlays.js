@@ -1,0 +1,91 @@
+import {LINE_LOOKS} from '../../rules/map/palette.js';
+import {ALWAYS_DRAWN, all, byZoom, inked, isShape, text} from './expressions.js';
+
+export const OVERLAY_SOURCES = ['features', 'grid', 'zones', 'objectives', 'me', 'people'];
+
+const COLOR = ['get', 'color'];
+const ICON = ['get', 'icon'];
+const IS_FIELD = ['==', ['get', 'layer'], 'field'];
+const HAS_OUTLINE = ['!', isShape('Point')];
+const IS_CLUSTER = ['has', 'count'];
+const CALLSIGNS_FROM_ZOOM = 15;
+
+const from = (source) => (id, type, rest) => ({id, type, source, ...rest});
+const [features, grid, zones, objectives, me, people] = OVERLAY_SOURCES.map(from);
+
+const tint = (layer, id, filter = isShape('Polygon')) =>
+    layer(id, 'fill', {filter, paint: {'fill-color': COLOR, 'fill-opacity': ['get', 'tint'], 'fill-antialias': false}});
+
+const outline = (layer, id, filter, paint) => layer(id, 'line', {filter, layout: {'line-join': 'round'}, paint: {'line-color': COLOR, ...paint}});
+
+/** What lies on the ground, under its names: the event's layers, the grid, and the circles of objectives and accuracy. */
+export const areaLayers = (palette) => [
+    tint(features, 'feature-areas'),
+    outline(features, 'field-glow', all(HAS_OUTLINE, IS_FIELD), {'line-width': byZoom(12, 4, 16, 11), 'line-opacity': 0.16}),
+    outline(features, 'field-lines', all(HAS_OUTLINE, IS_FIELD), {
+        'line-width': byZoom(12, 1.4, 16, LINE_LOOKS.field.width),
+        'line-dasharray': LINE_LOOKS.field.dash,
+    }),
+    outline(features, 'feature-lines', all(HAS_OUTLINE, ['!', IS_FIELD]), {'line-width': byZoom(12, 1.2, 16, LINE_LOOKS.terrain.width)}),
+    grid('grid', 'line', {paint: {'line-color': palette.grid, 'line-opacity': 0.6, 'line-width': ['case', ['get', 'major'], 1.5, 0.7]}}),
+    ...[zones, objectives, me, people].flatMap((layer) => {
+        const {source} = layer();
+
+        return [tint(layer, `${source}-areas`), outline(layer, `${source}-outlines`, HAS_OUTLINE, {'line-width': ['get', 'width']})];
+    }),
+];
+
+const markers = (layer, id, filter, layout, paint = {}) =>
+    layer(id, 'symbol', {filter: all(isShape('Point'), filter), layout: {'icon-image': ICON, ...ALWAYS_DRAWN, ...layout}, paint});
+
+/** Markers are always drawn. Their names are layers of their own beneath them, so that a name takes only the room that the markers leave. */
+export const markerLayers = (palette) => [
+    features('feature-line-names', 'symbol', {
+        minzoom: 13,
+        filter: ['any', isShape('LineString'), all(isShape('Polygon'), IS_FIELD)],
+        layout: {...text(['get', 'name'], 12, 'bold'), 'symbol-placement': 'line', 'symbol-spacing': 500, 'text-offset': [0, -1]},
+        paint: inked(palette, ['get', 'ink']),
+    }),
+    features('feature-names', 'symbol', {
+        minzoom: 13,
+        filter: isShape('Point'),
+        layout: {...text(['get', 'name'], 12, 'bold'), 'text-anchor': ['case', ['has', 'icon'], 'top', 'center'], 'text-offset': [0, 0.8]},
+        paint: inked(palette, ['get', 'ink']),
+    }),
+    people('callsigns', 'symbol', {
+        filter: all(['has', 'callsign'], ['any', ['>=', ['zoom'], CALLSIGNS_FROM_ZOOM], ['get', 'named']]),
+        layout: {
+            ...text(['get', 'callsign'], 12, 'bold'),
+            'text-variable-anchor': ['top', 'left', 'right'],
+            'text-radial-offset': 1.25,
+            'text-max-width': 20,
+            'text-padding': 1,
+        },
+        paint: inked(palette, ['case', ['get', 'stale'], palette.softInk, palette.ink], 1.8),
+    }),
+    objectives('objective-names', 'symbol', {
+        minzoom: 14,
+        filter: isShape('Point'),
+        layout: {...text(['get', 'label'], 12.5, 'bold'), 'text-anchor': 'top', 'text-offset': [0, 0.45], 'text-max-width': 9},
+        paint: inked(palette, palette.ink, 2),
+    }),
+    markers(features, 'feature-points', all(['has', 'icon'], ['!=', ['get', 'layer'], 'hq']), {'icon-allow-overlap': false}),
+    markers(zones, 'preview-points', true),
+    markers(me, 'me', true),
+    markers(people, 'people', ['!', IS_CLUSTER], {'icon-size': byZoom(12, 0.6, 14, 0.75, 16, 1, 18, 1.15), 'symbol-z-order': 'source'}),
+    markers(
+        people,
+        'clusters',
+        IS_CLUSTER,
+        {
+            'icon-offset': ['array', 'number', 2, ['get', 'offset']],
+            ...text(['get', 'count'], 12, 'bold'),
+            'text-offset': ['array', 'number', 2, ['get', 'textOffset']],
+            'text-allow-overlap': true,
+        },
+        {'text-color': ['get', 'ink']},
+    ),
+    markers(features, 'headquarters', all(['has', 'icon'], ['==', ['get', 'layer'], 'hq']), {'icon-offset': [8, -13]}),
+    markers(objectives, 'objectives', true, {'icon-size': byZoom(12, 0.7, 15, 1), 'icon-anchor': 'bottom'}),
+    markers(people, 'selection', ['has', 'selected'], {'icon-image': ['get', 'selected'], 'icon-size': 1.2}),
+];

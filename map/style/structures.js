@@ -1,0 +1,95 @@
+import {LINE_LOOKS} from '../../rules/map/palette.js';
+import {DETAIL, KIND, all, choose, fromTiles, isKind, isShape, lineLook, oneOf, scaled} from './expressions.js';
+
+const [earth, roads, buildings, fieldDetail] = ['earth', 'roads', 'buildings', 'field_detail'].map(fromTiles);
+
+const ROUND = {'line-cap': 'round', 'line-join': 'round'};
+const IN_TUNNEL = ['to-boolean', ['get', 'is_tunnel']];
+const IS_ROAD = ['any', isKind('highway', 'major_road', 'minor_road'), oneOf(DETAIL, ['living_street', 'runway', 'taxiway'])];
+const IS_TRACK = all(isKind('path'), ['==', DETAIL, 'track']);
+const IS_PATH = all(isKind('path'), ['!', IN_TUNNEL], ['!', oneOf(DETAIL, ['track', 'sidewalk', 'crossing', 'corridor'])]);
+const IS_RUIN = ['==', DETAIL, 'ruins'];
+
+const ROAD_WIDTH = choose(
+    KIND,
+    [
+        ['highway', 7],
+        ['major_road', LINE_LOOKS.road.width],
+    ],
+    choose(DETAIL, [['service', 2.8]], 4.2),
+);
+
+/** A line, and the cross strokes that tell it from others: a fence's posts, a cliff's teeth. */
+const ticked = (layer, id, filter, palette, look) => {
+    const line = {minzoom: 13, filter: all(['!', isShape('Point')], filter)};
+    const {ticks} = look;
+
+    return [
+        layer(id, 'line', {...line, paint: lineLook(palette, look)}),
+        ticks &&
+            layer(`${id}-ticks`, 'line', {
+                ...line,
+                minzoom: 14.5,
+                paint: {...lineLook(palette, {...look, ...ticks}), ...(ticks.offset && {'line-offset': scaled(ticks.offset)})},
+            }),
+    ].filter(Boolean);
+};
+
+/** Ways, buildings and obstacles. Tracks and paths lie on a pale bed, which lifts them off forest and contours. */
+export const structureLayers = (palette) => [
+    ...ticked(earth, 'cliffs', isKind('cliff'), palette, LINE_LOOKS.cliff),
+    fieldDetail('hedges', 'line', {
+        minzoom: 14,
+        filter: isKind('hedge', 'tree_row', 'cutline'),
+        paint: {'line-color': choose(KIND, [['cutline', palette.grass]], palette.forestEdge), 'line-width': scaled(3.5)},
+    }),
+    roads('trail-beds', 'line', {
+        minzoom: 13,
+        filter: ['any', IS_TRACK, IS_PATH],
+        layout: {'line-join': 'round'},
+        paint: {
+            'line-color': palette.trailBed,
+            'line-opacity': 0.62,
+            'line-width': scaled(['case', IS_TRACK, LINE_LOOKS.track.bedWidth, LINE_LOOKS.path.bedWidth]),
+        },
+    }),
+    roads('paths', 'line', {minzoom: 12, filter: IS_PATH, layout: {'line-join': 'round'}, paint: lineLook(palette, LINE_LOOKS.path)}),
+    roads('tracks', 'line', {minzoom: 11, filter: IS_TRACK, layout: {'line-join': 'round'}, paint: lineLook(palette, LINE_LOOKS.track)}),
+    roads('road-edges', 'line', {
+        minzoom: 10,
+        filter: ['any', all(IS_ROAD, ['!', IN_TUNNEL]), all(isKind('rail'), ['!', IN_TUNNEL])],
+        layout: ROUND,
+        paint: {
+            'line-color': choose(KIND, [['rail', palette.power]], palette.roadEdge),
+            'line-width': scaled(choose(KIND, [['rail', 2.4]], ['+', ROAD_WIDTH, LINE_LOOKS.road.bedWidth - LINE_LOOKS.road.width])),
+        },
+    }),
+    roads('roads', 'line', {
+        filter: IS_ROAD,
+        layout: {...ROUND, 'line-sort-key': ROAD_WIDTH},
+        paint: {
+            'line-color': choose(
+                KIND,
+                [
+                    ['highway', palette.highway],
+                    ['major_road', palette.majorRoad],
+                ],
+                palette.minorRoad,
+            ),
+            'line-opacity': ['case', IN_TUNNEL, 0.35, 1],
+            'line-width': scaled(ROAD_WIDTH),
+        },
+    }),
+    buildings('buildings', 'fill', {
+        minzoom: 12,
+        filter: all(isShape('Polygon'), isKind('building')),
+        paint: {'fill-color': ['case', IS_RUIN, palette.rock, ['==', DETAIL, 'bunker'], palette.structure, palette.building]},
+    }),
+    buildings('ruined-buildings', 'line', {minzoom: 14, filter: IS_RUIN, paint: lineLook(palette, LINE_LOOKS.ruins)}),
+    fieldDetail('ruined-walls', 'line', {minzoom: 14, filter: all(['!', isShape('Point')], isKind('ruins')), paint: lineLook(palette, LINE_LOOKS.ruins)}),
+    ...ticked(fieldDetail, 'earthworks', isKind('embankment', 'trench'), palette, LINE_LOOKS.earthwork),
+    ...ticked(fieldDetail, 'walls', isKind('wall', 'retaining_wall'), palette, LINE_LOOKS.wall),
+    ...ticked(fieldDetail, 'fences', isKind('fence'), palette, LINE_LOOKS.fence),
+    ...ticked(fieldDetail, 'power-lines', isKind('power_line'), palette, LINE_LOOKS.powerLine),
+    roads('cableways', 'line', {minzoom: 13, filter: isKind('aerialway'), paint: lineLook(palette, LINE_LOOKS.powerLine)}),
+];

@@ -1,0 +1,75 @@
+import {SINGLY_FROM_ZOOM} from './crowd.js';
+
+// Half a gloved fingertip. A marker's own size comes on top.
+const REACH_PX = 10;
+const DRAG_AFTER_PX = 5;
+const FEATURE_LAYERS = ['headquarters', 'feature-points', 'feature-lines', 'field-lines', 'feature-areas'];
+
+const placeOf = (lngLat) => ({...lngLat.wrap()});
+
+const under = (map, {x, y}, layers, reach = REACH_PX) =>
+    map.queryRenderedFeatures(
+        [
+            [x - reach, y - reach],
+            [x + reach, y + reach],
+        ],
+        {layers},
+    );
+
+const idsOf = (features) => [...new Set(features.map(({properties}) => properties.id))];
+
+/** Tells the app what lies under a tap. A tap on a cluster opens it instead. */
+export const watchTaps = (map, scene, send) =>
+    map.on('click', ({point, lngLat}) => {
+        if (scene.drawing) {
+            return;
+        }
+
+        const [cluster] = under(map, point, ['objectives'], 0).length > 0 ? [] : under(map, point, ['clusters'], 2);
+
+        if (cluster) {
+            map.easeTo({center: cluster.geometry.coordinates, zoom: Math.min(SINGLY_FROM_ZOOM + 0.5, Math.floor(map.getZoom()) + 2), duration: 350});
+        } else {
+            send('press', {
+                place: placeOf(lngLat),
+                membershipIds: idsOf(under(map, point, ['people'])),
+                objectiveIds: idsOf(under(map, point, ['objectives'])),
+                featureIds: idsOf(under(map, point, FEATURE_LAYERS)),
+            });
+        }
+    });
+
+/** Lets a finger or the mouse move objectives while the scene allows it. `onMove(id, place)` follows the drag. */
+export const watchObjectiveDrags = (map, scene, {onMove, onDrop}) => {
+    let drag = null;
+
+    const grab = (event) => {
+        const isOneFinger = !(event.points?.length > 1);
+        const [id] = scene.draggableObjectives && isOneFinger ? idsOf(under(map, event.point, ['objectives'])) : [];
+        const objective = scene.objectives.find((candidate) => candidate.id === id);
+
+        if (objective) {
+            // This stops the map from panning. The grip keeps the tip where it was, clear of the finger.
+            event.preventDefault();
+            drag = {id, start: event.point, grip: map.project([objective.lng, objective.lat]).sub(event.point), place: null};
+        }
+    };
+
+    const move = ({point}) => {
+        if (drag && (drag.place || point.dist(drag.start) > DRAG_AFTER_PX)) {
+            drag.place = placeOf(map.unproject(point.add(drag.grip)));
+            onMove(drag.id, drag.place);
+        }
+    };
+
+    const drop = () => {
+        if (drag?.place) {
+            onDrop(drag.id, drag.place);
+        }
+        drag = null;
+    };
+
+    ['mousedown', 'touchstart'].forEach((type) => map.on(type, grab));
+    ['mousemove', 'touchmove'].forEach((type) => map.on(type, move));
+    ['mouseup', 'touchend', 'touchcancel'].forEach((type) => window.addEventListener(type, drop));
+};

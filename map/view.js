@@ -1,0 +1,136 @@
+import {Map as MapLibre} from 'maplibre-gl';
+import {MAP_PALETTES} from '../rules/map/palette.js';
+import {BASE_SOURCE} from './baseTiles.js';
+import {createCamera, fitOptions, homeOf} from './camera.js';
+import {SINGLY_FROM_ZOOM, drawCrowd} from './crowd.js';
+import {createDrawing} from './drawing.js';
+import {createFurniture} from './furniture.js';
+import {collection} from './geojson.js';
+import {createGrid} from './grid.js';
+import {paintImagesOnDemand} from './images.js';
+import {drawFeatures, drawMe, drawObjectives, drawZones} from './overlays.js';
+import {buildStyle} from './style/index.js';
+import {watchObjectiveDrags, watchTaps} from './touch.js';
+
+const FOLLOW_ZOOM = 15;
+
+const openMap = (scene, people, restored) => {
+    const container = document.getElementById('map');
+    const map = new MapLibre({
+        container,
+        ...(restored ? {center: restored.center, zoom: restored.zoom, bearing: restored.bearing} : {bounds: homeOf(scene, people).bbox}),
+        fitBoundsOptions: fitOptions(container),
+        attributionControl: false,
+        // The style is checked by the tests, which spares every phone the time.
+        validateStyle: false,
+        renderWorldCopies: false,
+        maxZoom: 19,
+        maxPitch: 0,
+        touchPitch: false,
+        fadeDuration: 150,
+        clickTolerance: 6,
+    });
+
+    // A missing tile is no fault, and the app's tile source tries failed ones again.
+    map.on('error', ({error, sourceId}) => sourceId === 'base' || console.error(error));
+
+    return map;
+};
+
+/** Shows a scene, and keeps up with changes to it. Nothing here is the only copy: the app can start another page with the same scene at any time. */
+export const createView = ({scene, people: firstPeople, camera: restored}, send) => {
+    const palette = MAP_PALETTES[scene.theme];
+    const people = new Map(firstPeople.map((person) => [person.membershipId, person]));
+
+    Object.entries(palette).forEach(([name, color]) => document.body.style.setProperty(`--${name}`, color));
+
+    const map = openMap(scene, people, restored);
+    const crowdZoom = () => Math.min(SINGLY_FROM_ZOOM, Math.floor(map.getZoom()));
+    let drawnZoom = null;
+
+    const drawPeople = () => {
+        drawnZoom = crowdZoom();
+
+        return drawCrowd([...people.values()], scene, drawnZoom);
+    };
+
+    const painters = {features: drawFeatures, zones: drawZones, objectives: drawObjectives, me: drawMe, people: drawPeople, grid: () => []};
+    const dataOf = (source) => collection(painters[source](scene, palette));
+    const redraw = (source) => map.getSource(source)?.setData(dataOf(source));
+    const style = buildStyle({palette, base: BASE_SOURCE, dataOf});
+
+    paintImagesOnDemand(map, palette);
+    map.setStyle(style, {validate: false});
+
+    const camera = createCamera(map, scene, people, {restored, send});
+    const furniture = createFurniture(map, scene);
+    const grid = createGrid(map);
+    const drawing = createDrawing(map, palette, (geometry, finished) => send('drawing', {geometry, finished}));
+
+    const showLayers = () => {
+        style.layers
+            .filter(({metadata}) => metadata?.toggle)
+            .forEach(({id, metadata}) => map.setLayoutProperty(id, 'visibility', scene.layers[metadata.toggle] ? 'visible' : 'none'));
+        grid.show(scene.layers.grid);
+    };
+
+    const follow = () => scene.follow && scene.me && camera.show(scene.me, FOLLOW_ZOOM);
+
+    const revealMovedObjectives = ({objectives: before = []}) => {
+        const isNewPlace = ({lat, lng}) => !before.some((old) => old.lat === lat && old.lng === lng);
+
+        return scene.fit === 'objectives' && scene.objectives.filter(isNewPlace).some((place) => !map.getBounds().contains(place)) && camera.goHome(true);
+    };
+
+    // What to do when one of these parts of the scene changes.
+    const reactions = [
+        [['features', 'layers', 'factionColors'], () => redraw('features')],
+        [['boxes', 'previewFeatures'], () => redraw('zones')],
+        [['objectives'], () => redraw('objectives')],
+        [['me'], () => redraw('me')],
+        [['factionColors', 'orgaColor', 'selectedId'], () => redraw('people')],
+        [['layers'], showLayers],
+        [['coverage', 'texts', 'coveredHeight'], furniture.refresh],
+        [['drawing'], () => drawing.set(scene.drawing)],
+        [['features', 'objectives', 'me', 'coverage'], camera.reconsider],
+        [['fit'], () => Array.isArray(scene.fit) && camera.goHome(false)],
+        [['objectives'], revealMovedObjectives],
+        [['me', 'follow'], follow],
+        [['selectedId', 'coveredHeight'], () => people.has(scene.selectedId) && !map.isMoving() && camera.uncover(people.get(scene.selectedId))],
+    ];
+
+    const moveObjective = (id, place) => {
+        scene.objectives = scene.objectives.map((objective) => (objective.id === id ? {...objective, ...place} : objective));
+        redraw('objectives');
+    };
+
+    const ready = map.once('style.load').then(() => {
+        showLayers();
+        drawing.set(scene.drawing);
+        watchTaps(map, scene, send);
+        watchObjectiveDrags(map, scene, {onMove: moveObjective, onDrop: (id, place) => send('objectiveMoved', {id, ...place})});
+        map.on('zoom', () => crowdZoom() !== drawnZoom && redraw('people'));
+    });
+
+    furniture.refresh();
+
+    const commands = {
+        scene: (changes) => {
+            const before = {...scene};
+
+            Object.assign(scene, changes);
+            reactions.filter(([keys]) => keys.some((key) => key in changes)).forEach(([, react]) => react(before));
+        },
+        people: ({changed, removed}) => {
+            changed.forEach((person) => people.set(person.membershipId, person));
+            removed.forEach((membershipId) => people.delete(membershipId));
+            redraw('people');
+            camera.reconsider();
+        },
+        reloadTiles: () => map.refreshTiles('base'),
+        goHome: () => camera.goHome(true),
+        show: (place) => camera.show(place, SINGLY_FROM_ZOOM + 0.5),
+    };
+
+    return {map, ready, commands};
+};
