@@ -19,6 +19,7 @@ export const LIMITS = {
     missions: 2000,
     layerFeatures: 20000,
     objectives: 50,
+    tokens: 500,
     points: 10000,
     missionNumber: 999999,
     radiusM: 5000,

@@ -12,6 +12,7 @@ import {sendProblem} from './http/errors.js';
 import {OPENAPI_OPTIONS} from './http/openapi.js';
 import {addSecurityHeaders} from './http/securityHeaders.js';
 import {createLog} from './log.js';
+import {createPhotoStore} from './photoStore.js';
 import {attachRealtime} from './realtime/index.js';
 import health from './routes/health.js';
 import {createAttemptLimiter} from './services/attempts.js';
@@ -92,7 +93,7 @@ export const buildServer = async ({settings, clock = {now: () => Date.now()}}) =
 
         cleanups.push(() => db.destroy());
 
-        const context = {db, clock, settings, log, changes: createChanges(log), attempts: createAttemptLimiter(clock)};
+        const context = {db, clock, settings, log, changes: createChanges(log), attempts: createAttemptLimiter(clock), photos: createPhotoStore(settings)};
         const app = await buildApp(context);
 
         cleanups.push(() => app.close());

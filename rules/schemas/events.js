@@ -6,17 +6,18 @@ import {callsign, color, email, id, name, time} from './fields.js';
 
 const eventFields = {name, gameType: v.picklist(GAME_TYPES), startsAt: time, endsAt: time};
 
-export const NewEvent = v.pipe(
-    v.object({id: v.optional(id), ...eventFields, orgaColor: v.optional(color)}),
-    v.forward(
-        v.partialCheck(
-            [['startsAt'], ['endsAt']],
-            ({startsAt, endsAt}) => endsAt > startsAt,
-            says({en: 'must be after the start', de: 'muss nach dem Beginn liegen'}),
-        ),
-        ['endsAt'],
+const endsAfterStart = v.forward(
+    v.partialCheck(
+        [['startsAt'], ['endsAt']],
+        ({startsAt, endsAt}) => endsAt > startsAt,
+        says({en: 'must be after the start', de: 'muss nach dem Beginn liegen'}),
     ),
+    ['endsAt'],
 );
+
+export const NewEvent = v.pipe(v.object({id: v.optional(id), ...eventFields, orgaColor: v.optional(color)}), endsAfterStart);
+
+export const EventCopy = v.pipe(v.object({id: v.optional(id), name, startsAt: time, endsAt: time}), endsAfterStart);
 
 export const EventChange = v.partial(v.object({...eventFields, state: v.picklist(EVENT_STATES), orgaColor: color}));
 
@@ -32,7 +33,7 @@ const memberFields = {
     callsign: v.optional(callsign),
 };
 
-const factionWhereNeeded = v.forward(
+export const factionWhereNeeded = v.forward(
     v.partialCheck(
         [['role'], ['factionId']],
         (member) => isStaff(member) || Boolean(member.factionId),

@@ -31,9 +31,16 @@ export const color = v.pipe(
     v.trim(),
     v.regex(/^#[0-9a-fA-F]{6}$/, says({en: 'must be a colour such as #d32f2f', de: 'muss eine Farbe wie #d32f2f sein'})),
 );
+export const idParams = v.object({id});
 export const lat = between(-90, 90);
 export const lng = between(-180, 180);
 export const accuracyM = between(0, 1000000);
+
+/** A code as a person types it: in any case, with spaces or dashes, and with the letters that look like 0 and 1. */
+export const typedCode = v.pipe(
+    requiredText(100),
+    v.transform((code) => code.toUpperCase().replace(/[\s-]/g, '').replace(/O/g, '0').replace(/[IL]/g, '1')),
+);
 
 export const time = v.pipe(
     v.string(),

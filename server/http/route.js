@@ -8,3 +8,6 @@ export const route = (summary, {body, query, params, consumes, produces, access 
     schema: {summary, ...(body && {body}), ...(query && {querystring: query}), ...(params && {params})},
     config: {access, status, consumes, produces, ...config},
 });
+
+/** A route's `config` that caps all requests from one address. A whole event may share that address, so caps are high. */
+export const perMinute = (max) => ({rateLimit: {max, timeWindow: 60 * 1000}});

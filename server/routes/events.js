@@ -1,6 +1,7 @@
-import {EventChange, NewEvent} from '../../rules/schemas/events.js';
+import {EventChange, EventCopy, NewEvent} from '../../rules/schemas/events.js';
 import {route} from '../http/route.js';
-import {createEvent, deleteEvent, getEvent, listEvents, updateEvent} from '../services/events.js';
+import {copyEvent} from '../services/eventCopy.js';
+import {createEvent, deleteEvent, getEvent, getSnapshot, listEvents, updateEvent} from '../services/events.js';
 
 export default async (app, {context}) => {
     app.get('/events', route("The user's events"), ({actor}) => listEvents(context, actor));
@@ -8,6 +9,12 @@ export default async (app, {context}) => {
     app.post('/events', route('Create a draft event', {body: NewEvent, status: 201}), ({actor, body}) => createEvent(context, actor, body));
 
     app.get('/events/:id', route('One event'), ({actor, params}) => getEvent(context, actor, params.id));
+
+    app.get('/events/:id/snapshot', route('An event with its factions and missions'), ({actor, params}) => getSnapshot(context, actor, params.id));
+
+    app.post('/events/:id/copy', route('Copy factions, layers and missions into a new draft', {body: EventCopy, status: 201}), ({actor, params, body}) =>
+        copyEvent(context, actor, params.id, body),
+    );
 
     app.patch('/events/:id', route('Edit, start, end or reopen an event', {body: EventChange}), ({actor, params, body}) =>
         updateEvent(context, actor, params.id, body),

@@ -1,8 +1,10 @@
 import {LRUCache} from 'lru-cache';
+import {codeProblems} from '../../rules/problems/codes.js';
 import {generalProblems as problems} from '../../rules/problems/general.js';
 import {MINUTE_MS} from './time.js';
 
 const WINDOW_MS = 15 * MINUTE_MS;
+const WRONG_CODES = 100;
 
 /** Counts attempts by key, such as an account and an address, so that people who share an address do not lock each other out. */
 export const createAttemptLimiter = (clock) => {
@@ -33,4 +35,11 @@ export const createAttemptLimiter = (clock) => {
     };
 
     return {count, guess};
+};
+
+/** The refusal for a wrong code. Only wrong codes are throttled, so a right one works however much others on that address have guessed. */
+export const refuseCode = ({attempts}, ...guesser) => {
+    attempts.count(['code', ...guesser], WRONG_CODES);
+
+    return codeProblems.invalidCode();
 };

@@ -3,7 +3,9 @@ import {NewEvent} from '../../rules/schemas/events.js';
 import {DEFAULT_ORGA_COLOR} from '../../rules/terms.js';
 import {parse} from '../../rules/validation.js';
 import {deleteRows, findRows, updateRows} from '../database/queries.js';
+import {factionsFor} from './factions.js';
 import {enrol} from './members.js';
+import {missionsFor} from './missionViews.js';
 import {insertNew, readInEvent, writeInEvent, writeIntoEvent} from './scope.js';
 import {eventFor} from './views.js';
 
@@ -25,6 +27,12 @@ export const getEvent = async (context, actor, eventId) => {
     const {event, membership} = await readInEvent(context, actor, {eventId});
 
     return eventFor(membership, event);
+};
+
+export const getSnapshot = async (context, actor, eventId) => {
+    const {event, membership} = await readInEvent(context, actor, {eventId});
+
+    return {event: eventFor(membership, event), factions: await factionsFor(context.db, membership), missions: await missionsFor(context.db, membership)};
 };
 
 /** A draft with the acting user as its owner and game master. */

@@ -53,7 +53,7 @@ export const enrol = async (scope, user, fields) => {
     const factionId = await factionOfRole(scope, fields);
 
     if (user && (await findRow(trx, 'memberships', {eventId: event.id, userId: user.id}))) {
-        throw problems.alreadyMember({field: 'email'});
+        throw problems.alreadyMember();
     }
     if (fields.role === 'player' && (await countRows(trx, 'memberships', {eventId: event.id})) >= LIMITS.members) {
         throw problems.eventFull();

@@ -84,6 +84,7 @@ const TABLES = {
         missionId: partOf('missions'),
         eventId: partOf('events'),
         revision: INTEGER,
+        step: INTEGER,
         kind: TEXT,
         status: OPTIONAL_TEXT,
         fields: OPTIONAL_TEXT,
@@ -127,6 +128,7 @@ const TABLES = {
         verificationId: OPTIONAL_TEXT,
         checkpointId: link('checkpoints', 'set null'),
         userId: link('users', 'set null'),
+        digest: TEXT,
         attached: COUNTER,
         createdAt: TEXT,
     },
@@ -154,7 +156,7 @@ const TABLES = {
 const UNIQUE_INDEXES = [
     ['memberships', 'eventId', 'userId'],
     ['missions', 'eventId', 'number'],
-    ['missionLog', 'missionId', 'revision'],
+    ['missionLog', 'missionId', 'revision', 'step'],
     ['photos', 'verificationId'],
     ['idempotencyKeys', 'userId', 'key'],
 ];

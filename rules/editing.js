@@ -1,0 +1,47 @@
+// What may still be edited at each stage of a mission.
+
+import {missionProblems as problems} from './problems/missions.js';
+
+const EDITABLE_FIELDS = ['number', 'title', 'factionId', 'points', 'briefing', 'objectives'];
+const PLACEMENT = ['lat', 'lng', 'radiusM'];
+const OBJECTIVE_FIELDS = ['id', 'label', 'requiresCheck', ...PLACEMENT];
+
+const differIn = (fields, one, other) => fields.some((field) => one[field] !== other[field]);
+
+const objectivesDiffer = (before, after) =>
+    before.length !== after.length || before.some((objective, index) => differIn(OBJECTIVE_FIELDS, objective, after[index]));
+
+export const changedFields = (before, after) =>
+    EDITABLE_FIELDS.filter((field) => (field === 'objectives' ? objectivesDiffer(before.objectives, after.objectives) : before[field] !== after[field]));
+
+/** From verification on, the checkpoints exist, and so the set of objectives is fixed. */
+export const hasFixedObjectives = ({status}) => status === 'inVerification' || status === 'verified';
+
+const findRefusedCorrection = (before, after, reason) => {
+    const pairs = before.objectives.map((old) => [old, after.objectives.find(({id}) => id === old.id)]);
+
+    if (before.objectives.length !== after.objectives.length || pairs.some(([old, edited]) => edited?.requiresCheck !== old.requiresCheck)) {
+        return problems.objectivesFixed;
+    }
+
+    const moved = pairs.filter(([old, edited]) => differIn(PLACEMENT, old, edited));
+    const isOpen = ({id}) => before.checkpoints.some(({objectiveId, state}) => objectiveId === id && state === 'open');
+
+    if (moved.some(([old, edited]) => !isOpen(old) || edited.radiusM < old.radiusM)) {
+        return problems.objectivesFixed;
+    }
+
+    return !reason && (moved.length > 0 || before.points !== after.points) ? problems.correctionNeedsReason : null;
+};
+
+/** The Problem that stands against turning one version of a mission into another, if any. */
+export const findRefusedEdit = (before, after, reason) => {
+    if (before.status === 'released') {
+        return problems.missionFinal(before);
+    }
+    if (before.status !== 'planned' && before.factionId !== after.factionId) {
+        return problems.factionFixed(before);
+    }
+
+    return hasFixedObjectives(before) ? findRefusedCorrection(before, after, reason)?.(before) : undefined;
+};

@@ -1,0 +1,15 @@
+import {LIMITS} from '../terms.js';
+import {defineProblems} from './problem.js';
+
+export const codeProblems = defineProblems({
+    invalidCode: {
+        status: 404,
+        en: () => 'This code is unknown or no longer valid. Check it, or ask for a new one.',
+        de: () => 'Dieser Code ist unbekannt oder nicht mehr gültig. Prüfe ihn oder lass dir einen neuen geben.',
+    },
+    tooManyTokens: {
+        status: 409,
+        en: () => `A mission can have at most ${LIMITS.tokens} QR tokens. One token serves any number of players.`,
+        de: () => `Eine Mission kann höchstens ${LIMITS.tokens} QR-Token haben. Ein Token reicht für beliebig viele Spieler.`,
+    },
+});

@@ -1,0 +1,40 @@
+import {Join, NewInvite, NewToken, Redemption, TypedCode} from '../../rules/schemas/codes.js';
+import {bearerToken} from '../http/api.js';
+import {perMinute, route} from '../http/route.js';
+import {createInvite, redeemInvite} from '../services/invites.js';
+import {joinFaction, listJoinCodes, removeJoinedPlayers, replaceJoinCode} from '../services/joinCodes.js';
+import {issueToken, listTokens, redeemToken, revokeToken} from '../services/qrTokens.js';
+
+export default async (app, {context}) => {
+    const forPlayers = {access: 'public', config: perMinute(context.settings.joinsPerMinute)};
+
+    app.get('/missions/:id/tokens', route("A mission's QR tokens"), ({actor, params}) => listTokens(context, actor, params.id));
+
+    app.post('/missions/:id/tokens', route('Issue a QR token', {body: NewToken, status: 201}), ({actor, params, body}) =>
+        issueToken(context, actor, params.id, body),
+    );
+
+    app.delete('/tokens/:id', route('Revoke a QR token', {status: 204}), ({actor, params}) => revokeToken(context, actor, params.id));
+
+    app.post('/player/redeem', route('Read the order behind a QR token', {...forPlayers, body: Redemption}), ({ip, body}) => redeemToken(context, ip, body));
+
+    app.get('/factions/:id/join-codes', route("A faction's join codes, the active one first"), ({actor, params}) => listJoinCodes(context, actor, params.id));
+
+    app.post('/factions/:id/join-codes', route("Replace a faction's join code", {status: 201}), ({actor, params}) =>
+        replaceJoinCode(context, actor, params.id),
+    );
+
+    app.delete('/join-codes/:id/members', route('Remove everyone who joined with a code', {status: 204}), ({actor, params}) =>
+        removeJoinedPlayers(context, actor, params.id),
+    );
+
+    app.post('/player/join', route('Join a faction without an account', {...forPlayers, body: Join, status: 201}), ({ip, headers, body}) =>
+        joinFaction(context, ip, {...body, token: body.token ?? bearerToken(headers)}),
+    );
+
+    app.post('/events/:id/invites', route('Make a single-use invite code', {body: NewInvite, status: 201}), ({actor, params, body}) =>
+        createInvite(context, actor, params.id, body),
+    );
+
+    app.post('/invites/redeem', route('Enter an event with an invite code', {body: TypedCode}), ({actor, body}) => redeemInvite(context, actor, body));
+};

@@ -1,0 +1,123 @@
+import {measureRange, OUT_OF_RANGE} from '../../rules/checks.js';
+import {checkProblems as problems} from '../../rules/problems/checks.js';
+import {generalProblems} from '../../rules/problems/general.js';
+import {countRows, findRow, updateRows} from '../database/queries.js';
+import {reviseMission} from './missions.js';
+import {DELETED_USER, loadMissions, missionTarget} from './missionViews.js';
+import {insertNew, readInEvent, writeInEvent} from './scope.js';
+import {requireNotCalledOff} from './transitions.js';
+
+const FIX_FIELDS = ['lat', 'lng', 'accuracyM'];
+
+export const checkpointTarget = (id) => ({table: 'checkpoints', id, kind: 'checks', action: 'check', afterEnd: true});
+
+/** Whether a stored check or photo is an earlier try of the one being sent. */
+export const isOwnAttempt = (row, {membership, record}) => row.userId === membership.userId && row.checkpointId === record.id;
+
+const loadChecks = async (db, where) => {
+    const rows = await db
+        .selectFrom('verifications')
+        .selectAll()
+        .select((eb) => eb.selectFrom('photos').select('photos.id').whereRef('verificationId', '=', 'verifications.id').where('attached', '=', 1).as('photoId'))
+        .where((eb) => eb.and(where))
+        .orderBy('capturedAt')
+        .orderBy('receivedAt')
+        .execute();
+
+    return rows.map(({photoId, eventId, ...check}) => ({
+        ...check,
+        byName: check.byName ?? DELETED_USER,
+        late: Boolean(check.late),
+        photoPath: null,
+        photoUrl: photoId && `/api/v1/verifications/${check.id}/photo`,
+        syncState: 'sent',
+    }));
+};
+
+export const listChecks = async (context, actor, missionId) =>
+    loadChecks(context.db, {missionId: (await readInEvent(context, actor, missionTarget(missionId, {kind: 'checks'}))).record.id});
+
+export const listOpenCheckpoints = async (context, actor, eventId) => {
+    const {event} = await readInEvent(context, actor, {eventId, kind: 'checks'});
+    const missions = await loadMissions(context.db, {eventId: event.id, status: 'inVerification'});
+
+    return missions
+        .filter(({calledOff}) => !calledOff)
+        .flatMap(({number, title, objectives, checkpoints}) =>
+            checkpoints
+                .filter(({state}) => state === 'open')
+                .map((checkpoint) => ({
+                    ...checkpoint,
+                    missionNumber: number,
+                    missionTitle: title,
+                    objective: objectives.find(({id}) => id === checkpoint.objectiveId),
+                })),
+        );
+};
+
+/** The result as the server finds it, whatever the device said. */
+const judge = (objective, {lat = null, lng = null, accuracyM = null, result, note}) => {
+    const fix = {lat, lng, accuracyM};
+    const missing = FIX_FIELDS.find((field) => fix[field] === null);
+
+    if (missing && result === 'pass') {
+        throw problems.passNeedsFix({field: missing});
+    }
+
+    const range = lat === null || lng === null ? null : measureRange(objective, fix);
+    const verdict = result === 'pass' && !range.inRange ? {result: 'fail', note: OUT_OF_RANGE, remark: note || null} : {result, note, remark: null};
+
+    return {...fix, distanceM: range?.distanceM ?? null, ...verdict};
+};
+
+const applyCheck = async (scope, mission, check) => {
+    const {trx, now, record} = scope;
+    const outcome = check.result === 'pass' ? {state: 'passed', verifiedBy: check.userId, verifiedAt: now} : {lastFailureId: check.id};
+
+    await updateRows(trx, 'checkpoints', {id: record.id}, outcome);
+
+    const isVerified = (await countRows(trx, 'checkpoints', {missionId: mission.id, state: 'open'})) === 0;
+
+    await reviseMission(scope, mission, isVerified ? {status: 'verified'} : {}, isVerified ? [{kind: 'status', status: 'verified'}] : []);
+};
+
+const storeCheck = async (scope, id, fields) => {
+    const {trx, now, event, membership, record} = scope;
+    const mission = await findRow(trx, 'missions', {id: record.missionId});
+    const objective = JSON.parse(mission.objectives).find((each) => each.id === record.objectiveId);
+    const attempt = {checkpointId: record.id, userId: membership.userId};
+
+    if (record.state === 'passed') {
+        throw problems.alreadyPassed({label: objective.label, number: mission.number});
+    }
+    requireNotCalledOff(mission);
+
+    const check = await insertNew(trx, 'verifications', {
+        id,
+        eventId: event.id,
+        missionId: mission.id,
+        ...attempt,
+        byName: membership.callsign,
+        ...judge(objective, fields),
+        late: event.state === 'ended' ? 1 : 0,
+        capturedAt: fields.capturedAt,
+        receivedAt: now,
+    });
+
+    await updateRows(trx, 'photos', {verificationId: id, ...attempt}, {attached: 1});
+    await applyCheck(scope, mission, check);
+};
+
+export const submitCheck = (context, actor, id, fields) =>
+    writeInEvent(context, actor, checkpointTarget(fields.checkpointId), async (scope) => {
+        // Looked up before any other rule, so that a resend after a lost reply gets the first result.
+        const earlier = await findRow(scope.trx, 'verifications', {id});
+
+        if (!earlier) {
+            await storeCheck(scope, id, fields);
+        } else if (!isOwnAttempt(earlier, scope)) {
+            throw generalProblems.idTaken();
+        }
+
+        return (await loadChecks(scope.trx, {id}))[0];
+    });

@@ -1,0 +1,169 @@
+import {randomUUID} from 'node:crypto';
+import {sees, seesMission} from '../../rules/access.js';
+import {changedFields, findRefusedEdit} from '../../rules/editing.js';
+import {generalProblems} from '../../rules/problems/general.js';
+import {missionProblems as problems} from '../../rules/problems/missions.js';
+import {LIMITS} from '../../rules/terms.js';
+import {canDelete, computeScores} from '../../rules/workflow.js';
+import {countRows, deleteRows, findRow, insertRows, updateRows} from '../database/queries.js';
+import {loadFactions, requireFaction} from './factions.js';
+import {answerWithMission, loadMission, missionFor, missionsFor, missionTarget} from './missionViews.js';
+import {readInEvent, writeInEvent} from './scope.js';
+
+const withIds = (objectives) =>
+    objectives.map(({id = randomUUID(), label, lat, lng, radiusM, requiresCheck}) => ({id, label, lat, lng, radiusM, requiresCheck}));
+
+const columnsOf = ({number, title, factionId, points, briefing, objectives}) => ({
+    number,
+    title,
+    factionId,
+    points,
+    briefing,
+    objectives: JSON.stringify(withIds(objectives)),
+});
+
+const logRow = ({now, event, membership}, {id, revision}, entry, step = 0) => ({
+    missionId: id,
+    eventId: event.id,
+    revision,
+    step,
+    byUserId: membership.userId,
+    byName: membership.callsign,
+    at: now,
+    ...entry,
+});
+
+/** Stores the next revision of a mission, with its entries for the history. */
+const saveRevision = async (scope, mission, columns, entries) => {
+    const revision = mission.revision + 1;
+
+    await updateRows(scope.trx, 'missions', {id: mission.id}, {...columns, revision, updatedAt: scope.now});
+    await insertRows(
+        scope.trx,
+        'missionLog',
+        entries.map((entry, step) => logRow(scope, {id: mission.id, revision}, entry, step)),
+    );
+};
+
+export const reviseMission = async (scope, mission, columns, entries = []) => {
+    await saveRevision(scope, mission, columns, entries);
+    scope.publish({type: 'mission', missionId: mission.id});
+};
+
+/** Stores planned missions. The caller has checked their numbers and factions, and publishes the change. */
+export const insertMissions = async (scope, missions) => {
+    const {trx, now, event} = scope;
+    const rows = missions.map(({id = randomUUID(), ...fields}) => ({
+        id,
+        eventId: event.id,
+        ...columnsOf(fields),
+        status: 'planned',
+        revision: 1,
+        updatedAt: now,
+    }));
+
+    if ((await countRows(trx, 'missions', {eventId: event.id})) + rows.length > LIMITS.missions) {
+        throw problems.tooManyMissions();
+    }
+    await insertRows(trx, 'missions', rows);
+    await insertRows(
+        trx,
+        'missionLog',
+        rows.map((row) => logRow(scope, row, {kind: 'status', status: 'planned'})),
+    );
+
+    return rows;
+};
+
+const saveEdit = async (scope, mission, fields, entries) => {
+    await saveRevision(scope, mission, {...columnsOf(fields), editedInRevision: mission.revision + 1, openedAt: null}, entries);
+    if (fields.factionId !== mission.factionId) {
+        // Codes that were printed for one faction must not open another's order.
+        await updateRows(scope.trx, 'qrTokens', {missionId: mission.id}, {revoked: 1});
+    }
+};
+
+/** Gives a planned mission new fields. The caller has checked them, and publishes the change. */
+export const replacePlannedMission = (scope, mission, fields) => saveEdit(scope, mission, fields, []);
+
+const requireOwnPlace = async (scope, {id, number, factionId}) => {
+    const holder = await findRow(scope.trx, 'missions', {eventId: scope.event.id, number});
+
+    await requireFaction(scope, factionId);
+    if (holder && holder.id !== id) {
+        throw problems.duplicateNumber({number});
+    }
+};
+
+export const listMissions = async (context, actor, eventId) =>
+    missionsFor(context.db, (await readInEvent(context, actor, {eventId, kind: 'missions'})).membership);
+
+export const getMission = async (context, actor, id) => {
+    const {membership, record} = await readInEvent(context, actor, missionTarget(id));
+    const mission = await loadMission(context.db, record.id);
+
+    if (!mission || !seesMission(membership, mission)) {
+        throw generalProblems.notFound();
+    }
+
+    return missionFor(membership, mission);
+};
+
+export const createMission = (context, actor, eventId, fields) =>
+    writeInEvent(context, actor, {eventId, action: 'manageMissions'}, async (scope) => {
+        if (fields.id && (await findRow(scope.trx, 'missions', {id: fields.id}))) {
+            throw generalProblems.idTaken();
+        }
+        await requireOwnPlace(scope, fields);
+
+        const [{id}] = await insertMissions(scope, [fields]);
+
+        scope.publish({type: 'mission', missionId: id});
+
+        return answerWithMission(scope, id);
+    });
+
+export const updateMission = (context, actor, id, {revision, reason, ...change}) =>
+    writeInEvent(context, actor, missionTarget(id, {action: 'manageMissions'}), async (scope) => {
+        const {trx, record, publish} = scope;
+
+        // Only another edit conflicts. An answer or a check in between leaves the text as the editor saw it.
+        if (revision < record.editedInRevision || revision > record.revision) {
+            throw problems.editConflict();
+        }
+
+        const before = await loadMission(trx, record.id);
+        const after = {...before, ...change, objectives: withIds(change.objectives ?? before.objectives)};
+        const refusal = findRefusedEdit(before, after, reason);
+        const fields = changedFields(before, after);
+
+        if (refusal) {
+            throw refusal;
+        }
+        if (fields.length > 0) {
+            // The faction will read the history, so work on the script before the offer leaves no trace.
+            const entries = record.status === 'planned' ? [] : [{kind: 'edited', fields: JSON.stringify(fields), reason: reason || null}];
+
+            await requireOwnPlace(scope, after);
+            await saveEdit(scope, record, after, entries);
+            publish({type: 'mission', missionId: record.id});
+        }
+
+        return answerWithMission(scope, record.id);
+    });
+
+export const deleteMission = (context, actor, id) =>
+    writeInEvent(context, actor, missionTarget(id, {action: 'manageMissions'}), async ({trx, record, publish}) => {
+        if (!canDelete(record)) {
+            throw problems.cannotDelete(record);
+        }
+        await deleteRows(trx, 'missions', {id: record.id});
+        publish({type: 'mission', missionId: record.id, removed: true});
+    });
+
+export const getScores = async (context, actor, eventId) => {
+    const {event, membership} = await readInEvent(context, actor, {eventId, kind: 'scores'});
+    const factions = (await loadFactions(context.db, event.id)).filter(({id}) => sees(membership, 'scores', id));
+
+    return computeScores(factions, await context.db.selectFrom('missions').select(['factionId', 'status', 'points']).where('eventId', '=', event.id).execute());
+};
