@@ -7,6 +7,7 @@ import {files} from './files';
 import {host} from './host';
 import {keychain} from './keychain';
 import {createLocation} from './location';
+import {MapFrame} from './MapFrame';
 import {createNetwork} from './network';
 import {signIn} from './signIn';
 import {createStorage} from './storage';
@@ -22,6 +23,7 @@ export const createDevice = () => ({
     documents,
     files,
     keychain,
+    MapFrame,
     signIn,
     location: createLocation(),
     network: createNetwork(),

@@ -5,6 +5,7 @@ import {openAccount} from './account';
 import {createApi} from './api';
 import {createClock} from './clock';
 import {createConnection} from './connection';
+import {createMapBridge} from './mapBridge';
 import {createPositionFeed} from './positionFeed';
 import {createLocalPushChannel} from './PushChannel';
 import {createRealtime} from './realtime';
@@ -59,6 +60,7 @@ export const createServices = ({device, clock: timeSource, openSocket}) => {
     services.positions = createPositionFeed(services);
     services.regions = createRegions(services);
     services.tiles = createTileSource(services);
+    services.openMap = (options) => createMapBridge({...services, appState: device.appState, ...options});
 
     /** Ends what the other services hold or do for the user who is leaving. */
     services.releaseUser = () =>
