@@ -1,0 +1,75 @@
+import {existsSync} from 'node:fs';
+import {delimiter, join} from 'node:path';
+import {chromium} from 'playwright-core';
+import {PASSWORD} from './client.js';
+
+export const PHONE = {width: 390, height: 844};
+
+const WAIT_MS = 45000;
+
+// The map needs WebGL, which a machine without a graphics card renders in software.
+const FLAGS = ['--use-angle=swiftshader', '--enable-unsafe-swiftshader', '--disable-quic'];
+
+const findChromium = () => {
+    const onPath = process.env.PATH.split(delimiter).flatMap((folder) => ['chromium', 'chromium-browser', 'google-chrome'].map((name) => join(folder, name)));
+    const found = process.env.CHROMIUM ?? onPath.find((path) => existsSync(path));
+
+    if (!found) {
+        throw new Error('Chromium is not on the PATH. Install it, or set CHROMIUM to its executable.');
+    }
+
+    return found;
+};
+
+export const launchBrowser = (args = []) => chromium.launch({executablePath: findChromium(), args: [...FLAGS, ...args]});
+
+/** A phone-sized page in a context of its own. Other options go to Playwright's newContext. `page.errors` collects uncaught errors. */
+export const openPage = async (browser, url, {theme = 'light', language = 'en', ...options} = {}) => {
+    const context = await browser.newContext({
+        viewport: PHONE,
+        colorScheme: theme,
+        locale: language === 'de' ? 'de-DE' : 'en-GB',
+        timezoneId: 'Europe/Berlin',
+        serviceWorkers: 'block',
+        ...options,
+    });
+    const page = await context.newPage();
+
+    context.setDefaultTimeout(WAIT_MS);
+    page.errors = [];
+    page.on('pageerror', (error) => page.errors.push(error.message));
+    await page.goto(url);
+
+    return page;
+};
+
+/** Taps the visible control with this accessible name (the whole text, or a pattern). The newest wins, which is a dialog's. */
+export const tap = (page, name, role = 'button') => page.getByRole(role, {name, exact: true}).filter({visible: true}).last().click();
+
+export const type = (page, label, text) => page.getByLabel(label, {exact: true}).filter({visible: true}).last().fill(text);
+
+/** Waits until the text (whole, or a pattern) is on screen. */
+export const see = (page, text) => page.getByText(text, {exact: true}).filter({visible: true}).first().waitFor();
+
+export const seeNo = (page, text) => page.getByText(text, {exact: true}).filter({visible: true}).first().waitFor({state: 'detached'});
+
+export const signIn = async (page, {user}) => {
+    await page.locator('input[autocomplete=email]').fill(user.email);
+    await page.locator('input[type=password]').fill(PASSWORD);
+    await page.keyboard.press('Enter');
+    await page.getByRole('heading', {name: 'Events', exact: true}).waitFor();
+};
+
+/** The app, signed in `as` a client of the server, and inside `event` if one is given. */
+export const openApp = async (browser, server, {as, event, ...options} = {}) => {
+    const page = await openPage(browser, server.url, options);
+
+    if (as) {
+        await signIn(page, as);
+    }
+    if (event) {
+        await page.getByRole('button', {name: event.name}).click();
+    }
+
+    return page;
+};
