@@ -4,6 +4,7 @@ import {Navigator} from './src/components/Navigator/Navigator';
 import {ServicesContext} from './src/contexts/ServicesContext';
 import {createDevice} from './src/device';
 import {createServices} from './src/lib/services';
+import {followLocation} from './src/reducers/location';
 import {startApp} from './src/reducers/start';
 import {createStore} from './src/reducers/store';
 
@@ -11,7 +12,14 @@ import {createStore} from './src/reducers/store';
 export const createApp = ({device, clock, openSocket}) => {
     const services = createServices({device, clock, openSocket});
     const store = createStore(services);
-    const stop = store.dispatch(startApp());
+    const stopLocation = store.dispatch(followLocation(store.subscribe));
+    const stopApp = store.dispatch(startApp());
+
+    const stop = () => {
+        stopLocation();
+
+        return stopApp();
+    };
 
     const Root = () => (
         <Provider store={store}>

@@ -58,6 +58,7 @@ export const createFakeLocation = (now) => {
             return () => watchers.delete(watcher);
         },
         background: {
+            isRunning: async () => onBackgroundFix !== null,
             start: async (options, onFix) => {
                 location.reads += 1;
 

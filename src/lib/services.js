@@ -6,6 +6,7 @@ import {createApi} from './api';
 import {createClock} from './clock';
 import {createConnection} from './connection';
 import {createMapBridge} from './mapBridge';
+import {createLocationSharing} from './locationSharing';
 import {createPositionFeed} from './positionFeed';
 import {createLocalPushChannel} from './PushChannel';
 import {createRealtime} from './realtime';
@@ -57,6 +58,7 @@ export const createServices = ({device, clock: timeSource, openSocket}) => {
         },
     };
 
+    services.location = createLocationSharing(services);
     services.positions = createPositionFeed(services);
     services.regions = createRegions(services);
     services.tiles = createTileSource(services);

@@ -1,1 +1,138 @@
-export const VerifyScreen = () => null;
+import {useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+import {measureRange} from '../../../rules/checks';
+import {LIMITS} from '../../../rules/terms';
+import {useFormat} from '../../hooks/useFormat';
+import {useLeaveGuard} from '../../hooks/useLeaveGuard';
+import {useTheme} from '../../hooks/useTheme';
+import {useToast} from '../../hooks/useToast';
+import {fixForCheck, recordCheck} from '../../reducers/checks';
+import {selectFactions, selectOpenCheckpoints} from '../../reducers/selectors';
+import {Button} from '../Button/Button';
+import {CheckTarget} from '../CheckTarget/CheckTarget';
+import {Confirm} from '../Confirm/Confirm';
+import {EmptyState} from '../EmptyState/EmptyState';
+import {Notice} from '../Notice/Notice';
+import {PhotoField} from '../PhotoField/PhotoField';
+import {Screen} from '../Screen/Screen';
+import {Section} from '../Section/Section';
+import {TextField} from '../TextField/TextField';
+
+export const VerifyScreen = ({route, navigation}) => {
+    const {eventId, checkpointId} = route.params;
+    const {t} = useTranslation('verification');
+    const {sheet} = useTheme();
+    const format = useFormat();
+    const dispatch = useDispatch();
+    const toast = useToast();
+    const open = useSelector((state) => selectOpenCheckpoints(state, eventId).find(({id}) => id === checkpointId));
+    const factions = useSelector((state) => selectFactions(state, eventId));
+    const [note, setNote] = useState('');
+    const [photo, setPhoto] = useState(null);
+    // `{result, checkpoint}` from the tap until the screen is left. The checkpoint is kept, since queuing the check hides it.
+    const [attempt, setAttempt] = useState(null);
+    const [farFix, setFarFix] = useState(null);
+    const [problem, setProblem] = useState(null);
+    const guard = useLeaveGuard(Boolean(note.trim() || photo));
+    // State alone would let a double tap through before the next render.
+    const underWay = useRef(false);
+    const checkpoint = open ?? attempt?.checkpoint;
+
+    const giveUp = (message = null) => {
+        underWay.current = false;
+        setAttempt(null);
+        setFarFix(null);
+        setProblem(message);
+    };
+
+    const record = async (result, fix) => {
+        setFarFix(null);
+
+        const outcome = await dispatch(recordCheck({eventId, checkpointId, result, note: note.trim(), fix, photo}));
+
+        if (outcome.problem?.kind === 'device') {
+            giveUp(outcome.problem.message);
+
+            return;
+        }
+        // A waiting or rejected check shows in the list's banner.
+        if (outcome.state === 'sent') {
+            toast(t(`recorded.${outcome.result.result}`), {tone: outcome.result.result === 'pass' ? 'success' : 'info'});
+        }
+        if (navigation.isFocused()) {
+            guard.leave();
+        }
+    };
+
+    const submit = async (result) => {
+        if (underWay.current) {
+            return;
+        }
+
+        underWay.current = true;
+        setProblem(null);
+        setAttempt({result, checkpoint});
+
+        const {fix, declined} = await dispatch(fixForCheck(result));
+
+        // Going back while the fix is awaited cancels the check.
+        if (!navigation.isFocused()) {
+            giveUp();
+        } else if (result === 'pass' && !fix) {
+            giveUp(t(declined ? 'needsLocation' : 'needsFreshFix'));
+        } else if (result === 'pass' && !measureRange(checkpoint.objective, fix).inRange) {
+            setFarFix(fix);
+        } else {
+            await record(result, fix);
+        }
+    };
+
+    if (!checkpoint) {
+        return (
+            <Screen title={t('title')} eventId={eventId}>
+                <EmptyState icon="clipboard-check-outline" text={t('closed')} action={{label: t('common:back'), onPress: () => guard.leave()}} />
+                <Confirm {...guard.question} />
+            </Screen>
+        );
+    }
+
+    const {mission, objective} = checkpoint;
+    const far = farFix && measureRange(objective, farFix);
+
+    const verdict = (result, look) => (
+        <Button grow label={t(result)} busy={attempt?.result === result} disabled={attempt !== null} onPress={() => submit(result)} {...look} />
+    );
+
+    const footer = (
+        <>
+            <Notice tone="danger" text={problem} />
+            <View style={sheet.inline}>
+                {verdict('fail', {variant: 'danger', icon: 'close'})}
+                {verdict('pass', {icon: 'check'})}
+            </View>
+        </>
+    );
+
+    return (
+        <Screen title={t('title')} subtitle={`${mission.number} ${mission.title}`} eventId={eventId} footer={footer}>
+            <CheckTarget checkpoint={checkpoint} color={factions.find(({id}) => id === mission.factionId)?.color} />
+            <Section title={t('evidence')}>
+                <TextField multiline label={t('note')} maxLength={LIMITS.noteLength} value={note} onChange={setNote} />
+                <PhotoField value={photo} onChange={setPhoto} />
+            </Section>
+            {far && (
+                <Confirm
+                    danger
+                    title={t('outOfRange')}
+                    text={t('farWarning', {distance: format.distance(far.distanceM), allowed: format.distance(far.allowedM)})}
+                    confirmLabel={t('sendAnyway')}
+                    onConfirm={() => record('pass', farFix)}
+                    onCancel={() => giveUp()}
+                />
+            )}
+            <Confirm {...guard.question} />
+        </Screen>
+    );
+};

@@ -1,0 +1,30 @@
+import {useTranslation} from 'react-i18next';
+import {Notice} from '../Notice/Notice';
+
+/** The checks that have not arrived: how many wait, and why each rejected one was rejected. */
+export const CheckBanner = ({queued, rejected, onOpenOutbox, onDismiss}) => {
+    const {t} = useTranslation('verification');
+    const stuck = queued.some(({hasPhoto, attempts}) => hasPhoto && attempts > 0);
+
+    return (
+        <>
+            {queued.length > 0 && (
+                <Notice
+                    icon="tray-full"
+                    title={t('queued', {count: queued.length})}
+                    text={t(stuck ? 'photoStuck' : 'queuedDetail')}
+                    action={stuck && {label: t('openOutbox'), onPress: onOpenOutbox}}
+                />
+            )}
+            {rejected.map(({id, label, problem, hasPhoto}) => (
+                <Notice
+                    key={id}
+                    tone="danger"
+                    title={t('rejected', {label})}
+                    text={problem.message}
+                    action={hasPhoto ? {label: t('openOutbox'), onPress: onOpenOutbox} : {label: t('dismiss'), onPress: () => onDismiss(id)}}
+                />
+            ))}
+        </>
+    );
+};
