@@ -25,7 +25,11 @@ const changesFrom = (item, result, {events, content}) => {
         return [{collection: 'events', id: eventId}];
     }
 
-    return collection && (effect === 'remove' || result?.id === id) ? [{collection, eventId, id, record: effect === 'remove' ? undefined : result}] : [];
+    if (collection && effect === 'remove') {
+        return (item.targetIds ?? [id]).map((removedId) => ({collection, eventId, id: removedId}));
+    }
+
+    return collection && result?.id === id ? [{collection, eventId, id, record: result}] : [];
 };
 
 /** Refetches what a write may have changed beyond its answer, or what its refusal shows to be out of date. */

@@ -56,8 +56,8 @@ export const overlay = (table, writes, user) => {
 
     const shown = {...table};
 
-    for (const item of writes) {
-        const {kind, effect, targetId: id, to} = item;
+    for (const [item, id] of writes.flatMap((write) => (write.targetIds ?? [write.targetId]).map((targetId) => [write, targetId]))) {
+        const {kind, effect, to} = item;
         const known = shown[id];
 
         if (kind === 'setSharing' && known) {

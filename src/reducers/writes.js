@@ -241,3 +241,13 @@ export const deleteLayerFeature = write('deleteLayerFeature', ({eventId, feature
     ...removal('layerFeatures', 'layers', featureId),
     ...aboutFeature(state, eventId, featureId),
 }));
+
+export const deleteLayerFeatures = write('deleteLayerFeatures', ({eventId, featureIds}) => ({
+    collection: 'layerFeatures',
+    effect: 'remove',
+    targetIds: featureIds,
+    request: {method: 'POST', url: `/events/${eventId}/layers/delete`, data: {featureIds}},
+    ...contentOrder(eventId),
+    after: eventOrder(eventId).after,
+    label: String(featureIds.length),
+}));
