@@ -55,11 +55,15 @@ const withFactionWhereNeeded = (entries) =>
         ),
     );
 
-export const newLayerFeature = withFactionWhereNeeded({id: v.optional(id), layer, name: v.optional(name, ''), geometry, visibility, factionId});
+export const NewLayerFeature = withFactionWhereNeeded({id: v.optional(id), layer, name: v.optional(name, ''), geometry, visibility, factionId});
 
-export const layerFeatureChange = v.partial(v.object({layer, name, geometry, visibility, factionId}));
+export const Audience = withFactionWhereNeeded({visibility, factionId});
 
-export const layerImportQuery = withFactionWhereNeeded({layer: v.optional(layer), visibility, factionId, preview: v.optional(v.picklist(['true', 'false']))});
+export const LayerFeatureChange = v.partial(v.object({layer, name, geometry, visibility, factionId}));
+
+export const LayerFeatureIds = v.object({featureIds: v.pipe(v.array(id), v.maxLength(LIMITS.layerFeatures))});
+
+export const LayerImportQuery = withFactionWhereNeeded({layer: v.optional(layer), visibility, factionId, preview: v.optional(v.picklist(['true', 'false']))});
 
 /** Who sees a feature when nobody has said. A headquarters is a secret, so it never starts as visible to everyone. */
 export const startingVisibility = (fields) => {

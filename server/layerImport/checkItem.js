@@ -61,7 +61,7 @@ const tidyName = (name = '') =>
         .replace(/[\s\0]+/g, ' ')
         .trim()
         .slice(0, LIMITS.nameLength)
-        .toWellFormed()
+        .replace(/\p{Surrogate}/gu, '')
         .trimEnd();
 
 /** An item of a file with a clean name, and either a valid geometry or the reason to skip it. */

@@ -12,6 +12,18 @@ const RANGE_NOT_SATISFIABLE = 416;
 
 export const regionProblem = (code) => Object.assign(new Error(`Offline region: ${code}`), {kind: 'region', code});
 
+/** Any failure of a region as `{code, message?}`, fit to store and to word for the user. */
+export const problemOf = (error) => {
+    if (error.code === 'ENOSPC') {
+        return {code: 'diskFull'};
+    }
+    if (error.kind === 'refused') {
+        return {code: error.status >= 500 || error.status === 401 || error.status === 429 ? 'offline' : 'refused', message: error.message};
+    }
+
+    return {code: error.kind === 'region' ? error.code : (error.kind ?? 'storage')};
+};
+
 export const regionQuery = ({bbox, minZoom, maxZoom}) => ({bbox: bbox.join(), minZoom, maxZoom});
 
 const nextPieceSize = (size, tookMs) => Math.round(Math.max(SMALLEST_PIECE, Math.min(LARGEST_PIECE, size * 4, (size * PIECE_MS) / Math.max(tookMs, 1))));
@@ -22,7 +34,6 @@ const fetchPiece = async ({api, region, offset, length, signal, onProgress}) => 
 
     try {
         response = await api.raw({
-            method: 'get',
             url: '/regions/archive',
             params: regionQuery(region),
             // With If-Range a changed archive would come whole, into memory. The caller compares ETags instead.
@@ -49,7 +60,7 @@ const fetchPiece = async ({api, region, offset, length, signal, onProgress}) => 
     return {bytes, sizeBytes: Number(total), etag: response.headers.etag};
 };
 
-const checkRoom = async (files, sizeBytes) => {
+export const checkRoom = async (files, sizeBytes) => {
     if (sizeBytes > LIMITS.regionBytes) {
         throw regionProblem('tooLarge');
     }

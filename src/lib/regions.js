@@ -1,263 +1,69 @@
-import {v4 as uuid} from 'uuid';
-import {LIMITS} from '../../rules/terms.js';
-import {downloadRegion, regionProblem, regionQuery} from './regionDownload';
-import {openArchiveFile} from './tileArchive';
-
-const RECORDS_KEY = 'regions';
-const RETRY_MS = 30000;
-const PROGRESS_MS = 200;
-
-const problemOf = (error) => {
-    if (error.code === 'ENOSPC') {
-        return {code: 'diskFull'};
-    }
-    if (error.kind === 'refused') {
-        return {code: error.status >= 500 || error.status === 401 || error.status === 429 ? 'offline' : 'refused', message: error.message};
-    }
-
-    return {code: error.kind === 'region' ? error.code : (error.kind ?? 'storage')};
-};
-
-/** A region that only lacks a connection goes on by itself. Other failures wait for the user. */
-const isInterrupted = ({state, problem}) => state === 'downloading' || (state === 'failed' && ['offline', 'timeout'].includes(problem.code));
+import {createEmitter} from './emitter';
+import {checkRoom, problemOf, regionProblem, regionQuery} from './regionDownload';
+import {openShelf} from './regionShelf';
 
 const overlaps = ([west, south, east, north], other) => west < other[2] && east > other[0] && south < other[3] && north > other[1];
 
-/** The regions of one user on one server. */
-const openShelf = async ({api, device: {files, tabLock}, clock, userStore, folder, onChange, onReadyChange}) => {
-    const downloads = new Map();
-    const archives = new Map();
-    const received = new Map();
-    let records = (await userStore.read(RECORDS_KEY)) ?? [];
-    let closed = false;
-    let retryTimer = null;
-    let reportedAt = 0;
+const rejectAsProblem = (error) => Promise.reject(problemOf(error));
 
-    const pathOf = (id) => `${folder}/regions/${id}.pmtiles`;
-    const ready = () => records.filter(({state}) => state === 'ready');
-    const list = () => records.map((region) => ({...region, receivedBytes: region.state === 'ready' ? region.sizeBytes : (received.get(region.id) ?? 0)}));
-    const report = () => !closed && onChange(list());
+/** Offline regions: each is one archive, cut by the server and kept as a file. They belong to whoever is signed in. */
+export const createRegions = (services) => {
+    const {api, device, clock, realtime} = services;
+    const {on, fire} = createEmitter();
+    let opened = null;
 
-    const show = (next) => {
-        const before = ready().map(({id}) => id);
+    const shelf = () => {
+        const {account} = services;
 
-        records = next;
-        report();
-        if (
-            before.join() !==
-            ready()
-                .map(({id}) => id)
-                .join()
-        ) {
-            onReadyChange();
-        }
-    };
+        opened ??= account && openShelf({api, device, clock, account, onChange: (list) => fire('change', list), onReadyChange: () => fire('ready')});
 
-    // Another tab of the same user may have changed the list, so each change starts from what is stored.
-    const change = (edit) =>
-        tabLock.run(`${folder}/regions`, async () => {
-            if (!closed) {
-                const next = edit((await userStore.read(RECORDS_KEY)) ?? []);
-
-                await userStore.write(RECORDS_KEY, next);
-                show(next);
-            }
-        });
-
-    const patching = (id, fields) => (regions) => regions.map((region) => (region.id === id ? {...region, ...fields} : region));
-
-    const noteProgress = (id, bytes) => {
-        received.set(id, bytes);
-        if (clock.now() - reportedAt >= PROGRESS_MS) {
-            reportedAt = clock.now();
-            report();
-        }
-    };
-
-    const fill = async (id, signal) => {
-        await change((regions) => regions.map((each) => (each.id === id && each.state === 'failed' ? {...each, state: 'downloading', problem: null} : each)));
-
-        const region = records.find((each) => each.id === id);
-
-        if (region?.state === 'downloading' && !signal.aborted) {
-            const onStart = (fields) => change(patching(id, fields));
-            const stored = await downloadRegion({api, files, clock, region, path: pathOf(id), signal, onStart, onProgress: (bytes) => noteProgress(id, bytes)});
-
-            await change(patching(id, {state: 'ready', stored}));
-        }
-    };
-
-    const fail = async (id, error) => {
-        const failure = patching(id, {state: 'failed', problem: problemOf(error)});
-
-        received.set(id, (await files.size(pathOf(id))) ?? 0);
-        // A full disk may refuse this write too, and the user must still be told.
-        await change(failure).catch(() => show(failure(records)));
-        clearTimeout(retryTimer);
-        retryTimer = !closed && records.some(isInterrupted) ? setTimeout(resumeInterrupted, RETRY_MS) : null;
-    };
-
-    const resume = (id) => {
-        if (!downloads.has(id) && !closed) {
-            const controller = new AbortController();
-            const done = tabLock
-                .run(pathOf(id), () => fill(id, controller.signal))
-                .catch((error) => !controller.signal.aborted && fail(id, error))
-                .finally(() => downloads.delete(id));
-
-            downloads.set(id, {controller, done});
-        }
-    };
-
-    const resumeInterrupted = () => records.filter(isInterrupted).forEach(({id}) => resume(id));
-
-    const halt = (id) => {
-        downloads.get(id)?.controller.abort();
-
-        return downloads.get(id)?.done;
-    };
-
-    const archiveOf = ({id, sizeBytes}) => {
-        if (!archives.has(id)) {
-            archives.set(id, openArchiveFile(files, pathOf(id), sizeBytes));
-        }
-
-        return archives.get(id);
-    };
-
-    for (const region of records) {
-        const size = (await files.size(pathOf(region.id))) ?? 0;
-
-        received.set(region.id, size);
-        // A restored backup or a cleaner app can leave the record without its file.
-        if (region.state === 'ready' && size !== region.sizeBytes) {
-            await change(patching(region.id, {state: 'failed', problem: {code: 'damaged'}, etag: null}));
-        }
-    }
-
-    return {
-        list,
-        resume,
-        resumeInterrupted,
-
-        async add(fields) {
-            const region = {...fields, id: uuid(), state: 'downloading', problem: null, etag: null};
-
-            await change((regions) => {
-                if (regions.length >= LIMITS.regions) {
-                    throw regionProblem('tooMany');
-                }
-
-                return [...regions, region];
-            });
-            resume(region.id);
-
-            return region.id;
-        },
-
-        async remove(id) {
-            await halt(id);
-            await files.remove(pathOf(id));
-            await change((regions) => regions.filter((region) => region.id !== id));
-            archives.delete(id);
-            received.delete(id);
-        },
-
-        async getTile(tile) {
-            for (const region of ready().reverse()) {
-                // An unreadable region must not keep the others, or the server, from drawing the tile.
-                const bytes = await archiveOf(region)
-                    .getTile(tile)
-                    .catch(() => archives.delete(region.id) && null);
-
-                if (bytes) {
-                    return bytes;
-                }
-            }
-
-            return null;
-        },
-
-        coverage: () =>
-            ready().map(({id, name, bbox, stored: {minZoom, maxZoom}, attribution, fictional}) => ({id, name, bbox, minZoom, maxZoom, attribution, fictional})),
-
-        async close() {
-            closed = true;
-            clearTimeout(retryTimer);
-            await Promise.all([...downloads.keys()].map(halt));
-        },
-    };
-};
-
-/** Offline regions: each is one archive, cut by the server and kept as a file. */
-export const createRegions = ({api, device, clock, realtime, userStore, userFolder}) => {
-    const listeners = new Set();
-    const readyListeners = new Set();
-    let current = null;
-
-    const listenIn = (set) => (listener) => {
-        set.add(listener);
-
-        return () => set.delete(listener);
+        return opened;
     };
 
     const close = async () => {
-        const opening = current?.shelf;
+        const closing = opened;
 
-        current = null;
-        await (await opening)?.close();
+        opened = null;
+        await (await closing)?.close();
     };
 
-    const shelf = () => {
-        const folder = userFolder();
+    const estimate = async (area, signal) => {
+        const {sizeBytes} = await api.request({url: '/regions/estimate', params: regionQuery(area), signal});
 
-        if (current?.folder !== folder) {
-            const onChange = (regions) => listeners.forEach((listener) => listener(regions));
-            const onReadyChange = () => readyListeners.forEach((listener) => listener());
-
-            current = {folder, shelf: close().then(() => openShelf({api, device, clock, userStore, folder, onChange, onReadyChange}))};
-        }
-
-        return current.shelf;
+        return sizeBytes;
     };
-
-    const estimate = async (area, signal) => (await api.request({method: 'get', url: '/regions/estimate', params: regionQuery(area), signal})).sizeBytes;
 
     const download = async ({name, bbox, minZoom, maxZoom}) => {
         const regions = await shelf();
-        const [sizeBytes, coverage] = await Promise.all([estimate({bbox, minZoom, maxZoom}), api.request({method: 'get', url: '/tiles/coverage'})]);
+        const [sizeBytes, coverage] = await Promise.all([estimate({bbox, minZoom, maxZoom}), api.request({url: '/tiles/coverage'})]);
         const sources = coverage.archives.filter((archive) => overlaps(archive.bbox, bbox));
 
         if (sources.length === 0 || sizeBytes === 0) {
             throw regionProblem('noData');
         }
-        if (sizeBytes > LIMITS.regionBytes) {
-            throw regionProblem('tooLarge');
-        }
-        if (sizeBytes > (await device.files.freeBytes())) {
-            throw regionProblem('diskFull');
-        }
+        await checkRoom(device.files, sizeBytes);
 
-        const attribution = [...new Set(sources.map((archive) => archive.attribution))].join(' ');
+        // Offline there is nobody to ask whose data this is.
+        const attribution = [...new Set(sources.map((archive) => archive.attribution))].join(' · ');
 
         return regions.add({name, bbox, minZoom, maxZoom, sizeBytes, attribution, fictional: sources.every(({fictional}) => fictional)});
     };
 
-    const resumeInterrupted = async () => (await shelf()).resumeInterrupted();
+    const resumeInterrupted = async () => (await shelf())?.resumeInterrupted();
 
-    const unsubscribes = [realtime.on('connect', resumeInterrupted), device.appState.subscribe((active) => active && current && resumeInterrupted())];
+    const unsubscribes = [realtime.on('connect', resumeInterrupted), device.appState.subscribe((active) => active && resumeInterrupted())];
 
     return {
-        /** Rejects with `{code, message?}`, as `download` does. */
-        estimate: (area, signal) => estimate(area, signal).catch((error) => Promise.reject(problemOf(error))),
-        download: (area) => download(area).catch((error) => Promise.reject(problemOf(error))),
-        resume: async (id) => (await shelf()).resume(id),
-        remove: async (id) => (await shelf()).remove(id),
-        list: async () => (await shelf()).list(),
-        getTile: async (tile) => (await shelf()).getTile(tile),
-        coverage: async () => (await shelf()).coverage(),
-        subscribe: listenIn(listeners),
-        onReadyChange: listenIn(readyListeners),
+        /** This and `download` reject with `{code, message?}`. */
+        estimate: (area, signal) => estimate(area, signal).catch(rejectAsProblem),
+        download: (area) => download(area).catch(rejectAsProblem),
+        resume: async (id) => (await shelf())?.resume(id),
+        remove: async (id) => (await shelf())?.remove(id),
+        list: async () => (await shelf())?.list() ?? [],
+        getTile: async (tile) => (await shelf())?.getTile(tile) ?? null,
+        coverage: async () => (await shelf())?.coverage() ?? [],
+        subscribe: (listener) => on('change', listener),
+        onReadyChange: (listener) => on('ready', listener),
         close,
 
         stop() {

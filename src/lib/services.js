@@ -65,8 +65,7 @@ export const createServices = ({device, clock: timeSource, openSocket}) => {
     services.openMap = (options) => createMapBridge({...services, appState: device.appState, ...options});
 
     /** Ends what the other services hold or do for the user who is leaving. */
-    services.releaseUser = () =>
-        Promise.allSettled([services.positions.forget(), services.push.unregister(), services.regions.close(), services.tiles.close()]);
+    services.releaseUser = () => Promise.allSettled([services.positions.forget(), services.push.unregister(), services.regions.close()]);
 
     services.stop = () => Promise.allSettled([services.positions.stop(), services.regions.stop(), services.tiles.stop()]);
 

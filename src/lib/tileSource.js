@@ -1,40 +1,35 @@
+import {createEmitter} from './emitter';
+import {orAfter} from './scheduling';
+import {openServerTiles} from './serverTiles';
 import {openArchive} from './tileArchive';
-import {openTileCache} from './tileCache';
 
 const BUNDLED_ARCHIVE = 'training-ground.pmtiles';
-const COVERAGE_KEY = 'tileCoverage';
 const SLOW_AFTER_MS = 1000;
 const RETRY_MS = 10000;
 const LOOK_FOR_NEW_MAPS_MS = 120000;
 
 /**
  * Where the map's tiles come from: a downloaded region, else the server or the cache of what it sent.
- * With no server there are only the regions and the bundled training ground. Tiles are given as stored; the map page overzooms.
+ * With no server there are only the regions and the bundled training ground. Tiles are given as stored; the map page enlarges them.
  */
-export const createTileSource = ({api, device, realtime, regions, userStore, userFolder}) => {
-    const listeners = new Set();
-    let reachable = true;
-    let tilesMissed = false;
-    let server = null;
+export const createTileSource = (services) => {
+    const {api, device, connection, regions} = services;
+    const {on, fire} = createEmitter();
+    const servers = new WeakMap();
+    let watchers = 0;
     let bundled = null;
-    let timer = null;
+    let nextCheck = null;
 
-    const notify = () => listeners.forEach((listener) => listener());
+    const notify = () => fire('change');
 
-    const openCache = (folder, coverage) => coverage && openTileCache({files: device.files, folder: `${folder}/tile-cache`, version: coverage.version});
+    const openServer = () => {
+        const {account} = services;
 
-    const loadServer = async (folder) => {
-        const coverage = (await userStore.read(COVERAGE_KEY)) ?? null;
-
-        return {folder, coverage, cache: await openCache(folder, coverage), checking: null, closed: false};
-    };
-
-    const knownServer = () => {
-        if (server?.folder !== userFolder()) {
-            server = {folder: userFolder(), known: loadServer(userFolder())};
+        if (account && !servers.has(account)) {
+            servers.set(account, openServerTiles({api, files: device.files, account, onChange: notify, onTrouble: () => checkWithin(RETRY_MS)}));
         }
 
-        return server.known;
+        return servers.get(account);
     };
 
     const openBundled = () => {
@@ -47,107 +42,43 @@ export const createTileSource = ({api, device, realtime, regions, userStore, use
         return bundled;
     };
 
-    const scheduleCheck = () => {
-        clearTimeout(timer);
-        timer = listeners.size > 0 ? setTimeout(checkServer, reachable && !tilesMissed ? LOOK_FOR_NEW_MAPS_MS : RETRY_MS) : null;
+    const cancelCheck = () => {
+        clearTimeout(nextCheck?.timer);
+        nextCheck = null;
     };
 
-    const loseServer = () => {
-        if (reachable) {
-            reachable = false;
-            scheduleCheck();
-            notify();
-        }
-    };
-
-    const fetchCoverage = async (known) => {
-        const coverage = await api.request({method: 'get', url: '/tiles/coverage'});
-        const isNew = coverage.version !== known.coverage?.version;
-        const changed = isNew || !reachable || tilesMissed;
-
-        if (known.closed) {
-            return;
-        }
-        reachable = true;
-        tilesMissed = false;
-        if (isNew) {
-            known.cache?.close();
-            known.cache = await openCache(known.folder, coverage);
-            known.coverage = coverage;
-            await userStore.write(COVERAGE_KEY, coverage);
-        }
-        if (changed) {
-            notify();
+    const checkWithin = (delayMs) => {
+        if (watchers > 0 && !(nextCheck?.delayMs <= delayMs)) {
+            cancelCheck();
+            nextCheck = {delayMs, timer: setTimeout(check, delayMs)};
         }
     };
 
-    const noteFailure = (error) => {
-        if (error.kind === 'offline') {
-            loseServer();
-        } else if (!tilesMissed) {
-            tilesMissed = true;
-            scheduleCheck();
-        }
+    const check = async () => {
+        const server = await openServer();
+
+        await server?.check();
+        cancelCheck();
+        checkWithin(server?.isTroubled() ? RETRY_MS : LOOK_FOR_NEW_MAPS_MS);
     };
 
-    const checkServer = async () => {
-        const known = await knownServer();
+    const checkIfWatched = () => watchers > 0 && check();
 
-        known.checking ??= fetchCoverage(known)
-            .catch(noteFailure)
-            .finally(() => {
-                known.checking = null;
-                scheduleCheck();
-            });
+    const offlineCoverage = async (downloaded) => {
+        const ground = await (await openBundled())?.describe();
 
-        return known.checking;
+        return {offline: true, archives: [...downloaded, ...(ground ? [{...ground, name: BUNDLED_ARCHIVE, attribution: '', fictional: true}] : [])]};
     };
-
-    const checkServerBriefly = () =>
-        new Promise((resolve, reject) => {
-            const patience = setTimeout(resolve, SLOW_AFTER_MS);
-
-            checkServer()
-                .then(resolve, reject)
-                .finally(() => clearTimeout(patience));
-        });
-
-    /** Empty bytes where the server has no tile, and null when it did not answer. */
-    const fromServer = async (tile, signal) => {
-        const {cache} = await knownServer();
-        const cached = await cache?.read(tile);
-
-        if (cached) {
-            return cached;
-        }
-        try {
-            const body = await api.request({method: 'get', url: `/tiles/${tile.z}/${tile.x}/${tile.y}.mvt`, responseType: 'arraybuffer', signal});
-            const bytes = new Uint8Array(body || 0);
-
-            cache?.write(tile, bytes);
-
-            return bytes;
-        } catch (error) {
-            if (!signal?.aborted) {
-                noteFailure(error);
-            }
-
-            return null;
-        }
-    };
-
-    const checkIfWatched = () => listeners.size > 0 && checkServer();
 
     const unsubscribes = [
         regions.onReadyChange(notify),
-        device.network.subscribe((online) => (online ? checkIfWatched() : loseServer())),
-        realtime.on('connect', checkIfWatched),
-        realtime.on('disconnect', checkIfWatched),
+        connection.subscribe(checkIfWatched),
+        device.network.subscribe(async (online) => (online ? checkIfWatched() : (await openServer())?.lose())),
     ];
 
     return {
         async getTile(tile, signal) {
-            const bytes = (await regions.getTile(tile)) ?? (reachable ? await fromServer(tile, signal) : null);
+            const bytes = (await regions.getTile(tile)) ?? (await (await openServer())?.getTile(tile, signal));
 
             if (bytes) {
                 return bytes.length > 0 ? bytes : null;
@@ -156,49 +87,38 @@ export const createTileSource = ({api, device, realtime, regions, userStore, use
             return signal?.aborted ? null : ((await (await openBundled())?.getTile(tile)) ?? null);
         },
 
+        /** `{offline, archives}`. A slow server gets a second; then what it said last time will do. */
         async coverage() {
-            const [downloaded] = await Promise.all([regions.coverage(), checkServerBriefly()]);
-            const {coverage} = await knownServer();
-            const regionsVersion = downloaded.map(({id}) => id).join();
+            const [downloaded, server] = await Promise.all([regions.coverage(), openServer(), orAfter(SLOW_AFTER_MS, null, check())]);
+            const served = server?.coverage();
 
-            if (reachable && coverage) {
-                return {version: `${coverage.version} ${regionsVersion}`, offline: false, archives: [...coverage.archives, ...downloaded]};
+            if (served) {
+                return {offline: false, archives: [...served.archives, ...downloaded]};
             }
+            server?.noteMissed();
 
-            const ground = await (await openBundled())?.describe();
-
-            return {
-                version: `offline ${regionsVersion}`,
-                offline: true,
-                archives: [...downloaded, ...(ground ? [{...ground, name: BUNDLED_ARCHIVE, attribution: '', fictional: true}] : [])],
-            };
+            return offlineCoverage(downloaded);
         },
 
+        /** The server is asked for news only while a map listens. */
         subscribe(listener) {
-            listeners.add(listener);
-            scheduleCheck();
+            const unsubscribe = on('change', listener);
+
+            watchers++;
+            checkWithin(LOOK_FOR_NEW_MAPS_MS);
 
             return () => {
-                listeners.delete(listener);
-                scheduleCheck();
+                unsubscribe();
+                if (--watchers <= 0) {
+                    cancelCheck();
+                }
             };
-        },
-
-        /** Lets go of the user's files, before they are wiped. */
-        async close() {
-            const known = await server?.known;
-
-            server = null;
-            if (known) {
-                known.closed = true;
-                known.cache?.close();
-            }
         },
 
         stop() {
             unsubscribes.forEach((unsubscribe) => unsubscribe());
-            listeners.clear();
-            scheduleCheck();
+            watchers = 0;
+            cancelCheck();
         },
     };
 };
