@@ -1,3 +1,5 @@
+import {distanceM} from './geo.js';
+
 export const STALE_AFTER_MS = 2 * 60 * 1000;
 export const HIDDEN_AFTER_MS = 10 * 60 * 1000;
 
@@ -16,3 +18,11 @@ export const freshnessOf = (recordedAt, now) => {
 
 /** The time that a fix counts from. One that cannot be right would freeze or hide a marker, so it counts as the time of arrival. */
 export const believableTime = (recordedAt, arrivedAt) => (recordedAt <= arrivedAt && recordedAt >= arrivedAt - YEAR_MS ? recordedAt : arrivedAt);
+
+export const SEND_AT_MOST_EVERY_MS = 5000;
+
+const SEND_EVERY_MS = 15000;
+const SEND_AFTER_M = 20;
+
+/** How long after the last send a fix is due: 15 s, or 5 s once it is 20 m from the fix that was sent. */
+export const sendIntervalMs = (sentFix, fix) => (sentFix && distanceM(sentFix, fix) < SEND_AFTER_M ? SEND_EVERY_MS : SEND_AT_MOST_EVERY_MS);

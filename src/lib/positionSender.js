@@ -1,9 +1,5 @@
-import {distanceM} from '../../rules/geo';
+import {SEND_AT_MOST_EVERY_MS, sendIntervalMs} from '../../rules/positions';
 import {TIMEOUT_MS} from './api';
-
-const EVERY_MS = 15000;
-const AT_MOST_EVERY_MS = 5000;
-const MOVED_M = 20;
 
 /**
  * Sends the newest fix every 15 s or after 20 m, and at most every 5 s. It keeps no backlog.
@@ -54,7 +50,7 @@ export const createPositionSender = ({realtime, api, clock, onRefused}) => {
             return;
         }
 
-        const interval = sent && distanceM(sent, wish.fix) < MOVED_M ? EVERY_MS : AT_MOST_EVERY_MS;
+        const interval = sendIntervalMs(sent, wish.fix);
         // A slow request is left to finish, or a poor link would never carry one to the end.
         const dueAt = request ? Math.max(sentAt + interval, request.startedAt + TIMEOUT_MS) : sentAt + interval;
 
@@ -62,7 +58,7 @@ export const createPositionSender = ({realtime, api, clock, onRefused}) => {
         if (clock.now() >= dueAt || clock.now() < sentAt) {
             send(wish);
         } else {
-            timer = setTimeout(sendWhenDue, Math.min(dueAt - clock.now(), AT_MOST_EVERY_MS));
+            timer = setTimeout(sendWhenDue, Math.min(dueAt - clock.now(), SEND_AT_MOST_EVERY_MS));
         }
     };
 

@@ -43,5 +43,5 @@ export const CheckTarget = ({checkpoint: {mission, objective, lastFailure}, colo
 };
 
 const styles = StyleSheet.create({
-    map: {flex: 0, flexBasis: 200, height: 200},
+    map: {height: 200},
 });
