@@ -12,10 +12,13 @@ import {sendProblem} from './http/errors.js';
 import {OPENAPI_OPTIONS} from './http/openapi.js';
 import {addSecurityHeaders} from './http/securityHeaders.js';
 import {createLog} from './log.js';
+import {createMailer} from './mailer.js';
 import {createPhotoStore} from './photoStore.js';
+import {createProviders} from './providers.js';
 import {attachRealtime} from './realtime/index.js';
 import health from './routes/health.js';
 import {createAttemptLimiter} from './services/attempts.js';
+import {startHousekeeping} from './services/housekeeping.js';
 import {SetupError} from './settings.js';
 
 const LISTEN_MISTAKES = {
@@ -93,7 +96,20 @@ export const buildServer = async ({settings, clock = {now: () => Date.now()}}) =
 
         cleanups.push(() => db.destroy());
 
-        const context = {db, clock, settings, log, changes: createChanges(log), attempts: createAttemptLimiter(clock), photos: createPhotoStore(settings)};
+        const context = {
+            db,
+            clock,
+            settings,
+            log,
+            changes: createChanges(log),
+            attempts: createAttemptLimiter(clock),
+            photos: createPhotoStore(settings),
+            mailer: createMailer(settings),
+            providers: createProviders(settings, clock),
+        };
+
+        cleanups.push(startHousekeeping(context));
+
         const app = await buildApp(context);
 
         cleanups.push(() => app.close());

@@ -1,7 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import {hash, verify} from '@node-rs/argon2';
 import {accountProblems as problems} from '../../rules/problems/accounts.js';
-import {findRow, findRows, insertIfFree} from '../database/queries.js';
+import {findRow, findRows, insertIfFree, lockRow} from '../database/queries.js';
+import {mailCodeInBackground} from './mailCodes.js';
 import {transact, transactAs} from './scope.js';
 import {randomCode} from './secrets.js';
 import {endSessions, startSession} from './sessions.js';
@@ -29,10 +30,15 @@ export const createUser = async ({trx, now}, fields) => {
     return user;
 };
 
-export const signUp = async (context, {email, password, displayName}) => {
+export const signUp = async (context, language, {email, password, displayName}) => {
     const passwordHash = await hash(password);
+    const session = await transact(context, async (scope) => admit(scope.trx, context.clock, await createUser(scope, {email, displayName, passwordHash})));
 
-    return transact(context, async (scope) => admit(scope.trx, context.clock, await createUser(scope, {email, displayName, passwordHash})));
+    if (context.mailer) {
+        await mailCodeInBackground(context, session.user, 'confirm', language);
+    }
+
+    return session;
 };
 
 export const signInWithPassword = (context, address, {email, password}) =>
@@ -44,7 +50,14 @@ export const signInWithPassword = (context, address, {email, password}) =>
             throw problems.wrongCredentials();
         }
 
-        return admit(context.db, context.clock, user);
+        return transact(context, async ({trx}) => {
+            // A reset while the hash was being checked must not be outlived by this session.
+            if ((await lockRow(trx, 'users', user.id))?.passwordHash !== user.passwordHash) {
+                throw problems.wrongCredentials();
+            }
+
+            return admit(trx, context.clock, user);
+        });
     });
 
 export const signOut = (context, actor) => transactAs(context, actor, (scope) => endSessions(scope, actor.userId, {id: actor.sessionId}));

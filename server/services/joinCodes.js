@@ -1,4 +1,4 @@
-import {deleteRows, findRow, lockRow, updateRows} from '../database/queries.js';
+import {findRow, lockRow, updateRows} from '../database/queries.js';
 import {refuseCode} from './attempts.js';
 import {factionTarget} from './factions.js';
 import {changeMember, enrol} from './members.js';
@@ -31,8 +31,9 @@ export const replaceJoinCode = (context, actor, factionId) =>
 
 export const removeJoinedPlayers = (context, actor, id) =>
     writeInEvent(context, actor, {table: 'joinCodes', id, kind: 'codes', action: 'manageMembers', afterEnd: true}, async ({trx, record, publish}) => {
-        await deleteRows(trx, 'memberships', {joinCodeId: record.id});
-        publish({type: 'bulk'});
+        const removed = await trx.deleteFrom('memberships').where('joinCodeId', '=', record.id).returning('factionId').execute();
+
+        publish({type: 'bulk', factionIds: [...new Set(removed.map(({factionId}) => factionId))]});
     });
 
 const lockJoinCode = async (trx, code) => {

@@ -1,0 +1,38 @@
+import {sweepPhotos} from './photos.js';
+import {SESSION_LIFE_MS} from './sessions.js';
+import {DAY_MS, HOUR_MS, timestamp} from './time.js';
+
+const KEY_LIFE_MS = 30 * DAY_MS;
+
+/** Deletes what has expired. */
+export const tidyUp = async (context) => {
+    const {db, clock} = context;
+    const deleteOlder = (table, column, ageMs) => db.deleteFrom(table).where(column, '<', timestamp(clock, -ageMs)).execute();
+
+    await deleteOlder('sessions', 'lastUsedAt', SESSION_LIFE_MS);
+    await deleteOlder('idempotencyKeys', 'createdAt', KEY_LIFE_MS);
+    await deleteOlder('mailCodes', 'expiresAt', 0);
+    await deleteOlder('invites', 'expiresAt', 0);
+    await sweepPhotos(context);
+};
+
+/** Tidies up at the start, every hour and after an event is deleted. Gives the function that stops it. */
+export const startHousekeeping = (context) => {
+    let running = Promise.resolve();
+
+    const run = () => {
+        running = running.then(() => tidyUp(context)).catch((err) => context.log.warn({err}, 'Expired data could not be deleted'));
+    };
+
+    const timer = setInterval(run, HOUR_MS).unref();
+    const unsubscribe = context.changes.subscribe(({type, removed}) => type === 'event' && removed && run());
+
+    run();
+
+    return () => {
+        clearInterval(timer);
+        unsubscribe();
+
+        return running;
+    };
+};
