@@ -1,1 +1,43 @@
-export const MapScreen = () => null;
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import {useIsFocused, useNavigation} from '@react-navigation/native';
+import {may, sees} from '../../../rules/access';
+import {ORGANISERS} from '../../../rules/map/people';
+import {useEventMap} from '../../hooks/useEventMap';
+import {selectEvent, selectMissions} from '../../reducers/selectors';
+import {LiveMap} from '../LiveMap/LiveMap';
+
+const objectivesOf = ({id: missionId, number, title, status, calledOff, factionId, objectives}, factionColors) =>
+    objectives.map((objective) => ({...objective, missionId, number, title, status: calledOff ? 'calledOff' : status, color: factionColors[factionId]}));
+
+export const MapScreen = ({eventId, active}) => {
+    const {t} = useTranslation();
+    const navigation = useNavigation();
+    const focused = useIsFocused();
+    const membership = useSelector((state) => selectEvent(state, eventId)?.membership);
+    const missions = useSelector((state) => selectMissions(state, eventId));
+    const {factions, factionColors, orgaColor} = useEventMap(eventId);
+    const objectives = useMemo(() => missions.flatMap((mission) => objectivesOf(mission, factionColors)), [missions, factionColors]);
+
+    if (!membership) {
+        return null;
+    }
+
+    const sides = [
+        ...factions.filter(({id}) => sees(membership, 'positions', id)),
+        ...(sees(membership, 'positions') ? [{id: ORGANISERS, name: t('organisers'), color: orgaColor}] : []),
+    ];
+
+    return (
+        <LiveMap
+            eventId={eventId}
+            onScreen={active && focused}
+            objectives={objectives}
+            sides={sides}
+            onOpenMission={(missionId) => navigation.navigate('MissionDetail', {eventId, missionId})}
+            onDownload={() => navigation.navigate('OfflineRegions', {eventId})}
+            onEditLayers={may(membership, 'manageLayers') ? () => navigation.navigate('Layers', {eventId}) : null}
+        />
+    );
+};

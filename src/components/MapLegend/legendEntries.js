@@ -1,0 +1,52 @@
+import {inkOn} from '../../../rules/color';
+import {LINE_LOOKS} from '../../../rules/map/palette';
+import * as symbols from '../../../rules/map/symbols';
+import {MISSION_STATUSES, RANKS, SPECIAL_ROLES} from '../../../rules/terms';
+
+const PATCH = 'M-22 -13H22V13H-22Z';
+
+const across = (y = 0) => `M-19 ${y}H19`;
+
+const lineSample = (name, palette) => {
+    const {color, width, dash, bed, bedWidth, ticks} = LINE_LOOKS[name];
+    const stroke = (look) => ({path: across(look.offset), stroke: palette[color], width: look.width, dash: look.dash?.map((part) => part * look.width)});
+
+    return [
+        {path: PATCH, fill: palette.forest},
+        bed && {path: across(), stroke: palette[bed], width: bedWidth},
+        stroke({width, dash}),
+        ticks && stroke(ticks),
+    ].filter(Boolean);
+};
+
+/** The legend's sections, each with its `[label, parts]` entries. */
+export const legendEntries = ({t, palette, sides}) => {
+    const color = sides[0]?.color ?? palette.me;
+    const named = (group, draw) => Object.entries(t(`legend.${group}`, {returnObjects: true})).map(([name, label]) => [label, draw(name)]);
+
+    return {
+        sides: sides.map((side) => [side.name, symbols.personSymbol(side)]),
+        people: [
+            ...RANKS.map((rank) => [t(`common:rank.${rank}`), symbols.personSymbol({color, rank})]),
+            ...SPECIAL_ROLES.filter((role) => role !== 'none').map((specialRole) => [
+                t(`common:specialRole.${specialRole}`),
+                symbols.personSymbol({color, specialRole}),
+            ]),
+            [t('legend.stale'), symbols.personSymbol({color: symbols.STALE_COLOR})],
+            [t('legend.cluster'), [...symbols.clusterSymbol({color, digits: 2}), {text: '12', size: 12, fill: inkOn(color), at: [0, 4.3]}]],
+            [t('legend.me'), symbols.meSymbol({color: palette.me})],
+        ],
+        objectives: [
+            ...MISSION_STATUSES.map((status) => [t(`common:status.${status}`), symbols.objectiveSymbol({color, status, number: 7})]),
+            [t('calledOff'), symbols.objectiveSymbol({color, status: 'calledOff', number: 7})],
+        ],
+        event: [
+            [t('common:layer.field'), lineSample('field', palette)],
+            [t('common:layer.terrain'), lineSample('terrain', palette)],
+            [t('common:layer.hq'), symbols.headquartersSymbol({color})],
+        ],
+        ways: named('lines', (name) => lineSample(name, palette)),
+        landmarks: named('symbols', (name) => symbols.landmarkSymbol(name, palette)),
+        ground: named('areas', (name) => [{path: PATCH, fill: palette[name], stroke: palette.power, width: 0.5}]),
+    };
+};
