@@ -21,6 +21,8 @@ import {createAttemptLimiter} from './services/attempts.js';
 import {startHousekeeping} from './services/housekeeping.js';
 import {SetupError} from './settings.js';
 
+const DRAIN_MS = 5000;
+
 const LISTEN_MISTAKES = {
     EADDRINUSE: 'is already in use. Choose another port with --port.',
     EACCES: 'needs more rights. Choose a port above 1023 with --port.',
@@ -76,6 +78,17 @@ const listen = async (app, {host, port}) => {
     return `http://${host.includes(':') ? `[${host}]` : host}:${app.server.address().port}`;
 };
 
+/** Running requests get a few seconds. A kept connection or a stalled upload would otherwise hold the server open for minutes. */
+const drain = async (app) => {
+    const idle = setInterval(() => app.server.closeIdleConnections(), 50);
+    const overdue = setTimeout(() => app.server.closeAllConnections(), DRAIN_MS);
+
+    await app.close().finally(() => {
+        clearInterval(idle);
+        clearTimeout(overdue);
+    });
+};
+
 /** The whole server, not yet listening. `listen()` gives its address. */
 export const buildServer = async ({settings, clock = {now: () => Date.now()}}) => {
     const log = createLog(settings);
@@ -112,7 +125,7 @@ export const buildServer = async ({settings, clock = {now: () => Date.now()}}) =
 
         const app = await buildApp(context);
 
-        cleanups.push(() => app.close());
+        cleanups.push(() => drain(app));
 
         return {app, context, listen: () => listen(app, settings), close};
     } catch (error) {

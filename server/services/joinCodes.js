@@ -60,7 +60,7 @@ export const joinFaction = async (context, address, {code, token, ...details}) =
         const fields = {...details, role: 'player', factionId: joinCode.factionId};
         const known = session?.membershipId && (await findRow(trx, 'memberships', {id: session.membershipId, eventId: event.id}));
         const {name, color} = await findRow(trx, 'factions', {id: joinCode.factionId});
-        const welcome = {eventId: event.id, eventName: event.name, faction: {name, color}};
+        const welcome = {eventId: event.id, eventName: event.name, callsign: details.callsign, faction: {name, color}};
 
         if (known) {
             await changeMember(scope, known, fields);
