@@ -18,6 +18,6 @@ module.exports = {
         outDir: fromRoot('dist/web'),
         emptyOutDir: true,
         chunkSizeWarningLimit: 3000,
-        rolldownOptions: {moduleTypes: {'.js': 'jsx'}, transform: {jsx: 'react-jsx'}},
+        rolldownOptions: {moduleTypes: {'.js': 'jsx'}, transform: {jsx: 'react-jsx'}, checks: {moduleLevelDirective: false}},
     },
 };

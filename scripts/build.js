@@ -23,5 +23,12 @@ await cp(MAP_PAGE, join(WEB, 'map.html'));
 await cp(inProject('public/tiles'), join(WEB, 'bundled-tiles'), {recursive: true}).catch(() => {});
 await writeServiceWorker(WEB);
 
-await build({configFile: false, root: inProject('player'), base: '/play/', publicDir: false, logLevel: 'warn', build: {outDir: join(WEB, 'play'), emptyOutDir: true}});
+await build({
+    configFile: false,
+    root: inProject('player'),
+    base: '/play/',
+    publicDir: false,
+    logLevel: 'warn',
+    build: {outDir: join(WEB, 'play'), emptyOutDir: true},
+});
 await writeServiceWorker(join(WEB, 'play'));

@@ -4,7 +4,8 @@ const CACHE = `${scope} ${self.BUILD.at}`;
 const KEPT = self.BUILD.files.map((file) => new URL(file.replace(/^index\.html$/, './'), scope).href);
 const SLOW_MS = 3000;
 
-const dropOlderBuilds = async () => Promise.all((await caches.keys()).filter((name) => name.startsWith(`${scope} `) && name !== CACHE).map((name) => caches.delete(name)));
+const dropOlderBuilds = async () =>
+    Promise.all((await caches.keys()).filter((name) => name.startsWith(`${scope} `) && name !== CACHE).map((name) => caches.delete(name)));
 
 // The server's copy wins, so that an upgrade shows at the next load. The kept one stands in when the server is away or slow.
 const answer = async (request) => {

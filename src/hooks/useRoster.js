@@ -20,7 +20,10 @@ export const useRoster = (eventId, filter) => {
     const members = useSelector((state) => selectMembers(state, eventId));
     const {query, sideId, role} = useDeferredValue(filter);
 
-    const sides = useMemo(() => (event ? [...factions, {id: ORGANISERS, name: t('organisers'), color: event.orgaColor, organisers: true}] : []), [event, factions, t]);
+    const sides = useMemo(
+        () => (event ? [...factions, {id: ORGANISERS, name: t('organisers'), color: event.orgaColor, organisers: true}] : []),
+        [event, factions, t],
+    );
 
     const headcounts = useMemo(() => {
         const counts = new Map(sides.filter((side) => sees(event.membership, 'members', side.organisers ? null : side.id)).map(({id}) => [id, 0]));

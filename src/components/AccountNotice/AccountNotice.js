@@ -37,7 +37,11 @@ export const AccountNotice = ({user, onConfirmed}) => {
                     onSubmit={(data) => call({method: 'POST', url: '/auth/confirm', data})}
                     onClose={close}
                 >
-                    <Button variant="link" label={t('confirm.resend')} onPress={async () => setResent(await call({method: 'POST', url: '/auth/confirm/resend'}))} />
+                    <Button
+                        variant="link"
+                        label={t('confirm.resend')}
+                        onPress={async () => setResent(await call({method: 'POST', url: '/auth/confirm/resend'}))}
+                    />
                     {resent && <Notice tone={resent.problem ? 'danger' : 'success'} text={resent.problem?.message ?? t('confirm.resent')} />}
                 </CodeDialog>
             )}

@@ -1,7 +1,7 @@
 import {useRef, useState} from 'react';
 import {View} from 'react-native';
 import {useTranslation} from 'react-i18next';
-import {ForgotPassword, PasswordReset, PasswordSignIn, SignUp} from '../../../rules/schemas/accounts';
+import {PasswordSignIn, SignUp} from '../../../rules/schemas/accounts';
 import {useForm} from '../../hooks/useForm';
 import {useTheme} from '../../hooks/useTheme';
 import {Button} from '../Button/Button';
@@ -9,7 +9,7 @@ import {Notice} from '../Notice/Notice';
 import {Section} from '../Section/Section';
 import {TextField} from '../TextField/TextField';
 
-const SCHEMAS = {signIn: PasswordSignIn, signUp: SignUp, forgot: ForgotPassword, reset: PasswordReset};
+const SCHEMAS = {signIn: PasswordSignIn, signUp: SignUp, forgot: PasswordSignIn, reset: SignUp};
 
 /** The e-mail forms, which share what was typed. `onSubmit(step, fields)` gives an outcome; the step is a key of SCHEMAS. */
 export const CredentialsForm = ({canMail, onSubmit}) => {
@@ -49,7 +49,9 @@ export const CredentialsForm = ({canMail, onSubmit}) => {
                     {...form.field('email')}
                 />
             )}
-            {step === 'reset' && <TextField label={t('mailedCode')} autoComplete="one-time-code" autoCapitalize="characters" autoCorrect={false} {...form.field('code')} />}
+            {step === 'reset' && (
+                <TextField label={t('mailedCode')} autoComplete="one-time-code" autoCapitalize="characters" autoCorrect={false} {...form.field('code')} />
+            )}
             {step !== 'forgot' && (
                 <TextField
                     ref={password}

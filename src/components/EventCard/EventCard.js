@@ -15,7 +15,11 @@ export const EventCard = ({event, onPress}) => {
     const role = t(`role.${event.membership.role}`);
 
     return (
-        <Card label={[event.name, period, t(`eventState.${event.state}`), role].join(', ')} stripe={event.state === 'active' && palette.success} onPress={onPress}>
+        <Card
+            label={[event.name, period, t(`eventState.${event.state}`), role].join(', ')}
+            stripe={event.state === 'active' && palette.success}
+            onPress={onPress}
+        >
             <Text variant="title">{event.name}</Text>
             <Text tone="secondary">{period}</Text>
             <View style={sheet.wrapping}>

@@ -25,7 +25,11 @@ export const EventMenu = ({event, isOwner, onChoose, onClose}) => {
 
     return (
         <Dialog flush title={event.name} onClose={onClose}>
-            <Row title={t(`common:gameType.${event.gameType}`)} detail={format.period(event.startsAt, event.endsAt)} right={<EventBadge state={event.state} />} />
+            <Row
+                title={t(`common:gameType.${event.gameType}`)}
+                detail={format.period(event.startsAt, event.endsAt)}
+                right={<EventBadge state={event.state} />}
+            />
             {entries.map(([key, icon, tone]) => (
                 <Row key={key} icon={icon} tone={tone} title={t(`menu.${key}`)} onPress={() => onChoose(key)} />
             ))}

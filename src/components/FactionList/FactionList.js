@@ -27,7 +27,10 @@ export const FactionList = ({sides, headcounts, editable, onEdit, onJoinCode}) =
                     detail={headcounts.has(side.id) ? t('members.count', {count: headcounts.get(side.id)}) : undefined}
                     left={<Swatch color={side.color} size={28} />}
                     right={side.waiting && <Badge icon="cloud-upload-outline" tone="warning" label={t('common:waiting')} />}
-                    action={editable && !side.organisers && <IconAction icon="qrcode" label={t('codes:join.for', {name: side.name})} onPress={() => onJoinCode(side)} />}
+                    action={
+                        editable &&
+                        !side.organisers && <IconAction icon="qrcode" label={t('codes:join.for', {name: side.name})} onPress={() => onJoinCode(side)} />
+                    }
                     onPress={editable ? () => onEdit(side) : undefined}
                 />
             ))}

@@ -40,7 +40,13 @@ export const MemberDialog = ({member, factions, onLookUp, onSave, onRemove, onCl
     };
 
     return (
-        <FormDialog title={member?.callsign ?? t('members.add')} confirmLabel={member ? undefined : t('members.addConfirm')} form={form} onSubmit={member ? onSave : add} onClose={onClose}>
+        <FormDialog
+            title={member?.callsign ?? t('members.add')}
+            confirmLabel={member ? undefined : t('members.addConfirm')}
+            form={form}
+            onSubmit={member ? onSave : add}
+            onClose={onClose}
+        >
             {member ? (
                 <Text tone="secondary">{member.email ?? t('members.anonymous')}</Text>
             ) : (

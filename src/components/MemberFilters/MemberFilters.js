@@ -19,7 +19,12 @@ export const MemberFilters = ({filter, sides, onChange}) => {
             <SearchField label={t('members.search')} {...control('query')} />
             <View style={[sheet.inline, {alignItems: 'flex-start'}]}>
                 {sides.length > 1 && (
-                    <Select label={t('common:faction')} style={sheet.grow} options={[all, ...sides.map(({id, name}) => ({value: id, label: name}))]} {...control('sideId')} />
+                    <Select
+                        label={t('common:faction')}
+                        style={sheet.grow}
+                        options={[all, ...sides.map(({id, name}) => ({value: id, label: name}))]}
+                        {...control('sideId')}
+                    />
                 )}
                 <Select label={t('members.role')} style={sheet.grow} options={[all, ...choices('role', ROLES)]} {...control('role')} />
             </View>

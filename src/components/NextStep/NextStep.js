@@ -37,6 +37,15 @@ export const NextStep = ({event, hasFactions, onChoose}) => {
 };
 
 const describeStyles = (palette) => ({
-    bar: {flexDirection: 'row', alignItems: 'center', gap: 4, paddingLeft: 16, paddingRight: 4, paddingVertical: 6, borderBottomWidth: 0.5, borderColor: palette.outline},
+    bar: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 4,
+        paddingLeft: 16,
+        paddingRight: 4,
+        paddingVertical: 6,
+        borderBottomWidth: 0.5,
+        borderColor: palette.outline,
+    },
     text: {flex: 1},
 });

@@ -17,7 +17,9 @@ export const OutboxCard = ({item, onDismiss, onDropPhoto}) => {
         <Card style={styles.card}>
             <Text variant="caption">{`${t(`sync:kind.${item.kind}`)} · ${format.time(item.createdAt)}`}</Text>
             {item.label ? <Text variant="strong">{item.label}</Text> : null}
-            {item.problem && (item.refused || item.problem.kind !== 'offline') ? <Text tone={item.refused ? 'danger' : 'warning'}>{item.problem.message}</Text> : null}
+            {item.problem && (item.refused || item.problem.kind !== 'offline') ? (
+                <Text tone={item.refused ? 'danger' : 'warning'}>{item.problem.message}</Text>
+            ) : null}
             {item.typed ? (
                 <Text selectable tone="secondary" numberOfLines={item.refused ? undefined : 3}>
                     {item.typed}
@@ -26,7 +28,9 @@ export const OutboxCard = ({item, onDismiss, onDropPhoto}) => {
             {(item.refused || item.hasPhoto) && (
                 <View style={sheet.wrapping}>
                     {item.hasPhoto && <Button grow variant="quiet" label={t('outbox.withoutPhoto')} onPress={onDropPhoto} />}
-                    {item.refused && item.typed ? <Button grow variant="quiet" icon="content-copy" label={t('outbox.copyText')} onPress={() => copy(item.typed)} /> : null}
+                    {item.refused && item.typed ? (
+                        <Button grow variant="quiet" icon="content-copy" label={t('outbox.copyText')} onPress={() => copy(item.typed)} />
+                    ) : null}
                     {item.refused && <Button grow variant="danger" label={t('outbox.dismiss')} onPress={onDismiss} />}
                 </View>
             )}

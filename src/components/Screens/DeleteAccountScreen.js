@@ -59,12 +59,25 @@ export const DeleteAccountScreen = () => {
                 <Section title={t('events:list.title')}>
                     <Text>{t('delete.lastGameMaster')}</Text>
                     {soleEvents.map((event) => (
-                        <Select key={event.id} label={event.name} options={fatesOf(event)} value={fates[event.id] ?? ''} onChange={(fate) => setFates({...fates, [event.id]: fate})} />
+                        <Select
+                            key={event.id}
+                            label={event.name}
+                            options={fatesOf(event)}
+                            value={fates[event.id] ?? ''}
+                            onChange={(fate) => setFates({...fates, [event.id]: fate})}
+                        />
                     ))}
                 </Section>
             )}
             {step === 'asking' && (
-                <Confirm danger title={t('delete.ask')} text={t('delete.final')} confirmLabel={t('delete.confirm')} onConfirm={confirm} onCancel={() => setStep('choosing')} />
+                <Confirm
+                    danger
+                    title={t('delete.ask')}
+                    text={t('delete.final')}
+                    confirmLabel={t('delete.confirm')}
+                    onConfirm={confirm}
+                    onCancel={() => setStep('choosing')}
+                />
             )}
         </Screen>
     );

@@ -28,7 +28,12 @@ const startingAt = (startsAt, event) => ({startsAt, endsAt: new Date(Date.parse(
 
 const firstValues = (mode, event, now) => {
     const nextHour = startOfHour(addHours(now, 1));
-    const {name, gameType, startsAt, endsAt} = event ?? {name: '', gameType: 'airsoft', startsAt: nextHour.toISOString(), endsAt: addHours(nextHour, USUAL_HOURS).toISOString()};
+    const {name, gameType, startsAt, endsAt} = event ?? {
+        name: '',
+        gameType: 'airsoft',
+        startsAt: nextHour.toISOString(),
+        endsAt: addHours(nextHour, USUAL_HOURS).toISOString(),
+    };
 
     return {name, gameType, startsAt, endsAt, ...(mode === 'copy' && startingAt(nextHour.toISOString(), event))};
 };

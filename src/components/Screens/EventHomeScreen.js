@@ -30,7 +30,9 @@ export const EventHomeScreen = ({navigation, route}) => {
     const event = useSelector((state) => selectEvent(state, eventId));
     const load = useSelector((state) => selectLoad(state, eventId));
     const hasFactions = useSelector((state) => selectFactions(state, eventId).length > 0);
-    const offers = useSelector((state) => selectMissions(state, eventId).filter(({status, calledOff, waiting}) => status === 'offered' && !calledOff && !waiting).length);
+    const offers = useSelector(
+        (state) => selectMissions(state, eventId).filter(({status, calledOff, waiting}) => status === 'offered' && !calledOff && !waiting).length,
+    );
     const openChecks = useSelector((state) => selectOpenCheckpoints(state, eventId).length);
     const {choose, question} = useEventActions(event);
     const [menuOpen, setMenuOpen] = useState(false);
@@ -62,7 +64,12 @@ export const EventHomeScreen = ({navigation, route}) => {
             count: may(membership, 'answerMissions') && event.state !== 'ended' ? offers : 0,
             render: (active) => <MissionsScreen eventId={eventId} active={active} />,
         },
-        may(membership, 'check') && {key: 'checks', title: t('home.verification'), count: openChecks, render: (active) => <VerificationScreen eventId={eventId} active={active} />},
+        may(membership, 'check') && {
+            key: 'checks',
+            title: t('home.verification'),
+            count: openChecks,
+            render: (active) => <VerificationScreen eventId={eventId} active={active} />,
+        },
     ].filter(Boolean);
 
     const chooseFromMenu = (key) => {
@@ -85,7 +92,12 @@ export const EventHomeScreen = ({navigation, route}) => {
         >
             {may(membership, 'manageEvent') && <NextStep event={event} hasFactions={hasFactions || !load.fetchedAt} onChoose={choose} />}
             {playsOnly ? (
-                <EmptyState icon="qrcode-scan" text={t('home.player')} detail={playerPage} action={{label: t('home.openPlayerPage'), onPress: () => Linking.openURL(playerPage)}} />
+                <EmptyState
+                    icon="qrcode-scan"
+                    text={t('home.player')}
+                    detail={playerPage}
+                    action={{label: t('home.openPlayerPage'), onPress: () => Linking.openURL(playerPage)}}
+                />
             ) : (
                 <TopTabs tabs={tabs} />
             )}

@@ -21,7 +21,8 @@ const STATE_ORDER = ['active', 'draft', 'ended'];
 
 // What is under way, then what comes next, then the past from newest to oldest.
 const byRelevance = (one, other) =>
-    STATE_ORDER.indexOf(one.state) - STATE_ORDER.indexOf(other.state) || (Date.parse(one.startsAt) - Date.parse(other.startsAt)) * (one.state === 'ended' ? -1 : 1);
+    STATE_ORDER.indexOf(one.state) - STATE_ORDER.indexOf(other.state) ||
+    (Date.parse(one.startsAt) - Date.parse(other.startsAt)) * (one.state === 'ended' ? -1 : 1);
 
 export const EventListScreen = ({navigation}) => {
     const {t} = useTranslation('events');

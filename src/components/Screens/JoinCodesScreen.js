@@ -76,12 +76,23 @@ export const JoinCodesScreen = ({navigation, route}) => {
                         icon={entry.active ? 'qrcode' : 'qrcode-remove'}
                         title={entry.active ? entry.code : t('join.replaced')}
                         detail={t('join.joined', {count: entry.joinedCount})}
-                        action={!entry.active && entry.joinedCount > 0 && <Button variant="danger" label={t('join.removePlayers')} onPress={() => setEmptying(entry)} />}
+                        action={
+                            !entry.active &&
+                            entry.joinedCount > 0 && <Button variant="danger" label={t('join.removePlayers')} onPress={() => setEmptying(entry)} />
+                        }
                         onPress={entry.active ? () => show(entry) : undefined}
                     />
                 ))}
             </LoadState>
-            {replacing && <Confirm title={t('join.replace')} text={t('join.replaceAsk')} confirmLabel={t('join.make')} onConfirm={make} onCancel={() => setReplacing(false)} />}
+            {replacing && (
+                <Confirm
+                    title={t('join.replace')}
+                    text={t('join.replaceAsk')}
+                    confirmLabel={t('join.make')}
+                    onConfirm={make}
+                    onCancel={() => setReplacing(false)}
+                />
+            )}
             {emptying && (
                 <Confirm
                     danger

@@ -85,7 +85,9 @@ export const MembersScreen = ({navigation, route}) => {
                 onJoinCode={({id}) => navigation.navigate('JoinCodes', {eventId, factionId: id})}
             />
             <Heading text={t('members.title')} />
-            {(total >= FILTERS_FROM || filter !== NO_FILTER) && <MemberFilters filter={filter} sides={sides.filter(({id}) => headcounts.has(id))} onChange={setFilter} />}
+            {(total >= FILTERS_FROM || filter !== NO_FILTER) && (
+                <MemberFilters filter={filter} sides={sides.filter(({id}) => headcounts.has(id))} onChange={setFilter} />
+            )}
         </>
     );
 
@@ -106,15 +108,29 @@ export const MembersScreen = ({navigation, route}) => {
                 ListHeaderComponent={header}
                 ListEmptyComponent={
                     <LoadState load={load} onRetry={refresh}>
-                        <EmptyState icon="account-search-outline" text={t('members.noMatch')} action={{label: t('members.showAll'), onPress: () => setFilter(NO_FILTER)}} />
+                        <EmptyState
+                            icon="account-search-outline"
+                            text={t('members.noMatch')}
+                            action={{label: t('members.showAll'), onPress: () => setFilter(NO_FILTER)}}
+                        />
                     </LoadState>
                 }
                 renderItem={({item}) => (
-                    <MemberRow member={item} side={sides.find(({id}) => id === sideIdOf(item))} onPress={manages ? () => setDialog({kind: 'member', member: item}) : undefined} />
+                    <MemberRow
+                        member={item}
+                        side={sides.find(({id}) => id === sideIdOf(item))}
+                        onPress={manages ? () => setDialog({kind: 'member', member: item}) : undefined}
+                    />
                 )}
             />
             {kind === 'faction' && (
-                <FactionDialog faction={side} others={sides.filter(({id}) => id !== side?.id)} onSave={saveSide} onDelete={() => setDialog({kind: 'remove', side})} onClose={close} />
+                <FactionDialog
+                    faction={side}
+                    others={sides.filter(({id}) => id !== side?.id)}
+                    onSave={saveSide}
+                    onDelete={() => setDialog({kind: 'remove', side})}
+                    onClose={close}
+                />
             )}
             {kind === 'member' && (
                 <MemberDialog
@@ -126,7 +142,9 @@ export const MembersScreen = ({navigation, route}) => {
                     onClose={close}
                 />
             )}
-            {kind === 'invite' && <InviteDialog factions={factions} onCreate={(data) => call({method: 'POST', url: `/events/${eventId}/invites`, data})} onClose={showInvite} />}
+            {kind === 'invite' && (
+                <InviteDialog factions={factions} onCreate={(data) => call({method: 'POST', url: `/events/${eventId}/invites`, data})} onClose={showInvite} />
+            )}
             {kind === 'remove' && (
                 <Confirm
                     danger

@@ -35,14 +35,21 @@ export const OutboxScreen = () => {
     );
 
     return (
-        <Screen title={t('outbox.title')} scroll={false} banner={false} footer={waiting.length > 0 && <Button icon="send-outline" label={t('outbox.sendNow')} onPress={() => dispatch(sendNow())} />}>
+        <Screen
+            title={t('outbox.title')}
+            scroll={false}
+            banner={false}
+            footer={waiting.length > 0 && <Button icon="send-outline" label={t('outbox.sendNow')} onPress={() => dispatch(sendNow())} />}
+        >
             <SectionList
                 sections={sections}
                 contentContainerStyle={sheet.column}
                 ListHeaderComponent={header || null}
                 ListEmptyComponent={<EmptyState icon="cloud-check-outline" text={t('outbox.empty')} />}
                 renderSectionHeader={({section}) => <Heading text={section.title} />}
-                renderItem={({item}) => <OutboxCard item={item} onDismiss={() => write(dismissRefusal(item.id))} onDropPhoto={() => write(sendWithoutPhoto(item.id))} />}
+                renderItem={({item}) => (
+                    <OutboxCard item={item} onDismiss={() => write(dismissRefusal(item.id))} onDropPhoto={() => write(sendWithoutPhoto(item.id))} />
+                )}
             />
         </Screen>
     );

@@ -75,7 +75,12 @@ export const QrIssueScreen = ({navigation, route}) => {
     };
 
     return (
-        <Screen title={t('token.title')} subtitle={name} eventId={eventId} footer={<Button icon="qrcode-plus" label={t('token.make')} busy={issuing.busy} onPress={issue} />}>
+        <Screen
+            title={t('token.title')}
+            subtitle={name}
+            eventId={eventId}
+            footer={<Button icon="qrcode-plus" label={t('token.make')} busy={issuing.busy} onPress={issue} />}
+        >
             <Section>
                 <Notice tone="danger" text={issuing.problem?.message} />
                 <Text tone="secondary">{t('token.explain')}</Text>
@@ -84,7 +89,16 @@ export const QrIssueScreen = ({navigation, route}) => {
             <LoadState load={load} ready={Boolean(tokens)} onRetry={reload}>
                 {tokens?.length === 0 ? <EmptyState icon="qrcode" text={t('token.none')} /> : tokens?.map(renderToken)}
             </LoadState>
-            {asked && <Confirm danger title={t('token.revokeTitle')} text={t('token.revokeAsk')} confirmLabel={t('token.revokeConfirm')} onConfirm={revoke} onCancel={() => setAsked(null)} />}
+            {asked && (
+                <Confirm
+                    danger
+                    title={t('token.revokeTitle')}
+                    text={t('token.revokeAsk')}
+                    confirmLabel={t('token.revokeConfirm')}
+                    onConfirm={revoke}
+                    onCancel={() => setAsked(null)}
+                />
+            )}
         </Screen>
     );
 };

@@ -82,7 +82,9 @@ export const SignInScreen = () => {
                 <Notice tone="warning" text={sessionProblem?.message} />
                 <Notice tone="danger" text={demoProblem?.message} />
                 {!serverUrl && <Notice text={t('server.explain')} action={{label: t('server.choose'), onPress: () => setChoosingServer(true)}} />}
-                {serverUrl && !online ? <Notice tone="warning" icon="cloud-off-outline" text={t('offline')} action={{label: t('common:retry'), onPress: reload}} /> : null}
+                {serverUrl && !online ? (
+                    <Notice tone="warning" icon="cloud-off-outline" text={t('offline')} action={{label: t('common:retry'), onPress: reload}} />
+                ) : null}
             </Section>
             {server?.demo && <DemoRoles onChoose={async (key) => setDemoProblem(worded(await dispatch(signInAsDemo(key))).problem)} />}
             <CredentialsForm canMail={server?.signIn.mail} onSubmit={async (step, fields) => worded(await steps[step](fields))} />
@@ -98,8 +100,16 @@ export const SignInScreen = () => {
                     />
                 ))}
             </Section>
-            <Row icon="server-network" title={t('server.title')} detail={serverUrl} right={<Icon name="pencil-outline" tone="secondary" />} onPress={() => setChoosingServer(true)} />
-            {choosingServer && <ServerDialog address={serverUrl} onSave={(address) => dispatch(changeServer(address))} onClose={() => setChoosingServer(false)} />}
+            <Row
+                icon="server-network"
+                title={t('server.title')}
+                detail={serverUrl}
+                right={<Icon name="pencil-outline" tone="secondary" />}
+                onPress={() => setChoosingServer(true)}
+            />
+            {choosingServer && (
+                <ServerDialog address={serverUrl} onSave={(address) => dispatch(changeServer(address))} onClose={() => setChoosingServer(false)} />
+            )}
         </Screen>
     );
 };

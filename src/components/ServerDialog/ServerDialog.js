@@ -13,7 +13,15 @@ export const ServerDialog = ({address, onSave, onClose}) => {
 
     return (
         <FormDialog title={t('server.title')} text={t('server.explain')} form={form} onSubmit={(fields) => onSave(fields.address)} onClose={onClose}>
-            <TextField label={t('server.address')} placeholder="https://" inputMode="url" autoCapitalize="none" autoCorrect={false} autoFocus {...form.field('address')} />
+            <TextField
+                label={t('server.address')}
+                placeholder="https://"
+                inputMode="url"
+                autoCapitalize="none"
+                autoCorrect={false}
+                autoFocus
+                {...form.field('address')}
+            />
         </FormDialog>
     );
 };

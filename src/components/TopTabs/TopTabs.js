@@ -21,7 +21,14 @@ export const TopTabs = ({tabs}) => {
         <View style={styles.bar}>
             <View role="tablist" style={[sheet.column, styles.tabs]}>
                 {tabs.map(({key, title, count}, position) => (
-                    <Tappable key={key} role="tab" label={title} aria-selected={position === index} onPress={() => setChosenKey(key)} style={[styles.tab, position === index && styles.chosen]}>
+                    <Tappable
+                        key={key}
+                        role="tab"
+                        label={title}
+                        aria-selected={position === index}
+                        onPress={() => setChosenKey(key)}
+                        style={[styles.tab, position === index && styles.chosen]}
+                    >
                         <Text variant="label" tone={position === index ? 'accent' : 'secondary'} numberOfLines={1} style={styles.title}>
                             {title}
                         </Text>
@@ -58,7 +65,19 @@ export const TopTabs = ({tabs}) => {
 const describeStyles = (palette) => ({
     bar: {backgroundColor: palette.page, borderBottomWidth: 0.5, borderColor: palette.outline},
     tabs: {flexDirection: 'row'},
-    tab: {flexGrow: 1, flexShrink: 1, minHeight: TOUCH, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6, paddingTop: 4, paddingHorizontal: 4, borderBottomWidth: 4, borderColor: 'transparent'},
+    tab: {
+        flexGrow: 1,
+        flexShrink: 1,
+        minHeight: TOUCH,
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'center',
+        gap: 6,
+        paddingTop: 4,
+        paddingHorizontal: 4,
+        borderBottomWidth: 4,
+        borderColor: 'transparent',
+    },
     chosen: {borderColor: palette.accent},
     title: {flexShrink: 1},
     count: {minWidth: 22, paddingHorizontal: 5, borderRadius: 10, overflow: 'hidden', fontWeight: 'bold', backgroundColor: palette.accent},
