@@ -1,0 +1,102 @@
+// Looks at what the map has really drawn. Layer ids are in map/style/. A blank map is idle too, so wait for features, never for idleness.
+import {setTimeout} from 'node:timers/promises';
+
+const WAIT_MS = 45000;
+const POLL_MS = 100;
+
+const until = async (find, describe) => {
+    const deadline = Date.now() + WAIT_MS;
+
+    for (;;) {
+        const found = await find();
+
+        if (found) {
+            return found;
+        }
+        if (Date.now() > deadline) {
+            throw new Error(describe());
+        }
+
+        await setTimeout(POLL_MS);
+    }
+};
+
+const frameElement = (page) => page.locator('iframe').filter({visible: true}).last();
+
+/** Runs `work(map, argument)` inside the map that is on screen, also if its page is being replaced. It gives what `work` returns. */
+export const inMap = async (page, work, argument) => {
+    let failure;
+
+    const attempt = async () => {
+        const frame = await (await frameElement(page).elementHandle()).contentFrame();
+
+        return frame.evaluate(
+            `window.map?.style && map.getLayer('people') && Promise.resolve((${work})(map, ${JSON.stringify(argument)})).then((result) => ({result: result === map ? null : result}))`,
+        );
+    };
+
+    const {result} = await until(
+        () => attempt().catch((error) => !(failure = error)),
+        () => `The map did not answer: ${failure?.message ?? 'it never started'}`,
+    );
+
+    return result;
+};
+
+/** The features now drawn in a layer (or several), as their properties with `geometry`. One that crosses tiles comes once for each. */
+export const drawn = (page, layers) =>
+    inMap(page, (map, ids) => map.queryRenderedFeatures({layers: ids}).map(({properties, geometry}) => ({...properties, geometry})), [layers].flat());
+
+/** Waits until the features drawn in a layer pass the test (by default, until there are any), and gives them. */
+export const waitForDrawn = (page, layers, test = (features) => features.length > 0) => {
+    let last;
+
+    return until(
+        async () => test((last = await drawn(page, layers))) && last,
+        () => `Layer ${layers} never passed ${test}. It has: ${JSON.stringify(last.map(({geometry, ...properties}) => properties)).slice(0, 1000)}`,
+    );
+};
+
+/** Waits until every tile in view has been answered and the camera is still. Use it before asserting that something is not drawn. */
+export const settled = (page) =>
+    until(
+        () => inMap(page, (map) => map.loaded() && map.areTilesLoaded() && !map.isMoving()),
+        () => 'The map never settled',
+    );
+
+export const cameraOf = (page) => inMap(page, (map) => ({...map.getCenter(), zoom: map.getZoom(), bearing: map.getBearing()}));
+
+/** Moves the camera as a user would have: the map then stays there. */
+export const lookAt = (page, {lat, lng, zoom = 16, bearing = 0}) =>
+    inMap(page, (map, camera) => map.getCanvas().dispatchEvent(new Event('pointerdown')) && map.jumpTo(camera), {center: [lng, lat], zoom, bearing});
+
+/** Where a place is on the app's page, for `page.mouse` and `page.touchscreen`. */
+export const pixelOf = async (page, {lat, lng}) => {
+    await settled(page);
+    await frameElement(page).click({trial: true, position: {x: 2, y: 2}});
+
+    const [frame, {x, y}] = await Promise.all([frameElement(page).boundingBox(), inMap(page, (map, place) => ({...map.project(place)}), [lng, lat])]);
+
+    return {x: frame.x + x, y: frame.y + y};
+};
+
+/** An objective's tag stands this far above its place. */
+export const TAG_HEIGHT = 16;
+
+export const tapMap = async (page, place, {above = 0} = {}) => {
+    const {x, y} = await pixelOf(page, place);
+
+    await page.mouse.click(x, y - above);
+};
+
+export const dragOnMap = async (page, from, to, {above = 0} = {}) => {
+    const [start, end] = [await pixelOf(page, from), await pixelOf(page, to)];
+
+    await page.mouse.move(start.x, start.y - above);
+    await page.mouse.down();
+    await page.mouse.move(end.x, end.y - above, {steps: 12});
+    await page.mouse.up();
+};
+
+/** Waits for text that the map page shows itself, such as the attribution or "No map data here". */
+export const seeOnMap = (page, text) => frameElement(page).contentFrame().getByText(text).first().waitFor();
