@@ -25,6 +25,7 @@ export const openAccount = ({serverUrl, userId, track}, {device, deviceStore, ap
         closed: false,
         store: records.within('own/'),
         freshness: createFreshness(),
+        etags: new Map(),
         fetches: createSingleFlight(),
         cache: createCache({records: records.within('cache/'), onHealth: (healthy) => fire('cacheHealth', healthy)}),
         outbox: createOutbox({

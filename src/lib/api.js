@@ -3,6 +3,10 @@ import {createEmitter} from './emitter';
 
 export const TIMEOUT_MS = 15000;
 
+// An upload's progress counts what the system has taken into its buffer, which a weak link then needs time to empty.
+const SEND_BUFFER_BYTES = 512 * 1024;
+const SLOWEST_BYTES_PER_MS = 4;
+
 /** `kind` is 'refused' (the server said no), 'offline' or 'timeout'. The message is worded for the user. */
 export class ApiError extends Error {
     constructor({kind, status, code, message, field}) {
@@ -46,14 +50,14 @@ export const createApi = ({clock, connection, translator}) => {
             controller.abort();
         };
         const cancel = () => stop(failure('offline', 'cancelled'));
-        const keepAlive = () => {
+        const keepAlive = (extraMs = 0) => {
             clearTimeout(timer);
-            timer = setTimeout(() => stop(failure('timeout')), TIMEOUT_MS);
+            timer = setTimeout(() => stop(failure('timeout')), TIMEOUT_MS + extraMs);
         };
         const progress = (direction) => (step) => {
             // axios can report once more after the answer.
             if (underWay.has(cancel)) {
-                keepAlive();
+                keepAlive(direction === 'up' ? Math.min(step.loaded, SEND_BUFFER_BYTES) / SLOWEST_BYTES_PER_MS : 0);
                 onProgress?.({direction, loaded: step.loaded, total: step.total});
             }
         };

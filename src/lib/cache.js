@@ -56,11 +56,13 @@ export const createCache = ({records, onHealth}) => {
         timer ??= setTimeout(flush, WRITE_BEHIND_MS);
     };
 
-    // A damaged record is left out: the next fetch brings it back.
+    // What cannot be read is left out: the next fetch brings it back.
     const readFolder = async (folder, isWhole) => {
         await flush();
 
-        return (await inTurn(() => records.readAll(folder))).filter(({key, data}) => isWhole(data, key)).map(({key, data}) => [key.slice(folder.length), data]);
+        return (await inTurn(() => records.readAll(folder).catch(() => [])))
+            .filter(({key, data}) => isWhole(data, key))
+            .map(({key, data}) => [key.slice(folder.length), data]);
     };
 
     const isRecord = (data, key) => typeof data?.id === 'string' && key.endsWith(data.id);

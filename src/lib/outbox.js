@@ -1,7 +1,7 @@
 import {v4 as uuid} from 'uuid';
 import {toProblem} from '../../rules/problems/toProblem';
 import {createEmitter} from './emitter';
-import {createOwnRevisions, unblocked} from './outboxOrder';
+import {createOwnRevisions, replaced, unblocked} from './outboxOrder';
 import {createQueue, orAfter, retryDelayMs} from './scheduling';
 
 const PARALLEL_SENDS = 3;
@@ -63,6 +63,13 @@ export const createOutbox = ({records, files, clock, connection, exclusively, se
         forgetRetry(item.id);
         hide(item.id);
         await deletePhoto(item);
+    };
+
+    // One that is on its way cannot be taken back, so its successor follows it. One that cannot be removed is sent in order.
+    const dropReplaced = async () => {
+        for (const item of replaced(items).filter(({id}) => !sending.has(id))) {
+            await remove(item).catch(() => {});
+        }
     };
 
     const retryLater = (id) => {
@@ -134,8 +141,11 @@ export const createOutbox = ({records, files, clock, connection, exclusively, se
 
                 sending.set(item.id, controller);
                 attempt(item.id, controller.signal).finally(() => {
-                    sending.delete(item.id);
-                    nudge();
+                    inTurn(async () => {
+                        sending.delete(item.id);
+                        await (closed || dropReplaced());
+                        nudge();
+                    });
                 });
             }
         }
@@ -164,7 +174,11 @@ export const createOutbox = ({records, files, clock, connection, exclusively, se
         }
     };
 
-    const reload = () => inTurn(async () => show(inOrder(await records.readAll())));
+    const reload = () =>
+        inTurn(async () => {
+            show(inOrder(await records.readAll()));
+            await dropReplaced();
+        });
 
     const store = async (write) => {
         if (closed) {
@@ -184,11 +198,7 @@ export const createOutbox = ({records, files, clock, connection, exclusively, se
         await records.write(item);
         addedHere.add(item.id);
         show([...items, item]);
-
-        // One that is on its way cannot be taken back, so the new item follows it.
-        for (const older of items.filter((other) => item.replaces && other !== item && other.replaces === item.replaces && !sending.has(other.id))) {
-            await remove(older);
-        }
+        await dropReplaced();
 
         return item;
     };

@@ -15,23 +15,30 @@ export const unblocked = (waiting) => {
     return [...free.filter((item) => item.urgent), ...free.filter((item) => !item.urgent)];
 };
 
-/** Remembers which revisions of a mission this user's own writes made, so that they never count as someone else's edit. */
-export const createOwnRevisions = () => {
-    const steps = new Map();
+/** The items that a later one with the same `replaces` has made pointless. */
+export const replaced = (items) => {
+    const newest = new Map(items.map((item) => [item.replaces, item]));
 
-    const latest = (missionId, revision) => (steps.has(`${missionId}/${revision}`) ? latest(missionId, steps.get(`${missionId}/${revision}`)) : revision);
+    return items.filter((item) => item.replaces && newest.get(item.replaces) !== item);
+};
+
+/** Remembers which revisions of a mission this user's own edits made, so that those never count as someone else's. */
+export const createOwnRevisions = () => {
+    const stepsByMission = new Map();
 
     return {
-        note(item, mission) {
-            if (item.collection === 'missions' && mission?.revision > 0) {
-                steps.set(`${mission.id}/${mission.revision - 1}`, mission.revision);
+        /** The server took this edit, so no other lies between the revision that it was based on and the one that it made. */
+        note({collection, effect, targetId, request}, mission) {
+            if (collection === 'missions' && (effect === 'create' || effect === 'edit')) {
+                stepsByMission.set(targetId, [...(stepsByMission.get(targetId) ?? []), {from: request.data.revision ?? 0, to: mission.revision}]);
             }
         },
 
-        /** The item, based on the last of the user's own revisions. An answer keeps the revision that the general read. */
+        /** The item, based on the last of the user's own edits. */
         rebase(item) {
             const based = item.request.data?.revision;
-            const revision = based === undefined || item.isAnswer ? based : latest(item.targetId, based);
+            const steps = item.effect === 'edit' ? (stepsByMission.get(item.targetId) ?? []) : [];
+            const revision = steps.reduce((current, {from, to}) => (current >= from && current < to ? to : current), based);
 
             return revision === based ? item : {...item, request: {...item.request, data: {...item.request.data, revision}}};
         },

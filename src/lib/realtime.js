@@ -22,7 +22,8 @@ const openSocketIo = ({serverUrl, token, language}) => {
 
 /**
  * The app's one socket. Listeners outlive it, and the watched event is joined again on every connection.
- * Besides the server's events it fires `connect`, `disconnect`, `turnedAway` and `watching {eventId, positions, joined}`.
+ * Besides the server's events it fires `connect`, `disconnect`, `turnedAway`, `watching {eventId, positions, joined}`,
+ * `watchRefused {eventId}`, and `alive {eventId}` at each heartbeat.
  */
 export const createRealtime = ({openSocket = openSocketIo, translator}) => {
     const {on, fire} = createEmitter();
@@ -115,6 +116,10 @@ export const createRealtime = ({openSocket = openSocketIo, translator}) => {
         socket = opened;
         attempting = true;
         opened.onAny(whileCurrent(fire));
+        opened.io?.on(
+            'ping',
+            whileCurrent(() => fire('alive', {eventId: joinedEventId})),
+        );
         opened.on('connect_error', whileCurrent(retryIfTurnedAway));
         opened.on(
             'connect',

@@ -46,7 +46,7 @@ export const refetchAfter = (item) => (dispatch, getState) => {
 export const trackWrite = (item, deliver) => async (dispatch, getState, services) => {
     const {account, realtime} = services;
     const {eventId} = item;
-    const changedSince = account.freshness.mark();
+    const {changedSince} = account.freshness.mark();
     const accessBefore = accessOf(getState().records.events[eventId]);
     const result = await deliver();
 
@@ -61,7 +61,7 @@ export const trackWrite = (item, deliver) => async (dispatch, getState, services
     const changes = accessOf(records.events[eventId]) === accessBefore ? changesFrom(item, result, records) : [];
     // What the socket has brought meanwhile is at least as new, unless a revision says otherwise.
     const isNews = ({collection, id, record}) =>
-        !record || !changedSince(id) || item.kind === 'setSharing' || record.revision > records.content[eventId]?.[collection]?.[id]?.revision;
+        !record || !item.collection || !changedSince(id) || record.revision > records.content[eventId]?.[collection]?.[id]?.revision;
     // A repeat is answered with the first reply, which may be old by now.
     const mayBeOld = item.attempts > 0 || item.restored;
 
@@ -76,6 +76,8 @@ export const trackWrite = (item, deliver) => async (dispatch, getState, services
         dispatch(openEvent(eventId));
     } else if (mayBeOld || (item.changesMore && !(isOpen && realtime.isConnected()))) {
         dispatch(refetchAfter(item));
+    } else if (item.kind === 'setSharing') {
+        dispatch(refreshEvents());
     }
 
     return result;

@@ -1,100 +1,77 @@
 import {reach} from '../../rules/access';
-import {toProblem} from '../../rules/problems/toProblem';
 import {commit, commitChanges, readContent} from './cached';
+import {load} from './fetching';
 import {EVENT_LIST, eventOpened, loadEnded, loadStarted, membersKey} from './loads';
-import {accessOf, foundCurrent, listFetched} from './records';
+import {accessOf, listFetched, recordsChanged} from './records';
 
 const WATCH_WAIT_MS = 2000;
 
 const isOnlyOnDevice = (state, eventId) => state.outbox.some((item) => item.effect === 'create' && item.targetId === eventId && !state.records.events[eventId]);
 
-/** One fetch per key at a time, with its loading state. `work` gives false if its answer was out of date on arrival. Never throws. */
-const load = (key, work) => async (dispatch, _getState, services) => {
-    const {account, api, clock} = services;
+export const refreshEvents = () => (dispatch, getState) => {
+    const take = ({body, changedSince, took}) => {
+        [...Object.values(getState().records.events), ...body].forEach(({id}) => took(id));
+        dispatch(commit(listFetched({collection: 'events', list: body, changedSince})));
 
-    const get = async (url) => {
-        const changedSince = account.freshness.mark();
-        const body = await api.request({url});
-
-        if (account.closed) {
-            throw new Error('The user has signed out.');
-        }
-
-        return {body, changedSince};
+        return true;
     };
 
-    await account?.fetches.run(key, async () => {
-        if (account.closed) {
-            return;
-        }
-
-        let problem;
-
-        dispatch(loadStarted(key));
-
-        try {
-            while (!(await work(get)));
-            dispatch(commit(foundCurrent({key, at: clock.now()})));
-        } catch (error) {
-            problem = toProblem(error);
-        }
-
-        if (!account.closed) {
-            dispatch(loadEnded({key, problem}));
-        }
-    });
+    return dispatch(load(EVENT_LIST, (get) => get('/events', {take})));
 };
-
-export const refreshEvents = () => (dispatch) =>
-    dispatch(
-        load(EVENT_LIST, async (get) => {
-            const {body, changedSince} = await get('/events');
-
-            dispatch(commit(listFetched({collection: 'events', list: body, changedSince})));
-
-            return true;
-        }),
-    );
 
 /** Fetches one collection of an event. False if the user's access changed meanwhile. */
 const fetchList =
     (get, {eventId, collection, kind, path, listOf = (body) => body}) =>
-    async (dispatch, getState) => {
+    (dispatch, getState) => {
         const event = getState().records.events[eventId];
 
-        if (!event || reach(event.membership, kind) === 'none') {
-            return true;
-        }
+        const take = ({body, changedSince}) => {
+            const isCurrent = accessOf(getState().records.events[eventId]) === accessOf(event);
 
-        const {body, changedSince} = await get(`/events/${eventId}/${path}`);
-        const isCurrent = accessOf(getState().records.events[eventId]) === accessOf(event);
+            if (isCurrent) {
+                dispatch(commit(listFetched({collection, eventId, list: listOf(body), changedSince})));
+            }
 
-        if (isCurrent) {
-            dispatch(commit(listFetched({collection, eventId, list: listOf(body), changedSince})));
-        }
+            return isCurrent;
+        };
 
-        return isCurrent;
+        return (
+            !event ||
+            reach(event.membership, kind) === 'none' ||
+            get(`/events/${eventId}/${path}`, {held: () => [getState().records.content[eventId]?.[collection]], take})
+        );
     };
 
-const fetchSnapshot = (get, eventId) => async (dispatch, getState, services) => {
-    const {body, changedSince} = await get(`/events/${eventId}/snapshot`).catch((error) => {
-        if (error.status === 404 && services.account) {
+const fetchSnapshot = (get, eventId) => (dispatch, getState, services) => {
+    const {account} = services;
+
+    const held = () => {
+        const {events, content} = getState().records;
+
+        return [events[eventId], content[eventId]?.factions, content[eventId]?.missions];
+    };
+
+    const take = ({body, changedSince, took}) => {
+        if (!changedSince(eventId)) {
+            took(eventId);
+            dispatch(commit(recordsChanged([{collection: 'events', id: eventId, record: body.event}])));
+        } else if (accessOf(getState().records.events[eventId]) !== accessOf(body.event)) {
+            return false;
+        }
+
+        dispatch(commit(listFetched({collection: 'factions', eventId, list: body.factions, changedSince})));
+        dispatch(commit(listFetched({collection: 'missions', eventId, list: body.missions, changedSince})));
+
+        return true;
+    };
+
+    return get(`/events/${eventId}/snapshot`, {held, take}).catch((error) => {
+        if (error.status === 404 && !account.closed) {
             dispatch(commitChanges([{collection: 'events', id: eventId}]));
         }
 
         throw error;
     });
-
-    if (!changedSince(eventId)) {
-        dispatch(commitChanges([{collection: 'events', id: eventId, record: body.event}]));
-    } else if (accessOf(getState().records.events[eventId]) !== accessOf(body.event)) {
-        return false;
-    }
-
-    dispatch(commit(listFetched({collection: 'factions', eventId, list: body.factions, changedSince})));
-    dispatch(commit(listFetched({collection: 'missions', eventId, list: body.missions, changedSince})));
-
-    return true;
 };
 
 /** Orders first and layers after them, so that a slow link shows what matters soonest. */

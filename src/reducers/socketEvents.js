@@ -1,5 +1,6 @@
-import {commitChanges} from './cached';
+import {commit, commitChanges} from './cached';
 import {catchUp, refreshEvents} from './events';
+import {foundCurrent} from './records';
 
 const BURST_MS = 50;
 
@@ -26,6 +27,7 @@ export const followSocket = () => (dispatch, getState, services) => {
         const changes = burst.filter(({account}) => !account.closed);
 
         burst = [];
+        clearTimeout(timer);
         timer = changes.length > 0 ? setTimeout(flush, BURST_MS) : null;
 
         if (changes.length > 0) {
@@ -36,7 +38,8 @@ export const followSocket = () => (dispatch, getState, services) => {
     const take = (change) => {
         burst.push({...change, account: services.account});
 
-        if (!timer) {
+        // A change of the user's own access must not wait behind what it forbids.
+        if (!timer || change.collection === 'events') {
             flush();
         }
     };
@@ -46,6 +49,13 @@ export const followSocket = () => (dispatch, getState, services) => {
         realtime.on('event:stale', ({eventId}) => dispatch(eventId === getState().loads.openEventId ? catchUp(eventId) : refreshEvents())),
         realtime.on('watching', ({eventId, joined}) => joined && dispatch(catchUp(eventId))),
         realtime.on('watchRefused', ({eventId}) => dispatch(catchUp(eventId))),
+        realtime.on('alive', ({eventId}) => {
+            const {loads, records} = getState();
+
+            if (records.fetchedAt[eventId] && loads.byKey[eventId]?.loading === false && !loads.byKey[eventId].problem) {
+                dispatch(commit(foundCurrent({key: eventId, at: services.clock.now()})));
+            }
+        }),
         () => clearTimeout(timer),
     ];
 
