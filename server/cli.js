@@ -11,9 +11,14 @@ const loadCommand = (name) => import(`./commands/${name}.js`);
 
 const usageOf = (commands) => ['Usage:', ...commands.map(({usage}) => `  ${PROGRAM} ${usage}`)].join('\n');
 
+const isNegative = (arg) => /^-\d/.test(arg);
+
+// parseArgs would take the western longitude in `--bbox -3.2,…` for a flag.
+const joinNegatives = (args) => args.flatMap((arg, i) => (isNegative(arg) && i > 0 ? [] : [isNegative(args[i + 1]) ? `${arg}=${args[i + 1]}` : arg]));
+
 const readFlags = (command, args) => {
     try {
-        return parseArgs({args, options: {...command.options, help: {type: 'boolean', short: 'h'}}}).values;
+        return parseArgs({args: joinNegatives(args), options: {...command.options, help: {type: 'boolean', short: 'h'}}}).values;
     } catch (error) {
         throw new SetupError(`${error.message}\n${usageOf([command])}`);
     }

@@ -1,0 +1,99 @@
+import {open} from 'node:fs/promises';
+import {basename} from 'node:path';
+import {promisify} from 'node:util';
+import zlib from 'node:zlib';
+import {Compression, findTile, PMTiles, SharedPromiseCache, TileType} from 'pmtiles';
+import {MapError} from '../mapError.js';
+import {readAt} from '../readAt.js';
+import {digestOf} from './writer.js';
+
+const MAX_DIRECTORY_DEPTH = 4;
+const CACHED_DIRECTORIES = 64;
+
+const UNPACKERS = {
+    [Compression.None]: async (bytes) => Buffer.from(bytes),
+    [Compression.Gzip]: promisify(zlib.gunzip),
+    [Compression.Brotli]: promisify(zlib.brotliDecompress),
+};
+
+const unpack = (bytes, compression) => {
+    if (!UNPACKERS[compression]) {
+        throw new MapError('It is compressed with something other than gzip or Brotli.');
+    }
+
+    return UNPACKERS[compression](bytes);
+};
+
+const toPlainText = (html) =>
+    String(html)
+        .replace(/<[^>]*>/g, '')
+        .replaceAll('&copy;', '©')
+        .replaceAll('&amp;', '&')
+        .trim();
+
+const describe = async (file, path) => {
+    const {size, mtimeMs} = await file.stat();
+    const source = {
+        getKey: () => path,
+        getBytes: async (offset, length) => ({data: (await readAt(file, offset, Math.max(0, Math.min(length, size - offset)))).buffer}),
+    };
+    const decompress = async (bytes, compression) => new Uint8Array(await unpack(new Uint8Array(bytes), compression)).buffer;
+    const cache = new SharedPromiseCache(CACHED_DIRECTORIES, true, decompress);
+    const header = await cache.getHeader(source);
+
+    if (header.tileType !== TileType.Mvt || !UNPACKERS[header.tileCompression]) {
+        throw new MapError('It does not hold vector tiles, plain or compressed with gzip or Brotli.');
+    }
+    if (size < Math.max(header.tileDataOffset + header.tileDataLength, header.leafDirectoryOffset + header.leafDirectoryLength)) {
+        throw new MapError('It is cut off, or still being copied.');
+    }
+
+    const metadata = await new PMTiles(source, cache, decompress).getMetadata();
+
+    /** Where a tile's stored bytes are, as `{offset, length}`, or null. */
+    const locate = async (tileId) => {
+        let directory = {offset: header.rootDirectoryOffset, length: header.rootDirectoryLength};
+
+        for (let depth = 0; depth < MAX_DIRECTORY_DEPTH; depth++) {
+            const entry = findTile(await cache.getDirectory(source, directory.offset, directory.length, header), tileId);
+
+            if (!entry || entry.runLength > 0) {
+                return entry && {offset: header.tileDataOffset + entry.offset, length: entry.length};
+            }
+            directory = {offset: header.leafDirectoryOffset + entry.offset, length: entry.length};
+        }
+
+        throw new MapError(`The directories of ${path} are damaged.`);
+    };
+
+    const read = ({offset, length}) => readAt(file, offset, length);
+
+    return {
+        name: basename(path).replace(/\.pmtiles$/i, ''),
+        version: digestOf(`${basename(path)} ${size} ${mtimeMs}`),
+        changedAt: mtimeMs,
+        bbox: [header.minLon, header.minLat, header.maxLon, header.maxLat],
+        minZoom: header.minZoom,
+        maxZoom: header.maxZoom,
+        isGzipped: header.tileCompression === Compression.Gzip,
+        attribution: toPlainText(metadata.attribution ?? ''),
+        fictional: metadata.fictional === true,
+        layers: metadata.vector_layers?.map(({id}) => id) ?? [],
+        locate,
+        read,
+        readUnpacked: async (place) => unpack(await read(place), header.tileCompression),
+        close: () => file.close(),
+    };
+};
+
+/** Opens a PMTiles file of any size. Only its header and the directories in use are held in memory. */
+export const openArchive = async (path) => {
+    const file = await open(path);
+
+    try {
+        return await describe(file, path);
+    } catch (error) {
+        await file.close();
+        throw error;
+    }
+};

@@ -1,0 +1,107 @@
+import {SaxesParser} from 'saxes';
+import {MapError} from '../mapError.js';
+
+const ELEMENT_TYPES = ['node', 'way', 'relation'];
+const DECIMAL = /^\s*[-+]?(\d+\.?\d*|\.\d+)(e[-+]?\d+)?\s*$/i;
+
+/** Yields batches of elements, as encodePbf takes them, from chunks of OSM XML. Calls `onBounds(bbox)` for each area that the file says it covers. */
+export async function* parseOsmXml(chunks, onBounds) {
+    const parser = new SaxesParser();
+    const decoder = new TextDecoder('utf-8', {fatal: true});
+    const open = [];
+    let batch = [];
+    let element = null;
+    let hasRoot = false;
+    let isAtEnd = false;
+
+    const refuse = (reason) => {
+        throw new MapError(`Line ${parser.line} of the extract: ${reason}`);
+    };
+
+    const read = ({name, attributes}, key) => attributes[key] ?? refuse(`<${name}> has no ${key}.`);
+
+    const readId = (tag, key) =>
+        /^\s*-?\d{1,15}\s*$/.test(read(tag, key)) ? Number(read(tag, key)) : refuse(`${key}="${read(tag, key)}" is not a whole number.`);
+
+    const readDegrees = (tag, key, limit) => {
+        const text = read(tag, key);
+
+        return DECIMAL.test(text) && Math.abs(text) <= limit
+            ? Number(text)
+            : refuse(`${key}="${text}" is not a number of degrees between -${limit} and ${limit}, such as 42.5.`);
+    };
+
+    const readPosition = (tag) => ({lat: readDegrees(tag, 'lat', 90), lng: readDegrees(tag, 'lon', 180)});
+
+    const openElement = (tag) => {
+        const {name: type, attributes} = tag;
+
+        if (type === 'bounds') {
+            onBounds([readDegrees(tag, 'minlon', 180), readDegrees(tag, 'minlat', 90), readDegrees(tag, 'maxlon', 180), readDegrees(tag, 'maxlat', 90)]);
+        } else if (ELEMENT_TYPES.includes(type) && attributes.action !== 'delete' && attributes.visible !== 'false') {
+            element = {type, id: readId(tag, 'id'), tags: {}, ...(type === 'node' ? readPosition(tag) : {[type === 'way' ? 'nodeIds' : 'members']: []})};
+        }
+    };
+
+    const openChild = (tag) => {
+        if (tag.name === 'tag') {
+            element.tags[read(tag, 'k')] = read(tag, 'v');
+        } else if (tag.name === 'nd' && element.nodeIds) {
+            element.nodeIds.push(readId(tag, 'ref'));
+        } else if (tag.name === 'member' && element.members && ELEMENT_TYPES.includes(read(tag, 'type'))) {
+            element.members.push({type: tag.attributes.type, id: readId(tag, 'ref'), role: tag.attributes.role ?? ''});
+        }
+    };
+
+    const notOsm = () => new MapError('The extract is neither an .osm.pbf file nor OpenStreetMap XML.');
+
+    parser.on('opentag', (tag) => {
+        if (open.length === 0 && tag.name !== 'osm') {
+            throw notOsm();
+        }
+        if (open.length === 1) {
+            openElement(tag);
+        } else if (open.length === 2 && element) {
+            openChild(tag);
+        }
+        hasRoot = true;
+        open.push(tag.name);
+    });
+    parser.on('closetag', () => {
+        open.pop();
+        if (open.length === 1 && element) {
+            batch.push(element);
+            element = null;
+        }
+    });
+    // The OSM and Overpass servers report a failure half-way through inside a well-formed answer.
+    parser.on('text', (text) => {
+        if (open.at(-1) === 'error' || (open.at(-1) === 'remark' && text.includes('error'))) {
+            refuse(`the server stopped before the export was complete (${text.trim()}). Export it again.`);
+        }
+    });
+    parser.on('error', (error) => {
+        if (isAtEnd) {
+            throw hasRoot ? new MapError('The extract is cut off. Download it again.') : notOsm();
+        }
+        if (!hasRoot && error.message.includes('outside of root')) {
+            throw notOsm();
+        }
+        refuse(`the XML is broken: ${error.message.replace(/^\d+:\d+: /, '')}`);
+    });
+
+    try {
+        for await (const chunk of chunks) {
+            parser.write(decoder.decode(chunk, {stream: true}));
+            yield batch;
+            batch = [];
+        }
+    } catch (error) {
+        throw error.code === 'ERR_ENCODING_INVALID_ENCODED_DATA'
+            ? new MapError('The extract is neither an .osm.pbf file nor XML in UTF-8. Unpack it, or save it as UTF-8.')
+            : error;
+    }
+
+    isAtEnd = true;
+    parser.close();
+}

@@ -1,0 +1,70 @@
+import GeoJSONVT from 'geojson-vt';
+import {tileIdToZxy} from 'pmtiles';
+import {signedArea, toPairs} from './geometry.js';
+import {tileIdsIn} from './grid.js';
+import {LAYERS, MAX_ZOOM} from './schema.js';
+import {BUFFER, encodeTile, EXTENT} from './vectorTile.js';
+
+const TILES_AHEAD = 4;
+
+const GEOMETRIES = {
+    point: (position) => ({type: 'Point', coordinates: position}),
+    line: (paths) => ({type: 'MultiLineString', coordinates: paths.map(toPairs)}),
+    area: (polygons) => ({type: 'MultiPolygon', coordinates: polygons.map((rings) => rings.map(toPairs))}),
+};
+
+// The slicer reads each geometry once, so pairs exist for only one feature at a time.
+class LazyFeature {
+    constructor(feature) {
+        this.properties = feature;
+    }
+
+    get geometry() {
+        const {shape, parts} = this.properties;
+
+        this.properties.parts = null;
+
+        return GEOMETRIES[shape](parts);
+    }
+}
+
+const sizeOf = ({layer, parts}) => (layer === 'landuse' ? parts.reduce((sum, [shell]) => sum + Math.abs(signedArea(shell)), 0) : 0);
+
+/** Yields `{tileId, bytes}` for every zoom, in order of id. It uses up the features. */
+export async function* sliceTiles(features, bbox, onProgress) {
+    // Large areas come first, so that a meadow mapped on top of a forest is drawn on top of it.
+    const ordered = features.map((feature) => ({feature, size: sizeOf(feature)})).sort((a, b) => b.size - a.size);
+    const index = new GeoJSONVT(
+        {type: 'FeatureCollection', features: ordered.map(({feature}) => new LazyFeature(feature))},
+        {maxZoom: MAX_ZOOM, indexMaxZoom: 0, extent: EXTENT, buffer: BUFFER},
+    );
+    const tileIds = Array.from({length: MAX_ZOOM + 1}, (_, z) => tileIdsIn(bbox, z)).flat();
+
+    const encode = (tileId) => {
+        const [z, x, y] = tileIdToZxy(tileId);
+        const layers = new Map(LAYERS.map((layer) => [layer, []]));
+
+        for (const {type, geometry, tags} of index.getTile(z, x, y)?.features ?? []) {
+            if (tags.properties.min_zoom <= z) {
+                layers.get(tags.layer).push({type, geometry, tags: tags.properties});
+            }
+        }
+
+        return encodeTile(layers);
+    };
+
+    // Compression runs on Node's worker pool while the next tiles are cut.
+    const ahead = tileIds.slice(0, TILES_AHEAD).map(encode);
+
+    for (const [i, tileId] of tileIds.entries()) {
+        const bytes = await ahead.shift();
+
+        if (i + TILES_AHEAD < tileIds.length) {
+            ahead.push(encode(tileIds[i + TILES_AHEAD]));
+        }
+        onProgress((i + 1) / tileIds.length);
+        if (bytes) {
+            yield {tileId, bytes};
+        }
+    }
+}

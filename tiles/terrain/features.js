@@ -1,0 +1,135 @@
+import {contours} from 'd3-contour';
+import {formatBox, intersection, overlaps, subtract} from '../boxes.js';
+import {clipLine, clipRing} from '../geometry.js';
+import {MapError} from '../mapError.js';
+import {MARGIN, sampleHeights, shadeOf} from './heightGrid.js';
+import {listCells} from './hgt.js';
+
+const FINEST_STEP = 0.5 / 3600;
+const MOST_SAMPLES = 1500000;
+
+// Tracing visits every sample once per level, and a patch spans few levels.
+const PATCH = 128;
+
+const INTERVALS = [
+    {upToRelief: 150, metres: 5},
+    {upToRelief: 600, metres: 10},
+    {upToRelief: Infinity, metres: 20},
+];
+const MAJOR_EVERY = 5;
+
+const SHADES = [
+    {kind: 'shadow', sign: -1, levels: 7},
+    {kind: 'light', sign: 1, levels: 3},
+];
+const SHADE_STEP = 0.08;
+
+const rangeOf = (values) => ({
+    low: values.reduce((low, value) => Math.min(low, value)),
+    high: values.reduce((high, value) => Math.max(high, value)),
+});
+
+/** Yields overlapping patches of a grid. `above(level)` gives a patch's polygons in degrees, which are true within its `box`. */
+function* patchesOf({box, west, north, step, width, height, values}, sign = 1) {
+    for (let top = 0; top < height - 2 * MARGIN - 1; top += PATCH) {
+        for (let left = 0; left < width - 2 * MARGIN - 1; left += PATCH) {
+            const [columns, rows] = [width - left, height - top].map((rest) => Math.min(rest, PATCH + 2 * MARGIN + 1));
+            const patch = Float32Array.from({length: columns * rows}, (_, i) => sign * values[(top + Math.floor(i / columns)) * width + left + (i % columns)]);
+            const tracer = contours().size([columns, rows]);
+            const toPath = (ring) => ring.flatMap(([x, y]) => [west + (left + x - 0.5) * step, north - (top + y - 0.5) * step]);
+
+            yield {
+                ...rangeOf(patch),
+                box: intersection(box, [box[0] + left * step, box[3] - (top + PATCH) * step, box[0] + (left + PATCH) * step, box[3] - top * step]),
+                above: (level) => tracer.contour(patch, level).coordinates.map((polygon) => polygon.map(toPath)),
+            };
+        }
+    }
+}
+
+function* contourLines(grid, interval) {
+    for (const {low, high, box, above} of patchesOf(grid)) {
+        for (let ele = (Math.floor(low / interval) + 1) * interval; ele < high; ele += interval) {
+            const major = ele % (interval * MAJOR_EVERY) === 0;
+            const parts = above(ele).flatMap((rings) => rings.flatMap((ring) => clipLine(ring, box)));
+
+            yield {layer: 'contours', shape: 'line', properties: {kind: 'contour', ele, major, min_zoom: major ? 11 : 13}, parts};
+        }
+    }
+}
+
+function* reliefAreas(grid) {
+    const shade = shadeOf(grid);
+
+    for (const {kind, sign, levels} of SHADES) {
+        for (const {high, box, above} of patchesOf(shade, sign)) {
+            for (let level = 1; level <= levels && (level - 0.5) * SHADE_STEP < high; level++) {
+                const clipped = above((level - 0.5) * SHADE_STEP).map((rings) => rings.map((ring) => clipRing(ring, box)));
+
+                yield {
+                    layer: 'relief',
+                    shape: 'area',
+                    properties: {kind, level, min_zoom: 11},
+                    parts: clipped.filter(([shell]) => shell).map((rings) => rings.filter(Boolean)),
+                };
+            }
+        }
+    }
+}
+
+const cellName = ([west, south]) => {
+    const part = (degrees, [positive, negative], digits) =>
+        `${degrees < 0 ? negative : positive}${String(Math.abs(Math.floor(degrees))).padStart(digits, '0')}`;
+
+    return `${part(south, 'NS', 2)}${part(west, 'EW', 3)}.hgt`;
+};
+
+/** The cells, among the given files, that lie under a box: the finest one for each degree. */
+export const findCells = async (sources, bbox, job) => {
+    const all = [];
+
+    for (const source of sources) {
+        all.push(...(await listCells(source, job)));
+    }
+
+    const cells = [...new Map(all.sort((a, b) => a.size - b.size).map((cell) => [cellName(cell.bbox), cell])).values()];
+    const [missing] = cells.reduce((rest, cell) => rest.flatMap((box) => subtract(box, cell.bbox)), [bbox]);
+
+    if (all.length > 0 && !cells.some((cell) => overlaps(cell.bbox, bbox))) {
+        throw new MapError(`The elevation files do not cover ${formatBox(bbox)}. That area needs ${cellName(bbox)}.`);
+    }
+    if (all.length > 0 && missing) {
+        job.warn(`A part of the map has no contours. Add --dem ${cellName(missing)} for it.`);
+    }
+
+    return cells;
+};
+
+/** Contour lines and relief shading within a box. */
+export const buildTerrain = async (cells, box, {stage, warn}) => {
+    const step = Math.max(FINEST_STEP, Math.sqrt(((box[2] - box[0]) * (box[3] - box[1])) / MOST_SAMPLES));
+    const grids = [];
+
+    for (const cell of cells.filter(({bbox}) => overlaps(bbox, box))) {
+        const grid = await sampleHeights(cell, intersection(cell.bbox, box), step);
+
+        if (grid) {
+            grids.push(grid);
+        } else {
+            warn(`${cell.name} has no heights in this area, so there are no contours.`);
+        }
+    }
+
+    const ranges = grids.map(({values}) => rangeOf(values));
+    const relief = Math.max(...ranges.map(({high}) => high)) - Math.min(...ranges.map(({low}) => low));
+    const {metres} = INTERVALS.find(({upToRelief}) => relief <= upToRelief);
+    const onProgress = stage('Tracing contours');
+
+    return grids.flatMap((grid, i) => {
+        const features = [...contourLines(grid, metres), ...reliefAreas(grid)];
+
+        onProgress((i + 1) / grids.length);
+
+        return features.filter(({parts}) => parts.length > 0);
+    });
+};
