@@ -1,1 +1,142 @@
-export const MissionDetailScreen = () => null;
+import {useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
+import {useEventMissions} from '../../hooks/useEventMissions';
+import {useFormat} from '../../hooks/useFormat';
+import {useMissionActions} from '../../hooks/useMissionActions';
+import {useOrderReading} from '../../hooks/useOrderReading';
+import {useTheme} from '../../hooks/useTheme';
+import {selectMission, selectOpenCheckpoints} from '../../reducers/selectors';
+import {Badge} from '../Badge/Badge';
+import {Button} from '../Button/Button';
+import {Confirm} from '../Confirm/Confirm';
+import {Dialog} from '../Dialog/Dialog';
+import {FactionTag} from '../FactionTag/FactionTag';
+import {IconAction} from '../IconAction/IconAction';
+import {MissionGone} from '../MissionGone/MissionGone';
+import {MissionHistory} from '../MissionHistory/MissionHistory';
+import {MissionNotices} from '../MissionNotices/MissionNotices';
+import {MissionObjectives} from '../MissionObjectives/MissionObjectives';
+import {MissionSteps} from '../MissionSteps/MissionSteps';
+import {ReasonDialog} from '../ReasonDialog/ReasonDialog';
+import {Row} from '../Row/Row';
+import {Screen} from '../Screen/Screen';
+import {Section} from '../Section/Section';
+import {STATUS_LOOKS, StatusChip} from '../StatusChip/StatusChip';
+import {Text} from '../Text/Text';
+
+const NextActions = ({steps, issueQr}) => {
+    const {t} = useTranslation('missions');
+    const {sheet} = useTheme();
+
+    // Reversed, so that Accept ends up under the right thumb.
+    return (
+        <View style={sheet.wrapping}>
+            {issueQr && <Button grow variant="quiet" icon="qrcode" label={t('detail.issueQr')} onPress={issueQr} />}
+            {[...steps].reverse().map(({key, ...step}) => (
+                <Button key={key} grow variant={key === 'declined' ? 'danger' : 'primary'} icon={STATUS_LOOKS[key]?.icon ?? 'restore'} {...step} />
+            ))}
+        </View>
+    );
+};
+
+const MissionDetail = ({mission, event, faction, navigation}) => {
+    const {t} = useTranslation('missions');
+    const {sheet} = useTheme();
+    const format = useFormat();
+    const page = useRef(null);
+    const openChecks = useSelector((state) => selectOpenCheckpoints(state, event.id));
+    const {steps, issueQr, menu, question, reasonQuestion} = useMissionActions(mission, event, faction);
+    const reading = useOrderReading(mission, event);
+    const [menuOpen, setMenuOpen] = useState(false);
+    const {number, title, status, points, briefing, progress} = mission;
+
+    const scrollTo = (y) => page.current?.scrollTo({y});
+
+    const choose = (onPress) => {
+        setMenuOpen(false);
+        onPress();
+    };
+
+    const readAgain = () => {
+        reading.confirm();
+        scrollTo(0);
+    };
+
+    const footer = reading.outdated ? (
+        <Button icon="file-edit-outline" label={t('detail.readAgain')} onPress={readAgain} />
+    ) : (
+        (steps.length > 0 || issueQr) && <NextActions steps={steps} issueQr={issueQr} />
+    );
+
+    return (
+        <Screen
+            title={t('detail.title', {number})}
+            eventId={event.id}
+            scrollRef={page}
+            footer={footer}
+            action={menu.length > 0 && <IconAction icon="dots-vertical" label={t('menu.title')} onPress={() => setMenuOpen(true)} />}
+        >
+            <Section>
+                <View style={styles.head}>
+                    <Text role="heading" aria-level={2} variant="title" style={sheet.grow}>
+                        {title}
+                    </Text>
+                    <Text variant="title" aria-label={t('points', {count: points, amount: format.number(points)})}>
+                        {format.number(points)}
+                        <Text variant="caption">{` ${t('pointsShort')}`}</Text>
+                    </Text>
+                </View>
+                <View style={sheet.wrapping}>
+                    <StatusChip status={status} />
+                    {faction && <FactionTag faction={faction} />}
+                    {progress.total > 0 && <Badge icon="checkbox-marked-circle-outline" label={t('progress', progress)} />}
+                </View>
+                <MissionSteps status={status} />
+                <MissionNotices mission={mission} event={event} faction={faction} />
+            </Section>
+            <Section title={t('field.briefing')}>
+                <Text selectable tone={briefing ? 'text' : 'secondary'}>
+                    {briefing || t('detail.noBriefing')}
+                </Text>
+            </Section>
+            <MissionObjectives
+                mission={mission}
+                event={event}
+                faction={faction}
+                openCheckIds={openChecks.map(({id}) => id)}
+                onVerify={(checkpointId) => navigation.navigate('Verify', {eventId: event.id, checkpointId})}
+                onScrollTo={scrollTo}
+            />
+            {mission.statusHistory.length > 0 && (
+                <Section title={t('history.title')}>
+                    <MissionHistory mission={mission} event={event} />
+                </Section>
+            )}
+            <Dialog flush visible={menuOpen} title={t('detail.title', {number})} onClose={() => setMenuOpen(false)}>
+                {menu.map(({key, label, onPress, ...look}) => (
+                    <Row key={key} title={label} onPress={() => choose(onPress)} {...look} />
+                ))}
+            </Dialog>
+            {question && <Confirm {...question} />}
+            {reasonQuestion && <ReasonDialog {...reasonQuestion} />}
+        </Screen>
+    );
+};
+
+export const MissionDetailScreen = ({navigation, route}) => {
+    const {eventId, missionId} = route.params;
+    const {event, factionsById, load, reload} = useEventMissions(eventId);
+    const mission = useSelector((state) => selectMission(state, eventId, missionId));
+
+    return event && mission ? (
+        <MissionDetail key={missionId} mission={mission} event={event} faction={factionsById.get(mission.factionId)} navigation={navigation} />
+    ) : (
+        <MissionGone eventId={eventId} load={load} onRetry={reload} />
+    );
+};
+
+const styles = StyleSheet.create({
+    head: {flexDirection: 'row', alignItems: 'flex-start', gap: 12},
+});

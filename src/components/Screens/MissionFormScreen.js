@@ -1,1 +1,156 @@
-export const MissionFormScreen = () => null;
+import {useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {movableObjectiveIds} from '../../../rules/missionDraft';
+import {LIMITS} from '../../../rules/terms';
+import {useEventMissions} from '../../hooks/useEventMissions';
+import {useFieldNames} from '../../hooks/useFieldNames';
+import {useLeaveGuard} from '../../hooks/useLeaveGuard';
+import {useMissionForm} from '../../hooks/useMissionForm';
+import {useStoredDraft} from '../../hooks/useStoredDraft';
+import {useTheme} from '../../hooks/useTheme';
+import {useToast} from '../../hooks/useToast';
+import {Button} from '../Button/Button';
+import {Choice} from '../Choice/Choice';
+import {Confirm} from '../Confirm/Confirm';
+import {EditConflict} from '../EditConflict/EditConflict';
+import {EmptyState} from '../EmptyState/EmptyState';
+import {MissionGone} from '../MissionGone/MissionGone';
+import {Notice} from '../Notice/Notice';
+import {ObjectivesEditor} from '../ObjectivesEditor/ObjectivesEditor';
+import {Screen} from '../Screen/Screen';
+import {Section} from '../Section/Section';
+import {Text} from '../Text/Text';
+import {TextField} from '../TextField/TextField';
+
+const MissionForm = ({navigation, factionsById, ...subject}) => {
+    const {eventId, mission, original, factions, draft} = subject;
+    const {t} = useTranslation('missions');
+    const {sheet} = useTheme();
+    const toast = useToast();
+    const namesOf = useFieldNames();
+    const page = useRef(null);
+    const editing = useMissionForm(subject);
+    const {form} = editing;
+    const guard = useLeaveGuard(editing.dirty);
+
+    const faulty = [...new Set(Object.keys(form.errors).map((path) => path.split('.')[0]))].reverse();
+    const offered = Boolean(mission) && mission.status !== 'planned';
+    const movableIds = movableObjectiveIds(mission);
+    const text = (field) => ({label: t(`field.${field}`), ...form.field(field)});
+
+    const leave = (navigate) => {
+        editing.finish();
+        guard.leave(navigate);
+    };
+
+    const save = async () => {
+        if (mission && !editing.changed) {
+            return leave();
+        }
+
+        const outcome = await editing.save();
+
+        if (!outcome) {
+            return page.current?.scrollTo({y: 0});
+        }
+        toast(outcome.state === 'sent' ? t('form.saved') : t('common:savedWaiting'), {tone: outcome.state === 'sent' ? 'success' : 'info'});
+
+        return leave(mission ? undefined : () => navigation.replace('MissionDetail', {eventId, missionId: outcome.id}));
+    };
+
+    const discard = () => {
+        editing.finish();
+        guard.question.onConfirm();
+    };
+
+    const footer = (
+        <>
+            {faulty.length > 0 && (
+                <Text role="alert" variant="caption" tone="danger" center>
+                    {t('form.check', {fields: namesOf(faulty)})}
+                </Text>
+            )}
+            <Button icon="content-save-outline" label={t('common:save')} busy={form.busy} onPress={save} />
+        </>
+    );
+
+    return (
+        <Screen
+            title={mission ? t('form.editTitle', mission) : t(original ? 'form.duplicateTitle' : 'list.new')}
+            eventId={eventId}
+            scrollRef={page}
+            footer={footer}
+        >
+            <Section>
+                {editing.restored && <Notice icon="history" text={t('form.restored')} action={{label: t('form.startOver'), onPress: editing.startOver}} />}
+                {draft.failed && <Notice tone="warning" text={t('form.draftNotKept')} />}
+                {(form.problem?.code !== 'editConflict' || editing.theirs.length > 0) && <Notice tone="danger" text={form.problem?.message} />}
+                {editing.theirs.length > 0 && (
+                    <EditConflict
+                        mission={mission}
+                        factionsById={factionsById}
+                        theirs={editing.theirs}
+                        clashing={editing.clashing}
+                        onCatchUp={editing.catchUp}
+                    />
+                )}
+                {offered && <Notice text={t('form.alreadyOffered', {faction: factionsById.get(mission.factionId)?.name})} />}
+                <TextField {...text('title')} />
+                <Choice
+                    {...text('factionId')}
+                    options={factions.filter(({id}) => !offered || id === form.values.factionId).map(({id, name, color}) => ({value: id, label: name, color}))}
+                    hint={offered ? t('form.factionFixed') : undefined}
+                    onChange={editing.chooseFaction}
+                />
+                <View style={styles.pair}>
+                    <TextField inputMode="numeric" style={sheet.grow} {...text('number')} />
+                    <TextField inputMode="numeric" style={sheet.grow} hint={`0–${LIMITS.points}`} {...text('points')} />
+                </View>
+                <TextField multiline inputStyle={styles.briefing} {...text('briefing')} />
+                {offered && (
+                    <TextField label={t('field.reason')} hint={t(movableIds ? 'form.reasonNeeded' : 'form.reasonOptional')} {...form.field('reason')} />
+                )}
+            </Section>
+            {movableIds?.length !== 0 && (
+                <ObjectivesEditor eventId={eventId} form={form} color={factionsById.get(form.values.factionId)?.color} movableIds={movableIds} />
+            )}
+            <Confirm {...guard.question} onConfirm={discard} />
+        </Screen>
+    );
+};
+
+export const MissionFormScreen = ({navigation, route}) => {
+    const {eventId, missionId, duplicateOf} = route.params;
+    const {t} = useTranslation('missions');
+    const {event, missions, load, reload, ...factionLists} = useEventMissions(eventId);
+    const draft = useStoredDraft(`missionDraft/${eventId}/${missionId ?? `new/${duplicateOf ?? ''}`}`);
+    // The mission as last seen, so that the typed text outlives its deletion by someone else.
+    const source = useRef(null);
+
+    source.current = missions.find(({id}) => id === (missionId ?? duplicateOf)) ?? source.current;
+
+    if (!event || ((missionId || duplicateOf) && !source.current)) {
+        return <MissionGone eventId={eventId} load={load} onRetry={reload} />;
+    }
+    if (factionLists.factions.length === 0) {
+        return (
+            <Screen title={t('list.new')} eventId={eventId}>
+                <EmptyState
+                    icon="account-group-outline"
+                    text={t('form.noFactions')}
+                    action={{label: t('form.addFaction'), onPress: () => navigation.navigate('Members', {eventId})}}
+                />
+            </Screen>
+        );
+    }
+
+    return draft.stored === undefined ? null : (
+        <MissionForm {...{navigation, eventId, missions, draft}} {...factionLists} {...{[missionId ? 'mission' : 'original']: source.current}} />
+    );
+};
+
+const styles = StyleSheet.create({
+    pair: {flexDirection: 'row', alignItems: 'flex-start', gap: 12},
+    briefing: {minHeight: 168},
+});

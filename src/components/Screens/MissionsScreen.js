@@ -1,1 +1,176 @@
-export const MissionsScreen = () => null;
+import {useCallback, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FlatList, StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
+import {useNavigation} from '@react-navigation/native';
+import {isStaff, may} from '../../../rules/access';
+import {batchTargetOf, statusSince} from '../../../rules/missionList';
+import {useEventMissions} from '../../hooks/useEventMissions';
+import {useFormat} from '../../hooks/useFormat';
+import {useMissionBatch} from '../../hooks/useMissionBatch';
+import {useMissionFilters} from '../../hooks/useMissionFilters';
+import {useMissionMarks} from '../../hooks/useMissionMarks';
+import {useNow} from '../../hooks/useNow';
+import {useTheme} from '../../hooks/useTheme';
+import {selectScores} from '../../reducers/selectors';
+import {Button} from '../Button/Button';
+import {Dialog} from '../Dialog/Dialog';
+import {EmptyState} from '../EmptyState/EmptyState';
+import {Footer} from '../Footer/Footer';
+import {Heading} from '../Heading/Heading';
+import {IconAction} from '../IconAction/IconAction';
+import {LoadState} from '../LoadState/LoadState';
+import {MissionBatchBar} from '../MissionBatchBar/MissionBatchBar';
+import {MissionRow} from '../MissionRow/MissionRow';
+import {Row} from '../Row/Row';
+import {Scoreboard} from '../Scoreboard/Scoreboard';
+import {SearchField} from '../SearchField/SearchField';
+import {StatusFilter} from '../StatusFilter/StatusFilter';
+
+const MINUTE_MS = 60000;
+
+// Fewer missions than this fit on a screen or two, where a search box is only in the way.
+const SEARCH_FROM = 6;
+
+const keyOf = (item) => item.id ?? item.group;
+
+const MissionList = ({event, factionsById, missions, reload}) => {
+    const {t} = useTranslation('missions');
+    const {sheet} = useTheme();
+    const navigation = useNavigation();
+    const format = useFormat();
+    const now = useNow();
+    const scores = useSelector((state) => selectScores(state, event.id));
+    const {filters, matching, shown, items, change, clear} = useMissionFilters(missions, event, factionsById);
+    const batch = useMissionBatch(shown, event);
+    const marksOf = useMissionMarks(event);
+    const [refreshing, setRefreshing] = useState(false);
+
+    const eventId = event.id;
+    const manages = may(event.membership, 'manageMissions');
+    const open = useCallback(({id}) => navigation.navigate('MissionDetail', {eventId, missionId: id}), [navigation, eventId]);
+    const openSheets = () => navigation.navigate('MissionImport', {eventId});
+
+    const refresh = async () => {
+        setRefreshing(true);
+        await reload();
+        setRefreshing(false);
+    };
+
+    const ageOf = (mission) => {
+        const ms = now - Date.parse(statusSince(mission));
+
+        return ms >= MINUTE_MS ? format.duration(ms) : t('list.justNow');
+    };
+
+    const renderItem = ({item}) => {
+        if (item.group) {
+            return (
+                <View style={styles.heading}>
+                    <Heading text={`${t(`group.${item.group}`)} · ${item.count}`} />
+                </View>
+            );
+        }
+
+        const selectable = Boolean(batchTargetOf(item, event));
+
+        return (
+            <MissionRow
+                mission={item}
+                faction={factionsById.get(item.factionId)}
+                age={ageOf(item)}
+                marksOf={marksOf}
+                selected={batch.ids ? selectable && batch.ids.has(item.id) : undefined}
+                disabled={Boolean(batch.ids) && !selectable}
+                onPress={batch.ids ? batch.toggle : open}
+                onLongPress={selectable ? batch.toggle : undefined}
+            />
+        );
+    };
+
+    const header = (
+        <View style={styles.header}>
+            <Scoreboard scores={scores} factionsById={factionsById} chosenId={filters.factionId} onChoose={(factionId) => change({factionId})} />
+            {(missions.length >= SEARCH_FROM || filters.query !== '') && (
+                <SearchField label={t('list.search')} value={filters.query} onChange={(query) => change({query})} style={styles.search} />
+            )}
+            {missions.length > 0 && <StatusFilter missions={matching} value={filters.status} onChange={(status) => change({status})} />}
+        </View>
+    );
+
+    const empty =
+        missions.length > 0 ? (
+            <EmptyState icon="filter-off-outline" text={t('list.noMatch')} action={{label: t('list.clearFilters'), onPress: clear}} />
+        ) : (
+            <EmptyState
+                icon="flag-outline"
+                text={t('list.empty')}
+                detail={t(manages ? 'list.emptyForGameMaster' : isStaff(event.membership) ? 'list.emptyForHelper' : 'list.emptyForGeneral')}
+                action={manages && event.state !== 'ended' ? {label: t('list.import'), icon: 'file-table-outline', onPress: openSheets} : undefined}
+            />
+        );
+
+    return (
+        <View style={sheet.page}>
+            <FlatList
+                data={items}
+                keyExtractor={keyOf}
+                renderItem={renderItem}
+                ListHeaderComponent={header}
+                ListEmptyComponent={empty}
+                contentContainerStyle={sheet.column}
+                keyboardShouldPersistTaps="handled"
+                keyboardDismissMode="on-drag"
+                windowSize={7}
+                refreshing={refreshing}
+                onRefresh={refresh}
+            />
+            {manages && (
+                <Footer>
+                    {batch.ids ? (
+                        <MissionBatchBar batch={batch} factionsById={factionsById} />
+                    ) : (
+                        <View style={sheet.inline}>
+                            <IconAction raised icon="file-table-outline" label={t('sheet.title')} onPress={openSheets} />
+                            <IconAction
+                                raised
+                                icon="checkbox-multiple-marked-outline"
+                                label={t('batch.start')}
+                                disabled={missions.length === 0}
+                                onPress={batch.start}
+                            />
+                            <Button
+                                grow
+                                icon="plus"
+                                label={t('list.new')}
+                                disabled={event.state === 'ended'}
+                                onPress={() => navigation.navigate('MissionForm', {eventId})}
+                            />
+                        </View>
+                    )}
+                </Footer>
+            )}
+            <Dialog flush visible={batch.refusals.length > 0} title={t('batch.refused', {count: batch.refusals.length})} onClose={batch.dismissRefusals}>
+                {batch.refusals.map(({mission, problem}) => (
+                    <Row key={mission.id} icon="alert-circle-outline" title={`${mission.number} ${mission.title}`} detail={problem.message} />
+                ))}
+            </Dialog>
+        </View>
+    );
+};
+
+export const MissionsScreen = ({eventId}) => {
+    const {load, ...data} = useEventMissions(eventId);
+
+    return (
+        <LoadState load={load} ready={Boolean(data.event && (load.fetchedAt || data.event.waiting))} onRetry={data.reload}>
+            <MissionList {...data} />
+        </LoadState>
+    );
+};
+
+const styles = StyleSheet.create({
+    header: {gap: 8, paddingVertical: 10},
+    search: {marginHorizontal: 12},
+    heading: {marginBottom: 8},
+});

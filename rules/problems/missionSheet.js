@@ -1,0 +1,113 @@
+import {LIMITS} from '../terms.js';
+import {defineProblems} from './problem.js';
+
+const quoted = (names) => names.map((name) => `"${name}"`).join(', ');
+
+const refusals = (catalogue) => defineProblems(Object.fromEntries(Object.entries(catalogue).map(([code, wordings]) => [code, {status: 400, ...wordings}])));
+
+/** What stops a file from being read at all. */
+export const fileProblems = refusals({
+    sheetEncoding: {
+        en: () => 'The file is not text in the expected encoding. Save it as "CSV UTF-8" or .xlsx, or say which encoding it has.',
+        de: () => 'Die Datei ist kein Text in der erwarteten Kodierung. Speichere sie als "CSV UTF-8" oder .xlsx, oder gib ihre Kodierung an.',
+    },
+    oldWorkbook: {
+        en: () => 'This is an old .xls workbook, or one with a password. Save it as .xlsx without a password.',
+        de: () => 'Das ist eine alte .xls-Arbeitsmappe oder eine mit Passwort. Speichere sie als .xlsx ohne Passwort.',
+    },
+    notAWorkbook: {
+        en: () => 'This is not a readable .xlsx workbook. If it is an .ods or Numbers file, save it as .xlsx or CSV.',
+        de: () => 'Das ist keine lesbare .xlsx-Arbeitsmappe. Speichere eine .ods- oder Numbers-Datei als .xlsx oder CSV.',
+    },
+    sheetTooLarge: {
+        en: () => 'A sheet reaches too far down or to the right. Copy the missions into a new workbook.',
+        de: () => 'Ein Blatt reicht zu weit nach unten oder rechts. Kopiere die Missionen in eine neue Arbeitsmappe.',
+    },
+    noHeader: {
+        en: () => 'No header row was found. One row must name the columns number, title, faction and points, as in the template.',
+        de: () => 'Keine Kopfzeile gefunden. Eine Zeile muss die Spalten Nummer, Titel, Fraktion und Punkte nennen, wie in der Vorlage.',
+    },
+});
+
+/** What is wrong at one place in a sheet. A preview lists them all. */
+export const sheetProblems = refusals({
+    severalSheets: {
+        en: ({names}) => `Several sheets hold missions: ${quoted(names)}. Choose one.`,
+        de: ({names}) => `Mehrere Blätter enthalten Missionen: ${quoted(names)}. Wähle eines.`,
+    },
+    noSuchSheet: {
+        en: ({name, names}) => `No sheet "${name}" holds missions. Choose from ${quoted(names)}.`,
+        de: ({name, names}) => `Kein Blatt "${name}" enthält Missionen. Wähle aus ${quoted(names)}.`,
+    },
+    missingColumn: {en: () => 'The header lacks this column.', de: () => 'Diese Spalte fehlt in der Kopfzeile.'},
+    repeatedColumn: {en: () => 'The header names this column twice. Remove one.', de: () => 'Die Kopfzeile nennt diese Spalte zweimal. Entferne eine.'},
+    noMissions: {en: () => 'There is no mission below the header.', de: () => 'Unter der Kopfzeile steht keine Mission.'},
+    brokenQuotes: {
+        en: () => 'A quotation mark is not closed, or stands alone inside a quoted cell. Write it twice ("") there.',
+        de: () => 'Ein Anführungszeichen ist nicht geschlossen oder steht einzeln in einer Zelle. Schreibe es dort doppelt ("").',
+    },
+    extraCells: {
+        en: () => 'The row has more cells than the header. Put quotation marks around a text or number that holds the separator.',
+        de: () => 'Die Zeile hat mehr Zellen als die Kopfzeile. Setze Text oder Zahlen, die das Trennzeichen enthalten, in Anführungszeichen.',
+    },
+    formulaError: {
+        en: ({value}) => `The formula gives the error ${value}. Correct it, or type the value.`,
+        de: ({value}) => `Die Formel ergibt den Fehler ${value}. Korrigiere sie oder gib den Wert ein.`,
+    },
+    formulaNotComputed: {
+        en: () => 'The formula has no stored result. Open the file in Excel or LibreOffice and save it again.',
+        de: () => 'Die Formel hat kein gespeichertes Ergebnis. Öffne die Datei in Excel oder LibreOffice und speichere sie neu.',
+    },
+    dateInCell: {
+        en: () => 'The spreadsheet has turned this cell into a date. Format it as text or a number and type it again.',
+        de: () => 'Die Tabelle hat aus dieser Zelle ein Datum gemacht. Formatiere sie als Text oder Zahl und gib sie neu ein.',
+    },
+    notWholeNumber: {en: ({value}) => `"${value}" is not a whole number.`, de: ({value}) => `"${value}" ist keine ganze Zahl.`},
+    ambiguousNumber: {
+        en: ({value, digits}) => `"${value}" can be read in two ways. If you mean ${digits}, write it without the separator.`,
+        de: ({value, digits}) => `"${value}" lässt sich auf zwei Arten lesen. Wenn du ${digits} meinst, schreibe es ohne Trennzeichen.`,
+    },
+    notDegrees: {
+        en: ({value}) => `"${value}" is not in decimal degrees, such as 42.53591.`,
+        de: ({value}) => `"${value}" ist keine Angabe in Dezimalgrad wie 42,53591.`,
+    },
+    lostDecimalMark: {
+        en: ({value}) => `"${value}" has lost its decimal mark: the spreadsheet took it for a thousands separator. Type it again with the other mark.`,
+        de: ({value}) =>
+            `"${value}" hat sein Dezimalzeichen verloren: Die Tabelle hielt es für einen Tausenderpunkt. Gib den Wert mit dem anderen Zeichen neu ein.`,
+    },
+    notYesOrNo: {en: ({value}) => `"${value}" is neither yes nor no.`, de: ({value}) => `"${value}" ist weder ja noch nein.`},
+    unknownFaction: {
+        en: ({value, names}) => `This event has no faction "${value}". ${names.length > 0 ? `It has ${quoted(names)}.` : 'Add its factions first.'}`,
+        de: ({value, names}) => `Dieses Event hat keine Fraktion "${value}". ${names.length > 0 ? `Es gibt ${quoted(names)}.` : 'Lege zuerst Fraktionen an.'}`,
+    },
+    ambiguousFaction: {
+        en: ({value}) => `Several factions are called "${value}". Rename one.`,
+        de: ({value}) => `Mehrere Fraktionen heißen "${value}". Benenne eine um.`,
+    },
+    invalidCell: {en: ({en}) => `The value ${en}.`, de: ({de}) => `Der Wert ${de}.`},
+    contradictsRow: {
+        en: ({number, row}) => `Mission ${number} has another value in row ${row}. Leave this cell empty to add an objective, or use a new number.`,
+        de: ({number, row}) =>
+            `Mission ${number} hat in Zeile ${row} einen anderen Wert. Lass die Zelle für ein weiteres Ziel leer oder nimm eine neue Nummer.`,
+    },
+    tooManyObjectives: {
+        en: ({number}) => `Mission ${number} has more than ${LIMITS.objectives} objectives.`,
+        de: ({number}) => `Mission ${number} hat mehr als ${LIMITS.objectives} Ziele.`,
+    },
+    tooManyMissions: {
+        en: () => `With this row the event would have more than ${LIMITS.missions} missions.`,
+        de: () => `Mit dieser Zeile hätte das Event mehr als ${LIMITS.missions} Missionen.`,
+    },
+    noLongerPlanned: {
+        en: ({number}) => `Mission ${number} has been offered, and this differs from it. Change it in the app, or take its rows out of the sheet.`,
+        de: ({number}) => `Mission ${number} wurde schon angeboten und weicht hier ab. Ändere sie in der App oder nimm ihre Zeilen aus der Tabelle.`,
+    },
+    sheetHasProblems: {
+        en: ({row, column, message, count}) =>
+            `Nothing was imported. ${row ? `Row ${row}${column ? `, column ${column}` : ''}: ` : ''}${message}${count > 1 ? ` There are ${count} problems in all.` : ''}`,
+        de: ({row, column, message, count}) =>
+            `Nichts wurde importiert. ${row ? `Zeile ${row}${column ? `, Spalte ${column}` : ''}: ` : ''}${message}${count > 1 ? ` Insgesamt gibt es ${count} Probleme.` : ''}`,
+    },
+    moreProblems: {en: ({count}) => `${count} more problems are not listed.`, de: ({count}) => `${count} weitere Probleme sind nicht aufgeführt.`},
+});

@@ -1,0 +1,111 @@
+// One cell to one value, and back. A reader throws a Problem that quotes the cell.
+import {sheetProblems} from '../../rules/problems/missionSheet.js';
+
+export const UNCOMPUTED_FORMULA = '#UNCOMPUTED!';
+
+const FORMULA_ERROR = /^(#(N\/A|NV|NAME\?|DIV\/0!|(REF|VALUE|NUM|NULL|SPILL|CALC|BEZUG|WERT|ZAHL)!)|(Err|Fehler):\d{3})$/;
+
+// What a spreadsheet would run as a formula, or turn into a number, a date or an error. An apostrophe in front keeps it text.
+const NOT_KEPT_AS_TEXT = /^'*([=+\-@#\t\r]|\d[\d\s.,:/%eE-]*$)/;
+
+const YES = ['yes', 'y', 'true', 't', 'ja', 'j', 'wahr', 'x', '1', '✓', '✔'];
+const NO = ['no', 'n', 'false', 'f', 'nein', 'falsch', '0', '-', '–'];
+
+const QUOTED_LENGTH = 40;
+
+const quote = (cell) => ({value: String(cell).length > QUOTED_LENGTH ? `${String(cell).slice(0, QUOTED_LENGTH)}…` : String(cell)});
+
+const withPlainMinus = (cell) => String(cell).trim().replace(/^'/, '').replace(/^[−–]/, '-');
+
+export const isEmpty = (cell) => cell === null || cell === undefined || (typeof cell === 'string' && cell.trim() === '');
+
+export const protectText = (text) => (NOT_KEPT_AS_TEXT.test(text) ? `'${text}` : text);
+
+export const refuseFaultyCell = (cell) => {
+    if (cell instanceof Date) {
+        throw sheetProblems.dateInCell();
+    }
+    if (cell === UNCOMPUTED_FORMULA) {
+        throw sheetProblems.formulaNotComputed();
+    }
+    if (FORMULA_ERROR.test(cell)) {
+        throw sheetProblems.formulaError(quote(cell));
+    }
+};
+
+export const readText = (cell) => {
+    const text = String(cell).replace(/\r\n?/g, '\n').normalize('NFC').trim();
+
+    return text.startsWith("'") && NOT_KEPT_AS_TEXT.test(text) ? text.slice(1) : text;
+};
+
+/** The decimal mark of a sheet's coordinates, if they all have the same. It settles what "1.500" means. */
+export const decimalMarkOf = (cells) => {
+    const marks = new Set(cells.map((cell) => (typeof cell === 'string' ? /^\D?\d+([.,])\d+$/.exec(cell.trim())?.[1] : undefined)).filter(Boolean));
+
+    return marks.size === 1 ? [...marks][0] : null;
+};
+
+export const readWholeNumber = (cell, {decimalMark}) => {
+    if (typeof cell === 'number') {
+        // A formula such as =1.1*100 is stored as 110.00000000000001.
+        return readWholeNumber(String(Number(cell.toPrecision(15))), {decimalMark: '.'});
+    }
+
+    const text = withPlainMinus(cell).replace(/(?<=\d)[\s'’](?=\d{3}(\D|$))/g, '');
+    const [, grouped, separator, zeros] = /^([1-9]\d{0,2}([.,])\d{3})((?!\2)[.,]0+)?$/.exec(text) ?? [];
+
+    if (grouped) {
+        const digits = grouped.replace(separator, '');
+
+        if (!zeros && (decimalMark === null || decimalMark === separator)) {
+            throw sheetProblems.ambiguousNumber({...quote(cell), digits});
+        }
+
+        return Number(digits);
+    }
+    if (!/^[+-]?\d+([.,]0+)?$/.test(text)) {
+        throw sheetProblems.notWholeNumber(quote(cell));
+    }
+
+    return parseInt(text, 10);
+};
+
+export const readMetres = (cell, sheet) => readWholeNumber(typeof cell === 'string' ? cell.trim().replace(/(?<=\d)\s?m$/i, '') : cell, sheet);
+
+export const readDegrees = (cell) => {
+    const text = withPlainMinus(cell).replace(/\s?°$/, '');
+
+    if (/^-?(\d{4,}|\d{1,3}([.,]\d{3}){2,})$/.test(text)) {
+        throw sheetProblems.lostDecimalMark(quote(cell));
+    }
+    if (!/^[+-]?(\d+([.,]\d+)?|[.,]\d+)(e[+-]?\d+)?$/i.test(text)) {
+        throw sheetProblems.notDegrees(quote(cell));
+    }
+
+    return Number(text.replace(',', '.'));
+};
+
+export const readYesOrNo = (cell) => {
+    const word = String(cell).trim().toLowerCase();
+
+    if (!YES.includes(word) && !NO.includes(word)) {
+        throw sheetProblems.notYesOrNo(quote(cell));
+    }
+
+    return YES.includes(word);
+};
+
+const looseName = (name) => name.normalize('NFC').replace(/\s+/g, ' ').toLowerCase();
+
+export const readFaction = (cell, {factions}) => {
+    const wanted = readText(cell);
+    const exact = factions.filter(({name}) => name === wanted);
+    const matches = exact.length > 0 ? exact : factions.filter(({name}) => looseName(name) === looseName(wanted));
+
+    if (matches.length !== 1) {
+        throw sheetProblems[matches.length === 0 ? 'unknownFaction' : 'ambiguousFaction']({...quote(wanted), names: factions.map(({name}) => name)});
+    }
+
+    return matches[0].id;
+};

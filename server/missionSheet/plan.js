@@ -1,0 +1,82 @@
+import {sheetProblems} from '../../rules/problems/missionSheet.js';
+import {LIMITS} from '../../rules/terms.js';
+import {isEmpty, protectText, readText} from './cells.js';
+import {MISSION_COLUMNS} from './columns.js';
+import {FIELDS, readRows} from './rows.js';
+
+const LISTED_PROBLEMS = 500;
+
+// About 10 cm. Spreadsheets round coordinates when they save them.
+const SAME_DEGREES = 1e-6;
+
+const sameValue = (one, other) => one === other || (typeof one === 'string' && readText(protectText(one)) === other);
+
+const sameObjective = (stored, read) =>
+    ['label', 'radiusM', 'requiresCheck'].every((field) => sameValue(stored[field], read[field])) &&
+    ['lat', 'lng'].every((field) => Math.abs(stored[field] - read[field]) < SAME_DEGREES);
+
+const changedColumn = (stored, read) => {
+    const sameObjectives =
+        stored.objectives.length === read.objectives.length && stored.objectives.every((objective, index) => sameObjective(objective, read.objectives[index]));
+
+    return MISSION_COLUMNS.find((column) => !sameValue(stored[FIELDS[column].field], read[FIELDS[column].field])) ?? (sameObjectives ? null : 'objective');
+};
+
+const chooseTable = (tables, wanted, report) => {
+    const names = tables.map(({name}) => name);
+
+    if (names[0] === null || (wanted === undefined && tables.length === 1)) {
+        return tables[0];
+    }
+    if (!names.includes(wanted)) {
+        report(null, null, wanted === undefined ? sheetProblems.severalSheets({names}) : sheetProblems.noSuchSheet({name: wanted, names}));
+    }
+
+    return tables.find(({name}) => name === wanted);
+};
+
+const listProblems = (found) => [
+    ...found.sort((one, other) => one.row - other.row).slice(0, LISTED_PROBLEMS),
+    ...(found.length > LISTED_PROBLEMS ? [{row: null, column: null, problem: sheetProblems.moreProblems({count: found.length - LISTED_PROBLEMS})}] : []),
+];
+
+/**
+ * What importing would do to an event's missions. Each of `entries` is `{effect: 'created' | 'updated' | 'unchanged', mission, stored?}`,
+ * and each of `problems` is `{row, column, problem}`.
+ */
+export const planImport = (tables, {sheet, factions, missions}) => {
+    const found = [];
+    const report = (row, column, problem) => found.push({row, column, problem});
+    const table = chooseTable(tables, sheet, report);
+    const storedByNumber = new Map(missions.map((mission) => [mission.number, mission]));
+    let total = missions.length;
+
+    const entries = (table ? readRows(table, factions, report) : []).map(({row, mission: read}) => {
+        const stored = storedByNumber.get(read.number);
+        // A sheet without a column leaves that part of a mission as it is.
+        const mission = {...read, briefing: read.briefing ?? stored?.briefing ?? '', objectives: read.objectives ?? stored?.objectives ?? []};
+
+        if (!stored) {
+            if (++total === LIMITS.missions + 1) {
+                report(row, 'number', sheetProblems.tooManyMissions());
+            }
+
+            return {effect: 'created', mission};
+        }
+
+        const column = changedColumn(stored, mission);
+
+        if (column && stored.status !== 'planned') {
+            report(row, column, sheetProblems.noLongerPlanned({number: stored.number}));
+        }
+
+        return {effect: column ? 'updated' : 'unchanged', mission, stored};
+    });
+
+    return {
+        entries,
+        problems: listProblems(found),
+        sheets: tables.map(({name}) => name).filter((name) => name !== null),
+        ignoredColumns: table ? table.rows[table.header.index].filter((cell, position) => !table.header.columns[position] && !isEmpty(cell)).map(String) : [],
+    };
+};

@@ -1,0 +1,101 @@
+import {strFromU8, strToU8, zipSync} from 'fflate';
+import Papa from 'papaparse';
+import readWorkbook from 'read-excel-file/universal';
+import {fileProblems} from '../../rules/problems/missionSheet.js';
+import {decodeText} from '../files/text.js';
+import {isZip, unzipBounded} from '../files/unzip.js';
+import {UNCOMPUTED_FORMULA} from './cells.js';
+import {findHeader} from './columns.js';
+
+const OLD_WORKBOOK_SIGNATURE = 'd0cf11e0';
+const SEPARATORS = [',', ';', '\t', '|'];
+const SEPARATOR_LINE = /^"?sep=(.)"?[,;\t]*\n/i;
+const MAX_CELLS = 5000000;
+const MAX_ROWS = 1048576;
+
+const readText = (bytes, encoding) => {
+    try {
+        return decodeText(bytes, encoding);
+    } catch {
+        throw fileProblems.sheetEncoding();
+    }
+};
+
+const readCsv = (bytes, encoding) => {
+    const whole = readText(bytes, encoding).replace(/\r\n?/g, '\n');
+    // Excel shows no row for a "sep=" line, so it is not counted here either.
+    const text = whole.replace(SEPARATOR_LINE, '');
+    const parse = (delimiter, preview) => Papa.parse(text, {delimiter, newline: '\n', preview});
+    // A title or decimal commas mislead a count of separators. The right one is the one that reveals the header.
+    const separator = SEPARATOR_LINE.exec(whole)?.[1] ?? SEPARATORS.find((candidate) => findHeader(parse(candidate, 100).data));
+
+    if (!separator) {
+        throw fileProblems.noHeader();
+    }
+
+    const {data, errors} = parse(separator, MAX_ROWS);
+
+    return {name: null, rows: data, brokenRow: errors.length > 0 ? errors[0].row + 1 : null};
+};
+
+const columnNumber = (letters) => [...letters].reduce((number, letter) => number * 26 + parseInt(letter, 36) - 9, 0);
+
+// The reader fills the whole rectangle, so one stray value in a far corner would exhaust the memory.
+const guardExtent = (xml) => {
+    let [rows, columns] = [0, 0];
+
+    for (const [, letters, row] of xml.matchAll(/\sr\s*=\s*["']([A-Z]*)(\d+)["'][^<>/]*(\/?)>/gi)) {
+        rows = Math.max(rows, Number(row));
+        columns = Math.max(columns, columnNumber(letters));
+    }
+    if (rows * Math.max(columns, 1) > MAX_CELLS) {
+        throw fileProblems.sheetTooLarge();
+    }
+};
+
+// The reader gives an empty cell for a formula that failed or was never computed. As text, both can be reported.
+const revealFormulaFaults = (xml) =>
+    xml
+        .replace(/(<c\s[^<>]*\bt=)"e"/g, '$1"str"')
+        .replace(/<c\s([^<>]*)><f\b[^<>]*(?:\/>|>[^<]*<\/f>)(<v\s*\/>|<v><\/v>)?<\/c>/g, (cell, attributes, emptyValue) =>
+            emptyValue && attributes.includes('t="str"') ? cell : `<c ${attributes.replace(/\bt="\w+"/, '')} t="str"><v>${UNCOMPUTED_FORMULA}</v></c>`,
+        );
+
+const preparePart = ([path, bytes]) => {
+    const xml = strFromU8(bytes);
+
+    if (!xml.includes('sheetData')) {
+        return [path, bytes];
+    }
+    guardExtent(xml);
+
+    return [path, strToU8(revealFormulaFaults(xml))];
+};
+
+const readXlsx = async (bytes) => {
+    // The reader unpacks without a limit, so it gets only what has passed ours.
+    const parts = [...(await unzipBounded(bytes, {wanted: (path) => /\.(xml|rels)$/.test(path)}))].map(preparePart);
+
+    try {
+        return (await readWorkbook(zipSync(Object.fromEntries(parts), {level: 0}))).map(({sheet, data}) => ({name: sheet, rows: data}));
+    } catch {
+        throw fileProblems.notAWorkbook();
+    }
+};
+
+/** The tables of a CSV file or a workbook that have a missions header, each as `{name, rows, header, brokenRow?}`. */
+export const readTables = async (bytes, encoding) => {
+    if (Buffer.from(bytes.subarray(0, 4)).toString('hex') === OLD_WORKBOOK_SIGNATURE) {
+        throw fileProblems.oldWorkbook();
+    }
+
+    const tables = (isZip(bytes) ? await readXlsx(bytes) : [readCsv(bytes, encoding)])
+        .map((table) => ({...table, header: findHeader(table.rows)}))
+        .filter(({header}) => header);
+
+    if (tables.length === 0) {
+        throw fileProblems.noHeader();
+    }
+
+    return tables;
+};

@@ -1,0 +1,40 @@
+import * as v from 'valibot';
+import {readUpload, registerUploads} from '../files/upload.js';
+import {route} from '../http/route.js';
+import {missionsCsv, resultsCsv, templateCsv} from '../missionSheet/exports.js';
+import {exportMissions, importMissions} from '../services/missionSheets.js';
+
+const ImportOptions = v.object({
+    preview: v.optional(v.picklist(['true', 'false'])),
+    sheet: v.optional(v.pipe(v.string(), v.maxLength(200))),
+    encoding: v.optional(v.picklist(['utf-8', 'windows-1252', 'utf-16'])),
+});
+
+const DOWNLOADS = {
+    template: {summary: 'A spreadsheet to fill with missions', toCsv: templateCsv},
+    export: {summary: "An event's missions, in the form that imports again", toCsv: missionsCsv},
+    results: {summary: "Each mission's status and score", toCsv: resultsCsv},
+};
+
+export default async (app, {context}) => {
+    await registerUploads(app);
+
+    app.post(
+        '/events/:id/missions/import',
+        route('Import missions from CSV or .xlsx, all or nothing', {query: ImportOptions, consumes: 'multipart/form-data'}),
+        async (request, reply) => {
+            const {actor, params, query} = request;
+            const answer = await importMissions(context, actor, params.id, {...query, preview: query.preview === 'true'}, () => readUpload(request));
+
+            return reply.code(answer.code ? 400 : 200).send(answer);
+        },
+    );
+
+    for (const [name, {summary, toCsv}] of Object.entries(DOWNLOADS)) {
+        app.get(`/events/:id/missions/${name}.csv`, route(summary, {produces: 'text/csv'}), async ({actor, params}, reply) => {
+            const csv = await exportMissions(context, actor, params.id, toCsv);
+
+            return reply.type('text/csv; charset=utf-8').header('content-disposition', `attachment; filename="missions-${name}.csv"`).send(csv);
+        });
+    }
+};

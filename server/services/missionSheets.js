@@ -1,0 +1,81 @@
+import {sheetProblems} from '../../rules/problems/missionSheet.js';
+import {generalProblems} from '../../rules/problems/general.js';
+import {HEADINGS} from '../missionSheet/columns.js';
+import {planImport} from '../missionSheet/plan.js';
+import {readTables} from '../missionSheet/tables.js';
+import {loadFactions} from './factions.js';
+import {insertMissions, replacePlannedMission} from './missions.js';
+import {loadMissions} from './missionViews.js';
+import {readInEvent, writeInEvent} from './scope.js';
+
+const targetOf = (eventId) => ({eventId, action: 'manageMissions'});
+
+const loadScript = async (db, eventId) => ({factions: await loadFactions(db, eventId), missions: await loadMissions(db, {eventId})});
+
+const describePlan = ({entries, problems, sheets, ignoredColumns}, language) => {
+    const numbersOf = (wanted) => entries.filter(({effect}) => effect === wanted).map(({mission}) => mission.number);
+
+    return {
+        missions: entries.map(({mission}) => mission),
+        problems: problems.map(({row, column, problem}) => ({row, column, ...problem.toBody(language)})),
+        created: numbersOf('created'),
+        updated: numbersOf('updated'),
+        unchanged: numbersOf('unchanged'),
+        sheets,
+        ignoredColumns,
+    };
+};
+
+const refusalOf = ({problems}, language) => {
+    const [{row, column, message}] = problems;
+
+    return {
+        ...sheetProblems.sheetHasProblems({row, column: HEADINGS[column]?.[language], message, count: problems.length}).toBody(language),
+        missions: [],
+        problems,
+    };
+};
+
+/** `readFile` is called only for a game master. The answer has a `code` if the import was refused for its `problems`. */
+export const importMissions = async (context, actor, eventId, {preview, sheet, encoding}, readFile) => {
+    const {event} = await readInEvent(context, actor, targetOf(eventId));
+    const tables = await readTables((await readFile()).bytes, encoding);
+    const planWith = async (db) => planImport(tables, {sheet, ...(await loadScript(db, event.id))});
+
+    if (preview) {
+        if (event.state === 'ended') {
+            throw generalProblems.eventEnded();
+        }
+
+        return describePlan(await planWith(context.db), actor.language);
+    }
+
+    return writeInEvent(context, actor, targetOf(eventId), async (scope) => {
+        const plan = await planWith(scope.trx);
+        const answer = describePlan(plan, actor.language);
+
+        if (plan.problems.length > 0) {
+            return refusalOf(answer, actor.language);
+        }
+        await insertMissions(
+            scope,
+            plan.entries.filter(({effect}) => effect === 'created').map(({mission}) => mission),
+        );
+        for (const {stored, mission} of plan.entries.filter(({effect}) => effect === 'updated')) {
+            await replacePlannedMission(scope, stored, mission);
+        }
+        // Only planned missions change, and no general may learn even that.
+        scope.publish({type: 'bulk', factionIds: []});
+
+        const storedByNumber = new Map((await loadMissions(scope.trx, {eventId: event.id})).map((mission) => [mission.number, mission]));
+
+        return {...answer, missions: answer.missions.map(({number}) => storedByNumber.get(number))};
+    });
+};
+
+/** `toCsv` is one of the writers in missionSheet/exports.js. */
+export const exportMissions = async (context, actor, eventId, toCsv) => {
+    const {event} = await readInEvent(context, actor, targetOf(eventId));
+
+    return toCsv(await loadScript(context.db, event.id), actor.language);
+};

@@ -1,0 +1,19 @@
+import {useTranslation} from 'react-i18next';
+import {useNavigation} from '@react-navigation/native';
+import {EmptyState} from '../EmptyState/EmptyState';
+import {LoadState} from '../LoadState/LoadState';
+import {Screen} from '../Screen/Screen';
+
+/** Stands in for a screen whose mission is still loading, was deleted, or is no longer this member's to see. */
+export const MissionGone = ({eventId, load, onRetry}) => {
+    const {t} = useTranslation('missions');
+    const navigation = useNavigation();
+
+    return (
+        <Screen title={t('detail.mission')} eventId={eventId}>
+            <LoadState load={load} ready={!load.loading && (Boolean(load.fetchedAt) || !load.problem)} onRetry={onRetry}>
+                <EmptyState icon="flag-off-outline" text={t('detail.gone')} action={{label: t('detail.toList'), onPress: navigation.goBack}} />
+            </LoadState>
+        </Screen>
+    );
+};

@@ -1,0 +1,84 @@
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useFormat} from '../../hooks/useFormat';
+import {useTheme} from '../../hooks/useTheme';
+import {Card} from '../Card/Card';
+import {FactionTag} from '../FactionTag/FactionTag';
+import {Icon} from '../Icon/Icon';
+import {StatusChip} from '../StatusChip/StatusChip';
+import {Text} from '../Text/Text';
+
+const Mark = ({label, icon, tone}) => (
+    <View style={styles.mark}>
+        <Icon name={icon} size={16} tone={tone} />
+        <Text variant="caption" tone={tone} style={styles.markText}>
+            {label}
+        </Text>
+    </View>
+);
+
+/** `selected` is undefined unless missions are being selected. */
+export const MissionRow = memo(({mission, faction, age, marksOf, selected, disabled, onPress, onLongPress}) => {
+    const {t} = useTranslation('missions');
+    const {sheet, palette} = useTheme();
+    const format = useFormat();
+    const marks = marksOf(mission);
+    const selecting = selected !== undefined;
+    const points = t('points', {count: mission.points, amount: format.number(mission.points)});
+    const spoken = [`${mission.number} ${mission.title}`, faction?.name, t(`common:status.${mission.status}`), age, points, ...marks.map(({label}) => label)];
+
+    return (
+        <Card
+            label={spoken.filter(Boolean).join(', ')}
+            stripe={faction?.color}
+            onPress={() => onPress(mission)}
+            onLongPress={onLongPress && (() => onLongPress(mission))}
+            disabled={disabled}
+            style={[styles.card, selected && {borderColor: palette.text}]}
+            {...(selecting && {role: 'checkbox', 'aria-checked': selected})}
+        >
+            {selecting && <Icon name={selected ? 'checkbox-marked' : 'checkbox-blank-outline'} size={28} tone={selected ? 'accent' : 'outline'} />}
+            <View style={styles.lines}>
+                <View style={styles.head}>
+                    <Text variant="strong" tone="accent" style={styles.figure}>
+                        {mission.number}
+                    </Text>
+                    <Text variant="strong" numberOfLines={2} style={[sheet.grow, mission.calledOff && styles.struck]}>
+                        {mission.title}
+                    </Text>
+                    <Text variant="strong" style={styles.figure}>
+                        {format.number(mission.points)}
+                        <Text variant="caption">{` ${t('pointsShort')}`}</Text>
+                    </Text>
+                </View>
+                <View style={sheet.inline}>
+                    <StatusChip status={mission.status} />
+                    {faction && <FactionTag faction={faction} />}
+                    <Text variant="caption" style={styles.age}>
+                        {age}
+                    </Text>
+                </View>
+                {marks.length > 0 && (
+                    <View style={styles.marks}>
+                        {marks.map((mark) => (
+                            <Mark key={mark.icon} {...mark} />
+                        ))}
+                    </View>
+                )}
+            </View>
+        </Card>
+    );
+});
+
+const styles = StyleSheet.create({
+    card: {flexDirection: 'row', alignItems: 'center', gap: 10, marginHorizontal: 12, marginBottom: 8, paddingVertical: 10},
+    lines: {flex: 1, gap: 6},
+    head: {flexDirection: 'row', alignItems: 'flex-start', gap: 8},
+    figure: {fontVariant: ['tabular-nums']},
+    struck: {textDecorationLine: 'line-through'},
+    age: {marginLeft: 'auto', flexShrink: 0},
+    marks: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, rowGap: 2},
+    mark: {flexDirection: 'row', alignItems: 'center', gap: 4, maxWidth: '100%'},
+    markText: {fontWeight: 'bold', flexShrink: 1},
+});

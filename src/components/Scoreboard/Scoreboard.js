@@ -1,0 +1,81 @@
+import {useTranslation} from 'react-i18next';
+import {ScrollView, View} from 'react-native';
+import {useFormat} from '../../hooks/useFormat';
+import {useThemedSheet} from '../../hooks/useThemedSheet';
+import {RADIUS, sized} from '../../Styles';
+import {Icon} from '../Icon/Icon';
+import {Tappable} from '../Tappable/Tappable';
+import {Text} from '../Text/Text';
+
+/** Each faction's score. With several, a tile is also the filter for its faction, which saves a row on a phone. */
+export const Scoreboard = ({scores, factionsById, chosenId, onChoose}) => {
+    const {t} = useTranslation('missions');
+    const styles = useThemedSheet(describeStyles);
+    const format = useFormat();
+    const filters = scores.length > 1;
+
+    const tile = ({factionId, points}) => {
+        const {name, color} = factionsById.get(factionId);
+        const chosen = factionId === chosenId;
+        const tone = chosen ? 'onFill' : 'text';
+        const amount = format.number(points);
+        const label = `${name}: ${t('points', {count: points, amount})}`;
+
+        return filters ? (
+            <Tappable
+                key={factionId}
+                role="checkbox"
+                label={label}
+                aria-checked={chosen}
+                accessibilityHint={t('list.factionFilterHint')}
+                onPress={() => onChoose(chosen ? null : factionId)}
+                style={[styles.tile, chosen && styles.chosen, {borderTopColor: color}]}
+            >
+                <Text variant="caption" tone={tone} numberOfLines={1} style={styles.name}>
+                    {name}
+                </Text>
+                <View style={styles.score}>
+                    <Text variant="title" tone={tone}>
+                        {amount}
+                    </Text>
+                    <Icon name={chosen ? 'filter' : 'filter-outline'} size={14} tone={chosen ? tone : 'outline'} />
+                </View>
+            </Tappable>
+        ) : (
+            <View key={factionId} accessible role="group" aria-label={label} style={[styles.tile, styles.only, {borderTopColor: color}]}>
+                <Text variant="title" numberOfLines={1} style={styles.onlyName}>
+                    {name}
+                </Text>
+                <Text variant="title">{t('points', {count: points, amount})}</Text>
+            </View>
+        );
+    };
+
+    return filters ? (
+        <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.board}>
+            {scores.map(tile)}
+        </ScrollView>
+    ) : (
+        <View style={styles.board}>{scores.map(tile)}</View>
+    );
+};
+
+const describeStyles = (palette) => ({
+    board: {flexGrow: 1, flexDirection: 'row', gap: 6, paddingHorizontal: 12},
+    tile: {
+        flexGrow: 1,
+        width: sized(68),
+        paddingHorizontal: 6,
+        paddingVertical: 5,
+        backgroundColor: palette.panel,
+        borderColor: palette.hairline,
+        borderWidth: 1,
+        borderTopWidth: 6,
+        borderRadius: RADIUS,
+    },
+    chosen: {backgroundColor: palette.fill, borderColor: palette.text},
+    name: {fontWeight: 'bold'},
+    score: {flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', overflow: 'hidden'},
+    only: {flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 12, paddingVertical: 10},
+    onlyName: {flex: 1, fontVariant: ['small-caps']},
+});

@@ -1,0 +1,103 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useDispatch} from 'react-redux';
+import {useNavigation} from '@react-navigation/native';
+import {may} from '../../rules/access';
+import {openSteps} from '../../rules/missionList';
+import {canCallOff, canDelete} from '../../rules/workflow';
+import {callOffMission, deleteMission, moveMission, reinstateMission} from '../reducers/writes';
+import {useFormat} from './useFormat';
+import {useWrite} from './useWrite';
+
+/**
+ * What this member can do with a mission: `steps` of the workflow, `issueQr` and the `menu`, each entry as `{key, label, onPress}`.
+ * While one of them asks first, `question` holds the props of a Confirm, or `reasonQuestion` those of a ReasonDialog.
+ */
+export const useMissionActions = (mission, event, faction) => {
+    const {t} = useTranslation('missions');
+    const navigation = useNavigation();
+    const dispatch = useDispatch();
+    const write = useWrite();
+    const format = useFormat();
+    const [asking, setAsking] = useState(null);
+    const [unsentReasons, setUnsentReasons] = useState({});
+
+    const {id: missionId, number, revision, waiting} = mission;
+    const ids = {eventId: event.id, missionId};
+    const named = {number, faction: faction?.name, points: t('points', {count: mission.points, amount: format.number(mission.points)})};
+    const checks = mission.objectives.filter(({requiresCheck}) => requiresCheck).length;
+    const manages = may(event.membership, 'manageMissions') && event.state !== 'ended';
+    // While one of these waits, the mission is no longer what it shows.
+    const settled = !waiting || (!waiting.to && ['createMission', 'updateMission'].includes(waiting.kind));
+
+    const move = (to) => write(moveMission({...ids, to, revision}));
+
+    const remove = async () => {
+        navigation.goBack();
+        await write(deleteMission(ids), t('detail.deleted', named));
+    };
+
+    // What cannot be taken back is confirmed. Accept is not: a general answers on the move.
+    const QUESTIONS = {
+        offered: () => move('offered'),
+        inVerification: () => move('inVerification'),
+        verifyAtOnce: () => move('inVerification'),
+        released: () => move('released'),
+        delete: remove,
+    };
+
+    const REASON_QUESTIONS = {
+        declined: (reason) => dispatch(moveMission({...ids, to: 'declined', reason, revision: asking.revision})),
+        callOff: (reason) => dispatch(callOffMission({...ids, reason})),
+    };
+
+    const ask = (key) => setAsking({key, revision});
+
+    const take = (to) => (to === 'accepted' ? move(to) : ask(to === 'inVerification' && checks === 0 ? 'verifyAtOnce' : to));
+
+    const steps = (settled ? openSteps(mission, event) : []).map(({from, to}) => ({
+        key: to,
+        label: t(from === 'declined' ? 'step.offeredAgain' : `step.${to}`),
+        onPress: () => take(to),
+    }));
+
+    const menu = [
+        mission.status !== 'released' && settled && {key: 'edit', icon: 'pencil-outline', onPress: () => navigation.navigate('MissionForm', ids)},
+        {key: 'duplicate', icon: 'content-copy', onPress: () => navigation.navigate('MissionForm', {eventId: event.id, duplicateOf: missionId})},
+        canCallOff(mission) && settled && {key: 'callOff', icon: 'cancel', tone: 'danger', onPress: () => ask('callOff')},
+        canDelete(mission) && settled && {key: 'delete', icon: 'trash-can-outline', tone: 'danger', onPress: () => ask('delete')},
+    ];
+
+    const wording = asking && {
+        title: t(`ask.${asking.key}.title`, named),
+        text: t(`ask.${asking.key}.text`, {...named, count: checks}),
+        confirmLabel: t(`ask.${asking.key}.confirm`, named),
+    };
+
+    const closeKeeping = (reason) => {
+        setUnsentReasons({...unsentReasons, [asking.key]: reason});
+        setAsking(null);
+    };
+
+    return {
+        steps: manages && mission.calledOff && settled ? [{key: 'reinstate', label: t('step.reinstate'), onPress: () => write(reinstateMission(ids))}] : steps,
+        issueQr: may(event.membership, 'issueCodes') ? () => navigation.navigate('QrIssue', ids) : null,
+        menu: manages ? menu.filter(Boolean).map((entry) => ({...entry, label: t(`menu.${entry.key}`)})) : [],
+        question: QUESTIONS[asking?.key] && {
+            ...wording,
+            danger: asking.key === 'delete',
+            onCancel: () => setAsking(null),
+            onConfirm: () => {
+                setAsking(null);
+                QUESTIONS[asking.key]();
+            },
+        },
+        reasonQuestion: REASON_QUESTIONS[asking?.key] && {
+            ...wording,
+            initial: unsentReasons[asking.key],
+            send: REASON_QUESTIONS[asking.key],
+            onDone: () => closeKeeping(''),
+            onCancel: closeKeeping,
+        },
+    };
+};

@@ -1,0 +1,58 @@
+import {useCallback, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useDispatch} from 'react-redux';
+import {BATCH_TARGETS, batchTargetOf} from '../../rules/missionList';
+import {moveMission} from '../reducers/writes';
+import {useToast} from './useToast';
+
+/** Selects missions and moves them together. Only those in `shown` count, so that a filter never hides what is about to be sent. */
+export const useMissionBatch = (shown, event) => {
+    const {t} = useTranslation('missions');
+    const dispatch = useDispatch();
+    const toast = useToast();
+    const [ids, setIds] = useState(null);
+    const [busy, setBusy] = useState(false);
+    const [refusals, setRefusals] = useState([]);
+
+    const selectable = ids ? shown.filter((mission) => batchTargetOf(mission, event)) : [];
+    const selected = selectable.filter(({id}) => ids.has(id));
+
+    const toggle = useCallback(
+        ({id}) => setIds((current) => new Set(current?.has(id) ? [...current].filter((other) => other !== id) : [...(current ?? []), id])),
+        [],
+    );
+
+    const send = async ({to, missions}) => {
+        setBusy(true);
+
+        const outcomes = await Promise.all(missions.map(({id, revision}) => dispatch(moveMission({eventId: event.id, missionId: id, to, revision}))));
+        const refused = missions.map((mission, index) => ({mission, problem: outcomes[index].problem})).filter(({problem}) => problem);
+        const left = [...selected.filter((mission) => batchTargetOf(mission, event) !== to), ...refused.map(({mission}) => mission)];
+        const waiting = outcomes.filter(({state}) => state === 'waiting').length;
+
+        setBusy(false);
+        setRefusals(refused);
+        setIds(left.length > 0 ? new Set(left.map(({id}) => id)) : null);
+
+        if (waiting > 0) {
+            toast(t('common:waitingCount', {count: waiting}), {tone: 'info'});
+        } else if (refused.length < missions.length) {
+            toast(t(`batch.${to}.done`, {count: missions.length - refused.length}));
+        }
+    };
+
+    return {
+        ids,
+        busy,
+        refusals,
+        count: selected.length,
+        allSelected: selected.length > 0 && selected.length === selectable.length,
+        moves: BATCH_TARGETS.map((to) => ({to, missions: selected.filter((mission) => batchTargetOf(mission, event) === to)})),
+        toggle,
+        send,
+        start: () => setIds(new Set()),
+        stop: () => setIds(null),
+        toggleAll: () => setIds(new Set(selected.length === selectable.length ? [] : selectable.map(({id}) => id))),
+        dismissRefusals: () => setRefusals([]),
+    };
+};

@@ -1,0 +1,58 @@
+import {useEffect} from 'react';
+import {useStore} from 'react-redux';
+import {newsBetween} from '../../rules/missionList';
+import {selectEvent, selectLoad, selectMissions, selectOpenEventId} from '../reducers/selectors';
+
+// Missions that are offered together arrive one by one, and make one alert.
+const GATHER_MS = 500;
+
+const readOpenEvent = (state) => {
+    const event = selectEvent(state, selectOpenEventId(state));
+
+    if (!event || !selectLoad(state, event.id).fetchedAt) {
+        return null;
+    }
+
+    const {membership} = event;
+
+    return {viewpoint: [event.id, membership.role, membership.factionId].join(), membership, missions: selectMissions(state, event.id)};
+};
+
+/** Calls `onNews([{kind, mission}])`. It watches the store and not the socket, so what was missed in a dead zone is news too. */
+export const useMissionNews = (onNews) => {
+    const store = useStore();
+
+    useEffect(() => {
+        const gathered = new Map();
+        let seen = readOpenEvent(store.getState());
+        let timer = null;
+
+        const announce = () => {
+            const news = [...gathered.values()].filter(({mission}) => seen?.missions.some(({id}) => id === mission.id));
+
+            timer = null;
+            gathered.clear();
+
+            if (news.length > 0) {
+                onNews(news);
+            }
+        };
+
+        const unsubscribe = store.subscribe(() => {
+            const current = readOpenEvent(store.getState());
+
+            if (current && current.viewpoint === seen?.viewpoint && current.missions !== seen.missions) {
+                for (const item of newsBetween(seen.missions, current.missions, current.membership)) {
+                    gathered.set(item.mission.id, item);
+                    timer ??= setTimeout(announce, GATHER_MS);
+                }
+            }
+            seen = current;
+        });
+
+        return () => {
+            unsubscribe();
+            clearTimeout(timer);
+        };
+    }, [store, onNews]);
+};
