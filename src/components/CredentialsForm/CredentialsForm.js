@@ -1,7 +1,7 @@
 import {useRef, useState} from 'react';
 import {View} from 'react-native';
 import {useTranslation} from 'react-i18next';
-import {PasswordSignIn, SignUp} from '../../../rules/schemas/accounts';
+import {ForgottenPassword, PasswordReset, PasswordSignIn, SignUp} from '../../../rules/schemas/accounts';
 import {useForm} from '../../hooks/useForm';
 import {useTheme} from '../../hooks/useTheme';
 import {Button} from '../Button/Button';
@@ -9,7 +9,7 @@ import {Notice} from '../Notice/Notice';
 import {Section} from '../Section/Section';
 import {TextField} from '../TextField/TextField';
 
-const SCHEMAS = {signIn: PasswordSignIn, signUp: SignUp, forgot: PasswordSignIn, reset: SignUp};
+const SCHEMAS = {signIn: PasswordSignIn, signUp: SignUp, forgot: ForgottenPassword, reset: PasswordReset};
 
 /** The e-mail forms, which share what was typed. `onSubmit(step, fields)` gives an outcome; the step is a key of SCHEMAS. */
 export const CredentialsForm = ({canMail, onSubmit}) => {

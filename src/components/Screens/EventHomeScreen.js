@@ -22,7 +22,7 @@ import {MissionsScreen} from './MissionsScreen';
 import {VerificationScreen} from './VerificationScreen';
 
 export const EventHomeScreen = ({navigation, route}) => {
-    const {eventId} = route.params;
+    const {eventId, tab: chosenTab} = route.params;
     const {t} = useTranslation('events');
     const dispatch = useDispatch();
     const playerPage = usePlayerPage();
@@ -99,7 +99,7 @@ export const EventHomeScreen = ({navigation, route}) => {
                     action={{label: t('home.openPlayerPage'), onPress: () => Linking.openURL(playerPage)}}
                 />
             ) : (
-                <TopTabs tabs={tabs} />
+                <TopTabs tabs={tabs} chosenKey={chosenTab} onChoose={(tab) => navigation.setParams({tab})} />
             )}
             {menuOpen && <EventMenu event={event} isOwner={event.ownerId === userId} onChoose={chooseFromMenu} onClose={() => setMenuOpen(false)} />}
             {question && <Confirm {...question} />}

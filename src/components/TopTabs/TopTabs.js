@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {Platform, View} from 'react-native';
 import {TabView} from 'react-native-tab-view';
 import {useTheme} from '../../hooks/useTheme';
@@ -8,10 +7,9 @@ import {Tappable} from '../Tappable/Tappable';
 import {Text} from '../Text/Text';
 
 /** Underlined tabs (`{key, title, count?, render(active)}`). They do not swipe, since the map needs that gesture. */
-export const TopTabs = ({tabs}) => {
+export const TopTabs = ({tabs, chosenKey, onChoose}) => {
     const {sheet} = useTheme();
     const styles = useThemedSheet(describeStyles);
-    const [chosenKey, setChosenKey] = useState(tabs[0].key);
     const index = Math.max(
         0,
         tabs.findIndex(({key}) => key === chosenKey),
@@ -26,7 +24,7 @@ export const TopTabs = ({tabs}) => {
                         role="tab"
                         label={title}
                         aria-selected={position === index}
-                        onPress={() => setChosenKey(key)}
+                        onPress={() => onChoose(key)}
                         style={[styles.tab, position === index && styles.chosen]}
                     >
                         <Text variant="label" tone={position === index ? 'accent' : 'secondary'} numberOfLines={1} style={styles.title}>
@@ -55,7 +53,7 @@ export const TopTabs = ({tabs}) => {
             swipeEnabled={false}
             animationEnabled={false}
             navigationState={{index, routes: tabs}}
-            onIndexChange={(position) => setChosenKey(tabs[position].key)}
+            onIndexChange={(position) => onChoose(tabs[position].key)}
             renderTabBar={renderTabBar}
             renderScene={renderScene}
         />

@@ -1,0 +1,40 @@
+import {LIMITS, SPECIAL_ROLES} from '../rules/terms.js';
+import {button, element, form, labelled, section} from './elements.js';
+import {recall, remember} from './memory.js';
+import {ask} from './server.js';
+import {stopSharing} from './sharing.js';
+import {t} from './words.js';
+
+export const joinView = (go, scanned) => {
+    const earlier = recall().membership;
+    const code = element('input', {value: scanned, required: true, autocapitalize: 'characters', spellcheck: false});
+    const callsign = element('input', {value: earlier?.callsign ?? '', required: true, maxLength: LIMITS.callsignLength, spellcheck: false});
+    const specialRole = element(
+        'select',
+        null,
+        SPECIAL_ROLES.map((value) => element('option', {value, selected: value === earlier?.specialRole}, t(`specialRole.${value}`))),
+    );
+
+    const join = async () => {
+        const details = {callsign: callsign.value.trim(), specialRole: specialRole.value};
+        const joined = await ask('POST', '/player/join', {code: code.value, ...details}, earlier?.token);
+        const same = joined.membershipId === earlier?.membershipId;
+
+        // Consent was given for one event, and does not carry over to another.
+        if (earlier?.sharing && !same) {
+            await stopSharing();
+        }
+
+        remember({membership: {...(same && earlier), ...joined, ...details}});
+        go.home();
+    };
+
+    return [
+        element('h1', null, t('join.title')),
+        section(
+            null,
+            form(t('join.submit'), join, labelled(t('join.code'), code), labelled(t('join.callsign'), callsign), labelled(t('join.specialRole'), specialRole)),
+            button(t('back'), go.home),
+        ),
+    ];
+};

@@ -1,0 +1,33 @@
+import {language, t} from './words.js';
+
+const TIMEOUT_MS = 15000;
+
+let clockOffsetMs = 0;
+
+export const onServerClock = (deviceMs) => deviceMs + clockOffsetMs;
+
+/** Gives the answer's body. A refusal throws with the server's message and `status`; no connection throws without a status. */
+export const ask = async (method, path, body, token) => {
+    const response = await fetch(`/api/v1${path}`, {
+        method,
+        headers: {'content-type': 'application/json', 'accept-language': language, ...(token && {authorization: `Bearer ${token}`})},
+        body: JSON.stringify(body),
+        signal: AbortSignal.timeout(TIMEOUT_MS),
+    }).catch(() => null);
+    // A Wi-Fi login page answers too, but without this header.
+    const serverTime = Number(response?.headers.get('x-server-time'));
+
+    if (!serverTime) {
+        throw new Error(t('offline'));
+    }
+
+    clockOffsetMs = serverTime - Date.now();
+
+    const answer = response.status === 204 ? null : await response.json();
+
+    if (!response.ok) {
+        throw Object.assign(new Error(answer.message), {status: response.status});
+    }
+
+    return answer;
+};

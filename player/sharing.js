@@ -1,0 +1,107 @@
+// `membership.sharing` is 'on', 'stopping' (off here, but the server has not heard yet) or unset.
+import {sendIntervalMs} from '../rules/positions.js';
+import {recall, remember} from './memory.js';
+import {ask, onServerClock} from './server.js';
+import {language, t} from './words.js';
+
+const TICK_MS = 5000;
+const FIX_OPTIONS = {enableHighAccuracy: true, maximumAge: 3000, timeout: 12000};
+
+let listener;
+let sent = null;
+let reporting = false;
+let switches = Promise.resolve();
+
+const mark = (sharing) => remember({membership: recall().membership && {...recall().membership, sharing}});
+
+const askFor = ({eventId, token}, what, body) => ask('PUT', `/events/${eventId}/${what}`, body, token);
+
+// One after the other, so that a late "off" cannot overtake a new "on".
+const inTurn = (work) => (switches = switches.then(work, work));
+
+const locate = () => new Promise((resolve) => navigator.geolocation.getCurrentPosition(resolve, (error) => resolve({denied: error.code === error.PERMISSION_DENIED}), FIX_OPTIONS));
+
+const handleFailure = ({status, message}, otherwise) => {
+    if (status === 401 || status === 404) {
+        remember({membership: null});
+    } else if (status === 409) {
+        mark(undefined);
+    } else {
+        return listener.onStatus(otherwise);
+    }
+
+    listener.onStatus(status === 409 ? message : t('join.removed'));
+
+    return listener.onEnded();
+};
+
+const report = async (membership) => {
+    const {coords, timestamp, denied} = await locate();
+    const fix = coords && {lat: coords.latitude, lng: coords.longitude, accuracyM: coords.accuracy};
+
+    if (recall().membership?.sharing !== 'on') {
+        return;
+    }
+
+    if (!fix) {
+        listener.onStatus(t(denied ? 'sharing.denied' : 'sharing.searching'));
+    } else if (!sent || Date.now() - sent.at >= sendIntervalMs(sent.fix, fix) - TICK_MS / 10) {
+        const at = Date.now();
+
+        await askFor(membership, 'position', {...fix, recordedAt: new Date(onServerClock(timestamp)).toISOString()});
+        sent = {fix, at};
+        listener.onStatus(recall().membership?.sharing === 'on' ? t('sharing.sent', {time: new Date(at).toLocaleTimeString(language)}) : '');
+    }
+};
+
+const sendStop = () =>
+    inTurn(async () => {
+        const {membership} = recall();
+
+        if (membership?.sharing === 'stopping') {
+            await askFor(membership, 'sharing', {on: false});
+            mark(undefined);
+            listener.onStatus('');
+        }
+    }).catch((error) => handleFailure(error, t('sharing.stopping')));
+
+const tick = async () => {
+    const {membership} = recall();
+
+    if (membership?.sharing === 'stopping') {
+        await sendStop();
+    } else if (membership?.sharing === 'on' && !reporting) {
+        reporting = true;
+        await report(membership).catch((error) => recall().membership?.sharing === 'on' && handleFailure(error, t('sharing.unsent')));
+        reporting = false;
+    }
+};
+
+/** Reports for as long as the page is open and the player's consent stands. */
+export const keepSharing = (pageListener) => {
+    listener = pageListener;
+    setInterval(tick, TICK_MS);
+    window.addEventListener('online', tick);
+    tick();
+};
+
+export const startSharing = () =>
+    inTurn(async () => {
+        await askFor(recall().membership, 'sharing', {on: true}).catch((error) => {
+            handleFailure(error, '');
+            throw error;
+        });
+        mark('on');
+        sent = null;
+        listener.onStatus(t('sharing.searching'));
+        tick();
+    });
+
+/** Collection has stopped by the time this returns. The promise waits for the server. */
+export const stopSharing = () => {
+    mark('stopping');
+    listener.onStatus('');
+    listener.onEnded();
+
+    return sendStop();
+};

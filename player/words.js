@@ -1,0 +1,15 @@
+import {specialRole as germanRoles} from '../public/locales/de/common.json';
+import german from '../public/locales/de/player.json';
+import {specialRole as englishRoles} from '../public/locales/en/common.json';
+import english from '../public/locales/en/player.json';
+import {pickLanguage} from '../rules/problems/problem.js';
+
+export const language = pickLanguage(navigator.languages.join());
+
+const WORDS = {en: {...english, specialRole: englishRoles}, de: {...german, specialRole: germanRoles}}[language];
+
+export const t = (key, values) =>
+    key
+        .split('.')
+        .reduce((words, part) => words[part], WORDS)
+        .replace(/{{(\w+)}}/g, (_, name) => values[name]);
