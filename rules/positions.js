@@ -4,6 +4,8 @@ export const STALE_AFTER_MS = 2 * 60 * 1000;
 export const HIDDEN_AFTER_MS = 10 * 60 * 1000;
 
 const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
+const SKEW_MS = 60 * 1000;
+const TRANSIT_MS = 5000;
 
 /** 'live', 'stale' (drawn grey) or 'hidden'. Both times are milliseconds on the server's clock. */
 export const freshnessOf = (recordedAt, now) => {
@@ -16,9 +18,6 @@ export const freshnessOf = (recordedAt, now) => {
     return age > STALE_AFTER_MS ? 'stale' : 'live';
 };
 
-/** The time that a fix counts from. One that cannot be right would freeze or hide a marker, so it counts as the time of arrival. */
-export const believableTime = (recordedAt, arrivedAt) => (recordedAt <= arrivedAt && recordedAt >= arrivedAt - YEAR_MS ? recordedAt : arrivedAt);
-
 export const SEND_AT_MOST_EVERY_MS = 5000;
 
 const SEND_EVERY_MS = 15000;
@@ -26,3 +25,27 @@ const SEND_AFTER_M = 20;
 
 /** How long after the last send a fix is due: 15 s, or 5 s once it is 20 m from the fix that was sent. */
 export const sendIntervalMs = (sentFix, fix) => (sentFix && distanceM(sentFix, fix) < SEND_AFTER_M ? SEND_EVERY_MS : SEND_AT_MOST_EVERY_MS);
+
+/**
+ * When a fix counts from, and the earliest time that another may have to replace it.
+ * A time that cannot be right would freeze or hide a marker, so it counts as the time of arrival.
+ */
+export const dateFix = (claimedAt, arrivedAt) => {
+    if (claimedAt >= arrivedAt - YEAR_MS && claimedAt <= arrivedAt + SKEW_MS) {
+        const recordedAt = Math.min(claimedAt, arrivedAt);
+
+        return {recordedAt, replaceableFrom: recordedAt};
+    }
+
+    // Arrival is only a guess at its time, and must not shut out a true fix that was already on its way.
+    return {recordedAt: arrivedAt, replaceableFrom: arrivedAt - TRANSIT_MS};
+};
+
+/** The fix to keep, given the one held so far, or null when that one is newer. Its time never runs backwards. */
+export const nextFix = (held, fix) => {
+    if (held === null || fix.recordedAt >= held.recordedAt) {
+        return fix;
+    }
+
+    return fix.recordedAt >= held.replaceableFrom ? {...fix, recordedAt: held.recordedAt} : null;
+};

@@ -1,1 +1,111 @@
-export const attachRealtime = () => {};
+import {Server} from 'socket.io';
+import {pickLanguage} from '../../rules/problems/problem.js';
+import {bearerToken} from '../http/api.js';
+import {authenticate} from '../services/sessions.js';
+import {createAuthority} from './authority.js';
+import {createConnections} from './connections.js';
+import {createDelivery} from './delivery.js';
+import {createMessageHandler, refusalOf} from './messages.js';
+import {connectPeers} from './peers.js';
+import {createPositions} from './positions/index.js';
+import {createRecovery} from './recovery.js';
+import {createTurns} from './turns.js';
+
+const TICK_MS = 500;
+
+const SOCKET_OPTIONS = {transports: ['websocket'], serveClient: false, maxHttpBufferSize: 16 * 1024, connectTimeout: 15000};
+
+const requireToken = (context) => async (socket, next) => {
+    const {headers, auth} = socket.handshake;
+    const language = pickLanguage(typeof auth.language === 'string' ? auth.language : headers['accept-language']);
+
+    try {
+        socket.data.actor = {...(await authenticate(context, bearerToken(headers) ?? auth.token)), language};
+    } catch (error) {
+        const refusal = refusalOf(error, context.log, language);
+
+        // A client does not try again after a refusal, but does after a lost link.
+        return refusal.status >= 500 ? socket.conn.close() : next(Object.assign(new Error(refusal.message), {data: refusal}));
+    }
+
+    return next();
+};
+
+/** Serves Socket.IO on the app's port, delivers `context.changes`, and sets `context.positions`. docs/realtime.md describes it. */
+export const attachRealtime = async (app, context) => {
+    let isClosing = false;
+    let peers = null;
+    const io = new Server(app.server, {...SOCKET_OPTIONS, allowRequest: (_request, decide) => decide(null, !isClosing)});
+    const turns = createTurns();
+
+    // Encodes once for all. With no room named, Socket.IO would send to everyone.
+    const emitTo = (recipients, name, payload) => recipients.length > 0 && io.local.to(recipients.map(({socket}) => socket.id)).emit(name, payload);
+
+    const positions = createPositions(context, {
+        turns,
+        emitTo,
+        isPaused: () => recovery.inDoubt(),
+        sendToPeers: context.settings.databaseUrl && ((eventId, reports) => peers.sendPositions(eventId, reports)),
+    });
+    const connections = createConnections(context, positions);
+    const authority = createAuthority(context, {connections, positions});
+    const parts = {turns, emitTo, positions, connections, authority};
+    const recovery = createRecovery(context, parts);
+    const delivery = createDelivery(context, parts);
+    const answerMessages = createMessageHandler(context, parts);
+
+    const doubtAfter = (err) => {
+        context.log.warn({err}, 'A change could not be delivered');
+        recovery.doubt();
+    };
+
+    const apply = async (change) => {
+        if (change.type === 'session') {
+            return connections.endSessions(change.userId, change.sessionIds);
+        }
+
+        return turns
+            .take(change.eventId, async () => {
+                if (recovery.inDoubt()) {
+                    await connections.checkSessions(({userId}) => userId);
+                    await authority.review(change.eventId);
+                }
+                await delivery[change.type](change);
+            })
+            .catch(doubtAfter);
+    };
+
+    if (context.settings.databaseUrl) {
+        peers = await connectPeers(io, context, {
+            onChange: async (change) => isClosing || apply(change),
+            onPositions: (eventId, reports) => isClosing || positions.adopt(eventId, reports).catch(doubtAfter),
+            onDoubt: recovery.doubt,
+        });
+    }
+
+    io.use(requireToken(context));
+    io.on('connection', (socket) => answerMessages(connections.add(socket, socket.data.actor)));
+    context.positions = positions.store;
+    context.changes.subscribe((change) => Promise.all([apply(change), peers?.sendChange(change)]));
+
+    const ticker = setInterval(() => {
+        positions.tick();
+        peers?.tick();
+        if (!peers || peers.isLinked()) {
+            recovery.tick();
+        }
+    }, TICK_MS).unref();
+
+    // Cutting the link makes clients come back by themselves, and waits for no closing handshake from a phone out of range.
+    app.addHook('preClose', async () => {
+        isClosing = true;
+        Object.values(io.engine.clients).forEach(({transport}) => transport.socket.terminate());
+        io.engine.close();
+    });
+    app.addHook('onClose', async () => {
+        clearInterval(ticker);
+        await Promise.all([recovery.finished(), turns.finished()]);
+        await positions.close();
+        await peers?.close();
+    });
+};

@@ -1,0 +1,102 @@
+import {LRUCache} from 'lru-cache';
+import {reach} from '../../rules/access.js';
+import {SESSION_LIFE_MS} from '../services/sessions.js';
+import {timestamp} from '../services/time.js';
+
+const IDS_PER_QUERY = 1000;
+const NO_ONE = new Set();
+
+const createIndex = () => {
+    const sets = new Map();
+
+    return {
+        get: (key) => [...(sets.get(key) ?? NO_ONE)],
+        keys: () => [...sets.keys()],
+        add: (key, value) => sets.set(key, (sets.get(key) ?? new Set()).add(value)),
+        delete: (key, value) => sets.get(key)?.delete(value) && sets.get(key).size === 0 && sets.delete(key),
+    };
+};
+
+const holderOf = ({userId, membershipId}) => userId ?? membershipId;
+
+/**
+ * This node's sockets, each as `{socket, actor, membership, wantsPositions}`. `membership` is that of the one event it watches, or null.
+ * They are looked up here and not in Socket.IO's rooms, so that whatever is sent has just been checked against the access table.
+ */
+export const createConnections = ({db, clock}, positions) => {
+    const all = new Set();
+    const byHolder = createIndex();
+    const byEvent = createIndex();
+    // A session can end between the check of its token and the socket's arrival here.
+    const justEnded = new LRUCache({max: 10000});
+
+    const unwatch = (connection) => {
+        byEvent.delete(connection.membership?.eventId, connection);
+        positions.removeViewer(connection.socket);
+        connection.membership = null;
+    };
+
+    /** Call in the event's turn, and with its positions open if they are wanted. */
+    const watch = (connection, membership, wantsPositions) => {
+        if (!connection.socket.connected) {
+            return;
+        }
+        unwatch(connection);
+        Object.assign(connection, {membership, wantsPositions});
+        byEvent.add(membership.eventId, connection);
+        if (wantsPositions && reach(membership, 'positions') !== 'none') {
+            positions.addViewer(connection.socket, membership);
+        }
+    };
+
+    const revoke = ({socket}) => {
+        socket.emit('session:revoked', {});
+        socket.disconnect(true);
+    };
+
+    const add = (socket, actor) => {
+        const connection = {socket, actor, membership: null, wantsPositions: false};
+
+        all.add(connection);
+        byHolder.add(holderOf(actor), connection);
+        socket.on('disconnect', () => {
+            all.delete(connection);
+            byHolder.delete(holderOf(actor), connection);
+            unwatch(connection);
+        });
+        if (justEnded.has(actor.sessionId)) {
+            revoke(connection);
+        }
+
+        return connection;
+    };
+
+    const endSessions = (userId, sessionIds) => {
+        sessionIds.forEach((id) => justEnded.set(id, true));
+        byHolder
+            .get(userId)
+            .filter(({actor}) => sessionIds.includes(actor.sessionId))
+            .forEach(revoke);
+    };
+
+    /** Closes the sockets whose session has ended, among those whose actor matches. */
+    const checkSessions = async (matches) => {
+        const suspects = [...all].filter(({actor}) => matches(actor));
+
+        for (let start = 0; start < suspects.length; start += IDS_PER_QUERY) {
+            const some = suspects.slice(start, start + IDS_PER_QUERY);
+            const ids = some.map(({actor}) => actor.sessionId);
+            const rows = await db
+                .selectFrom('sessions')
+                .select('id')
+                .where('id', 'in', ids)
+                .where('lastUsedAt', '>', timestamp(clock, -SESSION_LIFE_MS))
+                .execute();
+            const alive = new Set(rows.map(({id}) => id));
+
+            some.filter(({actor}) => !alive.has(actor.sessionId)).forEach(revoke);
+        }
+    };
+
+    return {add, watch, unwatch, revoke, endSessions, checkSessions, heldBy: byHolder.get, watching: byEvent.get, eventIds: byEvent.keys};
+};

@@ -1,0 +1,105 @@
+import * as v from 'valibot';
+import {generalProblems} from '../../rules/problems/general.js';
+import {positionProblems as problems} from '../../rules/problems/positions.js';
+import {id} from '../../rules/schemas/fields.js';
+import {Transition} from '../../rules/schemas/missions.js';
+import {PositionMessage, Watch} from '../../rules/schemas/positions.js';
+import {parse} from '../../rules/validation.js';
+import {asProblem} from '../http/errors.js';
+import {withIdempotencyKey} from '../services/idempotency.js';
+import {reportPosition} from '../services/positions.js';
+import {readInEvent} from '../services/scope.js';
+import {moveMission} from '../services/transitions.js';
+import {Allowance} from './allowance.js';
+
+const REFUSE_BEYOND = {burst: 100, perSecond: 10};
+const HANG_UP_AFTER_REFUSALS = {burst: 1000, perSecond: 10};
+
+const Response = v.object({missionId: id, ...Transition.entries});
+
+const requireAccount = (actor) => {
+    if (!actor.userId) {
+        throw generalProblems.playerTokenOnly();
+    }
+};
+
+export const refusalOf = (error, log, language) => {
+    const problem = asProblem(error, log);
+
+    return {ok: false, status: problem.status, ...problem.toBody(language)};
+};
+
+/** Gives the function that makes a connection answer the client's messages. */
+export const createMessageHandler = (context, {turns, connections, positions}) => {
+    const watch = (connection, payload) => {
+        const {eventId, positions: wantsPositions} = parse(Watch, payload);
+
+        const join = async () => {
+            const {membership} = await readInEvent(context, connection.actor, {eventId});
+
+            if (wantsPositions) {
+                await positions.open(eventId);
+            }
+            connections.watch(connection, membership, wantsPositions);
+        };
+
+        requireAccount(connection.actor);
+
+        // In the socket's turn as well, so that of two quick wishes for different events the later one holds.
+        return turns.take(connection, () => turns.take(eventId, join));
+    };
+
+    const report = ({actor}, payload) => {
+        const position = parse(PositionMessage, payload);
+
+        return reportPosition(context, actor, position.eventId, position);
+    };
+
+    const respond = async ({actor}, payload) => {
+        const {missionId, ...transition} = parse(Response, payload);
+
+        requireAccount(actor);
+
+        return {mission: await moveMission(context, withIdempotencyKey(actor, payload.idempotencyKey), missionId, transition)};
+    };
+
+    const handlers = new Map([
+        ['event:watch', watch],
+        ['position:update', report],
+        ['mission:respond', respond],
+    ]);
+
+    return (connection) => {
+        const {socket, actor} = connection;
+        const messages = new Allowance(REFUSE_BEYOND);
+        const refusals = new Allowance(HANG_UP_AFTER_REFUSALS);
+
+        const handle = (name, payload) => {
+            const now = context.clock.now();
+
+            if (!messages.take(now)) {
+                if (!refusals.take(now)) {
+                    socket.disconnect(true);
+                }
+                throw problems.tooManyMessages();
+            }
+            if (!handlers.has(name)) {
+                throw problems.unknownMessage();
+            }
+
+            return handlers.get(name)(connection, payload ?? {});
+        };
+
+        socket.onAny(async (name, ...values) => {
+            const acknowledge = typeof values.at(-1) === 'function' ? values.pop() : null;
+            let answer;
+
+            try {
+                answer = {ok: true, ...(socket.connected && (await handle(name, values[0])))};
+            } catch (error) {
+                answer = refusalOf(error, context.log, actor.language);
+            }
+            acknowledge?.(answer);
+        });
+    };
+};

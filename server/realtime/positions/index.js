@@ -1,0 +1,171 @@
+import {reach} from '../../../rules/access.js';
+import {dateFix} from '../../../rules/positions.js';
+import {positionProblems as problems} from '../../../rules/problems/positions.js';
+import {loadSharers} from '../../database/positions.js';
+import {Audience} from './audience.js';
+import {Field} from './field.js';
+import {Link} from './link.js';
+import {createWriteBehind, reportOf} from './writeBehind.js';
+
+/**
+ * The latest position of everyone who shares, in memory, and the open maps that follow them.
+ * `refresh`, `open` and `addViewer` read the database or rely on what was read, so they are called in the event's turn.
+ */
+export const createPositions = (context, {turns, emitTo, isPaused, sendToPeers}) => {
+    const {db, clock} = context;
+    const fields = new Map();
+    const audienceOf = new Map();
+    const links = new WeakMap();
+    const untold = new Map();
+    const writeBehind = createWriteBehind(context);
+
+    const reconcile = async (field, membershipId) => {
+        const rows = await loadSharers(db, field.eventId, membershipId);
+
+        field.reconcile(membershipId ? [membershipId] : [...field.people.keys()], rows);
+    };
+
+    const open = async (eventId) => {
+        if (!fields.has(eventId)) {
+            const field = new Field(eventId);
+
+            await reconcile(field);
+            fields.set(eventId, field);
+        }
+
+        return fields.get(eventId);
+    };
+
+    /** Reads again who shares: one membership, or the whole event. */
+    const refresh = async (eventId, membershipId) => {
+        const field = fields.get(eventId);
+
+        if (field) {
+            await reconcile(field, membershipId);
+        }
+    };
+
+    /** Says whether the actor is known to be sharing. If not, nothing is stored. */
+    const record = (actor, eventId, {lat, lng, accuracyM, recordedAt}, arrivedAt) => {
+        const field = fields.get(eventId);
+        const person = field?.personOf(actor);
+
+        if (!person) {
+            return false;
+        }
+        if (!person.allowance.take(clock.now())) {
+            throw problems.tooManyPositions();
+        }
+
+        const dated = dateFix(Date.parse(recordedAt), arrivedAt);
+
+        if (field.move(person, {lat, lng, accuracyM, recordedAt: dated.recordedAt, replaceableFrom: dated.replaceableFrom})) {
+            field.markUnsaved(person);
+            if (sendToPeers) {
+                untold.set(person, eventId);
+            }
+        }
+
+        return true;
+    };
+
+    const tellPeers = () => {
+        const byEvent = new Map();
+
+        untold.forEach((eventId, person) => person.fix && (byEvent.get(eventId) ?? byEvent.set(eventId, []).get(eventId)).push(reportOf(person)));
+        untold.clear();
+        byEvent.forEach((reports, eventId) => sendToPeers(eventId, reports));
+    };
+
+    /** Takes in positions that reached another node, which also saves them. */
+    const adopt = (eventId, reports) =>
+        turns.take(eventId, async () => {
+            const field = await open(eventId);
+
+            for (const {membershipId, sharingSince, fix} of reports) {
+                const person = field.people.get(membershipId);
+
+                if (person?.sharingSince === sharingSince) {
+                    field.move(person, fix);
+                }
+            }
+        });
+
+    const removeViewer = (socket) => {
+        const {audience, leave} = audienceOf.get(socket) ?? {};
+
+        audienceOf.delete(socket);
+        audience?.remove(socket);
+        if (audience?.isEmpty) {
+            leave();
+        }
+    };
+
+    /** Starts a snapshot, and batches after it. The event must be open. */
+    const addViewer = (socket, {eventId, role, factionId}) => {
+        const standing = {role, factionId};
+        const field = fields.get(eventId);
+        const room = reach(standing, 'positions') === 'all' ? 'staff' : factionId;
+
+        removeViewer(socket);
+        if (!field.audiences.has(room)) {
+            field.audiences.set(room, new Audience({eventId, standing, people: field.people.values(), emitTo, isPaused}));
+        }
+        if (!links.has(socket)) {
+            links.set(socket, new Link(socket));
+        }
+        audienceOf.set(socket, {audience: field.audiences.get(room), leave: () => field.audiences.delete(room)});
+        field.audiences.get(room).add(socket, links.get(socket), standing);
+    };
+
+    return {
+        open,
+        refresh,
+        adopt,
+        addViewer,
+        removeViewer,
+        eventIds: () => [...fields.keys()],
+        /** Frees an event that has nothing but what the database holds. */
+        closeIfIdle: (eventId) => {
+            const field = fields.get(eventId);
+
+            if (field && field.audiences.size === 0 && field.unsaved.size === 0 && field.isQuiet(clock.now())) {
+                fields.delete(eventId);
+            }
+        },
+        tick: () => {
+            if (!isPaused()) {
+                fields.forEach((field) => field.audiences.forEach((audience) => audience.sendBatches()));
+            }
+            tellPeers();
+            writeBehind.saveDue(fields);
+        },
+        close: () => {
+            tellPeers();
+
+            return writeBehind.saveAll(fields);
+        },
+        /** What services use, as `context.positions`. */
+        store: {
+            record,
+            /** As `record`, for a membership that shares according to the database but was not known to. */
+            recordAfterReading: (actor, {id, eventId}, position, arrivedAt) =>
+                turns.take(eventId, async () => {
+                    if (!(await open(eventId)).people.has(id)) {
+                        await refresh(eventId, id);
+                    }
+
+                    return record(actor, eventId, position, arrivedAt);
+                }),
+            /** Everyone in the event who has a position, as `{member, fix}`. */
+            list: (eventId) =>
+                turns.take(eventId, async () => {
+                    if (isPaused()) {
+                        await refresh(eventId);
+                    }
+
+                    return [...(await open(eventId)).people.values()].filter(({fix}) => fix !== null).map(({member, fix}) => ({member, fix}));
+                }),
+        },
+    };
+};

@@ -1,0 +1,47 @@
+import {savePositions} from '../../database/positions.js';
+
+// A few positions are on disk within a second. A crowd waits longer, so that the cost of saving stays a small share of the work.
+const WAIT_MS_PER_POSITION = 50;
+const LONGEST_WAIT_MS = 15000;
+
+export const reportOf = ({member, sharingSince, fix}) => ({membershipId: member.membershipId, sharingSince, fix});
+
+/** Copies positions from memory to the database, so that a restart does not empty the map. */
+export const createWriteBehind = (context) => {
+    const running = new Map();
+
+    const save = async (field) => {
+        const people = [...field.unsaved];
+
+        field.unsaved.clear();
+        try {
+            await savePositions(context, field.eventId, people.map(reportOf));
+        } catch (err) {
+            context.log.warn({err}, 'Positions could not be saved, and stay in memory');
+            people.filter((person) => person.fix !== null).forEach((person) => field.markUnsaved(person));
+        }
+    };
+
+    const isDue = ({unsaved, unsavedSince}) => performance.now() - unsavedSince >= Math.min(LONGEST_WAIT_MS, unsaved.size * WAIT_MS_PER_POSITION);
+
+    const saveWhere = (fields, shouldSave) => {
+        for (const field of fields.values()) {
+            if (field.unsaved.size > 0 && !running.has(field) && shouldSave(field)) {
+                running.set(
+                    field,
+                    save(field).then(() => running.delete(field)),
+                );
+            }
+        }
+
+        return Promise.all(running.values());
+    };
+
+    return {
+        saveDue: (fields) => saveWhere(fields, isDue),
+        saveAll: async (fields) => {
+            await Promise.all(running.values());
+            await saveWhere(fields, () => true);
+        },
+    };
+};

@@ -1,0 +1,15 @@
+/** Runs the work for each key one piece at a time, so that what was read earlier is never applied later. */
+export const createTurns = () => {
+    const lastInLine = new Map();
+
+    const take = (key, work) => {
+        const result = (lastInLine.get(key) ?? Promise.resolve()).then(work);
+        const done = result.catch(() => {}).then(() => lastInLine.get(key) === done && lastInLine.delete(key));
+
+        lastInLine.set(key, done);
+
+        return result;
+    };
+
+    return {take, finished: () => Promise.all(lastInLine.values())};
+};
