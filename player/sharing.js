@@ -19,7 +19,10 @@ const askFor = ({eventId, token}, what, body) => ask('PUT', `/events/${eventId}/
 // One after the other, so that a late "off" cannot overtake a new "on".
 const inTurn = (work) => (switches = switches.then(work, work));
 
-const locate = () => new Promise((resolve) => navigator.geolocation.getCurrentPosition(resolve, (error) => resolve({denied: error.code === error.PERMISSION_DENIED}), FIX_OPTIONS));
+const locate = () =>
+    new Promise((resolve) =>
+        navigator.geolocation.getCurrentPosition(resolve, (error) => resolve({denied: error.code === error.PERMISSION_DENIED}), FIX_OPTIONS),
+    );
 
 const handleFailure = ({status, message}, otherwise) => {
     if (status === 401 || status === 404) {

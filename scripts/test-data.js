@@ -10,4 +10,5 @@ if (!folder || !existsSync(folder)) {
     process.exit(1);
 }
 
-process.exitCode = spawnSync(process.execPath, ['scripts/test.js', 'data', ...options], {stdio: 'inherit', env: {...process.env, REAL_DATA: resolve(folder)}}).status ?? 1;
+process.exitCode =
+    spawnSync(process.execPath, ['scripts/test.js', 'data', ...options], {stdio: 'inherit', env: {...process.env, REAL_DATA: resolve(folder)}}).status ?? 1;
