@@ -1,5 +1,6 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {STALE_AFTER_MS} from '../../rules/positions';
 import {useMyLocation} from './useMyLocation';
 import {useToast} from './useToast';
 
@@ -9,15 +10,19 @@ export const useFollowMe = (onScreen) => {
     const toast = useToast();
     const [following, setFollowing] = useState(false);
     const [located, setLocated] = useState(null);
-    const {fix, request, openSettings} = useMyLocation({watch: following && onScreen});
+    const {fix, request} = useMyLocation({watch: following && onScreen});
+
+    useEffect(() => {
+        const expiry = located && setTimeout(() => setLocated(null), STALE_AFTER_MS);
+
+        return () => clearTimeout(expiry);
+    }, [located]);
 
     const locate = async () => {
         const found = await request();
 
-        setLocated(found);
-
         if (!found) {
-            toast(t(openSettings ? 'locationSettings' : 'locationOff'), {tone: 'warning', onPress: openSettings ?? undefined});
+            toast(t('noFix'), {tone: 'warning'});
         }
 
         return found;
@@ -26,7 +31,7 @@ export const useFollowMe = (onScreen) => {
     return {
         me: fix ?? located,
         following,
-        locate,
+        locate: async () => setLocated(await locate()),
         follow: async () => setFollowing(Boolean(fix ?? (await locate()))),
         stopFollowing: () => setFollowing(false),
     };

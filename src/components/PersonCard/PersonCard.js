@@ -2,11 +2,10 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {formatCoordinates, formatGridReference} from '../../../rules/coordinates';
 import {bearing, distanceM} from '../../../rules/geo';
+import {useCopy} from '../../hooks/useCopy';
 import {useFormat} from '../../hooks/useFormat';
 import {usePeople} from '../../hooks/usePeople';
-import {useServices} from '../../hooks/useServices';
 import {useTheme} from '../../hooks/useTheme';
-import {useToast} from '../../hooks/useToast';
 import {RADIUS, TOUCH} from '../../Styles';
 import {Card} from '../Card/Card';
 import {FactionTag} from '../FactionTag/FactionTag';
@@ -30,18 +29,11 @@ const Fact = ({title, value, tone, onPress}) => {
 };
 
 const Copyable = ({text, label}) => {
-    const {t} = useTranslation();
-    const {clipboard} = useServices().device;
     const {palette} = useTheme();
-    const toast = useToast();
-
-    const copy = async () => {
-        await clipboard.copy(text);
-        toast(t('copied'), {tone: 'success'});
-    };
+    const copy = useCopy();
 
     return (
-        <Tappable label={label} onPress={copy} style={[styles.copyable, {borderColor: palette.hairline}]}>
+        <Tappable label={label} onPress={() => copy(text)} style={[styles.copyable, {borderColor: palette.hairline}]}>
             <Text variant="caption" tone="text">
                 {text}
             </Text>
