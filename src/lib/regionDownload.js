@@ -12,16 +12,19 @@ const RANGE_NOT_SATISFIABLE = 416;
 
 export const regionProblem = (code) => Object.assign(new Error(`Offline region: ${code}`), {kind: 'region', code});
 
-/** Any failure of a region as `{code, message?}`, fit to store and to word for the user. */
-export const problemOf = (error) => {
-    if (error.code === 'ENOSPC') {
-        return {code: 'diskFull'};
+/** Any failure of a region as `{code, message?, passes?}`, fit to store. One that `passes` needs only time or a better connection. */
+export const problemOf = ({kind, code, status, message}) => {
+    if (kind === 'offline' || kind === 'timeout') {
+        return {code: kind, passes: true};
     }
-    if (error.kind === 'refused') {
-        return {code: error.status >= 500 || error.status === 401 || error.status === 429 ? 'offline' : 'refused', message: error.message};
+    if (kind === 'refused') {
+        return {code: kind, message, passes: status >= 500 || status === 401 || status === 429};
+    }
+    if (kind === 'region') {
+        return {code};
     }
 
-    return {code: error.kind === 'region' ? error.code : (error.kind ?? 'storage')};
+    return {code: code === 'ENOSPC' ? 'diskFull' : 'storage'};
 };
 
 export const regionQuery = ({bbox, minZoom, maxZoom}) => ({bbox: bbox.join(), minZoom, maxZoom});
@@ -50,14 +53,10 @@ const fetchPiece = async ({api, region, offset, length, signal, onProgress}) => 
     }
 
     const bytes = new Uint8Array(response.data);
-    const [, start, total] = /^bytes (\d+)-\d+\/(\d+)$/.exec(response.headers['content-range'] ?? '') ?? [];
+    const [, start = 0, total = bytes.length] = /^bytes (\d+)-\d+\/(\d+)$/.exec(response.headers['content-range'] ?? '') ?? [];
 
-    // Whatever answers a range request with anything else, such as a Wi-Fi login page, is not our server.
-    if (Number(start) !== offset || bytes.length === 0) {
-        throw regionProblem('offline');
-    }
-
-    return {bytes, sizeBytes: Number(total), etag: response.headers.etag};
+    // A proxy may drop the Range header, and the archive then comes whole.
+    return {bytes, start: Number(start), sizeBytes: Number(total), etag: response.headers.etag};
 };
 
 export const checkRoom = async (files, sizeBytes) => {
@@ -101,7 +100,7 @@ export const downloadRegion = async ({api, files, clock, region, path, signal, o
         const piece = await fetchPiece({api, region, offset, length, signal, onProgress: ({loaded}) => onProgress(offset + loaded)});
 
         length = nextPieceSize(length, clock.now() - askedAt);
-        if (!piece || (offset > 0 && (piece.etag !== etag || piece.sizeBytes !== sizeBytes))) {
+        if (!piece || piece.bytes.length === 0 || piece.start !== offset || (offset > 0 && (piece.etag !== etag || piece.sizeBytes !== sizeBytes))) {
             if (++freshStarts > MOST_FRESH_STARTS) {
                 throw regionProblem('damaged');
             }

@@ -8,7 +8,7 @@ const RETRY_MS = 30000;
 const PROGRESS_MS = 200;
 
 /** A region that only lacks a connection goes on by itself. Other failures wait for the user. */
-const isInterrupted = ({state, problem}) => state === 'downloading' || (state === 'failed' && ['offline', 'timeout'].includes(problem.code));
+const isInterrupted = ({state, problem}) => state === 'downloading' || problem?.passes;
 
 /** The regions of one user on one server. */
 export const openShelf = async ({api, device: {files, tabLock}, clock, account: {store, folder}, onChange, onReadyChange}) => {

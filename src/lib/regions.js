@@ -1,8 +1,7 @@
+import {overlaps} from '../../rules/boxes';
 import {createEmitter} from './emitter';
 import {checkRoom, problemOf, regionProblem, regionQuery} from './regionDownload';
 import {openShelf} from './regionShelf';
-
-const overlaps = ([west, south, east, north], other) => west < other[2] && east > other[0] && south < other[3] && north > other[1];
 
 const rejectAsProblem = (error) => Promise.reject(problemOf(error));
 

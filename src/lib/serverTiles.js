@@ -66,18 +66,19 @@ export const openServerTiles = async ({api, files, account, onChange, onTrouble}
 
         /** Empty bytes where the server has no tile, and null when it did not answer. */
         async getTile(tile, signal) {
-            const cacheAtStart = cache;
+            const ownCache = cache;
+            // The version keeps the system's HTTP cache from handing an old map's tile to the new map's cache.
+            const request = {url: `/tiles/${tile.z}/${tile.x}/${tile.y}.mvt`, params: {v: coverage?.version}, responseType: 'arraybuffer', signal};
 
             if (!reachable) {
                 return null;
             }
             try {
-                const cached = await cacheAtStart?.read(tile);
-                const bytes =
-                    cached ?? new Uint8Array(await api.request({url: `/tiles/${tile.z}/${tile.x}/${tile.y}.mvt`, responseType: 'arraybuffer', signal}));
+                const cached = await ownCache?.read(tile);
+                const bytes = cached ?? new Uint8Array(await api.request(request));
 
                 if (!cached && !account.closed) {
-                    (cacheAtStart ?? cache)?.write(tile, bytes);
+                    ownCache?.write(tile, bytes);
                 }
 
                 return bytes;

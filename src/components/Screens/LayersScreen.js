@@ -1,1 +1,226 @@
-export const LayersScreen = () => null;
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+import {may} from '../../../rules/access';
+import {boundsOfFeatures} from '../../../rules/boxes';
+import {positionsOf} from '../../../rules/geo';
+import {useEventMap} from '../../hooks/useEventMap';
+import {shapeOf, useFeatureList, useFeatureName} from '../../hooks/useFeatureList';
+import {useLayerExport, useLayerImport} from '../../hooks/useLayerFiles';
+import {useLeaveGuard} from '../../hooks/useLeaveGuard';
+import {useTheme} from '../../hooks/useTheme';
+import {useToast} from '../../hooks/useToast';
+import {useWrite} from '../../hooks/useWrite';
+import {refreshEvent} from '../../reducers/events';
+import {selectEvent, selectLoad} from '../../reducers/selectors';
+import {createLayerFeature, deleteLayerFeature, deleteLayerFeatures, updateLayerFeature} from '../../reducers/writes';
+import {Button} from '../Button/Button';
+import {Confirm} from '../Confirm/Confirm';
+import {FeatureDialog} from '../FeatureDialog/FeatureDialog';
+import {FeatureList} from '../FeatureList/FeatureList';
+import {FeatureRow} from '../FeatureRow/FeatureRow';
+import {IconAction} from '../IconAction/IconAction';
+import {DrawActions, FeatureActions, ImportActions, SketchActions} from '../LayerActions/LayerActions';
+import {LayerImportPanel} from '../LayerImportPanel/LayerImportPanel';
+import {LayersMenu} from '../LayersMenu/LayersMenu';
+import {LoadState} from '../LoadState/LoadState';
+import {MapView} from '../MapView/MapView';
+import {MapWithPanel} from '../MapWithPanel/MapWithPanel';
+import {Screen} from '../Screen/Screen';
+import {Section} from '../Section/Section';
+import {Text} from '../Text/Text';
+
+// Each point gets a handle. Beyond this many, a finger cannot hit one and the map stutters.
+const MOST_POINTS_TO_RESHAPE = 1000;
+
+export const LayersScreen = ({route}) => {
+    const {eventId} = route.params;
+    const {t} = useTranslation('layers');
+    const {sheet} = useTheme();
+    const dispatch = useDispatch();
+    const write = useWrite();
+    const toast = useToast();
+    const nameOf = useFeatureName();
+    const event = useSelector((state) => selectEvent(state, eventId));
+    const load = useSelector((state) => selectLoad(state, eventId));
+    const {features, factions} = useEventMap(eventId);
+    const [query, setQuery] = useState('');
+    const [expanded, setExpanded] = useState(false);
+    const [selectedId, setSelectedId] = useState(null);
+    const [sketch, setSketch] = useState(null);
+    const [saving, setSaving] = useState(false);
+    const [dialog, setDialog] = useState(null);
+    const [fit, setFit] = useState('event');
+    const shown = useFeatureList(features, factions, query);
+    const importer = useLayerImport(eventId, (preview) => setFit(boundsOfFeatures(preview.features) ?? fit));
+    const exportFeatures = useLayerExport(event, factions);
+
+    const {upload} = importer;
+    const editable = Boolean(event) && event.state !== 'ended' && may(event.membership, 'manageLayers');
+    const selected = useMemo(() => features.find(({id}) => id === selectedId), [features, selectedId]);
+    const highlighted = useMemo(() => (selected && !sketch ? [selected] : undefined), [selected, sketch]);
+    const guard = useLeaveGuard(Boolean(sketch?.geometry) && sketch.geometry !== selected?.geometry);
+    const browsing = !sketch && !upload;
+
+    const close = () => setDialog(null);
+
+    const thenClose = (action) => () => {
+        close();
+        action();
+    };
+
+    const showFeature = (feature) => {
+        Keyboard.dismiss();
+        setExpanded(false);
+        setSelectedId(feature.id);
+        setFit(boundsOfFeatures([feature]));
+    };
+
+    const reshape = () =>
+        positionsOf(selected.geometry).length > MOST_POINTS_TO_RESHAPE
+            ? toast(t('tooDetailed', {most: MOST_POINTS_TO_RESHAPE}), {tone: 'info'})
+            : setSketch({mode: 'reshape', geometry: selected.geometry, original: selected});
+
+    const saveShape = async () => {
+        setSaving(true);
+
+        const {state} = await write(updateLayerFeature({eventId, featureId: sketch.original.id, geometry: sketch.geometry}));
+
+        setSaving(false);
+        setSketch((current) => (state === 'refused' ? current : null));
+    };
+
+    const remove = ({ids}) => {
+        close();
+        setSelectedId(null);
+        write(ids.length === 1 ? deleteLayerFeature({eventId, featureId: ids[0]}) : deleteLayerFeatures({eventId, featureIds: ids}));
+    };
+
+    const askToDelete = (doomed) => setDialog({kind: 'delete', ids: doomed.map(({id}) => id), name: nameOf(doomed[0])});
+
+    const describeMode = () => {
+        if (upload) {
+            const count = upload.preview?.features.length;
+
+            return {
+                size: 'content',
+                panel: <LayerImportPanel upload={upload} factions={factions} onChange={importer.change} onRetry={importer.retry} />,
+                footer: <ImportActions count={count} busy={importer.busy} onImport={importer.confirm} onPick={importer.pick} onCancel={importer.cancel} />,
+            };
+        }
+        if (sketch) {
+            const {original, mode, geometry} = sketch;
+            const hint = original ? `reshapeHint.${shapeOf(original.geometry) === 'point' ? 'point' : 'corners'}` : `drawHint.${mode}`;
+
+            return {
+                size: 'content',
+                panel: <Text style={sheet.padded}>{t(hint)}</Text>,
+                footer: (
+                    <SketchActions
+                        doneLabel={t(original ? 'common:save' : 'common:done')}
+                        ready={Boolean(geometry)}
+                        busy={saving}
+                        onDone={original ? saveShape : () => setDialog({kind: 'create'})}
+                        onRestart={() => setSketch({...sketch, geometry: original?.geometry})}
+                        onCancel={() => setSketch(null)}
+                    />
+                ),
+            };
+        }
+        if (selected) {
+            const deselect = <IconAction icon="close" label={t('deselect')} onPress={() => setSelectedId(null)} />;
+
+            return {
+                size: 'content',
+                panel: <FeatureRow feature={selected} factions={factions} action={deselect} />,
+                footer: editable && <FeatureActions onEdit={() => setDialog({kind: 'edit'})} onReshape={reshape} onDelete={() => askToDelete([selected])} />,
+            };
+        }
+
+        const empty = (
+            <LoadState load={load} onRetry={() => dispatch(refreshEvent(eventId))}>
+                <Section>
+                    <Text>{t(editable ? 'empty' : 'emptyReadOnly')}</Text>
+                    {editable && <Button variant="quiet" icon="import" label={t('import.title')} onPress={importer.pick} />}
+                </Section>
+            </LoadState>
+        );
+        const list = {shown, total: features.length, factions, query, expanded, empty};
+
+        return {
+            size: (features.length <= 3 && 'content') || (expanded ? 'most' : 'half'),
+            panel: <FeatureList {...list} onQuery={setQuery} onExpand={setExpanded} onSelect={showFeature} />,
+            footer: editable ? <DrawActions onDraw={(mode) => setSketch({mode})} /> : event?.state === 'ended' && <Text center>{t('ended')}</Text>,
+        };
+    };
+
+    const {size, panel, footer} = describeMode();
+    const lacksField = !features.some(({properties}) => properties.layer === 'field');
+
+    const map = (
+        <MapView
+            eventId={eventId}
+            fit={fit}
+            previewFeatures={upload ? upload.preview?.features : highlighted}
+            hiddenFeatureId={sketch?.original?.id}
+            drawing={sketch && {mode: sketch.mode, geometry: sketch.geometry}}
+            onDrawingChange={(geometry) => setSketch((current) => current && {...current, geometry})}
+            onFeaturePress={browsing ? setSelectedId : undefined}
+            onMapPress={browsing ? () => setSelectedId(null) : undefined}
+            style={sheet.grow}
+        />
+    );
+
+    const menu = browsing && event && <IconAction icon="dots-vertical" label={t('menu')} onPress={() => setDialog({kind: 'menu'})} />;
+
+    return (
+        <Screen title={t('title')} subtitle={event?.name} eventId={eventId} scroll={false} action={menu} footer={footer}>
+            <MapWithPanel map={map} size={size}>
+                {panel}
+            </MapWithPanel>
+            {dialog?.kind === 'menu' && (
+                <LayersMenu
+                    count={shown.length}
+                    editable={editable}
+                    onImport={thenClose(importer.pick)}
+                    onExport={thenClose(() => exportFeatures(shown))}
+                    onDelete={() => askToDelete(shown)}
+                    onClose={close}
+                />
+            )}
+            {dialog?.kind === 'create' && (
+                <FeatureDialog
+                    title={t(`new.${sketch.mode}`)}
+                    properties={{name: '', layer: sketch.mode === 'area' && lacksField ? 'field' : 'terrain', visibility: 'everyone', factionId: null}}
+                    factions={factions}
+                    onSave={(fields) => dispatch(createLayerFeature({eventId, ...fields, geometry: sketch.geometry}))}
+                    onClose={(outcome) => {
+                        close();
+                        setSketch(outcome ? null : sketch);
+                    }}
+                />
+            )}
+            {dialog?.kind === 'edit' && selected && (
+                <FeatureDialog
+                    title={nameOf(selected)}
+                    properties={selected.properties}
+                    factions={factions}
+                    onSave={(fields) => dispatch(updateLayerFeature({eventId, featureId: selected.id, ...fields}))}
+                    onClose={close}
+                />
+            )}
+            {dialog?.kind === 'delete' && (
+                <Confirm
+                    danger
+                    title={t('deleteTitle', {count: dialog.ids.length})}
+                    text={t('deleteAsk', {count: dialog.ids.length, name: dialog.name})}
+                    confirmLabel={t('common:delete')}
+                    onConfirm={() => remove(dialog)}
+                    onCancel={close}
+                />
+            )}
+            <Confirm {...guard.question} />
+        </Screen>
+    );
+};

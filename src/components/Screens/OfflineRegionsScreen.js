@@ -1,1 +1,167 @@
-export const OfflineRegionsScreen = () => null;
+import {useMemo, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, View} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+import {boundsOfFeatures, boxGeometry} from '../../../rules/boxes';
+import {eventArea, includesRegion, regionBox, USUAL_ZOOMS} from '../../../rules/regions';
+import {LIMITS} from '../../../rules/terms';
+import {useRegionEstimate, useRegionProblem, useRegions} from '../../hooks/useRegions';
+import {useTheme} from '../../hooks/useTheme';
+import {useToast} from '../../hooks/useToast';
+import {addRegion, removeRegion, resumeRegion} from '../../reducers/regions';
+import {selectEvent, selectLayerFeatures, selectMissions} from '../../reducers/selectors';
+import {Button} from '../Button/Button';
+import {Confirm} from '../Confirm/Confirm';
+import {Heading} from '../Heading/Heading';
+import {MapView} from '../MapView/MapView';
+import {MapWithPanel} from '../MapWithPanel/MapWithPanel';
+import {Notice} from '../Notice/Notice';
+import {RegionCard} from '../RegionCard/RegionCard';
+import {RegionForm} from '../RegionForm/RegionForm';
+import {Screen} from '../Screen/Screen';
+import {Text} from '../Text/Text';
+
+const NO_REGIONS = [];
+
+export const OfflineRegionsScreen = ({route}) => {
+    const {eventId} = route.params;
+    const {t} = useTranslation('regions');
+    const {sheet} = useTheme();
+    const dispatch = useDispatch();
+    const toast = useToast();
+    const word = useRegionProblem();
+    const event = useSelector((state) => selectEvent(state, eventId));
+    const features = useSelector((state) => selectLayerFeatures(state, eventId));
+    const missions = useSelector((state) => selectMissions(state, eventId));
+    const stored = useRegions();
+    const regions = stored ?? NO_REGIONS;
+    const eventBox = useMemo(() => eventArea(features, missions), [features, missions]);
+    const view = useRef(null);
+    const map = useRef(null);
+    const [fit, setFit] = useState(eventBox ?? 'event');
+    const [draft, setDraft] = useState(null);
+    const [starting, setStarting] = useState(false);
+    const [problem, setProblem] = useState(null);
+    const [doomed, setDoomed] = useState(null);
+    const estimate = useRegionEstimate(draft ?? {});
+
+    const full = regions.length >= LIMITS.regions;
+    const eventRegion = eventBox && {name: event?.name, bbox: eventBox, ...USUAL_ZOOMS};
+    const hasEventArea = Boolean(eventRegion) && regions.some((region) => includesRegion(region, eventRegion));
+    const standInName = Array.from({length: LIMITS.regions + 1}, (_, index) => t('standInName', {number: index + 1})).find((name) =>
+        regions.every((region) => region.name !== name),
+    );
+
+    const changeDraft = (changes) => {
+        setProblem(null);
+        setDraft((current) => changes && {...current, ...changes});
+    };
+
+    const setBox = (geometry) => changeDraft({geometry, bbox: geometry && regionBox(boundsOfFeatures([{geometry}]))});
+
+    const show = (bbox) => (bbox === fit ? map.current?.goHome() : setFit(bbox));
+
+    const download = async (area) => {
+        setStarting(true);
+
+        const refusal = await dispatch(addRegion(area));
+
+        setStarting(false);
+        if (refusal) {
+            setProblem(refusal);
+        } else {
+            changeDraft(null);
+            show(area.bbox);
+        }
+    };
+
+    const remove = (id) => {
+        setDoomed(null);
+        setProblem(null);
+        dispatch(removeRegion(id)).catch(() => toast(t('notDeleted'), {tone: 'danger'}));
+    };
+
+    const draftFooter = draft && (
+        <View style={sheet.inline}>
+            <Button grow variant="quiet" label={t('common:cancel')} onPress={() => changeDraft(null)} />
+            {draft.bbox ? (
+                <Button
+                    grow
+                    icon="download"
+                    label={t('download')}
+                    busy={starting}
+                    disabled={estimate.sizeBytes === undefined || Boolean(estimate.problem)}
+                    onPress={() => download({...draft, name: draft.name.trim() || standInName})}
+                />
+            ) : (
+                <Button grow icon="fit-to-screen-outline" label={t('useView')} onPress={() => view.current && setBox(boxGeometry(regionBox(view.current)))} />
+            )}
+        </View>
+    );
+
+    const listFooter = (
+        <>
+            {eventRegion && !hasEventArea && (
+                <Button icon="download" label={t('downloadEvent')} busy={starting} disabled={full || !stored} onPress={() => download(eventRegion)} />
+            )}
+            <Button
+                variant={eventRegion && !hasEventArea ? 'quiet' : 'primary'}
+                icon="selection-drag"
+                label={t('draw')}
+                disabled={full}
+                onPress={() => changeDraft({name: '', ...USUAL_ZOOMS})}
+            />
+        </>
+    );
+
+    const mapView = (
+        <MapView
+            ref={map}
+            eventId={eventId}
+            fit={fit}
+            boxes={regions.map(({bbox}) => bbox)}
+            drawing={draft && {mode: 'box', geometry: draft.geometry}}
+            onDrawingChange={(geometry, {finished}) => finished && setBox(geometry)}
+            onCameraChange={({bbox}) => (view.current = bbox)}
+            style={sheet.grow}
+        />
+    );
+
+    return (
+        <Screen title={t('title')} subtitle={event?.name} eventId={eventId} scroll={false} footer={draftFooter ?? listFooter}>
+            <MapWithPanel map={mapView} size="content">
+                {!draft && <Heading text={t('count', {used: regions.length, most: LIMITS.regions})} />}
+                <ScrollView contentContainerStyle={sheet.padded} keyboardShouldPersistTaps="handled">
+                    <Notice tone="danger" text={word(problem)} />
+                    {draft && !draft.bbox && <Text>{t('drawHint')}</Text>}
+                    {draft?.bbox && <RegionForm area={draft} standInName={standInName} estimate={estimate} onChange={changeDraft} />}
+                    {!draft && full && <Notice text={word({code: 'tooMany'})} />}
+                    {!draft && stored?.length === 0 && <Text>{t(eventRegion ? 'empty' : 'emptyWithoutArea')}</Text>}
+                    {!draft &&
+                        regions
+                            .map((region) => (
+                                <RegionCard
+                                    key={region.id}
+                                    region={region}
+                                    onShow={() => show(region.bbox)}
+                                    onResume={() => dispatch(resumeRegion(region.id))}
+                                    onCancel={() => remove(region.id)}
+                                    onDelete={() => setDoomed(region)}
+                                />
+                            ))
+                            .reverse()}
+                </ScrollView>
+            </MapWithPanel>
+            {doomed && (
+                <Confirm
+                    danger
+                    title={t('deleteTitle')}
+                    text={t('deleteAsk', {name: doomed.name})}
+                    confirmLabel={t('common:delete')}
+                    onConfirm={() => remove(doomed.id)}
+                    onCancel={() => setDoomed(null)}
+                />
+            )}
+        </Screen>
+    );
+};

@@ -1,0 +1,69 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {distanceM} from '../../../rules/geo';
+import {LIMITS} from '../../../rules/terms';
+import {useFormat} from '../../hooks/useFormat';
+import {useRegionProblem} from '../../hooks/useRegions';
+import {useTheme} from '../../hooks/useTheme';
+import {Notice} from '../Notice/Notice';
+import {Select} from '../Select/Select';
+import {Text} from '../Text/Text';
+import {TextField} from '../TextField/TextField';
+
+const ZOOMS = Array.from({length: LIMITS.regionZoom + 1}, (_, zoom) => zoom);
+
+// The zoom from which each word applies.
+const SCALES = [
+    [15, 'detail'],
+    [13, 'tracks'],
+    [11, 'villages'],
+    [7, 'district'],
+    [0, 'country'],
+];
+
+/** The name and zooms of a new region, with the estimate of its size. */
+export const RegionForm = ({area: {bbox, name, minZoom, maxZoom}, standInName, estimate, onChange}) => {
+    const {t} = useTranslation('regions');
+    const {sheet} = useTheme();
+    const format = useFormat();
+    const word = useRegionProblem();
+    const [west, south, east, north] = bbox;
+    const lengthTo = (corner) => format.distance(distanceM({lng: west, lat: south}, corner));
+    const options = ZOOMS.map((zoom) => ({value: String(zoom), label: `${zoom} · ${t(`scale.${SCALES.find(([from]) => zoom >= from)[1]}`)}`}));
+    const estimateText = estimate.sizeBytes === undefined ? t('estimating') : t('estimate', {size: format.bytes(estimate.sizeBytes)});
+
+    return (
+        <>
+            <View aria-live="polite">
+                {(estimate.sizeBytes !== undefined || !estimate.problem) && <Text variant="title">{estimateText}</Text>}
+                <Text variant="caption">
+                    {t('extent', {width: lengthTo({lng: east, lat: south}), height: lengthTo({lng: west, lat: north}), size: format.bytes(LIMITS.regionBytes)})}
+                </Text>
+            </View>
+            <Notice tone="danger" text={word(estimate.problem)} action={estimate.problem?.passes && {label: t('common:retry'), onPress: estimate.retry}} />
+            <View style={sheet.inline}>
+                <Select
+                    label={t('minZoom')}
+                    options={options}
+                    value={String(minZoom)}
+                    onChange={(zoom) => onChange({minZoom: Number(zoom), maxZoom: Math.max(maxZoom, Number(zoom))})}
+                    style={sheet.grow}
+                />
+                <Select
+                    label={t('maxZoom')}
+                    options={options}
+                    value={String(maxZoom)}
+                    onChange={(zoom) => onChange({maxZoom: Number(zoom), minZoom: Math.min(minZoom, Number(zoom))})}
+                    style={sheet.grow}
+                />
+            </View>
+            <TextField
+                label={t('common:name')}
+                placeholder={standInName}
+                maxLength={LIMITS.nameLength}
+                value={name}
+                onChange={(typed) => onChange({name: typed})}
+            />
+        </>
+    );
+};
