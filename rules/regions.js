@@ -1,9 +1,11 @@
 import {boundsOfFeatures} from './boxes.js';
-import {offsetM} from './geo.js';
+import {distanceM, offsetM} from './geo.js';
 import {LIMITS} from './terms.js';
 
 // Enough to find the car park and the way in.
 const MARGIN_M = 500;
+
+const SMALLEST_SIDE_M = 100;
 
 // Web Mercator ends here.
 const FARTHEST_LAT = 85.05;
@@ -12,8 +14,21 @@ export const USUAL_ZOOMS = {minZoom: 8, maxZoom: LIMITS.regionZoom};
 
 const within = (limit, value) => Number(Math.max(-limit, Math.min(limit, value)).toFixed(6));
 
-/** A box as the server takes it: on the map, and to about 10 cm. */
-export const regionBox = ([west, south, east, north]) => [within(180, west), within(FARTHEST_LAT, south), within(180, east), within(FARTHEST_LAT, north)];
+const widened = ([west, south, east, north], metres) => {
+    const [from, to] = [offsetM({lng: west, lat: south}, -metres, -metres), offsetM({lng: east, lat: north}, metres, metres)];
+
+    return [within(180, from.lng), within(FARTHEST_LAT, from.lat), within(180, to.lng), within(FARTHEST_LAT, to.lat)];
+};
+
+/** `[width, height]` in metres. */
+export const sidesOf = ([west, south, east, north]) =>
+    [
+        {lng: east, lat: south},
+        {lng: west, lat: north},
+    ].map((corner) => distanceM({lng: west, lat: south}, corner));
+
+/** A drawn box as the server takes it: on the map, and with an area even after two taps on one spot. */
+export const regionBox = (bbox) => widened(bbox, Math.min(...sidesOf(bbox)) < SMALLEST_SIDE_M ? SMALLEST_SIDE_M : 0);
 
 /** The box around the playing field, the headquarters and the objectives, else around the terrain features. Null while the event has none of them. */
 export const eventArea = (features, missions) => {
@@ -21,14 +36,7 @@ export const eventArea = (features, missions) => {
     const played = features.filter(({properties}) => properties.layer !== 'terrain');
     const bounds = boundsOfFeatures([...played, ...objectives]) ?? boundsOfFeatures(features);
 
-    if (!bounds) {
-        return null;
-    }
-
-    const southWest = offsetM({lng: bounds[0], lat: bounds[1]}, -MARGIN_M, -MARGIN_M);
-    const northEast = offsetM({lng: bounds[2], lat: bounds[3]}, MARGIN_M, MARGIN_M);
-
-    return regionBox([southWest.lng, southWest.lat, northEast.lng, northEast.lat]);
+    return bounds && widened(bounds, MARGIN_M);
 };
 
 /** Whether a region holds all that another would. */

@@ -73,7 +73,7 @@ export const lookAt = (page, {lat, lng, zoom = 16, bearing = 0}) =>
 /** Where a place is on the app's page, for `page.mouse` and `page.touchscreen`. */
 export const pixelOf = async (page, {lat, lng}) => {
     await settled(page);
-    await frameElement(page).click({trial: true, position: {x: 2, y: 2}});
+    await frameElement(page).hover({trial: true, position: {x: 2, y: 2}});
 
     const [frame, {x, y}] = await Promise.all([frameElement(page).boundingBox(), inMap(page, (map, place) => ({...map.project(place)}), [lng, lat])]);
 

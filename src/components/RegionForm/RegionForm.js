@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {distanceM} from '../../../rules/geo';
+import {sidesOf} from '../../../rules/regions';
 import {LIMITS} from '../../../rules/terms';
 import {useFormat} from '../../hooks/useFormat';
 import {useRegionProblem} from '../../hooks/useRegions';
@@ -27,8 +27,7 @@ export const RegionForm = ({area: {bbox, name, minZoom, maxZoom}, standInName, e
     const {sheet} = useTheme();
     const format = useFormat();
     const word = useRegionProblem();
-    const [west, south, east, north] = bbox;
-    const lengthTo = (corner) => format.distance(distanceM({lng: west, lat: south}, corner));
+    const [width, height] = sidesOf(bbox).map(format.distance);
     const options = ZOOMS.map((zoom) => ({value: String(zoom), label: `${zoom} · ${t(`scale.${SCALES.find(([from]) => zoom >= from)[1]}`)}`}));
     const estimateText = estimate.sizeBytes === undefined ? t('estimating') : t('estimate', {size: format.bytes(estimate.sizeBytes)});
 
@@ -36,9 +35,7 @@ export const RegionForm = ({area: {bbox, name, minZoom, maxZoom}, standInName, e
         <>
             <View aria-live="polite">
                 {(estimate.sizeBytes !== undefined || !estimate.problem) && <Text variant="title">{estimateText}</Text>}
-                <Text variant="caption">
-                    {t('extent', {width: lengthTo({lng: east, lat: south}), height: lengthTo({lng: west, lat: north}), size: format.bytes(LIMITS.regionBytes)})}
-                </Text>
+                <Text variant="caption">{t('extent', {width, height, size: format.bytes(LIMITS.regionBytes)})}</Text>
             </View>
             <Notice tone="danger" text={word(estimate.problem)} action={estimate.problem?.passes && {label: t('common:retry'), onPress: estimate.retry}} />
             <View style={sheet.inline}>

@@ -13,6 +13,7 @@ import {selectEvent, selectLayerFeatures, selectMissions} from '../../reducers/s
 import {Button} from '../Button/Button';
 import {Confirm} from '../Confirm/Confirm';
 import {Heading} from '../Heading/Heading';
+import {IconAction} from '../IconAction/IconAction';
 import {MapView} from '../MapView/MapView';
 import {MapWithPanel} from '../MapWithPanel/MapWithPanel';
 import {Notice} from '../Notice/Notice';
@@ -57,7 +58,13 @@ export const OfflineRegionsScreen = ({route}) => {
         setDraft((current) => changes && {...current, ...changes});
     };
 
-    const setBox = (geometry) => changeDraft({geometry, bbox: geometry && regionBox(boundsOfFeatures([{geometry}]))});
+    const setBox = (drawn) => {
+        const bbox = regionBox(drawn);
+
+        changeDraft({bbox});
+        // The form opens with the first box, and takes half of the map's room.
+        setFit(draft?.bbox ? fit : bbox);
+    };
 
     const show = (bbox) => (bbox === fit ? map.current?.goHome() : setFit(bbox));
 
@@ -83,6 +90,7 @@ export const OfflineRegionsScreen = ({route}) => {
 
     const draftFooter = draft && (
         <View style={sheet.inline}>
+            {draft.bbox && <IconAction raised icon="restore" label={t('drawAgain')} onPress={() => changeDraft({bbox: null})} />}
             <Button grow variant="quiet" label={t('common:cancel')} onPress={() => changeDraft(null)} />
             {draft.bbox ? (
                 <Button
@@ -94,7 +102,7 @@ export const OfflineRegionsScreen = ({route}) => {
                     onPress={() => download({...draft, name: draft.name.trim() || standInName})}
                 />
             ) : (
-                <Button grow icon="fit-to-screen-outline" label={t('useView')} onPress={() => view.current && setBox(boxGeometry(regionBox(view.current)))} />
+                <Button grow icon="fit-to-screen-outline" label={t('useView')} onPress={() => view.current && setBox(view.current)} />
             )}
         </View>
     );
@@ -120,8 +128,8 @@ export const OfflineRegionsScreen = ({route}) => {
             eventId={eventId}
             fit={fit}
             boxes={regions.map(({bbox}) => bbox)}
-            drawing={draft && {mode: 'box', geometry: draft.geometry}}
-            onDrawingChange={(geometry, {finished}) => finished && setBox(geometry)}
+            drawing={draft && {mode: 'box', geometry: draft.bbox && boxGeometry(draft.bbox)}}
+            onDrawingChange={(geometry, {finished}) => finished && setBox(boundsOfFeatures([{geometry}]))}
             onCameraChange={({bbox}) => (view.current = bbox)}
             style={sheet.grow}
         />
