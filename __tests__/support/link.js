@@ -2,6 +2,7 @@ import {once} from 'node:events';
 import {createServer, request as httpRequest} from 'node:http';
 import {connect} from 'node:net';
 import {Transform} from 'node:stream';
+import {setTimeout as sleep} from 'node:timers/promises';
 
 const PACKET_BYTES = 1400;
 const MISSION_ACKNOWLEDGEMENT = /43\d+\[\{"ok":true,"mission"/;
@@ -31,7 +32,7 @@ export const createLink = async (serverUrl) => {
                     busyUntil[direction] = Math.max(busyUntil[direction], Date.now()) + (packet.length * 8000) / bitsPerSecond;
 
                     const waitMs = busyUntil[direction] + delayMs / 2 - Date.now();
-                    const arrival = waitMs > 0 && new Promise((resolve) => setTimeout(resolve, waitMs).unref());
+                    const arrival = waitMs > 0 && sleep(waitMs, null, {ref: false});
 
                     delivered = delivered.then(() => arrival).then(() => this.push(packet));
                 }

@@ -14,7 +14,11 @@ const running = new Set();
 
 export const stopPhones = () => Promise.all([...running].map((phone) => phone.close()));
 
-afterEach(stopPhones);
+afterEach(() => {
+    jest.useRealTimers();
+
+    return stopPhones();
+});
 
 /** The real server of support/server.js. */
 export const startServer = async (options) => (await global.importNatively('./server.js')).startServer(options);

@@ -27,17 +27,40 @@ export const createOutboxRecords = (records, describeDamage) => {
         problem: describeDamage(),
     });
 
+    // Stopping the sharing of a position has to work on a full disk too.
+    const inMemoryOnly = new Map();
+
     return {
         async readAll() {
-            const entries = await records.readAll('');
+            const entries = (await records.readAll('')).filter(({key}) => !inMemoryOnly.has(key));
 
-            return entries.map(({key, data, damagedText}) => (isWhole(data) ? data : asDamaged(key, damagedText ?? JSON.stringify(data))));
+            return [
+                ...entries.map(({key, data, damagedText}) => (isWhole(data) ? data : asDamaged(key, damagedText ?? JSON.stringify(data)))),
+                ...inMemoryOnly.values(),
+            ];
         },
 
-        read: records.read,
-        remove: records.remove,
+        read: async (id) => inMemoryOnly.get(id) ?? records.read(id),
 
-        // The user's words go first, where they outlive a record that is cut short.
-        write: ({label, typed, ...rest}) => records.write(rest.id, {label, typed, ...rest}),
+        async remove(id) {
+            await records.remove(id);
+            inMemoryOnly.delete(id);
+        },
+
+        async write({label, typed, ...rest}) {
+            // The user's words go first, where they outlive a record that is cut short.
+            const item = {label, typed, ...rest};
+
+            try {
+                await records.write(item.id, item);
+                inMemoryOnly.delete(item.id);
+            } catch (error) {
+                if (!item.urgent) {
+                    throw error;
+                }
+
+                inMemoryOnly.set(item.id, item);
+            }
+        },
     };
 };

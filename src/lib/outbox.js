@@ -2,7 +2,7 @@ import {v4 as uuid} from 'uuid';
 import {toProblem} from '../../rules/problems/toProblem';
 import {createEmitter} from './emitter';
 import {createOwnRevisions, replaced, unblocked} from './outboxOrder';
-import {createQueue, orAfter, retryDelayMs} from './scheduling';
+import {createQueue, createRetries, orAfter} from './scheduling';
 
 const PARALLEL_SENDS = 3;
 const CALLER_WAITS_MS = 3000;
@@ -21,7 +21,7 @@ export const createOutbox = ({records, files, clock, connection, exclusively, se
     const inTurn = createQueue();
     const ownRevisions = createOwnRevisions();
     const sending = new Map();
-    const retries = new Map();
+    const retries = createRetries(() => drain());
     const callers = new Map();
     const addedHere = new Set();
     let items = [];
@@ -31,7 +31,7 @@ export const createOutbox = ({records, files, clock, connection, exclusively, se
 
     const find = (id) => items.find((item) => item.id === id);
     const waiting = () => items.filter((item) => !item.refused);
-    const due = () => (closed ? [] : unblocked(waiting()).filter(({id}) => !sending.has(id) && !retries.get(id)?.timer));
+    const due = () => (closed ? [] : unblocked(waiting()).filter(({id}) => !sending.has(id) && !retries.isWaiting(id)));
 
     const show = (next) => {
         items = next;
@@ -50,17 +50,12 @@ export const createOutbox = ({records, files, clock, connection, exclusively, se
         replace(changed);
     };
 
-    const forgetRetry = (id) => {
-        clearTimeout(retries.get(id)?.timer);
-        retries.delete(id);
-    };
-
     // A photo left behind goes at sign-out, with the user's folder.
     const deletePhoto = ({photo}) => photo && files.remove(photo.path).catch(() => {});
 
     const remove = async (item) => {
         await records.remove(item.id);
-        forgetRetry(item.id);
+        retries.forget(item.id);
         hide(item.id);
         await deletePhoto(item);
     };
@@ -70,16 +65,6 @@ export const createOutbox = ({records, files, clock, connection, exclusively, se
         for (const item of replaced(items).filter(({id}) => !sending.has(id))) {
             await remove(item).catch(() => {});
         }
-    };
-
-    const retryLater = (id) => {
-        const retry = {failures: (retries.get(id)?.failures ?? 0) + 1};
-
-        retry.timer = setTimeout(() => {
-            retry.timer = null;
-            drain();
-        }, retryDelayMs(retry.failures));
-        retries.set(id, retry);
     };
 
     const settleSent = async (item, result) => {
@@ -95,16 +80,22 @@ export const createOutbox = ({records, files, clock, connection, exclusively, se
         callers.get(item.id)?.({state: 'sent', result});
     };
 
+    // Stored as refused before anyone is told, so that a crash can neither send it after all nor hide the refusal.
     const settleRefused = async (item, problem) => {
+        const refused = {...item, refused: true, problem};
+        const isQuiet = item.quiet || item.quietRefusal;
+
+        await (isQuiet || records.write(refused));
+
         const caller = callers.get(item.id);
 
         caller?.({state: 'refused', problem});
-        await (item.quiet || item.quietRefusal || (caller && !item.alwaysListed) ? remove(item) : save({...item, refused: true, problem}));
+        await (isQuiet || (caller && !item.alwaysListed) ? remove(item) : replace(refused));
         fire('refused', item);
     };
 
     const settleFailed = async (item, problem) => {
-        retryLater(item.id);
+        retries.failed(item.id);
         callers.get(item.id)?.({state: 'waiting'});
         replace({...item, problem});
         // Only the count of attempts is lost if the disk is full.
@@ -221,13 +212,9 @@ export const createOutbox = ({records, files, clock, connection, exclusively, se
             }
         },
 
-        /** Ends every back-off. */
-        wake() {
-            for (const retry of retries.values()) {
-                clearTimeout(retry.timer);
-                retry.timer = null;
-            }
-
+        /** Ends the back-off of the items that match. */
+        wake(matches = () => true) {
+            items.filter(matches).forEach(({id}) => (sending.has(id) ? retries.excuse(id) : retries.end(id)));
             drain();
         },
 
@@ -240,7 +227,7 @@ export const createOutbox = ({records, files, clock, connection, exclusively, se
                 if (item?.photo) {
                     await save({...item, photo: undefined, hasPhoto: false, refused: false, problem: undefined});
                     sending.get(id)?.abort();
-                    forgetRetry(id);
+                    retries.forget(id);
                     await deletePhoto(item);
                 }
             });
@@ -251,7 +238,7 @@ export const createOutbox = ({records, files, clock, connection, exclusively, se
         close() {
             closed = true;
             sending.forEach((controller) => controller.abort());
-            [...retries.keys()].forEach(forgetRetry);
+            retries.forgetAll();
             callers.forEach((caller) => caller({state: 'waiting'}));
 
             return inTurn(() => {});

@@ -51,3 +51,42 @@ const LONGEST_RETRY_MS = 5 * 60 * 1000;
 
 /** Doubles from 5 s to 5 min. The jitter keeps a whole field of phones from retrying in step. */
 export const retryDelayMs = (failures) => Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** (failures - 1) * (1 + Math.random() / 4));
+
+/** A back-off for each id. `onDue` is called when one has run out. */
+export const createRetries = (onDue) => {
+    const failures = new Map();
+    const timers = new Map();
+    const excused = new Set();
+
+    const end = (id) => {
+        clearTimeout(timers.get(id));
+        timers.delete(id);
+    };
+
+    const forget = (id) => {
+        end(id);
+        failures.delete(id);
+        excused.delete(id);
+    };
+
+    return {
+        end,
+        forget,
+        /** The next failure starts no back-off: it is that of an attempt made before things changed. */
+        excuse: (id) => excused.add(id),
+        forgetAll: () => [...failures.keys()].forEach(forget),
+        isWaiting: (id) => timers.has(id),
+
+        failed(id) {
+            const runOut = () => {
+                end(id);
+                onDue();
+            };
+
+            if (!excused.delete(id)) {
+                failures.set(id, (failures.get(id) ?? 0) + 1);
+                timers.set(id, setTimeout(runOut, retryDelayMs(failures.get(id))));
+            }
+        },
+    };
+};

@@ -5,7 +5,7 @@ import {outcomeOf} from './outcome';
 export const sendNow = () => (_dispatch, _getState, services) => {
     const outbox = services.account?.outbox;
 
-    return outcomeOf(() => outbox?.reload().finally(outbox.wake), services);
+    return outcomeOf(() => outbox?.reload().finally(() => outbox.wake()), services);
 };
 
 export const dismissRefusal = (id) => (_dispatch, _getState, services) => outcomeOf(() => services.account.outbox.dismiss(id), services);

@@ -13,7 +13,19 @@ import {followSocket} from './socketEvents';
 export const startApp = () => (dispatch, _getState, services) => {
     const {api, connection, device, realtime} = services;
 
+    let restored = true;
+
+    // The keychain can be locked when the system starts the app in the background.
+    const restore = async () => {
+        restored = true;
+        restored = (await dispatch(restoreSession())).state === 'sent';
+    };
+
     const tryAgainNow = ({newLink = false} = {}) => {
+        if (!restored && !services.account) {
+            restore();
+        }
+
         realtime.reconnect({force: newLink});
         dispatch(sendNow());
         dispatch(revokeRetiredTokens());
@@ -36,15 +48,16 @@ export const startApp = () => (dispatch, _getState, services) => {
         connection.subscribe((online) => {
             dispatch(connectionChanged(online));
 
+            // If the socket stayed up all along, it was the upload that failed and not the link.
             if (online) {
-                services.account?.outbox.wake();
+                services.account?.outbox.wake((item) => !item.photo || !realtime.isConnected());
             }
         }),
         device.appState.subscribe((active) => (active ? tryAgainNow() : services.account?.cache.flush())),
     ];
 
     const started = outcomeOf(() => dispatch(restoreSettings()), services)
-        .then(() => dispatch(restoreSession()))
+        .then(restore)
         .then(() => {
             let networkUp = true;
 

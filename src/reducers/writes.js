@@ -1,33 +1,5 @@
-import {outcomeOf} from './outcome';
 import {selectEvent, selectFactions, selectLayerFeatures, selectMembers, selectMission, selectMissions} from './selectors';
-
-// Names that order the writes of one event. A write waits while an earlier one marks a name that it comes after.
-const lane = (eventId, name) => `${eventId}/${name}`;
-
-const eventOrder = (eventId) => ({marks: [eventId], after: [eventId, lane(eventId, 'content')]});
-
-const contentOrder = (eventId, ...names) => ({
-    marks: [lane(eventId, 'content'), ...names],
-    after: [eventId, lane(eventId, 'factions'), ...names],
-});
-
-const byId = (list, id) => list.find((record) => record.id === id);
-
-const words = (...texts) => texts.filter(Boolean).join('\n\n');
-
-/** Makes a thunk from a function that describes the outbox item. */
-const write = (kind, describe) => (input) => async (_dispatch, getState, services) => {
-    const item = {kind, eventId: input.eventId, label: '', typed: '', marks: [], after: [], ...describe(input, getState(), services)};
-    const stored = await outcomeOf(() => services.account.outbox.add(item), services);
-
-    return stored.state === 'sent' ? {...stored.result, id: item.createdId ?? item.targetId} : stored;
-};
-
-const creation = (collection, url, data) => ({collection, effect: 'create', targetId: data.id, request: {method: 'POST', url, data}});
-
-const edit = (collection, path, id, data) => ({collection, effect: 'edit', targetId: id, request: {method: 'PATCH', url: `/${path}/${id}`, data}});
-
-const removal = (collection, path, id) => ({collection, effect: 'remove', targetId: id, request: {method: 'DELETE', url: `/${path}/${id}`}});
+import {byId, contentOrder, creation, edit, eventOrder, lane, removal, words, write} from './writeParts';
 
 export const createEvent = write('createEvent', ({eventId: _none, ...fields}, _state, {newId}) => {
     const id = fields.id ?? newId();
