@@ -29,4 +29,5 @@ keepSharing({onStatus: (text) => (sharingStatus.textContent = text), onEnded: re
 window.addEventListener('storage', redrawHome);
 
 // Without it (on plain HTTP, or in a private window) the page still runs, and only a reload needs the server.
-navigator.serviceWorker?.register('/play/sw.js').catch(() => {});
+// The worker lies beside the folder, so that its scope takes in the address without a slash.
+navigator.serviceWorker?.register('/play-sw.js', {scope: '/play'}).catch(() => {});

@@ -10,18 +10,18 @@ const inProject = (path) => fileURLToPath(new URL(`../${path}`, import.meta.url)
 const WEB = inProject('dist/web');
 
 // Each page gets a service worker that knows its files, so that it opens again with no connection.
-const writeServiceWorker = async (folder) => {
+const writeServiceWorker = async (folder, name) => {
     const entries = await readdir(folder, {recursive: true, withFileTypes: true});
-    const files = entries.filter((entry) => entry.isFile()).map((entry) => relative(folder, join(entry.parentPath, entry.name)).replaceAll('\\', '/'));
+    const files = entries.filter((entry) => entry.isFile()).map((entry) => relative(WEB, join(entry.parentPath, entry.name)).replaceAll('\\', '/'));
     const code = await readFile(inProject('web/serviceWorker.js'), 'utf8');
 
-    await writeFile(join(folder, 'sw.js'), `self.BUILD = ${JSON.stringify({at: Date.now(), files})};\n${code}`);
+    await writeFile(join(WEB, name), `self.BUILD = ${JSON.stringify({at: Date.now(), files})};\n${code}`);
 };
 
 await Promise.all([buildMap(), build({configFile: inProject('vite.config.js')})]);
 await cp(MAP_PAGE, join(WEB, 'map.html'));
-await cp(inProject('public/tiles'), join(WEB, 'bundled-tiles'), {recursive: true}).catch(() => {});
-await writeServiceWorker(WEB);
+await cp(inProject('public/tiles'), join(WEB, 'bundled-tiles'), {recursive: true});
+await writeServiceWorker(WEB, 'sw.js');
 
 await build({
     configFile: false,
@@ -31,4 +31,4 @@ await build({
     logLevel: 'warn',
     build: {outDir: join(WEB, 'play'), emptyOutDir: true},
 });
-await writeServiceWorker(join(WEB, 'play'));
+await writeServiceWorker(join(WEB, 'play'), 'play-sw.js');

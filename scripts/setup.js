@@ -4,7 +4,7 @@ import {existsSync, readdirSync, readFileSync, statSync} from 'node:fs';
 import {join} from 'node:path';
 
 const SOURCES = ['App.js', 'package-lock.json', 'vite.config.js', 'map', 'player', 'public', 'rules', 'src', 'web'];
-const LAST_BUILT = 'dist/web/play/sw.js';
+const LAST_BUILT = 'dist/web/play-sw.js';
 
 const readJson = (path) => (existsSync(path) ? JSON.parse(readFileSync(path, 'utf8')) : {});
 

@@ -18,7 +18,7 @@ const sourcesIn = (folder) =>
         .map((file) => ({file: join(folder, file), code: readFileSync(join(folder, file), 'utf8')}));
 
 const english = wordsOf('en');
-const has = (key) => english.has(key) || english.has(`${key}_other`);
+const has = (key) => english.has(key) || english.has(`${key}_other`) || [...english.keys()].some((known) => known.startsWith(`${key}.`));
 
 // A singular may spell its count out.
 const placeholdersOf = (text) => [...new Set(text.match(/{{\w+/g))].filter((name) => name !== '{{count').sort();

@@ -1,0 +1,34 @@
+import {MISSION_STATUSES} from '../../rules/terms.js';
+import {startDemo} from '../../server/demo/index.js';
+import {clientsOf, ok} from '../support/client.js';
+import {until} from '../support/live.js';
+import {startServer} from '../support/server.js';
+
+test('the demo has a sign-in per role, missions in every status, and players who report', async () => {
+    const demo = await startDemo({port: 0, players: 12});
+
+    try {
+        const {anonymous, withToken} = clientsOf(demo.url);
+        const roles = await ok(anonymous.get('/demo/roles'));
+        const gameMaster = withToken((await ok(anonymous.post('/demo/sign-in', {key: roles[0].key}))).token);
+        const missions = await ok(gameMaster.get(`/events/${demo.event.id}/missions`));
+
+        expect(new Set(roles.map(({role}) => role))).toEqual(new Set(['gameMaster', 'orga', 'general']));
+        expect(new Set(missions.map(({status}) => status))).toEqual(new Set(MISSION_STATUSES));
+        await until(async () => (await ok(gameMaster.get(`/events/${demo.event.id}/positions`))).filter(({role}) => role === 'player').length === 12);
+    } finally {
+        await demo.close();
+    }
+});
+
+test('a folder without a map is refused', async () => {
+    await expect(startDemo({port: 0, players: 0, tiles: 'rules'})).rejects.toThrow('--tiles must be a folder that holds a .pmtiles map');
+});
+
+test('an ordinary server has no demo sign-in', async () => {
+    const server = await startServer();
+    const {status} = await server.anonymous.post('/demo/sign-in', {key: 'game-master'});
+
+    await server.close();
+    expect(status).toBe(404);
+});
