@@ -32,11 +32,13 @@ const LISTEN_MISTAKES = {
 
 const buildApp = async (context) => {
     const {settings, clock, log} = context;
+    // Apps correct their clock by this header, and tell this server from a Wi-Fi login page by it.
+    const stamp = (reply) => reply.header('x-server-time', clock.now());
     const app = Fastify({
         loggerInstance: log,
         logController: new LogController({disableRequestLogging: true}),
         trustProxy: settings.trustProxy.length > 0 && settings.trustProxy,
-        frameworkErrors: sendProblem,
+        frameworkErrors: (error, request, reply) => sendProblem(error, request, stamp(reply)),
         requestTimeout: 10 * 60 * 1000,
         return503OnClosing: false,
     });
@@ -45,9 +47,8 @@ const buildApp = async (context) => {
     app.addHook('onRoute', ({method, url, config}) => app.routeList.push(...[method].flat().map((each) => ({method: each, url, access: config?.access}))));
     app.setErrorHandler(sendProblem);
     app.setNotFoundHandler((request, reply) => sendProblem(generalProblems.notFound(), request, reply));
-    // Apps correct their clock by this header, and tell this server from a Wi-Fi login page by it.
     app.addHook('onRequest', async (_request, reply) => {
-        reply.header('x-server-time', clock.now());
+        stamp(reply);
     });
     app.addHook('onResponse', async (req, res) => log.debug({req, res, ms: Math.round(res.elapsedTime)}, 'Request'));
 

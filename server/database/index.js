@@ -1,4 +1,4 @@
-import {Kysely, Migrator} from 'kysely';
+import {Kysely, Migrator, sql} from 'kysely';
 import {SetupError} from '../settings.js';
 import * as tables from './migrations/001-tables.js';
 import {postgresDialect} from './postgres.js';
@@ -20,4 +20,11 @@ export const openDatabase = async (settings, log) => {
     }
 
     return db;
+};
+
+/** SQLite overwrites deleted rows, but keeps earlier copies of them in its log until that is emptied. */
+export const purgeDeletedRows = async ({db, settings}) => {
+    if (!settings.databaseUrl) {
+        await sql`pragma wal_checkpoint(truncate)`.execute(db);
+    }
 };

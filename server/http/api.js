@@ -3,6 +3,7 @@ import rateLimit from '@fastify/rate-limit';
 import {generalProblems as problems} from '../../rules/problems/general.js';
 import {parse} from '../../rules/validation.js';
 import {withIdempotencyKey} from '../services/idempotency.js';
+import {sha256} from '../services/secrets.js';
 import {authenticate} from '../services/sessions.js';
 import {languageOf} from './errors.js';
 
@@ -28,6 +29,20 @@ const acceptEmptyJson = (app) => {
     app.addContentTypeParser('application/json', {parseAs: 'string'}, (request, text, done) => (text === '' ? done(null) : parseJson(request, text, done)));
 };
 
+// A phone refetches whole lists on every reconnect, and most of them have not changed.
+const skipUnchanged = async (request, reply, payload) => {
+    if (request.method !== 'GET' || reply.statusCode !== 200 || typeof payload !== 'string' || reply.hasHeader('etag')) {
+        return payload;
+    }
+
+    const etag = `W/"${sha256(payload).slice(0, 32)}"`;
+    const isUnchanged = request.headers['if-none-match'] === etag;
+
+    reply.header('etag', etag).code(isUnchanged ? 304 : 200);
+
+    return isUnchanged ? null : payload;
+};
+
 /** Every file in routes/, behind the token check. The check runs before a body is read. */
 export const api = async (app, {context}) => {
     acceptEmptyJson(app);
@@ -35,6 +50,7 @@ export const api = async (app, {context}) => {
     app.decorateRequest('actor', null);
     await app.register(rateLimit, {global: false, errorResponseBuilder: (_request, {ttl}) => problems.tooManyAttempts({seconds: Math.ceil(ttl / 1000)})});
 
+    app.addHook('onSend', skipUnchanged);
     app.addHook('onRequest', async (request, reply) => {
         const {access = 'account', status = 200} = request.routeOptions.config;
 

@@ -1,5 +1,6 @@
 import {OUT_OF_RANGE} from '../../rules/checks.js';
 import {accountProblems as problems} from '../../rules/problems/accounts.js';
+import {purgeDeletedRows} from '../database/index.js';
 import {countRows, deleteRows, findRow, findRows, lockRow, updateRows} from '../database/queries.js';
 import {eraseEvent} from './events.js';
 import {changeMember, expel} from './members.js';
@@ -120,7 +121,7 @@ export const deleteAccount = async (context, actor, {events: decisions}) => {
         .filter(({refreshToken}) => refreshToken)
         .map(({clientId, refreshToken}) => context.providers.appleGrants?.revoke(clientId, refreshToken));
 
-    for (const {status, reason} of await Promise.allSettled([...cleanups, sweepPhotos(context)])) {
+    for (const {status, reason} of await Promise.allSettled([...cleanups, sweepPhotos(context), purgeDeletedRows(context)])) {
         if (status === 'rejected') {
             context.log.warn({err: reason}, 'A step after deleting an account failed');
         }

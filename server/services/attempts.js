@@ -4,32 +4,47 @@ import {generalProblems as problems} from '../../rules/problems/general.js';
 import {MINUTE_MS} from './time.js';
 
 const WINDOW_MS = 15 * MINUTE_MS;
+const WRONG_GUESSES = 10;
 const WRONG_CODES = 100;
 
 /** Counts attempts by key, such as an account and an address, so that people who share an address do not lock each other out. */
 export const createAttemptLimiter = (clock) => {
     const windows = new LRUCache({max: 100000});
 
-    const count = (keyParts, limit = 10) => {
+    const windowOf = (keyParts) => {
         const key = keyParts.join(' ');
-        const known = windows.get(key);
-        const window = known?.endsAt > clock.now() ? known : {attempts: 0, endsAt: clock.now() + WINDOW_MS};
 
-        if (window.attempts >= limit) {
-            throw problems.tooManyAttempts({seconds: Math.ceil((window.endsAt - clock.now()) / 1000)});
+        if (!(windows.get(key)?.endsAt > clock.now())) {
+            windows.set(key, {attempts: 0, endsAt: clock.now() + WINDOW_MS, lastGuess: Promise.resolve()});
         }
-        window.attempts += 1;
-        windows.set(key, window);
 
-        return window;
+        return windows.get(key);
     };
 
-    /** Only a guess that fails stays counted. It is counted beforehand, so that a burst cannot pass the limit. */
-    const guess = async (keyParts, work, limit) => {
-        const window = count(keyParts, limit);
-        const result = await work();
+    const requireRoom = ({attempts, endsAt}, limit) => {
+        if (attempts >= limit) {
+            throw problems.tooManyAttempts({seconds: Math.max(1, Math.ceil((endsAt - clock.now()) / 1000))});
+        }
+    };
 
-        window.attempts -= 1;
+    const count = (keyParts, limit) => {
+        const window = windowOf(keyParts);
+
+        requireRoom(window, limit);
+        window.attempts += 1;
+    };
+
+    /** Counts `work` only if it is refused. Guesses under one key take turns, so that a burst cannot pass the limit. */
+    const guess = (keyParts, work) => {
+        const window = windowOf(keyParts);
+        const result = window.lastGuess.then(() => requireRoom(window, WRONG_GUESSES)).then(work);
+
+        window.lastGuess = result.then(
+            () => {},
+            (error) => {
+                window.attempts += error.status < 500 ? 1 : 0;
+            },
+        );
 
         return result;
     };

@@ -1,0 +1,102 @@
+import {randomUUID} from 'node:crypto';
+import {eventFields, ok, seedEvent, startServer} from '../support/server.js';
+
+let server;
+let game;
+let key;
+
+beforeAll(async () => {
+    server = await startServer();
+});
+
+beforeEach(async () => {
+    game = await seedEvent(server);
+    key = {'idempotency-key': randomUUID()};
+});
+
+afterAll(() => server.close());
+
+const outcome = ({status, body}) => ({status, body});
+
+test('simultaneous repeats write once and all get the first answer, also after a restart', async () => {
+    const create = () => game.helper.post('/events', eventFields(), key).then(outcome);
+    const answers = await Promise.all([create(), create(), create()]);
+
+    await server.restart();
+    expect([...answers, await create()]).toEqual(Array(4).fill({status: 201, body: answers[0].body}));
+    expect(await ok(game.helper.get('/events'))).toHaveLength(2);
+});
+
+test('a repeated answer returns the first result after the mission has moved on', async () => {
+    const {id} = await game.addMission({status: 'offered'});
+    const decline = () => ok(game.redGeneral.post(`/missions/${id}/transitions`, {to: 'declined', reason: 'No'}, key));
+    const first = await decline();
+
+    await ok(game.gameMaster.post(`/missions/${id}/transitions`, {to: 'offered'}));
+    expect(await decline()).toEqual(first);
+    expect((await ok(game.gameMaster.get(`/missions/${id}`))).status).toBe('offered');
+});
+
+test.each([
+    ['a mission', async () => [game.gameMaster, `/missions/${(await game.addMission()).id}`]],
+    ['the event', () => [game.gameMaster, `/events/${game.event.id}`]],
+    ['the own membership', () => [game.helper, `/members/${game.helper.membership.id}`]],
+])('deleting %s can be repeated though it is gone', async (_name, prepare) => {
+    const [client, path] = await prepare();
+    const remove = async (headers) => (await client.delete(path, undefined, headers)).status;
+
+    expect([await remove(key), await remove(key), await remove()]).toEqual([204, 204, 404]);
+});
+
+test('a repeat is authorised again', async () => {
+    const {gameMaster, redGeneral, blue, addMember, addMission} = game;
+    const second = await addMember('Second', 'gameMaster');
+    const {id} = await addMission();
+    const offer = () => second.post(`/missions/${id}/transitions`, {to: 'offered'}, key);
+    const accept = () => redGeneral.post(`/missions/${id}/transitions`, {to: 'accepted'}, key);
+
+    await ok(offer());
+    await ok(accept());
+    await ok(gameMaster.patch(`/members/${redGeneral.membership.id}`, {factionId: blue.id}));
+    expect((await accept()).status).toBe(404);
+    await ok(gameMaster.patch(`/members/${second.membership.id}`, {role: 'general', factionId: game.red.id}));
+    expect((await offer()).status).toBe(403);
+    await ok(gameMaster.delete(`/members/${second.membership.id}`));
+    expect((await offer()).status).toBe(404);
+});
+
+test('a refusal does not use up the key, and another request cannot borrow it', async () => {
+    const add = (name) => game.gameMaster.post(`/events/${game.event.id}/factions`, {name, color: '#00aa00'}, key);
+
+    expect((await add('Red')).status).toBe(409);
+    expect((await add('Green')).status).toBe(201);
+    expect((await game.gameMaster.patch(`/events/${game.event.id}`, {name: 'Other'}, key)).body.code).toBe('keyReused');
+});
+
+test('an answer that holds a secret is never stored', async () => {
+    const {gameMaster, event, red} = game;
+
+    await ok(gameMaster.post(`/missions/${(await game.addMission()).id}/tokens`, {}, key));
+    await ok(gameMaster.post(`/factions/${red.id}/join-codes`, {}, key));
+    await ok(gameMaster.post(`/events/${event.id}/invites`, {role: 'orga'}, key));
+    expect(await server.context.db.selectFrom('idempotencyKeys').selectAll().where('userId', '=', gameMaster.user.id).execute()).toEqual([]);
+});
+
+test('an id that is taken neither overwrites nor reveals the record', async () => {
+    const other = await seedEvent(server);
+    const mission = await other.addMission();
+    const path = `/events/${game.event.id}`;
+    const before = await ok(other.gameMaster.get(`/events/${other.event.id}/snapshot`));
+    const answers = await Promise.all([
+        game.gameMaster.post('/events', eventFields({id: other.event.id})),
+        game.gameMaster.post(`${path}/copy`, eventFields({id: other.event.id})),
+        game.gameMaster.post(`${path}/factions`, {id: other.red.id, name: 'Green', color: '#00aa00'}),
+        game.gameMaster.post(`${path}/members`, {id: other.helper.membership.id, email: other.helper.user.email, role: 'orga'}),
+        game.gameMaster.post(`${path}/missions`, game.missionFields({id: mission.id})),
+    ]);
+
+    expect(answers.map(outcome)).toEqual(
+        Array(5).fill({status: 409, body: {code: 'idTaken', field: 'id', message: 'This id cannot be used. Send a new one.'}}),
+    );
+    expect(await ok(other.gameMaster.get(`/events/${other.event.id}/snapshot`))).toEqual(before);
+});

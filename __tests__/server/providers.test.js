@@ -1,0 +1,122 @@
+import {createHash, generateKeyPairSync, randomUUID} from 'node:crypto';
+import {once} from 'node:events';
+import {createServer} from 'node:http';
+import {text} from 'node:stream/consumers';
+import {jwtVerify, SignJWT, UnsecuredJWT} from 'jose';
+import {ok, startServer} from '../support/server.js';
+
+const NONCE = 'a nonce';
+const APPLE = {iss: 'https://appleid.apple.com', aud: 'org.example.app', nonce: createHash('sha256').update(NONCE).digest('hex'), email_verified: 'true'};
+const GOOGLE = {iss: 'https://accounts.google.com', aud: 'android-client', nonce: NONCE, email_verified: true};
+
+const [providerKey, strangerKey] = [1, 2].map(() => generateKeyPairSync('rsa', {modulusLength: 2048}));
+const teamKey = generateKeyPairSync('ec', {namedCurve: 'P-256'});
+const calls = [];
+let keyServer;
+let server;
+
+// Stands in for Apple and Google, as their documents describe them.
+const answerAsProvider = async (request, response) => {
+    const answers = {
+        '/auth/keys': {keys: [{...providerKey.publicKey.export({format: 'jwk'}), kid: 'one', alg: 'RS256'}]},
+        '/auth/token': {refresh_token: 'grant'},
+        '/auth/revoke': {},
+    };
+
+    calls.push({path: request.url, ...Object.fromEntries(new URLSearchParams(await text(request)))});
+    response.writeHead(answers[request.url] ? 200 : 503, {'content-type': 'application/json'}).end(JSON.stringify(answers[request.url] ?? {}));
+};
+
+const providerEnv = (keysPath) => {
+    const url = `http://127.0.0.1:${keyServer.address().port}`;
+
+    return {
+        GOOGLE_ANDROID_CLIENT_ID: GOOGLE.aud,
+        GOOGLE_KEYS_URL: url + keysPath,
+        APPLE_CLIENT_IDS: APPLE.aud,
+        APPLE_URL: url,
+        APPLE_TEAM_ID: 'TEAM',
+        APPLE_KEY_ID: 'KEY',
+        APPLE_PRIVATE_KEY: teamKey.privateKey.export({format: 'pem', type: 'pkcs8'}),
+    };
+};
+
+beforeAll(async () => {
+    keyServer = createServer(answerAsProvider).listen(0, '127.0.0.1');
+    await once(keyServer, 'listening');
+    server = await startServer({env: providerEnv('/auth/keys')});
+});
+
+afterAll(async () => {
+    await server.close();
+    keyServer.close().closeAllConnections();
+});
+
+const claimsOf = (base, claims) => ({...base, sub: randomUUID(), email: `${randomUUID()}@example.org`, exp: Math.floor(Date.now() / 1000) + 600, ...claims});
+const sign = (claims, {privateKey} = providerKey) => new SignJWT(claims).setProtectedHeader({alg: 'RS256', kid: 'one'}).sign(privateKey);
+const present = (provider, identityToken, body, {anonymous} = server) => anonymous.post('/auth/sign-in', {provider, identityToken, nonce: NONCE, ...body});
+const withGoogle = async (claims) => present('google', await sign(claimsOf(GOOGLE, claims)));
+const withApple = async (claims, body) => present('apple', await sign(claimsOf(APPLE, claims)), body);
+
+test('the health check names the providers and their client ids', async () => {
+    expect((await ok(server.anonymous.get('/health'))).signIn).toEqual({apple: true, google: {android: GOOGLE.aud}, mail: false});
+});
+
+test('an account is keyed on the subject, under either spelling of the issuer', async () => {
+    const {user} = await ok(withGoogle({sub: 'g-1', name: 'Greta'}));
+
+    expect(user).toMatchObject({displayName: 'Greta', authProviders: ['google'], emailConfirmed: true});
+    expect((await ok(withGoogle({sub: 'g-1', iss: 'accounts.google.com'}))).user).toEqual(user);
+    expect((await ok(withApple({sub: 'g-1'}))).user.id).not.toBe(user.id);
+});
+
+test("Apple's name comes once and is kept", async () => {
+    await ok(withApple({sub: 'a-1'}, {displayName: 'Anna'}));
+    expect((await ok(withApple({sub: 'a-1', email: undefined}))).user.displayName).toBe('Anna');
+});
+
+test.each([
+    ['another signature', async () => present('google', await sign(claimsOf(GOOGLE), strangerKey))],
+    ['no signature', () => present('google', new UnsecuredJWT(claimsOf(GOOGLE)).encode())],
+    ['no token at all', () => present('google', 'nonsense')],
+    ['another issuer', () => withGoogle({iss: APPLE.iss})],
+    ['another audience', () => withGoogle({aud: APPLE.aud})],
+    ['a past expiry', () => withGoogle({exp: Math.floor(Date.now() / 1000) - 120})],
+    ['no expiry', () => withGoogle({exp: undefined})],
+    ['another nonce', () => withGoogle({nonce: 'other'})],
+    ['no nonce', () => withGoogle({nonce: undefined})],
+    ["Apple's nonce unhashed", () => withApple({nonce: NONCE})],
+])('%s is refused', async (_name, signIn) => {
+    expect(await signIn()).toMatchObject({status: 401, body: {code: 'invalidIdentityToken'}});
+});
+
+test('accounts merge only where both sides have proved the address', async () => {
+    const unconfirmed = (await server.signUp()).user;
+    const confirmed = (await ok(withGoogle())).user;
+
+    expect((await withApple({email: unconfirmed.email})).body.code).toBe('addressInUse');
+    expect((await withApple({email: confirmed.email, email_verified: 'false'})).body.code).toBe('providerWithoutEmail');
+    expect((await ok(withApple({email: confirmed.email}))).user).toMatchObject({id: confirmed.id, authProviders: ['apple', 'google']});
+});
+
+test("deleting an account withdraws Apple's grant", async () => {
+    const {token} = await ok(withApple({}, {authorizationCode: 'one-time'}));
+
+    await ok(server.withToken(token).delete('/me'));
+
+    const [exchange, revocation] = calls.filter(({client_id}) => client_id === APPLE.aud);
+
+    expect(exchange).toMatchObject({path: '/auth/token', grant_type: 'authorization_code', code: 'one-time'});
+    expect(revocation).toMatchObject({path: '/auth/revoke', token: 'grant', token_type_hint: 'refresh_token'});
+    expect(await jwtVerify(revocation.client_secret, teamKey.publicKey)).toMatchObject({
+        protectedHeader: {alg: 'ES256', kid: 'KEY'},
+        payload: {iss: 'TEAM', sub: APPLE.aud, aud: APPLE.iss},
+    });
+});
+
+test("a key server that is down is not blamed on the user's token", async () => {
+    const cutOff = await startServer({env: providerEnv('/down')});
+    const answer = await present('google', await sign(claimsOf(GOOGLE)), {}, cutOff).finally(cutOff.close);
+
+    expect(answer).toMatchObject({status: 503, body: {code: 'providerUnreachable'}});
+});
