@@ -40,7 +40,7 @@ export const useLayerImport = (eventId, onPreview) => {
 
         change(file, {preview: result, problem, keepOwn: result?.hasOwnSettings});
         if (result) {
-            onPreview(result);
+            onPreview(result.features);
         }
     };
 
@@ -66,7 +66,12 @@ export const useLayerImport = (eventId, onPreview) => {
         }
     };
 
-    return {upload, busy, pick, confirm, retry: () => read(upload.file), cancel: () => setUpload(null), change: (changes) => change(upload.file, changes)};
+    const cancel = () => {
+        setUpload(null);
+        onPreview([]);
+    };
+
+    return {upload, busy, pick, confirm, retry: () => read(upload.file), cancel, change: (changes) => change(upload.file, changes)};
 };
 
 /** Gives the function that saves features as a GeoJSON file. It needs no connection. */

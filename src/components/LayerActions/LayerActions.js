@@ -1,12 +1,12 @@
 // The footers of the Layers screen, one for each thing that the game master can be doing.
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../../hooks/useTheme';
 import {Button} from '../Button/Button';
 import {SHAPE_ICONS} from '../FeatureRow/FeatureRow';
 import {IconAction} from '../IconAction/IconAction';
 
-const Bar = ({children}) => <View style={useTheme().sheet.inline}>{children}</View>;
+const Bar = ({children}) => <View style={useTheme().sheet.wrapping}>{children}</View>;
 
 export const DrawActions = ({onDraw}) => {
     const {t} = useTranslation('layers');
@@ -14,7 +14,15 @@ export const DrawActions = ({onDraw}) => {
     return (
         <Bar>
             {['point', 'line', 'area'].map((mode) => (
-                <Button key={mode} grow icon={SHAPE_ICONS[mode]} label={t(`shape.${mode}`)} aria-label={t(`draw.${mode}`)} onPress={() => onDraw(mode)} />
+                <Button
+                    key={mode}
+                    grow
+                    icon={SHAPE_ICONS[mode]}
+                    label={t(`shape.${mode}`)}
+                    aria-label={t(`draw.${mode}`)}
+                    onPress={() => onDraw(mode)}
+                    style={styles.tool}
+                />
             ))}
         </Bar>
     );
@@ -58,3 +66,7 @@ export const ImportActions = ({count, busy, onImport, onPick, onCancel}) => {
         </Bar>
     );
 };
+
+const styles = StyleSheet.create({
+    tool: {flexDirection: 'column', gap: 0, minWidth: '28%'},
+});

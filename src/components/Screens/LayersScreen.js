@@ -9,6 +9,7 @@ import {useEventMap} from '../../hooks/useEventMap';
 import {shapeOf, useFeatureList, useFeatureName} from '../../hooks/useFeatureList';
 import {useLayerExport, useLayerImport} from '../../hooks/useLayerFiles';
 import {useLeaveGuard} from '../../hooks/useLeaveGuard';
+import {useMapFocus} from '../../hooks/useMapFocus';
 import {useTheme} from '../../hooks/useTheme';
 import {useToast} from '../../hooks/useToast';
 import {useWrite} from '../../hooks/useWrite';
@@ -51,9 +52,9 @@ export const LayersScreen = ({route}) => {
     const [sketch, setSketch] = useState(null);
     const [saving, setSaving] = useState(false);
     const [dialog, setDialog] = useState(null);
-    const [fit, setFit] = useState('event');
+    const [focus, show] = useMapFocus('event');
     const shown = useFeatureList(features, factions, query);
-    const importer = useLayerImport(eventId, (preview) => setFit(boundsOfFeatures(preview.features) ?? fit));
+    const importer = useLayerImport(eventId, (previewed) => show(boundsOfFeatures(previewed) ?? 'event'));
     const exportFeatures = useLayerExport(event, factions);
 
     const {upload} = importer;
@@ -74,7 +75,7 @@ export const LayersScreen = ({route}) => {
         Keyboard.dismiss();
         setExpanded(false);
         setSelectedId(feature.id);
-        setFit(boundsOfFeatures([feature]));
+        show(boundsOfFeatures([feature]));
     };
 
     const reshape = () =>
@@ -161,7 +162,7 @@ export const LayersScreen = ({route}) => {
     const map = (
         <MapView
             eventId={eventId}
-            fit={fit}
+            {...focus}
             previewFeatures={upload ? upload.preview?.features : highlighted}
             hiddenFeatureId={sketch?.original?.id}
             drawing={sketch && {mode: sketch.mode, geometry: sketch.geometry}}

@@ -5,6 +5,7 @@ import {useDispatch, useSelector} from 'react-redux';
 import {boundsOfFeatures, boxGeometry} from '../../../rules/boxes';
 import {eventArea, includesRegion, regionBox, USUAL_ZOOMS} from '../../../rules/regions';
 import {LIMITS} from '../../../rules/terms';
+import {useMapFocus} from '../../hooks/useMapFocus';
 import {useRegionEstimate, useRegionProblem, useRegions} from '../../hooks/useRegions';
 import {useTheme} from '../../hooks/useTheme';
 import {useToast} from '../../hooks/useToast';
@@ -38,8 +39,7 @@ export const OfflineRegionsScreen = ({route}) => {
     const regions = stored ?? NO_REGIONS;
     const eventBox = useMemo(() => eventArea(features, missions), [features, missions]);
     const view = useRef(null);
-    const map = useRef(null);
-    const [fit, setFit] = useState(eventBox ?? 'event');
+    const [focus, show] = useMapFocus(eventBox ?? 'event');
     const [draft, setDraft] = useState(null);
     const [starting, setStarting] = useState(false);
     const [problem, setProblem] = useState(null);
@@ -63,10 +63,10 @@ export const OfflineRegionsScreen = ({route}) => {
 
         changeDraft({bbox});
         // The form opens with the first box, and takes half of the map's room.
-        setFit(draft?.bbox ? fit : bbox);
+        if (!draft?.bbox) {
+            show(bbox);
+        }
     };
-
-    const show = (bbox) => (bbox === fit ? map.current?.goHome() : setFit(bbox));
 
     const download = async (area) => {
         setStarting(true);
@@ -89,13 +89,12 @@ export const OfflineRegionsScreen = ({route}) => {
     };
 
     const draftFooter = draft && (
-        <View style={sheet.inline}>
+        <View style={sheet.wrapping}>
             {draft.bbox && <IconAction raised icon="restore" label={t('drawAgain')} onPress={() => changeDraft({bbox: null})} />}
             <Button grow variant="quiet" label={t('common:cancel')} onPress={() => changeDraft(null)} />
             {draft.bbox ? (
                 <Button
                     grow
-                    icon="download"
                     label={t('download')}
                     busy={starting}
                     disabled={estimate.sizeBytes === undefined || Boolean(estimate.problem)}
@@ -124,9 +123,8 @@ export const OfflineRegionsScreen = ({route}) => {
 
     const mapView = (
         <MapView
-            ref={map}
+            {...focus}
             eventId={eventId}
-            fit={fit}
             boxes={regions.map(({bbox}) => bbox)}
             drawing={draft && {mode: 'box', geometry: draft.bbox && boxGeometry(draft.bbox)}}
             onDrawingChange={(geometry, {finished}) => finished && setBox(boundsOfFeatures([{geometry}]))}
