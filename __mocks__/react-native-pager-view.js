@@ -1,12 +1,13 @@
-import React, {useImperativeHandle} from 'react';
+import {Component} from 'react';
 import {View} from 'react-native';
 
-const PagerView = ({ref, children, onPageSelected}) => {
-    const setPage = (position) => onPageSelected?.({nativeEvent: {position}});
+// A class, as in the library: Animated needs a component instance to attach its scroll event to.
+export default class PagerView extends Component {
+    setPage = (position) => this.props.onPageSelected?.({nativeEvent: {position}});
+    setPageWithoutAnimation = this.setPage;
+    setScrollEnabled = () => {};
 
-    useImperativeHandle(ref, () => ({setPage, setPageWithoutAnimation: setPage, setScrollEnabled: () => {}}));
-
-    return <View>{children}</View>;
-};
-
-export default PagerView;
+    render() {
+        return <View>{this.props.children}</View>;
+    }
+}

@@ -102,7 +102,6 @@ export const createFakeDevice = ({disk = createDisk(), now = Date.now, online = 
         files: filesOn(disk),
         keychain: {read: secrets.getItem, write: secrets.setItem, remove: secrets.removeItem},
         network: {
-            pointAt: () => {},
             setOnline: link.set,
             subscribe: (listener) => {
                 listener(link.current());

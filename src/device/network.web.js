@@ -1,6 +1,4 @@
 export const createNetwork = () => ({
-    // A browser reports its link by itself, and probes nothing.
-    pointAt: () => {},
     subscribe: (listener) => {
         const report = () => listener(navigator.onLine);
 

@@ -57,10 +57,9 @@ export const revokeRetiredTokens = () => (_dispatch, getState, services) =>
     outcomeOf(() => services.sessions.revokeRetired(getState().session.serverUrl), services);
 
 const joinServer = (serverUrl) => async (dispatch, _getState, services) => {
-    const {api, clock, connection, device, deviceStore, sessions} = services;
+    const {api, clock, connection, deviceStore, sessions} = services;
 
     api.use({serverUrl});
-    device.network.pointAt(serverUrl);
     connection.report(true);
     dispatch(serverChosen(serverUrl));
     clock.setOffset(Number(await deviceStore.read(clockKey(serverUrl)).catch(() => 0)) || 0);
