@@ -7,15 +7,24 @@ import {point} from './geojson.js';
 import {imageId} from './images.js';
 import {accuracyCircle} from './overlays.js';
 
-export const SINGLY_FROM_ZOOM = 16;
+export const SINGLY_FROM_ZOOM = 17;
 
 const WORLD = [-180, -90, 180, 90];
 const SMALLEST_CLUSTER = 4;
 // With few people there is room, so only those who would cover each other gather.
 const CROWD_SIZE = 150;
-const RADIUS_PX = {few: 22, crowd: 56};
+const RADIUS_PX = {few: 22, crowd: 50};
+const CLOSE_ZOOM = 16;
 const PLATE_HEIGHT_PX = 21;
-const COUNT_SIZE_PX = 12;
+const LEADER_BOX = [-8, -8, 8, 8];
+
+// Where a cluster may step to, nearest first.
+const SIDESTEPS = [
+    [0, 0],
+    ...[12, 24, 38].flatMap((pixels) =>
+        [2, 1, 3, 0, 4, 7, 5, 6].map((eighth) => [Math.cos, Math.sin].map((part) => Math.round(pixels * part((eighth * Math.PI) / 4)))),
+    ),
+];
 
 const standsOut = (person) => isStaff(person) || person.role === 'general';
 
@@ -30,13 +39,14 @@ const drawPerson = (person, scene, isSmallGame) => {
         callsign: person.callsign,
         named: isSmallGame || isSelected,
         stale: person.stale,
+        leader: standsOut(person),
         icon: imageId('person', ...look),
         ...(isSelected && {selected: imageId('selected', ...look)}),
     });
 };
 
 /** One plate for each faction in the group, stacked around its middle, so that no side hides another. */
-const drawCluster = ([lng, lat], members, scene) => {
+const drawCluster = ({at: [lng, lat], members}, scene, room) => {
     const sides = new Map();
 
     for (const person of members) {
@@ -49,10 +59,12 @@ const drawCluster = ([lng, lat], members, scene) => {
     const digits = Math.max(...ordered.map(({count}) => String(count).length));
     const columns = ordered.length > 2 ? 2 : 1;
     const rows = Math.ceil(ordered.length / columns);
+    const plateWidth = clusterWidth(digits) - 2;
+    const [halfWidth, halfHeight] = [(columns * plateWidth) / 2, (rows * PLATE_HEIGHT_PX) / 2];
+    const [x, y] = room.take([lng, lat], [-halfWidth, -halfHeight, halfWidth, halfHeight], SIDESTEPS);
 
     return ordered.map((side, index) => {
         const color = side.stale ? STALE_COLOR : colorOfPerson(side, scene);
-        const offset = [((index % columns) - (columns - 1) / 2) * (clusterWidth(digits) - 2), (Math.floor(index / columns) - (rows - 1) / 2) * PLATE_HEIGHT_PX];
 
         return point(
             {lat, lng},
@@ -61,14 +73,16 @@ const drawCluster = ([lng, lat], members, scene) => {
                 factionId: side.factionId,
                 icon: imageId('cluster', color, digits),
                 ink: inkOn(color),
-                offset,
-                textOffset: offset.map((pixels) => pixels / COUNT_SIZE_PX),
+                shiftX: x - halfWidth + ((index % columns) + 0.5) * plateWidth,
+                shiftY: y - halfHeight + (Math.floor(index / columns) + 0.5) * PLATE_HEIGHT_PX,
             },
         );
     });
 };
 
-const gather = (people, zoom, radius) => {
+const gather = (people, exactZoom, radiusPx) => {
+    const zoom = Math.floor(exactZoom);
+    const radius = radiusPx / 2 ** (exactZoom - zoom);
     const index = new Supercluster({minZoom: zoom, maxZoom: zoom, radius, minPoints: SMALLEST_CLUSTER}).load(people.map((person) => point(person, {person})));
     const found = index.getClusters(WORLD, zoom);
 
@@ -80,22 +94,24 @@ const gather = (people, zoom, radius) => {
     };
 };
 
-/** The people as markers and clusters at a whole zoom level. Generals, staff and the selected person never join a cluster. */
-export const drawCrowd = (everyone, scene, zoom) => {
+/** The people as markers and clusters at a zoom. Generals, staff and the selected person never join a cluster. */
+export const drawCrowd = (everyone, scene, zoom, room) => {
     const isSmallGame = everyone.length < CROWD_SIZE;
     const isApart = (person) => zoom >= SINGLY_FROM_ZOOM || standsOut(person) || person.membershipId === scene.selectedId;
     const {singles, groups} = gather(
         everyone.filter((person) => !isApart(person)),
         zoom,
-        isSmallGame ? RADIUS_PX.few : RADIUS_PX.crowd,
+        isSmallGame || zoom >= CLOSE_ZOOM ? RADIUS_PX.few : RADIUS_PX.crowd,
     );
     const selected = everyone.find(({membershipId}) => membershipId === scene.selectedId);
+
+    everyone.filter(standsOut).forEach(({lat, lng}) => room.take([lng, lat], LEADER_BOX));
 
     return [
         ...(selected ? accuracyCircle(selected, colorOfPerson(selected, scene)) : []),
         ...[...singles, ...everyone.filter(isApart)]
             .sort((one, other) => importanceOf(one) - importanceOf(other))
             .map((person) => drawPerson(person, scene, isSmallGame)),
-        ...groups.flatMap(({at, members}) => drawCluster(at, members, scene)),
+        ...groups.sort((one, other) => other.members.length - one.members.length).flatMap((group) => drawCluster(group, scene, room)),
     ];
 };

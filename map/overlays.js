@@ -1,11 +1,14 @@
 // What the app's scene looks like as GeoJSON, one function for each source of the style.
 import {contrast} from '../rules/color.js';
 import {boundsOf, positionsOf} from '../rules/geo.js';
+import {objectiveWidth} from '../rules/map/symbols.js';
 import {boxGeometry, circle, feature, point} from './geojson.js';
 import {imageId} from './images.js';
 
 const TINTS = {terrain: 0.16, field: 0, hq: 0.2};
 const READABLE_CONTRAST = 4.5;
+const TAG_STEP_PX = 24;
+const FLAG_BOX = [-2, -26, 18, 0];
 
 const middleOf = (geometry) => {
     const [west, south, east, north] = boundsOf(positionsOf(geometry));
@@ -41,11 +44,28 @@ export const drawZones = ({boxes, previewFeatures}, palette) => [
     ...previewFeatures.map(({geometry}) => feature(geometry, {color: palette.draft, tint: 0.18, width: 2.5, icon: imageId('spot', palette.draft)})),
 ];
 
-export const drawObjectives = ({objectives}, palette) =>
-    objectives.flatMap(({id, label, number, status, radiusM, color = palette.draft, ...place}) => [
-        ...(radiusM > 0 ? [circle(place, radiusM, {color, tint: 0.16, width: 1.8})] : []),
-        point(place, {id, label: label ?? '', icon: imageId('objective', color, number ?? null, status ?? null)}),
-    ]);
+/** Tags that would cover each other are stacked. `size` is their scale at this zoom. */
+export const drawObjectives = ({objectives}, palette, room, size) => {
+    const stack = [0, 1, 2].map((level) => [0, -level * TAG_STEP_PX * size]);
+
+    return objectives.flatMap(({id, label, number = null, status = null, radiusM, color = palette.draft, lat, lng}) => {
+        const half = objectiveWidth({number, status}) / 2;
+        const [, lift] = room.take(
+            [lng, lat],
+            [-half, -30, half, -10].map((pixels) => pixels * size),
+            stack,
+        );
+
+        return [
+            ...(radiusM > 0 ? [circle({lat, lng}, radiusM, {color, tint: 0.16, width: 1.8})] : []),
+            point({lat, lng}, {id, label: label ?? '', icon: imageId('objective', color, number, status), shiftX: 0, shiftY: lift / size}),
+        ];
+    });
+};
+
+/** Keeps clusters off the flags among the drawn layer features. */
+export const makeRoomForFlags = (features, room) =>
+    features.filter(({properties}) => properties.layer === 'hq' && properties.icon).forEach(({geometry}) => room.take(positionsOf(geometry)[0], FLAG_BOX));
 
 export const accuracyCircle = (fix, color) => (fix.accuracyM > 0 ? [circle(fix, fix.accuracyM, {accuracyM: fix.accuracyM, color, tint: 0.14, width: 1})] : []);
 

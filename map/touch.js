@@ -25,10 +25,10 @@ export const watchTaps = (map, scene, send) =>
             return;
         }
 
-        const [cluster] = under(map, point, ['objectives'], 0).length > 0 ? [] : under(map, point, ['clusters'], 2);
+        const [cluster] = under(map, point, ['objectives', 'leaders'], 0).length > 0 ? [] : under(map, point, ['clusters'], 2);
 
         if (cluster) {
-            map.easeTo({center: cluster.geometry.coordinates, zoom: Math.min(SINGLY_FROM_ZOOM + 0.5, Math.floor(map.getZoom()) + 2), duration: 350});
+            map.easeTo({center: cluster.geometry.coordinates, zoom: Math.min(SINGLY_FROM_ZOOM, map.getZoom() + 2), duration: 350});
         } else {
             send('press', {
                 place: placeOf(lngLat),

@@ -2,13 +2,12 @@ import {Map as MapLibre} from 'maplibre-gl';
 import {MAP_PALETTES} from '../rules/map/palette.js';
 import {BASE_SOURCE} from './baseTiles.js';
 import {createCamera, fitOptions, homeOf} from './camera.js';
-import {SINGLY_FROM_ZOOM, drawCrowd} from './crowd.js';
+import {SINGLY_FROM_ZOOM} from './crowd.js';
 import {createDrawing} from './drawing.js';
 import {createFurniture} from './furniture.js';
-import {collection} from './geojson.js';
 import {createGrid} from './grid.js';
 import {paintImagesOnDemand} from './images.js';
-import {drawFeatures, drawMe, drawObjectives, drawZones} from './overlays.js';
+import {createOverlays} from './sources.js';
 import {buildStyle} from './style/index.js';
 import {watchObjectiveDrags, watchTaps} from './touch.js';
 
@@ -45,19 +44,9 @@ export const createView = ({scene, people: firstPeople, camera: restored}, send)
     Object.entries(palette).forEach(([name, color]) => document.body.style.setProperty(`--${name}`, color));
 
     const map = openMap(scene, people, restored);
-    const crowdZoom = () => Math.min(SINGLY_FROM_ZOOM, Math.floor(map.getZoom()));
-    let drawnZoom = null;
-
-    const drawPeople = () => {
-        drawnZoom = crowdZoom();
-
-        return drawCrowd([...people.values()], scene, drawnZoom);
-    };
-
-    const painters = {features: drawFeatures, zones: drawZones, objectives: drawObjectives, me: drawMe, people: drawPeople, grid: () => []};
-    const dataOf = (source) => collection(painters[source](scene, palette));
-    const redraw = (source) => map.getSource(source)?.setData(dataOf(source));
-    const style = buildStyle({palette, base: BASE_SOURCE, dataOf});
+    const overlays = createOverlays(map, scene, people, palette);
+    const {redraw} = overlays;
+    const style = buildStyle({palette, base: BASE_SOURCE, dataOf: overlays.dataOf});
 
     paintImagesOnDemand(map, palette);
     map.setStyle(style, {validate: false});
@@ -84,11 +73,11 @@ export const createView = ({scene, people: firstPeople, camera: restored}, send)
 
     // What to do when one of these parts of the scene changes.
     const reactions = [
-        [['features', 'layers', 'factionColors'], () => redraw('features')],
+        [['features', 'layers', 'factionColors'], () => redraw('features', 'objectives', 'people')],
         [['boxes', 'previewFeatures'], () => redraw('zones')],
-        [['objectives'], () => redraw('objectives')],
+        [['objectives'], () => redraw('objectives', 'people')],
         [['me'], () => redraw('me')],
-        [['factionColors', 'orgaColor', 'selectedId'], () => redraw('people')],
+        [['orgaColor', 'selectedId'], () => redraw('people')],
         [['layers'], showLayers],
         [['coverage', 'texts', 'coveredHeight'], furniture.refresh],
         [['drawing'], () => drawing.set(scene.drawing)],
@@ -109,7 +98,7 @@ export const createView = ({scene, people: firstPeople, camera: restored}, send)
         drawing.set(scene.drawing);
         watchTaps(map, scene, send);
         watchObjectiveDrags(map, scene, {onMove: moveObjective, onDrop: (id, place) => send('objectiveMoved', {id, ...place})});
-        map.on('zoom', () => crowdZoom() !== drawnZoom && redraw('people'));
+        overlays.followZoom();
     });
 
     furniture.refresh();
@@ -129,7 +118,7 @@ export const createView = ({scene, people: firstPeople, camera: restored}, send)
         },
         reloadTiles: () => map.refreshTiles('base'),
         goHome: () => camera.goHome(true),
-        show: (place) => camera.show(place, SINGLY_FROM_ZOOM + 0.5),
+        show: (place) => camera.show(place, SINGLY_FROM_ZOOM),
     };
 
     return {map, ready, commands};

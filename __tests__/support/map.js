@@ -60,7 +60,7 @@ export const waitForDrawn = (page, layers, test = (features) => features.length 
 /** Waits until every tile in view has been answered and the camera is still. Use it before asserting that something is not drawn. */
 export const settled = (page) =>
     until(
-        () => inMap(page, (map) => map.loaded() && map.areTilesLoaded() && !map.isMoving()),
+        () => inMap(page, (map) => map.triggerRepaint() || map.once('render').then(() => map.isSourceLoaded('base') && !map.isMoving())),
         () => 'The map never settled',
     );
 

@@ -9,6 +9,13 @@ const IS_FIELD = ['==', ['get', 'layer'], 'field'];
 const HAS_OUTLINE = ['!', isShape('Point')];
 const IS_CLUSTER = ['has', 'count'];
 const CALLSIGNS_FROM_ZOOM = 15;
+const COUNT_SIZE = 12;
+const PERSON_SIZE = byZoom(12, 0.65, 14, 0.8, 16, 0.95, 18, 1.15);
+
+/** The scale of objectives' tags, which grow from zoom 13 to 15. */
+export const tagSizeAt = (zoom) => Math.min(1, Math.max(0.76, 0.76 + (zoom - 13) * 0.12));
+
+const shift = (unit) => ['semiliteral', ['shiftX', 'shiftY'].map((axis) => ['/', ['get', axis], unit])];
 
 const from = (source) => (id, type, rest) => ({id, type, source, ...rest});
 const [features, grid, zones, objectives, me, people] = OVERLAY_SOURCES.map(from);
@@ -28,11 +35,10 @@ export const areaLayers = (palette) => [
     }),
     outline(features, 'feature-lines', all(HAS_OUTLINE, ['!', IS_FIELD]), {'line-width': byZoom(12, 1.2, 16, LINE_LOOKS.terrain.width)}),
     grid('grid', 'line', {paint: {'line-color': palette.grid, 'line-opacity': 0.6, 'line-width': ['case', ['get', 'major'], 1.5, 0.7]}}),
-    ...[zones, objectives, me, people].flatMap((layer) => {
-        const {source} = layer();
-
-        return [tint(layer, `${source}-areas`), outline(layer, `${source}-outlines`, HAS_OUTLINE, {'line-width': ['get', 'width']})];
-    }),
+    ...['zones', 'objectives', 'me', 'people'].flatMap((source) => [
+        tint(from(source), `${source}-areas`),
+        outline(from(source), `${source}-outlines`, HAS_OUTLINE, {'line-width': ['get', 'width']}),
+    ]),
 ];
 
 const markers = (layer, id, filter, layout, paint = {}) =>
@@ -72,20 +78,26 @@ export const markerLayers = (palette) => [
     markers(features, 'feature-points', all(['has', 'icon'], ['!=', ['get', 'layer'], 'hq']), {'icon-allow-overlap': false}),
     markers(zones, 'preview-points', true),
     markers(me, 'me', true),
-    markers(people, 'people', ['!', IS_CLUSTER], {'icon-size': byZoom(12, 0.6, 14, 0.75, 16, 1, 18, 1.15), 'symbol-z-order': 'source'}),
+    markers(people, 'people', ['!', IS_CLUSTER], {'icon-size': PERSON_SIZE, 'symbol-z-order': 'source'}),
     markers(
         people,
         'clusters',
         IS_CLUSTER,
         {
-            'icon-offset': ['array', 'number', 2, ['get', 'offset']],
-            ...text(['get', 'count'], 12, 'bold'),
-            'text-offset': ['array', 'number', 2, ['get', 'textOffset']],
+            'icon-offset': shift(1),
+            ...text(['get', 'count'], COUNT_SIZE, 'bold'),
+            'text-offset': shift(COUNT_SIZE),
             'text-allow-overlap': true,
         },
         {'text-color': ['get', 'ink']},
     ),
     markers(features, 'headquarters', all(['has', 'icon'], ['==', ['get', 'layer'], 'hq']), {'icon-offset': [8, -13]}),
-    markers(objectives, 'objectives', true, {'icon-size': byZoom(12, 0.7, 15, 1), 'icon-anchor': 'bottom'}),
+    markers(objectives, 'objectives', true, {
+        'icon-size': byZoom(13, tagSizeAt(13), 15, tagSizeAt(15)),
+        'icon-anchor': 'bottom',
+        'icon-offset': shift(1),
+        'symbol-z-order': 'source',
+    }),
+    markers(people, 'leaders', ['==', ['get', 'leader'], true], {'icon-size': PERSON_SIZE, 'symbol-z-order': 'source'}),
     markers(people, 'selection', ['has', 'selected'], {'icon-image': ['get', 'selected'], 'icon-size': 1.2}),
 ];

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import {drawCrowd} from '../../../map/crowd.js';
+import {createRoom} from '../../../map/room.js';
 import {offsetM} from '../../../rules/geo.js';
 import {STALE_COLOR} from '../../../rules/map/symbols.js';
 
@@ -19,11 +20,13 @@ const anyone = fc.record({
     factionId: fc.constantFrom('red', 'blue', 'green'),
 });
 
-const draw = (people, zoom) => drawCrowd(people, SCENE, zoom).map(({properties}) => properties);
+const roomAt = (zoom) => createRoom(([lng, lat]) => ({x: lng * 2 ** zoom * 1.42, y: -lat * 2 ** zoom * 2.09}));
+
+const draw = (people, zoom, room = roomAt(zoom)) => drawCrowd(people, SCENE, zoom, room).map(({properties}) => properties);
 
 test('at every zoom each person is counted once, for their own side, and leaders and the selected stand alone', () => {
     fc.assert(
-        fc.property(fc.array(anyone, {maxLength: 400, size: 'max'}), fc.integer({min: 0, max: 16}), (looks, zoom) => {
+        fc.property(fc.array(anyone, {maxLength: 400, size: 'max'}), fc.integer({min: 0, max: 17}), (looks, zoom) => {
             const people = looks.map(person);
             const markers = draw(people, zoom);
             const alone = new Set(markers.map(({id}) => id));
@@ -53,5 +56,15 @@ test('sides at one spot get plates that do not cover each other, and a side that
         ['green', '1', '#388e3c'],
         ['red', '3', '#d32f2f'],
     ]);
-    expect(new Set(plates.map(({offset}) => offset.join())).size).toBe(3);
+    expect(new Set(plates.map(({shiftX, shiftY}) => `${shiftX} ${shiftY}`)).size).toBe(3);
+});
+
+test('a cluster steps out from under an objective', () => {
+    const squad = [1, 2, 3, 4].map((index) => person({}, index));
+    const room = roomAt(14);
+
+    room.take([9, 47], [-28, -30, 28, 0]);
+
+    expect(draw(squad, 14)).toMatchObject([{count: '4', shiftX: 0, shiftY: 0}]);
+    expect(draw(squad, 14, room)).toMatchObject([{count: '4', shiftX: 0, shiftY: 12}]);
 });

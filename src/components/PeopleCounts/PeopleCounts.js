@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useFormat} from '../../hooks/useFormat';
 import {useThemedSheet} from '../../hooks/useThemedSheet';
 import {RADIUS, TOUCH} from '../../Styles';
 import {Icon} from '../Icon/Icon';
@@ -10,8 +11,9 @@ import {Text} from '../Text/Text';
 /** How many people are live, stale and hidden. It opens the search, and shows when a filter keeps people off the map. */
 export const PeopleCounts = ({counts, filtered, onPress, onClearFilter}) => {
     const {t} = useTranslation('map');
+    const format = useFormat();
     const styles = useThemedSheet(describeStyles);
-    const worded = (freshness) => t(`people.${freshness}`, {count: counts[freshness]});
+    const worded = (freshness) => t(`people.${freshness}`, {number: format.number(counts[freshness])});
     const aged = ['stale', 'hidden'].filter((freshness) => counts[freshness] > 0).map(worded);
     const headline = counts.live + aged.length > 0 || filtered ? worded('live') : t('people.nobody');
     const detail = [...(filtered ? [t('people.filtered')] : []), ...aged].join(' · ');
