@@ -1,0 +1,180 @@
+import {randomUUID} from 'node:crypto';
+import pg from 'pg';
+import {ok} from '../support/client.js';
+import {appear, fixAt, listen, until} from '../support/live.js';
+import {startPostgres} from '../support/postgres.js';
+import {startServerProcess} from '../support/processes.js';
+import {seedEvent} from '../support/seed.js';
+
+const SLOW_TEST_MS = 180000;
+let postgres;
+let first;
+let second;
+let seed;
+let eventId;
+
+beforeAll(async () => {
+    postgres = await startPostgres();
+    // Together, so that both find an empty database.
+    [first, second] = await Promise.all([1, 2].map(() => startServerProcess({env: {DATABASE_URL: postgres.url}})));
+}, SLOW_TEST_MS);
+beforeEach(async () => {
+    [first, second].forEach((node) => node.hangUp());
+    seed = await seedEvent(first);
+    eventId = seed.event.id;
+});
+afterAll(async () => {
+    await Promise.all([first?.close(), second?.close()]);
+    await postgres?.close();
+});
+
+const onSecond = (client) => ({...second.withToken(client.token), membership: client.membership});
+const share = (client, on) => ok(client.put(`/events/${eventId}/sharing`, {on}));
+const namesHeard = ({log}) => log.map(({name}) => name);
+
+const inDatabase = async (statement, values) => {
+    const client = new pg.Client({connectionString: postgres.url});
+
+    await client.connect();
+
+    return (await client.query(statement, values).finally(() => client.end())).rows;
+};
+
+describe('two nodes on one PostgreSQL', () => {
+    it('pass statuses both ways, to the right side only', async () => {
+        const [near, far, blue] = await Promise.all([seed.helper, onSecond(seed.redGeneral), onSecond(seed.blueGeneral)].map((each) => listen(each, eventId)));
+        const {id: missionId} = await seed.addMission({status: 'offered'});
+
+        await until(() => far.heard('mission:status').some(({status}) => status === 'offered'));
+        expect(await far.socket.emitWithAck('mission:respond', {missionId, to: 'accepted'})).toMatchObject({ok: true});
+        await until(() => near.heard('mission:status').at(-1).status === 'accepted');
+        await blue.drain();
+
+        expect(blue.heard('mission:status')).toEqual([]);
+    });
+
+    it('pass positions both ways, and a clear before its request returns', async () => {
+        const [near, far] = await Promise.all([listen(seed.helper, eventId), listen(onSecond(seed.redGeneral), eventId)]);
+
+        await Promise.all([appear(seed.redPlayer, eventId, {lat: 1}), appear(onSecond(seed.blueGeneral), eventId, {lat: 2})]);
+        await until(() => far.person(seed.redPlayer)?.lat === 1 && near.person(seed.blueGeneral)?.lat === 2);
+        await share(seed.redPlayer, false);
+        await far.drain();
+
+        expect([...far.map.people]).toEqual([]);
+        expect((await onSecond(seed.redPlayer).put(`/events/${eventId}/position`, fixAt())).status).toBe(409);
+    });
+
+    it('never bring back a position that one took while the other cleared it', async () => {
+        const [near, far] = await Promise.all([listen(seed.helper, eventId), listen(onSecond(seed.helper), eventId)]);
+
+        for (let round = 0; round < 15; round++) {
+            await share(seed.redPlayer, true);
+            await Promise.all([onSecond(seed.redPlayer).put(`/events/${eventId}/position`, fixAt()), share(seed.redPlayer, false)]);
+        }
+        await share(seed.redPlayer, true);
+        await appear(onSecond(seed.blueGeneral), eventId);
+
+        const stored = await until(async () => {
+            const rows = await inDatabase('select "membershipId" from positions where "eventId" = $1', [eventId]);
+
+            return rows.length > 0 && near.person(seed.blueGeneral) && far.person(seed.blueGeneral) && rows;
+        });
+
+        expect([stored, near.map.people.size, far.map.people.size]).toEqual([[{membershipId: seed.blueGeneral.membership.id}], 1, 1]);
+    });
+
+    it('send nothing more to a member who was removed or signed out on the other', async () => {
+        const [removed, signedOut, witness] = await Promise.all([seed.helper, seed.redGeneral, seed.gameMaster].map((each) => listen(onSecond(each), eventId)));
+
+        await ok(seed.gameMaster.delete(`/members/${seed.helper.membership.id}`));
+        await ok(seed.redGeneral.post('/auth/sign-out'));
+        await Promise.all([seed.addMission({status: 'offered'}), appear(onSecond(seed.redPlayer), eventId)]);
+        await until(() => witness.person(seed.redPlayer) && witness.heard('mission:status').length === 2);
+        await removed.drain();
+
+        expect(namesHeard(removed)).toEqual(['position:snapshot', 'position:synced', 'event:remove']);
+        expect(namesHeard(signedOut)).toEqual(['position:snapshot', 'position:synced', 'session:revoked']);
+    });
+
+    it('pass a change that is too large for one notification', async () => {
+        await inDatabase(
+            `with added as (insert into users (id, email, "displayName", "shortCode", "createdAt") select gen_random_uuid(), gen_random_uuid(), 'x', 'x', 'x' from generate_series(1, 400) returning id)
+             insert into memberships (id, "eventId", "userId", callsign, role, rank, "specialRole", "createdAt") select id, $1, id, 'x', 'orga', 'unit', 'none', 'x' from added`,
+            [eventId],
+        );
+
+        const far = await listen(onSecond(seed.helper));
+
+        await ok(seed.gameMaster.delete(`/events/${eventId}`));
+        await far.drain();
+
+        expect(namesHeard(far)).toEqual(['event:remove']);
+    });
+
+    it(
+        'lose no acknowledged write when one is killed',
+        async () => {
+            const far = await listen(onSecond(seed.helper), eventId);
+            const acknowledged = [];
+
+            const writeUntilRefused = async () => {
+                for (;;) {
+                    acknowledged.push((await ok(seed.gameMaster.post(`/events/${eventId}/missions`, seed.missionFields({id: randomUUID()})))).id);
+                }
+            };
+            const writers = Promise.allSettled([1, 2, 3, 4].map(writeUntilRefused));
+
+            await until(() => acknowledged.length >= 30);
+            await first.stop('SIGKILL');
+            await writers;
+
+            const missions = await ok(onSecond(seed.gameMaster).get(`/events/${eventId}/missions`));
+
+            // The survivor cannot know what the other committed last, so its sockets refetch.
+            await until(() => far.heard('event:stale').length > 0);
+            await first.start();
+            expect(missions.map(({id}) => id)).toEqual(expect.arrayContaining(acknowledged));
+
+            await appear(seed.redPlayer, eventId);
+            await until(() => far.person(seed.redPlayer));
+        },
+        SLOW_TEST_MS,
+    );
+
+    it.each(['fast', 'immediate'])(
+        'recover from a database restart (%s), and obey what they missed',
+        async (mode) => {
+            await appear(seed.redPlayer, eventId, {lat: 1});
+
+            const sender = await listen(seed.redPlayer);
+            const [near, far, removed] = await Promise.all(
+                [seed.redGeneral, onSecond(seed.redGeneral), onSecond(seed.helper)].map((each) => listen(each, eventId)),
+            );
+            const report = (lat) => sender.socket.emitWithAck('position:update', {eventId, ...fixAt({lat})});
+
+            await postgres.stop(mode);
+            expect((await seed.gameMaster.get(`/events/${eventId}`)).status).toBeGreaterThanOrEqual(500);
+            expect(await report(2)).toEqual({ok: true});
+            await postgres.start();
+            // At once, while the other node is most likely not listening yet.
+            await until(async () => (await seed.gameMaster.delete(`/members/${seed.helper.membership.id}`)).status === 204);
+            await report(3);
+            await until(() => [near, far].every((viewer) => viewer.person(seed.redPlayer)?.lat === 3 && viewer.heard('event:stale').length > 0));
+            await seed.addMission({status: 'offered'});
+            await until(() => far.heard('mission:status').length > 0);
+            await removed.drain();
+
+            expect(removed.heard('event:remove')).toHaveLength(1);
+            expect(removed.heard('mission:status')).toEqual([]);
+            expect(removed.person(seed.redPlayer)?.lat).not.toBe(3);
+        },
+        SLOW_TEST_MS,
+    );
+
+    it('shut down cleanly', async () => {
+        await Promise.all([listen(seed.helper, eventId), appear(seed.helper, eventId)]);
+
+        expect(await Promise.all([first.stop(), second.stop()])).toEqual([0, 0]);
+    });
+});

@@ -1,0 +1,142 @@
+import {randomUUID} from 'node:crypto';
+import {unpackBatch} from '../../../rules/positionBatch.js';
+import {savePositions} from '../../../server/database/positions.js';
+import {deleteRows, findRow, findRows, insertRows} from '../../../server/database/queries.js';
+import {reportPosition} from '../../../server/services/positions.js';
+import {appear, fixAt, listen, until} from '../../support/live.js';
+import {ok, seedEvent, startServer} from '../../support/server.js';
+
+const CROWD = 1500;
+let server;
+let seed;
+let eventId;
+
+beforeAll(async () => {
+    server = await startServer();
+});
+beforeEach(async () => {
+    server.hangUp();
+    seed = await seedEvent(server);
+    eventId = seed.event.id;
+});
+afterAll(() => server.close());
+
+/** Fills the red side with players who share, and gives the function that moves them all to a latitude. */
+const addCrowd = async () => {
+    const {createdAt} = await findRow(server.context.db, 'events', {id: eventId});
+    const player = {eventId, role: 'player', factionId: seed.red.id, rank: 'unit', specialRole: 'none', sharingSince: 1, createdAt};
+    const rows = Array.from({length: CROWD}, (_, index) => ({...player, id: randomUUID(), callsign: `Player ${index}`}));
+
+    await insertRows(server.context.db, 'memberships', rows);
+
+    const moveTo = async (lat) => {
+        for (const {id} of rows) {
+            await reportPosition(server.context, {membershipId: id}, eventId, fixAt({lat}));
+        }
+    };
+
+    await server.context.positions.list(eventId);
+    await moveTo(1);
+
+    return moveTo;
+};
+
+const showsAllAt = ({map}, lat) => map.people.size === CROWD && [...map.people.values()].every((person) => person.lat === lat);
+const webSocketOf = ({socket}) => socket.io.engine.transport.ws;
+
+describe('a slow viewer', () => {
+    it('has little queued ahead of a mission event, delays no one, and then gets only the newest positions', async () => {
+        const moveTo = await addCrowd();
+        const [slow, quick] = await Promise.all([listen(seed.helper, eventId), listen(seed.redGeneral, eventId)]);
+
+        await until(() => showsAllAt(slow, 1) && showsAllAt(quick, 1));
+        webSocketOf(slow).pause();
+        slow.log.length = 0;
+        for (const lat of [2, 3, 4, 5, 6]) {
+            await moveTo(lat);
+            await until(() => showsAllAt(quick, lat));
+        }
+        await seed.addMission();
+        webSocketOf(slow).resume();
+        await until(() => showsAllAt(slow, 6));
+
+        const ahead = slow.log.slice(
+            0,
+            slow.log.findIndex(({name}) => name === 'mission:status'),
+        );
+
+        expect(ahead.map(({payload}) => payload).join('').length).toBeLessThan(30000);
+        expect(slow.heard('position:update').flatMap(unpackBatch).length).toBeLessThan(CROWD * 4);
+    });
+
+    it('never gets a position that was cleared while it waited', async () => {
+        await addCrowd();
+        await appear(seed.redPlayer, eventId);
+
+        const slow = await listen(seed.helper);
+        const witness = await listen(seed.helper, eventId, {positions: false});
+
+        webSocketOf(slow).pause();
+        slow.socket.emit('event:watch', {eventId, positions: true});
+        await witness.drain();
+        await ok(seed.redPlayer.put(`/events/${eventId}/sharing`, {on: false}));
+        webSocketOf(slow).resume();
+        await until(() => slow.map.synced);
+
+        expect(showsAllAt(slow, 1)).toBe(true);
+    });
+});
+
+describe('a crowd', () => {
+    it('leaves the map in one message when the event ends', async () => {
+        await addCrowd();
+
+        const viewer = await listen(seed.redGeneral, eventId);
+
+        await until(() => viewer.map.synced);
+        await ok(seed.gameMaster.patch(`/events/${eventId}`, {state: 'ended'}));
+        await viewer.drain();
+
+        expect([viewer.map.people.size, viewer.map.synced, viewer.heard('position:clear')]).toEqual([0, true, []]);
+    });
+
+    it('is saved whole on shutdown', async () => {
+        await (
+            await addCrowd()
+        )(2);
+        await server.restart();
+
+        expect((await findRows(server.context.db, 'positions', {eventId})).map(({lat}) => lat)).toEqual(Array(CROWD).fill(2));
+    });
+});
+
+describe('a change that no one announced', () => {
+    it('cannot be undone by a save that was already under way', async () => {
+        const membershipId = seed.redPlayer.membership.id;
+
+        await ok(seed.redPlayer.put(`/events/${eventId}/sharing`, {on: true}));
+
+        const {sharingSince} = await findRow(server.context.db, 'memberships', {id: membershipId});
+        const late = [{membershipId, sharingSince, fix: {...fixAt(), recordedAt: Date.now()}}];
+
+        for (const on of [false, true]) {
+            await ok(seed.redPlayer.put(`/events/${eventId}/sharing`, {on}));
+            await savePositions(server.context, eventId, late);
+            expect(await findRows(server.context.db, 'positions', {eventId})).toEqual([]);
+        }
+    });
+
+    it('is found after a failed delivery, and everyone left is told to refetch', async () => {
+        const [removed, signedOut, staying] = await Promise.all([seed.helper, seed.blueGeneral, seed.redGeneral].map((client) => listen(client, eventId)));
+
+        await deleteRows(server.context.db, 'memberships', {id: seed.helper.membership.id});
+        await deleteRows(server.context.db, 'sessions', {userId: seed.blueGeneral.user.id});
+        await server.context.changes.publish({type: 'undeliverable', eventId});
+        await appear(seed.redPlayer, eventId);
+        await until(() => staying.person(seed.redPlayer) && !signedOut.socket.connected);
+        await removed.drain();
+
+        expect(staying.heard('event:stale')).toEqual([{eventId}]);
+        expect([removed.heard('event:remove'), removed.heard('position:update')]).toEqual([[{eventId}], []]);
+    });
+});
