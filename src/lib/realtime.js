@@ -139,10 +139,17 @@ export const createRealtime = ({openSocket = openSocketIo, translator}) => {
         );
     };
 
+    // The server ends the watch of someone who is removed, and they may be added again.
+    on('event:remove', ({eventId}) => {
+        joinedEventId = joinedEventId === eventId ? null : joinedEventId;
+    });
+    on('event:update', ({eventId}) => eventId === watchedEventId && eventId !== joinedEventId && sendWatch());
+
     return {
         on,
         ask,
         isConnected,
+        isWatching: (eventId) => eventId === joinedEventId,
 
         /** Whether it was sent. Socket.IO would replay what is emitted offline, long after it stopped being true. */
         emit(name, payload) {

@@ -14,9 +14,14 @@ export const retryReads = () => (dispatch, getState, services) => {
     const {connection, device, realtime, retryDelayMs} = services;
     let rounds = 0;
 
+    const isUnwatched = (key) => key !== EVENT_LIST && realtime.isConnected() && !realtime.isWatching(key);
+
+    const refetch = (key) => (isUnwatched(key) ? realtime.watch(key) : dispatch(key === EVENT_LIST ? refreshEvents() : catchUp(key)));
+
     const staleKeys = () => {
         const {loads, records} = getState();
-        const isStale = (key) => mayPass(loads.byKey[key]?.problem) || !records.fetchedAt[key] || !realtime.isConnected() || !connection.isOnline();
+        const isStale = (key) =>
+            isUnwatched(key) || mayPass(loads.byKey[key]?.problem) || !records.fetchedAt[key] || !realtime.isConnected() || !connection.isOnline();
 
         return [EVENT_LIST, ...(records.events[loads.openEventId] ? [loads.openEventId] : [])].filter(isStale);
     };
@@ -26,7 +31,7 @@ export const retryReads = () => (dispatch, getState, services) => {
 
         rounds = keys.length > 0 ? Math.min(rounds + 1, MOST_DOUBLINGS) : 0;
         timer = setTimeout(retry, retryDelayMs(rounds + 1));
-        keys.filter((key) => !getState().loads.byKey[key]?.loading).forEach((key) => dispatch(key === EVENT_LIST ? refreshEvents() : catchUp(key)));
+        keys.filter((key) => !getState().loads.byKey[key]?.loading).forEach(refetch);
     };
     let timer = setTimeout(retry, retryDelayMs(1));
 

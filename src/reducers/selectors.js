@@ -60,25 +60,25 @@ const tableSelector = (collection) =>
         (table, writes) => overlay(table, writes),
     );
 
-const listSelector = (selectTable, keyOf) =>
-    createSelector([selectTable], (table) =>
-        Object.values(table)
-            .map((record) => ({record, key: keyOf(record)}))
-            .sort(ascending(({key}) => key))
-            .map(({record}) => record),
-    );
+const listSelector = (selectTable, order) => createSelector([selectTable], (table) => (order ? Object.values(table).sort(order) : Object.values(table)));
 
 const selectMissionTable = tableSelector('missions');
 
-export const selectMissions = listSelector(selectMissionTable, ({number}) => number);
+export const selectMissions = listSelector(
+    selectMissionTable,
+    ascending(({number}) => number),
+);
 
 export const selectMission = (state, eventId, missionId) => selectMissionTable(state, eventId)[missionId];
 
-export const selectFactions = listSelector(tableSelector('factions'), ({name}) => name.toLowerCase());
+export const selectFactions = listSelector(
+    tableSelector('factions'),
+    ascending(({name}) => name.toLowerCase()),
+);
 
-export const selectMembers = listSelector(tableSelector('members'), ({callsign}) => callsign.toLowerCase());
+export const selectMembers = listSelector(tableSelector('members'));
 
-export const selectLayerFeatures = createSelector([tableSelector('layerFeatures')], (table) => Object.values(table));
+export const selectLayerFeatures = listSelector(tableSelector('layerFeatures'));
 
 /** From what the server has confirmed: a waiting change of points is not a score yet. */
 export const selectScores = createSelector(

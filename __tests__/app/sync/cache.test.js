@@ -121,6 +121,19 @@ describe.each([
     });
 });
 
+test('someone who is removed and added again gets live changes again', async () => {
+    const {eventId, gameMaster, helper, addMission, phoneOf} = await newScene();
+    const phone = await phoneOf(helper);
+
+    await ok(gameMaster.delete(`/members/${helper.membership.id}`));
+    await eventually(() => expect(phone.select(selectEvents)).toEqual([]));
+    await ok(gameMaster.post(`/events/${eventId}/members`, {email: helper.user.email, role: 'orga'}));
+    await eventually(() => expect(phone.select(selectFactions, eventId)).toHaveLength(2));
+    await addMission({title: 'Live again'});
+
+    await eventually(() => expect(titlesOn(phone, eventId)).toEqual(['Live again']));
+});
+
 describe('with the in-memory stand-in for the socket', () => {
     const prepare = async () => {
         const {eventId, gameMaster, addMission, phoneOf, shown} = await newScene();
