@@ -83,7 +83,17 @@ test.each([
         await tap(page, /^Iron Fern/);
         await waitForDrawn(page, ['objectives']);
         await look('map');
-MAPSTEPS
+        await visit('find-people', new RegExp(`^${t('map:people.find')}`), dialog);
+
+        for (const [name, entry] of [
+            ['offline-regions', 'map:download'],
+            ['layers', 'map:editLayers'],
+        ]) {
+            await tap(page, t('map:options'));
+            await visit(name, new RegExp(`^${t(entry)}`));
+        }
+
+        await visit('map-options', t('map:options'), dialog);
         await visit('event-menu', t('events:menu.title'), dialog);
         await fromMenu('event-form', 'edit');
         await fromMenu('settings', 'settings', {then: () => visit('delete-account', t('account:delete.title'))});
@@ -97,7 +107,9 @@ MAPSTEPS
         await tap(page, t('events:home.missions'), 'tab');
         await page.getByText('Raid the enemy depot').waitFor();
         await look('missions');
-MISSIONSTEPS
+        await visit('mission-detail', /Silence the relay masts/, {then: () => visit('qr-issue', t('missions:detail.issueQr'))});
+        await visit('mission-form', t('missions:list.new'));
+        await visit('mission-import', t('missions:sheet.title'));
         await tap(page, t('events:home.verification'), 'tab');
         await page.getByText('Mast Bravo').waitFor();
         await look('verification');
