@@ -109,5 +109,5 @@ export const sheetProblems = refusals({
         de: ({row, column, message, count}) =>
             `Nichts wurde importiert. ${row ? `Zeile ${row}${column ? `, Spalte ${column}` : ''}: ` : ''}${message}${count > 1 ? ` Insgesamt gibt es ${count} Probleme.` : ''}`,
     },
-    moreProblems: {en: ({count}) => `${count} more problems are not listed.`, de: ({count}) => `${count} weitere Probleme sind nicht aufgeführt.`},
+    moreProblems: {en: () => 'There are more problems. Correct these first.', de: () => 'Es gibt weitere Probleme. Korrigiere zuerst diese.'},
 });

@@ -39,6 +39,9 @@ export const readText = (cell) => {
     return text.startsWith("'") && NOT_KEPT_AS_TEXT.test(text) ? text.slice(1) : text;
 };
 
+/** A title or label that was wrapped inside its cell is still one line. */
+export const readLine = (cell) => readText(cell).replace(/[\n\t]+/g, ' ');
+
 /** The decimal mark of a sheet's coordinates, if they all have the same. It settles what "1.500" means. */
 export const decimalMarkOf = (cells) => {
     const marks = new Set(cells.map((cell) => (typeof cell === 'string' ? /^\D?\d+([.,])\d+$/.exec(cell.trim())?.[1] : undefined)).filter(Boolean));

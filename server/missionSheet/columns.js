@@ -26,7 +26,7 @@ const simplify = (heading) =>
 const COLUMN_BY_HEADING = new Map(Object.entries(HEADINGS).flatMap(([column, {en, de, also}]) => [en, de, ...also].map((name) => [simplify(name), column])));
 
 const LONGEST_HEADING = 60;
-const ROWS_ABOVE_HEADER = 100;
+export const ROWS_ABOVE_HEADER = 100;
 const COLUMNS_OF_A_HEADER = 3;
 
 const columnOf = (cell) => (typeof cell === 'string' && cell.length <= LONGEST_HEADING ? COLUMN_BY_HEADING.get(simplify(cell)) : undefined);

@@ -1,15 +1,15 @@
 import {sheetProblems} from '../../rules/problems/missionSheet.js';
 import {LIMITS} from '../../rules/terms.js';
-import {isEmpty, protectText, readText} from './cells.js';
+import {isEmpty, protectText, readLine, readText} from './cells.js';
 import {MISSION_COLUMNS} from './columns.js';
 import {FIELDS, readRows} from './rows.js';
 
-const LISTED_PROBLEMS = 500;
+const LISTED_PROBLEMS = 200;
 
 // About 10 cm. Spreadsheets round coordinates when they save them.
 const SAME_DEGREES = 1e-6;
 
-const sameValue = (one, other) => one === other || (typeof one === 'string' && readText(protectText(one)) === other);
+const sameValue = (one, other) => one === other || (typeof one === 'string' && [readText, readLine].some((read) => read(protectText(one)) === other));
 
 const sameObjective = (stored, read) =>
     ['label', 'radiusM', 'requiresCheck'].every((field) => sameValue(stored[field], read[field])) &&
@@ -35,23 +35,32 @@ const chooseTable = (tables, wanted, report) => {
     return tables.find(({name}) => name === wanted);
 };
 
-const listProblems = (found) => [
-    ...found.sort((one, other) => one.row - other.row).slice(0, LISTED_PROBLEMS),
-    ...(found.length > LISTED_PROBLEMS ? [{row: null, column: null, problem: sheetProblems.moreProblems({count: found.length - LISTED_PROBLEMS})}] : []),
-];
+const collectProblems = () => {
+    const found = [];
+    const isFull = () => found.length > LISTED_PROBLEMS;
+
+    return {
+        isFull,
+        report: (row, column, problem) => found.push({row, column, problem}),
+        list: () => [
+            ...found.sort((one, other) => one.row - other.row).slice(0, LISTED_PROBLEMS),
+            ...(isFull() ? [{row: null, column: null, problem: sheetProblems.moreProblems()}] : []),
+        ],
+    };
+};
 
 /**
  * What importing would do to an event's missions. Each of `entries` is `{effect: 'created' | 'updated' | 'unchanged', mission, stored?}`,
  * and each of `problems` is `{row, column, problem}`.
  */
 export const planImport = (tables, {sheet, factions, missions}) => {
-    const found = [];
-    const report = (row, column, problem) => found.push({row, column, problem});
+    const problems = collectProblems();
+    const {report} = problems;
     const table = chooseTable(tables, sheet, report);
     const storedByNumber = new Map(missions.map((mission) => [mission.number, mission]));
     let total = missions.length;
 
-    const entries = (table ? readRows(table, factions, report) : []).map(({row, mission: read}) => {
+    const entries = (table ? readRows(table, factions, problems) : []).map(({row, mission: read}) => {
         const stored = storedByNumber.get(read.number);
         // A sheet without a column leaves that part of a mission as it is.
         const mission = {...read, briefing: read.briefing ?? stored?.briefing ?? '', objectives: read.objectives ?? stored?.objectives ?? []};
@@ -75,7 +84,7 @@ export const planImport = (tables, {sheet, factions, missions}) => {
 
     return {
         entries,
-        problems: listProblems(found),
+        problems: problems.list(),
         sheets: tables.map(({name}) => name).filter((name) => name !== null),
         ignoredColumns: table ? table.rows[table.header.index].filter((cell, position) => !table.header.columns[position] && !isEmpty(cell)).map(String) : [],
     };

@@ -4,16 +4,16 @@ import {sheetProblems} from '../../rules/problems/missionSheet.js';
 import {NewMission, Objective} from '../../rules/schemas/missions.js';
 import {LIMITS} from '../../rules/terms.js';
 import {validate} from '../../rules/validation.js';
-import {decimalMarkOf, isEmpty, readDegrees, readFaction, readMetres, readText, readWholeNumber, readYesOrNo, refuseFaultyCell} from './cells.js';
+import {decimalMarkOf, isEmpty, readDegrees, readFaction, readLine, readMetres, readText, readWholeNumber, readYesOrNo, refuseFaultyCell} from './cells.js';
 import {COLUMNS, isHeader, MISSION_COLUMNS, OBJECTIVE_COLUMNS} from './columns.js';
 
 export const FIELDS = {
     number: {field: 'number', read: readWholeNumber, required: true},
-    title: {field: 'title', read: readText, required: true},
+    title: {field: 'title', read: readLine, required: true},
     faction: {field: 'factionId', read: readFaction, required: true},
     points: {field: 'points', read: readWholeNumber, required: true},
     briefing: {field: 'briefing', read: readText},
-    objective: {field: 'label', read: readText, required: true},
+    objective: {field: 'label', read: readLine, required: true},
     lat: {field: 'lat', read: readDegrees, required: true},
     lng: {field: 'lng', read: readDegrees, required: true},
     radius: {field: 'radiusM', read: readMetres},
@@ -47,10 +47,10 @@ const checkHeader = ({index, columns}, report) => {
 };
 
 /** `{row, cells: {column: cell}}` for each row that holds something, less empty cells. */
-const dataRows = ({name, rows, header}, report) => {
+const dataRows = ({name, rows, header}, {report, isFull}) => {
     const found = [];
 
-    for (let index = header.index + 1; index < rows.length; index++) {
+    for (let index = header.index + 1; index < rows.length && !isFull(); index++) {
         const line = rows[index];
         const filled = header.columns.map((column, position) => [column, line[position]]).filter(([column, cell]) => column && !isEmpty(cell));
 
@@ -65,7 +65,8 @@ const dataRows = ({name, rows, header}, report) => {
 };
 
 /** `[{row, mission}]`, where a mission has only the fields that the table has columns for. */
-export const readRows = (table, factions, report) => {
+export const readRows = (table, factions, problems) => {
+    const {report, isFull} = problems;
     const {header, brokenRow} = table;
 
     if (brokenRow) {
@@ -75,7 +76,7 @@ export const readRows = (table, factions, report) => {
         return [];
     }
 
-    const rows = dataRows(table, report);
+    const rows = dataRows(table, problems);
     const sheet = {factions, decimalMark: decimalMarkOf(rows.flatMap(({cells}) => [cells.lat, cells.lng]))};
     const drafts = new Map();
     let draft = null;
@@ -112,6 +113,10 @@ export const readRows = (table, factions, report) => {
     };
 
     for (const {row, cells} of rows) {
+        // One mission over the limit is enough to refuse the sheet.
+        if (isFull() || drafts.size > LIMITS.missions) {
+            break;
+        }
         // Merged cells are saved as one value and then blanks, so a row with only an objective belongs to the mission above.
         if (draft === null || MISSION_COLUMNS.some((column) => column in cells)) {
             const number = readCell(row, 'number', cells.number);

@@ -5,13 +5,14 @@ import {fileProblems} from '../../rules/problems/missionSheet.js';
 import {decodeText} from '../files/text.js';
 import {isZip, unzipBounded} from '../files/unzip.js';
 import {UNCOMPUTED_FORMULA} from './cells.js';
-import {findHeader} from './columns.js';
+import {findHeader, ROWS_ABOVE_HEADER} from './columns.js';
 
 const OLD_WORKBOOK_SIGNATURE = 'd0cf11e0';
 const SEPARATORS = [',', ';', '\t', '|'];
 const SEPARATOR_LINE = /^"?sep=(.)"?[,;\t]*\n/i;
-const MAX_CELLS = 5000000;
-const MAX_ROWS = 1048576;
+const MAX_CELLS = 10000000;
+// A spreadsheet has 1,048,576 rows, and may save them all.
+const MAX_LINES = 1100000;
 
 const readText = (bytes, encoding) => {
     try {
@@ -27,30 +28,35 @@ const readCsv = (bytes, encoding) => {
     const text = whole.replace(SEPARATOR_LINE, '');
     const parse = (delimiter, preview) => Papa.parse(text, {delimiter, newline: '\n', preview});
     // A title or decimal commas mislead a count of separators. The right one is the one that reveals the header.
-    const separator = SEPARATOR_LINE.exec(whole)?.[1] ?? SEPARATORS.find((candidate) => findHeader(parse(candidate, 100).data));
+    const separator = SEPARATOR_LINE.exec(whole)?.[1] ?? SEPARATORS.find((candidate) => findHeader(parse(candidate, ROWS_ABOVE_HEADER).data));
 
     if (!separator) {
         throw fileProblems.noHeader();
     }
 
-    const {data, errors} = parse(separator, MAX_ROWS);
+    const {data, errors} = parse(separator, MAX_LINES);
+
+    if (data.length >= MAX_LINES) {
+        throw fileProblems.sheetTooLarge();
+    }
 
     return {name: null, rows: data, brokenRow: errors.length > 0 ? errors[0].row + 1 : null};
 };
 
 const columnNumber = (letters) => [...letters].reduce((number, letter) => number * 26 + parseInt(letter, 36) - 9, 0);
 
-// The reader fills the whole rectangle, so one stray value in a far corner would exhaust the memory.
-const guardExtent = (xml) => {
-    let [rows, columns] = [0, 0];
+// Formatting alone makes Excel and LibreOffice write cells and rows, down to the last one.
+const dropEmptyCells = (xml) => xml.replace(/<c\s[^<>]*\/>/g, '').replace(/<row\s[^<>]*(\/>|><\/row>)/g, '');
 
-    for (const [, letters, row] of xml.matchAll(/\sr\s*=\s*["']([A-Z]*)(\d+)["'][^<>/]*(\/?)>/gi)) {
+const extentOf = (xml) => {
+    let [rows, columns] = [0, 1];
+
+    for (const [, letters, row] of xml.matchAll(/\sr\s*=\s*["']([A-Z]*)(\d+)["']/gi)) {
         rows = Math.max(rows, Number(row));
         columns = Math.max(columns, columnNumber(letters));
     }
-    if (rows * Math.max(columns, 1) > MAX_CELLS) {
-        throw fileProblems.sheetTooLarge();
-    }
+
+    return rows * columns;
 };
 
 // The reader gives an empty cell for a formula that failed or was never computed. As text, both can be reported.
@@ -61,23 +67,21 @@ const revealFormulaFaults = (xml) =>
             emptyValue && attributes.includes('t="str"') ? cell : `<c ${attributes.replace(/\bt="\w+"/, '')} t="str"><v>${UNCOMPUTED_FORMULA}</v></c>`,
         );
 
-const preparePart = ([path, bytes]) => {
-    const xml = strFromU8(bytes);
-
-    if (!xml.includes('sheetData')) {
-        return [path, bytes];
-    }
-    guardExtent(xml);
-
-    return [path, strToU8(revealFormulaFaults(xml))];
-};
-
 const readXlsx = async (bytes) => {
     // The reader unpacks without a limit, so it gets only what has passed ours.
-    const parts = [...(await unzipBounded(bytes, {wanted: (path) => /\.(xml|rels)$/.test(path)}))].map(preparePart);
+    const unpacked = await unzipBounded(bytes, {wanted: (path) => /\.(xml|rels)$/.test(path)});
+    const parts = [...unpacked].map(([path, part]) => ({path, xml: revealFormulaFaults(dropEmptyCells(strFromU8(part)))}));
+    const sheetCount = parts.reduce((count, {xml}) => count + (xml.match(/[<:]sheet\s/g)?.length ?? 0), 0);
+
+    // It also fills each sheet's whole rectangle, so one stray value in a far corner would exhaust the memory.
+    if (parts.some(({xml}) => xml.includes('sheetData') && extentOf(xml) * sheetCount > MAX_CELLS)) {
+        throw fileProblems.sheetTooLarge();
+    }
 
     try {
-        return (await readWorkbook(zipSync(Object.fromEntries(parts), {level: 0}))).map(({sheet, data}) => ({name: sheet, rows: data}));
+        const workbook = zipSync(Object.fromEntries(parts.map(({path, xml}) => [path, strToU8(xml)])), {level: 0});
+
+        return (await readWorkbook(workbook)).map(({sheet, data}) => ({name: sheet, rows: data}));
     } catch {
         throw fileProblems.notAWorkbook();
     }

@@ -1,0 +1,307 @@
+import {readFileSync} from 'node:fs';
+import {strFromU8, strToU8, unzipSync, zipSync} from 'fflate';
+import {encode} from 'iconv-lite';
+import {LIMITS} from '../../rules/terms.js';
+import {listen} from '../support/live.js';
+import {ok} from '../support/client.js';
+import {seedEvent} from '../support/seed.js';
+import {startServer} from '../support/server.js';
+
+// Both workbooks were saved by LibreOffice Calc.
+const fixture = (name) => readFileSync(new URL(`fixtures/${name}`, import.meta.url));
+
+const HEADER = 'number,title,faction,points,briefing,objective,lat,lng,radius,check';
+
+const CLEAN = `${HEADER}
+1001,Brücke halten,Red,1500,"Take both ends, then hold.
+Say ""Jäger"" on the radio.",North end,46.49871,-27.50123,25,yes
+1001,,,,,South end,46.49812,-27.50098,40,no
+1002,Scout the mill,Red,50,,,,,,
+2001,Raid the depot,Blue,200,Get in; get out.,Depot,46.50234,-27.49312,30,yes
+`;
+
+const GERMAN_EXCEL = `Drehbuch, Samstag, 3. Mai;;;;;;;;;
+;;;;;;;;;
+NUMMER;Titel;Fraktion;Punkte;Briefing;Ziel;Breite;Länge;Radius (m);Prüfung
+1001;Brücke halten;red;1.500;"Take both ends, then hold.
+Say ""Jäger"" on the radio.";North end;46,49871;-27,50123;25 m;WAHR
+;;;;;;;;;
+1002;Scout the mill;Red;50,00;;;;;25;FALSCH
+2001;Raid the depot; Blue ;200;"Get in; get out.";Depot;46,50234;-27,49312;30;ja
+1001;Brücke halten;Red;1500;;South end;46,49812;-27,50098;40;
+`.replace(/\n/g, '\r\n');
+
+let server;
+let game;
+
+beforeAll(async () => {
+    server = await startServer();
+});
+
+afterAll(() => server.close());
+
+const send = (content, query = '', {client = game.gameMaster, headers} = {}) => {
+    const form = new FormData();
+
+    form.append('file', new Blob([content]), 'script');
+
+    return client.post(`/events/${game.event.id}/missions/import${query}`, form, headers);
+};
+
+const preview = (content, query = '') => ok(send(content, `?preview=true${query}`));
+const stored = () => ok(game.gameMaster.get(`/events/${game.event.id}/missions`));
+const download = (name, language = 'en') => ok(game.gameMaster.get(`/events/${game.event.id}/missions/${name}.csv`, undefined, {'accept-language': language}));
+const placesOf = ({problems}) => problems.map(({row, column, code}) => [row, column, code]);
+
+const editSheet = (name, edit) => {
+    const parts = unzipSync(fixture(name));
+    const path = 'xl/worksheets/sheet2.xml';
+
+    return zipSync({...parts, [path]: strToU8(edit(strFromU8(parts[path])))});
+};
+
+describe('a preview', () => {
+    beforeAll(async () => {
+        game = await seedEvent(server);
+    });
+
+    const expected = () => [
+        {
+            number: 1001,
+            title: 'Brücke halten',
+            factionId: game.red.id,
+            points: 1500,
+            briefing: 'Take both ends, then hold.\nSay "Jäger" on the radio.',
+            objectives: [
+                {label: 'North end', lat: 46.49871, lng: -27.50123, radiusM: 25, requiresCheck: true},
+                {label: 'South end', lat: 46.49812, lng: -27.50098, radiusM: 40, requiresCheck: false},
+            ],
+        },
+        {number: 1002, title: 'Scout the mill', factionId: game.red.id, points: 50, briefing: '', objectives: []},
+        {
+            number: 2001,
+            title: 'Raid the depot',
+            factionId: game.blue.id,
+            points: 200,
+            briefing: 'Get in; get out.',
+            objectives: [{label: 'Depot', lat: 46.50234, lng: -27.49312, radiusM: 30, requiresCheck: true}],
+        },
+    ];
+
+    test.each([
+        ['a clean file', CLEAN],
+        ['German Excel: a title, empty rows, semicolons and decimal commas', `\ufeff${GERMAN_EXCEL}`],
+        ['a sep= line', `sep=;\r\n${GERMAN_EXCEL}`],
+        ['Windows-1252, when told so', encode(GERMAN_EXCEL, 'windows-1252'), '&encoding=windows-1252'],
+        ['tab-separated UTF-16, when told so', encode(GERMAN_EXCEL.replace(/;(?! get)/g, '\t'), 'utf-16'), '&encoding=utf-16'],
+        ['a workbook with a notes sheet, a title, merged cells and formulas', fixture('organiser.xlsx')],
+        [
+            'a workbook formatted down to its last row',
+            editSheet('organiser.xlsx', (xml) => xml.replace('</sheetData>', '<row r="1048576"><c r="XFD1048576" s="0"/></row></sheetData>')),
+        ],
+    ])('reads %s', async (_name, content, query = '') => {
+        expect(await preview(content, query)).toMatchObject({missions: expected(), problems: [], created: [1001, 1002, 2001]});
+        expect(await stored()).toEqual([]);
+    });
+
+    test('names every problem by row and column', async () => {
+        const answer = await preview(`Script
+${HEADER}
+1001,,Green,12.5,,,,,,
+1002,Mill,Red,10001,,Mill,4.253.591,200,0,maybe
+
+1002,Other title,,,,,46.5,,,
+one,Tower,Red,1,,,,,,
+1003,Split,Red,5,,Hut,46,5,-27,5,25,yes
+1004,Formula,Red,5,#REF!,,,,,`);
+
+        expect(placesOf(answer)).toEqual([
+            [3, 'faction', 'unknownFaction'],
+            [3, 'points', 'notWholeNumber'],
+            [3, 'title', 'invalidCell'],
+            [4, 'points', 'invalidCell'],
+            [4, 'lat', 'lostDecimalMark'],
+            [4, 'lng', 'invalidCell'],
+            [4, 'radius', 'invalidCell'],
+            [4, 'check', 'notYesOrNo'],
+            [6, 'title', 'contradictsRow'],
+            [6, 'objective', 'invalidCell'],
+            [6, 'lng', 'invalidCell'],
+            [7, 'number', 'notWholeNumber'],
+            [8, null, 'extraCells'],
+            [9, 'briefing', 'formulaError'],
+        ]);
+        expect(answer.problems[0].message).toMatch(/no faction "Green"\. It has .*"Red"/);
+        expect(answer.problems[3].message).toBe('The value must be at most 10000.');
+    });
+
+    test.each([
+        ['a number that can be read in two ways', 'number,title,faction,points\n1,A,Red,1.500', [2, 'points', 'ambiguousNumber']],
+        ['a missing column', 'number,title,faction\n1,A,Red', [1, 'points', 'missingColumn']],
+        ['a column named twice', 'number,title,Titel,faction,points\n1,A,B,Red,1', [1, 'title', 'repeatedColumn']],
+        ['a header alone', HEADER, [1, null, 'noMissions']],
+        ['an open quotation mark', `${HEADER}\n1,A,Red,1\n2,"B,Red,1\n3,C,Red,1`, [3, null, 'brokenQuotes']],
+        ['too many objectives', `${HEADER}\n${'1,A,Red,1,,Hut,1,1\n'.repeat(51)}`, [52, 'objective', 'tooManyObjectives']],
+        ['too many missions', [HEADER, ...Array.from({length: 2500}, (_, index) => `${index},A,Red,1`)].join('\n'), [2002, 'number', 'tooManyMissions']],
+        ['a formula that was never computed', editSheet('organiser.xlsx', (xml) => xml.replace(/<v>1500<\/v>/, '')), [4, 'points', 'formulaNotComputed']],
+    ])('reports %s', async (_name, content, place) => {
+        expect(placesOf(await preview(content))).toEqual([place]);
+    });
+
+    test('asks which sheet when several hold missions', async () => {
+        const workbook = fixture('two-days.xlsx');
+
+        expect(await preview(workbook)).toMatchObject({sheets: ['Samstag', 'Sonntag'], problems: [{code: 'severalSheets'}]});
+        expect(await preview(workbook, '&sheet=Samstag')).toMatchObject({missions: [{number: 1001, title: 'Eins'}], problems: []});
+        expect(placesOf(await preview(workbook, '&sheet=Sonntag'))).toEqual([[2, 'radius', 'formulaError']]);
+        expect(placesOf(await preview(workbook, '&sheet=Montag'))).toEqual([[null, null, 'noSuchSheet']]);
+    });
+
+    test('names the columns that it leaves out', async () => {
+        expect((await preview('number,title,faction,points,Brifing\n1,A,Red,1,Go')).ignoredColumns).toEqual(['Brifing']);
+    });
+
+    test('stops listing a flood of problems', async () => {
+        const {problems} = await preview(`${HEADER}\n${'x,A,Red,1\n'.repeat(50000)}`);
+
+        expect(problems).toHaveLength(201);
+        expect(problems.at(-1).code).toBe('moreProblems');
+    });
+
+    test.each([
+        ['an empty file', () => '', 400, 'noHeader'],
+        ['text that is not UTF-8', () => encode(GERMAN_EXCEL, 'windows-1252'), 400, 'sheetEncoding'],
+        ['an old .xls workbook', () => Buffer.from('d0cf11e0a1b11ae1', 'hex'), 400, 'oldWorkbook'],
+        ['an .ods file', () => zipSync({'content.xml': strToU8('<document/>')}), 400, 'notAWorkbook'],
+        ['a workbook that breaks off', () => fixture('organiser.xlsx').subarray(0, 3000), 400, 'brokenZip'],
+        [
+            'a value in the far corner of a sheet',
+            () => editSheet('organiser.xlsx', (xml) => xml.replace('</sheetData>', '<row r="900000"><c r="XFD900000"><v>1</v></c></row></sheetData>')),
+            400,
+            'sheetTooLarge',
+        ],
+        ['a file over 10 MB', () => Buffer.alloc(LIMITS.importBytes + 1, 'a'), 413, 'fileTooLarge'],
+        ['a workbook over 50 MB unpacked', () => zipSync({'xl/workbook.xml': new Uint8Array(LIMITS.unpackedBytes + 1)}, {level: 1}), 413, 'unpacksTooLarge'],
+    ])('refuses %s', async (_name, content, status, code) => {
+        expect(await send(content(), '?preview=true')).toMatchObject({status, body: {code}});
+    });
+
+    test('refuses a request with no file', async () => {
+        expect(await game.gameMaster.post(`/events/${game.event.id}/missions/import`, {})).toMatchObject({status: 400, body: {code: 'noFile'}});
+    });
+
+    test('is for game masters, as are the downloads', async () => {
+        for (const [client, status] of [
+            [game.helper, 403],
+            [game.redGeneral, 403],
+            [await server.signUp(), 404],
+        ]) {
+            expect((await send(CLEAN, '?preview=true', {client})).status).toBe(status);
+            expect((await client.get(`/events/${game.event.id}/missions/export.csv`)).status).toBe(status);
+        }
+    });
+});
+
+describe('importing and exporting', () => {
+    beforeEach(async () => {
+        game = await seedEvent(server);
+    });
+
+    test('one problem keeps every row out', async () => {
+        const {status, body} = await send(`${CLEAN}2002,Late,Green,1`, '', {headers: {'accept-language': 'de'}});
+
+        expect(status).toBe(400);
+        expect(body).toMatchObject({code: 'sheetHasProblems', missions: [], problems: [{row: 6, column: 'faction'}]});
+        expect(body.message).toContain('Zeile 6, Spalte Fraktion');
+        expect(await stored()).toEqual([]);
+    });
+
+    test('an edited sheet updates planned missions by number, and keeps what it has no column for', async () => {
+        const first = await ok(send(CLEAN));
+
+        expect(first.missions).toEqual(await stored());
+        expect(await ok(send('number,title,faction,points\n1001,Renamed,Blue,5\n1002,Scout the mill,Red,50\n1003,New,Red,1'))).toMatchObject({
+            created: [1003],
+            updated: [1001],
+            unchanged: [1002],
+        });
+
+        const {id, briefing, objectives} = first.missions[0];
+
+        expect(await stored()).toMatchObject([
+            {id, title: 'Renamed', factionId: game.blue.id, points: 5, briefing, objectives, revision: 2},
+            {number: 1002, revision: 1},
+            {number: 1003, status: 'planned'},
+            {number: 2001},
+        ]);
+    });
+
+    test('an offered mission may stay in the sheet, but not change there', async () => {
+        await game.addMission({status: 'offered', points: 100});
+
+        const exported = await download('export');
+
+        expect(await ok(send(exported))).toMatchObject({unchanged: [1001]});
+        expect(placesOf(await preview(exported.replace(',100,', ',200,')))).toEqual([[2, 'points', 'noLongerPlanned']]);
+    });
+
+    test('staff hear of an import, and generals do not', async () => {
+        const [helper, general] = await Promise.all([game.helper, game.redGeneral].map((client) => listen(client, game.event.id)));
+
+        await ok(send(CLEAN));
+        await Promise.all([helper.drain(), general.drain()]);
+
+        expect(helper.heard('event:stale')).toHaveLength(1);
+        expect(general.heard('event:stale')).toEqual([]);
+    });
+
+    test('an ended event exports and does not import', async () => {
+        await ok(game.gameMaster.patch(`/events/${game.event.id}`, {state: 'ended'}));
+
+        expect((await send(CLEAN)).body.code).toBe('eventEnded');
+        expect((await send(CLEAN, '?preview=true')).body.code).toBe('eventEnded');
+        expect(await download('export')).toBe(`\ufeff${HEADER}\r\n`);
+    });
+
+    test.each(['en', 'de'])('an export in "%s" runs no formula, and imports again to the same missions', async (language) => {
+        const texts = ['=1+1', '+49 170', '- first\n- second', '@all', "'=kept", "'tis", '007', '1/2', '#REF!', 'a;=b,"c"', 'Łoś 🙂'];
+        const fields = texts.map((text, index) => ({
+            number: index,
+            title: text.replace('\n', ' '),
+            factionId: game.red.id,
+            points: 1000,
+            briefing: text,
+            objectives: [{label: text.replace('\n', ' '), lat: -33.1234567, lng: -0.0000001, radiusM: 1500, requiresCheck: index % 2 === 0}],
+        }));
+        const created = [];
+
+        for (const mission of fields) {
+            created.push(await ok(game.gameMaster.post(`/events/${game.event.id}/missions`, mission)));
+        }
+
+        const exported = await download('export', language);
+
+        expect(exported).toContain(language === 'de' ? "\r\n0;'=1+1;Red;1000;'=1+1;'=1+1;-33,1234567;" : "\r\n0,'=1+1,Red,1000,'=1+1,'=1+1,-33.1234567,");
+        expect(exported).toContain("'007");
+        await Promise.all(created.map(({id}) => ok(game.gameMaster.delete(`/missions/${id}`))));
+        await ok(send(exported));
+        expect(await stored()).toMatchObject(fields);
+    });
+
+    test.each(['en', 'de'])('the template in "%s" imports as it is, beside what exists', async (language) => {
+        await game.addMission();
+
+        expect(await ok(send(await download('template', language)))).toMatchObject({updated: [], missions: [{objectives: [{}, {}]}]});
+        expect(await stored()).toHaveLength(2);
+    });
+
+    test('the results give each status in words, and the points that count', async () => {
+        await game.addMission({status: 'verified', title: '=SUM(A1)'});
+        await game.addMission({status: 'declined'});
+
+        expect((await download('results')).split('\r\n').slice(1, 3)).toEqual([
+            expect.stringMatching(/^1001,'=SUM\(A1\),Red,Verified,100,100,1,1,\d{4}-\d\d-\d\dT[\d:]{8}Z,,$/),
+            expect.stringMatching(/^1002,Hold the bridge,Red,Declined,100,0,0,0,.*,Too far,$/),
+        ]);
+    });
+});
