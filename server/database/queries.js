@@ -1,5 +1,5 @@
 // Both engines limit the parameters of one statement.
-const ROWS_PER_INSERT = 500;
+const VALUES_PER_INSERT = 24000;
 
 const matching = (query, where) => query.where((eb) => eb.and(where));
 
@@ -16,10 +16,12 @@ export const updateRows = (db, table, where, values) => matching(db.updateTable(
 export const deleteRows = (db, table, where) => matching(db.deleteFrom(table), where).execute();
 
 export const insertRows = async (db, table, rows) => {
-    for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
+    const rowsPerInsert = Math.floor(VALUES_PER_INSERT / new Set(rows.flatMap(Object.keys)).size);
+
+    for (let start = 0; start < rows.length; start += rowsPerInsert) {
         await db
             .insertInto(table)
-            .values(rows.slice(start, start + ROWS_PER_INSERT))
+            .values(rows.slice(start, start + rowsPerInsert))
             .execute();
     }
 };

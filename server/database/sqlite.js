@@ -32,7 +32,13 @@ class Dialect extends SqliteDialect {
 
 export const sqliteDialect = (dataDir) => {
     const database = openFile(dataDir, sqliteFile(dataDir));
-    const statements = new LRUCache({max: 300, memoMethod: (text) => database.prepare(text)});
+    // The size keeps bulk inserts out, which are large and seldom the same twice.
+    const statements = new LRUCache({
+        max: 300,
+        maxEntrySize: 2000,
+        sizeCalculation: (_statement, text) => text.length,
+        memoMethod: (text) => database.prepare(text),
+    });
 
     database.pragma('journal_mode = WAL');
     database.pragma('synchronous = FULL');
