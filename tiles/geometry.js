@@ -125,7 +125,7 @@ export const clipRing = (ring, box) => {
     const clipped = covers(box, boxOf(ring))
         ? ring
         : EDGES.reduce((rest, edge) => {
-              const path = keepInside(rest, box, edge).flat();
+              const path = [].concat(...keepInside(rest, box, edge));
 
               return isRing(path) ? path : path.concat(path.slice(0, 2));
           }, ring);

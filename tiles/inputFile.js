@@ -38,7 +38,7 @@ const download = async (url, path, {signal, stage}) => {
         }
         await pipeline(response.body ?? [], counting(Number(response.headers.get('content-length')), stage('Downloading')), createWriteStream(path));
     } catch (error) {
-        throw error instanceof TypeError ? new MapError(`${url} could not be downloaded: ${error.cause?.message || error.message}.`) : error;
+        throw error.name === 'TypeError' ? new MapError(`${url} could not be downloaded: ${error.cause?.message || error.message}.`) : error;
     }
 
     return path;

@@ -1,49 +1,60 @@
 // Decodes one block. Tags are decoded only on request, since nearly all of a regional extract lies outside the field.
 import {PbfReader} from 'pbf';
 
+const NODE = 1;
+const DENSE_NODES = 2;
+const KINDS = [null, 'nodes', 'nodes', 'way', 'relation'];
 const WAY_MEMBER = 1;
 const NONE = new Uint8Array(0);
 
-// Shared by all blocks, which are decoded one at a time.
-const columns = [0, 1, 2, 3].map(() => new Float64Array(8192));
+/** A list of numbers whose room is used again by the next block or way. */
+class Column {
+    values = new Float64Array(8192);
+    length = 0;
 
-/** The running sums of packed deltas, as a view that is valid until that column is used again. */
-const readColumn = (column, pbf, start, end) => {
-    if (end > pbf.length) {
-        throw new RangeError('A list runs past the end of its block.');
+    /** Takes the running sums of a field of packed deltas. */
+    read(pbf) {
+        const end = pbf.readVarint() + pbf.pos;
+
+        if (end > pbf.length) {
+            throw new RangeError('A list runs past the end of its block.');
+        }
+        if (this.values.length < end - pbf.pos) {
+            this.values = new Float64Array(end - pbf.pos);
+        }
+
+        const {values} = this;
+        const {buf} = pbf;
+        let {pos} = pbf;
+        let count = 0;
+        let sum = 0;
+
+        // Most of an extract's bytes pass through here, and nearly all deltas take one or two.
+        while (pos < end) {
+            let zigzag = buf[pos++];
+
+            if (zigzag < 0x80 || buf[pos] < 0x80) {
+                zigzag = zigzag < 0x80 ? zigzag : (zigzag & 0x7f) | (buf[pos++] << 7);
+                sum += (zigzag >> 1) ^ -(zigzag & 1);
+            } else {
+                pbf.pos = pos - 1;
+                sum += pbf.readSVarint();
+                pos = pbf.pos;
+            }
+            values[count++] = sum;
+        }
+        pbf.pos = end;
+        this.length = count;
+
+        return this;
     }
-    if (columns[column].length < end - start) {
-        columns[column] = new Float64Array(end - start);
+
+    view() {
+        return this.values.subarray(0, this.length);
     }
+}
 
-    const values = columns[column];
-    let count = 0;
-    let sum = 0;
-
-    for (pbf.pos = start; pbf.pos < end;) {
-        sum += pbf.readSVarint();
-        values[count++] = sum;
-    }
-
-    return values.subarray(0, count);
-};
-
-const readPacked = (column, pbf) => {
-    const end = pbf.readVarint() + pbf.pos;
-
-    return readColumn(column, pbf, pbf.pos, end);
-};
-
-const readVarints = (bytes) => {
-    const pbf = new PbfReader(bytes);
-    const values = [];
-
-    while (pbf.pos < pbf.length) {
-        values.push(pbf.readVarint());
-    }
-
-    return values;
-};
+const [ID_COLUMN, LAT_COLUMN, LNG_COLUMN] = [new Column(), new Column(), new Column()];
 
 const createStrings = (bytes) => {
     const pbf = new PbfReader(bytes);
@@ -61,12 +72,6 @@ const createStrings = (bytes) => {
     };
 };
 
-const tagsOf = (block, keyBytes, valueBytes) => {
-    const values = readVarints(valueBytes);
-
-    return Object.fromEntries(readVarints(keyBytes).map((key, i) => [block.stringAt(key), block.stringAt(values[i])]));
-};
-
 const visitNodes = (block, visitor, {ids, lats, lngs, tagsAt}) => {
     if (lats.length !== ids.length || lngs.length !== ids.length) {
         throw new RangeError('Nodes and coordinates differ in number.');
@@ -78,7 +83,9 @@ const visitNodes = (block, visitor, {ids, lats, lngs, tagsAt}) => {
         lats[i] = (latOffset + granularity * lats[i]) / 1e9;
         lngs[i] = (lngOffset + granularity * lngs[i]) / 1e9;
     }
-    visitor.nodes({ids, lats, lngs, tagsAt});
+    if (ids.length > 0) {
+        visitor.nodes({ids, lats, lngs, tagsAt});
+    }
 };
 
 const readDenseNodes = (pbf, end, block, visitor) => {
@@ -87,11 +94,11 @@ const readDenseNodes = (pbf, end, block, visitor) => {
 
     for (let field; (field = pbf.nextField(end));) {
         if (field === 1) {
-            nodes.ids = readPacked(0, pbf);
+            nodes.ids = ID_COLUMN.read(pbf).view();
         } else if (field === 8) {
-            nodes.lats = readPacked(1, pbf);
+            nodes.lats = LAT_COLUMN.read(pbf).view();
         } else if (field === 9) {
-            nodes.lngs = readPacked(2, pbf);
+            nodes.lngs = LNG_COLUMN.read(pbf).view();
         } else if (field === 10) {
             tagBytes = pbf.readBytes();
         }
@@ -121,68 +128,93 @@ const readDenseNodes = (pbf, end, block, visitor) => {
     visitNodes(block, visitor, {...nodes, tagsAt});
 };
 
-/** Reads a node, way or relation. `readOwn(field)` takes the fields that are not tags. */
-const readElement = (pbf, end, block, readOwn) => {
-    let keys = NONE;
-    let values = NONE;
+/** The node, way or relation that a group's reader is at. It notes where its fields are, and decodes only those that are asked for. */
+class Element {
+    starts = new Int32Array(11);
 
-    for (let field; (field = pbf.nextField(end));) {
-        if (field === 2) {
-            keys = pbf.readBytes();
-        } else if (field === 3) {
-            values = pbf.readBytes();
-        } else {
-            readOwn(field);
+    constructor(pbf, stringAt) {
+        this.pbf = pbf;
+        this.stringAt = stringAt;
+    }
+
+    moveTo(scanner, end) {
+        this.starts.fill(0);
+        for (let field; (field = scanner.nextField(end));) {
+            this.starts[field] = scanner.pos;
         }
     }
 
-    return () => tagsOf(block, keys, values);
-};
+    /** The reader, placed at a field, or null if the element lacks it. */
+    seek(field) {
+        this.pbf.pos = this.starts[field];
 
-const readNode = (pbf, end, block, visitor) => {
-    const nodes = {ids: [], lats: [], lngs: []};
-    const lists = {1: nodes.ids, 8: nodes.lats, 9: nodes.lngs};
-    const tagsAt = readElement(pbf, end, block, (field) => lists[field]?.push(pbf.readSVarint()));
+        return this.starts[field] ? this.pbf : null;
+    }
 
-    visitNodes(block, visitor, {...nodes, tagsAt});
-};
+    id() {
+        return this.seek(1).readVarint(true);
+    }
 
-const readWay = (pbf, end, block, visitor) => {
-    let id = 0;
-    let nodeIds = NONE;
-    const readTags = readElement(pbf, end, block, (field) => {
-        if (field === 1) {
-            id = pbf.readVarint(true);
-        } else if (field === 8) {
-            nodeIds = readPacked(3, pbf);
+    numbers(field) {
+        const values = [];
+        const end = this.seek(field) ? this.pbf.readVarint() + this.pbf.pos : 0;
+
+        while (this.pbf.pos < end) {
+            values.push(this.pbf.readVarint());
         }
-    });
 
-    visitor.way(id, nodeIds, readTags);
-};
+        return values;
+    }
 
-const readRelation = (pbf, end, block, visitor) => {
-    const roles = [];
-    const types = [];
-    let id = 0;
-    let ids = NONE;
-    const readTags = readElement(pbf, end, block, (field) => {
-        if (field === 1) {
-            id = pbf.readVarint(true);
-        } else if (field === 8) {
-            pbf.readPackedVarint(roles);
-        } else if (field === 9) {
-            ids = readPacked(3, pbf);
-        } else if (field === 10) {
-            pbf.readPackedVarint(types);
+    tags() {
+        const values = this.numbers(3);
+        const tags = {};
+
+        this.numbers(2).forEach((key, i) => (tags[this.stringAt(key)] = this.stringAt(values[i])));
+
+        return tags;
+    }
+
+    /** A way's nodes, as `{values, length}`. */
+    nodeIds() {
+        return this.seek(8) ? ID_COLUMN.read(this.pbf) : {values: NONE, length: 0};
+    }
+
+    /** A relation's member ways, as `{id, role}`. */
+    ways() {
+        const roles = this.numbers(8);
+        const ids = this.seek(9) ? ID_COLUMN.read(this.pbf).view() : NONE;
+
+        return this.numbers(10).flatMap((type, i) => (type === WAY_MEMBER ? [{id: ids[i], role: this.stringAt(roles[i])}] : []));
+    }
+}
+
+const readGroup = (group, block, visitor) => {
+    const pbf = new PbfReader(group);
+    const element = new Element(new PbfReader(group), block.stringAt);
+
+    for (let field; (field = pbf.nextField());) {
+        // A group holds elements of one kind.
+        if (!visitor[KINDS[field]]) {
+            return;
         }
-    });
-    const readWays = () => types.flatMap((type, i) => (type === WAY_MEMBER ? [{id: ids[i], role: block.stringAt(roles[i])}] : []));
 
-    visitor.relation(id, readWays, readTags);
+        const end = pbf.readVarint() + pbf.pos;
+
+        if (field === DENSE_NODES) {
+            readDenseNodes(pbf, end, block, visitor);
+        } else {
+            element.moveTo(pbf, end);
+            if (field === NODE) {
+                const [ids, lats, lngs] = [1, 8, 9].map((own) => Float64Array.of(element.seek(own).readSVarint()));
+
+                visitNodes(block, visitor, {ids, lats, lngs, tagsAt: () => element.tags()});
+            } else {
+                visitor[KINDS[field]](element);
+            }
+        }
+    }
 };
-
-const READERS = {1: ['nodes', readNode], 2: ['nodes', readDenseNodes], 3: ['way', readWay], 4: ['relation', readRelation]};
 
 const readBlockField = (field, block, pbf) => {
     if (field === 1) {
@@ -198,22 +230,11 @@ const readBlockField = (field, block, pbf) => {
     }
 };
 
-/**
- * Calls what the visitor has of `nodes({ids, lats, lngs, tagsAt})`, `way(id, nodeIds, readTags)` and `relation(id, readWays, readTags)`.
- * The lists are reused after the call.
- */
+/** Calls what the visitor has of `nodes({ids, lats, lngs, tagsAt})`, `way(element)` and `relation(element)`. What they are given is reused after the call. */
 export const readBlock = (bytes, visitor) => {
-    const block = new PbfReader(bytes).readFields(readBlockField, {groups: [], stringAt: null, granularity: 100, latOffset: 0, lngOffset: 0});
+    // Slices of a Buffer cost several times those of a plain array.
+    const pbf = new PbfReader(new Uint8Array(bytes.buffer, bytes.byteOffset, bytes.length));
+    const block = pbf.readFields(readBlockField, {groups: [], stringAt: null, granularity: 100, latOffset: 0, lngOffset: 0});
 
-    for (const group of block.groups) {
-        const pbf = new PbfReader(group);
-
-        for (let field; (field = pbf.nextField());) {
-            const [kind, read] = READERS[field] ?? [];
-
-            if (visitor[kind]) {
-                read(pbf, pbf.readVarint() + pbf.pos, block, visitor);
-            }
-        }
-    }
+    block.groups.forEach((group) => readGroup(group, block, visitor));
 };

@@ -61,7 +61,7 @@ const listBlobs = async (file) => {
         if (offset + length > size) {
             throw cutOff();
         }
-        blobs.push({type, offset, length});
+        blobs.push({type, offset, length, ranges: []});
     }
 
     return blobs;

@@ -6,19 +6,27 @@ import {createIdSet} from './sortedIds.js';
 
 export const MAX_POINTS = 12000000;
 
-const shapesOf = (nodeIds, tags) => {
-    if (nodeIds.length < 3 || nodeIds[0] !== nodeIds.at(-1) || tags.area === 'no') {
+// In the order of a sorted file.
+const [NODES, WAYS, RELATIONS] = [0, 1, 2];
+
+const shapesOf = ({values, length}, tags) => {
+    if (length < 3 || values[0] !== values[length - 1] || tags.area === 'no') {
         return ['line'];
     }
 
     return ['area', 'line', 'point'];
 };
 
-const noteId = (block, kind, id) => {
-    const range = (block[kind] ??= {first: id, last: id});
+const rangeOf = (ids) => {
+    let ascends = true;
 
-    range.first = Math.min(range.first, id);
-    range.last = Math.max(range.last, id);
+    for (let i = 1; i < ids.length && ascends; i++) {
+        ascends = ids[i] > ids[i - 1];
+    }
+
+    const sorted = ascends ? ids : ids.toSorted();
+
+    return {first: sorted[0], last: sorted.at(-1), ascends};
 };
 
 const shorten = (found, nodeIds) => {
@@ -39,23 +47,33 @@ const survey = async (extract, box, trustOrder, onProgress) => {
     const nodeSides = new SideIndex();
     const waySides = new SideIndex();
     const found = {points: [], ways: [], areas: [], nodeSides, hasWays: false, pointCount: 0};
-    const last = {kind: 0, id: -Infinity};
+    const last = {kind: NODES, id: -Infinity};
     let isSorted = true;
 
-    const follow = (kind, id) => {
+    /** Notes which ids a block holds, and whether the file is still in order. */
+    const follow = (block, kind, id) => {
+        const range = (block.ranges[kind] ??= {first: id, last: id});
+
+        range.first = Math.min(range.first, id);
+        range.last = Math.max(range.last, id);
         isSorted &&= kind > last.kind || (kind === last.kind && id > last.id);
         last.kind = kind;
         last.id = id;
     };
 
     const visitNodes = (block, {ids, lats, lngs, tagsAt}) => {
+        const {first, last: highest, ascends} = rangeOf(ids);
+
+        isSorted &&= ascends;
+        follow(block, NODES, first);
+        if (highest > first) {
+            follow(block, NODES, highest);
+        }
         for (let i = 0; i < ids.length; i++) {
             const sides = sidesOf(lngs[i], lats[i], box);
             const tags = sides === 0 && tagsAt(i);
             const drawings = tags && classify(tags, ['point']);
 
-            follow(0, ids[i]);
-            noteId(block, 'nodes', ids[i]);
             if (trustOrder) {
                 nodeSides.add(ids[i], sides);
             }
@@ -65,17 +83,18 @@ const survey = async (extract, box, trustOrder, onProgress) => {
         }
     };
 
-    const visitWay = (block, id, nodeIds, readTags) => {
+    const visitWay = (block, way) => {
+        const id = way.id();
+        const nodeIds = way.nodeIds();
         const sides = nodeSides.sharedBy(nodeIds);
 
-        follow(1, id);
-        noteId(block, 'ways', id);
+        follow(block, WAYS, id);
         found.hasWays = true;
         if (trustOrder) {
             waySides.add(id, sides);
         }
         if (sides === 0) {
-            const tags = readTags();
+            const tags = way.tags();
             const drawings = classify(tags, shapesOf(nodeIds, tags));
             const isCoast = tags.natural === 'coastline';
 
@@ -85,21 +104,22 @@ const survey = async (extract, box, trustOrder, onProgress) => {
         }
     };
 
-    const relation = (id, readWays, readTags) => {
-        const tags = readTags();
+    const visitRelation = (block, element) => {
+        const id = element.id();
+        const tags = element.tags();
         const drawings = tags.type === 'multipolygon' || tags.type === 'boundary' ? classify(tags, ['area', 'point']) : [];
-        const members = drawings.length > 0 ? readWays() : [];
+        const members = drawings.length > 0 ? element.ways() : [];
 
-        follow(2, id);
-        if (waySides.sharedBy(members.map((member) => member.id)) === 0) {
+        follow(block, RELATIONS, id);
+        if (waySides.sharedBy({values: members.map((member) => member.id), length: members.length}) === 0) {
             found.areas.push({id, drawings, members});
         }
     };
 
     const visitorFor = (block) => ({
         nodes: (nodes) => visitNodes(block, nodes),
-        way: (id, nodeIds, readTags) => visitWay(block, id, nodeIds, readTags),
-        relation,
+        way: (way) => visitWay(block, way),
+        relation: (element) => visitRelation(block, element),
     });
 
     await extract.scan(extract.blocks, visitorFor, (share) => {
@@ -111,14 +131,14 @@ const survey = async (extract, box, trustOrder, onProgress) => {
     return isSorted || !trustOrder ? found : null;
 };
 
-const blocksWith = (extract, kind, ids) => extract.blocks.filter((block) => block[kind] && ids.hasBetween(block[kind]));
+const blocksWith = (extract, kind, ids) => extract.blocks.filter((block) => block.ranges[kind] && ids.hasBetween(block.ranges[kind]));
 
 const readMembers = async (extract, found, onProgress) => {
     const wanted = createIdSet(found.areas.map(({members}) => members.map(({id}) => id)));
     const nodeIdsByWay = new Map();
-    const visitor = {way: (id, nodeIds) => wanted.indexOf(id) >= 0 && nodeIdsByWay.set(id, shorten(found, nodeIds))};
+    const visitor = {way: (way) => wanted.indexOf(way.id()) >= 0 && nodeIdsByWay.set(way.id(), shorten(found, way.nodeIds()))};
 
-    await extract.scan(blocksWith(extract, 'ways', wanted), () => visitor, onProgress);
+    await extract.scan(blocksWith(extract, WAYS, wanted), () => visitor, onProgress);
 
     return nodeIdsByWay;
 };
@@ -136,7 +156,7 @@ const readPositions = async (extract, wanted, onProgress) => {
         }
     };
 
-    await extract.scan(blocksWith(extract, 'nodes', wanted), () => ({nodes}), onProgress);
+    await extract.scan(blocksWith(extract, NODES, wanted), () => ({nodes}), onProgress);
 
     return positions;
 };

@@ -42,10 +42,10 @@ export class SideIndex {
         return this.sides[this.cursor];
     }
 
-    sharedBy(ids) {
+    sharedBy({values: ids, length}) {
         let shared = ALL_SIDES;
 
-        for (let i = 0; i < ids.length && shared; i++) {
+        for (let i = 0; i < length && shared; i++) {
             shared &= this.get(ids[i]);
         }
 
@@ -53,15 +53,15 @@ export class SideIndex {
     }
 
     /** A way without the nodes of its detours outside the box. Within the box it stays the same line, and encloses the same area. */
-    shorten(ids) {
+    shorten({values: ids, length}) {
         const kept = [];
         let shared = 0;
 
-        for (let i = 0; i < ids.length; i++) {
+        for (let i = 0; i < length; i++) {
             const sides = this.get(ids[i]);
 
             shared &= sides;
-            if (i === ids.length - 1 || !(shared && shared & this.get(ids[i + 1]))) {
+            if (i === length - 1 || !(shared && shared & this.get(ids[i + 1]))) {
                 kept.push(ids[i]);
                 shared = sides;
             }

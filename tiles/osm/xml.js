@@ -53,11 +53,11 @@ export async function* parseOsmXml(chunks, onBounds) {
         }
     };
 
-    const notOsm = () => new MapError('The extract is neither an .osm.pbf file nor OpenStreetMap XML.');
+    const notOsm = (detail) => new MapError(`The extract is neither an .osm.pbf file nor OpenStreetMap XML. ${detail}`);
 
     parser.on('opentag', (tag) => {
         if (open.length === 0 && tag.name !== 'osm') {
-            throw notOsm();
+            throw notOsm(`It starts with <${tag.name}>.`);
         }
         if (open.length === 1) {
             openElement(tag);
@@ -80,14 +80,16 @@ export async function* parseOsmXml(chunks, onBounds) {
             refuse(`the server stopped before the export was complete (${text.trim()}). Export it again.`);
         }
     });
-    parser.on('error', (error) => {
+    parser.on('error', ({message}) => {
+        const reason = message.replace(/^\d+:\d+: /, '');
+
+        if (!hasRoot) {
+            throw notOsm(`Line ${parser.line}: ${reason}`);
+        }
         if (isAtEnd) {
-            throw hasRoot ? new MapError('The extract is cut off. Download it again.') : notOsm();
+            throw new MapError('The extract is cut off. Download it again.');
         }
-        if (!hasRoot && error.message.includes('outside of root')) {
-            throw notOsm();
-        }
-        refuse(`the XML is broken: ${error.message.replace(/^\d+:\d+: /, '')}`);
+        refuse(`the XML is broken: ${reason}`);
     });
 
     try {
@@ -97,9 +99,7 @@ export async function* parseOsmXml(chunks, onBounds) {
             batch = [];
         }
     } catch (error) {
-        throw error.code === 'ERR_ENCODING_INVALID_ENCODED_DATA'
-            ? new MapError('The extract is neither an .osm.pbf file nor XML in UTF-8. Unpack it, or save it as UTF-8.')
-            : error;
+        throw error.code === 'ERR_ENCODING_INVALID_ENCODED_DATA' ? notOsm('It is not UTF-8 text: unpack it, or save it as UTF-8.') : error;
     }
 
     isAtEnd = true;

@@ -4,6 +4,7 @@ import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {buildMap} from '../build.js';
 import {encodePbf} from '../osm/pbfWriter.js';
+import {createSketch} from '../osm/sketch.js';
 import {drawCover} from './cover.js';
 import {heightAt} from './land.js';
 import {positionOf, TRAINING_BBOX} from './landmarks.js';
@@ -12,26 +13,6 @@ import {drawStructures} from './structures.js';
 
 const CELL = {name: 'N46W028.hgt', west: -28, north: 47, size: 3601};
 const HEIGHTS_REACH_M = 2600;
-
-const createSketch = () => {
-    const nodes = [];
-    const ways = [];
-    const relations = [];
-    const idsBySpot = new Map();
-
-    const point = (spot, tags) => nodes.push({type: 'node', id: nodes.length + 1, ...positionOf(spot), tags});
-    const nodeAt = (spot) => idsBySpot.get(spot.join()) ?? idsBySpot.set(spot.join(), point(spot, {})).get(spot.join());
-    const line = (spots, tags) => ways.push({type: 'way', id: ways.length + 1, nodeIds: spots.map(nodeAt), tags});
-    const area = (rings, tags) =>
-        relations.push({
-            type: 'relation',
-            id: relations.length + 1,
-            members: rings.map((ring, i) => ({type: 'way', id: line(ring, {}), role: i === 0 ? 'outer' : 'inner'})),
-            tags: {type: 'multipolygon', ...tags},
-        });
-
-    return {point, line, area, batches: [nodes, ways, relations]};
-};
 
 const drawHeights = () => {
     const bytes = Buffer.alloc(2 * CELL.size ** 2);
@@ -54,7 +35,7 @@ const drawHeights = () => {
 export const buildTrainingGround = async (out) => {
     const folder = await mkdtemp(join(tmpdir(), 'training-ground-'));
     const [osm, dem] = ['ground.osm.pbf', CELL.name].map((name) => join(folder, name));
-    const sketch = createSketch();
+    const sketch = createSketch(positionOf);
 
     [drawCover, drawRoutes, drawStructures].forEach((draw) => draw(sketch));
 

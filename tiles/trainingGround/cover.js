@@ -1,8 +1,9 @@
 // Woods, fields and water. A natural outline is traced where some measure of the ground passes zero.
 import {contours} from 'd3-contour';
+import {ringContains} from '../geometry.js';
 import {BROOK, heightAt, HILLS, POND, summitNear, TRIBUTARIES} from './land.js';
 import {SITES} from './landmarks.js';
-import {blob, closed, distanceTo, gap, noise, spots} from './shapes.js';
+import {blob, closed, distanceTo, gap, noise, rectangle, spots} from './shapes.js';
 import {POWER_LINE} from './structures.js';
 
 const REACH_M = 1800;
@@ -27,7 +28,7 @@ const FIELDS = [
 
 const CLEARINGS = [
     [SITES.village.at, 310],
-    [SITES.depot.at, 175],
+    [SITES.depot.at, 190],
     [SITES.farm.at, 120],
     [SITES.mill.at, 75],
     [SITES.pond.at, 130],
@@ -48,16 +49,12 @@ const NAMES = [
 
 const MARSH = blob([-700, 320], -0.15, 300, 110);
 
-const isWithin = (ring, [x, y]) =>
-    ring.slice(1).filter(([toX, toY], i) => toY > y !== ring[i][1] > y && x < toX + ((y - toY) / (ring[i][1] - toY)) * (ring[i][0] - toX)).length % 2 === 1;
-
-const outside = (ring, spot) => distanceTo(ring, spot) * (isWithin(ring, spot) ? -1 : 1);
+const TAKEN = [...FIELDS.map(({ring}) => ring), MARSH].map((ring) => ({ring, path: ring.flat()}));
 
 const wildness = (spot) =>
     Math.min(
-        ...CLEARINGS.map(([centre, radius]) => gap(spot, centre) - radius * (1 + 0.22 * noise(spot, 110, 2))),
-        ...FIELDS.map(({ring}) => outside(ring, spot) - 7),
-        outside(MARSH, spot),
+        ...CLEARINGS.map(([centre, radius]) => gap(spot, centre) - radius * (1 + 0.42 * noise(spot, 190, 2))),
+        ...TAKEN.map(({ring, path}) => distanceTo(ring, spot) * (ringContains(path, spot) ? -1 : 1) - 7),
     );
 
 const bareTop = (spot) =>
@@ -68,7 +65,7 @@ const bareTop = (spot) =>
     45 * noise(spot, 150, 3);
 
 const woodedness = (spot) =>
-    Math.min(70 + 190 * noise(spot, 480, 14), -bareTop(spot), distanceTo(POWER_LINE, spot) - 16, distanceTo(BROOK, spot) - 20 - 70 * noise(spot, 260, 6));
+    Math.min(55 + 190 * noise(spot, 420, 14), -bareTop(spot), distanceTo(POWER_LINE, spot) - 16, distanceTo(BROOK, spot) - 20 - 70 * noise(spot, 260, 6));
 
 const trace = (measure) => {
     const size = (2 * REACH_M) / STEP_M + 1;
@@ -83,11 +80,11 @@ const trace = (measure) => {
 const COVERS = [
     [{landuse: 'forest'}, (spot) => Math.min(wildness(spot), woodedness(spot))],
     [{natural: 'heath'}, bareTop],
-    [{natural: 'scrub'}, (spot) => Math.min(wildness(spot), -woodedness(spot), -bareTop(spot), 120 * noise(spot, 240, 9) - 5)],
-    [{natural: 'grassland'}, (spot) => Math.min(wildness(spot), -woodedness(spot), -bareTop(spot), 5 - 120 * noise(spot, 240, 9))],
+    [{natural: 'scrub'}, (spot) => Math.min(wildness(spot), -woodedness(spot), -bareTop(spot), 120 * noise(spot, 240, 9) + 15)],
 ];
 
 export const drawCover = (sketch) => {
+    sketch.line(rectangle([0, 0], 0, 2 * REACH_M, 2 * REACH_M), {natural: 'grassland'});
     COVERS.forEach(([tags, measure]) => trace(measure).forEach((rings) => sketch.area(rings, tags)));
     FIELDS.forEach(({landuse, ring}, i) => {
         sketch.line(ring, {landuse});

@@ -4,7 +4,7 @@ import {between, blob, closed, createRandom, curve, frame, gap, heading, rectang
 
 export const POWER_LINE = spots('1800 -330, 980 -190, 380 60, -130 370, -1050 160, -1800 250');
 
-const VILLAGE_RADIUS_M = 235;
+const VILLAGE_RADIUS_M = 225;
 
 /** Draws in a site's own metres: `[length, width]` boxes at "x y" spots, and lines. */
 const siteAt = (sketch, centre, angle) => {
@@ -101,7 +101,6 @@ const drawCamp = (sketch, {name, at}, angle) => {
     camp.boxes('0 0', [130, 100], {tourism: 'camp_site', name});
     camp.boxes('-36 30, -12 30, 12 30, 36 30', [9, 18], {building: 'hut'});
     camp.boxes('-25 -30', [30, 11], {building: 'barracks'});
-    camp.points('30 -30', {amenity: 'drinking_water'});
     ['-65 12, -65 50, 65 50, 65 12', '-65 -12, -65 -50, 65 -50, 65 -12'].forEach((fence) => camp.line(fence, {barrier: 'fence'}));
 };
 
@@ -112,7 +111,7 @@ const drawQuarry = (sketch) => {
     sketch.line(closed([...face, ...spots('30 55, -40 58').map(frame(SITES.quarry.at, 0))]), {landuse: 'quarry', name: SITES.quarry.name});
     sketch.line(face.toReversed(), {natural: 'cliff'});
     sketch.line(blob(frame(SITES.quarry.at, 0)([35, -38]), 0.4, 60, 32), {natural: 'water'});
-    quarry.boxes('-40 25', [16, 9], {building: 'ruins'});
+    quarry.boxes('-40 25', [16, 9], {building: 'shed'});
 };
 
 const drawPowerLine = (sketch) => {
@@ -140,6 +139,6 @@ export const drawStructures = (sketch) => {
     sketch.point(SITES.radioMast.at, {man_made: 'mast', name: SITES.radioMast.name});
     sketch.point(SITES.watchtower.at, {man_made: 'tower', name: SITES.watchtower.name});
     sketch.point(SITES.spring.at, {natural: 'spring', name: SITES.spring.name});
-    spots('-420 470, 330 330, -560 -620, 900 -330, 120 -600').forEach((spot) => sketch.point(spot, {amenity: 'hunting_stand'}));
+    spots('-420 470, 330 330, 900 -330').forEach((spot) => sketch.point(spot, {amenity: 'hunting_stand'}));
     spots('-1000 -640, 350 905').forEach((spot) => sketch.point(spot, {amenity: 'shelter'}));
 };
