@@ -3,11 +3,10 @@ import {catchUp, openEvent, refreshEvents} from './events';
 import {accessOf} from './records';
 
 // The server answers a check with the check alone. Until the mission follows, its row must not come back.
-const withCheck = (mission, check) => {
-    const changed = check.result === 'pass' ? {state: 'passed', verifiedBy: check.userId, verifiedAt: check.capturedAt} : {};
-
-    return {...mission, checkpoints: mission.checkpoints?.map((point) => (point.id === check.checkpointId ? {...point, ...changed} : point))};
-};
+const withPass = (mission, checkpointId) => ({
+    ...mission,
+    checkpoints: mission.checkpoints.map((point) => (point.id === checkpointId ? {...point, state: 'passed'} : point)),
+});
 
 const changesFrom = (item, result, {events, content}) => {
     const {kind, effect, collection, eventId, targetId: id} = item;
@@ -19,7 +18,7 @@ const changesFrom = (item, result, {events, content}) => {
     if (kind === 'submitCheck') {
         const mission = content[eventId]?.missions[item.missionId];
 
-        return mission ? [{collection: 'missions', eventId, id: mission.id, record: withCheck(mission, result)}] : [];
+        return mission?.checkpoints && result.result === 'pass' ? [{collection: 'missions', eventId, id: mission.id, record: withPass(mission, id)}] : [];
     }
     if (collection === 'members' && effect === 'remove' && id === event?.membership.id) {
         return [{collection: 'events', id: eventId}];

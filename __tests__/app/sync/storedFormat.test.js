@@ -5,7 +5,7 @@ import stored from '../../fixtures/device-storage-1.json';
 import {createDisk, createFakeDevice} from '../../support/fakeDevice.js';
 import {createLink} from '../../support/link.js';
 import {eventFields, ok, startPhone, startServer} from '../../support/phone.js';
-import {drained} from '../../support/syncScene.js';
+import {drained, noisePhoto} from '../../support/syncScene.js';
 
 // The fixture is what the first release left on a phone. Never regenerate it: add a migration, and a further fixture for the new format.
 test('what the first release stored still opens, and its waiting writes still arrive', async () => {
@@ -15,15 +15,22 @@ test('what the first release stored still opens, and its waiting writes still ar
     try {
         const {token} = await server.signUp('Morgan');
         const gameMaster = server.withToken(token);
+        const {port} = new URL(link.url);
         const onDisk = (table) =>
             new Map(
                 Object.entries(table).map(([key, value]) => [
-                    key.replace('PORT', link.url.split(':')[2]),
-                    JSON.stringify(value).replace('not-a-real-token', token),
+                    key.replace('PORT', port),
+                    JSON.stringify(value).replace('PORT', port).replace('not-a-real-token', token),
                 ]),
             );
         const disk = {...createDisk(), records: onDisk(stored.records), secrets: onDisk(stored.secrets)};
 
+        disk.files.set(
+            Object.values(stored.records)
+                .find(({data}) => data.photo)
+                .data.photo.path.replace('PORT', port),
+            await noisePhoto(),
+        );
         link.cut();
 
         const phone = await startPhone(server, {link, rendered: false, device: {disk}});
