@@ -1,12 +1,11 @@
-import {boundsOf, offsetM, positionsOf} from '../rules/geo.js';
+import {boundsOfFeatures} from '../rules/boxes.js';
+import {boundsOf, offsetM} from '../rules/geo.js';
 import {viewOf} from './geojson.js';
 
 const CLOSEST_FIT_ZOOM = 17;
 const WHOLE_WORLD = [-160, -60, 160, 70];
 
 const cornersOf = ({radiusM = 0, ...place}) => [-radiusM, radiusM].map((metres) => offsetM(place, metres, metres)).map(({lat, lng}) => [lng, lat]);
-
-const boundsOfFeatures = (features) => boundsOf(features.flatMap(({geometry}) => positionsOf(geometry)));
 
 const areaOf = ({bbox: [west, south, east, north]}) => (east - west) * (north - south);
 
@@ -49,7 +48,7 @@ export const createCamera = (map, scene, people, {restored, send}) => {
     const goHome = (animate) => {
         const home = homeOf(scene, people);
 
-        fallback = home.fallback;
+        [touched, fallback] = [false, home.fallback];
         map.fitBounds(home.bbox, {...fitOptions(map.getContainer()), animate, duration: 400});
     };
 

@@ -100,13 +100,8 @@ export const createDrawing = (map, palette, onChange) => {
         }
     };
 
-    /** The app may hand a reported shape back, which changes nothing. */
     const set = (drawing) => {
         const geometry = drawing?.geometry ?? null;
-
-        if (draw && drawing?.mode === mode && JSON.stringify(geometry) === JSON.stringify(reported)) {
-            return;
-        }
 
         draw?.stop();
         [draw, mode, reported, editing] = [null, drawing?.mode, geometry, null];

@@ -19,19 +19,4 @@ export const circle = (centre, radiusM, properties) => {
     return feature({type: 'Polygon', coordinates: [ring]}, properties);
 };
 
-export const boxGeometry = ([west, south, east, north]) => ({
-    type: 'Polygon',
-    coordinates: [
-        [
-            [west, north],
-            [west, south],
-            [east, south],
-            [east, north],
-            [west, north],
-        ],
-    ],
-});
-
-export const overlaps = ([west, south, east, north], other) => west <= other[2] && east >= other[0] && south <= other[3] && north >= other[1];
-
 export const viewOf = (map) => map.getBounds().toArray().flat();

@@ -1,8 +1,9 @@
 // What the app's scene looks like as GeoJSON, one function for each source of the style.
+import {boxGeometry} from '../rules/boxes.js';
 import {contrast} from '../rules/color.js';
 import {boundsOf, positionsOf} from '../rules/geo.js';
 import {objectiveWidth} from '../rules/map/symbols.js';
-import {boxGeometry, circle, feature, point} from './geojson.js';
+import {circle, feature, point} from './geojson.js';
 import {imageId} from './images.js';
 
 const TINTS = {terrain: 0.16, field: 0, hq: 0.2};

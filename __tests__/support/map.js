@@ -1,34 +1,24 @@
 // Looks at what the map has really drawn. Layer ids are in map/style/. A blank map is idle too, so wait for features, never for idleness.
-import {setTimeout} from 'node:timers/promises';
+import {until as within} from './live.js';
 
 const WAIT_MS = 45000;
-const POLL_MS = 100;
 
-const until = async (find, describe) => {
-    const deadline = Date.now() + WAIT_MS;
+const until = (find, describe) => within(find, WAIT_MS).catch((cause) => Promise.reject(new Error(describe(), {cause})));
 
-    for (;;) {
-        const found = await find();
+const standsAlone = (page) => page.url().endsWith('/map.html');
 
-        if (found) {
-            return found;
-        }
-        if (Date.now() > deadline) {
-            throw new Error(describe());
-        }
-
-        await setTimeout(POLL_MS);
-    }
-};
-
-const frameElement = (page) => page.locator('iframe').filter({visible: true}).last();
+const frameElement = (page) =>
+    page
+        .locator(standsAlone(page) ? 'body' : 'iframe')
+        .filter({visible: true})
+        .last();
 
 /** Runs `work(map, argument)` inside the map that is on screen, also if its page is being replaced. It gives what `work` returns. */
 export const inMap = async (page, work, argument) => {
     let failure;
 
     const attempt = async () => {
-        const frame = await (await frameElement(page).elementHandle()).contentFrame();
+        const frame = standsAlone(page) ? page : await (await frameElement(page).elementHandle()).contentFrame();
 
         return frame.evaluate(
             `window.map?.style && map.getLayer('people') && Promise.resolve((${work})(map, ${JSON.stringify(argument)})).then((result) => ({result: result === map ? null : result}))`,
@@ -45,7 +35,14 @@ export const inMap = async (page, work, argument) => {
 
 /** The features now drawn in a layer (or several), as their properties with `geometry`. One that crosses tiles comes once for each. */
 export const drawn = (page, layers) =>
-    inMap(page, (map, ids) => map.queryRenderedFeatures({layers: ids}).map(({properties, geometry}) => ({...properties, geometry})), [layers].flat());
+    inMap(
+        page,
+        (map, ids) =>
+            new Promise(requestAnimationFrame).then(() =>
+                map.queryRenderedFeatures({layers: ids}).map(({properties, geometry}) => ({...properties, geometry})),
+            ),
+        [layers].flat(),
+    );
 
 /** Waits until the features drawn in a layer pass the test (by default, until there are any), and gives them. */
 export const waitForDrawn = (page, layers, test = (features) => features.length > 0) => {
@@ -53,7 +50,7 @@ export const waitForDrawn = (page, layers, test = (features) => features.length 
 
     return until(
         async () => test((last = await drawn(page, layers))) && last,
-        () => `Layer ${layers} never passed ${test}. It has: ${JSON.stringify(last.map(({geometry, ...properties}) => properties)).slice(0, 1000)}`,
+        () => `Layer ${layers} never passed ${test}. It has: ${JSON.stringify(last?.map(({geometry, ...properties}) => properties) ?? null).slice(0, 1000)}`,
     );
 };
 
@@ -73,7 +70,11 @@ export const lookAt = (page, {lat, lng, zoom = 16, bearing = 0}) =>
 /** Where a place is on the app's page, for `page.mouse` and `page.touchscreen`. */
 export const pixelOf = async (page, {lat, lng}) => {
     await settled(page);
-    await frameElement(page).hover({trial: true, position: {x: 2, y: 2}});
+
+    // Waits until no dialog is still fading out over the map.
+    if (!standsAlone(page)) {
+        await frameElement(page).hover({trial: true, position: {x: 2, y: 2}});
+    }
 
     const [frame, {x, y}] = await Promise.all([frameElement(page).boundingBox(), inMap(page, (map, place) => ({...map.project(place)}), [lng, lat])]);
 

@@ -18,7 +18,7 @@ export const scaled = (width) => [
     ['zoom'],
     ...[
         [9, 0.18],
-        [13, 0.5],
+        [13, 0.54],
         [16, 1],
         [19, 2.1],
     ].flatMap(([zoom, share]) => [zoom, typeof width === 'number' ? width * share : ['*', width, share]]),

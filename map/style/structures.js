@@ -83,7 +83,10 @@ export const structureLayers = (palette) => [
     buildings('buildings', 'fill', {
         minzoom: 12,
         filter: all(isShape('Polygon'), isKind('building')),
-        paint: {'fill-color': ['case', IS_RUIN, palette.rock, ['==', DETAIL, 'bunker'], palette.structure, palette.building]},
+        paint: {
+            'fill-color': ['case', IS_RUIN, palette.rock, ['==', DETAIL, 'bunker'], palette.structure, palette.building],
+            'fill-outline-color': palette.buildingEdge,
+        },
     }),
     buildings('ruined-buildings', 'line', {minzoom: 14, filter: IS_RUIN, paint: lineLook(palette, LINE_LOOKS.ruins)}),
     fieldDetail('ruined-walls', 'line', {minzoom: 14, filter: all(['!', isShape('Point')], isKind('ruins')), paint: lineLook(palette, LINE_LOOKS.ruins)}),

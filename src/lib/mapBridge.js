@@ -1,5 +1,6 @@
 import {fromByteArray} from 'base64-js';
 import {createChannel} from '../../rules/map/channel.js';
+import {createSketch} from './mapSketch';
 import {createPeopleOnMap} from './peopleOnMap';
 
 const PING_TIMEOUT_MS = 4000;
@@ -17,8 +18,8 @@ const isSame = (key, one, other) => one === other || (!/features$/i.test(key) &&
  */
 export const createMapBridge = ({tiles, positions, clock, appState, eventId, post, onEvent}) => {
     const scene = {coverage: null};
+    const sketch = createSketch();
     let camera = null;
-    let sketch = null;
     let running = false;
     let wantsPeople = false;
     let restarts = [];
@@ -33,11 +34,11 @@ export const createMapBridge = ({tiles, positions, clock, appState, eventId, pos
     const update = (parts) => {
         const changes = Object.fromEntries(Object.entries(parts).filter(([key, value]) => !isSame(key, scene[key], value)));
 
-        if ('drawing' in changes) {
-            sketch = null;
-        }
-
         Object.assign(scene, changes);
+
+        if ('drawing' in changes && sketch.isEcho(changes.drawing)) {
+            delete changes.drawing;
+        }
 
         return Object.keys(changes).length > 0 && tell('scene', changes);
     };
@@ -92,7 +93,7 @@ export const createMapBridge = ({tiles, positions, clock, appState, eventId, pos
             ready: () => {
                 clearTimeout(startTimer);
                 running = true;
-                tell('start', {scene: sketch ? {...scene, drawing: {...scene.drawing, geometry: sketch}} : scene, people: people.all(), camera});
+                tell('start', {scene: {...scene, drawing: sketch.current()}, people: people.all(), camera});
             },
             tile: async ({z, x, y}, signal) => {
                 const bytes = [z, x, y].every(Number.isInteger) && (await tiles.getTile({z, x, y}, signal));
@@ -104,7 +105,7 @@ export const createMapBridge = ({tiles, positions, clock, appState, eventId, pos
                 onEvent('camera', view);
             },
             drawing: (step) => {
-                sketch = step?.geometry;
+                sketch.report(step.geometry);
                 onEvent('drawing', step);
             },
             lost: pageGone,

@@ -6,7 +6,7 @@ describe.each(Object.entries(MAP_PALETTES))('the %s map', (_name, palette) => {
         expect(contrast(palette[ink], palette.halo)).toBeGreaterThanOrEqual(4.5);
     });
 
-    test.each(['track', 'path', 'barrier', 'structure', 'building', 'field', 'terrain'])('%s stands out from forest and open ground', (line) => {
+    test.each(['track', 'path', 'barrier', 'structure', 'buildingEdge', 'field', 'terrain'])('%s stands out from forest and open ground', (line) => {
         expect(Math.min(contrast(palette[line], palette.forest), contrast(palette[line], palette.paper))).toBeGreaterThanOrEqual(3);
     });
 });

@@ -1,4 +1,4 @@
-import {boxGeometry} from '../../../map/geojson.js';
+import {boxGeometry} from '../../../rules/boxes.js';
 import {putTogether, takeApart} from '../../../map/shapeParts.js';
 
 const [outer, hole, island, moved] = [

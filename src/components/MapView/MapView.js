@@ -72,7 +72,8 @@ export const MapView = ({
         filter,
         scene: {
             ...{theme, texts, layers, features, factionColors, orgaColor, coveredHeight},
-            ...{objectives, draggableObjectives, selectedId, me, follow, fit, boxes, previewFeatures, drawing},
+            ...{objectives, draggableObjectives, selectedId, me, follow, fit, boxes, previewFeatures},
+            drawing: drawing && {mode: drawing.mode, geometry: drawing.geometry ?? null},
         },
         handlers: {
             press: handlePress,
