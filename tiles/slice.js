@@ -30,21 +30,35 @@ class LazyFeature {
 
 const sizeOf = ({layer, parts}) => (layer === 'landuse' ? parts.reduce((sum, [shell]) => sum + Math.abs(signedArea(shell)), 0) : 0);
 
-/** Yields `{tileId, bytes}` for every zoom, in order of id. It uses up the features. */
-export async function* sliceTiles(features, bbox, onProgress) {
+const isTraced = ({layer}) => layer === 'contours' || layer === 'relief';
+
+const indexOf = (features, maxZoom) => {
     // Large areas come first, so that a meadow mapped on top of a forest is drawn on top of it.
     const ordered = features.map((feature) => ({feature, size: sizeOf(feature)})).sort((a, b) => b.size - a.size);
-    const index = new GeoJSONVT(
+
+    return new GeoJSONVT(
         {type: 'FeatureCollection', features: ordered.map(({feature}) => new LazyFeature(feature))},
-        {maxZoom: MAX_ZOOM, indexMaxZoom: 0, extent: EXTENT, buffer: BUFFER},
+        {maxZoom, indexMaxZoom: 0, extent: EXTENT, buffer: BUFFER},
     );
+};
+
+/** Yields `{tileId, bytes}` for every zoom, in order of id. It uses up the features. */
+export async function* sliceTiles(features, bbox, onProgress) {
+    // The slicer simplifies every zoom but its deepest. Traced lines have far more points than they need, so theirs is one that is never cut.
+    const indexes = [
+        indexOf(
+            features.filter((feature) => !isTraced(feature)),
+            MAX_ZOOM,
+        ),
+        indexOf(features.filter(isTraced), MAX_ZOOM + 1),
+    ];
     const tileIds = Array.from({length: MAX_ZOOM + 1}, (_, z) => tileIdsIn(bbox, z)).flat();
 
     const encode = (tileId) => {
         const [z, x, y] = tileIdToZxy(tileId);
         const layers = new Map(LAYERS.map((layer) => [layer, []]));
 
-        for (const {type, geometry, tags} of index.getTile(z, x, y)?.features ?? []) {
+        for (const {type, geometry, tags} of indexes.flatMap((index) => index.getTile(z, x, y)?.features ?? [])) {
             if (tags.properties.min_zoom <= z) {
                 layers.get(tags.layer).push({type, geometry, tags: tags.properties});
             }

@@ -36,7 +36,13 @@ function* patchesOf({box, west, north, step, width, height, values}, sign = 1) {
             const [columns, rows] = [width - left, height - top].map((rest) => Math.min(rest, PATCH + 2 * MARGIN + 1));
             const patch = Float32Array.from({length: columns * rows}, (_, i) => sign * values[(top + Math.floor(i / columns)) * width + left + (i % columns)]);
             const tracer = contours().size([columns, rows]);
-            const toPath = (ring) => ring.flatMap(([x, y]) => [west + (left + x - 0.5) * step, north - (top + y - 0.5) * step]);
+            const toPath = (ring) => {
+                const path = [];
+
+                ring.forEach(([x, y]) => path.push(west + (left + x - 0.5) * step, north - (top + y - 0.5) * step));
+
+                return path;
+            };
 
             yield {
                 ...rangeOf(patch),

@@ -7,12 +7,12 @@ import {encodePbf} from '../osm/pbfWriter.js';
 import {createSketch} from '../osm/sketch.js';
 import {drawCover} from './cover.js';
 import {heightAt} from './land.js';
-import {positionOf, TRAINING_BBOX} from './landmarks.js';
+import {positionOf, SURROUNDINGS_BBOX} from './landmarks.js';
 import {drawRoutes} from './routes.js';
 import {drawStructures} from './structures.js';
 
 const CELL = {name: 'N46W028.hgt', west: -28, north: 47, size: 3601};
-const HEIGHTS_REACH_M = 2600;
+const HEIGHTS_REACH_M = 2800;
 
 const drawHeights = () => {
     const bytes = Buffer.alloc(2 * CELL.size ** 2);
@@ -43,7 +43,7 @@ export const buildTrainingGround = async (out) => {
         await writeFile(osm, encodePbf(sketch.batches));
         await writeFile(dem, drawHeights());
 
-        return await buildMap({osm, dems: [dem], bbox: TRAINING_BBOX, out, about: {attribution: 'Fictional training ground', fictional: true}});
+        return await buildMap({osm, dems: [dem], bbox: SURROUNDINGS_BBOX, out, about: {attribution: 'Fictional training ground', fictional: true}});
     } finally {
         await rm(folder, {recursive: true});
     }

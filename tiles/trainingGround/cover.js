@@ -6,8 +6,8 @@ import {SITES} from './landmarks.js';
 import {blob, closed, distanceTo, gap, noise, rectangle, spots} from './shapes.js';
 import {POWER_LINE} from './structures.js';
 
-const REACH_M = 1800;
-const STEP_M = 10;
+const REACH_M = 2600;
+const STEP_M = 13;
 
 const FIELDS = [
     ['farmland', '-545 -40, -400 -55, -370 95, -450 150, -545 120'],
@@ -24,6 +24,10 @@ const FIELDS = [
     ['farmland', '-60 -400, 75 -378, 160 -505, 205 -620, -30 -610'],
     ['farmland', '880 -690, 1180 -935, 1080 -1080, 860 -900'],
     ['farmland', '1230 -935, 1720 -1085, 1720 -930, 1290 -800'],
+    ['farmland', '-1790 -80, -1480 10, -1500 380, -1850 470'],
+    ['meadow', '-2180 45, -1810 -80, -1870 475, -2230 600'],
+    ['farmland', '-300 1830, 120 1880, 60 2150, -480 2110'],
+    ['meadow', '465 -1930, 850 -1740, 900 -2080, 505 -2200'],
 ].map(([landuse, text]) => ({landuse, ring: closed(spots(text))}));
 
 const CLEARINGS = [

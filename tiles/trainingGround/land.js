@@ -2,7 +2,9 @@
 import {SITES} from './landmarks.js';
 import {blob, curve, distanceTo, ease, frame, gap, nearest, noise, spots} from './shapes.js';
 
-const BROOK_COURSE = spots('-1800 640, -1300 470, -900 340, -560 290, -320 140, -60 20, 180 -120, 420 -190, 640 -390, 900 -520, 1250 -740, 1800 -880');
+const BROOK_COURSE = spots(
+    '-2600 1080, -2200 790, -1800 640, -1300 470, -900 340, -560 290, -320 140, -60 20, 180 -120, 420 -190, 640 -390, 900 -520, 1250 -740, 1800 -880, 2200 -1150, 2600 -1260',
+);
 
 export const BROOK = curve(BROOK_COURSE, 26);
 
@@ -14,9 +16,9 @@ const tributary = (name, text) => {
 
 export const TRIBUTARIES = [
     tributary('Fox Beck', `${SITES.spring.at.join(' ')}, 235 640, 170 400, 130 170, 60 -50`),
-    tributary('Black Burn', '-560 -1300, -500 -950, -440 -660, -270 -450, -20 -350, 150 -240, 250 -145'),
+    tributary('Black Burn', '-820 -2050, -700 -1650, -560 -1300, -500 -950, -440 -660, -270 -450, -20 -350, 150 -240, 250 -145'),
     tributary('Otter Run', '1380 620, 1200 300, 1080 -60, 1010 -330, 960 -550'),
-    tributary('Raven Gill', '-1050 1400, -1130 1000, -1120 700, -1060 390'),
+    tributary('Raven Gill', '-820 2150, -980 1800, -1050 1400, -1130 1000, -1120 700, -1060 390'),
 ];
 
 export const POND = blob(SITES.pond.at, -0.6, 230, 115);
@@ -31,6 +33,12 @@ export const HILLS = [
     {at: [-1400, -1150], rise: 55, length: 500, width: 380, angle: 0},
     {at: [100, 1450], rise: 50, length: 560, width: 320, angle: 0.2},
     {at: [-1550, 1250], rise: 50, length: 420, width: 320, angle: 1.2},
+    {at: [1500, 1850], rise: 70, length: 650, width: 380, angle: -0.6},
+    {at: [-250, 2350], rise: 45, length: 520, width: 330, angle: 0.9},
+    {at: [-2150, -650], rise: 55, length: 560, width: 360, angle: 1},
+    {at: [-200, -1950], rise: 60, length: 480, width: 340, angle: 1.1},
+    {at: [1300, -1950], rise: 55, length: 620, width: 360, angle: -0.2},
+    {at: [2250, 600], rise: 45, length: 520, width: 320, angle: 1.7},
 ];
 
 const riseOf = ({at, rise, length, width, angle}, spot) => {

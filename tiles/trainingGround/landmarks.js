@@ -1,9 +1,13 @@
-// A fictional place in the middle of the North Atlantic. It is centred on a corner of four deepest tiles, so the map goes on for 690 m around the field.
+// A fictional place in the middle of the North Atlantic.
 import {offsetM} from '../../rules/geo.js';
 
 const CENTRE = {lat: 46.4985, lng: -27.4988};
 
+/** The playing field, 2 × 2 km. */
 export const TRAINING_BBOX = [-27.5118, 46.4895, -27.4858, 46.5075];
+
+/** The field with 1.5 km around it, so that no edge shows when it fills a screen. */
+export const SURROUNDINGS_BBOX = [-27.5316, 46.476, -27.466, 46.521];
 
 /** A spot, `[metres east, metres north]` of the centre, as `{lat, lng}`. */
 export const positionOf = ([east, north]) => offsetM(CENTRE, east, north);

@@ -2,7 +2,7 @@ import {SITES} from './landmarks.js';
 import {distanceToRoad, distanceToWater, NETWORK} from './routes.js';
 import {between, blob, closed, createRandom, curve, frame, gap, heading, rectangle, spots} from './shapes.js';
 
-export const POWER_LINE = spots('1800 -330, 980 -190, 380 60, -130 370, -1050 160, -1800 250');
+export const POWER_LINE = spots('2600 -470, 980 -190, 380 60, -130 370, -1050 160, -2600 350');
 
 const VILLAGE_RADIUS_M = 225;
 
