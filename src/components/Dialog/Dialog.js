@@ -1,4 +1,4 @@
-import {KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView, Platform, Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import Modal from 'react-native-modal';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -8,6 +8,9 @@ import {RADIUS} from '../../Styles';
 import {Footer} from '../Footer/Footer';
 import {IconAction} from '../IconAction/IconAction';
 import {Text} from '../Text/Text';
+
+// In a browser the slide would share a thread with the map, and stutter under the pointer.
+const ENTRANCE = Platform.select({web: {from: {opacity: 1}, to: {opacity: 1}}, default: 'slideInUp'});
 
 /**
  * The one wrapper of react-native-modal: a panel that rises from the bottom, in thumb's reach. Its content is mounted only while it shows.
@@ -24,6 +27,7 @@ export const Dialog = ({visible = true, title, onClose, footer, flush = false, k
         <Modal
             isVisible
             aria-label={title}
+            animationIn={ENTRANCE}
             animationInTiming={150}
             backdropTransitionInTiming={150}
             useNativeDriver={false}
