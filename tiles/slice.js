@@ -3,7 +3,7 @@ import {tileIdToZxy} from 'pmtiles';
 import {signedArea, toPairs} from './geometry.js';
 import {tileIdsIn} from './grid.js';
 import {LAYERS, MAX_ZOOM} from './schema.js';
-import {BUFFER, encodeTile, EXTENT} from './vectorTile.js';
+import {BUFFER, encodeTile, EXTENT, POINTS} from './vectorTile.js';
 
 const TILES_AHEAD = 4;
 
@@ -58,9 +58,12 @@ export async function* sliceTiles(features, bbox, onProgress) {
         const [z, x, y] = tileIdToZxy(tileId);
         const layers = new Map(LAYERS.map((layer) => [layer, []]));
 
-        for (const {type, geometry, tags} of indexes.flatMap((index) => index.getTile(z, x, y)?.features ?? [])) {
-            if (tags.properties.min_zoom <= z) {
-                layers.get(tags.layer).push({type, geometry, tags: tags.properties});
+        // Taken out of the index, which would otherwise keep every tile. It cuts deeper tiles from a copy of its own.
+        for (const cut of indexes.flatMap((index) => index.getTileRaw(z, x, y)?.features.splice(0) ?? [])) {
+            const {layer, shape, properties} = cut.tags;
+
+            if (properties.min_zoom <= z) {
+                layers.get(layer).push(shape === 'point' ? {type: POINTS, properties, paths: [[cut.x, cut.y]]} : {type: cut.type, properties, paths: cut.geometry});
             }
         }
 

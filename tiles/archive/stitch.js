@@ -3,24 +3,19 @@ import {VectorTile} from '@mapbox/vector-tile';
 import {PbfReader} from 'pbf';
 import {zxyToTileId} from 'pmtiles';
 import {intersection, overlaps, subtract} from '../boxes.js';
-import {clipLine, clipRing, signedArea, toPairs} from '../geometry.js';
+import {clipLine, clipRing, signedArea} from '../geometry.js';
 import {toTileUnits} from '../grid.js';
-import {BUFFER, encodeTile, EXTENT} from '../vectorTile.js';
+import {BUFFER, encodeTile, EXTENT, LINES, POINTS, POLYGONS} from '../vectorTile.js';
 
 const TILE = [0, 0, EXTENT, EXTENT];
 const BUFFERED_TILE = [-BUFFER, -BUFFER, EXTENT + BUFFER, EXTENT + BUFFER];
 
 const rounded = (path) => path.map(Math.round);
 
-// By a feature's type: points, lines, polygons.
 const CLIPPERS = {
-    1: (paths, box) => paths.flatMap(toPairs).filter(([x, y]) => x >= box[0] && x < box[2] && y >= box[1] && y < box[3]),
-    2: (paths, box) => paths.flatMap((path) => clipLine(path, box)).map((line) => toPairs(rounded(line))),
-    3: (paths, box) =>
-        paths
-            .map((path) => rounded(clipRing(path, box) ?? []))
-            .filter((ring) => signedArea(ring) !== 0)
-            .map(toPairs),
+    [POINTS]: (paths, boxes) => [paths.filter(([x, y]) => boxes.some((box) => x >= box[0] && x < box[2] && y >= box[1] && y < box[3])).flat()].filter(({length}) => length > 0).map(rounded),
+    [LINES]: (paths, boxes) => boxes.flatMap((box) => paths.flatMap((path) => clipLine(path, box))).map(rounded),
+    [POLYGONS]: (paths, boxes) => boxes.flatMap((box) => paths.map((path) => rounded(clipRing(path, box) ?? []))).filter((ring) => signedArea(ring) !== 0),
 };
 
 /** Which archive draws which boxes of a tile. Each takes its own area, best first, and the last takes all that is left. */
@@ -56,10 +51,10 @@ const addShare = async (layers, {archive, boxes, place}, {z, x, y}) => {
             const paths = feature
                 .loadGeometry()
                 .map((points) => points.flatMap((point) => [point.x * scale - (x % span) * EXTENT, point.y * scale - (y % span) * EXTENT]));
-            const geometry = boxes.flatMap((box) => CLIPPERS[feature.type]?.(paths, box) ?? []);
+            const kept = CLIPPERS[feature.type]?.(paths, boxes) ?? [];
 
-            if (geometry.length > 0) {
-                features.push({type: feature.type, tags: feature.properties, geometry});
+            if (kept.length > 0) {
+                features.push({type: feature.type, properties: feature.properties, paths: kept});
             }
         }
         layers.set(name, features);

@@ -201,7 +201,8 @@ export const selectElements = async (extract, box, {stage}) => {
             }
         }
 
-        return paths;
+        // Copies, because an array that was pushed to keeps spare room.
+        return paths.map((path) => path.slice());
     };
 
     return {points: onceEach(found.points), ways: onceEach(found.ways), areas: onceEach(found.areas), hasWays: found.hasWays, nodeIdsByWay, pathsOf};
