@@ -48,6 +48,14 @@ test.each([
     expect([await remove(key), await remove(key), await remove()]).toEqual([204, 204, 404]);
 });
 
+test('a late retry does not bring a deleted event back', async () => {
+    const fields = eventFields({id: randomUUID()});
+
+    await ok(game.helper.post('/events', fields, key));
+    await ok(game.helper.delete(`/events/${fields.id}`));
+    expect((await game.helper.post('/events', fields, key)).status).toBe(404);
+});
+
 test('a repeat is authorised again', async () => {
     const {gameMaster, redGeneral, blue, addMember, addMission} = game;
     const second = await addMember('Second', 'gameMaster');

@@ -80,7 +80,7 @@ test('wrong codes are throttled, and a right one still works from that address',
 test('by default one address may bring 2,000 players and 200 accounts a minute', async () => {
     const allowance = async (route, body) => Number((await server.anonymous.post(route, body)).headers['x-ratelimit-limit']);
 
-    expect(await allowance('/player/join', {})).toBeGreaterThanOrEqual(2000);
+    expect(await allowance('/player/join', {code: 'WRONG', callsign: 'Fox'})).toBeGreaterThanOrEqual(2000);
     expect(await allowance('/auth/sign-up', {})).toBeGreaterThanOrEqual(200);
 });
 

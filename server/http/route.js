@@ -10,4 +10,4 @@ export const route = (summary, {body, query, params, consumes, produces, access 
 });
 
 /** A route's `config` that caps all requests from one address. A whole event may share that address, so caps are high. */
-export const perMinute = (max) => ({rateLimit: {max, timeWindow: 60 * 1000}});
+export const perMinute = (max, options) => ({rateLimit: {max, timeWindow: 60 * 1000, ...options}});

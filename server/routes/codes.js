@@ -6,7 +6,9 @@ import {joinFaction, listJoinCodes, removeJoinedPlayers, replaceJoinCode} from '
 import {issueToken, listTokens, redeemToken, revokeToken} from '../services/qrTokens.js';
 
 export default async (app, {context}) => {
-    const forPlayers = {access: 'public', config: perMinute(context.settings.joinsPerMinute)};
+    // Counted for each code, so that someone's wrong guesses do not use up the cap of a right one.
+    const keyGenerator = ({ip, body}) => `${ip} ${body.code ?? body.token}`;
+    const forPlayers = {access: 'public', config: perMinute(context.settings.joinsPerMinute, {hook: 'preHandler', keyGenerator})};
 
     app.get('/missions/:id/tokens', route("A mission's QR tokens"), ({actor, params}) => listTokens(context, actor, params.id));
 

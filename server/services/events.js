@@ -72,7 +72,8 @@ export const eraseEvent = async ({trx, publish}, eventId) => {
     const members = await trx.selectFrom('memberships').select('userId').where('eventId', '=', eventId).where('userId', 'is not', null).execute();
 
     await deleteRows(trx, 'events', {id: eventId});
-    await deleteRows(trx, 'idempotencyKeys', {eventId});
+    // The keys stay, or a late retry of the create would bring the event back.
+    await updateRows(trx, 'idempotencyKeys', {eventId}, {answer: null});
     publish({type: 'event', eventId, removed: true, userIds: members.map(({userId}) => userId)});
 };
 
