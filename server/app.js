@@ -20,6 +20,7 @@ import health from './routes/health.js';
 import {createAttemptLimiter} from './services/attempts.js';
 import {startHousekeeping} from './services/housekeeping.js';
 import {SetupError} from './settings.js';
+import {createTurns} from './turns.js';
 
 const DRAIN_MS = 5000;
 
@@ -64,14 +65,15 @@ const buildApp = async (context) => {
     await attachRealtime(app, context);
     await app.register(api, {context, prefix: '/api/v1'});
     await app.register(health, {context});
-    await app.register(fastifyStatic, {root: settings.webDir, redirect: true, suppressWarning: true});
+    await app.register(fastifyStatic, {root: settings.webDir, redirect: true});
 
     return app;
 };
 
 const listen = async (app, {host, port}) => {
     try {
-        await app.listen({host, port});
+        // A whole event connects at once when the briefing ends, or after a restart.
+        await app.listen({host, port, backlog: 4096});
     } catch (error) {
         throw error.code in LISTEN_MISTAKES ? new SetupError(`${host}:${port} ${LISTEN_MISTAKES[error.code]}`) : error;
     }
@@ -117,6 +119,7 @@ export const buildServer = async ({settings, clock = {now: () => Date.now()}}) =
             log,
             changes: createChanges(log),
             attempts: createAttemptLimiter(clock),
+            joinTurns: createTurns(),
             photos: createPhotoStore(settings),
             mailer: createMailer(settings),
             providers: createProviders(settings, clock),

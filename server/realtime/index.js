@@ -9,7 +9,7 @@ import {createMessageHandler, refusalOf} from './messages.js';
 import {connectPeers} from './peers.js';
 import {createPositions} from './positions/index.js';
 import {createRecovery} from './recovery.js';
-import {createTurns} from './turns.js';
+import {createTurns} from '../turns.js';
 
 const TICK_MS = 500;
 

@@ -1,6 +1,7 @@
 import {LRUCache} from 'lru-cache';
 import {codeProblems} from '../../rules/problems/codes.js';
 import {generalProblems as problems} from '../../rules/problems/general.js';
+import {createTurns} from '../turns.js';
 import {MINUTE_MS} from './time.js';
 
 const WINDOW_MS = 15 * MINUTE_MS;
@@ -10,12 +11,13 @@ const WRONG_CODES = 100;
 /** Counts attempts by key, such as an account and an address, so that people who share an address do not lock each other out. */
 export const createAttemptLimiter = (clock) => {
     const windows = new LRUCache({max: 100000});
+    const turns = createTurns();
 
     const windowOf = (keyParts) => {
         const key = keyParts.join(' ');
 
         if (!(windows.get(key)?.endsAt > clock.now())) {
-            windows.set(key, {attempts: 0, endsAt: clock.now() + WINDOW_MS, lastGuess: Promise.resolve()});
+            windows.set(key, {attempts: 0, endsAt: clock.now() + WINDOW_MS});
         }
 
         return windows.get(key);
@@ -35,19 +37,15 @@ export const createAttemptLimiter = (clock) => {
     };
 
     /** Counts `work` only if it is refused. Guesses under one key take turns, so that a burst cannot pass the limit. */
-    const guess = (keyParts, work) => {
-        const window = windowOf(keyParts);
-        const result = window.lastGuess.then(() => requireRoom(window, WRONG_GUESSES)).then(work);
+    const guess = (keyParts, work) =>
+        turns.take(keyParts.join(' '), async () => {
+            requireRoom(windowOf(keyParts), WRONG_GUESSES);
 
-        window.lastGuess = result.then(
-            () => {},
-            (error) => {
-                window.attempts += error.status < 500 ? 1 : 0;
-            },
-        );
-
-        return result;
-    };
+            return work().catch((error) => {
+                windowOf(keyParts).attempts += error.status < 500 ? 1 : 0;
+                throw error;
+            });
+        });
 
     return {count, guess};
 };

@@ -43,8 +43,7 @@ const lockJoinCode = async (trx, code) => {
     return event && event.state !== 'ended' && (await findRow(trx, 'joinCodes', {code, active: 1})) ? {event, joinCode: seen} : null;
 };
 
-/** Makes an anonymous player. With the token of an earlier join to this event, it keeps that membership. */
-export const joinFaction = async (context, address, {code, token, ...details}) => {
+const join = async (context, address, {code, token, ...details}) => {
     const session = await findSession(context, token);
 
     return transact(context, async (transaction) => {
@@ -74,3 +73,9 @@ export const joinFaction = async (context, address, {code, token, ...details}) =
         return {token: await startSession(trx, context.clock, {membershipId}), membershipId, ...welcome};
     });
 };
+
+/**
+ * Makes an anonymous player. With the token of an earlier join to this event, it keeps that membership.
+ * A crowd queues here and not on the event's lock, where it would hold every database connection and stall all other requests.
+ */
+export const joinFaction = (context, address, fields) => context.joinTurns.take(fields.code, () => join(context, address, fields));
