@@ -1,4 +1,5 @@
 import axios from 'axios';
+import {strFromU8} from 'fflate';
 import {createEmitter} from './emitter';
 
 export const TIMEOUT_MS = 15000;
@@ -18,16 +19,12 @@ export class ApiError extends Error {
 // axios sends a view's whole buffer, which may hold more than the view.
 const exactBody = (data) => (ArrayBuffer.isView(data) ? new Uint8Array(data).buffer : data);
 
-// A refusal of a download arrives as bytes, and Hermes has no TextDecoder.
+// The refusal of a download arrives as bytes or text. Hermes has no TextDecoder, which fflate does without.
 const refusalBody = (data) => {
-    if (data?.byteLength === undefined && typeof data !== 'string') {
-        return data ?? {};
-    }
+    const body = data?.byteLength === undefined ? data : strFromU8(new Uint8Array(data));
 
     try {
-        return JSON.parse(
-            typeof data === 'string' ? data : decodeURIComponent(Array.from(new Uint8Array(data), (byte) => `%${byte.toString(16).padStart(2, '0')}`).join('')),
-        );
+        return (typeof body === 'string' ? JSON.parse(body) : body) ?? {};
     } catch {
         return {};
     }

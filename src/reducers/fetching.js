@@ -21,8 +21,14 @@ const createGet =
             return true;
         }
 
-        const undisturbed = before.length > 0 && sameObjects(before, held());
-        const isCurrent = take({body: data, ...asked});
+        let undisturbed = before.length > 0 && sameObjects(before, held());
+
+        const changedSince = (id) => {
+            undisturbed &&= !asked.changedSince(id);
+
+            return asked.changedSince(id);
+        };
+        const isCurrent = take({...asked, body: data, changedSince});
 
         account.etags.set(url, undisturbed && isCurrent && headers.etag ? {etag: headers.etag, held: held()} : null);
 

@@ -41,6 +41,28 @@ test('an opened event opens again with no network, and says how old it is', asyn
     expect(phone.select(selectLoad, eventId)).toMatchObject({problem: {kind: 'offline'}, fetchedAt: expect.any(Number)});
 });
 
+test('an unchanged event is not downloaded again, unless the phone has heard of a change that was then undone', async () => {
+    const {eventId, red, gameMaster, phoneOf} = await newScene();
+    const phone = await phoneOf(gameMaster);
+    const names = () => phone.select(selectFactions, eventId).map(({name}) => name);
+    const answers = jest.spyOn(phone.services.api, 'raw');
+
+    await phone.dispatch(refreshEvent(eventId));
+    answers.mockClear();
+    await phone.dispatch(refreshEvent(eventId));
+
+    const ofEvent = answers.mock.results.filter((_result, call) => answers.mock.calls[call][0].url.includes(eventId));
+
+    expect(await Promise.all(ofEvent.map(({value}) => value))).toMatchObject([{status: 304}, {status: 304}]);
+
+    await ok(gameMaster.patch(`/factions/${red.id}`, {name: 'Scarlet'}));
+    await eventually(() => expect(names()).toEqual(['Blue', 'Scarlet']));
+    phone.goOffline();
+    await ok(gameMaster.patch(`/factions/${red.id}`, {name: 'Red'}));
+    phone.goOnline();
+    await eventually(() => expect(names()).toEqual(['Blue', 'Red']));
+});
+
 test('a slow refetch does not undo what the socket brought meanwhile', async () => {
     const {eventId, red, gameMaster, addMission, phoneOf} = await newScene();
     const [edited, deleted] = [await addMission({title: 'Old'}), await addMission({title: 'Deleted'})];

@@ -170,6 +170,12 @@ test('refusals come in the chosen language, by REST and by socket', async () => 
     await phone.dispatch(changeSettings({language: 'de'}));
     await phone.open(eventId);
 
+    const forbidden = `/events/${eventId}/checkpoints`;
+
+    await expect(phone.services.api.request({url: forbidden, responseType: 'arraybuffer'})).rejects.toMatchObject(
+        (await redGeneral.get(forbidden, undefined, {'accept-language': 'de'})).body,
+    );
+
     const problem = await refusalOf(phone, moveMission({eventId, missionId: mission.id, to: 'declined'}));
 
     expect(problem.message).toBe(await inGerman(`/missions/${mission.id}/transitions`, {to: 'declined'}, redGeneral));
