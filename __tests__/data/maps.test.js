@@ -141,19 +141,21 @@ describe.each([
 describe('a ready-made Protomaps archive', () => {
     const CASINO = {lat: 43.7392, lng: 7.4283};
     let server;
+    let user;
 
     beforeAll(async () => {
         await copyFile(MONACO, join(folder, 'monaco.pmtiles'));
         server = await startServer({env: {TILES_DIR: folder}});
+        user = await server.signUp();
     });
 
     afterAll(() => server.close());
 
     test('is listed with its credit, and served as stored and above its deepest zoom', async () => {
-        const fetchTile = (z) => ok(server.anonymous.get(`/tiles/${tileAt(CASINO, z).join('/')}.mvt`));
+        const fetchTile = (z) => ok(user.get(`/tiles/${tileAt(CASINO, z).join('/')}.mvt`));
         const stored = await openBytes(await readFile(MONACO)).getZxy(...tileAt(CASINO, 15));
 
-        expect((await ok(server.anonymous.get('/tiles/coverage'))).archives).toContainEqual(
+        expect((await ok(user.get('/tiles/coverage'))).archives).toContainEqual(
             expect.objectContaining({name: 'monaco', attribution: '© OpenStreetMap', maxZoom: 15}),
         );
         expect((await fetchTile(15)).equals(Buffer.from(stored.data))).toBe(true);
@@ -161,7 +163,6 @@ describe('a ready-made Protomaps archive', () => {
     });
 
     test('gives a region', async () => {
-        const user = await server.signUp();
         const archive = openBytes(await ok(user.get('/regions/archive?bbox=7.42,43.73,7.435,43.745&minZoom=16&maxZoom=17')));
 
         expect(kindsAt(await featuresIn(archive), CASINO)).toContain('building');

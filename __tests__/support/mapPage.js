@@ -16,9 +16,14 @@ export const emptyScene = async () => ({
     ...{fit: 'event', me: null, drawing: null, coverage: null, coveredHeight: 0},
 });
 
+const tileReaders = new WeakMap();
+
 /** A tile of the server, as the bridge carries it. */
-export const fetchTile = async (server, {z, x, y}) =>
-    Buffer.from(await (await fetch(`${server.url}/api/v1/tiles/${z}/${x}/${y}.mvt`)).arrayBuffer()).toString('base64') || null;
+export const fetchTile = async (server, {z, x, y}) => {
+    const reader = await (tileReaders.get(server) ?? tileReaders.set(server, server.signUp()).get(server));
+
+    return (await reader.get(`/tiles/${z}/${x}/${y}.mvt`)).body?.toString('base64') ?? null;
+};
 
 /** Gives a Playwright page with `send(type, data)`, `post(text)` and `heard(type)`. Messages go to the document, as on Android. */
 export const openMapPage = async (browser, server, {scene, people = []}) => {

@@ -6,12 +6,13 @@ import {RegionQuery, TileAddress} from '../../rules/schemas/tiles.js';
 import {LIMITS} from '../../rules/terms.js';
 import {openLibrary} from '../../tiles/library.js';
 import {route} from '../http/route.js';
+import {SetupError} from '../settings.js';
 
 const TILE_TYPE = 'application/vnd.mapbox-vector-tile';
 const ARCHIVE_TYPE = 'application/vnd.pmtiles';
 
 // Short, because a tile's address stays the same when its map is built again. After that a 304 is cheap.
-const TILE_CACHING = 'public, max-age=300';
+const TILE_CACHING = 'private, max-age=300';
 
 const gunzip = promisify(zlib.gunzip);
 
@@ -32,12 +33,13 @@ export default async (app, {context: {settings, log}}) => {
     const library = openLibrary({folder: settings.tilesDir, log});
 
     app.addHook('onClose', library.close);
+    await library.coverage().catch((error) => Promise.reject(new SetupError(`The tiles folder cannot be read. ${error.message}`)));
 
-    app.get('/tiles/coverage', route('The areas that the map covers, most detailed first', {access: 'public'}), library.coverage);
+    app.get('/tiles/coverage', route('The areas that the map covers, most detailed first'), library.coverage);
 
     app.get(
         '/tiles/:z/:x/:y.mvt',
-        route('A vector tile; 204 where there is no data', {access: 'public', params: TileAddress, produces: TILE_TYPE, compress: false}),
+        route('A vector tile; 204 where there is no data', {params: TileAddress, produces: TILE_TYPE, compress: false}),
         async ({params, headers}, reply) => {
             const {bytes, version} = await library.tile(params);
 

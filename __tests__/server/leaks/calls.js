@@ -25,8 +25,6 @@ const upload = (content, name) => {
 export const PUBLIC_CALLS = {
     'GET /health': () => ['/health'],
     'GET /openapi.json': () => ['/openapi.json'],
-    'GET /tiles/coverage': () => ['/tiles/coverage'],
-    'GET /tiles/:z/:x/:y.mvt': () => ['/tiles/0/0/0.mvt'],
     'GET /osmand': ({member}) => [`/osmand?id=${member}&lat=47&lon=9`],
     'POST /osmand': ({member}) => ['/osmand', {id: member, lat: 47, lon: 9}],
     'POST /auth/sign-up': () => ['/auth/sign-up', {...STRANGER, email: `${randomUUID()}@example.org`}],
@@ -38,6 +36,8 @@ export const PUBLIC_CALLS = {
 };
 
 const READS = {
+    'GET /tiles/coverage': () => ['/tiles/coverage'],
+    'GET /tiles/:z/:x/:y.mvt': () => ['/tiles/0/0/0.mvt'],
     'GET /me': () => ['/me'],
     'GET /me/sole-events': () => ['/me/sole-events'],
     'GET /events': () => ['/events'],
