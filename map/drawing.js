@@ -41,7 +41,7 @@ const committedShape = ({geometry: {type, coordinates}, properties}) => {
         return coordinates.length > 2 ? {type, coordinates: coordinates.slice(0, -1)} : null;
     }
 
-    const corners = coordinates[0].slice?.(0, properties.committedCoordinateCount ?? 0) ?? [];
+    const corners = coordinates[0].slice(0, properties.committedCoordinateCount ?? 0);
 
     return corners.length >= 3 ? {type, coordinates: [[...corners, corners[0]]]} : null;
 };
@@ -81,8 +81,8 @@ export const createDrawing = (map, palette, onChange) => {
             editing.ids.map((id, index) => draw.getSnapshotFeature(id)?.geometry ?? editing.parts[index]),
         );
 
-    const handleChange = () => {
-        const sketch = !editing && draw.getSnapshot().find(({properties}) => properties.currentlyDrawing);
+    const reportSketch = () => {
+        const sketch = !editing && draw?.getSnapshot().find(({geometry, properties}) => properties.currentlyDrawing && geometry.type !== 'Point');
 
         if (sketch) {
             report(committedShape(sketch), false);
@@ -109,7 +109,8 @@ export const createDrawing = (map, palette, onChange) => {
         if (geometry || TOOL_OF_MODE[mode]) {
             draw = new TerraDraw({adapter: new TerraDrawMapLibreGLAdapter({map, coordinatePrecision: 7}), modes: buildTools(palette)});
             draw.start();
-            draw.on('change', handleChange);
+            // One tap makes several changes, and only the last is a whole shape.
+            draw.on('change', () => queueMicrotask(reportSketch));
             draw.on('finish', handleFinish);
             geometry ? edit(geometry) : draw.setMode(TOOL_OF_MODE[mode]);
         }

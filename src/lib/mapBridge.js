@@ -1,5 +1,7 @@
 import {fromByteArray} from 'base64-js';
+import {is} from 'valibot';
 import {createChannel} from '../../rules/map/channel.js';
+import {PAGE_EVENTS} from '../../rules/map/pageEvents.js';
 import {createSketch} from './mapSketch';
 import {createPeopleOnMap} from './peopleOnMap';
 
@@ -84,29 +86,32 @@ export const createMapBridge = ({tiles, positions, clock, appState, eventId, pos
             ({name}) => name === 'TimeoutError' && pageGone(),
         );
 
-    const passOn = (name) => [name, (data) => onEvent(name, data)];
+    const remember = {camera: (view) => (camera = view), drawing: ({geometry}) => sketch.report(geometry)};
+
+    const passOn = ([name, schema]) => [
+        name,
+        (data) => {
+            if (is(schema, data)) {
+                remember[name]?.(data);
+                onEvent(name, data);
+            }
+        },
+    ];
 
     const channel = createChannel({
         post,
         handlers: {
-            ...Object.fromEntries(['shown', 'press', 'objectiveMoved', 'followEnded'].map(passOn)),
+            ...Object.fromEntries(Object.entries(PAGE_EVENTS).map(passOn)),
             ready: () => {
                 clearTimeout(startTimer);
                 running = true;
                 tell('start', {scene: {...scene, drawing: sketch.current()}, people: people.all(), camera});
             },
-            tile: async ({z, x, y}, signal) => {
+            tile: async (tile, signal) => {
+                const {z, x, y} = tile ?? {};
                 const bytes = [z, x, y].every(Number.isInteger) && (await tiles.getTile({z, x, y}, signal));
 
                 return bytes ? fromByteArray(bytes) : null;
-            },
-            camera: (view) => {
-                camera = view;
-                onEvent('camera', view);
-            },
-            drawing: (step) => {
-                sketch.report(step.geometry);
-                onEvent('drawing', step);
             },
             lost: pageGone,
             failed: fail,
