@@ -2,12 +2,10 @@
 
 import {isStaff, sees} from '../../rules/access.js';
 
-const placeInEvent = ({id, role, factionId, rank, specialRole, callsign}) => ({id, role, factionId, rank, specialRole, callsign});
-
-export const eventFor = (membership, {createdAt, ownerId, ...event}) => ({
+export const eventFor = ({id, role, factionId, rank, specialRole, callsign, sharingSince}, {createdAt, ownerId, ...event}) => ({
     ...event,
-    ...(membership.role !== 'player' && {ownerId}),
-    membership: {...placeInEvent(membership), sharing: membership.sharingSince !== null},
+    ...(role !== 'player' && {ownerId}),
+    membership: {id, role, factionId, rank, specialRole, callsign, sharing: sharingSince !== null},
 });
 
 export const seesFaction = (membership, faction) => sees(membership, 'factions', faction.id);
@@ -16,10 +14,16 @@ export const factionFor = (membership, {numberBlock, ...faction}) => (isStaff(me
 
 export const seesMember = (membership, member) => member.id === membership.id || sees(membership, 'members', member.factionId);
 
-export const memberFor = (membership, member) => ({
-    ...placeInEvent(member),
-    eventId: member.eventId,
-    userId: member.userId,
-    hasAccount: member.userId !== null,
-    ...(sees(membership, 'emails') && {email: member.email}),
+// No spreads here: they were a quarter of the time for a list of 1,500.
+export const memberFor = (membership, {id, eventId, userId, role, factionId, rank, specialRole, callsign, email}) => ({
+    id,
+    eventId,
+    userId,
+    role,
+    factionId,
+    rank,
+    specialRole,
+    callsign,
+    hasAccount: userId !== null,
+    email: sees(membership, 'emails') ? email : undefined,
 });
