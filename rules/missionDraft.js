@@ -53,9 +53,9 @@ export const numberedFor = (faction, missions) => ({
     number: faction?.numberBlock ? String(suggestNumber(faction, missions)) : '',
 });
 
-export const blankDraft = (factions, missions) => ({
+export const blankDraft = (faction, missions) => ({
     ...draftOf({title: '', points: '', briefing: '', objectives: []}),
-    ...numberedFor(factions.length === 1 ? factions[0] : null, missions),
+    ...numberedFor(faction, missions),
 });
 
 export const duplicateDraft = (mission, faction, missions, newId) => ({

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import {useNavigation} from '@react-navigation/native';
@@ -21,6 +21,7 @@ export const useMissionActions = (mission, event, faction) => {
     const format = useFormat();
     const [asking, setAsking] = useState(null);
     const [unsentReasons, setUnsentReasons] = useState({});
+    const writing = useRef(false);
 
     const {id: missionId, number, revision, waiting} = mission;
     const ids = {eventId: event.id, missionId};
@@ -30,7 +31,16 @@ export const useMissionActions = (mission, event, faction) => {
     // While one of these waits, the mission is no longer what it shows.
     const settled = !waiting || (!waiting.to && ['createMission', 'updateMission'].includes(waiting.kind));
 
-    const move = (to) => write(moveMission({...ids, to, revision}));
+    // A gloved tap often lands twice, and sooner than the first write shows as waiting.
+    const writeOnce = async (thunk) => {
+        if (!writing.current) {
+            writing.current = true;
+            await write(thunk);
+            writing.current = false;
+        }
+    };
+
+    const move = (to) => writeOnce(moveMission({...ids, to, revision}));
 
     const remove = async () => {
         navigation.goBack();
@@ -38,7 +48,7 @@ export const useMissionActions = (mission, event, faction) => {
     };
 
     // What cannot be taken back is confirmed. Accept is not: a general answers on the move.
-    const QUESTIONS = {
+    const questions = {
         offered: () => move('offered'),
         inVerification: () => move('inVerification'),
         verifyAtOnce: () => move('inVerification'),
@@ -46,7 +56,7 @@ export const useMissionActions = (mission, event, faction) => {
         delete: remove,
     };
 
-    const REASON_QUESTIONS = {
+    const reasonQuestions = {
         declined: (reason) => dispatch(moveMission({...ids, to: 'declined', reason, revision: asking.revision})),
         callOff: (reason) => dispatch(callOffMission({...ids, reason})),
     };
@@ -55,11 +65,20 @@ export const useMissionActions = (mission, event, faction) => {
 
     const take = (to) => (to === 'accepted' ? move(to) : ask(to === 'inVerification' && checks === 0 ? 'verifyAtOnce' : to));
 
-    const steps = (settled ? openSteps(mission, event) : []).map(({from, to}) => ({
-        key: to,
-        label: t(from === 'declined' ? 'step.offeredAgain' : `step.${to}`),
-        onPress: () => take(to),
-    }));
+    const findSteps = () => {
+        if (!settled) {
+            return [{key: 'waiting', label: t('common:waiting'), icon: 'cloud-upload-outline', variant: 'quiet', disabled: true}];
+        }
+        if (manages && mission.calledOff) {
+            return [{key: 'reinstate', label: t('step.reinstate'), icon: 'restore', onPress: () => writeOnce(reinstateMission(ids))}];
+        }
+
+        return openSteps(mission, event).map(({from, to}) => ({
+            key: to,
+            label: t(from === 'declined' ? 'step.offeredAgain' : `step.${to}`),
+            onPress: () => take(to),
+        }));
+    };
 
     const menu = [
         mission.status !== 'released' && settled && {key: 'edit', icon: 'pencil-outline', onPress: () => navigation.navigate('MissionForm', ids)},
@@ -80,22 +99,22 @@ export const useMissionActions = (mission, event, faction) => {
     };
 
     return {
-        steps: manages && mission.calledOff && settled ? [{key: 'reinstate', label: t('step.reinstate'), onPress: () => write(reinstateMission(ids))}] : steps,
+        steps: findSteps(),
         issueQr: may(event.membership, 'issueCodes') ? () => navigation.navigate('QrIssue', ids) : null,
         menu: manages ? menu.filter(Boolean).map((entry) => ({...entry, label: t(`menu.${entry.key}`)})) : [],
-        question: QUESTIONS[asking?.key] && {
+        question: questions[asking?.key] && {
             ...wording,
             danger: asking.key === 'delete',
             onCancel: () => setAsking(null),
             onConfirm: () => {
                 setAsking(null);
-                QUESTIONS[asking.key]();
+                questions[asking.key]();
             },
         },
-        reasonQuestion: REASON_QUESTIONS[asking?.key] && {
+        reasonQuestion: reasonQuestions[asking?.key] && {
             ...wording,
             initial: unsentReasons[asking.key],
-            send: REASON_QUESTIONS[asking.key],
+            send: reasonQuestions[asking.key],
             onDone: () => closeKeeping(''),
             onCancel: closeKeeping,
         },

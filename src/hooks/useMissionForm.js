@@ -11,7 +11,7 @@ const KEEP_AFTER_MS = 400;
 const pick = (values, fields) => Object.fromEntries(fields.map((field) => [field, values[field]]));
 
 /** The state of the mission form. `mission` is the one being edited, `original` the one being duplicated, and `draft` comes from useStoredDraft. */
-export const useMissionForm = ({eventId, mission, original, factions, missions, draft}) => {
+export const useMissionForm = ({eventId, mission, original, likelyFactionId, factions, missions, draft}) => {
     const dispatch = useDispatch();
     const {newId} = useServices();
     const factionOf = (factionId) => factions.find(({id}) => id === factionId);
@@ -21,7 +21,7 @@ export const useMissionForm = ({eventId, mission, original, factions, missions, 
             ? draftOf(mission)
             : original
               ? duplicateDraft(original, factionOf(original.factionId), missions, newId)
-              : blankDraft(factions, missions),
+              : blankDraft(factions.length === 1 ? factions[0] : factionOf(likelyFactionId), missions),
         revision: mission?.revision,
     });
 

@@ -16,6 +16,7 @@ export const useMissionMarks = ({membership}) => {
             return [
                 calledOff && {label: t('mark.calledOff'), icon: 'cancel', tone: 'danger'},
                 waiting && {label: t('common:waiting'), icon: 'cloud-upload-outline', tone: 'warning'},
+                !calledOff && status === 'declined' && {label: t('quoted', {text: mission.declineReason}), icon: 'comment-text-outline', tone: 'secondary'},
                 unread && answers && {label: t(changeSinceOffer(mission) ? 'mark.changed' : 'mark.new'), icon: 'bell-ring-outline', tone: 'accent'},
                 unread && !answers && {label: t(status === 'offered' ? 'mark.notOpened' : 'mark.changeNotOpened'), icon: 'eye-off-outline', tone: 'warning'},
                 !unread && !answers && !calledOff && status === 'offered' && {label: t('mark.opened'), icon: 'eye-check-outline', tone: 'secondary'},

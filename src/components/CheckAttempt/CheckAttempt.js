@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Image, StyleSheet, View} from 'react-native';
 import {fromByteArray} from 'base64-js';
@@ -17,6 +17,13 @@ const Photo = ({attemptId}) => {
     const {t} = useTranslation('missions');
     const {call, busy, problem} = useServerCall();
     const [uri, setUri] = useState(null);
+    const [aspectRatio, setAspectRatio] = useState(4 / 3);
+
+    useEffect(() => {
+        if (uri) {
+            Image.getSize(uri, (width, height) => setAspectRatio(width / height));
+        }
+    }, [uri]);
 
     const load = async () => {
         const {result} = await call({method: 'GET', url: `/verifications/${attemptId}/photo`, responseType: 'arraybuffer'});
@@ -25,7 +32,7 @@ const Photo = ({attemptId}) => {
     };
 
     return uri ? (
-        <Image accessible role="img" aria-label={t('attempt.photo')} source={{uri}} resizeMode="contain" style={styles.photo} />
+        <Image accessible role="img" aria-label={t('attempt.photo')} source={{uri}} resizeMode="contain" style={[styles.photo, {aspectRatio}]} />
     ) : (
         <>
             <Notice tone="danger" text={problem?.message} />
@@ -68,5 +75,5 @@ export const CheckAttempt = ({attempt, event}) => {
 
 const styles = StyleSheet.create({
     attempt: {gap: 4, paddingTop: 8, borderTopWidth: 1},
-    photo: {width: '100%', aspectRatio: 1, maxHeight: 520, borderRadius: RADIUS, backgroundColor: '#000000'},
+    photo: {width: '100%', maxHeight: 640, borderRadius: RADIUS},
 });

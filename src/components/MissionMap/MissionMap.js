@@ -48,5 +48,5 @@ export const MissionMap = ({mission: {id: missionId, number, status, calledOff},
 
 const styles = StyleSheet.create({
     frame: {borderBottomWidth: 0.5, overflow: 'hidden'},
-    resize: {position: 'absolute', top: 8, right: 8},
+    resize: {position: 'absolute', bottom: 10, right: 10},
 });

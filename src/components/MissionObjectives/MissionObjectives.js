@@ -1,4 +1,4 @@
-import {useRef, useState} from 'react';
+import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useAttempts} from '../../hooks/useAttempts';
@@ -14,16 +14,16 @@ export const MissionObjectives = ({mission, event, faction, openCheckIds, onVeri
     const {t} = useTranslation('missions');
     const {attempts, problem, reload} = useAttempts(mission);
     const map = useRef(null);
-    const [top, setTop] = useState(0);
+    const section = useRef(null);
     const {objectives, checkpoints = []} = mission;
 
     const show = ({lat, lng}) => {
         map.current?.show({lat, lng});
-        onScrollTo(top);
+        onScrollTo(section.current);
     };
 
     return (
-        <View onLayout={({nativeEvent}) => setTop(nativeEvent.layout.y)}>
+        <View ref={section} collapsable={false}>
             <Heading text={t('field.objectives')} />
             {objectives.length > 0 && <MissionMap eventId={event.id} mission={mission} objectives={objectives} color={faction?.color} ref={map} />}
             <Section>

@@ -12,7 +12,7 @@ import {Text} from '../Text/Text';
 const Mark = ({label, icon, tone}) => (
     <View style={styles.mark}>
         <Icon name={icon} size={16} tone={tone} />
-        <Text variant="caption" tone={tone} style={styles.markText}>
+        <Text variant="caption" tone={tone} numberOfLines={1} style={styles.markText}>
             {label}
         </Text>
     </View>

@@ -12,7 +12,7 @@ import {TextField} from '../TextField/TextField';
 import {Toggle} from '../Toggle/Toggle';
 
 /** One objective of the mission form. Without `onRemove` only its place and radius can change. */
-export const ObjectiveFields = ({objective, title, errorOf, locating, locationNotice, onChange, onTyped, onLocate, onRemove}) => {
+export const ObjectiveFields = ({ref, objective, title, errorOf, locating, locationNotice, onChange, onTyped, onLocate, onRemove}) => {
     const {t} = useTranslation('missions');
     const {sheet} = useTheme();
     const {label, position, place, radiusM, requiresCheck} = objective;
@@ -21,7 +21,7 @@ export const ObjectiveFields = ({objective, title, errorOf, locating, locationNo
     const readAs = place && (/[a-z°]/i.test(position) ? formatCoordinates(place) : formatGridReference(place));
 
     return (
-        <Card role="group" aria-label={title} style={styles.card}>
+        <Card ref={ref} role="group" aria-label={title} style={styles.card}>
             <View style={sheet.inline}>
                 <Text variant="strong" style={sheet.grow}>
                     {onRemove ? title : label}

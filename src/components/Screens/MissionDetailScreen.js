@@ -1,4 +1,4 @@
-import {useRef, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
@@ -6,6 +6,7 @@ import {useEventMissions} from '../../hooks/useEventMissions';
 import {useFormat} from '../../hooks/useFormat';
 import {useMissionActions} from '../../hooks/useMissionActions';
 import {useOrderReading} from '../../hooks/useOrderReading';
+import {usePageScroll} from '../../hooks/usePageScroll';
 import {useTheme} from '../../hooks/useTheme';
 import {selectMission, selectOpenCheckpoints} from '../../reducers/selectors';
 import {Badge} from '../Badge/Badge';
@@ -35,7 +36,7 @@ const NextActions = ({steps, issueQr}) => {
         <View style={sheet.wrapping}>
             {issueQr && <Button grow variant="quiet" icon="qrcode" label={t('detail.issueQr')} onPress={issueQr} />}
             {[...steps].reverse().map(({key, ...step}) => (
-                <Button key={key} grow variant={key === 'declined' ? 'danger' : 'primary'} icon={STATUS_LOOKS[key]?.icon ?? 'restore'} {...step} />
+                <Button key={key} grow variant={key === 'declined' ? 'danger' : 'primary'} icon={STATUS_LOOKS[key]?.icon} {...step} />
             ))}
         </View>
     );
@@ -45,14 +46,12 @@ const MissionDetail = ({mission, event, faction, navigation}) => {
     const {t} = useTranslation('missions');
     const {sheet} = useTheme();
     const format = useFormat();
-    const page = useRef(null);
+    const {pageRef, scrollTo} = usePageScroll();
     const openChecks = useSelector((state) => selectOpenCheckpoints(state, event.id));
     const {steps, issueQr, menu, question, reasonQuestion} = useMissionActions(mission, event, faction);
     const reading = useOrderReading(mission, event);
     const [menuOpen, setMenuOpen] = useState(false);
     const {number, title, status, points, briefing, progress} = mission;
-
-    const scrollTo = (y) => page.current?.scrollTo({y});
 
     const choose = (onPress) => {
         setMenuOpen(false);
@@ -61,7 +60,7 @@ const MissionDetail = ({mission, event, faction, navigation}) => {
 
     const readAgain = () => {
         reading.confirm();
-        scrollTo(0);
+        scrollTo();
     };
 
     const footer = reading.outdated ? (
@@ -71,49 +70,52 @@ const MissionDetail = ({mission, event, faction, navigation}) => {
     );
 
     return (
-        <Screen
-            title={t('detail.title', {number})}
-            eventId={event.id}
-            scrollRef={page}
-            footer={footer}
-            action={menu.length > 0 && <IconAction icon="dots-vertical" label={t('menu.title')} onPress={() => setMenuOpen(true)} />}
-        >
-            <Section>
-                <View style={styles.head}>
-                    <Text role="heading" aria-level={2} variant="title" style={sheet.grow}>
-                        {title}
-                    </Text>
-                    <Text variant="title" aria-label={t('points', {count: points, amount: format.number(points)})}>
-                        {format.number(points)}
-                        <Text variant="caption">{` ${t('pointsShort')}`}</Text>
-                    </Text>
-                </View>
-                <View style={sheet.wrapping}>
-                    <StatusChip status={status} />
-                    {faction && <FactionTag faction={faction} />}
-                    {progress.total > 0 && <Badge icon="checkbox-marked-circle-outline" label={t('progress', progress)} />}
-                </View>
-                <MissionSteps status={status} />
-                <MissionNotices mission={mission} event={event} faction={faction} />
-            </Section>
-            <Section title={t('field.briefing')}>
-                <Text selectable tone={briefing ? 'text' : 'secondary'}>
-                    {briefing || t('detail.noBriefing')}
-                </Text>
-            </Section>
-            <MissionObjectives
-                mission={mission}
-                event={event}
-                faction={faction}
-                openCheckIds={openChecks.map(({id}) => id)}
-                onVerify={(checkpointId) => navigation.navigate('Verify', {eventId: event.id, checkpointId})}
-                onScrollTo={scrollTo}
-            />
-            {mission.statusHistory.length > 0 && (
-                <Section title={t('history.title')}>
-                    <MissionHistory mission={mission} event={event} />
+        <>
+            {' '}
+            <Screen
+                title={t('detail.title', {number})}
+                eventId={event.id}
+                scrollRef={pageRef}
+                footer={footer}
+                action={menu.length > 0 && <IconAction icon="dots-vertical" label={t('menu.title')} onPress={() => setMenuOpen(true)} />}
+            >
+                <Section>
+                    <View style={styles.head}>
+                        <Text role="heading" aria-level={2} variant="title" style={sheet.grow}>
+                            {title}
+                        </Text>
+                        <Text variant="title" aria-label={t('points', {count: points, amount: format.number(points)})}>
+                            {format.number(points)}
+                            <Text variant="caption">{` ${t('pointsShort')}`}</Text>
+                        </Text>
+                    </View>
+                    <View style={sheet.wrapping}>
+                        <StatusChip status={status} />
+                        {faction && <FactionTag faction={faction} />}
+                        {progress.total > 0 && <Badge icon="checkbox-marked-circle-outline" label={t('progress', progress)} />}
+                    </View>
+                    <MissionSteps status={status} />
+                    <MissionNotices mission={mission} event={event} faction={faction} />
                 </Section>
-            )}
+                <Section title={t('field.briefing')}>
+                    <Text selectable tone={briefing ? 'text' : 'secondary'}>
+                        {briefing || t('detail.noBriefing')}
+                    </Text>
+                </Section>
+                <MissionObjectives
+                    mission={mission}
+                    event={event}
+                    faction={faction}
+                    openCheckIds={openChecks.map(({id}) => id)}
+                    onVerify={(checkpointId) => navigation.navigate('Verify', {eventId: event.id, checkpointId})}
+                    onScrollTo={scrollTo}
+                />
+                {mission.statusHistory.length > 0 && (
+                    <Section title={t('history.title')}>
+                        <MissionHistory mission={mission} event={event} />
+                    </Section>
+                )}
+            </Screen>
             <Dialog flush visible={menuOpen} title={t('detail.title', {number})} onClose={() => setMenuOpen(false)}>
                 {menu.map(({key, label, onPress, ...look}) => (
                     <Row key={key} title={label} onPress={() => choose(onPress)} {...look} />
@@ -121,7 +123,7 @@ const MissionDetail = ({mission, event, faction, navigation}) => {
             </Dialog>
             {question && <Confirm {...question} />}
             {reasonQuestion && <ReasonDialog {...reasonQuestion} />}
-        </Screen>
+        </>
     );
 };
 

@@ -1,4 +1,4 @@
-import {useRef} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {movableObjectiveIds} from '../../../rules/missionDraft';
@@ -7,6 +7,7 @@ import {useEventMissions} from '../../hooks/useEventMissions';
 import {useFieldNames} from '../../hooks/useFieldNames';
 import {useLeaveGuard} from '../../hooks/useLeaveGuard';
 import {useMissionForm} from '../../hooks/useMissionForm';
+import {usePageScroll} from '../../hooks/usePageScroll';
 import {useStoredDraft} from '../../hooks/useStoredDraft';
 import {useTheme} from '../../hooks/useTheme';
 import {useToast} from '../../hooks/useToast';
@@ -29,7 +30,9 @@ const MissionForm = ({navigation, factionsById, ...subject}) => {
     const {sheet} = useTheme();
     const toast = useToast();
     const namesOf = useFieldNames();
-    const page = useRef(null);
+    const {pageRef, scrollTo} = usePageScroll();
+    const faultyObjective = useRef(null);
+    const [failedSaves, setFailedSaves] = useState(0);
     const editing = useMissionForm(subject);
     const {form} = editing;
     const guard = useLeaveGuard(editing.dirty);
@@ -38,6 +41,13 @@ const MissionForm = ({navigation, factionsById, ...subject}) => {
     const offered = Boolean(mission) && mission.status !== 'planned';
     const movableIds = movableObjectiveIds(mission);
     const text = (field) => ({label: t(`field.${field}`), ...form.field(field)});
+
+    // After the render that shows the errors, so that the first one is there to go to.
+    useEffect(() => {
+        if (failedSaves > 0) {
+            scrollTo(faultyObjective.current);
+        }
+    }, [failedSaves, scrollTo]);
 
     const leave = (navigate) => {
         editing.finish();
@@ -52,7 +62,7 @@ const MissionForm = ({navigation, factionsById, ...subject}) => {
         const outcome = await editing.save();
 
         if (!outcome) {
-            return page.current?.scrollTo({y: 0});
+            return setFailedSaves((count) => count + 1);
         }
         toast(outcome.state === 'sent' ? t('form.saved') : t('common:savedWaiting'), {tone: outcome.state === 'sent' ? 'success' : 'info'});
 
@@ -79,7 +89,7 @@ const MissionForm = ({navigation, factionsById, ...subject}) => {
         <Screen
             title={mission ? t('form.editTitle', mission) : t(original ? 'form.duplicateTitle' : 'list.new')}
             eventId={eventId}
-            scrollRef={page}
+            scrollRef={pageRef}
             footer={footer}
         >
             <Section>
@@ -113,7 +123,13 @@ const MissionForm = ({navigation, factionsById, ...subject}) => {
                 )}
             </Section>
             {movableIds?.length !== 0 && (
-                <ObjectivesEditor eventId={eventId} form={form} color={factionsById.get(form.values.factionId)?.color} movableIds={movableIds} />
+                <ObjectivesEditor
+                    eventId={eventId}
+                    form={form}
+                    color={factionsById.get(form.values.factionId)?.color}
+                    movableIds={movableIds}
+                    faultyRef={faulty.length === 1 ? faultyObjective : null}
+                />
             )}
             <Confirm {...guard.question} onConfirm={discard} />
         </Screen>
@@ -121,7 +137,7 @@ const MissionForm = ({navigation, factionsById, ...subject}) => {
 };
 
 export const MissionFormScreen = ({navigation, route}) => {
-    const {eventId, missionId, duplicateOf} = route.params;
+    const {eventId, missionId, duplicateOf, factionId: likelyFactionId} = route.params;
     const {t} = useTranslation('missions');
     const {event, missions, load, reload, ...factionLists} = useEventMissions(eventId);
     const draft = useStoredDraft(`missionDraft/${eventId}/${missionId ?? `new/${duplicateOf ?? ''}`}`);
@@ -146,7 +162,11 @@ export const MissionFormScreen = ({navigation, route}) => {
     }
 
     return draft.stored === undefined ? null : (
-        <MissionForm {...{navigation, eventId, missions, draft}} {...factionLists} {...{[missionId ? 'mission' : 'original']: source.current}} />
+        <MissionForm
+            {...{navigation, eventId, missions, draft, likelyFactionId}}
+            {...factionLists}
+            {...{[missionId ? 'mission' : 'original']: source.current}}
+        />
     );
 };
 

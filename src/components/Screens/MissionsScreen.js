@@ -144,7 +144,7 @@ const MissionList = ({event, factionsById, missions, reload}) => {
                                 icon="plus"
                                 label={t('list.new')}
                                 disabled={event.state === 'ended'}
-                                onPress={() => navigation.navigate('MissionForm', {eventId})}
+                                onPress={() => navigation.navigate('MissionForm', {eventId, factionId: filters.factionId})}
                             />
                         </View>
                     )}
