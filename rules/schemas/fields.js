@@ -48,3 +48,6 @@ export const time = v.pipe(
     v.check(isRealTime, NOT_A_TIME),
     v.transform((value) => new Date(value).toISOString()),
 );
+
+/** A time as milliseconds, for fixes: they come by the thousand, and one that is off by a day does no harm. */
+export const instant = v.pipe(v.string(), v.regex(ISO_TIME, NOT_A_TIME), v.transform(Date.parse), v.number(NOT_A_TIME));

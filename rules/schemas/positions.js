@@ -1,9 +1,9 @@
 import * as v from 'valibot';
-import {accuracyM, id, lat, lng, time} from './fields.js';
+import {accuracyM, id, instant, lat, lng} from './fields.js';
 
 export const Sharing = v.object({on: v.boolean()});
 
-export const Position = v.object({lat, lng, accuracyM, recordedAt: time});
+export const Position = v.object({lat, lng, accuracyM, recordedAt: instant});
 
 export const PositionMessage = v.object({eventId: id, ...Position.entries});
 

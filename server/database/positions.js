@@ -1,45 +1,50 @@
+import {sql} from 'kysely';
 import {lockRow} from './queries.js';
 
-const ROWS_PER_UPSERT = 200;
-
-const sharersIn = (db, eventId) => db.selectFrom('memberships').where('memberships.eventId', '=', eventId).where('sharingSince', 'is not', null);
+const FIX_COLUMNS = ['lat', 'lng', 'accuracyM', 'recordedAt'];
 
 /** The event's memberships whose sharing is on, or one of them, each with its stored position or nulls. */
 export const loadSharers = (db, eventId, membershipId) =>
-    sharersIn(db, eventId)
+    db
+        .selectFrom('memberships')
         .leftJoin('positions', 'positions.membershipId', 'memberships.id')
-        .select(['id', 'userId', 'callsign', 'role', 'rank', 'specialRole', 'factionId', 'sharingSince', 'lat', 'lng', 'accuracyM', 'recordedAt'])
-        .$if(membershipId !== undefined, (query) => query.where('id', '=', membershipId))
+        .select(['id', 'userId', 'callsign', 'role', 'rank', 'specialRole', 'factionId', 'sharingSince', ...FIX_COLUMNS])
+        .where('memberships.eventId', '=', eventId)
+        .$if(Boolean(membershipId), (query) => query.where('id', '=', membershipId))
+        .where('sharingSince', 'is not', null)
         .execute();
 
-const upsert = (trx, rows) =>
-    trx
-        .insertInto('positions')
-        .values(rows)
-        .onConflict((conflict) =>
-            conflict
-                .column('membershipId')
-                .doUpdateSet((eb) => Object.fromEntries(['lat', 'lng', 'accuracyM', 'recordedAt'].map((column) => [column, eb.ref(`excluded.${column}`)])))
-                .whereRef('excluded.recordedAt', '>=', 'positions.recordedAt'),
-        )
-        .execute();
+const item = (index, type) => sql.raw(`cast(report.value ->> ${index} as ${type})`);
 
-/** Stores each `{membershipId, sharingSince, fix}` unless that spell of sharing has ended, so that a cleared position never comes back. */
-export const savePositions = ({db, settings}, eventId, positions) =>
-    db.transaction().execute(async (trx) => {
-        await lockRow(trx, 'events', eventId);
+/**
+ * Stores each `{membershipId, sharingSince, fix}` unless that spell of sharing has ended, so that a cleared position never comes back.
+ * They travel as one JSON parameter, since building a statement with thousands of them costs more than running it.
+ */
+export const savePositions = ({db, settings}, eventId, reports) => {
+    const isPostgres = Boolean(settings.databaseUrl);
+    const json = JSON.stringify(reports.map(({membershipId, sharingSince, fix}) => [membershipId, sharingSince, ...FIX_COLUMNS.map((column) => fix[column])]));
+    const source = isPostgres ? sql`json_array_elements(${json}::json)` : sql`json_each(${json})`;
 
+    const stillSharing = db
+        .selectFrom(source.as('report'))
+        .innerJoin('memberships', (join) => join.on('memberships.id', '=', item(0, 'text')))
+        .select(['memberships.id', 'eventId', item(2, 'double precision'), item(3, 'double precision'), item(4, 'double precision'), item(5, 'bigint')])
+        .where('sharingSince', '=', item(1, 'bigint'))
         // A sign-out clears without the event's lock. Its row is skipped, since waiting for it could deadlock.
-        const sharers = await sharersIn(trx, eventId)
-            .select(['id', 'sharingSince'])
-            .$if(Boolean(settings.databaseUrl), (query) => query.forShare().skipLocked())
-            .execute();
-        const spells = new Map(sharers.map(({id, sharingSince}) => [id, sharingSince]));
-        const rows = positions
-            .filter(({membershipId, sharingSince}) => spells.get(membershipId) === sharingSince)
-            .map(({membershipId, fix: {lat, lng, accuracyM, recordedAt}}) => ({membershipId, eventId, lat, lng, accuracyM, recordedAt}));
+        .$if(isPostgres, (query) => query.forShare('memberships').skipLocked());
 
-        for (let start = 0; start < rows.length; start += ROWS_PER_UPSERT) {
-            await upsert(trx, rows.slice(start, start + ROWS_PER_UPSERT));
-        }
+    return db.transaction().execute(async (trx) => {
+        await lockRow(trx, 'events', eventId);
+        await trx
+            .insertInto('positions')
+            .columns(['membershipId', 'eventId', ...FIX_COLUMNS])
+            .expression(stillSharing)
+            .onConflict((conflict) =>
+                conflict
+                    .column('membershipId')
+                    .doUpdateSet((eb) => Object.fromEntries(FIX_COLUMNS.map((column) => [column, eb.ref(`excluded.${column}`)])))
+                    .whereRef('excluded.recordedAt', '>=', 'positions.recordedAt'),
+            )
+            .execute();
     });
+};

@@ -14,21 +14,21 @@ const hearsOfBulk = (membership, {factionIds}) =>
  * One handler for each type of change, to be run in the event's turn. A change carries ids only:
  * the node that delivers reads the record itself, and shapes it for each of its own sockets by the access table.
  */
-export const createDelivery = ({db}, {connections, authority, positions, emitTo}) => {
+export const createDelivery = ({db}, {connections, authority, positions, roster, emitTo}) => {
     /** `messageFor(membership)` gives `[name, payload]` or nothing, and is asked once for each role and faction. */
-    const tellWatchers = (eventId, messageFor) => {
+    const tellWatchers = (eventId, messageFor, send = emitTo) => {
         const groups = new Map();
 
         for (const connection of connections.watching(eventId)) {
             const viewpoint = viewpointOf(connection.membership);
 
-            groups.set(viewpoint, [...(groups.get(viewpoint) ?? []), connection]);
+            groups.get(viewpoint)?.push(connection) ?? groups.set(viewpoint, [connection]);
         }
         for (const group of groups.values()) {
             const [name, payload] = messageFor(group[0].membership) || [];
 
             if (name) {
-                emitTo(group, name, {eventId, ...payload});
+                send(group, name, {eventId, ...payload});
             }
         }
     };
@@ -68,10 +68,8 @@ export const createDelivery = ({db}, {connections, authority, positions, emitTo}
         if (before) {
             await positions.refresh(eventId, membershipId);
         }
-        if (sharingOnly) {
-            return;
-        }
-        tellWatchers(eventId, (viewer) => {
+
+        const messageFor = (viewer) => {
             // Watchers are told by role and faction, and a member's own place travels in `event:update`.
             const standing = {role: viewer.role, factionId: viewer.factionId, id: null};
 
@@ -80,7 +78,11 @@ export const createDelivery = ({db}, {connections, authority, positions, emitTo}
             }
 
             return before && seesMember(standing, before) && ['member:remove', {membershipId}];
-        });
+        };
+
+        if (!sharingOnly) {
+            tellWatchers(eventId, messageFor, (group, ...message) => roster.tell(group, membershipId, ...message));
+        }
     };
 
     const mission = async ({eventId, missionId}) => {
@@ -114,7 +116,10 @@ export const createDelivery = ({db}, {connections, authority, positions, emitTo}
     const bulk = async (change) => {
         await authority.review(change.eventId);
         await connections.checkSessions(isAnonymous);
-        tellWatchers(change.eventId, (viewer) => hearsOfBulk(viewer, change) && ['event:stale']);
+        roster.markStale(
+            connections.watching(change.eventId).filter(({membership}) => hearsOfBulk(membership, change)),
+            change.eventId,
+        );
     };
 
     return {event, member, bulk, faction: whenWatched(faction), mission: whenWatched(mission), layer: whenWatched(layer)};

@@ -2,6 +2,7 @@ import {Server} from 'socket.io';
 import {pickLanguage} from '../../rules/problems/problem.js';
 import {bearerToken} from '../http/api.js';
 import {authenticate} from '../services/sessions.js';
+import {createTurns} from '../turns.js';
 import {createAuthority} from './authority.js';
 import {createConnections} from './connections.js';
 import {createDelivery} from './delivery.js';
@@ -9,7 +10,7 @@ import {createMessageHandler, refusalOf} from './messages.js';
 import {connectPeers} from './peers.js';
 import {createPositions} from './positions/index.js';
 import {createRecovery} from './recovery.js';
-import {createTurns} from '../turns.js';
+import {createRoster} from './roster.js';
 
 const TICK_MS = 500;
 
@@ -49,7 +50,8 @@ export const attachRealtime = async (app, context) => {
     });
     const connections = createConnections(context, positions);
     const authority = createAuthority(context, {connections, positions});
-    const parts = {turns, emitTo, positions, connections, authority};
+    const roster = createRoster({emitTo});
+    const parts = {turns, roster, emitTo, positions, connections, authority};
     const recovery = createRecovery(context, parts);
     const delivery = createDelivery(context, parts);
     const answerMessages = createMessageHandler(context, parts);
@@ -90,6 +92,9 @@ export const attachRealtime = async (app, context) => {
 
     const ticker = setInterval(() => {
         positions.tick();
+        if (!recovery.inDoubt()) {
+            roster.tick();
+        }
         peers?.tick();
         if (!peers || peers.isLinked()) {
             recovery.tick();

@@ -92,14 +92,22 @@ export const createMessageHandler = (context, {turns, connections, positions}) =
 
         socket.onAny(async (name, ...values) => {
             const acknowledge = typeof values.at(-1) === 'function' ? values.pop() : null;
-            let answer;
 
-            try {
-                answer = {ok: true, ...(socket.connected && (await handle(name, values[0])))};
-            } catch (error) {
-                answer = refusalOf(error, context.log, actor.language);
+            // What was read together with the message that closed the socket is still handed over.
+            if (!socket.connected) {
+                return;
             }
-            acknowledge?.(answer);
+            try {
+                // Positions are nearly always handled at once, and are spared the cost of waiting.
+                const pending = handle(name, values[0]);
+                const answer = pending && (await pending);
+
+                acknowledge?.({ok: true, ...answer});
+            } catch (error) {
+                const refusal = refusalOf(error, context.log, actor.language);
+
+                acknowledge?.(refusal);
+            }
         });
     };
 };

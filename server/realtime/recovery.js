@@ -4,7 +4,7 @@ const REVIEW_EVERY_MS = 30000;
  * A change can be missed: the database was away, or a node died between its commit and telling the others.
  * From the first doubt no positions are sent, until every socket has been checked against the database and told to refetch.
  */
-export const createRecovery = ({log}, {turns, connections, authority, positions}) => {
+export const createRecovery = ({log}, {turns, connections, authority, positions, roster}) => {
     let doubts = 0;
     let settledDoubts = 0;
     let reviewedAt = performance.now();
@@ -27,7 +27,7 @@ export const createRecovery = ({log}, {turns, connections, authority, positions}
         await connections.checkSessions(() => true);
         await reviewEvents();
         settledDoubts = known;
-        connections.eventIds().forEach((eventId) => connections.watching(eventId).forEach(({socket}) => socket.emit('event:stale', {eventId})));
+        connections.eventIds().forEach((eventId) => roster.markStale(connections.watching(eventId), eventId));
     };
 
     // Catches what no change announces: sessions that expire, and a password reset from the command line.

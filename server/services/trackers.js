@@ -2,12 +2,11 @@
 
 import * as v from 'valibot';
 import {generalProblems} from '../../rules/problems/general.js';
-import {accuracyM, lat, lng, requiredText, time} from '../../rules/schemas/fields.js';
+import {accuracyM, instant, lat, lng, requiredText} from '../../rules/schemas/fields.js';
 import {parse} from '../../rules/validation.js';
 import {findRow} from '../database/queries.js';
 import {reportPosition} from './positions.js';
 import {authenticate} from './sessions.js';
-import {timestamp} from './time.js';
 
 const UNKNOWN_ACCURACY_M = 50;
 // As seconds this is the year 5138, and as milliseconds 1973.
@@ -34,7 +33,7 @@ const asIsoTime = (value) => {
         .replace(/T[\d:.]+$/, '$&Z');
 };
 
-const Report = v.object({id: requiredText(200), lat, lon: lng, accuracy: v.optional(accuracyM, UNKNOWN_ACCURACY_M), timestamp: v.optional(time)});
+const Report = v.object({id: requiredText(200), lat, lon: lng, accuracy: v.optional(accuracyM, UNKNOWN_ACCURACY_M), timestamp: v.optional(instant)});
 
 const flatten = (fields) => {
     const {coords, timestamp: takenAt} = fields.location ?? {};
@@ -79,7 +78,7 @@ export const reportFromTracker = async (context, fields) => {
         lat: report.lat,
         lng: report.lon,
         accuracyM: report.accuracy,
-        recordedAt: report.timestamp ?? timestamp(context.clock),
+        recordedAt: report.timestamp ?? Math.floor(context.clock.now()),
     });
 
     return {stored: true};

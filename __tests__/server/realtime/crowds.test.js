@@ -31,7 +31,7 @@ const addCrowd = async () => {
 
     const moveTo = async (lat) => {
         for (const {id} of rows) {
-            await reportPosition(server.context, {membershipId: id}, eventId, fixAt({lat}));
+            await reportPosition(server.context, {membershipId: id}, eventId, fixAt({lat, recordedAt: Date.now()}));
         }
     };
 
@@ -69,6 +69,40 @@ describe('a slow viewer', () => {
         expect(slow.heard('position:update').flatMap(unpackBatch).length).toBeLessThan(CROWD * 4);
     });
 
+    it('hears of a rush of joins after a mission event, and of each member once', async () => {
+        await addCrowd();
+
+        const slow = await listen(seed.gameMaster, eventId);
+        const {code} = await ok(seed.gameMaster.post(`/factions/${seed.red.id}/join-codes`));
+
+        await until(() => slow.map.synced);
+        slow.log.length = 0;
+        webSocketOf(slow).pause();
+
+        const joined = await Promise.all(Array.from({length: 70}, () => ok(server.anonymous.post('/player/join', {code, callsign: 'Fox'}))));
+
+        await seed.addMission();
+        webSocketOf(slow).resume();
+        await until(() => slow.heard('member:update').length === joined.length);
+
+        expect(slow.log.findIndex(({name}) => name === 'mission:status')).toBeLessThan(50);
+        expect(new Set(slow.heard('member:update').map(({member}) => member.id))).toEqual(new Set(joined.map(({membershipId}) => membershipId)));
+    });
+
+    it('keeps getting batches when even its pings go unanswered', async () => {
+        await addCrowd();
+
+        const mute = await listen(seed.helper);
+
+        webSocketOf(mute).pong = () => {};
+        await mute.socket.emitWithAck('event:watch', {eventId, positions: true});
+
+        const firstWindow = mute.map.people.size;
+
+        await until(() => mute.map.people.size > firstWindow);
+        expect(firstWindow).toBeLessThan(CROWD);
+    });
+
     it('never gets a position that was cleared while it waited', async () => {
         await addCrowd();
         await appear(seed.redPlayer, eventId);
@@ -101,9 +135,9 @@ describe('a crowd', () => {
     });
 
     it('is saved whole on shutdown', async () => {
-        await (
-            await addCrowd()
-        )(2);
+        const moveTo = await addCrowd();
+
+        await moveTo(2);
         await server.restart();
 
         expect((await findRows(server.context.db, 'positions', {eventId})).map(({lat}) => lat)).toEqual(Array(CROWD).fill(2));
@@ -117,7 +151,7 @@ describe('a change that no one announced', () => {
         await ok(seed.redPlayer.put(`/events/${eventId}/sharing`, {on: true}));
 
         const {sharingSince} = await findRow(server.context.db, 'memberships', {id: membershipId});
-        const late = [{membershipId, sharingSince, fix: {...fixAt(), recordedAt: Date.now()}}];
+        const late = [{membershipId, sharingSince, fix: fixAt({recordedAt: Date.now()})}];
 
         for (const on of [false, true]) {
             await ok(seed.redPlayer.put(`/events/${eventId}/sharing`, {on}));

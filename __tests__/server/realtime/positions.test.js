@@ -159,11 +159,14 @@ describe('time', () => {
 });
 
 describe('refusals', () => {
-    it.each([{lat: 91}, {lng: -181}, {lat: '47'}, {lng: null}, {accuracyM: -1}, {recordedAt: 'soon'}])('refuses %j and names the field', async (fields) => {
-        await appear(seed.redPlayer, eventId);
+    it.each([{lat: 91}, {lng: -181}, {lat: '47'}, {lng: null}, {accuracyM: -1}, {recordedAt: 'soon'}, {recordedAt: '2027-13-45T25:00:00Z'}])(
+        'refuses %j and names the field',
+        async (fields) => {
+            await appear(seed.redPlayer, eventId);
 
-        expect(await send(seed.redPlayer, fields)).toMatchObject({status: 400, body: {field: Object.keys(fields)[0]}});
-    });
+            expect(await send(seed.redPlayer, fields)).toMatchObject({status: 400, body: {field: Object.keys(fields)[0]}});
+        },
+    );
 
     it('shows the newest of a few updates in quick succession', async () => {
         const [sender, viewer] = await Promise.all([listen(seed.redPlayer), listen(seed.redGeneral, eventId)]);

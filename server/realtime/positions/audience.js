@@ -1,5 +1,6 @@
 import {sees} from '../../../rules/access.js';
 import {packBatch} from '../../../rules/positionBatch.js';
+import {linkOf} from '../link.js';
 
 const BATCH_BYTES = 2500;
 const FIX_BYTES = 9;
@@ -113,7 +114,8 @@ export class Audience {
         this.#catchUp(viewer);
     }
 
-    add(socket, link, standing) {
+    add(socket, standing) {
+        const link = linkOf(socket);
         const viewer = {socket, link, standing, owed: null, synced: false};
 
         this.#viewers.set(socket, viewer);

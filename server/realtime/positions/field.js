@@ -13,6 +13,8 @@ const storedFixOf = ({lat, lng, accuracyM, recordedAt}) => (lat === null ? null 
 export class Field {
     people = new Map();
     audiences = new Map();
+    // Whose latest fix the other nodes, and the database, have yet to get.
+    untold = new Set();
     unsaved = new Set();
     unsavedSince = 0;
     #byUser = new Map();
@@ -55,6 +57,7 @@ export class Field {
         person.fix = null;
         this.people.delete(person.member.membershipId);
         this.#byUser.delete(person.userId);
+        this.untold.delete(person);
         this.unsaved.delete(person);
     }
 

@@ -4,7 +4,6 @@ import {positionProblems as problems} from '../../../rules/problems/positions.js
 import {loadSharers} from '../../database/positions.js';
 import {Audience} from './audience.js';
 import {Field} from './field.js';
-import {Link} from './link.js';
 import {createWriteBehind, reportOf} from './writeBehind.js';
 
 /**
@@ -15,8 +14,6 @@ export const createPositions = (context, {turns, emitTo, isPaused, sendToPeers})
     const {db, clock} = context;
     const fields = new Map();
     const audienceOf = new Map();
-    const links = new WeakMap();
-    const untold = new Map();
     const writeBehind = createWriteBehind(context);
 
     const reconcile = async (field, membershipId) => {
@@ -53,16 +50,16 @@ export const createPositions = (context, {turns, emitTo, isPaused, sendToPeers})
         if (!person) {
             return false;
         }
-        if (!person.allowance.take(clock.now())) {
+        if (!person.allowance.take(arrivedAt)) {
             throw problems.tooManyPositions();
         }
 
-        const dated = dateFix(Date.parse(recordedAt), arrivedAt);
+        const dated = dateFix(recordedAt, arrivedAt);
 
         if (field.move(person, {lat, lng, accuracyM, recordedAt: dated.recordedAt, replaceableFrom: dated.replaceableFrom})) {
             field.markUnsaved(person);
             if (sendToPeers) {
-                untold.set(person, eventId);
+                field.untold.add(person);
             }
         }
 
@@ -70,11 +67,10 @@ export const createPositions = (context, {turns, emitTo, isPaused, sendToPeers})
     };
 
     const tellPeers = () => {
-        const byEvent = new Map();
-
-        untold.forEach((eventId, person) => person.fix && (byEvent.get(eventId) ?? byEvent.set(eventId, []).get(eventId)).push(reportOf(person)));
-        untold.clear();
-        byEvent.forEach((reports, eventId) => sendToPeers(eventId, reports));
+        for (const field of [...fields.values()].filter(({untold}) => untold.size > 0)) {
+            sendToPeers(field.eventId, [...field.untold].map(reportOf));
+            field.untold.clear();
+        }
     };
 
     /** Takes in positions that reached another node, which also saves them. */
@@ -111,11 +107,8 @@ export const createPositions = (context, {turns, emitTo, isPaused, sendToPeers})
         if (!field.audiences.has(room)) {
             field.audiences.set(room, new Audience({eventId, standing, people: field.people.values(), emitTo, isPaused}));
         }
-        if (!links.has(socket)) {
-            links.set(socket, new Link(socket));
-        }
         audienceOf.set(socket, {audience: field.audiences.get(room), leave: () => field.audiences.delete(room)});
-        field.audiences.get(room).add(socket, links.get(socket), standing);
+        field.audiences.get(room).add(socket, standing);
     };
 
     return {

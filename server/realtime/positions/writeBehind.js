@@ -1,8 +1,12 @@
+import {setImmediate} from 'node:timers/promises';
 import {savePositions} from '../../database/positions.js';
 
 // A few positions are on disk within a second. A crowd waits longer, so that the cost of saving stays a small share of the work.
 const WAIT_MS_PER_POSITION = 50;
 const LONGEST_WAIT_MS = 15000;
+const RETRY_AFTER_MS = 5000;
+// A save holds the event's lock, which a general's answer also needs.
+const POSITIONS_PER_SAVE = 500;
 
 export const reportOf = ({member, sharingSince, fix}) => ({membershipId: member.membershipId, sharingSince, fix});
 
@@ -12,13 +16,18 @@ export const createWriteBehind = (context) => {
 
     const save = async (field) => {
         const people = [...field.unsaved];
+        const reports = people.map(reportOf);
 
         field.unsaved.clear();
         try {
-            await savePositions(context, field.eventId, people.map(reportOf));
+            for (let start = 0; start < reports.length; start += POSITIONS_PER_SAVE) {
+                await savePositions(context, field.eventId, reports.slice(start, start + POSITIONS_PER_SAVE));
+                await setImmediate();
+            }
         } catch (err) {
             context.log.warn({err}, 'Positions could not be saved, and stay in memory');
             people.filter((person) => person.fix !== null).forEach((person) => field.markUnsaved(person));
+            field.unsavedSince = performance.now() + RETRY_AFTER_MS;
         }
     };
 

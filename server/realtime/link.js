@@ -1,18 +1,19 @@
 // A write returns at once on a slow link too, because the kernel and proxies hold megabytes, and a mission event would wait behind them.
-// So batches are counted until the far end has them. Every WebSocket client answers a ping, in order and without help from its program.
+// So bulk traffic is counted until the far end has it. Every WebSocket client answers a ping, in order and without help from its program.
 
 // With one batch on top, this is under two seconds at 64 kbit/s.
 const WINDOW_BYTES = 12000;
 const PING_AFTER_BYTES = WINDOW_BYTES / 2;
-const GIVE_UP_AFTER_MS = 10000;
+const GIVE_UP_AFTER_MS = 5000;
 
-/** How many bytes of batches are still on their way down one socket. `onRoom` is called when more may follow. */
-export class Link {
+/** How many bytes of bulk traffic are still on their way down one socket. `onRoom` is called when more may follow. */
+class Link {
     onRoom = null;
     #sent = 0;
     #pinged = 0;
     #arrived = 0;
     #pingedAt = 0;
+    #answersPings = false;
 
     constructor(socket) {
         this.webSocket = socket.conn.transport.socket;
@@ -21,6 +22,7 @@ export class Link {
 
             if (arrived > this.#arrived && arrived <= this.#pinged) {
                 this.#arrived = arrived;
+                this.#answersPings = true;
                 this.onRoom?.();
             }
         });
@@ -28,7 +30,7 @@ export class Link {
 
     hasRoom() {
         // A client or proxy that swallows pings still gets a window's worth now and then.
-        if (this.#pinged > this.#arrived && performance.now() - this.#pingedAt > GIVE_UP_AFTER_MS && this.webSocket.bufferedAmount === 0) {
+        if (!this.#answersPings && performance.now() - this.#pingedAt > GIVE_UP_AFTER_MS) {
             this.#arrived = this.#pinged;
         }
 
@@ -45,3 +47,7 @@ export class Link {
         }
     }
 }
+
+const links = new WeakMap();
+
+export const linkOf = (socket) => links.get(socket) ?? links.set(socket, new Link(socket)).get(socket);

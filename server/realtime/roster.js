@@ -1,0 +1,59 @@
+import {viewpointOf} from '../services/idempotency.js';
+import {linkOf} from './link.js';
+
+const placeOf = ({membership}) => membership && `${membership.eventId} ${viewpointOf(membership)}`;
+
+/** Sends `member:update` and `member:remove` at each link's pace. Thousands join within a minute, and mission events must not queue behind them. */
+export const createRoster = ({emitTo}) => {
+    const backlogs = new Map();
+
+    const send = (connections, name, payload) => {
+        const bytes = Buffer.byteLength(JSON.stringify([name, payload]));
+
+        emitTo(connections, name, payload);
+        connections.forEach(({socket}) => linkOf(socket).count(bytes));
+    };
+
+    // What is owed was shaped for the event, role and faction of that time.
+    const owedTo = (connection) => {
+        if (backlogs.get(connection)?.place !== placeOf(connection)) {
+            backlogs.delete(connection);
+        }
+
+        return backlogs.get(connection)?.messages;
+    };
+
+    const owe = (connection, membershipId, message) => {
+        const messages = owedTo(connection) ?? new Map();
+
+        backlogs.set(connection, {place: placeOf(connection), messages: messages.set(membershipId, message)});
+    };
+
+    const catchUp = (connection) => {
+        const messages = owedTo(connection) ?? [];
+
+        for (const [membershipId, message] of messages) {
+            if (!linkOf(connection.socket).hasRoom()) {
+                return;
+            }
+            messages.delete(membershipId);
+            send([connection], ...message);
+        }
+        backlogs.delete(connection);
+    };
+
+    return {
+        tell: (connections, membershipId, ...message) => {
+            const keepingUp = connections.filter((connection) => !owedTo(connection) && linkOf(connection.socket).hasRoom());
+
+            connections.filter((connection) => !keepingUp.includes(connection)).forEach((connection) => owe(connection, membershipId, message));
+            send(keepingUp, ...message);
+        },
+        /** Has the connections refetch everything, after which older news of members would only mislead. */
+        markStale: (connections, eventId) => {
+            connections.forEach((connection) => backlogs.delete(connection));
+            emitTo(connections, 'event:stale', {eventId});
+        },
+        tick: () => [...backlogs.keys()].forEach(catchUp),
+    };
+};
