@@ -1,8 +1,6 @@
-import {fireEvent} from '@testing-library/react-native';
 import {createFakeLocation} from './fakeSensors.js';
 import {eventually, FIELD, startPhone} from './phone.js';
-
-export const press = async (phone, name, role = 'button') => fireEvent.press((await phone.screen.findAllByRole(role, {name, disabled: false})).at(-1));
+import {press} from './touch.js';
 
 export const enterEvent = (phone, event) => press(phone, new RegExp(event.name));
 

@@ -43,7 +43,8 @@ const google = async (clientIds) => {
 
         return {provider: 'google', identityToken: idToken, nonce};
     } catch (error) {
-        if (error.code === 'access_denied' || /cancel|error -3/i.test(error.message)) {
+        // The library has no code for a closed page. iOS words it in the user's language, around AppAuth's number.
+        if (error.code === 'access_denied' || /cancel|appauth\.general.* -3\b/i.test(error.message)) {
             return null;
         }
 

@@ -1,0 +1,107 @@
+import {native, sandbox} from '../support/nativeModules.js';
+import {existsSync, readdirSync, readFileSync} from 'node:fs';
+import {fileURLToPath} from 'node:url';
+import {Platform} from 'react-native';
+import {bundled} from '../../src/device/bundled.js';
+import {clipboard} from '../../src/device/clipboard.js';
+import {documents} from '../../src/device/documents.js';
+import {files} from '../../src/device/files.js';
+import {keychain} from '../../src/device/keychain.js';
+import {createTabLock} from '../../src/device/tabLock.js';
+import {createFakeDevice} from '../support/fakeDevice.js';
+import {FILE_ANSWERS, workWithFiles} from '../support/fileContract.js';
+
+const cancelled = () => Object.assign(new Error('user canceled the document picker'), {code: 'OPERATION_CANCELED'});
+
+afterEach(() => jest.restoreAllMocks());
+
+test.each([
+    ['the phone', files],
+    ['the fake device', createFakeDevice().files],
+])('the files of %s keep the contract', async (_name, store) => {
+    expect(await workWithFiles(store)).toEqual(FILE_ANSWERS);
+});
+
+test('a failed write is called ENOSPC only when the disk is full', async () => {
+    const {writeFile, getFSInfo} = native.ReactNativeFs;
+
+    writeFile.mockRejectedValueOnce(new Error('Keine Berechtigung'));
+    await expect(files.write('a', new Uint8Array(1))).rejects.toThrow('Keine Berechtigung');
+
+    writeFile.mockRejectedValueOnce(new Error('Nicht genügend Speicher'));
+    getFSInfo.mockResolvedValueOnce({totalSpace: 64e9, freeSpace: 4096});
+    await expect(files.write('a', new Uint8Array(1))).rejects.toMatchObject({code: 'ENOSPC'});
+});
+
+test.each(['ios', 'android'])('the bundled tiles are read on %s', async (system) => {
+    const [name] = readdirSync('public/tiles');
+
+    jest.replaceProperty(Platform, 'OS', system);
+    expect(Buffer.from(await bundled.read(name)).equals(readFileSync(`public/tiles/${name}`))).toBe(true);
+});
+
+test('the keychain keeps one secret per key, on this device only', async () => {
+    await keychain.write('one', 'first');
+    await keychain.write('two', 'second');
+    await keychain.remove('one');
+
+    expect([await keychain.read('one'), await keychain.read('two')]).toEqual([null, 'second']);
+    expect(native.RNKeychainManager.setGenericPasswordForOptions.mock.calls[0][0].accessible).toBe('AccessibleAfterFirstUnlockThisDeviceOnly');
+
+    native.RNKeychainManager.setGenericPasswordForOptions.mockResolvedValueOnce(false);
+    await expect(keychain.write('one', 'first')).rejects.toThrow();
+});
+
+test('a picked document becomes a form part, and a cancelled pick is null', async () => {
+    native.RNDocumentPicker.pick.mockResolvedValueOnce([{uri: 'file:///inbox/field.kml', name: 'field.kml', type: null, size: 12, error: null}]);
+    expect(await documents.pick()).toEqual({
+        name: 'field.kml',
+        size: 12,
+        part: {uri: 'file:///inbox/field.kml', name: 'field.kml', type: 'application/octet-stream'},
+    });
+
+    native.RNDocumentPicker.pick.mockRejectedValueOnce(cancelled());
+    expect(await documents.pick()).toBeNull();
+});
+
+test('a saved document holds its text, and its draft is deleted whatever the outcome', async () => {
+    const document = {name: 'Jäger 1/2.csv', type: 'text/csv', text: 'number;title\n1;Łoś'};
+    const {writeDocuments} = native.RNDocumentPicker;
+    let handedOver;
+
+    writeDocuments.mockImplementationOnce(async ({sourceUris: [uri]}) => {
+        handedOver = readFileSync(fileURLToPath(uri), 'utf8');
+
+        return [{uri: 'file:///saved.csv', name: 'saved.csv', error: null}];
+    });
+    expect(await documents.save(document)).toBe(true);
+    expect(handedOver).toBe(document.text);
+
+    writeDocuments.mockRejectedValueOnce(cancelled());
+    expect(await documents.save(document)).toBe(false);
+
+    writeDocuments.mockResolvedValueOnce([{uri: 'content://saved', name: null, error: 'No space'}]);
+    await expect(documents.save(document)).rejects.toThrow('No space');
+    expect(existsSync(`${sandbox}/Jäger 1-2.csv`)).toBe(false);
+});
+
+test('the clipboard takes text', async () => {
+    await clipboard.copy('32T NT 39450 16380');
+
+    expect(native.RNCClipboard.setString).toHaveBeenCalledWith('32T NT 39450 16380');
+});
+
+test('work under one lock takes turns, also after a failure', async () => {
+    const lock = createTabLock();
+    const order = [];
+    let fail;
+    const first = lock.run('outbox', () => new Promise((_resolve, reject) => (fail = reject)));
+    const second = lock.run('outbox', () => order.push('second'));
+
+    await lock.run('other', () => order.push('other'));
+    fail(new Error('broken'));
+    await expect(first).rejects.toThrow('broken');
+    await second;
+
+    expect(order).toEqual(['other', 'second']);
+});
