@@ -1,0 +1,58 @@
+import {randomUUID} from 'node:crypto';
+import {mkdtemp, rm, writeFile} from 'node:fs/promises';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
+import {clientsOf, ok} from '../support/client.js';
+import {appear} from '../support/live.js';
+import {picture, putPhoto} from '../support/photos.js';
+import {freePort, startProcess} from '../support/processes.js';
+import {FIELD, seedEvent} from '../support/seed.js';
+
+const DISK_MB = 16;
+
+// A small disk of the server's own, in a mount namespace that ends with it.
+const startOnSmallDisk = async (folder) => {
+    const port = await freePort();
+    const script = `mount -t tmpfs -o size=${DISK_MB}m tmpfs "$1" && exec "$2" server/cli.js serve --port ${port} --data "$1"`;
+    const running = await startProcess('unshare', ['--map-root-user', '--mount', 'sh', '-c', script, 'sh', folder, process.execPath], {ready: /is running at/});
+
+    return {...running, ...clientsOf(`http://127.0.0.1:${port}`), disk: `/proc/${running.pid}/root${folder}`};
+};
+
+test('on a full disk writes are refused in words, reads and the map go on, and the same write goes through once there is room', async () => {
+    const folder = await mkdtemp(join(tmpdir(), 'small-disk-'));
+    const server = await startOnSmallDisk(folder);
+
+    try {
+        const {event, gameMaster, helper, redGeneral, addMission, missionFields} = await seedEvent(server);
+        const [checkpoint] = (await addMission({status: 'inVerification'})).checkpoints;
+        const [path, ballast] = [`/events/${event.id}/missions`, join(server.disk, 'ballast')];
+        const photo = await picture().jpeg().toBuffer();
+        let saved = 1;
+        let request;
+        let answer;
+
+        await appear(redGeneral, event.id, FIELD);
+        await expect(writeFile(ballast, Buffer.alloc(DISK_MB * 2 ** 20))).rejects.toMatchObject({code: 'ENOSPC'});
+
+        do {
+            request = [path, missionFields({briefing: 'x'.repeat(20000)}), {'idempotency-key': randomUUID()}];
+            answer = await gameMaster.post(...request);
+        } while (answer.status === 201 && ++saved < 1000);
+
+        expect(answer).toMatchObject({status: 507, body: {code: 'storageFull'}});
+        expect((await putPhoto(helper, randomUUID(), checkpoint, photo)).status).toBe(507);
+        expect(await ok(gameMaster.get(path))).toHaveLength(saved);
+
+        await ok(redGeneral.put(`/events/${event.id}/position`, {lat: 1, lng: 2, accuracyM: 5, recordedAt: new Date().toISOString()}));
+        expect(await ok(gameMaster.get(`/events/${event.id}/positions`))).toMatchObject([{lat: 1, lng: 2}]);
+
+        await rm(ballast);
+        await ok(gameMaster.post(...request));
+        expect(await ok(gameMaster.get(path))).toHaveLength(saved + 1);
+    } finally {
+        server.hangUp();
+        await server.stop();
+        await rm(folder, {recursive: true});
+    }
+}, 120000);
