@@ -2,6 +2,7 @@ import {mkdir, rm, writeFile} from 'node:fs/promises';
 import {join} from 'node:path';
 import {gzipSync} from 'node:zlib';
 import {zxyToTileId} from 'pmtiles';
+import {buildServer} from '../../server/app.js';
 import {writeArchive} from '../../tiles/archive/writer.js';
 import {tileIdsIn} from '../../tiles/grid.js';
 import {LANDMARKS} from '../../tiles/trainingGround/landmarks.js';
@@ -22,7 +23,7 @@ import {
     createScratch,
 } from '../support/tiles.js';
 
-const {build} = createScratch();
+const {folder, build} = createScratch();
 
 const WIDE_BOX = boxAround(6000);
 const CHURCH = [3000, 3000];
@@ -226,5 +227,7 @@ test.each(['/tiles/coverage', '/tiles/0/0/0.mvt', '/regions/estimate', '/regions
 test('a server whose tiles folder is a file says so when it starts', async () => {
     await install('field', field);
 
-    await expect(startServer({env: {TILES_DIR: join(server.settings.tilesDir, 'field.pmtiles')}})).rejects.toThrow('The tiles folder cannot be read');
+    const settings = {...server.settings, databaseUrl: null, dataDir: join(folder, 'data'), tilesDir: join(server.settings.tilesDir, 'field.pmtiles')};
+
+    await expect(buildServer({settings})).rejects.toThrow('The tiles folder cannot be read');
 });

@@ -1,3 +1,4 @@
+import {setImmediate} from 'node:timers/promises';
 import {contours} from 'd3-contour';
 import {formatBox, intersection, overlaps, subtract} from '../boxes.js';
 import {clipLine, clipRing} from '../geometry.js';
@@ -53,35 +54,33 @@ function* patchesOf({box, west, north, step, width, height, values}, sign = 1) {
     }
 }
 
-function* contourLines(grid, interval) {
-    for (const {low, high, box, above} of patchesOf(grid)) {
-        for (let ele = (Math.floor(low / interval) + 1) * interval; ele < high; ele += interval) {
-            const major = ele % (interval * MAJOR_EVERY) === 0;
-            const parts = above(ele).flatMap((rings) => rings.flatMap((ring) => clipLine(ring, box)));
+function* contourLines({low, high, box, above}, interval) {
+    for (let ele = (Math.floor(low / interval) + 1) * interval; ele < high; ele += interval) {
+        const major = ele % (interval * MAJOR_EVERY) === 0;
+        const parts = above(ele).flatMap((rings) => rings.flatMap((ring) => clipLine(ring, box)));
 
-            yield {layer: 'contours', shape: 'line', properties: {kind: 'contour', ele, major, min_zoom: major ? 11 : 13}, parts};
-        }
+        yield {layer: 'contours', shape: 'line', properties: {kind: 'contour', ele, major, min_zoom: major ? 11 : 13}, parts};
     }
 }
 
-function* reliefAreas(grid) {
+function* reliefAreas({high, box, above}, {kind, levels}) {
+    for (let level = 1; level <= levels && (level - 0.5) * SHADE_STEP < high; level++) {
+        const clipped = above((level - 0.5) * SHADE_STEP).map((rings) => rings.map((ring) => clipRing(ring, box)));
+        const parts = clipped.filter(([shell]) => shell).map((rings) => rings.filter(Boolean));
+
+        yield {layer: 'relief', shape: 'area', properties: {kind, level, min_zoom: 11}, parts};
+    }
+}
+
+/** The tracing of a grid in small steps, each an iterator of features that does its work when it is read. */
+const tracingSteps = (grid, interval) => {
     const shade = shadeOf(grid);
 
-    for (const {kind, sign, levels} of SHADES) {
-        for (const {high, box, above} of patchesOf(shade, sign)) {
-            for (let level = 1; level <= levels && (level - 0.5) * SHADE_STEP < high; level++) {
-                const clipped = above((level - 0.5) * SHADE_STEP).map((rings) => rings.map((ring) => clipRing(ring, box)));
-
-                yield {
-                    layer: 'relief',
-                    shape: 'area',
-                    properties: {kind, level, min_zoom: 11},
-                    parts: clipped.filter(([shell]) => shell).map((rings) => rings.filter(Boolean)),
-                };
-            }
-        }
-    }
-}
+    return [
+        ...[...patchesOf(grid)].map((patch) => contourLines(patch, interval)),
+        ...SHADES.flatMap((look) => [...patchesOf(shade, look.sign)].map((patch) => reliefAreas(patch, look))),
+    ];
+};
 
 const cellName = ([west, south]) => {
     const part = (degrees, [positive, negative], digits) =>
@@ -130,12 +129,15 @@ export const buildTerrain = async (cells, box, {stage, warn}) => {
     const relief = Math.max(...ranges.map(({high}) => high)) - Math.min(...ranges.map(({low}) => low));
     const {metres} = INTERVALS.find(({upToRelief}) => relief <= upToRelief);
     const onProgress = stage('Tracing contours');
+    const steps = grids.flatMap((grid) => tracingSteps(grid, metres));
+    const features = [];
 
-    return grids.flatMap((grid, i) => {
-        const features = [...contourLines(grid, metres), ...reliefAreas(grid)];
+    for (const [i, traced] of steps.entries()) {
+        features.push(...traced);
+        onProgress((i + 1) / steps.length);
+        // Lets Ctrl-C through.
+        await setImmediate();
+    }
 
-        onProgress((i + 1) / grids.length);
-
-        return features.filter(({parts}) => parts.length > 0);
-    });
+    return features.filter(({parts}) => parts.length > 0);
 };
