@@ -67,7 +67,7 @@ export const backUp = async (settings, file, log) => {
 
     try {
         copy = await openDatabase({dataDir}, log);
-        await sql`pragma journal_mode = off`.execute(copy);
+        await sql`pragma journal_mode = memory`.execute(copy);
         await sql`pragma synchronous = off`.execute(copy);
         await copySnapshot(source, copy, Boolean(settings.databaseUrl));
 
