@@ -119,7 +119,7 @@ export const buildServer = async ({settings, clock = {now: () => Date.now()}}) =
             log,
             changes: createChanges(log),
             attempts: createAttemptLimiter(clock),
-            joinTurns: createTurns(),
+            crowdTurns: createTurns(),
             photos: createPhotoStore(settings),
             mailer: createMailer(settings),
             providers: createProviders(settings, clock),

@@ -78,4 +78,4 @@ const join = async (context, address, {code, token, ...details}) => {
  * Makes an anonymous player. With the token of an earlier join to this event, it keeps that membership.
  * A crowd queues here and not on the event's lock, where it would hold every database connection and stall all other requests.
  */
-export const joinFaction = (context, address, fields) => context.joinTurns.take(fields.code, () => join(context, address, fields));
+export const joinFaction = (context, address, fields) => context.crowdTurns.take(fields.code, () => join(context, address, fields));

@@ -8,8 +8,7 @@ let lastSpell = 0;
 
 const newSpell = (clock) => (lastSpell = Math.max(lastSpell + 1, Math.floor(clock.now())));
 
-/** Switching off is always allowed, and deletes the position. */
-export const setSharing = (context, actor, eventId, {on}) =>
+const switchSharing = (context, actor, eventId, {on}) =>
     writeInEvent(context, actor, {eventId, action: 'sharePosition', afterEnd: !on}, async ({trx, membership, publish}) => {
         const {id, userId, role, factionId, sharingSince} = membership;
 
@@ -21,6 +20,9 @@ export const setSharing = (context, actor, eventId, {on}) =>
 
         return {on};
     });
+
+/** Switching off is always allowed, and deletes the position. A crowd waits here, since at the event's lock each would hold a database connection. */
+export const setSharing = (context, actor, eventId, sharing) => context.crowdTurns.take(eventId, () => switchSharing(context, actor, eventId, sharing));
 
 const reportAfterReading = async (context, actor, eventId, position, arrivedAt) => {
     const {membership} = await readInEvent(context, actor, {eventId, action: 'sharePosition'});
