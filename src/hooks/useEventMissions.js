@@ -1,6 +1,6 @@
 import {useCallback, useMemo} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
-import {openEvent} from '../reducers/events';
+import {refreshEvent} from '../reducers/events';
 import {selectEvent, selectFactions, selectLoad, selectMissions} from '../reducers/selectors';
 
 /** What every mission screen reads of an event. `load` and `reload` fit LoadState. */
@@ -12,7 +12,7 @@ export const useEventMissions = (eventId) => {
     const load = useSelector((state) => selectLoad(state, eventId));
 
     const factionsById = useMemo(() => new Map(factions.map((faction) => [faction.id, faction])), [factions]);
-    const reload = useCallback(() => dispatch(openEvent(eventId)), [dispatch, eventId]);
+    const reload = useCallback(() => dispatch(refreshEvent(eventId)), [dispatch, eventId]);
 
     return {event, factions, factionsById, missions, load, reload};
 };

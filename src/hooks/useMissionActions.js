@@ -67,7 +67,7 @@ export const useMissionActions = (mission, event, faction) => {
 
     const findSteps = () => {
         if (!settled) {
-            return [{key: 'waiting', label: t('common:waiting'), icon: 'cloud-upload-outline', variant: 'quiet', disabled: true}];
+            return [];
         }
         if (manages && mission.calledOff) {
             return [{key: 'reinstate', label: t('step.reinstate'), icon: 'restore', onPress: () => writeOnce(reinstateMission(ids))}];
@@ -99,6 +99,7 @@ export const useMissionActions = (mission, event, faction) => {
     };
 
     return {
+        settled,
         steps: findSteps(),
         issueQr: may(event.membership, 'issueCodes') ? () => navigation.navigate('QrIssue', ids) : null,
         menu: manages ? menu.filter(Boolean).map((entry) => ({...entry, label: t(`menu.${entry.key}`)})) : [],

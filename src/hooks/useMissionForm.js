@@ -29,6 +29,7 @@ export const useMissionForm = ({eventId, mission, original, likelyFactionId, fac
     const [base, setBase] = useState(() => draft.stored?.base ?? freshStart());
     const [restored, setRestored] = useState(Boolean(draft.stored));
     const [createdId] = useState(newId);
+    const [settledProblem, setSettledProblem] = useState(null);
     const suggestion = useRef(base.values.number);
     const finished = useRef(false);
 
@@ -58,6 +59,7 @@ export const useMissionForm = ({eventId, mission, original, likelyFactionId, fac
 
         form.change({...current.values, ...pick(values, [...mine.filter((field) => keepMine || !theirs.includes(field)), 'reason'])});
         setBase(current);
+        setSettledProblem(form.problem);
     };
 
     const send = async ({reason, ...fields}) => {
@@ -79,6 +81,7 @@ export const useMissionForm = ({eventId, mission, original, likelyFactionId, fac
 
     return {
         form,
+        problem: form.problem === settledProblem ? null : form.problem,
         dirty,
         changed: mine.length > 0,
         restored,

@@ -1,7 +1,8 @@
 import {useEffect} from 'react';
 import {useStore} from 'react-redux';
 import {newsBetween} from '../../rules/missionList';
-import {selectEvent, selectLoad, selectMissions, selectOpenEventId} from '../reducers/selectors';
+import {accessOf} from '../reducers/records';
+import {selectEvent, selectFactions, selectLoad, selectMissions, selectOpenEventId} from '../reducers/selectors';
 
 // Missions that are offered together arrive one by one, and make one alert.
 const GATHER_MS = 500;
@@ -9,13 +10,12 @@ const GATHER_MS = 500;
 const readOpenEvent = (state) => {
     const event = selectEvent(state, selectOpenEventId(state));
 
-    if (!event || !selectLoad(state, event.id).fetchedAt) {
+    // With no factions the cached records are not read yet, and would all look new.
+    if (!event || !selectLoad(state, event.id).fetchedAt || selectFactions(state, event.id).length === 0) {
         return null;
     }
 
-    const {membership} = event;
-
-    return {viewpoint: [event.id, membership.role, membership.factionId].join(), membership, missions: selectMissions(state, event.id)};
+    return {viewpoint: accessOf(event), membership: event.membership, missions: selectMissions(state, event.id)};
 };
 
 /** Calls `onNews([{kind, mission}])`. It watches the store and not the socket, so what was missed in a dead zone is news too. */

@@ -114,7 +114,7 @@ test('the second of two edits gets a conflict, keeps its text, and leaves the ot
     await ok(scene.game.gameMaster.patch(`/missions/${mission.id}`, {revision: mission.revision, briefing: 'Their briefing', points: 7}));
     await phone.screen.findByText('They changed: Points, Briefing. Your text is still in the form.');
     await press(phone, 'Save');
-    await phone.screen.findByText(/^Someone else .*\./);
+    await phone.screen.findByText('Not saved: someone else edited this mission');
 
     await expectValue(phone, 'Briefing', 'My briefing');
     expect(await missions()).toMatchObject([{briefing: 'Their briefing'}]);

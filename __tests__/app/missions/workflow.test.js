@@ -163,6 +163,22 @@ test('offers that were missed in a dead zone make one alert', async () => {
     expect(await phone.screen.findByText('2 new offers: 1001, 1002')).toBeTruthy();
 });
 
+test('an offer that was in the cache is not announced again after a restart', async () => {
+    await scene.game.addMission({status: 'offered'});
+
+    const phone = await openMissions(scene.game.redGeneral);
+
+    await expectListed(phone, [1001]);
+    await phone.restart();
+    Vibration.vibrate.mockClear();
+    await scene.enterMissions(phone);
+    await expectListed(phone, [1001]);
+    await scene.game.addMission({status: 'offered'});
+    await phone.screen.findByText('New offer: 1002 Hold the bridge');
+
+    expect(Vibration.vibrate).toHaveBeenCalledTimes(1);
+});
+
 test('a mission is called off with a reason, and that can be undone', async () => {
     const mission = await scene.game.addMission({status: 'offered'});
     const general = await openMission(scene.game.redGeneral, mission);

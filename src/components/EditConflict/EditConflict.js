@@ -9,8 +9,8 @@ import {Field} from '../Field/Field';
 import {Notice} from '../Notice/Notice';
 import {Text} from '../Text/Text';
 
-/** Someone else saved the mission while this form was open. Shows their version of each `clashing` field, and lets the user choose. */
-export const EditConflict = ({mission, factionsById, theirs, clashing, onCatchUp}) => {
+/** Someone else saved the mission while this form was open. Shows their version of each `clashing` field, and lets the user choose. `problem` is a refused save. */
+export const EditConflict = ({mission, factionsById, theirs, clashing, problem, onCatchUp}) => {
     const {t} = useTranslation('missions');
     const {sheet} = useTheme();
     const namesOf = useFieldNames();
@@ -23,7 +23,11 @@ export const EditConflict = ({mission, factionsById, theirs, clashing, onCatchUp
 
     return (
         <>
-            <Notice tone="warning" title={t('conflict.title')} text={t('conflict.text', {fields: namesOf(theirs)})} />
+            <Notice
+                tone={problem ? 'danger' : 'warning'}
+                title={t(problem ? 'conflict.notSaved' : 'conflict.title')}
+                text={t('conflict.text', {fields: namesOf(theirs)})}
+            />
             {clashing.map((field) => (
                 <Card key={field}>
                     <Field label={t('conflict.theirs', {field: namesOf([field])})}>

@@ -5,7 +5,6 @@ import {useTheme} from '../../hooks/useTheme';
 import {Button} from '../Button/Button';
 import {Confirm} from '../Confirm/Confirm';
 import {IconAction} from '../IconAction/IconAction';
-import {STATUS_LOOKS} from '../StatusChip/StatusChip';
 import {Text} from '../Text/Text';
 
 /** The footer while missions are being selected. `batch` comes from useMissionBatch. */
@@ -38,7 +37,6 @@ export const MissionBatchBar = ({batch, factionsById}) => {
                     <Button
                         key={move.to}
                         grow
-                        icon={STATUS_LOOKS[move.to].icon}
                         label={t(`batch.${move.to}.button`, {count: move.missions.length})}
                         disabled={move.missions.length === 0}
                         busy={batch.busy}

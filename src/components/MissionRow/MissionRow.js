@@ -18,7 +18,7 @@ const Mark = ({label, icon, tone}) => (
     </View>
 );
 
-/** `selected` is undefined unless missions are being selected. */
+/** `selected` is undefined unless missions are being selected and this one can be. */
 export const MissionRow = memo(({mission, faction, age, marksOf, selected, disabled, onPress, onLongPress}) => {
     const {t} = useTranslation('missions');
     const {sheet, palette} = useTheme();

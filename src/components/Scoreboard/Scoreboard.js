@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {ScrollView, View} from 'react-native';
+import {ScrollView, useWindowDimensions, View} from 'react-native';
 import {useFormat} from '../../hooks/useFormat';
 import {useThemedSheet} from '../../hooks/useThemedSheet';
 import {RADIUS, sized} from '../../Styles';
@@ -12,6 +12,7 @@ export const Scoreboard = ({scores, factionsById, chosenId, onChoose}) => {
     const {t} = useTranslation('missions');
     const styles = useThemedSheet(describeStyles);
     const format = useFormat();
+    const {fontScale} = useWindowDimensions();
     const filters = scores.length > 1;
 
     const tile = ({factionId, points}) => {
@@ -20,6 +21,8 @@ export const Scoreboard = ({scores, factionsById, chosenId, onChoose}) => {
         const tone = chosen ? 'onFill' : 'text';
         const amount = format.number(points);
         const label = `${name}: ${t('points', {count: points, amount})}`;
+        // The score decides the width, and a long name is cut.
+        const width = sized(Math.max(66, 30 + 11 * amount.length)) * fontScale;
 
         return filters ? (
             <Tappable
@@ -29,7 +32,7 @@ export const Scoreboard = ({scores, factionsById, chosenId, onChoose}) => {
                 aria-checked={chosen}
                 accessibilityHint={t('list.factionFilterHint')}
                 onPress={() => onChoose(chosen ? null : factionId)}
-                style={[styles.tile, chosen && styles.chosen, {borderTopColor: color}]}
+                style={[styles.tile, chosen && styles.chosen, {width, borderTopColor: color}]}
             >
                 <Text variant="caption" tone={tone} numberOfLines={1} style={styles.name}>
                     {name}
@@ -64,7 +67,6 @@ const describeStyles = (palette) => ({
     board: {flexGrow: 1, flexDirection: 'row', gap: 6, paddingHorizontal: 12},
     tile: {
         flexGrow: 1,
-        width: sized(68),
         paddingHorizontal: 6,
         paddingVertical: 5,
         backgroundColor: palette.panel,
@@ -75,7 +77,7 @@ const describeStyles = (palette) => ({
     },
     chosen: {backgroundColor: palette.fill, borderColor: palette.text},
     name: {fontWeight: 'bold'},
-    score: {flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', overflow: 'hidden'},
+    score: {flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between'},
     only: {flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 12, paddingVertical: 10},
     onlyName: {flex: 1, fontVariant: ['small-caps']},
 });

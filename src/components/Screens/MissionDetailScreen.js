@@ -9,11 +9,13 @@ import {useOrderReading} from '../../hooks/useOrderReading';
 import {usePageScroll} from '../../hooks/usePageScroll';
 import {useTheme} from '../../hooks/useTheme';
 import {selectMission, selectOpenCheckpoints} from '../../reducers/selectors';
+import {TOUCH} from '../../Styles';
 import {Badge} from '../Badge/Badge';
 import {Button} from '../Button/Button';
 import {Confirm} from '../Confirm/Confirm';
 import {Dialog} from '../Dialog/Dialog';
 import {FactionTag} from '../FactionTag/FactionTag';
+import {Icon} from '../Icon/Icon';
 import {IconAction} from '../IconAction/IconAction';
 import {MissionGone} from '../MissionGone/MissionGone';
 import {MissionHistory} from '../MissionHistory/MissionHistory';
@@ -27,7 +29,7 @@ import {Section} from '../Section/Section';
 import {STATUS_LOOKS, StatusChip} from '../StatusChip/StatusChip';
 import {Text} from '../Text/Text';
 
-const NextActions = ({steps, issueQr}) => {
+const NextActions = ({settled, steps, issueQr}) => {
     const {t} = useTranslation('missions');
     const {sheet} = useTheme();
 
@@ -35,6 +37,14 @@ const NextActions = ({steps, issueQr}) => {
     return (
         <View style={sheet.wrapping}>
             {issueQr && <Button grow variant="quiet" icon="qrcode" label={t('detail.issueQr')} onPress={issueQr} />}
+            {!settled && (
+                <View style={[sheet.inline, styles.waiting]}>
+                    <Icon name="cloud-upload-outline" tone="warning" />
+                    <Text variant="strong" tone="warning">
+                        {t('common:waiting')}
+                    </Text>
+                </View>
+            )}
             {[...steps].reverse().map(({key, ...step}) => (
                 <Button key={key} grow variant={key === 'declined' ? 'danger' : 'primary'} icon={STATUS_LOOKS[key]?.icon} {...step} />
             ))}
@@ -48,7 +58,7 @@ const MissionDetail = ({mission, event, faction, navigation}) => {
     const format = useFormat();
     const {pageRef, scrollTo} = usePageScroll();
     const openChecks = useSelector((state) => selectOpenCheckpoints(state, event.id));
-    const {steps, issueQr, menu, question, reasonQuestion} = useMissionActions(mission, event, faction);
+    const {settled, steps, issueQr, menu, question, reasonQuestion} = useMissionActions(mission, event, faction);
     const reading = useOrderReading(mission, event);
     const [menuOpen, setMenuOpen] = useState(false);
     const {number, title, status, points, briefing, progress} = mission;
@@ -66,7 +76,7 @@ const MissionDetail = ({mission, event, faction, navigation}) => {
     const footer = reading.outdated ? (
         <Button icon="file-edit-outline" label={t('detail.readAgain')} onPress={readAgain} />
     ) : (
-        (steps.length > 0 || issueQr) && <NextActions steps={steps} issueQr={issueQr} />
+        (!settled || steps.length > 0 || issueQr) && <NextActions settled={settled} steps={steps} issueQr={issueQr} />
     );
 
     return (
@@ -141,4 +151,5 @@ export const MissionDetailScreen = ({navigation, route}) => {
 
 const styles = StyleSheet.create({
     head: {flexDirection: 'row', alignItems: 'flex-start', gap: 12},
+    waiting: {flexGrow: 1, minHeight: TOUCH, justifyContent: 'center'},
 });

@@ -1,6 +1,7 @@
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {may} from '../../../rules/access';
 import {movableObjectiveIds} from '../../../rules/missionDraft';
 import {LIMITS} from '../../../rules/terms';
 import {useEventMissions} from '../../hooks/useEventMissions';
@@ -34,7 +35,7 @@ const MissionForm = ({navigation, factionsById, ...subject}) => {
     const faultyObjective = useRef(null);
     const [failedSaves, setFailedSaves] = useState(0);
     const editing = useMissionForm(subject);
-    const {form} = editing;
+    const {form, problem} = editing;
     const guard = useLeaveGuard(editing.dirty);
 
     const faulty = [...new Set(Object.keys(form.errors).map((path) => path.split('.')[0]))].reverse();
@@ -95,9 +96,10 @@ const MissionForm = ({navigation, factionsById, ...subject}) => {
             <Section>
                 {editing.restored && <Notice icon="history" text={t('form.restored')} action={{label: t('form.startOver'), onPress: editing.startOver}} />}
                 {draft.failed && <Notice tone="warning" text={t('form.draftNotKept')} />}
-                {(form.problem?.code !== 'editConflict' || editing.theirs.length > 0) && <Notice tone="danger" text={form.problem?.message} />}
+                {editing.theirs.length === 0 && <Notice tone="danger" text={problem?.message} />}
                 {editing.theirs.length > 0 && (
                     <EditConflict
+                        problem={problem}
                         mission={mission}
                         factionsById={factionsById}
                         theirs={editing.theirs}
@@ -146,7 +148,7 @@ export const MissionFormScreen = ({navigation, route}) => {
 
     source.current = missions.find(({id}) => id === (missionId ?? duplicateOf)) ?? source.current;
 
-    if (!event || ((missionId || duplicateOf) && !source.current)) {
+    if (!event || !may(event.membership, 'manageMissions') || ((missionId || duplicateOf) && !source.current)) {
         return <MissionGone eventId={eventId} load={load} onRetry={reload} />;
     }
     if (factionLists.factions.length === 0) {

@@ -1,6 +1,7 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, View} from 'react-native';
+import {may} from '../../../rules/access';
 import {useEventMissions} from '../../hooks/useEventMissions';
 import {useFormat} from '../../hooks/useFormat';
 import {useSheetExport, useSheetImport} from '../../hooks/useMissionSheets';
@@ -184,7 +185,7 @@ export const MissionImportScreen = ({navigation, route}) => {
     const {eventId} = route.params;
     const {event, factionsById, load, reload} = useEventMissions(eventId);
 
-    return event ? (
+    return event && may(event.membership, 'manageMissions') ? (
         <MissionImport event={event} factionsById={factionsById} navigation={navigation} />
     ) : (
         <MissionGone eventId={eventId} load={load} onRetry={reload} />

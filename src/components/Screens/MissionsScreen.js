@@ -80,7 +80,7 @@ const MissionList = ({event, factionsById, missions, reload}) => {
                 faction={factionsById.get(item.factionId)}
                 age={ageOf(item)}
                 marksOf={marksOf}
-                selected={batch.ids ? selectable && batch.ids.has(item.id) : undefined}
+                selected={selectable ? batch.ids?.has(item.id) : undefined}
                 disabled={Boolean(batch.ids) && !selectable}
                 onPress={batch.ids ? batch.toggle : open}
                 onLongPress={selectable ? batch.toggle : undefined}
@@ -161,9 +161,11 @@ const MissionList = ({event, factionsById, missions, reload}) => {
 
 export const MissionsScreen = ({eventId}) => {
     const {load, ...data} = useEventMissions(eventId);
+    // The time of the last fetch is known before the cached records are read.
+    const stored = Boolean(load.fetchedAt) && (data.factions.length > 0 || !load.loading);
 
     return (
-        <LoadState load={load} ready={Boolean(data.event && (load.fetchedAt || data.event.waiting))} onRetry={data.reload}>
+        <LoadState load={load} ready={Boolean(data.event && (stored || data.event.waiting))} onRetry={data.reload}>
             <MissionList {...data} />
         </LoadState>
     );
