@@ -152,6 +152,8 @@ test.each([
     ['cut-off JSON', geoJsonOf([{geometry: POINT}]).slice(0, -5), 'brokenJson'],
     ['cut-off XML', kmlOf(placemarkAt('Bunker')).slice(0, -10), 'brokenXml'],
     ['bottomless XML', kmlOf('<Folder>'.repeat(1000)), 'brokenXml'],
+    ['a small zip of endless lists', zipOf({'a.json': '[[],'.repeat(600000)}), 'tooManyPointsInFile'],
+    ['a small zip of dense lines', zipOf({'a.kml': kmlOf(kmlLine('Dense', 'x '.repeat(190000)).repeat(6))}), 'tooManyPointsInFile'],
     ['a cut-off zip', zipOf({'doc.kml': kmlOf(placemarkAt('Bunker'))}).subarray(0, 100), 'brokenZip'],
     ['a zip that understates its size', understated(), 'brokenZip'],
     ['another encoding', Buffer.from(kmlOf(placemarkAt('Jäger')), 'latin1'), 'notText'],

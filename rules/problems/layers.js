@@ -4,39 +4,46 @@ import {defineProblems} from './problem.js';
 
 const aboutFile = (wordings) => ({status: 400, field: 'file', ...wordings});
 
-export const {tooManyLayerFeatures, tooManyItemsInFile, notAMapFile, brokenJson, brokenXml, foreignProjection, nothingToImport} = defineProblems({
-    tooManyLayerFeatures: {
-        status: 409,
-        en: () => `An event holds at most ${LIMITS.layerFeatures} layer features. Delete some, or import fewer.`,
-        de: () => `Ein Event fasst höchstens ${LIMITS.layerFeatures} Kartenobjekte. Lösche einige oder importiere weniger.`,
-    },
-    tooManyItemsInFile: {
-        status: 413,
-        field: 'file',
-        en: () => `The file holds more than ${LIMITS.layerFeatures} features, which is the most for an event. Export only the playing area.`,
-        de: () => `Die Datei enthält mehr als ${LIMITS.layerFeatures} Objekte, mehr fasst ein Event nicht. Exportiere nur das Spielgebiet.`,
-    },
-    notAMapFile: aboutFile({
-        en: () => 'This is not a GeoJSON, KML, KMZ or GPX file, or a TAK data package. Export it again in one of these formats.',
-        de: () => 'Das ist keine GeoJSON-, KML-, KMZ- oder GPX-Datei und kein TAK-Datenpaket. Exportiere sie noch einmal in einem dieser Formate.',
-    }),
-    brokenJson: aboutFile({
-        en: ({detail}) => `The file is cut off or not valid JSON (${detail}). Export it again.`,
-        de: ({detail}) => `Die Datei ist unvollständig oder kein gültiges JSON (${detail}). Exportiere sie noch einmal.`,
-    }),
-    brokenXml: aboutFile({
-        en: ({line, detail}) => `The file is cut off or not valid XML (line ${line}: ${detail}). Export it again.`,
-        de: ({line, detail}) => `Die Datei ist unvollständig oder kein gültiges XML (Zeile ${line}: ${detail}). Exportiere sie noch einmal.`,
-    }),
-    foreignProjection: aboutFile({
-        en: ({system}) => `The file uses the coordinate system ${system}. Export it again with WGS 84 (EPSG:4326).`,
-        de: ({system}) => `Die Datei verwendet das Koordinatensystem ${system}. Exportiere sie noch einmal mit WGS 84 (EPSG:4326).`,
-    }),
-    nothingToImport: aboutFile({
-        en: () => 'The file holds no points, lines or areas.',
-        de: () => 'Die Datei enthält keine Punkte, Linien oder Flächen.',
-    }),
-});
+export const {tooManyLayerFeatures, tooManyItemsInFile, tooManyPointsInFile, notAMapFile, brokenJson, brokenXml, foreignProjection, nothingToImport} =
+    defineProblems({
+        tooManyLayerFeatures: {
+            status: 409,
+            en: () => `An event holds at most ${LIMITS.layerFeatures} layer features. Delete some, or import fewer.`,
+            de: () => `Ein Event fasst höchstens ${LIMITS.layerFeatures} Kartenobjekte. Lösche einige oder importiere weniger.`,
+        },
+        tooManyItemsInFile: {
+            status: 413,
+            field: 'file',
+            en: () => `The file holds more than ${LIMITS.layerFeatures} features, which is the most for an event. Export only the playing area.`,
+            de: () => `Die Datei enthält mehr als ${LIMITS.layerFeatures} Objekte, mehr fasst ein Event nicht. Exportiere nur das Spielgebiet.`,
+        },
+        tooManyPointsInFile: {
+            status: 413,
+            field: 'file',
+            en: ({limit}) => `The file holds more than ${limit} points. Simplify its shapes, or export only the playing area.`,
+            de: ({limit}) => `Die Datei enthält mehr als ${limit} Punkte. Vereinfache die Formen oder exportiere nur das Spielgebiet.`,
+        },
+        notAMapFile: aboutFile({
+            en: () => 'This is not a GeoJSON, KML, KMZ or GPX file, or a TAK data package. Export it again in one of these formats.',
+            de: () => 'Das ist keine GeoJSON-, KML-, KMZ- oder GPX-Datei und kein TAK-Datenpaket. Exportiere sie noch einmal in einem dieser Formate.',
+        }),
+        brokenJson: aboutFile({
+            en: ({detail}) => `The file is cut off or not valid JSON (${detail}). Export it again.`,
+            de: ({detail}) => `Die Datei ist unvollständig oder kein gültiges JSON (${detail}). Exportiere sie noch einmal.`,
+        }),
+        brokenXml: aboutFile({
+            en: ({line, detail}) => `The file is cut off or not valid XML (line ${line}: ${detail}). Export it again.`,
+            de: ({line, detail}) => `Die Datei ist unvollständig oder kein gültiges XML (Zeile ${line}: ${detail}). Exportiere sie noch einmal.`,
+        }),
+        foreignProjection: aboutFile({
+            en: ({system}) => `The file uses the coordinate system ${system}. Export it again with WGS 84 (EPSG:4326).`,
+            de: ({system}) => `Die Datei verwendet das Koordinatensystem ${system}. Exportiere sie noch einmal mit WGS 84 (EPSG:4326).`,
+        }),
+        nothingToImport: aboutFile({
+            en: () => 'The file holds no points, lines or areas.',
+            de: () => 'Die Datei enthält keine Punkte, Linien oder Flächen.',
+        }),
+    });
 
 /** Why an import leaves one item of a file out. */
 export const skipReasons = defineProblems({

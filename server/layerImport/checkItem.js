@@ -12,7 +12,7 @@ const each = (tidy) => (list) => (Array.isArray(list) ? list.map(tidy) : list);
 const toNumber = (value) => (typeof value === 'string' && DECIMAL.test(value.trim()) ? Number(value) : value);
 
 const tidyPosition = (position) => {
-    const [lng, lat, height] = Array.isArray(position) ? position.slice(0, 3).map(toNumber) : [];
+    const [lng, lat, height] = Array.isArray(position) ? [toNumber(position[0]), toNumber(position[1]), toNumber(position[2])] : [];
 
     return Number.isFinite(height) ? [lng, lat, height] : [lng, lat];
 };
@@ -73,7 +73,7 @@ export const checkItem = (item) => {
         return {name, reason: item.reason ?? skipReasons.noGeometry()};
     }
 
-    const {success, output, issues} = v.safeParse(geometrySchema, shape, {abortEarly: true});
+    const {success, issues} = v.safeParse(geometrySchema, shape, {abortEarly: true});
 
-    return success ? {name, geometry: output, properties: item.properties ?? {}} : {name, reason: reasonFor(issues[0])};
+    return success ? {name, geometry: shape, properties: item.properties ?? {}} : {name, reason: reasonFor(issues[0])};
 };

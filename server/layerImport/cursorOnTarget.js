@@ -29,8 +29,10 @@ const shapeOf = (event, detail) => {
 export const cursorOnTarget = {
     records: new Set(['event']),
     parts: new Set(['point', 'detail', 'contact', 'link']),
-    read: (event) => {
+    read: (event, spendPoints) => {
         const detail = childNamed(event, 'detail');
+
+        spendPoints(childrenNamed(detail, 'link').length);
 
         return {name: childNamed(detail, 'contact')?.attributes.callsign, ...shapeOf(event, detail)};
     },

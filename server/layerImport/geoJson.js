@@ -26,7 +26,18 @@ const featuresOf = (root) => {
     throw notAMapFile();
 };
 
-export const readGeoJson = (text, onItem) => {
+// Each point opens a bracket, and it is the lists and objects that cost memory. So they are counted before any is built.
+const spendBrackets = (text, spendPoints) => {
+    for (const bracket of '[{') {
+        for (let at = text.indexOf(bracket); at >= 0; at = text.indexOf(bracket, at + 1)) {
+            spendPoints(1);
+        }
+    }
+};
+
+export const readGeoJson = (text, onItem, spendPoints) => {
+    spendBrackets(text, spendPoints);
+
     const root = parseJson(text);
     const system = root.crs?.properties?.name ?? root.crs?.properties?.code;
 

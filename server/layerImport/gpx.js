@@ -10,6 +10,8 @@ const trackOf = (track) => {
     return lines.length > 1 ? {type: 'MultiLineString', coordinates: lines} : {type: 'LineString', coordinates: lines[0] ?? segments.flat().slice(0, 1)};
 };
 
+const countPoints = ({attributes, children}) => children.reduce((count, child) => count + countPoints(child), 'lat' in attributes ? 1 : 0);
+
 const SHAPES = {
     wpt: (point) => ({type: 'Point', coordinates: positionOf(point)}),
     rte: (route) => ({type: 'LineString', coordinates: childrenNamed(route, 'rtept').map(positionOf)}),
@@ -19,5 +21,9 @@ const SHAPES = {
 export const gpx = {
     records: new Set(Object.keys(SHAPES)),
     parts: new Set(['name', 'trkseg', 'trkpt', 'rtept', 'ele']),
-    read: (record) => ({name: childNamed(record, 'name')?.text, geometry: SHAPES[record.tag](record)}),
+    read: (record, spendPoints) => {
+        spendPoints(countPoints(record));
+
+        return {name: childNamed(record, 'name')?.text, geometry: SHAPES[record.tag](record)};
+    },
 };

@@ -6,56 +6,64 @@ import {childNamed, childrenNamed} from './xmlRecords.js';
 const toPosition = (numbers) => (numbers.length > 3 ? [NaN, NaN] : numbers);
 
 // Google Earth allows spaces beside the commas of one position, so files have them.
-const coordinatesOf = (element) =>
-    (childNamed(element, 'coordinates')?.text ?? '')
-        .replace(/\s+/g, ' ')
-        .replace(/ ?, ?/g, ',')
-        .split(' ', MOST_POINTS_IN_A_SHAPE + 2)
-        .filter(Boolean)
-        .map((tuple) => toPosition(tuple.split(',', 4)));
+const coordinatesOf = (element, spendPoints) => {
+    const tuples = (childNamed(element, 'coordinates')?.text ?? '')
+        .split(/(?<![\s,])\s+(?![\s,])/, MOST_POINTS_IN_A_SHAPE + 2)
+        .map((tuple) => tuple.trim())
+        .filter(Boolean);
 
-const ringsOf = (polygon, boundary) => childrenNamed(polygon, boundary).flatMap((element) => childrenNamed(element, 'LinearRing').map(coordinatesOf));
+    spendPoints(tuples.length);
+
+    return tuples.map((tuple) => toPosition(tuple.split(',', 4)));
+};
+
+const ringsOf = (polygon, boundary, spendPoints) =>
+    childrenNamed(polygon, boundary)
+        .flatMap((element) => childrenNamed(element, 'LinearRing'))
+        .map((ring) => coordinatesOf(ring, spendPoints));
 
 const pointsOf = (positions) => positions.map((coordinates) => ({type: 'Point', coordinates}));
 
-const lineOf = (element) => [{type: 'LineString', coordinates: coordinatesOf(element)}];
+const lineOf = (element, spendPoints) => [{type: 'LineString', coordinates: coordinatesOf(element, spendPoints)}];
 
-const shapesIn = (element) => element.children.flatMap((child) => SHAPES.get(child.tag)?.(child) ?? []);
+const polygonsOf = (element, spendPoints) => {
+    const [outline = [], ...moreOutlines] = ringsOf(element, 'outerBoundaryIs', spendPoints);
+    const polygons = [[outline, ...ringsOf(element, 'innerBoundaryIs', spendPoints)], ...moreOutlines.map((ring) => [ring])];
 
-const SHAPES = new Map(
-    Object.entries({
-        Point: (element) => pointsOf(coordinatesOf(element)),
-        LineString: lineOf,
-        LinearRing: lineOf,
-        Polygon: (element) => {
-            const [outline = [], ...moreOutlines] = ringsOf(element, 'outerBoundaryIs');
+    return polygons.map((coordinates) => ({type: 'Polygon', coordinates}));
+};
 
-            return [[outline, ...ringsOf(element, 'innerBoundaryIs')], ...moreOutlines.map((ring) => [ring])].map((coordinates) => ({
-                type: 'Polygon',
-                coordinates,
-            }));
-        },
-        Track: (element) => {
-            const coordinates = childrenNamed(element, 'coord')
-                .map(({text}) => text.trim())
-                .filter(Boolean)
-                .map((text) => toPosition(text.split(/\s+/, 4)));
+const trackOf = (element, spendPoints) => {
+    const coordinates = childrenNamed(element, 'coord')
+        .map(({text}) => text.trim())
+        .filter(Boolean)
+        .map((text) => toPosition(text.split(/\s+/, 4)));
 
-            return coordinates.length > 1 ? [{type: 'LineString', coordinates}] : pointsOf(coordinates);
-        },
-        MultiGeometry: shapesIn,
-        MultiTrack: shapesIn,
-    }),
-);
+    spendPoints(coordinates.length);
 
-const readPlacemark = (placemark) => {
-    const geometries = shapesIn(placemark);
+    return coordinates.length > 1 ? [{type: 'LineString', coordinates}] : pointsOf(coordinates);
+};
+
+const shapesIn = (element, spendPoints) => element.children.flatMap((child) => SHAPES[child.tag]?.(child, spendPoints) ?? []);
+
+const SHAPES = {
+    Point: (element, spendPoints) => pointsOf(coordinatesOf(element, spendPoints)),
+    LineString: lineOf,
+    LinearRing: lineOf,
+    Polygon: polygonsOf,
+    Track: trackOf,
+    MultiGeometry: shapesIn,
+    MultiTrack: shapesIn,
+};
+
+const readPlacemark = (placemark, spendPoints) => {
+    const geometries = shapesIn(placemark, spendPoints);
 
     if (geometries.length === 0 && childNamed(placemark, 'Model')) {
         return {reason: skipReasons.otherShape()};
     }
 
-    return {geometry: geometries.length > 1 ? {type: 'GeometryCollection', geometries} : geometries[0]};
+    return {geometry: {type: 'GeometryCollection', geometries}};
 };
 
 const readLink = (link) => ({reason: skipReasons.link(), href: childNamed(childNamed(link, 'Link') ?? childNamed(link, 'Url'), 'href')?.text.trim()});
@@ -66,6 +74,6 @@ const READERS = {Placemark: readPlacemark, NetworkLink: readLink, GroundOverlay:
 
 export const kml = {
     records: new Set(Object.keys(READERS)),
-    parts: new Set([...SHAPES.keys(), 'name', 'coordinates', 'coord', 'outerBoundaryIs', 'innerBoundaryIs', 'Model', 'Link', 'Url', 'href']),
-    read: (record) => ({name: childNamed(record, 'name')?.text, ...READERS[record.tag](record)}),
+    parts: new Set([...Object.keys(SHAPES), 'name', 'coordinates', 'coord', 'outerBoundaryIs', 'innerBoundaryIs', 'Model', 'Link', 'Url', 'href']),
+    read: (record, spendPoints) => ({name: childNamed(record, 'name')?.text, ...READERS[record.tag](record, spendPoints)}),
 };

@@ -1,5 +1,5 @@
 import {posix} from 'node:path';
-import {notAMapFile, nothingToImport, skipReasons, tooManyItemsInFile} from '../../rules/problems/layers.js';
+import {notAMapFile, nothingToImport, skipReasons, tooManyItemsInFile, tooManyPointsInFile} from '../../rules/problems/layers.js';
 import {Problem} from '../../rules/problems/problem.js';
 import {LIMITS} from '../../rules/terms.js';
 import {decodeText} from '../files/text.js';
@@ -21,23 +21,25 @@ const PACKAGING = /(^|\/)(__MACOSX\/|\.|manifest\.xml$|Thumbs\.db$)|\.(png|jpe?g
 // A TAK package holds a KMZ, and someone zips that for an e-mail.
 const DEEPEST_ZIP = 3;
 
-const readText = (bytes, onItem) => {
+const MOST_POINTS_IN_A_FILE = 1000000;
+
+const readText = (bytes, onItem, {spendPoints}) => {
     const text = decodeText(bytes).trimStart();
 
     if (text.startsWith('<')) {
         return readXmlRecords(text, XML_FORMATS, (format, record) =>
-            onItem({...format.read(record), ...(record.oversized && {reason: skipReasons.tooManyPoints()})}),
+            onItem({...format.read(record, spendPoints), ...(record.oversized && {reason: skipReasons.tooManyPoints()})}),
         );
     }
     if (text.startsWith('{') || text.startsWith('[')) {
-        return readGeoJson(text, onItem);
+        return readGeoJson(text, onItem, spendPoints);
     }
     throw text === '' ? nothingToImport() : notAMapFile();
 };
 
 const readZip = async (bytes, onItem, budget, depth) => {
     const wanted = (name) => !PACKAGING.test(name);
-    const files = await unzipBounded(bytes, {wanted, budget});
+    const files = await unzipBounded(bytes, {wanted, budget: budget.unzip});
 
     for (const [name, content] of files) {
         // A link to another file of the same zip loses nothing, since that file is read too.
@@ -59,7 +61,7 @@ const readZip = async (bytes, onItem, budget, depth) => {
 
 const readAny = (bytes, onItem, budget, depth) => {
     if (!isZip(bytes)) {
-        return readText(bytes, onItem);
+        return readText(bytes, onItem, budget);
     }
     if (depth >= DEEPEST_ZIP) {
         throw skipReasons.nestedTooDeep();
@@ -75,6 +77,15 @@ const readAny = (bytes, onItem, budget, depth) => {
 export const readMapFile = async (bytes) => {
     const shapes = [];
     const skipped = [];
+    let points = 0;
+
+    // A small zip can unpack to more points than memory holds, so each reader reports them as it goes.
+    const spendPoints = (count) => {
+        points += count;
+        if (points > MOST_POINTS_IN_A_FILE) {
+            throw tooManyPointsInFile({limit: MOST_POINTS_IN_A_FILE});
+        }
+    };
 
     const onItem = (item) => {
         const checked = checkItem(item);
@@ -84,7 +95,7 @@ export const readMapFile = async (bytes) => {
         }
     };
 
-    await readAny(bytes, onItem, unzipBudget(), 0);
+    await readAny(bytes, onItem, {unzip: unzipBudget(), spendPoints}, 0);
     if (shapes.length + skipped.length === 0) {
         throw nothingToImport();
     }

@@ -1,12 +1,8 @@
 import {LayerFeatureChange, LayerFeatureIds, LayerImportQuery, NewLayerFeature} from '../../rules/schemas/layers.js';
-import {LIMITS} from '../../rules/terms.js';
 import {readUpload, registerUploads} from '../files/upload.js';
 import {route} from '../http/route.js';
 import {importLayerFeatures} from '../services/layerImport.js';
 import {createLayerFeature, deleteLayerFeature, deleteLayerFeatures, listLayerFeatures, updateLayerFeature} from '../services/layers.js';
-
-// A shape may be as large when it is sent by itself as when it comes in a file.
-const bodyLimit = LIMITS.importBytes;
 
 export default async (app, {context}) => {
     await registerUploads(app);
@@ -15,17 +11,17 @@ export default async (app, {context}) => {
         listLayerFeatures(context, actor, params.id),
     );
 
-    app.post('/events/:id/layers', route('Add a layer feature', {body: NewLayerFeature, status: 201, bodyLimit}), ({actor, params, body}) =>
+    app.post('/events/:id/layers', route('Add a layer feature', {body: NewLayerFeature, status: 201}), ({actor, params, body}) =>
         createLayerFeature(context, actor, params.id, body),
     );
 
-    app.patch('/layers/:id', route('Edit a layer feature', {body: LayerFeatureChange, bodyLimit}), ({actor, params, body}) =>
+    app.patch('/layers/:id', route('Edit a layer feature', {body: LayerFeatureChange}), ({actor, params, body}) =>
         updateLayerFeature(context, actor, params.id, body),
     );
 
     app.delete('/layers/:id', route('Delete a layer feature', {status: 204}), ({actor, params}) => deleteLayerFeature(context, actor, params.id));
 
-    app.post('/events/:id/layers/delete', route('Delete many layer features', {body: LayerFeatureIds, status: 204, bodyLimit}), ({actor, params, body}) =>
+    app.post('/events/:id/layers/delete', route('Delete many layer features', {body: LayerFeatureIds, status: 204}), ({actor, params, body}) =>
         deleteLayerFeatures(context, actor, params.id, body.featureIds),
     );
 

@@ -46,7 +46,11 @@ export const useLayerImport = (eventId, onPreview) => {
 
     const pick = () =>
         device.documents.pick().then(
-            (file) => file && read(file),
+            (file) => {
+                if (file) {
+                    read(file);
+                }
+            },
             () => toast(t('import.notOpened'), {tone: 'danger'}),
         );
 

@@ -122,6 +122,8 @@ export const openShelf = async ({api, device: {files, tabLock}, clock, account: 
         }
     }
 
+    resumeInterrupted();
+
     return {
         list,
         resume,

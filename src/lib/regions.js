@@ -13,8 +13,10 @@ export const createRegions = (services) => {
 
     const shelf = () => {
         const {account} = services;
+        const listeners = {onChange: (list) => fire('change', list), onReadyChange: () => fire('ready')};
 
-        opened ??= account && openShelf({api, device, clock, account, onChange: (list) => fire('change', list), onReadyChange: () => fire('ready')});
+        // Storage that cannot be read must not blank an online map. The next call tries again.
+        opened ??= account && openShelf({api, device, clock, account, ...listeners}).catch(() => (opened = null));
 
         return opened;
     };

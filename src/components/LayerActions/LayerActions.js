@@ -57,7 +57,7 @@ export const ImportActions = ({count, busy, onImport, onPick, onCancel}) => {
 
     return (
         <Bar>
-            <Button grow variant="quiet" label={t('common:cancel')} onPress={onCancel} />
+            <Button grow variant="quiet" label={t('common:cancel')} disabled={busy && count > 0} onPress={onCancel} />
             {count > 0 ? (
                 <Button grow label={t('import.confirm', {count})} busy={busy} onPress={onImport} />
             ) : (

@@ -61,15 +61,13 @@ export const LayersScreen = ({route}) => {
     const editable = Boolean(event) && event.state !== 'ended' && may(event.membership, 'manageLayers');
     const selected = useMemo(() => features.find(({id}) => id === selectedId), [features, selectedId]);
     const highlighted = useMemo(() => (selected && !sketch ? [selected] : undefined), [selected, sketch]);
-    const guard = useLeaveGuard(Boolean(sketch?.geometry) && sketch.geometry !== selected?.geometry);
+    const guard = useLeaveGuard(Boolean(sketch?.geometry) && sketch.geometry !== sketch.original?.geometry);
     const browsing = !sketch && !upload;
 
     const close = () => setDialog(null);
 
-    const thenClose = (action) => () => {
-        close();
-        action();
-    };
+    // iOS shows its file picker on top of the menu, and would dismiss both together.
+    const thenClose = (action) => () => action().then(close);
 
     const showFeature = (feature) => {
         Keyboard.dismiss();
@@ -207,7 +205,7 @@ export const LayersScreen = ({route}) => {
                     title={nameOf(selected)}
                     properties={selected.properties}
                     factions={factions}
-                    onSave={(fields) => dispatch(updateLayerFeature({eventId, featureId: selected.id, ...fields}))}
+                    onSave={(_fields, changes) => dispatch(updateLayerFeature({eventId, featureId: selected.id, ...changes}))}
                     onClose={close}
                 />
             )}

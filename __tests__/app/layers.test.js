@@ -1,0 +1,150 @@
+import {openEvent} from '../../src/reducers/events.js';
+import {selectLayerFeatures} from '../../src/reducers/selectors.js';
+import {POINT, geoJsonOf, importFile, kmlOf, placemarkAt} from '../support/mapFiles.js';
+import {eventually, ok, seedEvent, startPhone, startServer} from '../support/phone.js';
+import {enter, press} from '../support/touch.js';
+
+let server;
+let game;
+
+beforeAll(async () => {
+    server = await startServer();
+});
+
+beforeEach(async () => {
+    game = await seedEvent(server);
+});
+
+afterAll(() => server.close());
+
+const add = (fields) => ok(game.gameMaster.post(`/events/${game.event.id}/layers`, {layer: 'terrain', geometry: POINT, ...fields}));
+const stored = async () => (await ok(game.gameMaster.get(`/events/${game.event.id}/layers`))).features.map(({properties}) => properties);
+const namesOn = (phone) => phone.select(selectLayerFeatures, game.event.id).map(({properties}) => properties.name);
+const shows = (phone, names) => eventually(() => expect(namesOn(phone).sort()).toEqual(names));
+
+const openLayers = async () => {
+    const phone = await startPhone(server, {as: game.gameMaster});
+
+    await press(phone, new RegExp(game.event.name));
+    await press(phone, 'Map layers');
+    await press(phone, /^Edit layers/);
+
+    return phone;
+};
+
+const pick = (phone, name, content) => {
+    phone.device.documents.next = new File([content], name);
+};
+
+test('features reach the right people live, leave with the right to see them, and are there offline', async () => {
+    const [red, blue] = await Promise.all([game.redGeneral, game.blueGeneral].map((as) => startPhone(server, {as, rendered: false})));
+
+    await Promise.all([red.open(game.event.id), blue.open(game.event.id)]);
+
+    const hq = await add({name: 'Red HQ', layer: 'hq', factionId: game.red.id});
+    const depot = await add({name: 'Depot'});
+
+    await ok(importFile(game.gameMaster, game.event.id, kmlOf(placemarkAt('Blue cache')), `factionId=${game.blue.id}`));
+    await shows(red, ['Depot', 'Red HQ']);
+    await shows(blue, ['Blue cache', 'Depot']);
+
+    await ok(game.gameMaster.patch(`/layers/${depot.id}`, {visibility: 'faction', factionId: game.red.id}));
+    await shows(blue, ['Blue cache']);
+
+    for (const phone of [red, blue]) {
+        phone.goOffline();
+        await phone.restart();
+        phone.dispatch(openEvent(game.event.id));
+    }
+    await shows(red, ['Depot', 'Red HQ']);
+    await shows(blue, ['Blue cache']);
+    expect([...blue.device.disk.records].join()).not.toMatch(new RegExp(`${hq.id}|${depot.id}|Red HQ|Depot`));
+
+    await ok(game.gameMaster.patch(`/layers/${hq.id}`, {visibility: 'staff'}));
+    red.goOnline();
+    await shows(red, ['Depot']);
+});
+
+test('a feature that becomes a headquarters is no longer for everyone, and the edit waits for a connection', async () => {
+    await add({name: 'Barn'});
+
+    const phone = await openLayers();
+
+    await press(phone, 'Barn, Terrain · Everyone');
+    phone.goOffline();
+    await press(phone, 'Edit');
+    await enter(phone, 'Name', 'Red HQ');
+    await press(phone, 'HQ', 'radio');
+    await phone.screen.findByText('Only game masters and helpers see it.');
+    await press(phone, 'Red', 'radio');
+    await press(phone, 'Save');
+    await phone.screen.findByText('Waiting');
+    expect(await stored()).toMatchObject([{name: 'Barn'}]);
+
+    phone.goOnline();
+    await eventually(async () => expect(await stored()).toMatchObject([{name: 'Red HQ', layer: 'hq', visibility: 'faction', factionId: game.red.id}]));
+});
+
+test("renaming a feature keeps a colleague's change of who sees it", async () => {
+    const {id} = await add({name: 'Cache'});
+    const phone = await openLayers();
+
+    await press(phone, /^Cache,/);
+    await press(phone, 'Edit');
+    await enter(phone, 'Name', 'Ammo cache');
+    await ok(game.gameMaster.patch(`/layers/${id}`, {visibility: 'staff'}));
+    await press(phone, 'Save');
+    await eventually(async () => expect(await stored()).toMatchObject([{name: 'Ammo cache', visibility: 'staff'}]));
+});
+
+test('an import shows what it skips, and saves once although its answer is lost', async () => {
+    const phone = await openLayers();
+
+    pick(phone, 'notes.txt', 'Bring water');
+    await press(phone, 'Import a file');
+    await phone.screen.findByText(/^This is not a GeoJSON/);
+
+    pick(phone, 'field.kml', kmlOf(`${placemarkAt('Gate')}${placemarkAt('Well')}<GroundOverlay><name>Scan</name></GroundOverlay>`));
+    await press(phone, 'Choose another file');
+    await phone.screen.findByText('2 points');
+    await phone.screen.findByText(/^This is a picture overlay/);
+    expect(await stored()).toEqual([]);
+
+    await press(phone, 'Staff only', 'radio');
+    phone.link.loseReplies(1);
+    await press(phone, 'Import 2');
+    await phone.screen.findByText('This needs a connection.');
+    await press(phone, 'Import 2');
+    await phone.screen.findByRole('button', {name: 'Well, Terrain · Staff only'});
+    expect(await stored()).toMatchObject([{visibility: 'staff'}, {visibility: 'staff'}]);
+});
+
+test('among thousands of features, a search picks those to export and delete, and the export imports again', async () => {
+    const trees = Array.from({length: 3000}, (_, index) => ({geometry: POINT, properties: {name: `Tree ${index}`}}));
+
+    await ok(importFile(game.gameMaster, game.event.id, geoJsonOf(trees)));
+    await add({name: 'Jägerstand 10', layer: 'hq', factionId: game.blue.id});
+    await add({name: 'Jägerstand 9', layer: 'hq'});
+
+    const phone = await openLayers();
+
+    await phone.screen.findByText('3,002 features');
+    expect(phone.screen.getAllByText(/^Tree /).length).toBeLessThan(200);
+
+    await enter(phone, 'Search features', 'jager');
+    await phone.screen.findByText('2 of 3,002');
+    expect(phone.screen.getAllByText(/^Jägerstand/).map(({props}) => props.children)).toEqual(['Jägerstand 9', 'Jägerstand 10']);
+
+    await press(phone, 'Import, export and more');
+    await press(phone, /^Export as GeoJSON/);
+    await press(phone, 'Import, export and more');
+    await press(phone, /^Delete the 2 listed features/);
+    await press(phone, 'Delete');
+    await phone.screen.findByText('0 of 3,000');
+
+    pick(phone, 'export.geojson', phone.device.documents.saved[0].text);
+    await press(phone, 'Import, export and more');
+    await press(phone, /^Import a file/);
+    await press(phone, 'Import 2');
+    expect(await phone.screen.findByRole('button', {name: 'Jägerstand 10, HQ · Blue only'})).toBeTruthy();
+});
