@@ -9,8 +9,14 @@ export const registerUploads = (app) => app.register(multipart, {limits: {fileSi
 export const readUpload = async (request) => {
     try {
         const part = await request.file();
+        const bytes = await part.toBuffer();
 
-        return {name: part.filename, bytes: await part.toBuffer()};
+        // toBuffer misses the limit when it falls between two chunks, and hands back the cut-off file.
+        if (part.file.truncated) {
+            throw new request.server.multipartErrors.RequestFileTooLargeError();
+        }
+
+        return {name: part.filename, bytes};
     } catch (error) {
         // No part, another content type and a body that breaks off all have the same remedy.
         throw error.code === 'FST_REQ_FILE_TOO_LARGE' ? fileTooLarge() : noFile();
