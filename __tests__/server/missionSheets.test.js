@@ -264,7 +264,7 @@ describe('importing and exporting', () => {
     });
 
     test.each(['en', 'de'])('an export in "%s" runs no formula, and imports again to the same missions', async (language) => {
-        const texts = ['=1+1', '+49 170', '- first\n- second', '@all', "'=kept", "'tis", '007', '1/2', '#REF!', 'a;=b,"c"', 'Łoś 🙂'];
+        const texts = ['=1+1', '+49 170', '- first\n- second', '@all', "'=kept", "'tis", '007', '1/2', 'May 5', 'TRUE', '#REF!', 'a;=b,"c"', 'Łoś 🙂'];
         const fields = texts.map((text, index) => ({
             number: index,
             title: text.replace('\n', ' '),

@@ -5,8 +5,11 @@ export const UNCOMPUTED_FORMULA = '#UNCOMPUTED!';
 
 const FORMULA_ERROR = /^(#(N\/A|NV|NAME\?|DIV\/0!|(REF|VALUE|NUM|NULL|SPILL|CALC|BEZUG|WERT|ZAHL)!)|(Err|Fehler):\d{3})$/;
 
+const MONTH = '(jan|feb|m[aä]r|apr|ma[iy]|jun|jul|aug|sep|o[ck]t|nov|de[cz])[a-z]*';
+const LIKE_A_VALUE = String.raw`\d[\d\s.,:/%e-]*|true|false|wahr|falsch|${MONTH}[ .-]+\d[\d ,]*|\d+[ .-]+${MONTH}[\d .-]*`;
+
 // What a spreadsheet would run as a formula, or turn into a number, a date or an error. An apostrophe in front keeps it text.
-const NOT_KEPT_AS_TEXT = /^'*([=+\-@#\t\r]|\d[\d\s.,:/%eE-]*$)/;
+const NOT_KEPT_AS_TEXT = new RegExp(String.raw`^'*([=+\-@#\t\r]|(${LIKE_A_VALUE})$)`, 'i');
 
 const YES = ['yes', 'y', 'true', 't', 'ja', 'j', 'wahr', 'x', '1', '✓', '✔'];
 const NO = ['no', 'n', 'false', 'f', 'nein', 'falsch', '0', '-', '–'];

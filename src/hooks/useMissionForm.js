@@ -38,7 +38,9 @@ export const useMissionForm = ({eventId, mission, original, likelyFactionId, fac
     const {values} = form;
 
     const mine = differingFields(base.values, values);
-    const theirs = mission ? differingFields(base.values, draftOf(mission)).filter((field) => differingFields(values, draftOf(mission)).includes(field)) : [];
+    // While it is being saved, the mission already shows this user's own edit.
+    const latest = mission && !form.busy && !finished.current ? draftOf(mission) : base.values;
+    const theirs = differingFields(base.values, latest).filter((field) => differingFields(values, latest).includes(field));
     const dirty = mine.length > 0 || values.reason !== '';
     const {keep, drop} = draft;
 
