@@ -1,9 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import {ScrollView, useWindowDimensions, View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {useFormat} from '../../hooks/useFormat';
 import {useThemedSheet} from '../../hooks/useThemedSheet';
 import {RADIUS, sized} from '../../Styles';
 import {Icon} from '../Icon/Icon';
+import {Strip} from '../Strip/Strip';
 import {Tappable} from '../Tappable/Tappable';
 import {Text} from '../Text/Text';
 
@@ -54,17 +55,10 @@ export const Scoreboard = ({scores, factionsById, chosenId, onChoose}) => {
         );
     };
 
-    return filters ? (
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.board}>
-            {scores.map(tile)}
-        </ScrollView>
-    ) : (
-        <View style={styles.board}>{scores.map(tile)}</View>
-    );
+    return filters ? <Strip>{scores.map(tile)}</Strip> : scores.map(tile);
 };
 
 const describeStyles = (palette) => ({
-    board: {flexGrow: 1, flexDirection: 'row', gap: 6, paddingHorizontal: 12},
     tile: {
         flexGrow: 1,
         paddingHorizontal: 6,
@@ -78,6 +72,6 @@ const describeStyles = (palette) => ({
     chosen: {backgroundColor: palette.fill, borderColor: palette.text},
     name: {fontWeight: 'bold'},
     score: {flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between'},
-    only: {flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 12, paddingVertical: 10},
+    only: {marginHorizontal: 12, flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 12, paddingVertical: 10},
     onlyName: {flex: 1, fontVariant: ['small-caps']},
 });

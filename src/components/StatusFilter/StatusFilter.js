@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet} from 'react-native';
 import {MISSION_STATUSES} from '../../../rules/terms';
 import {Chip} from '../Chip/Chip';
 import {STATUS_LOOKS} from '../StatusChip/StatusChip';
+import {Strip} from '../Strip/Strip';
 
 /** One chip for each status that some of `missions` have, with its count. A `value` of null means all. */
 export const StatusFilter = ({missions, value, onChange}) => {
@@ -11,14 +11,7 @@ export const StatusFilter = ({missions, value, onChange}) => {
     const counted = MISSION_STATUSES.map((status) => ({status, count: missions.filter((mission) => mission.status === status).length}));
 
     return (
-        <ScrollView
-            horizontal
-            role="radiogroup"
-            aria-label={t('list.statusFilter')}
-            showsHorizontalScrollIndicator={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.chips}
-        >
+        <Strip role="radiogroup" aria-label={t('list.statusFilter')}>
             <Chip role="radio" label={`${t('common:all')} ${missions.length}`} selected={value === null} onPress={() => onChange(null)} />
             {counted
                 .filter(({status, count}) => count > 0 || status === value)
@@ -32,10 +25,6 @@ export const StatusFilter = ({missions, value, onChange}) => {
                         onPress={() => onChange(status === value ? null : status)}
                     />
                 ))}
-        </ScrollView>
+        </Strip>
     );
 };
-
-const styles = StyleSheet.create({
-    chips: {gap: 6, paddingHorizontal: 12},
-});
