@@ -45,7 +45,16 @@ export const sqliteDialect = (dataDir) => {
     database.pragma('foreign_keys = ON');
     database.pragma('secure_delete = ON');
 
-    return new Dialect({database: {prepare: (text) => statements.memo(text), close: () => database.close()}});
+    return new Dialect({
+        database: {
+            prepare: (text) => statements.memo(text),
+            close: () => database.close(),
+            // Kysely reads this to see that SQLite has rolled back by itself, as it does on a full disk.
+            get inTransaction() {
+                return database.inTransaction;
+            },
+        },
+    });
 };
 
 /** Keeps a second server off the folder, and gives the function that frees it. The system drops the lock with the process, also after a crash. */
