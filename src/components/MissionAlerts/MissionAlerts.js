@@ -15,7 +15,7 @@ export const MissionAlerts = () => {
     const toast = useToast();
 
     const alert = useCallback(
-        (news) => {
+        (news, isUpdate) => {
             const {kind, mission} = news[0];
             const {id: missionId, eventId, number, title} = mission;
             const alike = news.every((item) => item.kind === kind);
@@ -30,7 +30,10 @@ export const MissionAlerts = () => {
                 tone: alike ? TONES[kind] : 'warning',
                 onPress: open,
             });
-            Vibration.vibrate();
+
+            if (!isUpdate) {
+                Vibration.vibrate();
+            }
         },
         [navigation, t, toast],
     );

@@ -1,6 +1,7 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {shallowEqual} from 'react-redux';
 import {useFormat} from '../../hooks/useFormat';
 import {useTheme} from '../../hooks/useTheme';
 import {Card} from '../Card/Card';
@@ -17,6 +18,11 @@ const Mark = ({label, icon, tone}) => (
         </Text>
     </View>
 );
+
+// The store makes a new object for every waiting mission whenever one of them is sent, as it is 150 times in a large batch.
+const flatten = ({mission: {waiting, ...mission}, ...props}) => ({...mission, ...waiting, ...props});
+
+const looksTheSame = (before, after) => shallowEqual(flatten(before), flatten(after));
 
 /** `selected` is undefined unless missions are being selected and this one can be. */
 export const MissionRow = memo(({mission, faction, age, marksOf, selected, disabled, onPress, onLongPress}) => {
@@ -69,7 +75,7 @@ export const MissionRow = memo(({mission, faction, age, marksOf, selected, disab
             </View>
         </Card>
     );
-});
+}, looksTheSame);
 
 const styles = StyleSheet.create({
     card: {flexDirection: 'row', alignItems: 'center', gap: 10, marginHorizontal: 12, marginBottom: 8, paddingVertical: 10},
