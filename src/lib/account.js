@@ -24,6 +24,7 @@ export const openAccount = ({serverUrl, userId, track}, {device, deviceStore, ap
         folder,
         closed: false,
         store: records.within('own/'),
+        drafts: records.within('cache/content/'),
         freshness: createFreshness(),
         etags: new Map(),
         fetches: createSingleFlight(),

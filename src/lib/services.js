@@ -32,6 +32,12 @@ export const createServices = ({device, clock: timeSource, openSocket}) => {
         return services.account;
     };
 
+    const ofSignedIn = (name) => ({
+        read: async (key) => signedIn()[name].read(key),
+        write: async (key, data) => signedIn()[name].write(key, data),
+        remove: async (key) => signedIn()[name].remove(key),
+    });
+
     const services = {
         device,
         clock,
@@ -51,11 +57,9 @@ export const createServices = ({device, clock: timeSource, openSocket}) => {
         account: null,
         openAccount: (who) => openAccount(who, services),
         userFolder: () => signedIn().folder,
-        userStore: {
-            read: async (key) => signedIn().store.read(key),
-            write: async (key, data) => signedIn().store.write(key, data),
-            remove: async (key) => signedIn().store.remove(key),
-        },
+        userStore: ofSignedIn('store'),
+        /** Keys are `<event id>/drafts/…`. They go with the event's cache, when the user may no longer see it. */
+        draftStore: ofSignedIn('drafts'),
     };
 
     services.location = createLocationSharing(services);

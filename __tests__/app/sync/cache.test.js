@@ -105,7 +105,8 @@ describe.each([
         const traces = () => [...new Set(everythingOn(phone).match(/SECRET \w+|Rolf/g))].sort();
 
         await phone.dispatch(refreshMembers(eventId));
-        expect(traces()).toEqual(['Rolf', 'SECRET camp', 'SECRET order']);
+        await phone.services.draftStore.write(`${eventId}/drafts/new`, {title: 'SECRET draft'});
+        expect(traces()).toEqual(['Rolf', 'SECRET camp', 'SECRET draft', 'SECRET order']);
 
         return {scene, eventId, phone, traces};
     };
@@ -137,7 +138,7 @@ describe.each([
         phone.goOffline();
         await phone.restart();
         await ok(change(scene));
-        expect(traces()).toHaveLength(3);
+        expect(traces()).toHaveLength(4);
         phone.goOnline();
         await eventually(() => expect(traces()).toEqual([]));
     });
