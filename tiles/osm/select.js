@@ -4,7 +4,7 @@ import {classify} from '../schema.js';
 import {SideIndex, sidesOf} from './sides.js';
 import {createIdSet} from './sortedIds.js';
 
-export const MAX_POINTS = 12000000;
+const MAX_POINTS = 12000000;
 
 // In the order of a sorted file.
 const [NODES, WAYS, RELATIONS] = [0, 1, 2];

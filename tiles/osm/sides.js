@@ -1,7 +1,7 @@
 // Four bits say on which sides of the box something lies. A shape all of whose points share a side can neither touch nor surround the box.
 import {lowerBound} from './sortedIds.js';
 
-export const ALL_SIDES = 15;
+const ALL_SIDES = 15;
 
 export const sidesOf = (lng, lat, box) => (lng < box[0] ? 1 : lng > box[2] ? 2 : 0) | (lat < box[1] ? 4 : lat > box[3] ? 8 : 0);
 
