@@ -39,10 +39,10 @@ const launch = (args, env) => {
 const serve = async (env) => {
     const running = launch(['serve', '--port', '0'], env);
 
-    await until(() => running.output.includes('http://') || running.child.exitCode !== null);
+    await until(() => running.output.includes('is running at') || running.child.exitCode !== null);
     expect(running.output).toContain('is running at');
 
-    const [url] = /http:\S+/.exec(running.output);
+    const [, url] = /is running at (\S+)/.exec(running.output);
 
     return {...running, url, ...clientsOf(url)};
 };

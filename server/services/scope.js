@@ -13,8 +13,7 @@ import {timestamp} from './time.js';
 // An id from a path can be any text, and PostgreSQL refuses some.
 const cleanId = (id) => (typeof id === 'string' && /^[\w-]+$/.test(id) ? id.toLowerCase() : '');
 
-export const findMembership = (db, actor, eventId) =>
-    findRow(db, 'memberships', actor.userId ? {eventId, userId: actor.userId} : {eventId, id: actor.membershipId});
+const findMembership = (db, actor, eventId) => findRow(db, 'memberships', actor.userId ? {eventId, userId: actor.userId} : {eventId, id: actor.membershipId});
 
 const findRecord = (db, {table, id}) => table && findRow(db, table, {id: cleanId(id)});
 
