@@ -11,8 +11,8 @@ export const element = (tag, className, parent) => parent.appendChild(Object.ass
 export const createFurniture = (map, scene) => {
     const container = map.getContainer();
     const compass = element('button', 'compass', container);
-    const notice = element('div', 'plate notice', container);
     const foot = element('div', 'foot', container);
+    const notice = element('div', 'plate notice', foot);
 
     foot.append(new ScaleControl({maxWidth: 96}).onAdd(map));
 
@@ -42,5 +42,5 @@ export const createFurniture = (map, scene) => {
     map.on('moveend', refresh);
     turnNeedle();
 
-    return {refresh};
+    return {foot, refresh};
 };

@@ -23,13 +23,14 @@ const marginCrossing = (from, to) => {
 };
 
 /** The MGRS grid: its lines, their numbers in the margins as on a paper map, and the reference of the middle. */
-export const createGrid = (map) => {
+export const createGrid = (map, foot) => {
     const sheet = element('div', 'grid', map.getContainer());
     const numbers = element('div', '', sheet);
-    const readout = element('div', 'plate reference', sheet);
+    const readout = element('div', 'plate reference', foot);
     let drawn = null;
     let shown = false;
 
+    foot.prepend(readout);
     element('div', 'crosshair', sheet);
 
     const drawLines = (view, digits) => {
@@ -42,14 +43,15 @@ export const createGrid = (map) => {
     };
 
     const drawNumbers = () => {
-        const {clientWidth, clientHeight} = map.getContainer();
+        const {clientWidth} = map.getContainer();
+        const lowest = foot.offsetTop - LABEL_INSET_PX.y;
 
         numbers.replaceChildren();
 
         for (const {label, line} of drawn.edges) {
             const place = marginCrossing(map.project(line[0]), map.project(line[1]));
 
-            if (place && place.x >= LABEL_INSET_PX.x - 1 && place.x < clientWidth && place.y >= LABEL_INSET_PX.y - 1 && place.y < clientHeight) {
+            if (place && place.x >= LABEL_INSET_PX.x - 1 && place.x < clientWidth && place.y >= LABEL_INSET_PX.y - 1 && place.y < lowest) {
                 const number = element('span', 'plate number', numbers);
 
                 number.textContent = label;
@@ -75,6 +77,7 @@ export const createGrid = (map) => {
     return {
         show: (on) => {
             sheet.hidden = !on;
+            readout.hidden = !on;
 
             if (on !== shown) {
                 shown = on;

@@ -5,10 +5,12 @@ import {boundsOf, positionsOf} from '../rules/geo.js';
 import {objectiveWidth} from '../rules/map/symbols.js';
 import {circle, feature, point} from './geojson.js';
 import {imageId} from './images.js';
+import {faded} from './style/expressions.js';
 
 const TINTS = {terrain: 0.16, field: 0, hq: 0.2};
 const READABLE_CONTRAST = 4.5;
-const TAG_STEP_PX = 24;
+const ENDINGS = ['verified', 'released', 'calledOff'];
+const TAG_STACK = [0, -24, -48].map((lift) => [0, lift]);
 const FLAG_BOX = [-2, -26, 18, 0];
 
 const middleOf = (geometry) => {
@@ -22,7 +24,7 @@ const partsOf = (geometry) => (geometry.geometries ? geometry.geometries.flatMap
 const drawLayerFeature = ({id, geometry: whole, properties: {layer, name, factionId}}, {factionColors}, palette) => {
     const color = (layer === 'hq' && factionColors[factionId]) || palette[layer];
     const ink = contrast(color, palette.halo) >= READABLE_CONTRAST ? color : palette.ink;
-    const properties = {id, layer, name, color, ink, tint: TINTS[layer]};
+    const properties = {id, layer, name, color, ink, tint: faded(color, TINTS[layer])};
     const marked = {...properties, icon: imageId(layer === 'hq' ? 'headquarters' : 'spot', color)};
 
     return partsOf(whole).flatMap((geometry) => {
@@ -41,33 +43,40 @@ export const drawFeatures = (scene, palette) =>
     scene.features.filter(({properties}) => scene.layers[properties.layer]).flatMap((layerFeature) => drawLayerFeature(layerFeature, scene, palette));
 
 export const drawZones = ({boxes, previewFeatures}, palette) => [
-    ...boxes.map((bbox) => feature(boxGeometry(bbox), {color: palette.grid, tint: 0.08, width: 2})),
-    ...previewFeatures.map(({geometry}) => feature(geometry, {color: palette.draft, tint: 0.18, width: 2.5, icon: imageId('spot', palette.draft)})),
+    ...boxes.map((bbox) => feature(boxGeometry(bbox), {color: palette.grid, tint: faded(palette.grid, 0.08), width: 2})),
+    ...previewFeatures.map(({geometry}) =>
+        feature(geometry, {color: palette.draft, tint: faded(palette.draft, 0.18), width: 2.5, icon: imageId('spot', palette.draft)}),
+    ),
 ];
 
-/** Tags that would cover each other are stacked. `size` is their scale at this zoom. */
-export const drawObjectives = ({objectives}, palette, room, size) => {
-    const stack = [0, 1, 2].map((level) => [0, -level * TAG_STEP_PX * size]);
+/** Tags that would cover each other are stacked. Those of missions that are over are smaller, and give way. `scale` is that of this zoom. */
+export const drawObjectives = ({objectives}, palette, room, scale) => {
+    const isOver = ({status}) => ENDINGS.includes(status);
 
-    return objectives.flatMap(({id, label, number = null, status = null, radiusM, color = palette.draft, lat, lng}) => {
+    const draw = ({id, label, number = null, status = null, radiusM, color = palette.draft, lat, lng}) => {
+        const size = isOver({status}) ? 0.82 : 1;
         const half = objectiveWidth({number, status}) / 2;
-        const [, lift] = room.take(
-            [lng, lat],
-            [-half, -30, half, -10].map((pixels) => pixels * size),
-            stack,
-        );
+        const scaled = (lengths) => lengths.map((pixels) => pixels * size * scale);
+        const [, lift] = room.take([lng, lat], scaled([-half, -30, half, -10]), TAG_STACK.map(scaled));
 
         return [
-            ...(radiusM > 0 ? [circle({lat, lng}, radiusM, {color, tint: 0.16, width: 1.8})] : []),
-            point({lat, lng}, {id, label: label ?? '', icon: imageId('objective', color, number, status), shiftX: 0, shiftY: lift / size}),
+            ...(radiusM > 0
+                ? [circle({lat, lng}, radiusM, {color, tint: faded(color, isOver({status}) ? 0.05 : 0.16), width: isOver({status}) ? 1 : 1.8})]
+                : []),
+            point({lat, lng}, {id, label: label ?? '', icon: imageId('objective', color, number, status), size, shiftX: 0, shiftY: lift / size / scale}),
         ];
-    });
+    };
+
+    const current = objectives.filter((objective) => !isOver(objective)).flatMap(draw);
+
+    return [...objectives.filter(isOver).flatMap(draw), ...current];
 };
 
 /** Keeps clusters off the flags among the drawn layer features. */
 export const makeRoomForFlags = (features, room) =>
     features.filter(({properties}) => properties.layer === 'hq' && properties.icon).forEach(({geometry}) => room.take(positionsOf(geometry)[0], FLAG_BOX));
 
-export const accuracyCircle = (fix, color) => (fix.accuracyM > 0 ? [circle(fix, fix.accuracyM, {accuracyM: fix.accuracyM, color, tint: 0.14, width: 1})] : []);
+export const accuracyCircle = (fix, color) =>
+    fix.accuracyM > 0 ? [circle(fix, fix.accuracyM, {accuracyM: fix.accuracyM, color, tint: faded(color, 0.14), width: 1})] : [];
 
 export const drawMe = ({me}, palette) => (me ? [...accuracyCircle(me, palette.me), point(me, {icon: imageId('me', palette.me)})] : []);

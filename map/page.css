@@ -6,7 +6,8 @@ body { font: 12px/1.25 system-ui, sans-serif; color: var(--ink); background: var
 .maplibregl-canvas-container, .maplibregl-canvas { touch-action: none; cursor: grab; }
 
 .plate { position: absolute; border-radius: 4px; background: var(--halo); font-weight: bold; white-space: nowrap; pointer-events: none; }
-.notice { left: 50%; top: 30%; transform: translateX(-50%); padding: 10px 16px; border: 1px solid var(--softInk); border-radius: 10px; font-size: 16px; }
+.notice { position: fixed; left: 50%; top: 30%; transform: translateX(-50%); padding: 10px 16px; border: 1px solid var(--softInk); border-radius: 10px; font-size: 16px; }
+@media (max-height: 420px) { .notice { position: static; transform: none; margin: 0 0 5px 10px; padding: 2px 8px; border-radius: 4px; font-size: 14px; } }
 
 .compass { position: absolute; top: 20px; right: 10px; width: 48px; height: 48px; padding: 0; border: 1px solid var(--softInk); border-radius: 50%; background: var(--halo); cursor: pointer; }
 .compass:active { opacity: 0.55; }
@@ -15,11 +16,11 @@ body { font: 12px/1.25 system-ui, sans-serif; color: var(--ink); background: var
 .south { fill: var(--softInk); }
 .letter { fill: none; stroke: var(--ink); stroke-width: 1.7; stroke-linejoin: round; }
 
-.foot { position: absolute; left: 0; bottom: var(--covered, 0); max-width: calc(100% - 64px); pointer-events: none; }
+.foot { position: absolute; display: flex; flex-direction: column; align-items: flex-start; left: 0; bottom: var(--covered, 0); max-width: calc(100% - 64px); pointer-events: none; }
 .maplibregl-ctrl-scale { box-sizing: border-box; margin: 0 0 5px 10px; padding: 0 5px 1px; border: 2px solid var(--ink); border-top: 0; background: var(--softHalo); font-weight: bold; white-space: nowrap; }
 .attribution { padding: 2px 8px 2px 10px; border-top-right-radius: 6px; background: var(--halo); color: var(--softInk); font-size: 11px; opacity: 0.9; }
 
 .grid { position: absolute; inset: 0; pointer-events: none; color: var(--grid); }
 .number { transform: translate(-50%, -50%); padding: 0 3px; font-variant-numeric: tabular-nums; }
-.reference { left: 10px; bottom: calc(var(--covered, 0px) + 48px); z-index: 1; padding: 3px 7px; border: 1px solid var(--grid); font-size: 15px; }
+.reference { position: static; margin: 0 0 6px 10px; padding: 3px 7px; border: 1px solid var(--grid); color: var(--grid); font-size: 15px; }
 .crosshair { position: absolute; left: 50%; top: 50%; width: 22px; height: 22px; margin: -11px; background: linear-gradient(var(--ink) 0 0) center / 2px 100% no-repeat, linear-gradient(var(--ink) 0 0) center / 100% 2px no-repeat; }

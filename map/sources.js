@@ -1,8 +1,10 @@
 import {MercatorCoordinate, Point} from 'maplibre-gl';
+import {BASE_SOURCE} from './baseTiles.js';
 import {drawCrowd} from './crowd.js';
 import {collection} from './geojson.js';
 import {drawFeatures, drawMe, drawObjectives, drawZones, makeRoomForFlags} from './overlays.js';
 import {createRoom} from './room.js';
+import {buildStyle} from './style/index.js';
 import {tagSizeAt} from './style/overlays.js';
 
 const TILE_PX = 512;
@@ -19,12 +21,13 @@ const projectorOf = (map) => {
     };
 };
 
-/** Fills the style's GeoJSON sources from the scene and the people. */
-export const createOverlays = (map, scene, people, palette) => {
+/** Builds the style, and keeps its GeoJSON sources filled from the scene and the people. */
+export const createSources = (map, scene, people, palette) => {
     // Flags and tags take their room first. Clusters, which change with every batch, then fit into a copy of what is left.
     let features = [];
     let fixedRoom = null;
     let drawnZoom = null;
+    const holds = {};
 
     // Half steps, so that clusters hold still through small changes of zoom.
     const crowdZoom = () => Math.floor(map.getZoom() * 2) / 2;
@@ -50,12 +53,34 @@ export const createOverlays = (map, scene, people, palette) => {
         },
     };
 
-    const dataOf = (source) => collection(painters[source]());
-    const redraw = (...sources) => sources.forEach((source) => map.getSource(source)?.setData(dataOf(source)));
+    const dataOf = (source) => {
+        const drawn = painters[source]();
+
+        holds[source] = {points: drawn.length > 0, outlines: drawn.some(({geometry}) => geometry.type !== 'Point')};
+
+        return collection(drawn);
+    };
+
+    // A layer with nothing to draw is switched off too, which spares the renderer its tiles and masks.
+    const visibilityOf = ({type, source, metadata}) => {
+        const isNeeded = metadata?.toggle ? scene.layers[metadata.toggle] : (holds[source]?.[type === 'symbol' ? 'points' : 'outlines'] ?? true);
+
+        return isNeeded ? 'visible' : 'none';
+    };
+
+    const style = buildStyle({palette, base: BASE_SOURCE, dataOf, visibilityOf});
+
+    const redraw = (...sources) => {
+        sources.forEach((source) => map.getSource(source).setData(dataOf(source)));
+        style.layers
+            .filter((layer) => map.getLayoutProperty(layer.id, 'visibility') !== visibilityOf(layer))
+            .forEach((layer) => map.setLayoutProperty(layer.id, 'visibility', visibilityOf(layer)));
+    };
+
     const rearrange = () => redraw('objectives', 'people');
 
     return {
-        dataOf,
+        style,
         redraw,
         followZoom: () => {
             map.on('zoom', () => Math.abs(crowdZoom() - drawnZoom) >= 1 && rearrange());

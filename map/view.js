@@ -1,14 +1,12 @@
 import {Map as MapLibre} from 'maplibre-gl';
 import {MAP_PALETTES} from '../rules/map/palette.js';
-import {BASE_SOURCE} from './baseTiles.js';
 import {createCamera, fitOptions, homeOf} from './camera.js';
 import {SINGLY_FROM_ZOOM} from './crowd.js';
 import {createDrawing} from './drawing.js';
 import {createFurniture} from './furniture.js';
 import {createGrid} from './grid.js';
 import {paintImagesOnDemand} from './images.js';
-import {createOverlays} from './sources.js';
-import {buildStyle} from './style/index.js';
+import {createSources} from './sources.js';
 import {watchObjectiveDrags, watchTaps} from './touch.js';
 
 const FOLLOW_ZOOM = 15;
@@ -26,7 +24,6 @@ const openMap = (scene, people, restored) => {
         maxZoom: 19,
         maxPitch: 0,
         touchPitch: false,
-        fadeDuration: 150,
         clickTolerance: 6,
     });
 
@@ -44,24 +41,15 @@ export const createView = ({scene, people: firstPeople, camera: restored}, send)
     Object.entries(palette).forEach(([name, color]) => document.body.style.setProperty(`--${name}`, color));
 
     const map = openMap(scene, people, restored);
-    const overlays = createOverlays(map, scene, people, palette);
-    const {redraw} = overlays;
-    const style = buildStyle({palette, base: BASE_SOURCE, dataOf: overlays.dataOf});
+    const {style, redraw, followZoom} = createSources(map, scene, people, palette);
 
     paintImagesOnDemand(map, palette);
     map.setStyle(style, {validate: false});
 
     const camera = createCamera(map, scene, people, {restored, send});
     const furniture = createFurniture(map, scene);
-    const grid = createGrid(map);
+    const grid = createGrid(map, furniture.foot);
     const drawing = createDrawing(map, palette, (geometry, finished) => send('drawing', {geometry, finished}));
-
-    const showLayers = () => {
-        style.layers
-            .filter(({metadata}) => metadata?.toggle)
-            .forEach(({id, metadata}) => map.setLayoutProperty(id, 'visibility', scene.layers[metadata.toggle] ? 'visible' : 'none'));
-        grid.show(scene.layers.grid);
-    };
 
     const follow = () => scene.follow && scene.me && camera.show(scene.me, FOLLOW_ZOOM);
 
@@ -78,7 +66,7 @@ export const createView = ({scene, people: firstPeople, camera: restored}, send)
         [['objectives'], () => redraw('objectives', 'people')],
         [['me'], () => redraw('me')],
         [['orgaColor', 'selectedId'], () => redraw('people')],
-        [['layers'], showLayers],
+        [['layers'], () => grid.show(scene.layers.grid)],
         [['coverage', 'texts', 'coveredHeight'], furniture.refresh],
         [['drawing'], () => drawing.set(scene.drawing)],
         [['features', 'objectives', 'me', 'coverage'], camera.reconsider],
@@ -94,11 +82,11 @@ export const createView = ({scene, people: firstPeople, camera: restored}, send)
     };
 
     const ready = map.once('style.load').then(() => {
-        showLayers();
+        grid.show(scene.layers.grid);
         drawing.set(scene.drawing);
         watchTaps(map, scene, send);
         watchObjectiveDrags(map, scene, {onMove: moveObjective, onDrop: (id, place) => send('objectiveMoved', {id, ...place})});
-        overlays.followZoom();
+        followZoom();
     });
 
     furniture.refresh();

@@ -46,7 +46,7 @@ afterEach(async () => {
 
 afterAll(() => browser.close());
 
-test('a game master sees each side in its colour, finds people and filters them; a general sees only their own', async () => {
+test('a game master sees each side in its colour, finds people and filters them', async () => {
     const {addPlayer, blue, red, event, helper} = world;
 
     await addPlayer(AWKWARD, at(-120, 100), {rank: 'squad', specialRole: 'medic'});
@@ -76,10 +76,19 @@ test('a game master sees each side in its colour, finds people and filters them;
     await page.getByRole('region', {name: AWKWARD}).getByText(AWKWARD).waitFor();
     await seeOnly([AWKWARD], 'selection');
     await see(page, '4 live');
-    await page.context().close();
+});
 
+test('a general sees neither the other side nor the organisers', async () => {
+    await world.addPlayer('Heron', at(-60, -100), {faction: world.blue});
+    await appear(world.helper, world.event.id, at(60, 130));
+    await world.addPlayer('Jäger', at(100, -20));
+    await world.addMission({status: 'offered', factionId: world.blue.id, objectives: [{label: 'Ford', ...at(0, 50), requiresCheck: true}]});
+    await world.addMission({status: 'offered', objectives: [{label: 'Mill', ...at(0, -50), requiresCheck: true}]});
     await open(world.redGeneral);
-    await seeOnly([AWKWARD, 'Jäger']);
+    await seeOnly(['Jäger']);
+    await see(page, '1 live');
+
+    expect(await waitForDrawn(page, 'objectives')).toMatchObject([{label: 'Mill'}]);
 });
 
 test('field fault: a marker is grey after 2 minutes, hidden after 10, and live again on an update from the same spot', async () => {

@@ -28,6 +28,12 @@ export const text = (field, size, font = 'regular') => ({'text-field': field, 't
 
 export const inked = (palette, color, haloWidth = 1.5) => ({'text-color': color, 'text-halo-color': palette.halo, 'text-halo-width': haloWidth});
 
+/** A palette colour, thinned. Opacity goes into colours because a per-feature opacity would need a shader of its own. */
+export const faded = (hex, opacity) =>
+    `${hex}${Math.round(opacity * 255)
+        .toString(16)
+        .padStart(2, '0')}`;
+
 export const ALWAYS_DRAWN = {'icon-allow-overlap': true, 'icon-padding': 0};
 
 export const lineLook = (palette, {color, width, dash}) => ({

@@ -1,5 +1,5 @@
 import {LINE_LOOKS} from '../../rules/map/palette.js';
-import {DETAIL, KIND, all, byZoom, choose, fromTiles, isKind, isShape, lineLook, oneOf, scaled} from './expressions.js';
+import {DETAIL, KIND, all, byZoom, choose, faded, fromTiles, isKind, isShape, lineLook, oneOf, scaled} from './expressions.js';
 
 const COVERS = {
     forest: ['forest', 'wood'],
@@ -32,7 +32,6 @@ const IS_DITCH = ['any', isKind('ditch', 'drain'), oneOf(DETAIL, ['ditch', 'drai
 
 /** Land cover, relief and water. */
 export const groundLayers = (palette) => [
-    {id: 'void', type: 'background', paint: {'background-color': palette.void}},
     earth('earth', 'fill', {filter: isShape('Polygon'), paint: {'fill-color': palette.paper, 'fill-antialias': false}}),
     landcover('landcover', 'fill', {maxzoom: 8, ...cover(palette)}),
     landuse('landuse', 'fill', cover(palette)),
@@ -49,9 +48,9 @@ export const groundLayers = (palette) => [
         minzoom: 11,
         metadata: {toggle: 'terrain'},
         paint: {
-            'line-color': palette[LINE_LOOKS.contour.color],
+            'line-color': ['case', IS_MAJOR, palette.contour, faded(palette.contour, 0.55)],
             'line-width': byZoom(12, ['case', IS_MAJOR, 0.7, 0.4], 16, ['case', IS_MAJOR, 1.3, 0.7]),
-            'line-opacity': byZoom(12, ['case', IS_MAJOR, 0.4, 0.1], 15, ['case', IS_MAJOR, 0.6, 0.38]),
+            'line-opacity': byZoom(12, 0.3, 15, 0.62),
         },
     }),
     water('ditches', 'line', {minzoom: 13, filter: isWaterway(IS_DITCH), paint: lineLook(palette, LINE_LOOKS.ditch)}),

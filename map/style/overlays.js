@@ -9,6 +9,7 @@ const IS_FIELD = ['==', ['get', 'layer'], 'field'];
 const HAS_OUTLINE = ['!', isShape('Point')];
 const IS_CLUSTER = ['has', 'count'];
 const CALLSIGNS_FROM_ZOOM = 15;
+const GRID_WIDTH = ['case', ['get', 'major'], 1.4, 0.65];
 const COUNT_SIZE = 12;
 const PERSON_SIZE = byZoom(12, 0.65, 14, 0.8, 16, 0.95, 18, 1.15);
 
@@ -20,8 +21,7 @@ const shift = (unit) => ['semiliteral', ['shiftX', 'shiftY'].map((axis) => ['/',
 const from = (source) => (id, type, rest) => ({id, type, source, ...rest});
 const [features, grid, zones, objectives, me, people] = OVERLAY_SOURCES.map(from);
 
-const tint = (layer, id, filter = isShape('Polygon')) =>
-    layer(id, 'fill', {filter, paint: {'fill-color': COLOR, 'fill-opacity': ['get', 'tint'], 'fill-antialias': false}});
+const tint = (layer, id, filter = isShape('Polygon')) => layer(id, 'fill', {filter, paint: {'fill-color': ['get', 'tint'], 'fill-antialias': false}});
 
 const outline = (layer, id, filter, paint) => layer(id, 'line', {filter, layout: {'line-join': 'round'}, paint: {'line-color': COLOR, ...paint}});
 
@@ -34,10 +34,13 @@ export const areaLayers = (palette) => [
         'line-dasharray': LINE_LOOKS.field.dash,
     }),
     outline(features, 'feature-lines', all(HAS_OUTLINE, ['!', IS_FIELD]), {'line-width': byZoom(12, 1.2, 16, LINE_LOOKS.terrain.width)}),
-    grid('grid', 'line', {paint: {'line-color': palette.grid, 'line-opacity': 0.6, 'line-width': ['case', ['get', 'major'], 1.5, 0.7]}}),
+    grid('grid', 'line', {
+        metadata: {toggle: 'grid'},
+        paint: {'line-color': palette.grid, 'line-opacity': 0.6, 'line-width': byZoom(12, GRID_WIDTH, 18, ['*', 1.3, GRID_WIDTH])},
+    }),
     ...['zones', 'objectives', 'me', 'people'].flatMap((source) => [
         tint(from(source), `${source}-areas`),
-        outline(from(source), `${source}-outlines`, HAS_OUTLINE, {'line-width': ['get', 'width']}),
+        outline(from(source), `${source}-outlines`, HAS_OUTLINE, {'line-width': byZoom(12, ['*', 0.7, ['get', 'width']], 15, ['get', 'width'])}),
     ]),
 ];
 
@@ -93,7 +96,7 @@ export const markerLayers = (palette) => [
     ),
     markers(features, 'headquarters', all(['has', 'icon'], ['==', ['get', 'layer'], 'hq']), {'icon-offset': [8, -13]}),
     markers(objectives, 'objectives', true, {
-        'icon-size': byZoom(13, tagSizeAt(13), 15, tagSizeAt(15)),
+        'icon-size': byZoom(...[13, 15].flatMap((zoom) => [zoom, ['*', tagSizeAt(zoom), ['get', 'size']]])),
         'icon-anchor': 'bottom',
         'icon-offset': shift(1),
         'symbol-z-order': 'source',

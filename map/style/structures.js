@@ -1,5 +1,5 @@
 import {LINE_LOOKS} from '../../rules/map/palette.js';
-import {DETAIL, KIND, all, choose, fromTiles, isKind, isShape, lineLook, oneOf, scaled} from './expressions.js';
+import {DETAIL, KIND, all, choose, faded, fromTiles, isKind, isShape, lineLook, oneOf, scaled} from './expressions.js';
 
 const [earth, roads, buildings, fieldDetail] = ['earth', 'roads', 'buildings', 'field_detail'].map(fromTiles);
 
@@ -68,15 +68,16 @@ export const structureLayers = (palette) => [
         filter: IS_ROAD,
         layout: {...ROUND, 'line-sort-key': ROAD_WIDTH},
         paint: {
-            'line-color': choose(
-                KIND,
-                [
-                    ['highway', palette.highway],
-                    ['major_road', palette.majorRoad],
-                ],
+            'line-color': [
+                'case',
+                IN_TUNNEL,
+                faded(palette.minorRoad, 0.4),
+                isKind('highway'),
+                palette.highway,
+                isKind('major_road'),
+                palette.majorRoad,
                 palette.minorRoad,
-            ),
-            'line-opacity': ['case', IN_TUNNEL, 0.35, 1],
+            ],
             'line-width': scaled(ROAD_WIDTH),
         },
     }),
