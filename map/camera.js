@@ -37,7 +37,7 @@ export const homeOf = ({fit, features, objectives, me, coverage}, people) => {
     return {bbox: WHOLE_WORLD, fallback: candidates.length};
 };
 
-export const fitOptions = ({clientWidth, clientHeight}) => ({padding: Math.min(clientWidth / 14, clientHeight / 6), maxZoom: CLOSEST_FIT_ZOOM});
+export const fitOptions = ({clientWidth, clientHeight}) => ({padding: Math.min(clientWidth / 16, clientHeight / 6), maxZoom: CLOSEST_FIT_ZOOM});
 
 /** Moves the view for the app, but never away from where the user has put it. */
 export const createCamera = (map, scene, people, {restored, send}) => {

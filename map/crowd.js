@@ -1,6 +1,6 @@
 import Supercluster from 'supercluster';
 import {inkOn} from '../rules/color.js';
-import {STALE_COLOR, clusterWidth, colorOfPerson} from '../rules/map/symbols.js';
+import {SELECTED_REACH, STALE_COLOR, clusterWidth, colorOfPerson, personReach} from '../rules/map/symbols.js';
 import {isStaff} from '../rules/access.js';
 import {RANKS} from '../rules/terms.js';
 import {point} from './geojson.js';
@@ -39,6 +39,7 @@ const drawPerson = (person, scene, isSmallGame) => {
         callsign: person.callsign,
         named: isSmallGame || isSelected,
         stale: person.stale,
+        reach: isSelected ? SELECTED_REACH : personReach(person),
         leader: standsOut(person),
         icon: imageId('person', ...look),
         ...(isSelected && {selected: imageId('selected', ...look)}),

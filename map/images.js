@@ -2,12 +2,8 @@ import * as symbols from '../rules/map/symbols.js';
 
 // Each kind's parts, and how far it reaches sideways and up or down from its place. Names keep clear of that box.
 const KINDS = {
-    person: (color, rank, specialRole) => {
-        const reach = specialRole !== 'none' || rank === 'general' ? 16 : ({unit: 10, platoon: 11}[rank] ?? 13);
-
-        return [symbols.personSymbol({color, rank, specialRole}), reach, reach];
-    },
-    selected: (color, rank, specialRole) => [symbols.selectedSymbol({color, rank, specialRole}), 22, 22],
+    person: (color, rank, specialRole) => [symbols.personSymbol({color, rank, specialRole}), ...Array(2).fill(symbols.personReach({rank, specialRole}))],
+    selected: (color, rank, specialRole) => [symbols.selectedSymbol({color, rank, specialRole}), symbols.SELECTED_REACH, symbols.SELECTED_REACH],
     cluster: (color, digits) => [symbols.clusterSymbol({color, digits}), symbols.clusterWidth(digits) / 2, 12],
     objective: (color, number, status) => [symbols.objectiveSymbol({color, number, status}), symbols.objectiveWidth({number, status}) / 2 + 3, 17],
     headquarters: (color) => [symbols.headquartersSymbol({color}), 12, 16],

@@ -7,7 +7,7 @@ import {circle, feature, point} from './geojson.js';
 import {imageId} from './images.js';
 import {faded} from './style/expressions.js';
 
-const TINTS = {terrain: 0.16, field: 0, hq: 0.2};
+const TINTS = {terrain: 0.16, field: 0, hq: 0.12};
 const READABLE_CONTRAST = 4.5;
 const ENDINGS = ['verified', 'released', 'calledOff'];
 const TAG_STACK = [0, -24, -48].map((lift) => [0, lift]);

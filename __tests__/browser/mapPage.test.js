@@ -51,7 +51,7 @@ afterAll(() => Promise.all([browser.close(), server.close()]));
 test.each(['light', 'dark'])('the %s style is valid, and draws the training ground', async (theme) => {
     await open({theme, fit: boxAround(700)});
 
-    for (const layer of ['landuse', 'relief', 'contours', 'streams', 'roads', 'tracks', 'paths', 'fences', 'landmarks', 'places']) {
+    for (const layer of ['landuse', 'relief', 'contours', 'streams', 'roads', 'tracks', 'paths', 'obstacles', 'landmarks', 'places']) {
         await waitForDrawn(page, layer);
     }
 

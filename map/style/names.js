@@ -40,6 +40,8 @@ const landmarks = (palette) => ({
         'icon-image': byLandmark((name) => JSON.stringify(['landmark', name]), ''),
         'icon-size': byZoom(13, 0.8, 16, 1.1),
         'icon-padding': 0,
+        // Close up, a bunker must not vanish because someone stands beside it.
+        'icon-allow-overlap': ['step', ['zoom'], false, 15, true],
         'symbol-sort-key': byLandmark((name, index) => index, 99),
         ...text(['case', all(isKind('peak'), ['has', 'elevation']), ['concat', NAME, '\n', ['get', 'elevation']], isKind('parking'), '', NAME], 11.5),
         'text-anchor': 'top',

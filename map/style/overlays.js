@@ -11,7 +11,9 @@ const IS_CLUSTER = ['has', 'count'];
 const CALLSIGNS_FROM_ZOOM = 15;
 const GRID_WIDTH = ['case', ['get', 'major'], 1.4, 0.65];
 const COUNT_SIZE = 12;
-const PERSON_SIZE = byZoom(12, 0.65, 14, 0.8, 16, 0.95, 18, 1.15);
+const CALLSIGN_SIZE = 12;
+const LARGEST_PERSON = 1.05;
+const PERSON_SIZE = byZoom(12, 0.65, 14, 0.8, 16, 0.95, 17, LARGEST_PERSON);
 
 /** The scale of objectives' tags, which grow from zoom 13 to 15. */
 export const tagSizeAt = (zoom) => Math.min(1, Math.max(0.76, 0.76 + (zoom - 13) * 0.12));
@@ -64,9 +66,9 @@ export const markerLayers = (palette) => [
     people('callsigns', 'symbol', {
         filter: all(['has', 'callsign'], ['any', ['>=', ['zoom'], CALLSIGNS_FROM_ZOOM], ['get', 'named']]),
         layout: {
-            ...text(['get', 'callsign'], 12, 'bold'),
+            ...text(['get', 'callsign'], CALLSIGN_SIZE, 'bold'),
             'text-variable-anchor': ['top', 'left', 'right'],
-            'text-radial-offset': 1.25,
+            'text-radial-offset': ['/', ['+', ['*', ['get', 'reach'], LARGEST_PERSON], 2], CALLSIGN_SIZE],
             'text-max-width': 20,
             'text-padding': 1,
         },
@@ -102,5 +104,5 @@ export const markerLayers = (palette) => [
         'symbol-z-order': 'source',
     }),
     markers(people, 'leaders', ['==', ['get', 'leader'], true], {'icon-size': PERSON_SIZE, 'symbol-z-order': 'source'}),
-    markers(people, 'selection', ['has', 'selected'], {'icon-image': ['get', 'selected'], 'icon-size': 1.2}),
+    markers(people, 'selection', ['has', 'selected'], {'icon-image': ['get', 'selected'], 'icon-size': LARGEST_PERSON}),
 ];

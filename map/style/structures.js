@@ -19,30 +19,39 @@ const ROAD_WIDTH = choose(
     choose(DETAIL, [['service', 2.8]], 4.2),
 );
 
-/** A line, and the cross strokes that tell it from others: a fence's posts, a cliff's teeth. */
-const ticked = (layer, id, filter, palette, look) => {
-    const line = {minzoom: 13, filter: all(['!', isShape('Point')], filter)};
-    const {ticks} = look;
+const IS_OUTLINE = ['!', isShape('Point')];
 
-    return [
-        layer(id, 'line', {...line, paint: lineLook(palette, look)}),
-        ticks &&
-            layer(`${id}-ticks`, 'line', {
-                ...line,
-                minzoom: 14.5,
-                paint: {...lineLook(palette, {...look, ...ticks}), ...(ticks.offset && {'line-offset': scaled(ticks.offset)})},
-            }),
-    ].filter(Boolean);
+// The kinds of field_detail that each look of line stands for.
+const OBSTACLES = {
+    hedge: ['hedge', 'tree_row'],
+    earthwork: ['embankment', 'trench'],
+    wall: ['wall', 'retaining_wall'],
+    fence: ['fence'],
+    powerLine: ['power_line'],
+};
+
+const byObstacle = (valueOf, fallback) =>
+    choose(
+        KIND,
+        Object.entries(OBSTACLES).map(([look, kinds]) => [kinds, valueOf(LINE_LOOKS[look])]),
+        fallback,
+    );
+
+/** The cross strokes that tell a line from others: a fence's posts, a cliff's teeth. */
+const ticks = (layer, look, kinds, palette) => {
+    const strokes = {...LINE_LOOKS[look], ...LINE_LOOKS[look].ticks};
+
+    return layer(`${look}-ticks`, 'line', {
+        minzoom: 14.5,
+        filter: all(IS_OUTLINE, isKind(...kinds)),
+        paint: {...lineLook(palette, strokes), 'line-offset': scaled(strokes.offset ?? 0)},
+    });
 };
 
 /** Ways, buildings and obstacles. Tracks and paths lie on a pale bed, which lifts them off forest and contours. */
 export const structureLayers = (palette) => [
-    ...ticked(earth, 'cliffs', isKind('cliff'), palette, LINE_LOOKS.cliff),
-    fieldDetail('hedges', 'line', {
-        minzoom: 14,
-        filter: isKind('hedge', 'tree_row', 'cutline'),
-        paint: {'line-color': choose(KIND, [['cutline', palette.grass]], palette.forestEdge), 'line-width': scaled(3.5)},
-    }),
+    earth('cliffs', 'line', {minzoom: 13, filter: all(IS_OUTLINE, isKind('cliff')), paint: lineLook(palette, LINE_LOOKS.cliff)}),
+    ticks(earth, 'cliff', ['cliff'], palette),
     roads('trail-beds', 'line', {
         minzoom: 13,
         filter: ['any', IS_TRACK, IS_PATH],
@@ -90,10 +99,12 @@ export const structureLayers = (palette) => [
         },
     }),
     buildings('ruined-buildings', 'line', {minzoom: 14, filter: IS_RUIN, paint: lineLook(palette, LINE_LOOKS.ruins)}),
-    fieldDetail('ruined-walls', 'line', {minzoom: 14, filter: all(['!', isShape('Point')], isKind('ruins')), paint: lineLook(palette, LINE_LOOKS.ruins)}),
-    ...ticked(fieldDetail, 'earthworks', isKind('embankment', 'trench'), palette, LINE_LOOKS.earthwork),
-    ...ticked(fieldDetail, 'walls', isKind('wall', 'retaining_wall'), palette, LINE_LOOKS.wall),
-    ...ticked(fieldDetail, 'fences', isKind('fence'), palette, LINE_LOOKS.fence),
-    ...ticked(fieldDetail, 'power-lines', isKind('power_line'), palette, LINE_LOOKS.powerLine),
+    fieldDetail('ruined-walls', 'line', {minzoom: 14, filter: all(IS_OUTLINE, isKind('ruins')), paint: lineLook(palette, LINE_LOOKS.ruins)}),
+    fieldDetail('obstacles', 'line', {
+        minzoom: 13,
+        filter: all(IS_OUTLINE, isKind(...Object.values(OBSTACLES).flat())),
+        paint: {'line-color': byObstacle(({color}) => palette[color], palette.barrier), 'line-width': scaled(byObstacle(({width}) => width, 1))},
+    }),
+    ...['earthwork', 'fence', 'powerLine'].map((look) => ticks(fieldDetail, look, OBSTACLES[look], palette)),
     roads('cableways', 'line', {minzoom: 13, filter: isKind('aerialway'), paint: lineLook(palette, LINE_LOOKS.powerLine)}),
 ];

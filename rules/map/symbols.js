@@ -45,6 +45,11 @@ export const badgeSymbol = (specialRole, at = [0, 0]) =>
 
 export const personSymbol = ({color, rank, specialRole}) => [...rimmed(RANK_SHAPES[rank] ?? RANK_SHAPES.unit, color), ...badgeSymbol(specialRole, [9, -8])];
 
+/** How far a person's marker reaches from their place. */
+export const personReach = ({rank, specialRole}) => (BADGES[specialRole] ? 16 : {unit: 10, platoon: 11, squad: 13, general: 16}[rank]);
+
+export const SELECTED_REACH = 22;
+
 const ring = (radius, color) => [
     {path: disc(radius), stroke: WHITE, width: 4.5},
     {path: disc(radius), stroke: color, width: 2},
@@ -99,8 +104,6 @@ const LANDMARKS = {
     parking: {line: 'M-2.8 5.5V-5H0.8A3.1 3.1 0 0 1 0.8 1.2H-2.8', color: 'waterInk', width: 2.2},
     aid: {solid: 'M-2 -6h4v4h4v4H2v4h-4V2h-4v-4h4Z', color: 'military'},
 };
-
-export const LANDMARK_NAMES = Object.keys(LANDMARKS);
 
 export const landmarkSymbol = (name, palette) => {
     const {line, solid, color, width = 1.6} = LANDMARKS[name];
