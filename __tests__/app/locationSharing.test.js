@@ -121,6 +121,15 @@ test('field fault: with sharing off nothing is sent and no tracking starts, thro
     expect(await positions()).toEqual([]);
 });
 
+test('"my position" never gives a fix that the receiver has been stuck on', async () => {
+    const phone = await consentingPhone();
+
+    expect(await phone.dispatch(requestFix())).toMatchObject(FIELD);
+    phone.gps.moveTo({...FIELD, recordedAt: time - 300 * SECOND});
+    expect(await phone.dispatch(requestFix())).toBeNull();
+    expect(collecting(phone)).toEqual({foreground: false, background: false});
+});
+
 test('sharing that is on goes on after a restart', async () => {
     const phone = await sharingPhone('background');
 
@@ -244,6 +253,18 @@ test('background sharing stops two hours after the planned end, even offline, wi
 
     phone.device.appState.setActive(true);
     await eventually(() => expect(collecting(phone)).toEqual({foreground: true, background: false}));
+});
+
+test('switching off does not wait for a background start that is still under way', async () => {
+    const phone = await sharingPhone();
+    const {start} = phone.gps.background;
+
+    phone.gps.background.start = (...values) => start(...values).then(() => new Promise(() => {}));
+    await phone.dispatch(chooseMode('background'));
+    await eventually(() => expect(collecting(phone)).toEqual({foreground: true, background: true}));
+    await phone.dispatch(stopSharing());
+
+    await collectsNothing(phone);
 });
 
 test('a background service that the system ended starts again when the app is opened', async () => {

@@ -181,6 +181,19 @@ test('a queued check and its photo survive the app being killed, and the photo t
     await eventually(() => expect(photos()).toEqual([]));
 });
 
+test('a photo that will not go through can be left behind', async () => {
+    const mission = await addCheckpoint('Bridge', 0);
+    const phone = await helperOnVerify();
+
+    phone.link.breakRequests(({path}) => path.includes('/photo'));
+    await takePhoto(phone);
+    await press(phone, 'Pass');
+    await press(phone, 'Show details');
+    await press(phone, 'Send without photo');
+
+    await eventually(async () => expect(await checksOf(mission)).toMatchObject([{result: 'pass', photoUrl: null}]));
+});
+
 test('a check on a checkpoint that someone else has passed is shown as rejected', async () => {
     const mission = await addCheckpoint('Bridge', 0);
     const phone = await helperOnVerify();

@@ -10,26 +10,12 @@ export const toFix = ({coords, timestamp}) => ({
 
 export const toFailure = ({code}) => (code === PERMISSION_DENIED ? 'denied' : 'unavailable');
 
-/**
- * Reads positions from anything shaped like the browser's `navigator.geolocation`.
- * `currentFix` gives `{fix}` or `{failure}`; a failure is 'denied' or 'unavailable'.
- */
-export const readerOf = (geolocation, {watchOptions, onceOptions}) => ({
-    watch: (onFix, onFailure) => {
-        const id = geolocation.watchPosition(
-            (position) => onFix(toFix(position)),
-            (error) => onFailure(toFailure(error)),
-            {enableHighAccuracy: true, ...watchOptions},
-        );
-
-        return () => geolocation.clearWatch(id);
-    },
-    currentFix: () =>
-        new Promise((resolve) =>
-            geolocation.getCurrentPosition(
-                (position) => resolve({fix: toFix(position)}),
-                (error) => resolve({failure: toFailure(error)}),
-                {enableHighAccuracy: true, timeout: 10000, maximumAge: 0, ...onceOptions},
-            ),
+/** One new reading from anything shaped like the browser's `navigator.geolocation`. Gives `{fix}` or `{failure}`. */
+export const readFix = (geolocation, options) =>
+    new Promise((resolve) =>
+        geolocation.getCurrentPosition(
+            (position) => resolve({fix: toFix(position)}),
+            (error) => resolve({failure: toFailure(error)}),
+            {enableHighAccuracy: true, timeout: 10000, maximumAge: 0, ...options},
         ),
-});
+    );

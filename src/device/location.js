@@ -2,7 +2,7 @@ import {Platform} from 'react-native';
 import Geolocation from 'react-native-geolocation-service';
 import {check, checkLocationAccuracy, checkMultiple, openSettings, PERMISSIONS, request, requestMultiple, RESULTS} from 'react-native-permissions';
 import {createBackgroundLocation} from './backgroundLocation';
-import {readerOf} from './fix';
+import {readFix, toFailure, toFix} from './fix';
 
 const {ACCESS_FINE_LOCATION, ACCESS_COARSE_LOCATION} = PERMISSIONS.ANDROID;
 
@@ -27,9 +27,20 @@ const askIos = async (ask) => {
     return (await checkLocationAccuracy()) === 'full' ? 'granted' : 'approximate';
 };
 
+const watch = (onFix, onFailure) => {
+    const id = Geolocation.watchPosition(
+        (position) => onFix(toFix(position)),
+        (error) => onFailure(toFailure(error)),
+        {...OPTIONS, interval: 5000, fastestInterval: 2000},
+    );
+
+    return () => Geolocation.clearWatch(id);
+};
+
 /** A permission is 'granted', 'approximate' or 'denied'; one that was never asked for counts as denied. */
 export const createLocation = () => ({
-    ...readerOf(Geolocation, {watchOptions: {...OPTIONS, interval: 5000, fastestInterval: 2000}, onceOptions: OPTIONS}),
+    watch,
+    currentFix: () => readFix(Geolocation, OPTIONS),
     permission: () => (Platform.OS === 'android' ? askAndroid(checkMultiple) : askIos(check)),
     requestPermission: () => (Platform.OS === 'android' ? askAndroid(requestMultiple) : askIos(request)),
     openSettings: () => openSettings('application'),

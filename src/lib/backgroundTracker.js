@@ -23,10 +23,11 @@ export const createBackgroundTracker = ({background, clock, translator, onFix, o
             await stop();
         });
 
-    // A stop that failed is tried again at the next change of plan.
+    // At once, since a start can wait long for its first fix, and again behind that start.
     const stop = () =>
-        inTurn(() => background.stop()).catch(() => {
-            runningUntil = runningUntil ?? undefined;
+        Promise.all([background.stop(), inTurn(() => background.stop())]).catch(() => {
+            // Unknown again, so that the next `follow` repeats the stop.
+            runningUntil ??= undefined;
         });
 
     return {

@@ -190,7 +190,7 @@ export const createLocationSharing = ({device, realtime, api, clock, translator}
             return () => Promise.resolve().then(() => update({watchers: inputs.watchers - 1}));
         },
 
-        /** Asks the device for a fix now. Gives the newest there is, which can still be old, or null. */
+        /** Asks the device for a fix now. Gives the newest there is, which can be up to two minutes old, or null. */
         async freshFix() {
             if (!plan.allowed) {
                 return null;
@@ -202,7 +202,9 @@ export const createLocationSharing = ({device, realtime, api, clock, translator}
             const watched = new Promise((resolve) => (stopListening = on('change', () => fix?.recordedAt >= askedAt && resolve(fix))));
             const reading = await Promise.race([readOnce(), watched]).finally(stopListening);
 
-            return fix ?? reading;
+            const newest = fix ?? reading;
+
+            return newest && ageOf(newest) <= STALE_AFTER_MS ? newest : null;
         },
 
         /** Returns the function that stops it. */

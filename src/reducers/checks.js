@@ -5,8 +5,8 @@ import {outcomeOf} from './outcome';
 import {selectOutbox, selectRefusedWrites} from './selectors';
 import {submitCheck} from './writes';
 
-// A fail needs no fix, so it does not wait long for one.
-const FAIL_WAITS_MS = 3000;
+// How long to wait for a fix that the check can do without.
+const SHORT_WAIT_MS = 3000;
 
 const checksAmong = (selectItems) =>
     createSelector([selectItems, (_state, eventId) => eventId], (items, eventId) =>
@@ -25,10 +25,11 @@ export const fixForCheck =
             return {fix: null, declined: true};
         }
 
+        const ifFresh = (fix) => (fix && clock.now() - fix.recordedAt < FRESH_FIX_MS ? fix : null);
         const reading = location.freshFix();
-        const fix = await (result === 'pass' ? reading : orAfter(FAIL_WAITS_MS, location.status().fix, reading));
+        const soon = ifFresh((await orAfter(SHORT_WAIT_MS, null, reading)) ?? location.status().fix);
 
-        return {fix: fix && clock.now() - fix.recordedAt < FRESH_FIX_MS ? fix : null};
+        return {fix: soon ?? (result === 'pass' ? ifFresh(await reading) : null)};
     };
 
 /** Stores the photo's bytes and queues the check. A problem of the kind 'device' means that nothing was stored. */

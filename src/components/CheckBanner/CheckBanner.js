@@ -2,9 +2,10 @@ import {useTranslation} from 'react-i18next';
 import {Notice} from '../Notice/Notice';
 
 /** The checks that have not arrived: how many wait, and why each rejected one was rejected. */
-export const CheckBanner = ({queued, rejected, onOpenOutbox, onDismiss}) => {
+export const CheckBanner = ({queued, rejected, online, onOpenOutbox, onDismiss}) => {
     const {t} = useTranslation('verification');
-    const stuck = queued.some(({hasPhoto, attempts}) => hasPhoto && attempts > 0);
+    // With no connection at all, dropping the photo would not help.
+    const stuck = queued.some(({hasPhoto, problem}) => hasPhoto && problem && (online || problem.kind === 'timeout'));
 
     return (
         <>

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {measureRange} from '../../../rules/checks';
 import {formatCoordinates} from '../../../rules/coordinates';
+import {useFailureNote} from '../../hooks/useFailureNote';
 import {useFormat} from '../../hooks/useFormat';
 import {useMyLocation} from '../../hooks/useMyLocation';
 import {LocationNotice} from '../LocationNotice/LocationNotice';
@@ -15,6 +16,7 @@ import {Text} from '../Text/Text';
 export const CheckTarget = ({checkpoint: {mission, objective, lastFailure}, color}) => {
     const {t} = useTranslation('verification');
     const format = useFormat();
+    const noteOf = useFailureNote();
     const {fix, state} = useMyLocation({watch: true});
     const range = fix && measureRange(objective, fix);
     const objectives = useMemo(() => [{...objective, number: mission.number, status: mission.status, color}], [objective, mission, color]);
@@ -36,7 +38,7 @@ export const CheckTarget = ({checkpoint: {mission, objective, lastFailure}, colo
                     />
                 )}
                 {!fix && state === 'on' && <Notice icon="crosshairs-gps" text={t('searching')} />}
-                {lastFailure && <Notice icon="history" title={t('failedBefore')} text={lastFailure.note} />}
+                {lastFailure && <Notice icon="history" title={t('failedBefore')} text={noteOf(lastFailure)} />}
             </Section>
         </>
     );

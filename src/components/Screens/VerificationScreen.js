@@ -4,6 +4,7 @@ import {FlatList, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {useNavigation} from '@react-navigation/native';
 import {distanceM} from '../../../rules/geo';
+import {useFailureNote} from '../../hooks/useFailureNote';
 import {useFormat} from '../../hooks/useFormat';
 import {useMyLocation} from '../../hooks/useMyLocation';
 import {useSteadyOrder} from '../../hooks/useSteadyOrder';
@@ -11,7 +12,7 @@ import {useTheme} from '../../hooks/useTheme';
 import {selectQueuedChecks, selectRejectedChecks} from '../../reducers/checks';
 import {refreshEvent} from '../../reducers/events';
 import {dismissRefusal} from '../../reducers/outbox';
-import {selectLoad, selectOpenCheckpoints} from '../../reducers/selectors';
+import {selectLoad, selectOnline, selectOpenCheckpoints} from '../../reducers/selectors';
 import {CheckBanner} from '../CheckBanner/CheckBanner';
 import {EmptyState} from '../EmptyState/EmptyState';
 import {LoadState} from '../LoadState/LoadState';
@@ -27,18 +28,20 @@ export const VerificationScreen = ({eventId, active}) => {
     const {t} = useTranslation('verification');
     const {sheet} = useTheme();
     const format = useFormat();
+    const noteOf = useFailureNote();
     const dispatch = useDispatch();
     const navigation = useNavigation();
     const load = useSelector((state) => selectLoad(state, eventId));
     const checkpoints = useSelector((state) => selectOpenCheckpoints(state, eventId));
     const queued = useSelector((state) => selectQueuedChecks(state, eventId));
     const rejected = useSelector((state) => selectRejectedChecks(state, eventId));
+    const online = useSelector(selectOnline);
     const {fix, state: locationState} = useMyLocation({watch: active});
     const {rows, hold, release} = useSteadyOrder(useMemo(() => nearestFirst(checkpoints, fix), [checkpoints, fix]));
 
     const renderRow = ({item: {id, mission, objective, lastFailure, awayM}}) => {
         const title = `${mission.number} ${mission.title}`;
-        const detail = [objective.label, lastFailure && [t('failedBefore'), lastFailure.note].filter(Boolean).join(': ')].filter(Boolean).join('\n');
+        const detail = [objective.label, lastFailure && [t('failedBefore'), noteOf(lastFailure)].filter(Boolean).join(': ')].filter(Boolean).join('\n');
         const distance = awayM === undefined ? null : format.distance(awayM);
 
         return (
@@ -62,6 +65,7 @@ export const VerificationScreen = ({eventId, active}) => {
             <CheckBanner
                 queued={queued}
                 rejected={rejected}
+                online={online}
                 onOpenOutbox={() => navigation.navigate('Outbox')}
                 onDismiss={(id) => dispatch(dismissRefusal(id))}
             />
@@ -74,6 +78,7 @@ export const VerificationScreen = ({eventId, active}) => {
             <FlatList
                 data={rows}
                 renderItem={renderRow}
+                windowSize={7}
                 contentContainerStyle={sheet.column}
                 ListHeaderComponent={notices || null}
                 ListEmptyComponent={<EmptyState icon="clipboard-check-outline" text={t('empty')} detail={t('emptyDetail')} />}

@@ -101,16 +101,16 @@ export const VerifyScreen = ({route, navigation}) => {
     const {mission, objective} = checkpoint;
     const far = farFix && measureRange(objective, farFix);
 
-    const verdict = (result, look) => (
-        <Button grow label={t(result)} busy={attempt?.result === result} disabled={attempt !== null} onPress={() => submit(result)} {...look} />
+    const verdict = (result, variant) => (
+        <Button grow label={t(result)} busy={attempt?.result === result} disabled={attempt !== null} onPress={() => submit(result)} variant={variant} />
     );
 
     const footer = (
         <>
             <Notice tone="danger" text={problem} />
-            <View style={sheet.inline}>
-                {verdict('fail', {variant: 'danger', icon: 'close'})}
-                {verdict('pass', {icon: 'check'})}
+            <View style={sheet.wrapping}>
+                {verdict('fail', 'danger')}
+                {verdict('pass', 'primary')}
             </View>
         </>
     );
