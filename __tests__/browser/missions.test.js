@@ -115,7 +115,7 @@ test('an objective is tapped onto the map, dragged, saved, and drawn in Mission 
     await dragOnMap(page, tapped, dragged, {above: TAG_HEIGHT});
     await page.waitForFunction((text) => document.querySelector('[aria-label=Position]').value !== text, before);
     await tap(page, 'Save');
-    await see(page, 'Mission saved.');
+    await see(page, 'Mission 1001');
     await waitForDrawn(page, 'objectives', (features) => features.some(({label}) => label === 'Objective 1'));
 
     const [{objectives}] = await missions();

@@ -5,17 +5,18 @@ import {useServices} from './useServices';
  * A form's text on the device, for when the app is closed or the session ends in the middle of it.
  * `stored` is what was there when the screen opened: undefined while it is read, null if there was nothing.
  */
-export const useStoredDraft = (key) => {
-    const {userStore} = useServices();
+export const useStoredDraft = (eventId, name) => {
+    const key = `${eventId}/drafts/${name}`;
+    const {draftStore} = useServices();
     const [stored, setStored] = useState(undefined);
     const [failed, setFailed] = useState(false);
 
     useEffect(() => {
-        userStore.read(key).then(
+        draftStore.read(key).then(
             (draft) => setStored(draft ?? null),
             () => setStored(null),
         );
-    }, [userStore, key]);
+    }, [draftStore, key]);
 
     const store = useMemo(() => {
         let last = Promise.resolve();
@@ -27,8 +28,8 @@ export const useStoredDraft = (key) => {
                 () => setFailed(true),
             ));
 
-        return {keep: (draft) => queue(() => userStore.write(key, draft)), drop: () => queue(() => userStore.remove(key))};
-    }, [userStore, key]);
+        return {keep: (draft) => queue(() => draftStore.write(key, draft)), drop: () => queue(() => draftStore.remove(key))};
+    }, [draftStore, key]);
 
     return {stored, failed, ...store};
 };

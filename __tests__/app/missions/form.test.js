@@ -7,6 +7,7 @@ const scene = setUpMissionScene();
 const missions = () => ok(scene.game.gameMaster.get(`/events/${scene.game.event.id}/missions`));
 const expectStored = (expected) => eventually(async () => expect(await missions()).toMatchObject(expected));
 const expectValue = ({screen}, label, value) => eventually(() => expect(screen.getByLabelText(label).props.value).toBe(value));
+const expectDraftOnDisk = ({device}, kept) => eventually(() => expect([...device.disk.records.values()].join().includes('Half a thought')).toBe(kept));
 
 const openNew = async () => {
     const phone = await scene.openMissions(scene.game.gameMaster);
@@ -90,12 +91,11 @@ test('objectives are typed in degrees or MGRS or set at my position, and a remov
 
 test('leaving asks first, and the text outlives a killed app until it is discarded', async () => {
     const phone = await openNew();
-    const isStored = () => JSON.stringify([...phone.device.disk.records.values()]).includes('Half a thought');
 
     await enter(phone, 'Briefing', 'Half a thought');
     await press(phone, 'Back');
     await press(phone, 'Keep editing');
-    await eventually(() => expect(isStored()).toBe(true));
+    await expectDraftOnDisk(phone, true);
     await phone.restart({killed: true});
     await scene.enterMissions(phone);
     await press(phone, 'New mission');
@@ -103,7 +103,21 @@ test('leaving asks first, and the text outlives a killed app until it is discard
 
     await press(phone, 'Back');
     await press(phone, 'Discard');
-    await eventually(() => expect(isStored()).toBe(false));
+    await expectDraftOnDisk(phone, false);
+});
+
+test('a demoted game master loses the form and its draft', async () => {
+    const {game} = scene;
+    const deputy = await game.addMember('Dana', 'gameMaster');
+    const phone = await scene.openMissions(deputy);
+
+    await press(phone, 'New mission');
+    await enter(phone, 'Briefing', 'Half a thought');
+    await expectDraftOnDisk(phone, true);
+    await ok(game.gameMaster.patch(`/members/${deputy.membership.id}`, {role: 'general', factionId: game.blue.id}));
+    await expectDraftOnDisk(phone, false);
+
+    expect(await phone.screen.findByText('This mission was deleted, or is no longer yours to see.')).toBeTruthy();
 });
 
 test('the second of two edits gets a conflict, keeps its text, and leaves the other fields as they were saved', async () => {

@@ -142,7 +142,7 @@ export const MissionFormScreen = ({navigation, route}) => {
     const {eventId, missionId, duplicateOf, factionId: likelyFactionId} = route.params;
     const {t} = useTranslation('missions');
     const {event, missions, load, reload, ...factionLists} = useEventMissions(eventId);
-    const draft = useStoredDraft(`missionDraft/${eventId}/${missionId ?? `new/${duplicateOf ?? ''}`}`);
+    const draft = useStoredDraft(eventId, missionId ?? `new-${duplicateOf ?? 'mission'}`);
     // The mission as last seen, so that the typed text outlives its deletion by someone else.
     const source = useRef(null);
 
