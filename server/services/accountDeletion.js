@@ -72,7 +72,8 @@ const anonymiseStoredAnswers = async (trx, userId) => {
 const anonymiseHistory = async ({trx, publish}, userId) => {
     const touched = await trx
         .selectFrom('missions')
-        .select(['id', 'eventId'])
+        .select(['eventId', 'factionId', 'status'])
+        .distinct()
         .where(
             'id',
             'in',
@@ -88,7 +89,11 @@ const anonymiseHistory = async ({trx, publish}, userId) => {
     await updateRows(trx, 'verifications', {userId}, {byName: null, remark: null, ...NO_PLACE});
     await trx.updateTable('verifications').set({note: ''}).where('userId', '=', userId).where('note', '!=', OUT_OF_RANGE).execute();
     await anonymiseStoredAnswers(trx, userId);
-    touched.forEach(({id, eventId}) => publish({type: 'mission', eventId, missionId: id}));
+    for (const eventId of new Set(touched.map((mission) => mission.eventId))) {
+        const offered = touched.filter((mission) => mission.eventId === eventId && mission.status !== 'planned');
+
+        publish({type: 'bulk', eventId, factionIds: [...new Set(offered.map(({factionId}) => factionId))]});
+    }
 };
 
 export const deleteAccount = async (context, actor, {events: decisions}) => {

@@ -111,9 +111,9 @@ const WRITES = {
     'DELETE /members/:id': ({member}) => [`/members/${member}`],
     'DELETE /join-codes/:id/members': ({joinCode}) => [`/join-codes/${joinCode}/members`],
     'DELETE /factions/:id': ({faction}) => [`/factions/${faction}`],
-    'DELETE /events/:id': ({event}) => [`/events/${event}`],
     'POST /auth/sign-out': () => ['/auth/sign-out'],
     'DELETE /me': ({event}) => ['/me', {events: [{eventId: event, delete: true}]}],
+    'DELETE /events/:id': ({event}) => [`/events/${event}`],
 };
 
 export const CALLS = {...PUBLIC_CALLS, ...READS, ...WRITES};
