@@ -2,7 +2,7 @@ import {useEffect, useMemo, useState} from 'react';
 import {useServices} from './useServices';
 
 /**
- * A form's text on the device, for when the app is closed or the session ends in the middle of it.
+ * A form's text on the device, for when the app is closed in the middle of it.
  * `stored` is what was there when the screen opened: undefined while it is read, null if there was nothing.
  */
 export const useStoredDraft = (eventId, name) => {
