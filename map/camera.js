@@ -3,6 +3,7 @@ import {boundsOf, offsetM} from '../rules/geo.js';
 import {viewOf} from './geojson.js';
 
 const CLOSEST_FIT_ZOOM = 17;
+const WORLD_EDGES = [180, 85];
 const WHOLE_WORLD = [-160, -60, 160, 70];
 
 const cornersOf = ({radiusM = 0, ...place}) => [-radiusM, radiusM].map((metres) => offsetM(place, metres, metres)).map(({lat, lng}) => [lng, lat]);
@@ -30,7 +31,7 @@ export const homeOf = ({fit, features, objectives, me, coverage}, people) => {
         const bbox = find();
 
         if (bbox) {
-            return {bbox, fallback};
+            return {bbox: bbox.map((degrees, side) => Math.min(WORLD_EDGES[side % 2], Math.max(-WORLD_EDGES[side % 2], degrees))), fallback};
         }
     }
 

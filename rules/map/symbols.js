@@ -17,7 +17,7 @@ const RANK_SHAPES = {
 
 const BADGES = {
     medic: {path: 'M-1.5 -4.4h3v2.9h2.9v3H1.5v2.9h-3V1.5h-2.9v-3h2.9Z', fill: '#d0121b'},
-    shield: {path: 'M0 -4.6L3.9 -3.2V0.2C3.9 2.6 2 4 0 4.9C-2 4 -3.9 2.6 -3.9 0.2V-3.2Z', fill: '#14508c'},
+    shield: {path: 'M-3.4 -3.5H3.4V0Q3.2 2.6 0 5Q-3.2 2.6 -3.4 0Z', fill: '#14508c'},
     mg: {path: 'M-4.1 3.4V-1.6L-3 -3.8L-1.9 -1.6V3.4ZM-1.1 3.4V-1.6L0 -3.8L1.1 -1.6V3.4ZM1.9 3.4V-1.6L3 -3.8L4.1 -1.6V3.4Z', fill: OUTLINE},
     engineer: {path: 'M-3 3L0.4 -0.4M0.9 -3.8A2.4 2.4 0 1 0 3.8 -0.9', stroke: '#6b3d00', width: 2},
 };

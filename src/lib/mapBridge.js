@@ -157,8 +157,8 @@ export const createMapBridge = ({tiles, positions, clock, appState, eventId, pos
         close: () => {
             coverageRequests++;
             subscriptions.forEach((unsubscribe) => unsubscribe());
-            people.setWatching(false);
             forgetPage();
+            people.setWatching(false);
         },
     };
 };

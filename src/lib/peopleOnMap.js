@@ -56,6 +56,9 @@ export const createPeopleOnMap = ({positions, clock, eventId, onChange, onCounts
         return () => {
             unsubscribe();
             clearInterval(timer);
+            // No one is kept out of sight, as the user may meanwhile lose the right to see them.
+            onChange({changed: [], removed: [...drawn.keys()]});
+            drawn.clear();
         };
     };
 
