@@ -10,6 +10,9 @@ const WAIT_MS = 45000;
 // The map needs WebGL, which a machine without a graphics card renders in software.
 const FLAGS = ['--use-angle=swiftshader', '--enable-unsafe-swiftshader', '--disable-quic'];
 
+/** For tests that tap dialogs over a map. With the map in a process of its own, a busy Chromium sends it taps meant for a dialog that has just opened. */
+export const MAP_IN_PAGE_PROCESS = ['--disable-site-isolation-trials'];
+
 const findChromium = () => {
     const onPath = process.env.PATH.split(delimiter).flatMap((folder) => ['chromium', 'chromium-browser', 'google-chrome'].map((name) => join(folder, name)));
     const found = process.env.CHROMIUM ?? onPath.find((path) => existsSync(path));

@@ -63,6 +63,8 @@ export const LayersScreen = ({route}) => {
     const highlighted = useMemo(() => (selected && !sketch ? [selected] : undefined), [selected, sketch]);
     const guard = useLeaveGuard(Boolean(sketch?.geometry) && sketch.geometry !== sketch.original?.geometry);
     const browsing = !sketch && !upload;
+    // The map reports a tap a moment later, which must not take the feature from under an open dialog.
+    const pickable = browsing && !dialog;
 
     const close = () => setDialog(null);
 
@@ -165,8 +167,8 @@ export const LayersScreen = ({route}) => {
             hiddenFeatureId={sketch?.original?.id}
             drawing={sketch && {mode: sketch.mode, geometry: sketch.geometry}}
             onDrawingChange={(geometry) => setSketch((current) => current && {...current, geometry})}
-            onFeaturePress={browsing ? setSelectedId : undefined}
-            onMapPress={browsing ? () => setSelectedId(null) : undefined}
+            onFeaturePress={pickable ? setSelectedId : undefined}
+            onMapPress={pickable ? () => setSelectedId(null) : undefined}
             style={sheet.grow}
         />
     );
