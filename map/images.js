@@ -11,7 +11,7 @@ const KINDS = {
     me: (color) => [symbols.meSymbol({color}), 17, 17],
 };
 
-/** Names an image by what it shows. It is painted when the map first needs it. */
+/** Names an image by what it shows. */
 export const imageId = (kind, ...details) => JSON.stringify([kind, ...details]);
 
 const paintPart = (context, {path, text, size, fill, stroke, width, at = [0, 0]}) => {
@@ -36,13 +36,14 @@ const paintPart = (context, {path, text, size, fill, stroke, width, at = [0, 0]}
     context.restore();
 };
 
-export const paintImagesOnDemand = (map, palette) => {
+/** Gives `provide(ids)`, which paints the images that the map lacks. Call it before handing over data that names them. */
+export const createImagePainter = (map, palette) => {
     const pixelRatio = Math.max(2, Math.ceil(window.devicePixelRatio));
     const kinds = {...KINDS, landmark: (name) => [symbols.landmarkSymbol(name, palette), 10, 10]};
     const canvas = Object.assign(document.createElement('canvas'), {width: 128 * pixelRatio, height: 64 * pixelRatio});
     const context = canvas.getContext('2d', {willReadFrequently: true});
 
-    map.setMissingStyleImageResolver((id) => {
+    const paint = (id) => {
         const [kind, ...details] = JSON.parse(id);
         const [parts, ...reach] = kinds[kind](...details);
         const [halfWidth, halfHeight] = reach.map((pixels) => Math.ceil(pixels) * pixelRatio);
@@ -52,8 +53,8 @@ export const paintImagesOnDemand = (map, palette) => {
         context.setTransform(pixelRatio, 0, 0, pixelRatio, halfWidth, halfHeight);
         parts.forEach((part) => paintPart(context, part));
 
-        if (!map.hasImage(id)) {
-            map.addImage(id, context.getImageData(0, 0, 2 * halfWidth, 2 * halfHeight), {pixelRatio});
-        }
-    });
+        map.addImage(id, context.getImageData(0, 0, 2 * halfWidth, 2 * halfHeight), {pixelRatio});
+    };
+
+    return (ids) => new Set(ids).forEach((id) => id && !map.hasImage(id) && paint(id));
 };

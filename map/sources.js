@@ -2,12 +2,16 @@ import {MercatorCoordinate, Point} from 'maplibre-gl';
 import {BASE_SOURCE} from './baseTiles.js';
 import {drawCrowd} from './crowd.js';
 import {collection} from './geojson.js';
+import {createImagePainter} from './images.js';
 import {drawFeatures, drawMe, drawObjectives, drawZones, makeRoomForFlags} from './overlays.js';
 import {createRoom} from './room.js';
 import {buildStyle} from './style/index.js';
-import {tagSizeAt} from './style/overlays.js';
+import {LANDMARK_IMAGES} from './style/names.js';
+import {OVERLAY_SOURCES, tagSizeAt} from './style/overlays.js';
 
 const TILE_PX = 512;
+
+const imagesOf = ({features}) => features.flatMap(({properties}) => [properties.icon, properties.selected]);
 
 /** Pixels at the map's present zoom and bearing. Unlike `map.project`, they stay the same when it pans. */
 const projectorOf = (map) => {
@@ -70,8 +74,18 @@ export const createSources = (map, scene, people, palette) => {
 
     const style = buildStyle({palette, base: BASE_SOURCE, dataOf, visibilityOf});
 
+    const provideImages = createImagePainter(map, palette);
+
+    map.once('style.load', () => provideImages([...LANDMARK_IMAGES, ...OVERLAY_SOURCES.flatMap((source) => imagesOf(style.sources[source].data))]));
+
     const redraw = (...sources) => {
-        sources.forEach((source) => map.getSource(source).setData(dataOf(source)));
+        for (const source of sources) {
+            const data = dataOf(source);
+
+            provideImages(imagesOf(data));
+            map.getSource(source).setData(data);
+        }
+
         style.layers
             .filter((layer) => map.getLayoutProperty(layer.id, 'visibility') !== visibilityOf(layer))
             .forEach((layer) => map.setLayoutProperty(layer.id, 'visibility', visibilityOf(layer)));

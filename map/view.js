@@ -5,7 +5,6 @@ import {SINGLY_FROM_ZOOM} from './crowd.js';
 import {createDrawing} from './drawing.js';
 import {createFurniture} from './furniture.js';
 import {createGrid} from './grid.js';
-import {paintImagesOnDemand} from './images.js';
 import {createSources} from './sources.js';
 import {watchObjectiveDrags, watchTaps} from './touch.js';
 
@@ -43,7 +42,6 @@ export const createView = ({scene, people: firstPeople, camera: restored}, send)
     const map = openMap(scene, people, restored);
     const {style, redraw, followZoom} = createSources(map, scene, people, palette);
 
-    paintImagesOnDemand(map, palette);
     map.setStyle(style, {validate: false});
 
     const camera = createCamera(map, scene, people, {restored, send});

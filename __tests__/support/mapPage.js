@@ -6,9 +6,9 @@ import {DEFAULT_ORGA_COLOR} from '../../rules/terms.js';
 import {openPage} from './browser.js';
 import {pixelOf} from './map.js';
 
-export const BUILT_PAGE = new URL('../../dist/map/map.html', import.meta.url);
+const BUILT_PAGE = new URL('../../dist/map/map.html', import.meta.url);
 
-export const emptyScene = async () => ({
+const emptyScene = async () => ({
     theme: 'light',
     texts: JSON.parse(await readFile(new URL('../../public/locales/en/map.json', import.meta.url))).page,
     layers: {terrain: true, field: true, hq: true, grid: false},

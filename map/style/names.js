@@ -1,3 +1,4 @@
+import {imageId} from '../images.js';
 import {DETAIL, KIND, all, byZoom, choose, fromTiles, inked, isKind, isShape, text} from './expressions.js';
 
 const [contours, water, roads, pois, fieldDetail, places] = ['contours', 'water', 'roads', 'pois', 'field_detail', 'places'].map(fromTiles);
@@ -19,6 +20,8 @@ const LANDMARK_KINDS = {
     parking: ['parking'],
 };
 
+export const LANDMARK_IMAGES = Object.keys(LANDMARK_KINDS).map((name) => imageId('landmark', name));
+
 const NAME = ['get', 'name'];
 const ALONG_LINE = {'symbol-placement': 'line', 'symbol-spacing': 360, 'text-max-angle': 32};
 
@@ -37,7 +40,7 @@ const landmarks = (palette) => ({
         byLandmark((name) => ({peak: 12, bunker: 13, ruins: 13, tower: 13, gate: 15, viewpoint: 15, parking: 15})[name] ?? 14, 99),
     ]),
     layout: {
-        'icon-image': byLandmark((name) => JSON.stringify(['landmark', name]), ''),
+        'icon-image': byLandmark((name) => imageId('landmark', name), ''),
         'icon-size': byZoom(13, 0.8, 16, 1.1),
         'icon-padding': 0,
         // Close up, a bunker must not vanish because someone stands beside it.

@@ -6,7 +6,7 @@ const PER_FEATURE = {fill: ['fill-color'], line: ['line-color', 'line-width'], s
 const isByZoom = (value) => value[0] === 'interpolate';
 
 /** The same value, but one that the renderer cannot tell is the same for every feature. */
-const perFeature = (value) => ['case', ['has', ''], value, value];
+const perFeature = (value) => (JSON.stringify(value).includes('"get"') ? value : ['case', ['has', ''], value, value]);
 
 const STOPS_FROM = 3;
 

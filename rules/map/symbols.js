@@ -40,7 +40,7 @@ const rimmed = (path, fill) => [
     {path, fill},
 ];
 
-export const badgeSymbol = (specialRole, at = [0, 0]) =>
+const badgeSymbol = (specialRole, at = [0, 0]) =>
     BADGES[specialRole] ? [{path: disc(6.4), fill: WHITE, stroke: OUTLINE, width: 1}, BADGES[specialRole]].map((part) => ({...part, at})) : [];
 
 export const personSymbol = ({color, rank, specialRole}) => [...rimmed(RANK_SHAPES[rank] ?? RANK_SHAPES.unit, color), ...badgeSymbol(specialRole, [9, -8])];
@@ -68,7 +68,7 @@ export const clusterSymbol = ({color, digits}) => {
     return rimmed(`M${-half} -8.5H${half}A8.5 8.5 0 0 1 ${half} 8.5H${-half}A8.5 8.5 0 0 1 ${-half} -8.5Z`, color);
 };
 
-export const statusSymbol = (status, color, at = [0, 0]) => (STATUS_MARKS[status] ? [{path: STATUS_MARKS[status], stroke: color, width: 1.6, at}] : []);
+const statusSymbol = (status, color, at = [0, 0]) => (STATUS_MARKS[status] ? [{path: STATUS_MARKS[status], stroke: color, width: 1.6, at}] : []);
 
 export const objectiveWidth = ({number, status}) => 10 + (STATUS_MARKS[status] ? 18 : 0) + Math.max(1, String(number ?? '').length) * 7.5;
 
