@@ -14,7 +14,7 @@ export const USUAL_ZOOMS = {minZoom: 8, maxZoom: LIMITS.regionZoom};
 
 const within = (limit, value) => Number(Math.max(-limit, Math.min(limit, value)).toFixed(6));
 
-const widened = ([west, south, east, north], metres) => {
+export const widened = ([west, south, east, north], metres) => {
     const [from, to] = [offsetM({lng: west, lat: south}, -metres, -metres), offsetM({lng: east, lat: north}, metres, metres)];
 
     return [within(180, from.lng), within(FARTHEST_LAT, from.lat), within(180, to.lng), within(FARTHEST_LAT, to.lat)];

@@ -1,9 +1,9 @@
 import {useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {boundsOfFeatures, boxGeometry} from '../../../rules/boxes';
-import {eventArea, includesRegion, regionBox, USUAL_ZOOMS} from '../../../rules/regions';
+import {eventArea, includesRegion, regionBox, sidesOf, USUAL_ZOOMS, widened} from '../../../rules/regions';
 import {LIMITS} from '../../../rules/terms';
 import {useMapFocus} from '../../hooks/useMapFocus';
 import {useRegionEstimate, useRegionProblem, useRegions} from '../../hooks/useRegions';
@@ -62,9 +62,9 @@ export const OfflineRegionsScreen = ({route}) => {
         const bbox = regionBox(drawn);
 
         changeDraft({bbox});
-        // The form opens with the first box, and takes half of the map's room.
+        // The form opens with the first box, and takes half of the map's room. The margin keeps the handles clear of the compass.
         if (!draft?.bbox) {
-            show(bbox);
+            show(widened(bbox, Math.max(...sidesOf(bbox)) / 4));
         }
     };
 
@@ -137,8 +137,8 @@ export const OfflineRegionsScreen = ({route}) => {
         <Screen title={t('title')} subtitle={event?.name} eventId={eventId} scroll={false} footer={draftFooter ?? listFooter}>
             <MapWithPanel map={mapView} size="content">
                 {!draft && <Heading text={t('count', {used: regions.length, most: LIMITS.regions})} />}
+                <Notice tone="danger" text={word(problem)} style={styles.problem} />
                 <ScrollView contentContainerStyle={sheet.padded} keyboardShouldPersistTaps="handled">
-                    <Notice tone="danger" text={word(problem)} />
                     {draft && !draft.bbox && <Text>{t('drawHint')}</Text>}
                     {draft?.bbox && <RegionForm area={draft} standInName={standInName} estimate={estimate} onChange={changeDraft} />}
                     {!draft && full && <Notice text={word({code: 'tooMany'})} />}
@@ -171,3 +171,7 @@ export const OfflineRegionsScreen = ({route}) => {
         </Screen>
     );
 };
+
+const styles = StyleSheet.create({
+    problem: {margin: 16, marginBottom: 0},
+});
