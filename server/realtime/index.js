@@ -14,7 +14,9 @@ import {createRoster} from './roster.js';
 
 const TICK_MS = 500;
 
-const SOCKET_OPTIONS = {transports: ['websocket'], serveClient: false, maxHttpBufferSize: 16 * 1024, connectTimeout: 15000};
+// At the default 25 s, heartbeats wake the server for a crowd almost half as often as its positions do. Proxies drop a link after 60 s of silence.
+const HEARTBEAT = {pingInterval: 40000, pingTimeout: 20000};
+const SOCKET_OPTIONS = {...HEARTBEAT, transports: ['websocket'], serveClient: false, maxHttpBufferSize: 16 * 1024, connectTimeout: 15000};
 
 const requireToken = (context) => async (socket, next) => {
     const {headers, auth} = socket.handshake;
