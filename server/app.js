@@ -20,7 +20,7 @@ import health from './routes/health.js';
 import {createAttemptLimiter} from './services/attempts.js';
 import {startHousekeeping} from './services/housekeeping.js';
 import {SetupError} from './settings.js';
-import {createTurns} from './turns.js';
+import {createCrowdTurns} from './turns.js';
 
 const DRAIN_MS = 5000;
 
@@ -119,7 +119,7 @@ export const buildServer = async ({settings, clock = {now: () => Date.now()}}) =
             log,
             changes: createChanges(log),
             attempts: createAttemptLimiter(clock),
-            crowdTurns: createTurns(),
+            crowdTurns: createCrowdTurns(),
             photos: createPhotoStore(settings),
             mailer: createMailer(settings),
             providers: createProviders(settings, clock),

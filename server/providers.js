@@ -6,6 +6,7 @@ import {sha256} from './services/secrets.js';
 
 const APPLE_ISSUER = 'https://appleid.apple.com';
 const TIMEOUT_MS = 5000;
+const CLOCK_TOLERANCE_S = 30;
 
 const PROVIDERS = {
     apple: {name: 'Apple', issuer: APPLE_ISSUER, nonceClaimOf: sha256},
@@ -28,15 +29,18 @@ const createVerifier = ({name, issuer, nonceClaimOf}, config, clock) => {
             algorithms: ['RS256', 'ES256'],
             requiredClaims: ['sub', 'exp'],
             currentDate: new Date(clock.now()),
-            clockTolerance: 30,
+            clockTolerance: CLOCK_TOLERANCE_S,
         }).catch((error) => Promise.reject(isTokenFault(error) ? problems.invalidIdentityToken({name}) : problems.providerUnreachable({name})));
 
-        if (payload.nonce !== nonceClaimOf(nonce)) {
+        if (payload.nonce !== (nonce ? nonceClaimOf(nonce) : undefined)) {
             throw problems.invalidIdentityToken({name});
         }
 
         return {
             providerName: name,
+            // Without the signature, which can be spelt in more than one way.
+            tokenDigest: sha256(identityToken.slice(0, identityToken.lastIndexOf('.'))),
+            expiresAt: new Date((payload.exp + CLOCK_TOLERANCE_S) * 1000).toISOString(),
             subject: payload.sub,
             clientId: [payload.aud].flat().find((audience) => config.clientIds.includes(audience)),
             // Apple sends this flag as a string at times.

@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {offsetM} from '../../rules/geo.js';
+import {listen} from '../support/live.js';
 import {FIELD, ok, seedEvent, startServer} from '../support/server.js';
 
 let server;
@@ -43,6 +44,18 @@ test('a pass out of range is a fail with that note, keeps the remark, and can be
     await ok(check());
     expect(await openCheckpoints()).toMatchObject([{objectiveId: mission.objectives[1].id, missionNumber: mission.number}]);
     expect((await ok(game.helper.get(`/missions/${mission.id}/verifications`))).map(({result}) => result)).toEqual(['fail', 'pass']);
+});
+
+test('staff hear of a failed check at once, and the faction learns nothing of it', async () => {
+    const asGeneral = () => ok(game.redGeneral.get(`/missions/${mission.id}`));
+    const before = await asGeneral();
+    const [staff, general] = await Promise.all([listen(game.gameMaster, game.event.id), listen(game.redGeneral, game.event.id)]);
+    const {id} = await ok(check({result: 'fail'}));
+
+    await Promise.all([staff.drain(), general.drain()]);
+    expect(staff.heard('mission:status')).toMatchObject([{mission: {checkpoints: [{lastFailure: {id}}, {lastFailure: null}]}}]);
+    expect(general.heard('mission:status')).toEqual([]);
+    expect(await asGeneral()).toEqual(before);
 });
 
 test('a fail needs no position, and a pass does', async () => {

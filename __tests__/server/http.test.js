@@ -2,6 +2,7 @@ import {mkdir, mkdtemp, rm, writeFile} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {sql} from 'kysely';
+import {asProblem} from '../../server/http/errors.js';
 import {FIELD, ok, PASSWORD, seedEvent, startServer} from '../support/server.js';
 
 const JSON_TYPE = {'content-type': 'application/json'};
@@ -78,6 +79,17 @@ test('OpenAPI describes every route, from the schemas that check it', async () =
         properties: {points: {type: 'integer', maximum: 10000}, title: {maxLength: 120}, objectives: {maxItems: 50}},
     });
     expect([Object.keys(create.responses), create.security, paths['/api/v1/player/join'].post.security]).toEqual([['201', '4XX'], [{bearer: []}], []]);
+});
+
+test('a request that outlives the shutdown is not logged as a fault', async () => {
+    const {db, log} = server.context;
+
+    await server.restart();
+
+    const error = await sql`select 1`.execute(db).catch((thrown) => thrown);
+
+    expect(asProblem(error, log).status).toBe(500);
+    expect(logLines.join('')).not.toContain('A request failed');
 });
 
 test('logs hold no positions, tokens, codes or addresses, also when a request fails', async () => {

@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {countRows, findRow, insertRows} from '../../server/database/queries.js';
+import {joinFaction} from '../../server/services/joinCodes.js';
 import {eventFields, FIELD, ok, PASSWORD, seedEvent, startServer} from '../support/server.js';
 
 let server;
@@ -75,6 +76,24 @@ test('wrong codes are throttled, and a right one still works from that address',
 
     expect((await Promise.all(times(101, guess))).sort()).toEqual([...Array(100).fill(404), 429]);
     expect((await game.joinPlayer()).token).toEqual(expect.any(String));
+});
+
+test('after 100 unknown addresses, a lookup no longer tells whether one has an account', async () => {
+    const lookUp = async (email) => (await game.gameMaster.post(`${path}/members/lookup`, {email})).status;
+
+    expect(await Promise.all(times(100, (index) => lookUp(`nobody${index}@example.org`)))).toEqual(Array(100).fill(404));
+    expect([await lookUp('nobody@example.org'), await lookUp(game.helper.user.email)]).toEqual([429, 429]);
+});
+
+test("a general's answer does not wait for a crowd that is joining", async () => {
+    const {id} = await game.addMission({status: 'offered'});
+    const {code} = await ok(game.gameMaster.post(`/factions/${game.red.id}/join-codes`));
+    const socket = await game.redGeneral.connect();
+    const crowd = Promise.all(times(300, () => joinFaction(server.context, '127.0.0.1', {code, callsign: 'Fox'})));
+    const answer = socket.emitWithAck('mission:respond', {missionId: id, to: 'accepted'});
+
+    expect(await Promise.race([answer, crowd.then(() => 'the crowd')])).toMatchObject({ok: true});
+    expect(await crowd).toHaveLength(300);
 });
 
 test('by default one address may bring 2,000 players and 200 accounts a minute', async () => {

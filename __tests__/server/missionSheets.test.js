@@ -33,9 +33,10 @@ Say ""Jäger"" on the radio.";North end;46,49871;-27,50123;25 m;WAHR
 
 let server;
 let game;
+let queries = 0;
 
 beforeAll(async () => {
-    server = await startServer();
+    server = await startServer({settings: {onQuery: () => (queries += 1)}});
 });
 
 afterAll(() => server.close());
@@ -234,6 +235,26 @@ describe('importing and exporting', () => {
             {number: 1003, status: 'planned'},
             {number: 2001},
         ]);
+    });
+
+    test('a refused import does not use up its key', async () => {
+        const headers = {'idempotency-key': 'script'};
+
+        expect((await send(CLEAN.replace('Blue', 'Green'), '', {headers})).status).toBe(400);
+        expect((await ok(send(CLEAN, '', {headers}))).created).toEqual([1001, 1002, 2001]);
+    });
+
+    test('moving 300 missions to another faction takes a few queries, and revokes their tokens', async () => {
+        const sheetFor = (faction) => ['number,title,faction,points', ...Array.from({length: 300}, (_, index) => `${index},Patrol,${faction},10`)].join('\n');
+        const [{id}] = (await ok(send(sheetFor('Red')))).missions;
+        const {token} = await ok(game.gameMaster.post(`/missions/${id}/tokens`));
+        const before = queries;
+        const {missions} = await ok(send(sheetFor('Blue')));
+
+        expect(queries - before).toBeLessThan(100);
+        expect(missions).toMatchObject(Array(300).fill({factionId: game.blue.id, revision: 2}));
+        expect((await server.anonymous.post('/player/redeem', {token})).status).toBe(404);
+        expect((await game.gameMaster.patch(`/missions/${id}`, {revision: 1, title: 'Stale'})).body.code).toBe('editConflict');
     });
 
     test('an offered mission may stay in the sheet, but not change there', async () => {

@@ -85,9 +85,23 @@ test.each([
     ['no expiry', () => withGoogle({exp: undefined})],
     ['another nonce', () => withGoogle({nonce: 'other'})],
     ['no nonce', () => withGoogle({nonce: undefined})],
+    ['a nonce that the request leaves out', () => withApple({}, {nonce: undefined})],
     ["Apple's nonce unhashed", () => withApple({nonce: NONCE})],
 ])('%s is refused', async (_name, signIn) => {
     expect(await signIn()).toMatchObject({status: 401, body: {code: 'invalidIdentityToken'}});
+});
+
+test('a token that was issued without a nonce needs none', async () => {
+    expect((await ok(withApple({nonce: undefined}, {nonce: undefined}))).user.authProviders).toEqual(['apple']);
+});
+
+test('a token signs in once, also after a restart and with its signature spelt differently', async () => {
+    const token = await sign(claimsOf(GOOGLE));
+    const statusOf = async (identityToken) => (await present('google', identityToken)).status;
+
+    expect((await Promise.all([statusOf(token), statusOf(token)])).sort()).toEqual([200, 401]);
+    await server.restart();
+    expect([await statusOf(token), await statusOf(`${token}==`)]).toEqual([401, 401]);
 });
 
 test('accounts merge only where both sides have proved the address', async () => {

@@ -1,6 +1,6 @@
 import {LANGUAGES} from '../terms.js';
 
-/** A refusal that a user can act on. It is worded when it is sent, in the reader's language. */
+/** A refusal that a user can act on. It is worded when it is sent, in the reader's language. `details.body` adds fields to the answer. */
 export class Problem extends Error {
     constructor(code, {status, field, ...wordings}, details = {}) {
         super(wordings.en(details));
@@ -13,7 +13,7 @@ export class Problem extends Error {
     }
 
     toBody(language) {
-        return {code: this.code, message: this.describe(language), ...(this.field ? {field: this.field} : {})};
+        return {code: this.code, message: this.describe(language), ...(this.field ? {field: this.field} : {}), ...this.details.body};
     }
 }
 

@@ -10,7 +10,7 @@ export const PasswordSignIn = v.object({email, password: v.pipe(v.string(), v.no
 const ProviderSignIn = v.object({
     provider: v.picklist(['apple', 'google']),
     identityToken: requiredText(10000),
-    nonce: requiredText(500),
+    nonce: v.nullish(requiredText(500)),
     authorizationCode: v.nullish(text(2000)),
     displayName: v.nullish(text(500)),
 });

@@ -1,5 +1,5 @@
 import {sql} from 'kysely';
-import {lockRow} from './queries.js';
+import {lockRow, toInserted} from './queries.js';
 
 const FIX_COLUMNS = ['lat', 'lng', 'accuracyM', 'recordedAt'];
 
@@ -40,10 +40,7 @@ export const savePositions = ({db, settings}, eventId, reports) => {
             .columns(['membershipId', 'eventId', ...FIX_COLUMNS])
             .expression(stillSharing)
             .onConflict((conflict) =>
-                conflict
-                    .column('membershipId')
-                    .doUpdateSet((eb) => Object.fromEntries(FIX_COLUMNS.map((column) => [column, eb.ref(`excluded.${column}`)])))
-                    .whereRef('excluded.recordedAt', '>=', 'positions.recordedAt'),
+                conflict.column('membershipId').doUpdateSet(toInserted(FIX_COLUMNS)).whereRef('excluded.recordedAt', '>=', 'positions.recordedAt'),
             )
             .execute();
     });

@@ -15,16 +15,27 @@ export const updateRows = (db, table, where, values) => matching(db.updateTable(
 
 export const deleteRows = (db, table, where) => matching(db.deleteFrom(table), where).execute();
 
-export const insertRows = async (db, table, rows) => {
+const inBatches = async (rows, queryFor) => {
     const rowsPerInsert = Math.floor(VALUES_PER_INSERT / new Set(rows.flatMap(Object.keys)).size);
 
     for (let start = 0; start < rows.length; start += rowsPerInsert) {
-        await db
-            .insertInto(table)
-            .values(rows.slice(start, start + rowsPerInsert))
-            .execute();
+        await queryFor(rows.slice(start, start + rowsPerInsert)).execute();
     }
 };
+
+export const insertRows = (db, table, rows) => inBatches(rows, (batch) => db.insertInto(table).values(batch));
+
+/** For ON CONFLICT: sets the columns to the values that were to be inserted. */
+export const toInserted = (columns) => (eb) => Object.fromEntries(columns.map((column) => [column, eb.ref(`excluded.${column}`)]));
+
+/** Overwrites stored rows by id, many to a statement. The rows have the same columns, which include the required ones. */
+export const overwriteRows = (db, table, rows) =>
+    inBatches(rows, (batch) =>
+        db
+            .insertInto(table)
+            .values(batch)
+            .onConflict((conflict) => conflict.column('id').doUpdateSet(toInserted(Object.keys(batch[0]).filter((column) => column !== 'id')))),
+    );
 
 /** Inserts the row unless its id or another unique value is taken, and says whether it did. */
 export const insertIfFree = async (db, table, row) =>

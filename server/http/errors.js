@@ -4,6 +4,9 @@ import {LIMITS} from '../../rules/terms.js';
 
 const DISK_FULL_CODES = ['ENOSPC', 'SQLITE_FULL', '53100'];
 
+// Kysely's words to a request that outlived its client and the server's shutdown, which is no fault.
+const DATABASE_CLOSED = 'driver has already been destroyed';
+
 export const languageOf = (request) => pickLanguage(request.headers['accept-language']);
 
 /** Any thrown thing as a refusal. A fault of the server's own is logged, and its details stay inside. */
@@ -20,7 +23,9 @@ export const asProblem = (error, log, byteLimit = LIMITS.importBytes) => {
     if (error.statusCode >= 400 && error.statusCode < 500) {
         return problems.unreadableRequest();
     }
-    log.error({err: error}, 'A request failed');
+    if (error.message !== DATABASE_CLOSED) {
+        log.error({err: error}, 'A request failed');
+    }
 
     return DISK_FULL_CODES.includes(error.code) ? problems.storageFull() : problems.serverFault();
 };

@@ -85,7 +85,7 @@ export const createDelivery = ({db}, {connections, authority, positions, roster,
         }
     };
 
-    const mission = async ({eventId, missionId}) => {
+    const mission = async ({eventId, missionId, staffOnly}) => {
         const found = await loadMission(db, missionId);
 
         tellWatchers(eventId, (viewer) => {
@@ -95,7 +95,7 @@ export const createDelivery = ({db}, {connections, authority, positions, roster,
             }
 
             return (
-                seesMission(viewer, found) && [
+                (staffOnly ? isStaff(viewer) : seesMission(viewer, found)) && [
                     'mission:status',
                     {missionId, status: found.status, revision: found.revision, mission: missionFor(viewer, found)},
                 ]

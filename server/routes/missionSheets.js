@@ -22,11 +22,10 @@ export default async (app, {context}) => {
     app.post(
         '/events/:id/missions/import',
         route('Import missions from CSV or .xlsx, all or nothing', {query: ImportOptions, consumes: 'multipart/form-data'}),
-        async (request, reply) => {
+        (request) => {
             const {actor, params, query} = request;
-            const answer = await importMissions(context, actor, params.id, {...query, preview: query.preview === 'true'}, () => readUpload(request));
 
-            return reply.code(answer.code ? 400 : 200).send(answer);
+            return importMissions(context, actor, params.id, {...query, preview: query.preview === 'true'}, () => readUpload(request));
         },
     );
 

@@ -47,7 +47,7 @@ export const createAttemptLimiter = (clock) => {
             });
         });
 
-    return {count, guess};
+    return {count, guess, requireRoom: (keyParts, limit) => requireRoom(windowOf(keyParts), limit)};
 };
 
 /** The refusal for a wrong code. Only wrong codes are throttled, so a right one works however much others on that address have guessed. */

@@ -71,10 +71,16 @@ const judge = (objective, {lat = null, lng = null, accuracyM = null, result, not
 };
 
 const applyCheck = async (scope, mission, check) => {
-    const {trx, now, record} = scope;
-    const outcome = check.result === 'pass' ? {state: 'passed', verifiedBy: check.userId, verifiedAt: now} : {lastFailureId: check.id};
+    const {trx, now, record, publish} = scope;
 
-    await updateRows(trx, 'checkpoints', {id: record.id}, outcome);
+    // A new revision would tell the faction that a check failed, and that a helper stands at its objective.
+    if (check.result === 'fail') {
+        await updateRows(trx, 'checkpoints', {id: record.id}, {lastFailureId: check.id});
+        publish({type: 'mission', missionId: mission.id, staffOnly: true});
+
+        return;
+    }
+    await updateRows(trx, 'checkpoints', {id: record.id}, {state: 'passed', verifiedBy: check.userId, verifiedAt: now});
 
     const isVerified = (await countRows(trx, 'checkpoints', {missionId: mission.id, state: 'open'})) === 0;
 

@@ -12,6 +12,7 @@ export const tidyUp = async (context) => {
     await deleteOlder('sessions', 'lastUsedAt', SESSION_LIFE_MS);
     await deleteOlder('idempotencyKeys', 'createdAt', KEY_LIFE_MS);
     await deleteOlder('mailCodes', 'expiresAt', 0);
+    await deleteOlder('usedIdentityTokens', 'expiresAt', 0);
     await deleteOlder('invites', 'expiresAt', 0);
     await sweepPhotos(context);
 };

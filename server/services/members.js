@@ -78,10 +78,13 @@ export const enrol = async (scope, user, fields) => {
 
 // Misses are counted, since anyone can be a game master and could otherwise test a list of addresses.
 const findAccount = async ({attempts}, db, actor, email) => {
+    const key = ['lookup', actor.userId];
     const user = await findRow(db, 'users', {email});
 
+    // Past the limit a hit is refused too, or the refusal itself would tell it from a miss.
+    attempts.requireRoom(key, MISSED_LOOKUPS);
     if (!user) {
-        attempts.count(['lookup', actor.userId], MISSED_LOOKUPS);
+        attempts.count(key, MISSED_LOOKUPS);
         throw problems.noSuchAccount();
     }
 

@@ -4,7 +4,7 @@ import {HEADINGS} from '../missionSheet/columns.js';
 import {planImport} from '../missionSheet/plan.js';
 import {readTables} from '../missionSheet/tables.js';
 import {loadFactions} from './factions.js';
-import {insertMissions, replacePlannedMission} from './missions.js';
+import {insertMissions, replacePlannedMissions} from './missions.js';
 import {loadMissions} from './missionViews.js';
 import {readInEvent, writeInEvent} from './scope.js';
 
@@ -29,14 +29,10 @@ const describePlan = ({entries, problems, sheets, ignoredColumns}, language) => 
 const refusalOf = ({problems}, language) => {
     const [{row, column, message}] = problems;
 
-    return {
-        ...sheetProblems.sheetHasProblems({row, column: HEADINGS[column]?.[language], message, count: problems.length}).toBody(language),
-        missions: [],
-        problems,
-    };
+    return sheetProblems.sheetHasProblems({row, column: HEADINGS[column]?.[language], message, count: problems.length, body: {missions: [], problems}});
 };
 
-/** `readFile` is called only for a game master. The answer has a `code` if the import was refused for its `problems`. */
+/** `readFile` is called only for a game master. */
 export const importMissions = async (context, actor, eventId, {preview, sheet, encoding}, readFile) => {
     const {event} = await readInEvent(context, actor, targetOf(eventId));
     const tables = await readTables((await readFile()).bytes, encoding);
@@ -55,15 +51,16 @@ export const importMissions = async (context, actor, eventId, {preview, sheet, e
         const answer = describePlan(plan, actor.language);
 
         if (plan.problems.length > 0) {
-            return refusalOf(answer, actor.language);
+            throw refusalOf(answer, actor.language);
         }
         await insertMissions(
             scope,
             plan.entries.filter(({effect}) => effect === 'created').map(({mission}) => mission),
         );
-        for (const {stored, mission} of plan.entries.filter(({effect}) => effect === 'updated')) {
-            await replacePlannedMission(scope, stored, mission);
-        }
+        await replacePlannedMissions(
+            scope,
+            plan.entries.filter(({effect}) => effect === 'updated'),
+        );
         // Only planned missions change, and no general may learn even that.
         scope.publish({type: 'bulk', factionIds: []});
 

@@ -5,7 +5,7 @@ import {generalProblems} from '../../rules/problems/general.js';
 import {missionProblems as problems} from '../../rules/problems/missions.js';
 import {LIMITS} from '../../rules/terms.js';
 import {canDelete, computeScores} from '../../rules/workflow.js';
-import {countRows, deleteRows, findRow, insertRows, updateRows} from '../database/queries.js';
+import {countRows, deleteRows, findRow, insertRows, overwriteRows, updateRows} from '../database/queries.js';
 import {loadFactions, requireFaction} from './factions.js';
 import {answerWithMission, loadMission, missionFor, missionsFor, missionTarget} from './missionViews.js';
 import {readInEvent, writeInEvent} from './scope.js';
@@ -34,20 +34,16 @@ const logRow = ({now, event, membership}, {id, revision}, entry, step = 0) => ({
 });
 
 /** Stores the next revision of a mission, with its entries for the history. */
-const saveRevision = async (scope, mission, columns, entries) => {
-    const revision = mission.revision + 1;
+export const reviseMission = async (scope, {id, revision}, columns, entries) => {
+    const next = {id, revision: revision + 1};
 
-    await updateRows(scope.trx, 'missions', {id: mission.id}, {...columns, revision, updatedAt: scope.now});
+    await updateRows(scope.trx, 'missions', {id}, {...columns, revision: next.revision, updatedAt: scope.now});
     await insertRows(
         scope.trx,
         'missionLog',
-        entries.map((entry, step) => logRow(scope, {id: mission.id, revision}, entry, step)),
+        entries.map((entry, step) => logRow(scope, next, entry, step)),
     );
-};
-
-export const reviseMission = async (scope, mission, columns, entries = []) => {
-    await saveRevision(scope, mission, columns, entries);
-    scope.publish({type: 'mission', missionId: mission.id});
+    scope.publish({type: 'mission', missionId: id});
 };
 
 /** Stores planned missions. The caller has checked their numbers and factions, and publishes the change. */
@@ -75,16 +71,33 @@ export const insertMissions = async (scope, missions) => {
     return rows;
 };
 
-const saveEdit = async (scope, mission, fields, entries) => {
-    await saveRevision(scope, mission, {...columnsOf(fields), editedInRevision: mission.revision + 1, openedAt: null}, entries);
-    if (fields.factionId !== mission.factionId) {
-        // Codes that were printed for one faction must not open another's order.
-        await updateRows(scope.trx, 'qrTokens', {missionId: mission.id}, {revoked: 1});
+const editedColumns = (stored, fields) => ({...columnsOf(fields), editedInRevision: stored.revision + 1, openedAt: null});
+
+// Codes that were printed for one faction must not open another's order.
+const revokeTokensOfMoved = async (trx, edits) => {
+    const movedIds = edits.filter(({stored, mission}) => mission.factionId !== stored.factionId).map(({stored}) => stored.id);
+
+    if (movedIds.length > 0) {
+        await trx.updateTable('qrTokens').set({revoked: 1}).where('missionId', 'in', movedIds).execute();
     }
 };
 
-/** Gives a planned mission new fields. The caller has checked them, and publishes the change. */
-export const replacePlannedMission = (scope, mission, fields) => saveEdit(scope, mission, fields, []);
+/** Gives each planned `stored` the fields of its `mission`. The caller has checked them, and publishes the change. */
+export const replacePlannedMissions = async ({trx, now, event}, edits) => {
+    await overwriteRows(
+        trx,
+        'missions',
+        edits.map(({stored, mission}) => ({
+            id: stored.id,
+            eventId: event.id,
+            ...editedColumns(stored, mission),
+            status: stored.status,
+            revision: stored.revision + 1,
+            updatedAt: now,
+        })),
+    );
+    await revokeTokensOfMoved(trx, edits);
+};
 
 const requireOwnPlace = async (scope, {id, number, factionId}) => {
     const holder = await findRow(scope.trx, 'missions', {eventId: scope.event.id, number});
@@ -125,7 +138,7 @@ export const createMission = (context, actor, eventId, fields) =>
 
 export const updateMission = (context, actor, id, {revision, reason, ...change}) =>
     writeInEvent(context, actor, missionTarget(id, {action: 'manageMissions'}), async (scope) => {
-        const {trx, record, publish} = scope;
+        const {trx, record} = scope;
 
         // Only another edit conflicts. An answer or a check in between leaves the text as the editor saw it.
         if (revision < record.editedInRevision || revision > record.revision) {
@@ -145,8 +158,8 @@ export const updateMission = (context, actor, id, {revision, reason, ...change})
             const entries = record.status === 'planned' ? [] : [{kind: 'edited', fields: JSON.stringify(fields), reason: reason || null}];
 
             await requireOwnPlace(scope, after);
-            await saveEdit(scope, record, after, entries);
-            publish({type: 'mission', missionId: record.id});
+            await reviseMission(scope, record, editedColumns(record, after), entries);
+            await revokeTokensOfMoved(trx, [{stored: record, mission: after}]);
         }
 
         return answerWithMission(scope, record.id);

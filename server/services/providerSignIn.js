@@ -32,6 +32,12 @@ export const signInWithProvider = async (context, body) => {
 
     return transact(context, async (scope) => {
         const {trx} = scope;
+
+        // The client picks the nonce, so only this keeps a copied token from opening a second session.
+        if (!(await insertIfFree(trx, 'usedIdentityTokens', {id: claims.tokenDigest, expiresAt: claims.expiresAt}))) {
+            throw problems.invalidIdentityToken({name: claims.providerName});
+        }
+
         const identity = await findRow(trx, 'identities', {id});
         const user = identity ? await findRow(trx, 'users', {id: identity.userId}) : await findOrCreateUser(scope, claims, body.displayName);
 

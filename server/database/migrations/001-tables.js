@@ -25,6 +25,7 @@ const TABLES = {
         createdAt: TEXT,
     },
     identities: {id: KEY, userId: partOf('users'), provider: TEXT, clientId: TEXT, refreshToken: OPTIONAL_TEXT},
+    usedIdentityTokens: {id: KEY, expiresAt: TEXT},
     mailCodes: {id: KEY, userId: partOf('users'), purpose: TEXT, codeHash: TEXT, expiresAt: TEXT},
     events: {id: KEY, name: TEXT, gameType: TEXT, startsAt: TEXT, endsAt: TEXT, state: TEXT, ownerId: TEXT, orgaColor: TEXT, createdAt: TEXT},
     factions: {id: KEY, eventId: partOf('events'), name: TEXT, color: TEXT, numberBlock: INTEGER},
