@@ -57,13 +57,23 @@ export const deleteFaction = write('deleteFaction', ({eventId, factionId}, state
     after: eventOrder(eventId).after,
 }));
 
-const aboutMember = (state, eventId, membershipId) => {
+// Checks and revocations, which wait for no other write in the event.
+const staffWork = (eventId) => lane(eventId, 'staffWork');
+
+// Giving up one's own rights has to wait for the writes that need them.
+const ownPlaceOrder = (eventId, keepsRole) => {
+    const {marks, after} = eventOrder(eventId);
+
+    return {marks, after: keepsRole ? after : [...after, staffWork(eventId)]};
+};
+
+/** `role` is null for a removal. */
+const aboutMember = (state, eventId, membershipId, role) => {
     const own = selectEvent(state, eventId)?.membership;
     const isOwn = own?.id === membershipId;
 
     return {
-        // Giving up one's own rights has to wait for the writes that need them.
-        ...(isOwn ? eventOrder(eventId) : contentOrder(eventId, lane(eventId, 'members'))),
+        ...(isOwn ? ownPlaceOrder(eventId, role === undefined || role === own.role) : contentOrder(eventId, lane(eventId, 'members'))),
         label: (isOwn ? own : byId(selectMembers(state, eventId), membershipId))?.callsign,
         changesMore: isOwn,
     };
@@ -78,13 +88,13 @@ export const addMember = write('addMember', ({eventId, ...fields}, _state, {newI
 
 export const updateMember = write('updateMember', ({eventId, membershipId, ...fields}, state) => ({
     ...edit('members', 'members', membershipId, fields),
-    ...aboutMember(state, eventId, membershipId),
+    ...aboutMember(state, eventId, membershipId, fields.role),
     typed: words(fields.callsign),
 }));
 
 export const removeMember = write('removeMember', ({eventId, membershipId}, state) => ({
     ...removal('members', 'members', membershipId),
-    ...aboutMember(state, eventId, membershipId),
+    ...aboutMember(state, eventId, membershipId, null),
 }));
 
 export const removeJoinedPlayers = write('removeJoinedPlayers', ({eventId, joinCodeId, label = ''}) => ({
@@ -95,7 +105,11 @@ export const removeJoinedPlayers = write('removeJoinedPlayers', ({eventId, joinC
     changesMore: true,
 }));
 
-export const revokeToken = write('revokeToken', ({tokenId, label = ''}) => ({...removal(null, 'tokens', tokenId), label}));
+export const revokeToken = write('revokeToken', ({eventId, tokenId, label = ''}) => ({
+    ...removal(null, 'tokens', tokenId),
+    marks: [staffWork(eventId)],
+    label,
+}));
 
 const aboutMission = (state, eventId, missionId, fields = {}) => {
     const known = selectMission(state, eventId, missionId);
@@ -170,8 +184,8 @@ export const submitCheck = write('submitCheck', ({eventId, photoPath, ...fields}
         missionId: mission?.id,
         request: {method: 'PUT', url: `/verifications/${id}`, data: {capturedAt: new Date(clock.serverNow()).toISOString(), ...fields}},
         photo: photoPath ? {path: photoPath, url: `/verifications/${id}/photo?checkpointId=${fields.checkpointId}`} : undefined,
-        // Only other checks wait for a check, so a stuck photo holds up nothing else.
-        marks: ['checks'],
+        // Only other checks and stepping down wait for a check, so a stuck photo holds up no offer.
+        marks: ['checks', staffWork(eventId)],
         after: ['checks', mission?.id],
         label: mission ? `${mission.number} ${mission.title}: ${objective?.label ?? ''}` : '',
         typed: words(fields.note),

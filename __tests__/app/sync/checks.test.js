@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {sendNow, sendWithoutPhoto} from '../../../src/reducers/outbox.js';
 import {selectOpenCheckpoints, selectOutbox, selectRefusedWrites, selectScores} from '../../../src/reducers/selectors.js';
-import {moveMission, submitCheck} from '../../../src/reducers/writes.js';
+import {moveMission, removeMember, revokeToken, submitCheck, updateMember} from '../../../src/reducers/writes.js';
 import {eventually, FIELD, ok} from '../../support/phone.js';
 import {drained, noisePhoto, requestsTo, withScenes} from '../../support/syncScene.js';
 
@@ -150,4 +150,25 @@ test('an order is read, and a check with a photo sent, at 64 kbit/s with 2 s of 
 
     expect(await storedChecks()).toMatchObject([{result: 'pass', photoUrl: expect.any(String)}]);
     expect(requestsTo(phone, /^PUT/)).toHaveLength(2);
+});
+
+test.each([
+    ['leaving', removeMember, () => ({})],
+    ['becoming a general', updateMember, ({red}) => ({role: 'general', factionId: red.id})],
+])('%s waits for the checks and revocations that were made before', async (_name, stepDown, fieldsOf) => {
+    const scene = await onTheField();
+    const {eventId, phone, check, storedChecks, gameMaster, mission, server} = scene;
+    const {id: tokenId, token} = await ok(gameMaster.post(`/missions/${mission.id}/tokens`));
+
+    await scene.addMember('Heir', 'gameMaster');
+    phone.goOffline();
+    await check(0, {photo: await noisePhoto()});
+    await phone.dispatch(revokeToken({eventId, tokenId}));
+    await phone.dispatch(stepDown({eventId, membershipId: gameMaster.membership.id, ...fieldsOf(scene)}));
+    phone.goOnline();
+    await drained(phone);
+
+    expect(await storedChecks()).toMatchObject([{result: 'pass', photoUrl: expect.any(String)}]);
+    expect((await server.anonymous.post('/player/redeem', {token})).status).toBe(404);
+    expect(phone.select(selectRefusedWrites)).toEqual([]);
 });

@@ -3,7 +3,7 @@ import {dismissRefusal, sendNow} from '../../../src/reducers/outbox.js';
 import {selectEvent, selectFactions, selectMissions, selectOnline, selectOutbox, selectRefusedWrites} from '../../../src/reducers/selectors.js';
 import {createEvent, createFaction, createMission, deleteMission, moveMission, setSharing, updateEvent, updateMission} from '../../../src/reducers/writes.js';
 import {eventFields, eventually, ok} from '../../support/phone.js';
-import {drained, refusalOf, requestsTo, withScenes} from '../../support/syncScene.js';
+import {drained, freezeTimers, refusalOf, requestsTo, withScenes} from '../../support/syncScene.js';
 
 const newScene = withScenes();
 
@@ -230,4 +230,20 @@ test('two tabs of one user send each write once', async () => {
 
     expect(requestsTo(first, /^POST .*factions/)).toHaveLength(names.length);
     expect(await ok(gameMaster.get(`/events/${eventId}/factions`))).toHaveLength(2 + names.length);
+});
+
+test('offering 150 missions at once redraws the screens in steps, not for each write', async () => {
+    const {eventId, phoneOf, gameMaster, missionFields} = await newScene();
+    const missions = await Promise.all(Array.from({length: 150}, () => ok(gameMaster.post(`/events/${eventId}/missions`, missionFields()))));
+    const phone = await phoneOf(gameMaster);
+    const redraws = [];
+
+    // With the timers stopped, only the redraws that do not wait for one are counted.
+    freezeTimers();
+    phone.store.subscribe(() => redraws.push(phone.select(selectOutbox).length));
+    await Promise.all(missions.map(({id}) => phone.dispatch(moveMission({eventId, missionId: id, to: 'offered'}))));
+
+    expect(redraws.length).toBeLessThan(60);
+    expect(redraws.at(-1)).toBe(0);
+    expect(phone.select(selectMissions, eventId)).toMatchObject(Array(150).fill({status: 'offered'}));
 });
