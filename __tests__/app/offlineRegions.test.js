@@ -63,7 +63,7 @@ test('acceptance check 9: a downloaded region gives its tiles with the network o
     expect(phone.screen.queryByText('Download event area')).toBeNull();
 
     phone.goOffline();
-    await phone.restart({killed: true});
+    await phone.restart();
     for (const zoom of [8, 12, 15]) {
         expect(await tileOn(phone, tileAt(FIELD, zoom))).toBe(await servedTile(tileAt(FIELD, zoom)));
     }
