@@ -26,6 +26,8 @@ const openMap = (scene, people, restored) => {
         clickTolerance: 6,
     });
 
+    // A tap and then a drag would zoom, which is also how a corner is set and then moved. MapLibre has no public switch for this gesture alone.
+    map.touchZoomRotate._tapDragZoom.disable();
     // A missing tile is no fault, and the app's tile source tries failed ones again.
     map.on('error', ({error, sourceId}) => sourceId === 'base' || console.error(error));
 

@@ -2,7 +2,7 @@ import {formatCoordinates, formatGridReference, parseCoordinates} from '../../ru
 import {distanceM} from '../../rules/geo.js';
 import {STALE_COLOR} from '../../rules/map/symbols.js';
 import {HIDDEN_AFTER_MS, STALE_AFTER_MS} from '../../rules/positions.js';
-import {launchBrowser, openApp, see, seeNo, tap, type} from '../support/browser.js';
+import {MAP_IN_PAGE_PROCESS, launchBrowser, openApp, see, seeNo, tap, type} from '../support/browser.js';
 import {appear, until} from '../support/live.js';
 import {TAG_HEIGHT, cameraOf, dragOnMap, drawn, lookAt, seeOnMap, tapMap, waitForDrawn} from '../support/map.js';
 import {at, positionOf, seedMapEvent} from '../support/mapEvent.js';
@@ -27,7 +27,7 @@ const lookOf = ({icon}) => JSON.parse(icon).slice(1);
 const cameraReaches = (place) => until(async () => distanceM(await cameraOf(page), place) < 5);
 
 beforeAll(async () => {
-    browser = await launchBrowser();
+    browser = await launchBrowser(MAP_IN_PAGE_PROCESS);
 });
 
 beforeEach(async () => {
