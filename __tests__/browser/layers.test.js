@@ -91,7 +91,7 @@ test('a game master draws an area, a line and a point by touch, then reshapes an
     expect((await byName()).Trench.geometry.coordinates).toEqual([at(-100, -100), at(0, 30), at(100, -100)].map(near));
 
     await tap(page, 'Delete');
-    await see(page, /^Delete "Trench" for everyone/);
+    await see(page, /^Delete “Trench” for everyone/);
     await tap(page, 'Delete');
     await waitForDrawn(page, 'feature-lines', (features) => !isNamed('Trench')(features));
     expect(Object.keys(await byName()).sort()).toEqual(['Camp', 'Field']);

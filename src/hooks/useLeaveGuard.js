@@ -1,6 +1,7 @@
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import {useUnloadWarning} from './useUnloadWarning';
 
 /**
  * Asks before a screen with unsaved text is left. Render `<Confirm {...guard.question} />`, and after a save leave by `guard.leave(navigate)`.
@@ -12,6 +13,7 @@ export const useLeaveGuard = (dirty) => {
     const [exit, setExit] = useState(null);
 
     usePreventRemove(dirty && !exit, ({data}) => setHeldAction(data.action));
+    useUnloadWarning(dirty && !exit);
 
     // The guard must be down in a committed render before the navigation runs.
     useEffect(() => {

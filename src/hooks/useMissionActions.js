@@ -84,7 +84,7 @@ export const useMissionActions = (mission, event, faction) => {
         mission.status !== 'released' && settled && {key: 'edit', icon: 'pencil-outline', onPress: () => navigation.navigate('MissionForm', ids)},
         {key: 'duplicate', icon: 'content-copy', onPress: () => navigation.navigate('MissionForm', {eventId: event.id, duplicateOf: missionId})},
         canCallOff(mission) && settled && {key: 'callOff', icon: 'cancel', tone: 'danger', onPress: () => ask('callOff')},
-        canDelete(mission) && settled && {key: 'delete', icon: 'trash-can-outline', tone: 'danger', onPress: () => ask('delete')},
+        canDelete(mission) && settled && {key: 'delete', icon: 'delete-outline', tone: 'danger', onPress: () => ask('delete')},
     ];
 
     const wording = asking && {

@@ -1,5 +1,5 @@
 export * from 'react-native-web';
+export {BackHandler} from './backHandler';
 
-// react-native-modal needs both, and the browser has neither.
-export const BackHandler = {addEventListener: () => ({remove: () => {}})};
+// react-native-modal needs it, and the browser has none.
 export const InteractionManager = {createInteractionHandle: () => 0, clearInteractionHandle: () => {}};

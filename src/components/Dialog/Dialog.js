@@ -4,6 +4,7 @@ import Modal from 'react-native-modal';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTheme} from '../../hooks/useTheme';
 import {useThemedSheet} from '../../hooks/useThemedSheet';
+import {useUnloadWarning} from '../../hooks/useUnloadWarning';
 import {RADIUS} from '../../Styles';
 import {Footer} from '../Footer/Footer';
 import {IconAction} from '../IconAction/IconAction';
@@ -14,7 +15,7 @@ const ENTRANCE = Platform.select({web: {from: {opacity: 1}, to: {opacity: 1}}, d
 
 /**
  * The one wrapper of react-native-modal: a panel that rises from the bottom, in thumb's reach. Its content is mounted only while it shows.
- * `flush` drops the padding, for rows. A tap outside closes it unless `keep` is set, as while it holds typed text.
+ * `flush` drops the padding, for rows. Back or a tap outside closes it unless `keep` is set, as while it holds typed text.
  * iOS shows one modal at a time: to ask something on top of a dialog, put the second one inside it.
  */
 export const Dialog = ({visible = true, title, onClose, footer, flush = false, keep = false, children}) => {
@@ -22,6 +23,9 @@ export const Dialog = ({visible = true, title, onClose, footer, flush = false, k
     const {sheet} = useTheme();
     const styles = useThemedSheet(describeStyles);
     const {top, bottom} = useSafeAreaInsets();
+    const dismiss = () => keep || onClose();
+
+    useUnloadWarning(visible && keep);
 
     return visible ? (
         <Modal
@@ -32,11 +36,11 @@ export const Dialog = ({visible = true, title, onClose, footer, flush = false, k
             backdropTransitionInTiming={150}
             useNativeDriver={false}
             backdropOpacity={0.55}
-            onBackButtonPress={onClose}
+            onBackButtonPress={dismiss}
             style={styles.modal}
         >
             <KeyboardAvoidingView behavior="padding" style={[styles.stage, {paddingTop: top + 16}]}>
-                <Pressable aria-hidden focusable={false} tabIndex={-1} onPress={keep ? undefined : onClose} style={StyleSheet.absoluteFill} />
+                <Pressable aria-hidden focusable={false} tabIndex={-1} onPress={dismiss} style={StyleSheet.absoluteFill} />
                 <View style={[styles.panel, {paddingBottom: bottom}]}>
                     <View style={styles.head}>
                         <Text role="heading" aria-level={2} variant="title" style={styles.title}>

@@ -2,6 +2,7 @@ import {View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useNavigation} from '@react-navigation/native';
+import {useSystemBack} from '../../hooks/useSystemBack';
 import {useThemedSheet} from '../../hooks/useThemedSheet';
 import {TOUCH} from '../../Styles';
 import {IconAction} from '../IconAction/IconAction';
@@ -12,10 +13,13 @@ export const Header = ({title, subtitle, back = true, onBack, action}) => {
     const navigation = useNavigation();
     const {top} = useSafeAreaInsets();
     const styles = useThemedSheet(describeStyles);
+    const goBack = onBack ?? navigation.goBack;
+
+    useSystemBack(back, goBack);
 
     return (
         <View style={[styles.header, {paddingTop: top + 4}]}>
-            <View style={styles.zone}>{back && <IconAction icon="chevron-left" label={t('back')} onPress={onBack ?? navigation.goBack} />}</View>
+            <View style={styles.zone}>{back && <IconAction icon="chevron-left" label={t('back')} onPress={goBack} />}</View>
             <View style={styles.titles}>
                 <Text role="heading" aria-level={1} variant="title" center numberOfLines={1} style={styles.title}>
                     {title}

@@ -26,7 +26,7 @@ export const ObjectiveFields = ({ref, objective, title, errorOf, locating, locat
                 <Text variant="strong" style={sheet.grow}>
                     {onRemove ? title : label}
                 </Text>
-                {onRemove && <IconAction icon="trash-can-outline" tone="danger" label={t('form.removeObjective', {title})} onPress={onRemove} />}
+                {onRemove && <IconAction icon="delete-outline" tone="danger" label={t('form.removeObjective', {title})} onPress={onRemove} />}
             </View>
             {onRemove && <TextField label={t('field.label')} value={label} error={errorOf('label')} onChange={(text) => onChange({label: text})} />}
             <TextField

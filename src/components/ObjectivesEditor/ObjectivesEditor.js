@@ -123,7 +123,7 @@ export const ObjectivesEditor = ({eventId, form, color, movableIds, faultyRef}) 
                 )}
                 {removed && hasRoom && (
                     <Notice
-                        icon="trash-can-outline"
+                        icon="delete-outline"
                         text={t('form.removed', {label: removed.objective.label})}
                         action={{label: t('form.putBack'), onPress: putBack}}
                     />

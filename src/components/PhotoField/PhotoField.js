@@ -20,7 +20,7 @@ export const PhotoField = ({value, onChange}) => {
             {source && <Image accessible role="img" aria-label={t('photo.preview')} source={source} resizeMode="contain" style={styles.preview} />}
             <View style={sheet.wrapping}>
                 <Button grow variant="quiet" icon="camera-outline" label={t(value ? 'photo.retake' : 'photo.add')} onPress={camera.open} />
-                {value && <Button grow variant="quiet" icon="trash-can-outline" label={t('photo.remove')} onPress={() => onChange(null)} />}
+                {value && <Button grow variant="quiet" icon="delete-outline" label={t('photo.remove')} onPress={() => onChange(null)} />}
             </View>
             {camera.problem && (
                 <Notice

@@ -81,7 +81,6 @@ const MissionDetail = ({mission, event, faction, navigation}) => {
 
     return (
         <>
-            {' '}
             <Screen
                 title={t('detail.title', {number})}
                 eventId={event.id}
