@@ -74,6 +74,7 @@ describe('validation', () => {
     test('stores times in UTC and refuses a day that does not exist', () => {
         expect(parse(NewEvent, event).startsAt).toBe('2027-05-01T07:00:00.000Z');
         expect(() => parse(NewEvent, {...event, startsAt: '2027-02-30T09:00:00Z'})).toThrow(/^startsAt must be a date/);
+        expect(() => parse(NewEvent, {...event, startsAt: '9999-12-31T23:00:00-05:00'})).toThrow(/^startsAt must be a date/);
         expect(() => parse(NewEvent, {...event, endsAt: '2027-05-01T07:00:00Z'})).toThrow('endsAt must be after the start.');
     });
 });

@@ -1,6 +1,6 @@
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
-import {mkdtemp, rm} from 'node:fs/promises';
+import {mkdtemp, rm, writeFile} from 'node:fs/promises';
 import {request} from 'node:http';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
@@ -78,6 +78,15 @@ test('a second server is refused the SQLite folder, and the port', async () => {
 
     expect(sameFolder).toEqual({code: 1, output: expect.stringMatching(/^Another server is already using/)});
     expect(samePort).toEqual({code: 1, output: expect.stringContaining('is already in use')});
+});
+
+test('a damaged database file is named, without a stack', async () => {
+    await writeFile(join(dataDir, 'database.sqlite'), 'not a database '.repeat(100));
+
+    expect(await launch(['serve', '--port', '0'], {DATABASE_URL: ''}).ended).toEqual({
+        code: 1,
+        output: `${join(dataDir, 'database.sqlite')} cannot be opened: file is not a database\n`,
+    });
 });
 
 test('what was acknowledged survives a killed server', async () => {

@@ -55,6 +55,10 @@ test.each([
     });
 });
 
+test.each(['application/json', 'application/x-www-form-urlencoded', 'text/plain'])('an empty body may be named %s', async (type) => {
+    expect((await game.gameMaster.post(`/factions/${game.red.id}/join-codes`, '', {'content-type': type})).status).toBe(201);
+});
+
 test('a large list is compressed, and not sent again while it is unchanged', async () => {
     const list = (headers) => game.gameMaster.get(`/events/${game.event.id}/missions`, undefined, headers);
 

@@ -47,6 +47,8 @@ export const time = v.pipe(
     v.regex(ISO_TIME, NOT_A_TIME),
     v.check(isRealTime, NOT_A_TIME),
     v.transform((value) => new Date(value).toISOString()),
+    // Times are compared as text, and an offset can carry the year past four digits.
+    v.check((value) => ISO_TIME.test(value), NOT_A_TIME),
 );
 
 /** A time as milliseconds, for fixes: they come by the thousand, and one that is off by a day does no harm. */

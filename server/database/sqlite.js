@@ -40,7 +40,12 @@ export const sqliteDialect = (dataDir) => {
         memoMethod: (text) => database.prepare(text),
     });
 
-    database.pragma('journal_mode = WAL');
+    try {
+        database.pragma('journal_mode = WAL');
+    } catch (error) {
+        database.close();
+        throw new SetupError(`${sqliteFile(dataDir)} cannot be opened: ${error.message}`, {cause: error});
+    }
     database.pragma('synchronous = FULL');
     database.pragma('foreign_keys = ON');
     database.pragma('secure_delete = ON');

@@ -21,12 +21,13 @@ const compileValidator =
         }
     };
 
-// Many clients name JSON as the type of a request that has no body.
-const acceptEmptyJson = (app) => {
+// Many clients name a type for a request that has no body: JSON, or a form as curl and axios do.
+const acceptEmptyBodies = (app) => {
     const parseJson = app.getDefaultJsonParser('error', 'error');
 
     app.removeAllContentTypeParsers();
     app.addContentTypeParser('application/json', {parseAs: 'string'}, (request, text, done) => (text === '' ? done(null) : parseJson(request, text, done)));
+    app.addContentTypeParser('*', {parseAs: 'string'}, (_request, text, done) => done(text === '' ? null : problems.unreadableRequest()));
 };
 
 // A phone refetches whole lists on every reconnect, and most of them have not changed.
@@ -45,7 +46,7 @@ const skipUnchanged = async (request, reply, payload) => {
 
 /** Every file in routes/, behind the token check. The check runs before a body is read. */
 export const api = async (app, {context}) => {
-    acceptEmptyJson(app);
+    acceptEmptyBodies(app);
     app.setValidatorCompiler(compileValidator);
     app.decorateRequest('actor', null);
     await app.register(rateLimit, {global: false, errorResponseBuilder: (_request, {ttl}) => problems.tooManyAttempts({seconds: Math.ceil(ttl / 1000)})});

@@ -6,8 +6,6 @@ const SUMMARY = "A position in the OsmAnd protocol, as query, form or JSON. The 
 
 export default async (app, {context}) => {
     await app.register(formBody);
-    // Trackers that put everything in the query still name some type for their empty body.
-    app.addContentTypeParser('*', {parseAs: 'string'}, (_request, _text, done) => done(null));
 
     const report = ({query, body}) => reportFromTracker(context, {...query, ...body});
 

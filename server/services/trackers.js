@@ -56,7 +56,7 @@ const readReport = (fields) => {
         lat: asNumber(given.lat),
         lon: asNumber(given.lon),
         // Trackers write 0, -1 or nothing when they do not know.
-        accuracy: !accuracy || accuracy < 0 ? undefined : accuracy,
+        accuracy: !accuracy || (typeof accuracy === 'number' && accuracy < 0) ? undefined : accuracy,
         timestamp: given.timestamp ? asIsoTime(given.timestamp) : undefined,
     });
 };

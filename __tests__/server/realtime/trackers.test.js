@@ -59,6 +59,12 @@ describe('the OsmAnd protocol', () => {
         },
     );
 
+    it('refuses an object as the accuracy', async () => {
+        const answer = await server.anonymous.post('/osmand', {id: player.token, lat: 1, lon: 2, accuracy: {toString: 1}});
+
+        expect(answer).toMatchObject({status: 400, body: {field: 'accuracy'}});
+    });
+
     it("refuses an unknown token and an account's", async () => {
         await ok(seed.redPlayer.put(`/events/${seed.event.id}/sharing`, {on: true}));
 
