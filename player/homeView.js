@@ -21,7 +21,7 @@ const trackerHelp = ({token}) =>
         secondary(t('tracker.interval')),
     );
 
-const membershipPart = (go, membership) => [
+const sharingPart = (go, membership) =>
     section(
         t('sharing.title'),
         element('p', null, element('strong', null, membership.callsign), ` · ${membership.eventName}`),
@@ -30,9 +30,7 @@ const membershipPart = (go, membership) => [
         membership.sharing === 'on'
             ? button(t('sharing.stop'), stopSharing)
             : form(t('sharing.start'), () => startSharing().then(go.home), element('p', null, t('sharing.consent'))),
-    ),
-    membership.sharing === 'on' && trackerHelp(membership),
-];
+    );
 
 export const homeView = (go) => {
     const {orders, membership} = recall();
@@ -59,8 +57,9 @@ export const homeView = (go) => {
 
     return [
         element('h1', null, t('title')),
+        membership && sharingPart(go, membership),
         section(
-            null,
+            membership ? t('nextCode') : null,
             !membership && sharingStatus,
             !canStore() && notice(t('notStored')),
             window.isSecureContext ? [!membership && secondary(t('intro')), ...scanButton(useScanned)].filter(Boolean) : notice(t('insecure')),
@@ -71,6 +70,6 @@ export const homeView = (go) => {
                 t('order.list'),
                 orders.map((order) => button(`${order.number} ${order.title}`, () => go.order(order))),
             ),
-        membership && membershipPart(go, membership),
+        membership?.sharing === 'on' && trackerHelp(membership),
     ];
 };

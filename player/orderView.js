@@ -1,7 +1,7 @@
 import {formatCoordinates, formatGridReference} from '../rules/coordinates.js';
 import {button, element, factionTag, form, secondary, section} from './elements.js';
 import {forgetOrder, redeem} from './orders.js';
-import {language, t} from './words.js';
+import {locale, t} from './words.js';
 
 const describeObjective = (objective) =>
     element(
@@ -12,7 +12,7 @@ const describeObjective = (objective) =>
     );
 
 export const orderView = (go, order) => {
-    const time = new Date(order.readAt).toLocaleString(language, {weekday: 'short', hour: 'numeric', minute: '2-digit'});
+    const time = new Date(order.readAt).toLocaleString(locale, {weekday: 'short', hour: 'numeric', minute: '2-digit'});
 
     const remove = () => {
         forgetOrder(order.token);

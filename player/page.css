@@ -32,7 +32,7 @@
 body {
     background: var(--page);
     color: var(--text);
-    font: 17px/1.4 system-ui, Roboto, sans-serif;
+    font: 17px/1.4 -apple-system, 'Segoe UI', Roboto, sans-serif;
     overflow-wrap: anywhere;
 }
 

@@ -2,7 +2,7 @@
 import {sendIntervalMs} from '../rules/positions.js';
 import {recall, remember} from './memory.js';
 import {ask, onServerClock} from './server.js';
-import {language, t} from './words.js';
+import {locale, t} from './words.js';
 
 const TICK_MS = 5000;
 const FIX_OPTIONS = {enableHighAccuracy: true, maximumAge: 3000, timeout: 12000};
@@ -53,7 +53,7 @@ const report = async (membership) => {
 
         await askFor(membership, 'position', {...fix, recordedAt: new Date(onServerClock(timestamp)).toISOString()});
         sent = {fix, at};
-        listener.onStatus(recall().membership?.sharing === 'on' ? t('sharing.sent', {time: new Date(at).toLocaleTimeString(language)}) : '');
+        listener.onStatus(recall().membership?.sharing === 'on' ? t('sharing.sent', {time: new Date(at).toLocaleTimeString(locale)}) : '');
     }
 };
 

@@ -6,6 +6,9 @@ import {pickLanguage} from '../rules/problems/problem.js';
 
 export const language = pickLanguage(navigator.languages.join());
 
+// The browser's own variant of the language decides between "14:05" and "2:05 PM".
+export const locale = navigator.languages.find((tag) => tag.startsWith(language)) ?? language;
+
 const WORDS = {en: {...english, specialRole: englishRoles}, de: {...german, specialRole: germanRoles}}[language];
 
 export const t = (key, values) =>

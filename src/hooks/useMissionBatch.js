@@ -11,7 +11,6 @@ export const useMissionBatch = (shown, event) => {
     const dispatch = useDispatch();
     const toast = useToast();
     const [ids, setIds] = useState(null);
-    const [busy, setBusy] = useState(false);
     const [refusals, setRefusals] = useState([]);
 
     const selectable = ids ? shown.filter((mission) => batchTargetOf(mission, event)) : [];
@@ -23,19 +22,21 @@ export const useMissionBatch = (shown, event) => {
     );
 
     const send = async ({to, missions}) => {
-        setBusy(true);
+        const others = selected.filter((mission) => batchTargetOf(mission, event) !== to);
+
+        // At once: a large batch takes a while, and the list and the banner show how far it is.
+        setIds(others.length > 0 ? new Set(others.map(({id}) => id)) : null);
 
         const outcomes = await Promise.all(missions.map(({id, revision}) => dispatch(moveMission({eventId: event.id, missionId: id, to, revision}))));
         const refused = missions.map((mission, index) => ({mission, problem: outcomes[index].problem})).filter(({problem}) => problem);
-        const left = [...selected.filter((mission) => batchTargetOf(mission, event) !== to), ...refused.map(({mission}) => mission)];
-        const waiting = outcomes.filter(({state}) => state === 'waiting').length;
 
-        setBusy(false);
-        setRefusals(refused);
-        setIds(left.length > 0 ? new Set(left.map(({id}) => id)) : null);
+        if (refused.length > 0) {
+            setRefusals(refused);
+            setIds((current) => new Set([...(current ?? []), ...refused.map(({mission}) => mission.id)]));
+        }
 
-        if (waiting > 0) {
-            toast(t('common:waitingCount', {count: waiting}), {tone: 'info'});
+        if (outcomes.some(({state}) => state === 'waiting')) {
+            toast(t('common:savedWaiting'), {tone: 'info'});
         } else if (refused.length < missions.length) {
             toast(t(`batch.${to}.done`, {count: missions.length - refused.length}));
         }
@@ -43,7 +44,6 @@ export const useMissionBatch = (shown, event) => {
 
     return {
         ids,
-        busy,
         refusals,
         count: selected.length,
         allSelected: selected.length > 0 && selected.length === selectable.length,

@@ -7,6 +7,15 @@ import {Confirm} from '../Confirm/Confirm';
 import {IconAction} from '../IconAction/IconAction';
 import {Text} from '../Text/Text';
 
+/** "1001–1004, 1007" */
+const inRuns = (numbers) => {
+    const sorted = [...numbers].sort((one, other) => one - other);
+    const firsts = sorted.filter((number, index) => sorted[index - 1] !== number - 1);
+    const lasts = sorted.filter((number, index) => sorted[index + 1] !== number + 1);
+
+    return firsts.map((first, index) => (first === lasts[index] ? first : `${first}–${lasts[index]}`)).join(', ');
+};
+
 /** The footer while missions are being selected. `batch` comes from useMissionBatch. */
 export const MissionBatchBar = ({batch, factionsById}) => {
     const {t} = useTranslation('missions');
@@ -39,7 +48,6 @@ export const MissionBatchBar = ({batch, factionsById}) => {
                         grow
                         label={t(`batch.${move.to}.button`, {count: move.missions.length})}
                         disabled={move.missions.length === 0}
-                        busy={batch.busy}
                         onPress={() => setAsked(move)}
                     />
                 ))}
@@ -55,7 +63,7 @@ export const MissionBatchBar = ({batch, factionsById}) => {
                     {byFaction(asked.missions).map(({id, name, numbers}) => (
                         <Text key={id}>
                             <Text variant="strong">{`${name}: `}</Text>
-                            {numbers.join(', ')}
+                            {inRuns(numbers)}
                         </Text>
                     ))}
                 </Confirm>

@@ -5,10 +5,10 @@ import {Button} from '../Button/Button';
 import {Icon} from '../Icon/Icon';
 import {Text} from '../Text/Text';
 
-const ICONS = {info: 'information-outline', warning: 'alert-outline', danger: 'alert-circle-outline', success: 'check-circle-outline'};
+export const NOTICE_ICONS = {info: 'information-outline', warning: 'alert-outline', danger: 'alert-circle-outline', success: 'check-circle-outline'};
 
 /** A message in the flow of a screen, with an optional `action` (`{label, onPress}`). It shows nothing without `text`. */
-export const Notice = ({text, title, tone = 'info', icon = ICONS[tone], action, style}) => {
+export const Notice = ({text, title, tone = 'info', icon = NOTICE_ICONS[tone], action, style}) => {
     const {palette, sheet} = useTheme();
 
     return text || title ? (

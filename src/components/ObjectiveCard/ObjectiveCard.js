@@ -12,7 +12,7 @@ import {Text} from '../Text/Text';
 
 const CHECK_LOOKS = {
     needed: {icon: 'map-marker-check-outline', tone: 'secondary'},
-    open: {icon: 'map-marker-question-outline', tone: 'warning'},
+    open: {icon: 'magnify', tone: 'warning'},
     passed: {icon: 'check-circle-outline', tone: 'success'},
 };
 

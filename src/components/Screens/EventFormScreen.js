@@ -27,15 +27,16 @@ const lengthOf = ({startsAt, endsAt}) => Date.parse(endsAt) - Date.parse(startsA
 const startingAt = (startsAt, event) => ({startsAt, endsAt: new Date(Date.parse(startsAt) + lengthOf(event)).toISOString()});
 
 const firstValues = (mode, event, now) => {
-    const nextHour = startOfHour(addHours(now, 1));
+    // An event made on the day is then due at once, and Event home offers to start it.
+    const thisHour = startOfHour(now);
     const {name, gameType, startsAt, endsAt} = event ?? {
         name: '',
         gameType: 'airsoft',
-        startsAt: nextHour.toISOString(),
-        endsAt: addHours(nextHour, USUAL_HOURS).toISOString(),
+        startsAt: thisHour.toISOString(),
+        endsAt: addHours(thisHour, USUAL_HOURS).toISOString(),
     };
 
-    return {name, gameType, startsAt, endsAt, ...(mode === 'copy' && startingAt(nextHour.toISOString(), event))};
+    return {name, gameType, startsAt, endsAt, ...(mode === 'copy' && startingAt(addHours(thisHour, 1).toISOString(), event))};
 };
 
 export const EventFormScreen = ({navigation, route}) => {
@@ -66,7 +67,7 @@ export const EventFormScreen = ({navigation, route}) => {
             <Section>
                 <Notice tone="danger" text={form.problem?.message} />
                 {mode === 'copy' && <Notice text={t('form.copyExplain')} />}
-                <TextField label={t('common:name')} {...form.field('name')} />
+                <TextField label={t('common:name')} autoFocus={mode === 'create'} {...form.field('name')} />
                 <DateTimeField label={t('form.start')} {...form.field('startsAt')} onChange={moveStart} />
                 <DateTimeField label={t('form.end')} {...form.field('endsAt')} />
                 {mode !== 'copy' && <Choice label={t('form.gameType')} options={choices('gameType', GAME_TYPES)} {...form.field('gameType')} />}

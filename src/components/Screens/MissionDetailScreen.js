@@ -46,7 +46,13 @@ const NextActions = ({settled, steps, issueQr}) => {
                 </View>
             )}
             {[...steps].reverse().map(({key, ...step}) => (
-                <Button key={key} grow variant={key === 'declined' ? 'danger' : 'primary'} icon={STATUS_LOOKS[key]?.icon} {...step} />
+                <Button
+                    key={key}
+                    grow
+                    variant={key === 'declined' ? 'danger' : 'primary'}
+                    icon={key === 'accepted' ? 'check' : STATUS_LOOKS[key]?.icon}
+                    {...step}
+                />
             ))}
         </View>
     );

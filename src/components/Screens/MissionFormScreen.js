@@ -82,7 +82,7 @@ const MissionForm = ({navigation, factionsById, ...subject}) => {
                     {t('form.check', {fields: namesOf(faulty)})}
                 </Text>
             )}
-            <Button icon="content-save-outline" label={t('common:save')} busy={form.busy} onPress={save} />
+            <Button label={t('common:save')} busy={form.busy} onPress={save} />
         </>
     );
 
