@@ -1,6 +1,6 @@
 import {native, sandbox} from '../support/nativeModules.js';
-import {existsSync, readdirSync, readFileSync} from 'node:fs';
-import {fileURLToPath} from 'node:url';
+import {existsSync, readdirSync, readFileSync, rmSync, writeFileSync} from 'node:fs';
+import {fileURLToPath, pathToFileURL} from 'node:url';
 import {Platform} from 'react-native';
 import {bundled} from '../../src/device/bundled.js';
 import {clipboard} from '../../src/device/clipboard.js';
@@ -53,15 +53,30 @@ test('the keychain keeps one secret per key, on this device only', async () => {
 });
 
 test('a picked document becomes a form part, and a cancelled pick is null', async () => {
-    native.RNDocumentPicker.pick.mockResolvedValueOnce([{uri: 'file:///inbox/field.kml', name: 'field.kml', type: null, size: 12, error: null}]);
+    jest.replaceProperty(Platform, 'OS', 'android');
+    native.RNDocumentPicker.pick.mockResolvedValueOnce([{uri: 'content://downloads/7', name: 'field.kml', type: null, size: 12, error: null}]);
     expect(await documents.pick()).toEqual({
         name: 'field.kml',
         size: 12,
-        part: {uri: 'file:///inbox/field.kml', name: 'field.kml', type: 'application/octet-stream'},
+        part: {uri: 'content://downloads/7', name: 'field.kml', type: 'application/octet-stream'},
     });
 
     native.RNDocumentPicker.pick.mockRejectedValueOnce(cancelled());
     expect(await documents.pick()).toBeNull();
+});
+
+test('a picked document can still be read after iOS has emptied its inbox', async () => {
+    for (const name of ['Jäger #1.kml', 'second.kml']) {
+        const inInbox = `${sandbox}/${name}`;
+
+        writeFileSync(inInbox, name);
+        native.RNDocumentPicker.pick.mockResolvedValueOnce([{uri: pathToFileURL(inInbox).href, name, type: null, size: 12, error: null}]);
+
+        const {part} = await documents.pick();
+
+        rmSync(inInbox, {force: true});
+        expect(readFileSync(fileURLToPath(part.uri), 'utf8')).toBe(name);
+    }
 });
 
 test('a saved document holds its text, and its draft is deleted whatever the outcome', async () => {

@@ -1,4 +1,5 @@
-import {CachesDirectoryPath, unlink, writeFile} from '@dr.pogodin/react-native-fs';
+import {Platform} from 'react-native';
+import {CachesDirectoryPath, exists, moveFile, unlink, writeFile} from '@dr.pogodin/react-native-fs';
 import {errorCodes, pick, saveDocuments} from '@react-native-documents/picker';
 
 const unlessCancelled = async (work, answerIfCancelled) => {
@@ -13,14 +14,28 @@ const unlessCancelled = async (work, answerIfCancelled) => {
     }
 };
 
+// iOS deletes its copy of a picked file after about a minute, and an import sends the file again once its preview has been read.
+const keepPicked = async (uri) => {
+    const kept = `${CachesDirectoryPath}/picked-document`;
+
+    if (await exists(kept)) {
+        await unlink(kept);
+    }
+
+    await moveFile(decodeURIComponent(uri), kept);
+
+    return `file://${kept}`;
+};
+
 export const documents = {
     // Any type may be picked: phones label KML, GPX and GeoJSON unreliably, and the server reads the content.
     pick: () =>
         unlessCancelled(async () => {
             const [picked] = await pick({mode: 'import'});
             const name = picked.name ?? 'file';
+            const uri = Platform.OS === 'ios' ? await keepPicked(picked.uri) : picked.uri;
 
-            return {name, size: picked.size, part: {uri: picked.uri, name, type: picked.type ?? 'application/octet-stream'}};
+            return {name, size: picked.size, part: {uri, name, type: picked.type ?? 'application/octet-stream'}};
         }, null),
 
     /** Gives false when the user cancels. */

@@ -42,9 +42,8 @@ export const openServerTiles = async ({api, files, account, onChange, onTrouble}
         const fetched = await api.request({url: '/tiles/coverage'});
         const isNew = fetched.version !== coverage?.version;
         // The first coverage changes no tile that was already drawn.
-        const changed = troubled || (isNew && coverage !== null);
+        const replaced = isNew && coverage !== null;
 
-        [reachable, troubled] = [true, false];
         if (isNew && !account.closed) {
             cache?.close();
             cache = null;
@@ -53,6 +52,11 @@ export const openServerTiles = async ({api, files, account, onChange, onTrouble}
             // Without the stored copy, a slow start only goes without the cache.
             await account.store.write(COVERAGE_KEY, fetched).catch(() => {});
         }
+
+        // Read only now, since a map may have given up waiting while the cache was opened.
+        const changed = troubled || replaced;
+
+        [reachable, troubled] = [true, false];
         if (changed) {
             onChange();
         }

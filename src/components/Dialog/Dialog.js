@@ -1,6 +1,5 @@
 import {KeyboardAvoidingView, Platform, Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
-import Modal from 'react-native-modal';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTheme} from '../../hooks/useTheme';
 import {useThemedSheet} from '../../hooks/useThemedSheet';
@@ -8,15 +7,15 @@ import {useUnloadWarning} from '../../hooks/useUnloadWarning';
 import {RADIUS} from '../../Styles';
 import {Footer} from '../Footer/Footer';
 import {IconAction} from '../IconAction/IconAction';
+import {Overlay} from '../Overlay/Overlay';
 import {Text} from '../Text/Text';
 
 // In a browser the slide would share a thread with the map, and stutter under the pointer.
 const ENTRANCE = Platform.select({web: {from: {opacity: 1}, to: {opacity: 1}}, default: 'slideInUp'});
 
 /**
- * The one wrapper of react-native-modal: a panel that rises from the bottom, in thumb's reach. Its content is mounted only while it shows.
+ * A panel that rises from the bottom, in thumb's reach. Its content is mounted only while it shows.
  * `flush` drops the padding, for rows. Back or a tap outside closes it unless `keep` is set, as while it holds typed text.
- * iOS shows one modal at a time: to ask something on top of a dialog, put the second one inside it.
  */
 export const Dialog = ({visible = true, title, onClose, footer, flush = false, keep = false, children}) => {
     const {t} = useTranslation();
@@ -28,8 +27,7 @@ export const Dialog = ({visible = true, title, onClose, footer, flush = false, k
     useUnloadWarning(visible && keep);
 
     return visible ? (
-        <Modal
-            isVisible
+        <Overlay
             aria-label={title}
             animationIn={ENTRANCE}
             animationInTiming={150}
@@ -54,7 +52,7 @@ export const Dialog = ({visible = true, title, onClose, footer, flush = false, k
                     {footer ? <Footer>{footer}</Footer> : null}
                 </View>
             </KeyboardAvoidingView>
-        </Modal>
+        </Overlay>
     ) : null;
 };
 

@@ -1,8 +1,9 @@
-import {useImperativeHandle, useMemo} from 'react';
+import {use, useImperativeHandle, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {MAP_PALETTES} from '../../../rules/map/palette';
 import {NO_FILTER} from '../../../rules/map/people';
+import {HoldPageContext} from '../../contexts/HoldPageContext';
 import {useEventMap} from '../../hooks/useEventMap';
 import {useMapBridge} from '../../hooks/useMapBridge';
 import {DEFAULT_MAP_LAYERS} from '../../hooks/useMapLayers';
@@ -48,6 +49,7 @@ export const MapView = ({
     const {t} = useTranslation('map');
     const {MapFrame} = useServices().device;
     const {name: theme, palette} = useTheme();
+    const holdPage = use(HoldPageContext);
     const {features: allFeatures, factionColors, orgaColor} = useEventMap(eventId);
     const features = useMemo(() => allFeatures.filter(({id}) => id !== hiddenFeatureId), [allFeatures, hiddenFeatureId]);
     const texts = useMemo(() => t('page', {returnObjects: true}), [t]);
@@ -90,7 +92,7 @@ export const MapView = ({
     useImperativeHandle(ref, () => bridge && {goHome: bridge.goHome, show: bridge.show}, [bridge]);
 
     return (
-        <View style={[styles.map, ground, style]}>
+        <View onTouchStart={holdPage} style={[styles.map, ground, style]}>
             {frameProps && state !== 'failed' ? <MapFrame key={frameKey} label={texts.map} {...frameProps} /> : null}
             {/* The cover also hides the white of a page that is still loading. */}
             {state === 'shown' ? null : (

@@ -29,6 +29,9 @@ import {Toasts} from '../Toasts/Toasts';
 
 const Stack = createNativeStackNavigator();
 
+// From iOS 26 a swipe anywhere goes back, and so would a drag of the map. The swipe from the edge stays.
+const SCREEN_OPTIONS = {headerShown: false, fullScreenGestureEnabled: false};
+
 const SIGNED_OUT = {SignIn: SignInScreen};
 
 const SIGNED_IN = {
@@ -58,13 +61,13 @@ export const Navigator = () => {
         <ThemeContext value={theme}>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
                 <View style={theme.sheet.page}>
-                    <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
+                    <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} backgroundColor={theme.palette.panel} />
                     {ready && (
                         // Keyed by user, so that no screen, dialog or toast outlives a sign-out.
                         <Fragment key={userId ?? 'nobody'}>
                             <Toasts>
                                 <NavigationContainer theme={navigationTheme} documentTitle={{enabled: false}}>
-                                    <Stack.Navigator screenOptions={{headerShown: false}}>
+                                    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
                                         {Object.entries(userId ? SIGNED_IN : SIGNED_OUT).map(([name, component]) => (
                                             <Stack.Screen key={name} name={name} component={component} />
                                         ))}

@@ -1,9 +1,10 @@
-import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import {KeyboardAvoidingView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTheme} from '../../hooks/useTheme';
 import {ConnectionBanner} from '../ConnectionBanner/ConnectionBanner';
 import {Footer} from '../Footer/Footer';
 import {Header} from '../Header/Header';
+import {PageScroll} from '../PageScroll/PageScroll';
 
 /**
  * The frame of a stack screen: header, connection banner, content and footer, clear of the system bars and the keyboard.
@@ -18,9 +19,9 @@ export const Screen = ({scroll = true, scrollRef, footer, banner = true, eventId
             <Header {...header} />
             {banner && <ConnectionBanner eventId={eventId} />}
             {scroll ? (
-                <ScrollView ref={scrollRef} style={sheet.grow} contentContainerStyle={sheet.column} keyboardShouldPersistTaps="handled">
+                <PageScroll ref={scrollRef} style={sheet.grow} contentContainerStyle={sheet.column}>
                     {children}
-                </ScrollView>
+                </PageScroll>
             ) : (
                 <View style={sheet.grow}>{children}</View>
             )}
