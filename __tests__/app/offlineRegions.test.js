@@ -210,6 +210,27 @@ test('a slow server is covered by the cache, also after a restart, and an unreac
     expect(await tileOn(phone, TILE)).toBeNull();
 });
 
+test('a map that gave up waiting for a slow disk hears of the coverage without asking again', async () => {
+    const phone = await startBarePhone();
+    const {tiles, api} = phone.services;
+    const {list} = phone.device.files;
+    const requests = jest.spyOn(api, 'request');
+    const heard = jest.fn();
+    let finishListing;
+
+    jest.spyOn(phone.device.files, 'list').mockImplementation(async (folder) => {
+        await (folder.includes('tile-cache') && !finishListing && new Promise((resolve) => (finishListing = resolve)));
+
+        return list(folder);
+    });
+    tiles.subscribe(heard);
+
+    expect((await tiles.coverage()).offline).toBe(true);
+    await eventually(() => finishListing());
+    await eventually(() => expect(heard).toHaveBeenCalled());
+    expect(requests.mock.calls.filter(([{url}]) => url === '/tiles/coverage')).toHaveLength(1);
+});
+
 test('an open map hears of a lost and a regained server, and of a new map, whose tiles replace the cached ones', async () => {
     const phone = await startBarePhone();
     const {tiles} = phone.services;
