@@ -4,8 +4,7 @@ import {mkdir, readFile, rename, writeFile} from 'node:fs/promises';
 import {dirname} from 'node:path';
 import {fileURLToPath} from 'node:url';
 import {build} from 'vite';
-
-const inProject = (path) => fileURLToPath(new URL(`../${path}`, import.meta.url));
+import {inProject} from './inProject.js';
 
 export const MAP_PAGE = inProject('dist/map/map.html');
 

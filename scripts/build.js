@@ -1,11 +1,9 @@
 // Builds what the server serves: the app for browsers, the map page and the player page.
 import {cp, readdir, readFile, writeFile} from 'node:fs/promises';
 import {join, relative} from 'node:path';
-import {fileURLToPath} from 'node:url';
 import {build} from 'vite';
 import {buildMap, MAP_PAGE} from './build-map.js';
-
-const inProject = (path) => fileURLToPath(new URL(`../${path}`, import.meta.url));
+import {inProject} from './inProject.js';
 
 const WEB = inProject('dist/web');
 

@@ -8,8 +8,9 @@ const LAST_BUILT = 'dist/web/play-sw.js';
 
 const readJson = (path) => (existsSync(path) ? JSON.parse(readFileSync(path, 'utf8')) : {});
 
+// JOBS lets SQLite compile on every core.
 const run = (command) => {
-    const {status} = spawnSync(command, {shell: true, stdio: 'inherit'});
+    const {status} = spawnSync(command, {shell: true, stdio: 'inherit', env: {JOBS: 'max', ...process.env}});
 
     if (status !== 0) {
         process.exit(status ?? 1);

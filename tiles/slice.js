@@ -63,7 +63,9 @@ export async function* sliceTiles(features, bbox, onProgress) {
             const {layer, shape, properties} = cut.tags;
 
             if (properties.min_zoom <= z) {
-                layers.get(layer).push(shape === 'point' ? {type: POINTS, properties, paths: [[cut.x, cut.y]]} : {type: cut.type, properties, paths: cut.geometry});
+                layers
+                    .get(layer)
+                    .push(shape === 'point' ? {type: POINTS, properties, paths: [[cut.x, cut.y]]} : {type: cut.type, properties, paths: cut.geometry});
             }
         }
 

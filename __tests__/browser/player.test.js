@@ -84,9 +84,18 @@ test('the camera reads a code', async () => {
     const folder = await mkdtemp(join(tmpdir(), 'camera-'));
     const picture = join(folder, 'code.mjpeg');
 
-    await writeFile(picture, await sharp(await QRCode.toBuffer(token, {width: 480, margin: 16})).jpeg().toBuffer());
+    await writeFile(
+        picture,
+        await sharp(await QRCode.toBuffer(token, {width: 480, margin: 16}))
+            .jpeg()
+            .toBuffer(),
+    );
 
-    const withCamera = await launchBrowser(['--use-fake-ui-for-media-stream', '--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${picture}`]);
+    const withCamera = await launchBrowser([
+        '--use-fake-ui-for-media-stream',
+        '--use-fake-device-for-media-stream',
+        `--use-file-for-fake-video-capture=${picture}`,
+    ]);
 
     try {
         const page = await openPage(withCamera, `${server.url}/play`);

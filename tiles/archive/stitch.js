@@ -13,7 +13,10 @@ const BUFFERED_TILE = [-BUFFER, -BUFFER, EXTENT + BUFFER, EXTENT + BUFFER];
 const rounded = (path) => path.map(Math.round);
 
 const CLIPPERS = {
-    [POINTS]: (paths, boxes) => [paths.filter(([x, y]) => boxes.some((box) => x >= box[0] && x < box[2] && y >= box[1] && y < box[3])).flat()].filter(({length}) => length > 0).map(rounded),
+    [POINTS]: (paths, boxes) =>
+        [paths.filter(([x, y]) => boxes.some((box) => x >= box[0] && x < box[2] && y >= box[1] && y < box[3])).flat()]
+            .filter(({length}) => length > 0)
+            .map(rounded),
     [LINES]: (paths, boxes) => boxes.flatMap((box) => paths.flatMap((path) => clipLine(path, box))).map(rounded),
     [POLYGONS]: (paths, boxes) => boxes.flatMap((box) => paths.map((path) => rounded(clipRing(path, box) ?? []))).filter((ring) => signedArea(ring) !== 0),
 };
