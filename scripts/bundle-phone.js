@@ -3,18 +3,16 @@ import {execFileSync} from 'node:child_process';
 import {mkdtempSync, rmSync, statSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
-import {fileURLToPath} from 'node:url';
+import {inProject} from './inProject.js';
 
 const HERMES_BY_SYSTEM = {linux: 'linux64-bin/hermesc', darwin: 'osx-bin/hermesc', win32: 'win64-bin/hermesc.exe'};
-
-export const inProject = (path) => fileURLToPath(new URL(`../${path}`, import.meta.url));
 
 /** Hermes ships no compiler for Linux on Arm. */
 export const hasHermes = process.platform !== 'linux' || process.arch === 'x64';
 
 const run = (program, args) => execFileSync(program, args, {cwd: inProject(''), encoding: 'utf8', stdio: 'pipe', maxBuffer: 2 ** 28});
 
-export const runNode = (script, args) => run(process.execPath, [inProject(script), ...args]);
+export const runNode = (script, args, nodeOptions = []) => run(process.execPath, [...nodeOptions, inProject(script), ...args]);
 
 export const reactNative = (...args) => runNode('node_modules/react-native/cli.js', args);
 
@@ -28,12 +26,13 @@ export const inScratchFolder = (work) => {
     }
 };
 
-/** Gives the size of the bytecode, or null where there is no compiler. */
-export const bundlePhone = (platform) =>
+/** Gives the size of the bytecode, or null where there is no compiler. `tryOut` gets the path of the JavaScript bundle. */
+export const bundlePhone = (platform, tryOut) =>
     inScratchFolder((folder) => {
         const [script, bytecode] = [join(folder, 'app.js'), join(folder, 'app.hbc')];
 
         reactNative('bundle', '--platform', platform, '--dev', 'false', '--minify', 'false', '--entry-file', 'index.js', '--bundle-output', script);
+        tryOut?.(script);
 
         if (!hasHermes) {
             return null;

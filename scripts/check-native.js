@@ -3,7 +3,8 @@ import assert from 'node:assert/strict';
 import {existsSync, readdirSync, readFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {DOMParser, onErrorStopParsing} from '@xmldom/xmldom';
-import {bundlePhone, inProject, inScratchFolder, reactNative, runNode} from './bundle-phone.js';
+import {bundlePhone, inScratchFolder, reactNative, runNode} from './bundle-phone.js';
+import {inProject} from './inProject.js';
 
 const IOS = 'ios/TacticalEventCompanion';
 const ANDROID = 'android/app/src/main';
@@ -112,12 +113,15 @@ const iosSettings = () => {
 
 const iosProject = () => {
     const project = read(`${IOS}.xcodeproj/project.pbxproj`);
+    const swift = read(`${IOS}/AppDelegate.swift`);
+    const [scene] = readPlist(`${IOS}/Info.plist`).UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication;
     const objects = captures(project, /^\t\t([0-9A-F]{24}) .*= \{/gm);
 
     captures(project, /\b([0-9A-F]{24})\b/g).forEach((id) => assert.ok(objects.includes(id), `The Xcode project refers to the missing object ${id}`));
     captures(project, /[=] "?(TacticalEventCompanion\/[^";]+)/g).forEach((path) => assert.ok(existsSync(inProject(`ios/${path}`)), `No ios/${path}`));
     assert.deepEqual(captures(project, /PRODUCT_BUNDLE_IDENTIFIER = "(.+)";/g), [redirectScheme, redirectScheme]);
-    assert.ok(read(`${IOS}/AppDelegate.swift`).includes(`withModuleName: "${moduleName}"`));
+    assert.ok(swift.includes(`withModuleName: "${moduleName}"`));
+    assert.ok(swift.includes(`class ${scene.UISceneDelegateClassName.replace('$(PRODUCT_MODULE_NAME).', '')}: UIResponder, UIWindowSceneDelegate`));
     assert.equal(readXml(`${IOS}/LaunchScreen.storyboard`).getElementsByTagName('image')[0].getAttribute('name'), 'LaunchMark');
 
     for (const set of ['AppIcon.appiconset', 'LaunchMark.imageset'].map((name) => `${IOS}/Images.xcassets/${name}`)) {
@@ -138,7 +142,7 @@ const mapAssets = () =>
     });
 
 const bundle = (platform) => () => {
-    const bytes = bundlePhone(platform);
+    const bytes = bundlePhone(platform, (script) => runNode('__tests__/bundle/walk.js', [platform, script], ['--experimental-websocket']));
 
     return bytes === null ? 'not compiled, as Hermes has no compiler for this machine' : `${(bytes / 1e6).toFixed(2)} MB of Hermes bytecode`;
 };
@@ -150,8 +154,8 @@ const CHECKS = {
     Autolinking: autolinking,
     Codegen: codegen,
     'Map page and tiles': mapAssets,
-    'Android bundle': bundle('android'),
-    'iOS bundle': bundle('ios'),
+    'Android bundle, walked through': bundle('android'),
+    'iOS bundle, walked through': bundle('ios'),
 };
 
 for (const [title, check] of Object.entries(CHECKS)) {
