@@ -12,7 +12,7 @@ export const MissionGone = ({eventId, load, onRetry}) => {
     return (
         <Screen title={t('detail.mission')} eventId={eventId}>
             <LoadState load={load} ready={!load.loading && (Boolean(load.fetchedAt) || !load.problem)} onRetry={onRetry}>
-                <EmptyState icon="flag-off-outline" text={t('detail.gone')} action={{label: t('detail.toList'), onPress: navigation.goBack}} />
+                <EmptyState icon="flag-off-outline" text={t('detail.gone')} action={{label: t('common:back'), onPress: navigation.goBack}} />
             </LoadState>
         </Screen>
     );

@@ -10,6 +10,7 @@ import {openEvent} from '../../reducers/events';
 import {selectEvent, selectFactions, selectLoad, selectMissions, selectOpenCheckpoints, selectUser} from '../../reducers/selectors';
 import {Confirm} from '../Confirm/Confirm';
 import {EmptyState} from '../EmptyState/EmptyState';
+import {EventGone} from '../EventAccess/EventAccess';
 import {EventMenu} from '../EventMenu/EventMenu';
 import {IconAction} from '../IconAction/IconAction';
 import {LoadState} from '../LoadState/LoadState';
@@ -47,7 +48,7 @@ export const EventHomeScreen = ({navigation, route}) => {
         return (
             <Screen title={t('home.title')}>
                 <LoadState load={load} ready={load.problem?.status === 404 || (!load.loading && !load.problem)} onRetry={open}>
-                    <EmptyState icon="flag-off-outline" text={t('home.gone')} action={{label: t('list.title'), onPress: () => navigation.popTo('EventList')}} />
+                    <EventGone />
                 </LoadState>
             </Screen>
         );

@@ -34,7 +34,7 @@ export const JoinCodesScreen = ({navigation, route}) => {
 
     useEffect(() => navigation.addListener('focus', reload), [navigation, reload]);
 
-    const show = ({code}) => navigation.navigate('Code', {code, title: t('join.codeTitle', {name}), forPlayers: true});
+    const show = ({code}) => navigation.navigate('Code', {eventId, code, title: t('join.codeTitle', {name}), forPlayers: true});
 
     const make = async () => {
         setReplacing(false);

@@ -5,7 +5,8 @@ import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {may, sees} from '../../../rules/access';
 import {ORGANISERS} from '../../../rules/map/people';
 import {useEventMap} from '../../hooks/useEventMap';
-import {selectEvent, selectMissions} from '../../reducers/selectors';
+import {useMembership} from '../../hooks/useMembership';
+import {selectMissions} from '../../reducers/selectors';
 import {LiveMap} from '../LiveMap/LiveMap';
 
 const objectivesOf = ({id: missionId, number, title, status, calledOff, factionId, objectives}, factionColors) =>
@@ -15,7 +16,7 @@ export const MapScreen = ({eventId, active}) => {
     const {t} = useTranslation();
     const navigation = useNavigation();
     const focused = useIsFocused();
-    const membership = useSelector((state) => selectEvent(state, eventId)?.membership);
+    const membership = useMembership(eventId);
     const missions = useSelector((state) => selectMissions(state, eventId));
     const {factions, factionColors, orgaColor} = useEventMap(eventId);
     const objectives = useMemo(() => missions.flatMap((mission) => objectivesOf(mission, factionColors)), [missions, factionColors]);

@@ -71,7 +71,7 @@ export const MembersScreen = ({navigation, route}) => {
         if (outcome) {
             const {code, expiresAt} = outcome.result;
 
-            navigation.navigate('Code', {code, title: t('codes:invite.title'), caption: t('codes:invite.caption', {time: format.time(expiresAt)})});
+            navigation.navigate('Code', {eventId, code, title: t('codes:invite.title'), caption: t('codes:invite.caption', {time: format.time(expiresAt)})});
         }
     };
 

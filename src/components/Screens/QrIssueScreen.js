@@ -41,7 +41,7 @@ export const QrIssueScreen = ({navigation, route}) => {
     useEffect(() => (revoking.length > 0 ? () => reload() : undefined), [revoking, reload]);
     useEffect(() => navigation.addListener('focus', reload), [navigation, reload]);
 
-    const show = ({token}) => navigation.navigate('Code', {code: token, title: name, forPlayers: true});
+    const show = ({token}) => navigation.navigate('Code', {eventId, code: token, title: name, forPlayers: true});
 
     const issue = async () => {
         const {result} = await issuing.call({method: 'POST', url});
