@@ -226,7 +226,12 @@ test('staff see attempts and photos as they arrive, and a general only the count
     expect(gameMaster.screen.getByText('“Seen from the road”')).toBeTruthy();
 
     await press(gameMaster, 'Show photo');
-    expect((await gameMaster.screen.findByLabelText('Photo of the check')).props.source.uri).toMatch(/^data:image\/jpeg;base64,\/9j\//);
+
+    const photo = await gameMaster.screen.findByLabelText('Photo of the check');
+
+    expect(photo.props.source.uri).toMatch(/^data:image\/jpeg;base64,\/9j\//);
+    photo.props.onLoad({nativeEvent: {source: {width: 1200, height: 1600}}});
+    await eventually(() => expect(photo).toHaveStyle({aspectRatio: 0.75}));
 
     const general = await openMission(game.redGeneral, mission);
 

@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Image, StyleSheet, View} from 'react-native';
 import {fromByteArray} from 'base64-js';
@@ -19,11 +19,8 @@ const Photo = ({attemptId}) => {
     const [uri, setUri] = useState(null);
     const [aspectRatio, setAspectRatio] = useState(4 / 3);
 
-    useEffect(() => {
-        if (uri) {
-            Image.getSize(uri, (width, height) => setAspectRatio(width / height));
-        }
-    }, [uri]);
+    // Android's Image.getSize refuses a data address.
+    const takeShape = ({nativeEvent: {source}}) => setAspectRatio(source.width / source.height);
 
     const load = async () => {
         const {result} = await call({method: 'GET', url: `/verifications/${attemptId}/photo`, responseType: 'arraybuffer'});
@@ -32,7 +29,15 @@ const Photo = ({attemptId}) => {
     };
 
     return uri ? (
-        <Image accessible role="img" aria-label={t('attempt.photo')} source={{uri}} resizeMode="contain" style={[styles.photo, {aspectRatio}]} />
+        <Image
+            accessible
+            role="img"
+            aria-label={t('attempt.photo')}
+            source={{uri}}
+            resizeMode="contain"
+            onLoad={takeShape}
+            style={[styles.photo, {aspectRatio}]}
+        />
     ) : (
         <>
             <Notice tone="danger" text={problem?.message} />
