@@ -235,3 +235,28 @@ test('acceptance check 11: a revoked QR token cannot be redeemed', async () => {
 
     expect((await redeem()).status).toBe(404);
 });
+
+test('an open screen is taken away when its user is demoted, and the next when they are removed', async () => {
+    const {event, gameMaster, helper, blue} = await seedEvent(server);
+    const member = `/members/${helper.membership.id}`;
+
+    await ok(gameMaster.patch(member, {role: 'gameMaster'}));
+
+    const phone = await startPhone(server, {as: helper});
+
+    await openFromMenu(phone, event, 'Members & factions');
+    await press(phone, 'Join code for Red');
+    await press(phone, 'Make code');
+    await phone.screen.findByText(/^Players scan or type/);
+    await ok(gameMaster.patch(member, {role: 'general', factionId: blue.id}));
+    await phone.screen.findByText('Your role has changed, and this is for game masters only.');
+
+    expect(phone.screen.queryAllByText(/^[0-9A-Z]{12}$/, {includeHiddenElements: true})).toHaveLength(0);
+
+    await press(phone, 'Back');
+    await press(phone, 'Back');
+    await phone.screen.findByText('Bruno');
+    await ok(gameMaster.delete(member));
+    await press(phone, 'Events');
+    await phone.screen.findByText('No events yet – create one or ask to be added.');
+});

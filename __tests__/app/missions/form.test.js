@@ -117,7 +117,7 @@ test('a demoted game master loses the form and its draft', async () => {
     await ok(game.gameMaster.patch(`/members/${deputy.membership.id}`, {role: 'general', factionId: game.blue.id}));
     await expectDraftOnDisk(phone, false);
 
-    expect(await phone.screen.findByText('This mission was deleted, or is no longer yours to see.')).toBeTruthy();
+    expect(await phone.screen.findByText('Your role has changed, and this is for game masters only.')).toBeTruthy();
 });
 
 test('the second of two edits gets a conflict, keeps its text, and leaves the other fields as they were saved', async () => {

@@ -63,7 +63,7 @@ test('several missions are offered and released together', async () => {
     await phone.screen.findByText('1 mission offered.');
     await press(phone, 'Release 1');
     await press(phone, 'Release');
-    await phone.screen.findByText('New mission');
+    await phone.screen.findByText('1 mission released.');
 
     expect(await statuses()).toEqual(['offered', 'planned', 'released', 'accepted']);
 });

@@ -5,6 +5,7 @@ import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {ThemeContext} from '../../contexts/ThemeContext';
 import {useShell} from '../../hooks/useShell';
+import {EventAccess} from '../EventAccess/EventAccess';
 import {LocationPrompts} from '../LocationPrompts/LocationPrompts';
 import {MissionAlerts} from '../MissionAlerts/MissionAlerts';
 import {PushMessages} from '../PushMessages/PushMessages';
@@ -53,6 +54,28 @@ const SIGNED_IN = {
     DeleteAccount: DeleteAccountScreen,
 };
 
+// What a screen of an event needs beyond membership. Event home, Mission detail and Verify word their own loss.
+const NEEDED_RIGHTS = {
+    Members: null,
+    OfflineRegions: null,
+    EventForm: 'manageEvent',
+    JoinCodes: 'issueCodes',
+    QrIssue: 'issueCodes',
+    Code: 'issueCodes',
+    MissionForm: 'manageMissions',
+    MissionImport: 'manageMissions',
+    Layers: 'manageLayers',
+};
+
+const guardScreen = ({route: {name, params}, children}) =>
+    name in NEEDED_RIGHTS && params?.eventId ? (
+        <EventAccess eventId={params.eventId} action={NEEDED_RIGHTS[name]}>
+            {children}
+        </EventAccess>
+    ) : (
+        children
+    );
+
 export const Navigator = () => {
     const {theme, ready, userId} = useShell();
     const navigationTheme = useMemo(() => ({...DefaultTheme, dark: theme.dark, colors: {...DefaultTheme.colors, background: theme.palette.page}}), [theme]);
@@ -67,7 +90,7 @@ export const Navigator = () => {
                         <Fragment key={userId ?? 'nobody'}>
                             <Toasts>
                                 <NavigationContainer theme={navigationTheme} documentTitle={{enabled: false}}>
-                                    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+                                    <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={guardScreen}>
                                         {Object.entries(userId ? SIGNED_IN : SIGNED_OUT).map(([name, component]) => (
                                             <Stack.Screen key={name} name={name} component={component} />
                                         ))}

@@ -2,7 +2,6 @@ import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
-import {may} from '../../../rules/access';
 import {boundsOfFeatures} from '../../../rules/boxes';
 import {positionsOf} from '../../../rules/geo';
 import {useEventMap} from '../../hooks/useEventMap';
@@ -58,7 +57,7 @@ export const LayersScreen = ({route}) => {
     const exportFeatures = useLayerExport(event, factions);
 
     const {upload} = importer;
-    const editable = Boolean(event) && event.state !== 'ended' && may(event.membership, 'manageLayers');
+    const editable = event.state !== 'ended';
     const selected = useMemo(() => features.find(({id}) => id === selectedId), [features, selectedId]);
     const highlighted = useMemo(() => (selected && !sketch ? [selected] : undefined), [selected, sketch]);
     const guard = useLeaveGuard(Boolean(sketch?.geometry) && sketch.geometry !== sketch.original?.geometry);
@@ -152,7 +151,7 @@ export const LayersScreen = ({route}) => {
         return {
             size: (features.length <= 3 && 'content') || (expanded ? 'most' : 'half'),
             panel: <FeatureList {...list} onQuery={setQuery} onExpand={setExpanded} onSelect={showFeature} />,
-            footer: editable ? <DrawActions onDraw={(mode) => setSketch({mode})} /> : event?.state === 'ended' && <Text center>{t('ended')}</Text>,
+            footer: editable ? <DrawActions onDraw={(mode) => setSketch({mode})} /> : event.state === 'ended' && <Text center>{t('ended')}</Text>,
         };
     };
 
@@ -173,10 +172,10 @@ export const LayersScreen = ({route}) => {
         />
     );
 
-    const menu = browsing && event && <IconAction icon="dots-vertical" label={t('menu')} onPress={() => setDialog({kind: 'menu'})} />;
+    const menu = browsing && <IconAction icon="dots-vertical" label={t('menu')} onPress={() => setDialog({kind: 'menu'})} />;
 
     return (
-        <Screen title={t('title')} subtitle={event?.name} eventId={eventId} scroll={false} action={menu} footer={footer}>
+        <Screen title={t('title')} subtitle={event.name} eventId={eventId} scroll={false} action={menu} footer={footer}>
             <MapWithPanel map={map} size={size}>
                 {panel}
             </MapWithPanel>

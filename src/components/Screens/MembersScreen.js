@@ -40,8 +40,8 @@ export const MembersScreen = ({navigation, route}) => {
     const [dialog, setDialog] = useState(null);
     const {event, factions, sides, headcounts, total, shown} = useRoster(eventId, filter);
     const load = useSelector((state) => selectLoad(state, `${eventId}/members`));
-    const manages = Boolean(event) && may(event.membership, 'manageMembers');
-    const running = event?.state !== 'ended';
+    const manages = may(event.membership, 'manageMembers');
+    const running = event.state !== 'ended';
 
     const refresh = useCallback(() => {
         dispatch(refreshMembers(eventId));
@@ -99,7 +99,7 @@ export const MembersScreen = ({navigation, route}) => {
     );
 
     return (
-        <Screen title={t('menu.members')} subtitle={event?.name} eventId={eventId} scroll={false} footer={footer}>
+        <Screen title={t('menu.members')} subtitle={event.name} eventId={eventId} scroll={false} footer={footer}>
             <FlatList
                 data={shown}
                 contentContainerStyle={sheet.column}

@@ -1,7 +1,6 @@
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {may} from '../../../rules/access';
 import {movableObjectiveIds} from '../../../rules/missionDraft';
 import {LIMITS} from '../../../rules/terms';
 import {useEventMissions} from '../../hooks/useEventMissions';
@@ -141,17 +140,17 @@ const MissionForm = ({navigation, factionsById, ...subject}) => {
 export const MissionFormScreen = ({navigation, route}) => {
     const {eventId, missionId, duplicateOf, factionId: likelyFactionId} = route.params;
     const {t} = useTranslation('missions');
-    const {event, missions, load, reload, ...factionLists} = useEventMissions(eventId);
+    const {missions, load, reload, factions, factionsById} = useEventMissions(eventId);
     const draft = useStoredDraft(eventId, missionId ?? `new-${duplicateOf ?? 'mission'}`);
     // The mission as last seen, so that the typed text outlives its deletion by someone else.
     const source = useRef(null);
 
     source.current = missions.find(({id}) => id === (missionId ?? duplicateOf)) ?? source.current;
 
-    if (!event || !may(event.membership, 'manageMissions') || ((missionId || duplicateOf) && !source.current)) {
+    if ((missionId || duplicateOf) && !source.current) {
         return <MissionGone eventId={eventId} load={load} onRetry={reload} />;
     }
-    if (factionLists.factions.length === 0) {
+    if (factions.length === 0) {
         return (
             <Screen title={t('list.new')} eventId={eventId}>
                 <EmptyState
@@ -165,8 +164,7 @@ export const MissionFormScreen = ({navigation, route}) => {
 
     return draft.stored === undefined ? null : (
         <MissionForm
-            {...{navigation, eventId, missions, draft, likelyFactionId}}
-            {...factionLists}
+            {...{navigation, eventId, missions, draft, likelyFactionId, factions, factionsById}}
             {...{[missionId ? 'mission' : 'original']: source.current}}
         />
     );

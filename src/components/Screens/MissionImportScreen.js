@@ -1,7 +1,6 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, View} from 'react-native';
-import {may} from '../../../rules/access';
 import {useEventMissions} from '../../hooks/useEventMissions';
 import {useFormat} from '../../hooks/useFormat';
 import {useSheetExport, useSheetImport} from '../../hooks/useMissionSheets';
@@ -12,7 +11,6 @@ import {Button} from '../Button/Button';
 import {Choice} from '../Choice/Choice';
 import {Heading} from '../Heading/Heading';
 import {Icon} from '../Icon/Icon';
-import {MissionGone} from '../MissionGone/MissionGone';
 import {Notice} from '../Notice/Notice';
 import {Row} from '../Row/Row';
 import {Screen} from '../Screen/Screen';
@@ -103,7 +101,8 @@ const Verdict = ({sheet: {file, options, preview, problem, busy, recheck}}) => {
     );
 };
 
-const MissionImport = ({event, factionsById, navigation}) => {
+export const MissionImportScreen = ({navigation, route}) => {
+    const {event, factionsById} = useEventMissions(route.params.eventId);
     const {t} = useTranslation('missions');
     const {sheet: look} = useTheme();
     const toast = useToast();
@@ -178,16 +177,5 @@ const MissionImport = ({event, factionsById, navigation}) => {
                 contentContainerStyle={look.column}
             />
         </Screen>
-    );
-};
-
-export const MissionImportScreen = ({navigation, route}) => {
-    const {eventId} = route.params;
-    const {event, factionsById, load, reload} = useEventMissions(eventId);
-
-    return event && may(event.membership, 'manageMissions') ? (
-        <MissionImport event={event} factionsById={factionsById} navigation={navigation} />
-    ) : (
-        <MissionGone eventId={eventId} load={load} onRetry={reload} />
     );
 };

@@ -47,7 +47,7 @@ export const OfflineRegionsScreen = ({route}) => {
     const estimate = useRegionEstimate(draft ?? {});
 
     const full = regions.length >= LIMITS.regions;
-    const eventRegion = eventBox && {name: event?.name, bbox: eventBox, ...USUAL_ZOOMS};
+    const eventRegion = eventBox && {name: event.name, bbox: eventBox, ...USUAL_ZOOMS};
     const hasEventArea = Boolean(eventRegion) && regions.some((region) => includesRegion(region, eventRegion));
     const standInName = Array.from({length: LIMITS.regions + 1}, (_, index) => t('standInName', {number: index + 1})).find((name) =>
         regions.every((region) => region.name !== name),
@@ -134,7 +134,7 @@ export const OfflineRegionsScreen = ({route}) => {
     );
 
     return (
-        <Screen title={t('title')} subtitle={event?.name} eventId={eventId} scroll={false} footer={draftFooter ?? listFooter}>
+        <Screen title={t('title')} subtitle={event.name} eventId={eventId} scroll={false} footer={draftFooter ?? listFooter}>
             <MapWithPanel map={mapView} size="content">
                 {!draft && <Heading text={t('count', {used: regions.length, most: LIMITS.regions})} />}
                 <Notice tone="danger" text={word(problem)} style={styles.problem} />
