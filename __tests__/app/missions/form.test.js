@@ -53,7 +53,7 @@ test("the number follows the faction's block until one is typed, and each error 
     for (const error of [
         'Title is required.',
         'Number is already used by another mission.',
-        'Points must be at most 10000.',
+        'The point value must be at most 10000.',
         /^Position must be coordinates/,
         'Radius (m) must be a whole number.',
     ]) {

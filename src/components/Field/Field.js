@@ -1,8 +1,8 @@
 import {StyleSheet, View} from 'react-native';
 import {Text} from '../Text/Text';
 
-/** The label, hint and error around a control. `error` is worded to follow the label: "Name" + "is required". */
-export const Field = ({label, hint, error, style, children}) => (
+/** The label, hint and error around a control. `error` is worded to follow the label, or `subject` where that is a plural: "Name" + "is required". */
+export const Field = ({label, subject = label, hint, error, style, children}) => (
     <View style={[styles.field, style]}>
         <Text variant="label" tone="secondary">
             {label}
@@ -10,7 +10,7 @@ export const Field = ({label, hint, error, style, children}) => (
         {children}
         {error ? (
             <Text role="alert" variant="caption" tone="danger" style={styles.error}>
-                {`${label} ${error}.`}
+                {`${subject} ${error}.`}
             </Text>
         ) : null}
         {hint && !error ? <Text variant="caption">{hint}</Text> : null}

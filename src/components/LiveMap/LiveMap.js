@@ -1,6 +1,6 @@
-import {useRef, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {NO_FILTER, isFiltering, matchesFilter} from '../../../rules/map/people';
 import {useFollowMe} from '../../hooks/useFollowMe';
 import {useMapLayers} from '../../hooks/useMapLayers';
@@ -14,10 +14,12 @@ import {PeopleFinder} from '../PeopleFinder/PeopleFinder';
 import {PersonCard} from '../PersonCard/PersonCard';
 
 const MARGIN = 10;
+const TALL_WINDOW = 680;
 
 /** The map with people on it, and its controls. Positions are asked for only while it is `onScreen`. */
 export const LiveMap = ({eventId, onScreen, objectives, sides, onOpenMission, onDownload, onEditLayers}) => {
     const {t} = useTranslation('map');
+    const {height} = useWindowDimensions();
     const map = useRef(null);
     const [layers, showLayer] = useMapLayers();
     const {me, following, locate, follow, stopFollowing} = useFollowMe(onScreen);
@@ -26,6 +28,16 @@ export const LiveMap = ({eventId, onScreen, objectives, sides, onOpenMission, on
     const [selectedId, setSelectedId] = useState(null);
     const [cardHeight, setCardHeight] = useState(0);
     const [panel, setPanel] = useState(null);
+    const sought = useRef(null);
+
+    // The first card's height is known only after the map has set off, so the person is centred again above it.
+    useEffect(() => {
+        if (sought.current) {
+            map.current.show(sought.current);
+            sought.current = null;
+        }
+    }, [cardHeight]);
+
     const closePanel = () => setPanel(null);
 
     const select = ({membershipId}) => {
@@ -38,6 +50,7 @@ export const LiveMap = ({eventId, onScreen, objectives, sides, onOpenMission, on
         stopFollowing();
         select(person);
         map.current.show(person);
+        sought.current = cardHeight === 0 ? person : null;
     };
 
     const openMission = ({missionId}) => {
@@ -61,6 +74,8 @@ export const LiveMap = ({eventId, onScreen, objectives, sides, onOpenMission, on
     };
 
     const coveredHeight = selectedId ? cardHeight : 0;
+    // On a small phone a card would push the top button onto the compass.
+    const hasRoomForOptions = !selectedId || height >= TALL_WINDOW;
 
     return (
         <View style={styles.fill}>
@@ -84,7 +99,7 @@ export const LiveMap = ({eventId, onScreen, objectives, sides, onOpenMission, on
                 />
             </View>
             <View style={[styles.tools, {bottom: coveredHeight + MARGIN}]}>
-                <IconAction raised icon="layers-outline" label={t('options')} onPress={() => setPanel({name: 'options'})} />
+                {hasRoomForOptions && <IconAction raised icon="layers-outline" label={t('options')} onPress={() => setPanel({name: 'options'})} />}
                 <IconAction raised icon="fit-to-screen-outline" label={t('fit')} onPress={fitField} />
                 <IconAction
                     raised

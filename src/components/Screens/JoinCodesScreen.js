@@ -53,7 +53,7 @@ export const JoinCodesScreen = ({navigation, route}) => {
     };
 
     const footer = current ? (
-        <View style={sheet.inline}>
+        <View style={sheet.wrapping}>
             <Button grow variant="quiet" label={t('join.replace')} busy={making.busy} onPress={() => setReplacing(true)} />
             <Button grow icon="qrcode" label={t('showCode')} onPress={() => show(current)} />
         </View>

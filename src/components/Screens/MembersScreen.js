@@ -92,7 +92,7 @@ export const MembersScreen = ({navigation, route}) => {
     );
 
     const footer = manages && (
-        <View style={sheet.inline}>
+        <View style={sheet.wrapping}>
             {running && <Button grow variant="quiet" label={t('codes:invite.title')} onPress={() => setDialog({kind: 'invite'})} />}
             <Button grow icon="account-plus-outline" label={t('members.add')} onPress={() => setDialog({kind: 'member'})} />
         </View>

@@ -116,7 +116,7 @@ const MissionForm = ({navigation, factionsById, ...subject}) => {
                 />
                 <View style={styles.pair}>
                     <TextField inputMode="numeric" style={sheet.grow} {...text('number')} />
-                    <TextField inputMode="numeric" style={sheet.grow} hint={`0–${LIMITS.points}`} {...text('points')} />
+                    <TextField inputMode="numeric" style={sheet.grow} subject={t('form.pointsSubject')} hint={`0–${LIMITS.points}`} {...text('points')} />
                 </View>
                 <TextField multiline inputStyle={styles.briefing} {...text('briefing')} />
                 {offered && (

@@ -2,11 +2,11 @@ import {StyleSheet, TextInput} from 'react-native';
 import {useTheme} from '../../hooks/useTheme';
 import {Field} from '../Field/Field';
 
-export const TextField = ({label, hint, error, value, onChange, multiline = false, style, inputStyle, ...rest}) => {
+export const TextField = ({label, subject, hint, error, value, onChange, multiline = false, style, inputStyle, ...rest}) => {
     const {sheet, palette, name} = useTheme();
 
     return (
-        <Field label={label} hint={hint} error={error} style={style}>
+        <Field label={label} subject={subject} hint={hint} error={error} style={style}>
             <TextInput
                 aria-label={label}
                 value={value}
