@@ -3,28 +3,38 @@ import {boundsOf, offsetM} from '../rules/geo.js';
 import {viewOf} from './geojson.js';
 
 const CLOSEST_FIT_ZOOM = 17;
+// An event's people are some way from its first objective, while a mission's map needs only the way there.
+const SURROUNDINGS_M = {event: 300, objectives: 80};
+const TILES_INSET = 0.28;
 const WORLD_EDGES = [180, 85];
 const WHOLE_WORLD = [-160, -60, 160, 70];
 
-const cornersOf = ({radiusM = 0, ...place}) => [-radiusM, radiusM].map((metres) => offsetM(place, metres, metres)).map(({lat, lng}) => [lng, lat]);
+const cornersOf = ({radiusM, ...place}) => [-radiusM, radiusM].map((metres) => offsetM(place, metres, metres)).map(({lat, lng}) => [lng, lat]);
 
 const areaOf = ({bbox: [west, south, east, north]}) => (east - west) * (north - south);
 
-/** The most local real map, else the training ground. */
-const boundsOfTiles = (coverage) =>
-    [...(coverage?.archives ?? [])].sort((one, other) => Boolean(one.fictional) - Boolean(other.fictional) || areaOf(one) - areaOf(other))[0]?.bbox;
+/** A box around places, with at least this many metres around each. */
+const around = (places, leastM) => boundsOf(places.flatMap((place) => cornersOf({...place, radiusM: Math.max(leastM, place.radiusM ?? 0)})));
+
+/** The middle of the most local real or fictional map. The whole of it would float in an empty view. */
+const middleOfTiles = (coverage, fictional) => {
+    const [archive] = (coverage?.archives ?? []).filter((one) => Boolean(one.fictional) === fictional).sort((one, other) => areaOf(one) - areaOf(other));
+
+    return archive?.bbox.map((degrees, side) => degrees + (archive.bbox[(side + 2) % 4] - degrees) * TILES_INSET);
+};
 
 /** What the view should show: `{bbox, fallback}`, where `fallback` counts how many better things were missing. */
 export const homeOf = ({fit, features, objectives, me, coverage}, people) => {
     const field = () => boundsOfFeatures(features.filter(({properties}) => properties.layer === 'field'));
-    const targets = () => boundsOf(objectives.flatMap(cornersOf));
+    const targets = () => around(objectives, SURROUNDINGS_M[fit] ?? 0);
     const candidates = [
         () => Array.isArray(fit) && fit,
         ...(fit === 'objectives' ? [targets, field] : [field, targets]),
-        () => me && boundsOf(cornersOf({...me, radiusM: 300})),
+        () => me && around([me], SURROUNDINGS_M.event),
         () => boundsOfFeatures(features),
-        () => boundsOf([...people.values()].map(({lat, lng}) => [lng, lat])),
-        () => boundsOfTiles(coverage),
+        () => around([...people.values()], SURROUNDINGS_M.event),
+        () => middleOfTiles(coverage, false),
+        () => middleOfTiles(coverage, true),
     ];
 
     for (const [fallback, find] of candidates.entries()) {
@@ -64,8 +74,8 @@ export const createCamera = (map, scene, people, {restored, send}) => {
 
     map.on('dragstart', () => scene.follow && send('followEnded'));
     map.on('moveend', report);
-    // A frame often gets its final size after the page has started.
-    map.on('resize', () => touched || goHome(false));
+    // A frame often gets its final size after the page has started. It has none while another screen covers it.
+    map.on('resize', () => !touched && map.getContainer().clientWidth > 0 && goHome(false));
     report();
 
     return {

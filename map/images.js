@@ -6,6 +6,7 @@ const KINDS = {
     selected: (color, rank, specialRole) => [symbols.selectedSymbol({color, rank, specialRole}), symbols.SELECTED_REACH, symbols.SELECTED_REACH],
     cluster: (color, digits) => [symbols.clusterSymbol({color, digits}), symbols.clusterWidth(digits) / 2, 12],
     objective: (color, number, status) => [symbols.objectiveSymbol({color, number, status}), symbols.objectiveWidth({number, status}) / 2 + 3, 17],
+    pin: (color) => [symbols.pinSymbol({color}), 6, 5],
     headquarters: (color) => [symbols.headquartersSymbol({color}), 12, 16],
     spot: (color) => [symbols.spotSymbol({color}), 9, 9],
     me: (color) => [symbols.meSymbol({color}), 17, 17],

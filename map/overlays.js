@@ -6,10 +6,17 @@ import {objectiveWidth} from '../rules/map/symbols.js';
 import {circle, feature, point} from './geojson.js';
 import {imageId} from './images.js';
 import {faded} from './style/expressions.js';
+import {tagSizeAt} from './style/overlays.js';
 
 const TINTS = {terrain: 0.16, field: 0, hq: 0.12};
 const READABLE_CONTRAST = 4.5;
 const ENDINGS = ['verified', 'released', 'calledOff'];
+// The most urgent comes last.
+const UNDER_WAY = ['offered', 'accepted', 'inVerification'];
+const FEW_TAGS = 12;
+const TAG_SPOT = [-44, -32, 44, 32];
+const ALL_TAGS_FROM_ZOOM = 16;
+const PIN_CIRCLES_FROM_ZOOM = 15;
 const TAG_STACK = [0, -24, -48].map((lift) => [0, lift]);
 const FLAG_BOX = [-2, -26, 18, 0];
 
@@ -49,27 +56,53 @@ export const drawZones = ({boxes, previewFeatures}, palette) => [
     ),
 ];
 
-/** Tags that would cover each other are stacked. Those of missions that are over are smaller, and give way. `scale` is that of this zoom. */
-export const drawObjectives = ({objectives}, palette, room, scale) => {
-    const isOver = ({status}) => ENDINGS.includes(status);
+const isOver = ({status}) => ENDINGS.includes(status);
 
-    const draw = ({id, label, number = null, status = null, radiusM, color = palette.draft, lat, lng}) => {
+const urgencyOf = ({status}) => UNDER_WAY.indexOf(status);
+
+/** Which objectives get a tag. Among many, tags would bury the map, so the most urgent take the open spots and the rest wait for a closer zoom. */
+const chooseTagged = ({objectives, fit}, spots, zoom) => {
+    if (fit === 'objectives' || objectives.length <= FEW_TAGS || zoom >= ALL_TAGS_FROM_ZOOM) {
+        return new Set(objectives);
+    }
+
+    const fewAreUnderWay = objectives.filter((objective) => urgencyOf(objective) >= 0).length <= FEW_TAGS;
+
+    return new Set(
+        [...objectives]
+            .sort((one, other) => urgencyOf(other) - urgencyOf(one))
+            .filter((objective) => spots.claim([objective.lng, objective.lat], TAG_SPOT) || (fewAreUnderWay && urgencyOf(objective) >= 0)),
+    );
+};
+
+/** Tags that would cover each other are stacked. Those of missions that are over are smaller, and give way. */
+export const drawObjectives = (scene, palette, room, zoom) => {
+    const scale = tagSizeAt(zoom);
+    const tagged = chooseTagged(scene, room.copy(), zoom);
+
+    const drawTag = ({id, label, number = null, status = null, lat, lng}, color) => {
         const size = isOver({status}) ? 0.82 : 1;
         const half = objectiveWidth({number, status}) / 2;
         const scaled = (lengths) => lengths.map((pixels) => pixels * size * scale);
         const [, lift] = room.take([lng, lat], scaled([-half, -30, half, -10]), TAG_STACK.map(scaled));
 
+        return point({lat, lng}, {id, label: label ?? '', icon: imageId('objective', color, number, status), size, shiftX: 0, shiftY: lift / size / scale});
+    };
+
+    const draw = (objective) => {
+        const {id, radiusM, color = palette.draft, lat, lng} = objective;
+        const [opacity, width] = isOver(objective) ? [0.05, 1] : [0.16, 1.8];
+        const hasTag = tagged.has(objective);
+
         return [
-            ...(radiusM > 0
-                ? [circle({lat, lng}, radiusM, {color, tint: faded(color, isOver({status}) ? 0.05 : 0.16), width: isOver({status}) ? 1 : 1.8})]
-                : []),
-            point({lat, lng}, {id, label: label ?? '', icon: imageId('objective', color, number, status), size, shiftX: 0, shiftY: lift / size / scale}),
+            ...(radiusM > 0 && (hasTag || zoom >= PIN_CIRCLES_FROM_ZOOM) ? [circle({lat, lng}, radiusM, {color, tint: faded(color, opacity), width})] : []),
+            hasTag ? drawTag(objective, color) : point({lat, lng}, {id, pin: true, icon: imageId('pin', color)}),
         ];
     };
 
-    const current = objectives.filter((objective) => !isOver(objective)).flatMap(draw);
+    const current = scene.objectives.filter((objective) => !isOver(objective)).flatMap(draw);
 
-    return [...objectives.filter(isOver).flatMap(draw), ...current];
+    return [...scene.objectives.filter(isOver).flatMap(draw), ...current];
 };
 
 /** Keeps clusters off the flags among the drawn layer features. */

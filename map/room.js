@@ -21,7 +21,21 @@ const cellsOf = ({x, y}, [left, top, right, bottom]) => {
 export const createRoom = (project, takenBefore = new Set()) => {
     const taken = new Set();
 
+    const isTaken = (cell) => taken.has(cell) || takenBefore.has(cell);
+
     return {
+        /** Takes the box only if all of it is free, and says whether it was. */
+        claim: (position, box) => {
+            const cells = cellsOf(project(position), box);
+            const isFree = !cells.some(isTaken);
+
+            if (isFree) {
+                cells.forEach((cell) => taken.add(cell));
+            }
+
+            return isFree;
+        },
+
         /** A room that starts with what this one holds, and leaves it as it is. */
         copy: () => createRoom(project, taken),
 
@@ -32,7 +46,7 @@ export const createRoom = (project, takenBefore = new Set()) => {
 
             for (const shift of shifts) {
                 const cells = cellsOf({x: x + shift[0], y: y + shift[1]}, box);
-                const covered = cells.filter((cell) => taken.has(cell) || takenBefore.has(cell)).length;
+                const covered = cells.filter(isTaken).length;
 
                 best = covered < best.covered ? {shift, cells, covered} : best;
 

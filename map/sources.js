@@ -7,7 +7,7 @@ import {drawFeatures, drawMe, drawObjectives, drawZones, makeRoomForFlags} from 
 import {createRoom} from './room.js';
 import {buildStyle} from './style/index.js';
 import {LANDMARK_IMAGES} from './style/names.js';
-import {OVERLAY_SOURCES, tagSizeAt} from './style/overlays.js';
+import {OVERLAY_SOURCES} from './style/overlays.js';
 
 const TILE_PX = 512;
 
@@ -44,7 +44,7 @@ export const createSources = (map, scene, people, palette) => {
         objectives: () => {
             fixedRoom = createRoom(projectorOf(map));
 
-            const tags = drawObjectives(scene, palette, fixedRoom, tagSizeAt(map.getZoom()));
+            const tags = drawObjectives(scene, palette, fixedRoom, map.getZoom());
 
             makeRoomForFlags(features, fixedRoom);
 

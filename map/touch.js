@@ -33,7 +33,7 @@ export const watchTaps = (map, scene, send) =>
             send('press', {
                 place: placeOf(lngLat),
                 membershipIds: idsOf(under(map, point, ['people'])),
-                objectiveIds: idsOf(under(map, point, ['objectives'])),
+                objectiveIds: idsOf(under(map, point, ['objectives', 'pins'])),
                 featureIds: idsOf(under(map, point, FEATURE_LAYERS)),
             });
         }

@@ -155,6 +155,41 @@ test('the view fits the field, else the objectives, else the user, and stays whe
     await until(async () => (await cameraOf(page)).bearing === 0);
 });
 
+test("with nothing to fit, the view leaves the training ground once the server's own map is known", async () => {
+    const ground = {bbox: boxAround(700), minZoom: 0, fictional: true};
+    const farAway = at(50000, 0);
+
+    await open({fit: 'event', coverage: {archives: [ground]}});
+    page.send('scene', {coverage: {archives: [ground, {bbox: boxAround(2000, farAway), minZoom: 0}]}});
+
+    expect(await until(async () => distanceM(await cameraOf(page), farAway) < 20)).toBe(true);
+});
+
+test('among many objectives the urgent ones keep their tags, and the rest are pins until the view is close', async () => {
+    const objectives = Array.from({length: 100}, (_, index) => ({
+        ...at((index % 10) * 40 - 200, Math.floor(index / 10) * 40 - 200),
+        id: String(index),
+        number: 1000 + index,
+        status: index === 55 ? 'inVerification' : 'offered',
+    }));
+    const idsIn = async (layer) => new Set((await waitForDrawn(page, layer)).map(({id}) => id));
+
+    await open({fit: boxAround(700), objectives});
+
+    const [tags, pins] = [await idsIn('objectives'), await idsIn('pins')];
+
+    expect(tags).toContain('55');
+    expect(tags.size).toBeLessThan(10);
+    expect(tags.size + pins.size).toBe(100);
+
+    const pinned = objectives.find(({id}) => pins.has(id));
+
+    await touch(page, pinned);
+    expect((await until(() => page.heard('press')[0])).objectiveIds).toContain(pinned.id);
+    await lookAt(page, {...pinned, zoom: 17});
+    await waitForDrawn(page, 'objectives', (features) => features.some(({id}) => id === pinned.id));
+});
+
 test('noise on the bridge leaves the map working, and names stay text', async () => {
     const markup = '</script><img src=x onerror="document.title=1">"Łoś"';
     const stray = fc.record({

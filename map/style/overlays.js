@@ -8,6 +8,7 @@ const ICON = ['get', 'icon'];
 const IS_FIELD = ['==', ['get', 'layer'], 'field'];
 const HAS_OUTLINE = ['!', isShape('Point')];
 const IS_CLUSTER = ['has', 'count'];
+const IS_PIN = ['has', 'pin'];
 const CALLSIGNS_FROM_ZOOM = 15;
 const GRID_WIDTH = ['case', ['get', 'major'], 1.4, 0.65];
 const COUNT_SIZE = 12;
@@ -76,12 +77,13 @@ export const markerLayers = (palette) => [
     }),
     objectives('objective-names', 'symbol', {
         minzoom: 14,
-        filter: isShape('Point'),
+        filter: all(isShape('Point'), ['!', IS_PIN]),
         layout: {...text(['get', 'label'], 12.5, 'bold'), 'text-anchor': 'top', 'text-offset': [0, 0.45], 'text-max-width': 9},
         paint: inked(palette, palette.ink, 2),
     }),
     markers(features, 'feature-points', all(['has', 'icon'], ['!=', ['get', 'layer'], 'hq']), {'icon-allow-overlap': false}),
     markers(zones, 'preview-points', true),
+    markers(objectives, 'pins', IS_PIN, {'icon-anchor': 'bottom', 'icon-size': byZoom(13, 0.8, 16, 1.4)}),
     markers(me, 'me', true),
     markers(people, 'people', ['!', IS_CLUSTER], {'icon-size': PERSON_SIZE, 'symbol-z-order': 'source'}),
     markers(
@@ -97,7 +99,7 @@ export const markerLayers = (palette) => [
         {'text-color': ['get', 'ink']},
     ),
     markers(features, 'headquarters', all(['has', 'icon'], ['==', ['get', 'layer'], 'hq']), {'icon-offset': [8, -13]}),
-    markers(objectives, 'objectives', true, {
+    markers(objectives, 'objectives', ['!', IS_PIN], {
         'icon-size': byZoom(...[13, 15].flatMap((zoom) => [zoom, ['*', tagSizeAt(zoom), ['get', 'size']]])),
         'icon-anchor': 'bottom',
         'icon-offset': shift(1),

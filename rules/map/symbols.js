@@ -84,6 +84,9 @@ export const objectiveSymbol = ({color, number, status}) => {
     ];
 };
 
+/** An objective without room for its tag: the tag's tip alone. */
+export const pinSymbol = ({color}) => [{path: 'M-4.5 -4H4.5L0 4Z', fill: color, stroke: OUTLINE, width: 1.5}];
+
 /** A flag whose pole stands at (-8, 13). */
 export const headquartersSymbol = ({color}) => rimmed('M-9 13V-13H9L4.5 -6.5L9 0H-6.6V13Z', color);
 

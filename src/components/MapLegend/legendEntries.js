@@ -39,6 +39,7 @@ export const legendEntries = ({t, palette, sides}) => {
         objectives: [
             ...MISSION_STATUSES.map((status) => [t(`common:status.${status}`), symbols.objectiveSymbol({color, status, number: 7})]),
             [t('calledOff'), symbols.objectiveSymbol({color, status: 'calledOff', number: 7})],
+            [t('legend.pin'), symbols.pinSymbol({color})],
         ],
         event: [
             [t('common:layer.field'), lineSample('field', palette)],
