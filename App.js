@@ -8,9 +8,9 @@ import {followLocation} from './src/reducers/location';
 import {startApp} from './src/reducers/start';
 import {createStore} from './src/reducers/store';
 
-/** One running app. `clock` and `openSocket` default to the device's time and Socket.IO. */
-export const createApp = ({device, clock, openSocket}) => {
-    const services = createServices({device, clock, openSocket});
+/** One running app. `clock` and `openSocket` default to the device's time and Socket.IO, and `callerWaitsMs` goes to the outbox. */
+export const createApp = ({device, clock, openSocket, callerWaitsMs}) => {
+    const services = createServices({device, clock, openSocket, callerWaitsMs});
     const store = createStore(services);
     const stopLocation = store.dispatch(followLocation(store.subscribe));
     const stopApp = store.dispatch(startApp());

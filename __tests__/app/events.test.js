@@ -26,6 +26,8 @@ test('acceptance check 2: an event and a red faction are saved and listed', asyn
     await press(phone, 'Save');
     await phone.screen.findByRole('button', {name: 'Foxes, 0 members'});
 
+    await eventually(async () => expect(await ok(owner.get('/events'))).toHaveLength(1));
+
     const [event] = await ok(owner.get('/events'));
 
     expect(event).toMatchObject({name: 'Sunday skirmish', gameType: 'paintball', state: 'draft'});
@@ -136,7 +138,7 @@ describe('Members & factions', () => {
 
         await press(phone, 'It matches');
         await press(phone, /^Nova, General/);
-        expect(await onServer()).toMatchObject({role: 'general', rank: 'general', factionId: blue.id});
+        await eventually(async () => expect(await onServer()).toMatchObject({role: 'general', rank: 'general', factionId: blue.id}));
 
         await press(phone, 'Helper', 'radio');
         await press(phone, 'Medic', 'radio');
@@ -160,6 +162,7 @@ describe('Members & factions', () => {
         const phone = await startPhone(server, {as: gameMaster});
 
         await openFromMenu(phone, event, 'Members & factions');
+        await phone.screen.findByText('Rhea');
         await choose(phone, 'Faction', blue.id);
         await gone(phone, 'Rhea');
         await enter(phone, 'Search members', 'jager');

@@ -56,8 +56,8 @@ test('acceptance check 10: switching sharing off takes the marker away for other
     await toggleIs(phone, true);
     await toggle(phone);
 
-    await eventually(() => expect(markers()).toEqual([]));
     await phone.screen.findByText('Sharing is off, and your position is deleted.');
+    await eventually(() => expect(markers()).toEqual([]));
     expect(await positions()).toEqual([]);
     expect(phone.gps.isWatching()).toBe(false);
 });

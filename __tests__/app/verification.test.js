@@ -131,8 +131,19 @@ test('acceptance check 8: a pass from 200 m is stored as a fail with the note "o
     expect(await checksOf(mission)).toEqual([]);
     await press(phone, 'Send anyway');
 
+    await phone.screen.findByText('Stored as a fail. The checkpoint is open for another try.');
     await showsRows(phone, ['1001 Bridge, Flag\nLast check failed: out of range, 200 m']);
     expect(await checksOf(mission)).toMatchObject([{result: 'fail', note: 'out of range', remark: 'Seen from the ridge'}]);
+});
+
+test('a pass that the server takes says so', async () => {
+    const mission = await addCheckpoint('Bridge', 0);
+    const phone = await helperOnVerify();
+
+    await press(phone, 'Pass');
+    await phone.screen.findByText('Checkpoint passed.');
+
+    expect(await checksOf(mission)).toMatchObject([{result: 'pass'}]);
 });
 
 test('field fault: a five-minute-old fix cannot pass a checkpoint', async () => {

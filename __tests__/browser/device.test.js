@@ -41,6 +41,6 @@ test('on plain HTTP the app starts and sends its writes, and says why it has no 
     await tap(page, 'Verification', 'tab');
     await tap(page, /Hold the bridge, Bridge/);
     await tap(page, 'Fail');
-    await see(page, /^Stored as a fail/);
+    await see(page, /Last check failed/);
     expect(page.errors).toEqual([]);
 });

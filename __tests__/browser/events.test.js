@@ -1,6 +1,6 @@
 import jsQR from 'jsqr';
 import sharp from 'sharp';
-import {launchBrowser, openApp, openPage, see, signIn, tap, type} from '../support/browser.js';
+import {launchBrowser, openApp, openPage, see, signIn, tap, type, waitForStored} from '../support/browser.js';
 import {until} from '../support/live.js';
 import {ok, PASSWORD, seedEvent, startServer} from '../support/server.js';
 
@@ -17,6 +17,15 @@ afterAll(async () => {
     await browser.close();
     await server.close();
 });
+
+const scan = async (page) => {
+    const {data, info} = await sharp(await page.screenshot())
+        .ensureAlpha()
+        .raw()
+        .toBuffer({resolveWithObject: true});
+
+    return jsQR(new Uint8ClampedArray(data), info.width, info.height, {inversionAttempts: 'dontInvert'})?.data;
+};
 
 test('acceptance check 1: a new account sees the empty Event list', async () => {
     const page = await openApp(browser, server);
@@ -53,7 +62,7 @@ test('acceptance check 2: an event and a red faction are saved and listed', asyn
     await tap(page, 'Back');
     await see(page, /4 May 2031, 0?9:00 – 17:00/);
 
-    const [event] = await ok(owner.get('/events'));
+    const event = await until(async () => (await ok(owner.get('/events')))[0]);
 
     expect(event).toMatchObject({name: 'Sunday skirmish', state: 'draft', startsAt: '2031-05-04T07:00:00.000Z'});
     await until(async () => (await ok(owner.get(`/events/${event.id}/factions`))).length > 0);
@@ -71,11 +80,7 @@ test('acceptance check 11: the drawn code holds only the token, which fails once
     await tap(page, 'New QR code');
     await page.getByRole('img', {name: 'QR code'}).waitFor();
 
-    const {data, info} = await sharp(await page.screenshot())
-        .ensureAlpha()
-        .raw()
-        .toBuffer({resolveWithObject: true});
-    const token = jsQR(new Uint8ClampedArray(data), info.width, info.height, {inversionAttempts: 'dontInvert'}).data;
+    const token = await until(() => scan(page));
     const redeem = () => server.anonymous.post('/player/redeem', {token});
 
     expect(token).toMatch(/^[\w-]{22}$/);
@@ -115,6 +120,7 @@ test('the app opens from its cache when the server is away', async () => {
     await tap(page, 'Missions', 'tab');
     await see(page, mission.title);
     await page.waitForFunction(() => navigator.serviceWorker.controller);
+    await waitForStored(page, mission.title);
     await away.close();
     await see(page, /^Offline, data from/);
     await page.reload();

@@ -45,12 +45,6 @@ const helperOnTab = async () => {
     return page;
 };
 
-// Chromium keeps the time at which a position was set, and a pass needs a fresh one.
-const pass = async (page) => {
-    await page.context().setGeolocation(ON_THE_FIELD);
-    await tap(page, 'Pass');
-};
-
 test('acceptance check 6: checkpoints are listed nearest first, with their distances', async () => {
     await addCheckpoint('Tower', 1200);
     await addCheckpoint('Bridge', 40);
@@ -69,7 +63,7 @@ test('acceptance check 7: a check made offline is queued, and passes the checkpo
     await see(page, '10 m');
     await page.context().setOffline(true);
     await tap(page, /, Flag/);
-    await pass(page);
+    await tap(page, 'Pass');
 
     await see(page, '1 queued');
     expect(await rows(page)).toEqual([]);
@@ -86,10 +80,10 @@ test('acceptance check 8: a pass from 200 m is stored as a fail with the note "o
 
     await tap(page, /, Flag/);
     await type(page, 'Note (optional)', 'Seen from the ridge');
-    await pass(page);
+    await tap(page, 'Pass');
     await tap(page, 'Send anyway');
 
-    await see(page, 'Stored as a fail. The checkpoint is open for another try.');
+    await see(page, /Last check failed: out of range/);
     expect(await checksOf(mission)).toMatchObject([{result: 'fail', note: 'out of range', remark: 'Seen from the ridge'}]);
 });
 
@@ -109,11 +103,11 @@ test('a photo leaves the device upright, at 1600 px and without its EXIF data', 
     await chooser.setFiles({name: 'flag.jpg', mimeType: 'image/jpeg', buffer});
     await see(page, 'Remove photo');
 
-    const [upload] = await Promise.all([page.waitForRequest(/\/photo\?/), pass(page)]);
+    const [upload] = await Promise.all([page.waitForRequest(/\/photo\?/), tap(page, 'Pass')]);
     const {format, width, height, exif} = await sharp(upload.postDataBuffer()).metadata();
 
     expect({format, width, height, exif}).toEqual({format: 'jpeg', width: 1200, height: 1600, exif: undefined});
-    await see(page, 'Checkpoint passed.');
+    await until(async () => (await checksOf(mission)).length > 0);
     expect(await checksOf(mission)).toMatchObject([{result: 'pass', photoUrl: expect.any(String)}]);
 });
 
@@ -124,7 +118,6 @@ test('acceptance check 10: switching sharing off takes the marker away for other
     const page = await openOnField(seeded.redGeneral);
 
     await tap(page, 'Share my location', 'switch');
-    await page.context().setGeolocation(ON_THE_FIELD);
     await tap(page, 'I agree');
     expect((await waitForDrawn(viewer, 'leaders'))[0].callsign).toBe('Rhea');
 

@@ -1,7 +1,7 @@
 import {readFile} from 'node:fs/promises';
 import {LANDMARKS} from '../../tiles/trainingGround/landmarks.js';
 import {offsetM} from '../../rules/geo.js';
-import {launchBrowser, MAP_IN_PAGE_PROCESS, openApp, see, tap, type} from '../support/browser.js';
+import {launchBrowser, openApp, see, tap, type} from '../support/browser.js';
 import {until} from '../support/live.js';
 import {dragOnMap, lookAt, pixelOf, waitForDrawn} from '../support/map.js';
 import {kmlOf, placemarkAt} from '../support/mapFiles.js';
@@ -12,7 +12,7 @@ let browser;
 let game;
 
 beforeAll(async () => {
-    [server, browser] = await Promise.all([startServer(), launchBrowser(MAP_IN_PAGE_PROCESS)]);
+    [server, browser] = await Promise.all([startServer(), launchBrowser()]);
 });
 
 beforeEach(async () => {
@@ -94,6 +94,7 @@ test('a game master draws an area, a line and a point by touch, then reshapes an
     await see(page, /^Delete “Trench” for everyone/);
     await tap(page, 'Delete');
     await waitForDrawn(page, 'feature-lines', (features) => !isNamed('Trench')(features));
+    await until(async () => !(await byName()).Trench);
     expect(Object.keys(await byName()).sort()).toEqual(['Camp', 'Field']);
     expect(page.errors).toEqual([]);
 });

@@ -2,7 +2,7 @@ import {formatCoordinates, formatGridReference, parseCoordinates} from '../../ru
 import {distanceM} from '../../rules/geo.js';
 import {STALE_COLOR} from '../../rules/map/symbols.js';
 import {HIDDEN_AFTER_MS, STALE_AFTER_MS} from '../../rules/positions.js';
-import {MAP_IN_PAGE_PROCESS, launchBrowser, openApp, see, seeNo, tap, type} from '../support/browser.js';
+import {launchBrowser, openApp, see, seeNo, tap, type} from '../support/browser.js';
 import {appear, until} from '../support/live.js';
 import {TAG_HEIGHT, cameraOf, dragOnMap, drawn, lookAt, seeOnMap, tapMap, waitForDrawn} from '../support/map.js';
 import {at, positionOf, seedMapEvent} from '../support/mapEvent.js';
@@ -27,7 +27,7 @@ const lookOf = ({icon}) => JSON.parse(icon).slice(1);
 const cameraReaches = (place) => until(async () => distanceM(await cameraOf(page), place) < 5);
 
 beforeAll(async () => {
-    browser = await launchBrowser(MAP_IN_PAGE_PROCESS);
+    browser = await launchBrowser();
 });
 
 beforeEach(async () => {
@@ -147,9 +147,10 @@ test('a tap on a spot with two people asks which, and the card then follows that
         [/^Copy coordinates/, formatCoordinates],
         [/^Copy grid reference/, formatGridReference],
     ]) {
+        await page.evaluate(() => navigator.clipboard.writeText(''));
         await tap(page, label);
 
-        const copied = await page.evaluate(() => navigator.clipboard.readText());
+        const copied = await until(() => page.evaluate(() => navigator.clipboard.readText()));
 
         expect(copied.slice(0, 6)).toBe(format(at(-100, 150)).slice(0, 6));
         expect(distanceM(parseCoordinates(copied), at(-100, 150))).toBeLessThan(3);
@@ -176,7 +177,7 @@ test('zoomed out, players gather by faction while the general and the objective 
 
     expect(Object.fromEntries(plates.map(({factionId, count}) => [factionId, count]))).toEqual({[red.id]: '3', [blue.id]: '2'});
     await seeOnly(['Rhea']);
-    expect((await drawn(page, 'objectives')).map(lookOf)).toEqual([[red.color, mission.number, 'accepted']]);
+    expect((await waitForDrawn(page, 'objectives')).map(lookOf)).toEqual([[red.color, mission.number, 'accepted']]);
 
     await tap(page, 'Fit the field');
     await cameraReaches(at(0, 0));

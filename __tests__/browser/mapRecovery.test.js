@@ -1,4 +1,4 @@
-import {MAP_IN_PAGE_PROCESS, launchBrowser, openApp, see, tap} from '../support/browser.js';
+import {launchBrowser, openApp, see, tap} from '../support/browser.js';
 import {until} from '../support/live.js';
 import {cameraOf, drawn, inMap, lookAt, waitForDrawn} from '../support/map.js';
 import {at, seedMapEvent} from '../support/mapEvent.js';
@@ -28,7 +28,7 @@ const setVisibility = (state) =>
     }, state);
 
 beforeAll(async () => {
-    [server, browser] = await Promise.all([startServer(), launchBrowser(MAP_IN_PAGE_PROCESS)]);
+    [server, browser] = await Promise.all([startServer(), launchBrowser()]);
 
     const {addPlayer, addMission, event, redGeneral} = await seedMapEvent(server);
     const bundledTiles = (opened) => opened.evaluate(() => performance.getEntriesByType('resource').some(({name}) => name.endsWith('.pmtiles')));

@@ -3,6 +3,7 @@ import {randomUUID} from 'node:crypto';
 import {distanceM, offsetM} from '../../rules/geo.js';
 import {LANDMARKS} from '../../tiles/trainingGround/landmarks.js';
 import {launchBrowser, openApp, see, tap, type} from '../support/browser.js';
+import {until} from '../support/live.js';
 import {dragOnMap, lookAt, TAG_HEIGHT, tapMap, waitForDrawn} from '../support/map.js';
 import {ok, seedEvent, startServer} from '../support/server.js';
 
@@ -118,7 +119,7 @@ test('an objective is tapped onto the map, dragged, saved, and drawn in Mission 
     await see(page, 'Mission 1001');
     await waitForDrawn(page, 'objectives', (features) => features.some(({label}) => label === 'Objective 1'));
 
-    const [{objectives}] = await missions();
+    const {objectives} = await until(async () => (await missions())[0]);
 
     expect(objectives).toHaveLength(1);
     expect(distanceM(objectives[0], dragged)).toBeLessThan(5);

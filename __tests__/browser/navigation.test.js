@@ -1,11 +1,11 @@
-import {MAP_IN_PAGE_PROCESS, launchBrowser, openApp, see, seeNo, tap, type} from '../support/browser.js';
+import {launchBrowser, openApp, see, seeNo, tap, type} from '../support/browser.js';
 import {seedEvent, startServer} from '../support/server.js';
 
 let server;
 let browser;
 
 beforeAll(async () => {
-    [server, browser] = await Promise.all([startServer(), launchBrowser(MAP_IN_PAGE_PROCESS)]);
+    [server, browser] = await Promise.all([startServer(), launchBrowser()]);
 });
 
 afterEach(() => Promise.all(browser.contexts().map((context) => context.close())));
@@ -28,6 +28,7 @@ test("the browser's Back button closes a dialog, then each screen, and then leav
     await tap(page, 'Event menu');
     await tap(page, 'Members & factions');
     await tap(page, 'Add faction');
+    await see(page, 'Faction name');
     await page.goBack();
     await seeNo(page, 'Faction name');
     await see(page, 'Factions');

@@ -1,4 +1,4 @@
-import {launchBrowser, MAP_IN_PAGE_PROCESS, openApp, see, tap, type} from '../support/browser.js';
+import {launchBrowser, openApp, see, tap, type} from '../support/browser.js';
 import {buildFieldMap} from '../support/fieldMap.js';
 import {appear} from '../support/live.js';
 import {dragOnMap, drawn, inMap, lookAt, seeOnMap, settled, waitForDrawn} from '../support/map.js';
@@ -12,7 +12,7 @@ let server;
 let game;
 
 beforeAll(async () => {
-    [map, browser] = await Promise.all([buildFieldMap(), launchBrowser(MAP_IN_PAGE_PROCESS)]);
+    [map, browser] = await Promise.all([buildFieldMap(), launchBrowser()]);
 });
 
 beforeEach(async () => {

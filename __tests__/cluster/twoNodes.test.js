@@ -47,7 +47,7 @@ describe('two nodes on one PostgreSQL', () => {
 
         await until(() => far.heard('mission:status').some(({status}) => status === 'offered'));
         expect(await far.socket.emitWithAck('mission:respond', {missionId, to: 'accepted'})).toMatchObject({ok: true});
-        await until(() => near.heard('mission:status').at(-1).status === 'accepted');
+        await until(() => near.heard('mission:status').at(-1)?.status === 'accepted');
         await blue.drain();
 
         expect(blue.heard('mission:status')).toEqual([]);
@@ -90,7 +90,7 @@ describe('two nodes on one PostgreSQL', () => {
         await ok(seed.gameMaster.delete(`/members/${seed.helper.membership.id}`));
         await ok(seed.redGeneral.post('/auth/sign-out'));
         await Promise.all([seed.addMission({status: 'offered'}), appear(onSecond(seed.redPlayer), eventId)]);
-        await until(() => witness.person(seed.redPlayer) && witness.heard('mission:status').length === 2);
+        await until(() => witness.person(seed.redPlayer) && witness.heard('mission:status').length === 2 && !signedOut.socket.connected);
         await removed.drain();
 
         expect(namesHeard(removed)).toEqual(['position:snapshot', 'position:synced', 'event:remove']);

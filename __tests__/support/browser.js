@@ -2,6 +2,7 @@ import {existsSync} from 'node:fs';
 import {delimiter, join} from 'node:path';
 import {chromium} from 'playwright-core';
 import {PASSWORD} from './client.js';
+import {until} from './live.js';
 
 export const PHONE = {width: 390, height: 844};
 
@@ -10,8 +11,8 @@ const WAIT_MS = 45000;
 // The map needs WebGL, which a machine without a graphics card renders in software.
 const FLAGS = ['--use-angle=swiftshader', '--enable-unsafe-swiftshader', '--disable-quic'];
 
-/** For tests that tap dialogs over a map. With the map in a process of its own, a busy Chromium sends it taps meant for a dialog that has just opened. */
-export const MAP_IN_PAGE_PROCESS = ['--disable-site-isolation-trials'];
+// With the map in a process of its own, a busy Chromium sends it taps meant for a dialog that has just opened.
+const MAP_IN_PAGE_PROCESS = ['--disable-site-isolation-trials'];
 
 const findChromium = () => {
     const onPath = process.env.PATH.split(delimiter).flatMap((folder) => ['chromium', 'chromium-browser', 'google-chrome'].map((name) => join(folder, name)));
@@ -24,7 +25,12 @@ const findChromium = () => {
     return found;
 };
 
-export const launchBrowser = (args = []) => chromium.launch({executablePath: findChromium(), args: [...FLAGS, ...args]});
+/** `isolateMap` gives the map's frame a process of its own, as on a phone. */
+export const launchBrowser = (args = [], {isolateMap = false} = {}) =>
+    chromium.launch({executablePath: findChromium(), args: [...FLAGS, ...(isolateMap ? [] : MAP_IN_PAGE_PROCESS), ...args]});
+
+// An emulated position keeps the time at which it was set, whereas a receiver dates each reading afresh.
+const dateFixesAfresh = () => Object.defineProperty(window.GeolocationPosition.prototype, 'timestamp', {get: () => Date.now()});
 
 /** A phone-sized page in a context of its own. Other options go to Playwright's newContext. `page.errors` collects uncaught errors. */
 export const openPage = async (browser, url, {theme = 'light', language = 'en', ...options} = {}) => {
@@ -41,6 +47,7 @@ export const openPage = async (browser, url, {theme = 'light', language = 'en', 
     context.setDefaultTimeout(WAIT_MS);
     page.errors = [];
     page.on('pageerror', (error) => page.errors.push(error.message));
+    await (options.geolocation && context.addInitScript(dateFixesAfresh));
     await page.goto(url);
 
     return page;
@@ -55,6 +62,10 @@ export const type = (page, label, text) => page.getByLabel(label, {exact: true})
 export const see = (page, text) => page.getByText(text, {exact: true}).filter({visible: true}).first().waitFor();
 
 export const seeNo = (page, text) => page.getByText(text, {exact: true}).filter({visible: true}).first().waitFor({state: 'detached'});
+
+/** Waits until the app has stored the text. Its cache is written behind the screen, so a reload can come too soon. */
+export const waitForStored = (page, text) =>
+    until(async () => JSON.stringify((await page.context().storageState({indexedDB: true})).origins).includes(text), WAIT_MS);
 
 export const signIn = async (page, {user}) => {
     await page.locator('input[autocomplete=email]').fill(user.email);

@@ -78,6 +78,9 @@ export const createLink = async (serverUrl) => {
         }
     });
 
+    // Closing an idle connection could cross with the phone's next request on it.
+    proxy.keepAliveTimeout = 0;
+
     proxy.on('connection', (socket) => {
         connections.add(socket);
         socket.on('close', () => connections.delete(socket)).on('error', () => {});

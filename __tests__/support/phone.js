@@ -1,5 +1,7 @@
 import {render, waitFor} from '@testing-library/react-native';
+import * as ReactNative from 'react-native';
 import {createApp} from '../../App.js';
+import {TIMEOUT_MS} from '../../src/lib/api.js';
 import {openEvent} from '../../src/reducers/events.js';
 import {selectLoad, selectReady} from '../../src/reducers/selectors.js';
 import {signIn} from '../../src/reducers/session.js';
@@ -9,6 +11,11 @@ import {PASSWORD} from './client.js';
 
 export {ok, PASSWORD} from './client.js';
 export {eventFields, FIELD, seedEvent} from './seed.js';
+
+// React Native loads these at first use. Compiling them takes seconds, which must not count against a test's time-outs.
+['ActivityIndicator', 'Animated', 'FlatList', 'KeyboardAvoidingView', 'Modal', 'Pressable', 'ScrollView', 'SectionList', 'Switch'].forEach(
+    (name) => ReactNative[name],
+);
 
 const running = new Set();
 
@@ -38,7 +45,8 @@ export const startPhone = async (server, {as: client, rendered = true, device: d
 
     const boot = async (disk, online) => {
         phone.device = createFakeDevice({defaultServerUrl: link.url, now: clock?.now, ...deviceOptions, disk, online});
-        app = createApp({device: phone.device, clock, openSocket});
+        // Drawing blocks the server too, which shares this thread, and a write that a busy machine answers late would show as waiting.
+        app = createApp({device: phone.device, clock, openSocket, callerWaitsMs: rendered ? TIMEOUT_MS : undefined});
         Object.assign(phone, {store: app.store, dispatch: app.store.dispatch, services: app.services});
         await eventually(() => expect(phone.select(selectReady)).toBe(true));
         phone.screen = rendered ? render(<app.Root />) : null;

@@ -13,7 +13,7 @@ export const serverKey = (serverUrl) => serverUrl.replace(/[^a-z0-9.-]/g, (lette
  * Everything that belongs to one user on one server. Work that began for it checks `closed` before it touches the store.
  * `track(item, deliver)` wraps each send, to take its answer in.
  */
-export const openAccount = ({serverUrl, userId, track}, {device, deviceStore, api, realtime, clock, connection, translator}) => {
+export const openAccount = ({serverUrl, userId, track, callerWaitsMs}, {device, deviceStore, api, realtime, clock, connection, translator}) => {
     const {on, fire} = createEmitter();
     const folder = `users/${serverKey(serverUrl)}/${userId}`;
     const records = deviceStore.within(`${folder}/`);
@@ -34,6 +34,7 @@ export const openAccount = ({serverUrl, userId, track}, {device, deviceStore, ap
             files: device.files,
             clock,
             connection,
+            callerWaitsMs,
             exclusively: (work) => device.tabLock.run(`${folder}/outbox`, work),
             send: (item, signal) => track(item, () => deliver(item, signal)),
         }),

@@ -16,7 +16,7 @@ const inOrder = (items) => items.sort((a, b) => a.order - b.order);
  * One user's durable writes; docs/offline.md describes an item. `send(item, signal)` delivers one and takes in the answer,
  * and the item leaves the disk only after that. Fires `change` with all items, and `refused` with one.
  */
-export const createOutbox = ({records, files, clock, connection, exclusively, send}) => {
+export const createOutbox = ({records, files, clock, connection, exclusively, send, callerWaitsMs = CALLER_WAITS_MS}) => {
     const {on, fire} = createEmitter();
     const inTurn = createQueue();
     const ownRevisions = createOwnRevisions();
@@ -206,7 +206,7 @@ export const createOutbox = ({records, files, clock, connection, exclusively, se
             drain();
 
             try {
-                return connection.isOnline() ? await orAfter(CALLER_WAITS_MS, {state: 'waiting'}, answered) : {state: 'waiting'};
+                return connection.isOnline() ? await orAfter(callerWaitsMs, {state: 'waiting'}, answered) : {state: 'waiting'};
             } finally {
                 callers.delete(id);
             }

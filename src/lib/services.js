@@ -17,7 +17,7 @@ import {createTileSource} from './tileSource';
 import {createTranslator} from './translations';
 
 /** Builds what thunks and screens work with. Nothing here runs until `startApp`. */
-export const createServices = ({device, clock: timeSource, openSocket}) => {
+export const createServices = ({device, clock: timeSource, openSocket, callerWaitsMs}) => {
     const clock = createClock(timeSource);
     const translator = createTranslator(pickLanguage(device.locale));
     const connection = createConnection();
@@ -55,7 +55,7 @@ export const createServices = ({device, clock: timeSource, openSocket}) => {
         /** Signing in, signing out and changing server take turns here. */
         inSessionTurn: createQueue(),
         account: null,
-        openAccount: (who) => openAccount(who, services),
+        openAccount: (who) => openAccount({...who, callerWaitsMs}, services),
         userFolder: () => signedIn().folder,
         userStore: ofSignedIn('store'),
         /** Keys are `<event id>/drafts/…`. They go with the event's cache, when the user may no longer see it. */

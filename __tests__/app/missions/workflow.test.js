@@ -222,7 +222,7 @@ test('staff see attempts and photos as they arrive, and a general only the count
     await ok(putPhoto(game.helper, id, checkpoint, await picture().jpeg().toBuffer()));
     await ok(game.helper.put(`/verifications/${id}`, game.checkFields(checkpoint, {lat: FIELD.lat + 0.002, note: 'Seen from the road'})));
     await gameMaster.screen.findByText('Failed: out of range');
-    expect(gameMaster.screen.getByText(/^Hanna · .* · 222 m away/)).toBeTruthy();
+    expect(await gameMaster.screen.findByText(/^Hanna · .* · 222 m away/)).toBeTruthy();
     expect(gameMaster.screen.getByText('“Seen from the road”')).toBeTruthy();
 
     await press(gameMaster, 'Show photo');

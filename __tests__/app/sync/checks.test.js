@@ -142,8 +142,9 @@ test('an order is read, and a check with a photo sent, at 64 kbit/s with 2 s of 
     phone.link.slow({bitsPerSecond: 64000, delayMs: 2000});
 
     const photo = await noisePhoto(200);
-    const [added] = await Promise.all([addMission({briefing: 'Cross at dawn. '.repeat(200)}), check(0, {photo})]);
+    const [added, outcome] = await Promise.all([addMission({briefing: 'Cross at dawn. '.repeat(200)}), check(0, {photo})]);
 
+    expect(outcome.state).toBe('waiting');
     expect(phone.select(selectOpenCheckpoints, eventId)).toEqual([]);
     await drained(phone);
     await eventually(() => expect(shown(phone, added)).toEqual(added));

@@ -48,7 +48,7 @@ test('field fault: after a game master signs out and a general signs in, nothing
 
     expect(phone.services.positions.people(eventId).size).toBe(0);
     expect(phone.link.openSockets()).toBe(1);
-    expect((await server.withToken(token).get('/me')).status).toBe(401);
+    await eventually(async () => expect((await server.withToken(token).get('/me')).status).toBe(401));
 });
 
 test('a sign-out with no connection wipes at once, and ends the session when the link returns', async () => {

@@ -124,12 +124,13 @@ describe('time', () => {
     beforeEach(() => ok(share(seed.redPlayer, true)));
 
     it('field fault: after a fix two hours ahead, a normal one moves the marker', async () => {
-        const takenJustBefore = at(-1000);
-
         await ok(send(seed.redPlayer, {lat: 1, recordedAt: at(120 * MINUTE_MS)}));
-        expect(Date.parse((await positions())[0].recordedAt)).toBeLessThanOrEqual(clock.now());
 
-        await ok(send(seed.redPlayer, {lat: 2, recordedAt: takenJustBefore}));
+        const arrivedAt = Date.parse((await positions())[0].recordedAt);
+
+        expect(arrivedAt).toBeLessThanOrEqual(clock.now());
+
+        await ok(send(seed.redPlayer, {lat: 2, recordedAt: new Date(arrivedAt - 1000).toISOString()}));
         expect(await positions()).toMatchObject([{lat: 2}]);
     });
 
