@@ -1,10 +1,5 @@
-import {setWorkerCount, setWorkerUrl} from 'maplibre-gl';
-
-/** Starts the renderer's worker from the copy inside the page. The suffix makes it a classic worker, the only kind that a page without an origin may start. */
-export const installWorker = () => {
-    setWorkerUrl(`${URL.createObjectURL(new Blob([document.getElementById('worker').textContent], {type: 'text/javascript'}))}#.cjs`);
-    setWorkerCount(1);
-};
+/** The address of the renderer's worker, which the page carries as text. */
+export const workerUrl = () => URL.createObjectURL(new Blob([document.getElementById('worker').textContent], {type: 'text/javascript'}));
 
 export const postToApp = (text) => (window.ReactNativeWebView ? window.ReactNativeWebView.postMessage(text) : window.parent.postMessage(text, '*'));
 

@@ -1,8 +1,9 @@
-import {addProtocol, prewarm} from 'maplibre-gl';
+import {addProtocol} from 'maplibre-gl';
 import {createChannel} from '../rules/map/channel.js';
-import {tileLoader} from './baseTiles.js';
+import {createBaseTiles} from './baseTiles.js';
 import {loadFont} from './fonts.js';
-import {installWorker, listenToApp, postToApp} from './link.js';
+import {postToApp} from './link.js';
+import {adoptWorkers} from './shortcuts.js';
 import {createView} from './view.js';
 
 const COMMANDS = ['scene', 'people', 'reloadTiles', 'goHome', 'show'];
@@ -24,7 +25,7 @@ const start = (state) => {
     clearInterval(announcing);
 
     try {
-        view = createView(state, channel.send);
+        view = createView(state, channel.send, tiles);
     } catch (error) {
         console.error(error);
         giveUp('failed');
@@ -43,12 +44,12 @@ const forward = (command) => [command, (data) => view?.ready.then(() => lost || 
 
 const channel = createChannel({post: postToApp, handlers: {start, ping: () => !lost, ...Object.fromEntries(COMMANDS.map(forward))}});
 
-// Android may add its side of the bridge after this script has run.
+const tiles = createBaseTiles(channel);
+
+// Android may add its side of the bridge after the page has first said this.
 const announcing = setInterval(() => channel.send('ready'), READY_AGAIN_MS);
 
-listenToApp(channel.receive);
-channel.send('ready');
-installWorker();
-addProtocol('tile', tileLoader(channel));
+adoptWorkers(window.headStart.workers);
+addProtocol('tile', tiles.load);
 addProtocol('font', loadFont);
-prewarm();
+window.headStart.listen(channel.receive);

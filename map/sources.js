@@ -1,5 +1,5 @@
 import {MercatorCoordinate, Point} from 'maplibre-gl';
-import {BASE_SOURCE} from './baseTiles.js';
+import {BASE_SOURCE, TILE_PX} from './baseTiles.js';
 import {drawCrowd} from './crowd.js';
 import {collection} from './geojson.js';
 import {createImagePainter} from './images.js';
@@ -8,8 +8,6 @@ import {createRoom} from './room.js';
 import {buildStyle} from './style/index.js';
 import {LANDMARK_IMAGES} from './style/names.js';
 import {OVERLAY_SOURCES} from './style/overlays.js';
-
-const TILE_PX = 512;
 
 const imagesOf = ({features}) => features.flatMap(({properties}) => [properties.icon, properties.selected]);
 

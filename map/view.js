@@ -5,6 +5,7 @@ import {SINGLY_FROM_ZOOM} from './crowd.js';
 import {createDrawing} from './drawing.js';
 import {createFurniture} from './furniture.js';
 import {createGrid} from './grid.js';
+import {skipSky} from './shortcuts.js';
 import {createSources} from './sources.js';
 import {watchObjectiveDrags, watchTaps} from './touch.js';
 
@@ -26,6 +27,7 @@ const openMap = (scene, people, restored) => {
         clickTolerance: 6,
     });
 
+    skipSky(map);
     // A tap and then a drag would zoom, which is also how a corner is set and then moved. MapLibre has no public switch for this gesture alone.
     map.touchZoomRotate._tapDragZoom.disable();
     // A missing tile is no fault, and the app's tile source tries failed ones again.
@@ -35,13 +37,16 @@ const openMap = (scene, people, restored) => {
 };
 
 /** Shows a scene, and keeps up with changes to it. Nothing here is the only copy: the app can start another page with the same scene at any time. */
-export const createView = ({scene, people: firstPeople, camera: restored}, send) => {
+export const createView = ({scene, people: firstPeople, camera: restored}, send, tiles) => {
     const palette = MAP_PALETTES[scene.theme];
     const people = new Map(firstPeople.map((person) => [person.membershipId, person]));
 
     Object.entries(palette).forEach(([name, color]) => document.body.style.setProperty(`--${name}`, color));
 
     const map = openMap(scene, people, restored);
+
+    tiles.askEarly(map);
+
     const {style, redraw, followZoom} = createSources(map, scene, people, palette);
 
     map.setStyle(style, {validate: false});
@@ -104,7 +109,7 @@ export const createView = ({scene, people: firstPeople, camera: restored}, send)
             redraw('people');
             camera.reconsider();
         },
-        reloadTiles: () => map.refreshTiles('base'),
+        reloadTiles: () => tiles.reload(map),
         goHome: () => camera.goHome(true),
         show: (place) => camera.show(place, SINGLY_FROM_ZOOM),
     };
