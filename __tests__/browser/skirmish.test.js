@@ -1,5 +1,5 @@
 import {distanceM} from '../../rules/geo.js';
-import {MAP_IN_PAGE_PROCESS, launchBrowser, openPage, see, tap, type} from '../support/browser.js';
+import {launchBrowser, openPage, see, tap, type} from '../support/browser.js';
 import {buildFieldMap} from '../support/fieldMap.js';
 import {cameraOf, tapMap, waitForDrawn} from '../support/map.js';
 import {FIELD, PASSWORD, startServer} from '../support/server.js';
@@ -15,7 +15,7 @@ let browser;
 
 beforeAll(async () => {
     fieldMap = await buildFieldMap();
-    [server, browser] = await Promise.all([startServer({settings: {tilesDir: fieldMap.folder}}), launchBrowser(MAP_IN_PAGE_PROCESS)]);
+    [server, browser] = await Promise.all([startServer({settings: {tilesDir: fieldMap.folder}}), launchBrowser()]);
 });
 
 afterAll(async () => {
