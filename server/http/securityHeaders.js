@@ -19,7 +19,7 @@ const PAGE_POLICY = {
 };
 
 // The map's frame inherits the app's policy, so the hash by which the map page allows its inline script must stand here too.
-const mapScriptHashes = async (webDir) => (await readFile(join(webDir, 'map.html'), 'utf8').catch(() => '')).match(/'sha256-[^']+'/)?.slice(0, 1) ?? [];
+const mapScriptHashes = async (webDir) => (await readFile(join(webDir, 'map.html'), 'utf8').catch(() => '')).match(/'sha256-[^']+'/g) ?? [];
 
 export const addSecurityHeaders = async (app, webDir) => {
     await app.register(helmet, {
