@@ -14,6 +14,33 @@ export const adoptWorkers = (workers) => {
 /** The sky is a shader run over every pixel of every frame, also on a map that cannot tilt to show it. */
 export const skipSky = ({painter}) => (painter.drawFunctions = {...painter.drawFunctions, sky: () => {}});
 
+/**
+ * Paints nothing until the base map is in, or `longestMs` have passed, and resolves then.
+ * Half-filled frames take time from the worker, and each new shader has to wait until they are done.
+ */
+export const holdFirstFrame = (map, longestMs) =>
+    new Promise((resolve) => {
+        const {painter} = map;
+
+        const release = () => {
+            delete painter.render;
+            clearTimeout(timer);
+            resolve();
+        };
+
+        const timer = setTimeout(() => {
+            release();
+            map.triggerRepaint();
+        }, longestMs);
+
+        painter.render = (...frame) => {
+            if (map.isSourceLoaded('base')) {
+                release();
+                painter.render(...frame);
+            }
+        };
+    });
+
 /** A scale bar that stays as it is during a pan. The stock one has the page laid out and painted again for every frame. */
 export const createScaleBar = (map, options) => {
     const control = new ScaleControl(options);

@@ -5,11 +5,13 @@ import {SINGLY_FROM_ZOOM} from './crowd.js';
 import {createDrawing} from './drawing.js';
 import {createFurniture} from './furniture.js';
 import {createGrid} from './grid.js';
-import {skipSky} from './shortcuts.js';
+import {holdFirstFrame, skipSky} from './shortcuts.js';
 import {createSources} from './sources.js';
 import {watchObjectiveDrags, watchTaps} from './touch.js';
 
 const FOLLOW_ZOOM = 15;
+// On a slow link the markers then come without the ground.
+const WAIT_FOR_TILES_MS = 1000;
 
 const openMap = (scene, people, restored) => {
     const container = document.getElementById('map');
@@ -51,6 +53,7 @@ export const createView = ({scene, people: firstPeople, camera: restored}, send,
 
     map.setStyle(style, {validate: false});
 
+    const firstFrame = holdFirstFrame(map, WAIT_FOR_TILES_MS);
     const camera = createCamera(map, scene, people, {restored, send});
     const furniture = createFurniture(map, scene);
     const grid = createGrid(map, furniture.foot);
@@ -86,6 +89,15 @@ export const createView = ({scene, people: firstPeople, camera: restored}, send,
         redraw('objectives');
     };
 
+    let peopleRedraw = null;
+
+    // News of people would put off the first frame, so they are drawn together after it.
+    const redrawPeople = () =>
+        (peopleRedraw ??= firstFrame.then(() => {
+            peopleRedraw = null;
+            redraw('people');
+        }));
+
     const ready = map.once('style.load').then(() => {
         grid.show(scene.layers.grid);
         drawing.set(scene.drawing);
@@ -106,7 +118,7 @@ export const createView = ({scene, people: firstPeople, camera: restored}, send,
         people: ({changed, removed}) => {
             changed.forEach((person) => people.set(person.membershipId, person));
             removed.forEach((membershipId) => people.delete(membershipId));
-            redraw('people');
+            redrawPeople();
             camera.reconsider();
         },
         reloadTiles: () => tiles.reload(map),

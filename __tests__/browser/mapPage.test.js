@@ -3,7 +3,7 @@ import {boundsOfFeatures, boxGeometry} from '../../rules/boxes.js';
 import {distanceM} from '../../rules/geo.js';
 import {launchBrowser} from '../support/browser.js';
 import {until} from '../support/live.js';
-import {TAG_HEIGHT, cameraOf, drawn, inMap, lookAt, waitForDrawn} from '../support/map.js';
+import {TAG_HEIGHT, cameraOf, drawn, inMap, lookAt, settled, waitForDrawn} from '../support/map.js';
 import {at, boxAround, positionOf} from '../support/mapEvent.js';
 import {openMapPage, slideFinger, touch} from '../support/mapPage.js';
 import {startServer} from '../support/server.js';
@@ -47,6 +47,24 @@ afterEach(async () => {
 });
 
 afterAll(() => Promise.all([browser.close(), server.close()]));
+
+test('the tiles that are asked for early are the ones drawn, and none is asked for twice', async () => {
+    await open();
+    await settled(page);
+
+    const asked = page.heard('tile').map(({z, x, y}) => `${z}/${x}/${y}`);
+    const inView = await inMap(page, (map) => map.style.tileManagers.base.getVisibleCoordinates().map(({canonical: {z, x, y}}) => `${z}/${x}/${y}`));
+
+    expect(asked.sort()).toEqual(inView.sort());
+});
+
+test('people are drawn while no tile has come yet', async () => {
+    page = await openMapPage(browser, server, {scene: {fit: boxAround(150)}, readTile: () => new Promise(() => {})});
+    await until(() => page.heard('shown').length > 0);
+    page.send('people', {changed: [{membershipId: 'fox', callsign: 'Fox', role: 'player', rank: 'unit', stale: false, ...at(0, 0)}], removed: []});
+
+    expect((await waitForDrawn(page, 'people'))[0].callsign).toBe('Fox');
+});
 
 test.each(['light', 'dark'])('the %s style is valid, and draws the training ground', async (theme) => {
     await open({theme, fit: boxAround(700)});

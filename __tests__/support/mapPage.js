@@ -26,13 +26,13 @@ export const fetchTile = async (server, {z, x, y}) => {
 };
 
 /** Gives a Playwright page with `send(type, data)`, `post(text)` and `heard(type)`. Messages go to the document, as on Android. */
-export const openMapPage = async (browser, server, {scene, people = []}) => {
+export const openMapPage = async (browser, server, {scene, people = [], readTile = (tile) => fetchTile(server, tile)}) => {
     const page = await openPage(browser, 'about:blank', {hasTouch: true});
     const log = [];
     const state = {scene: {...(await emptyScene()), ...scene}, people, camera: null};
     // A reply may come after the test has closed the page.
     const post = (text) => page.evaluate((data) => document.dispatchEvent(new MessageEvent('message', {data})), text).catch(() => {});
-    const channel = createChannel({post, handlers: {ready: () => channel.send('start', state), tile: (tile) => fetchTile(server, tile)}});
+    const channel = createChannel({post, handlers: {ready: () => channel.send('start', state), tile: readTile}});
 
     page.on('console', (message) => message.type() === 'error' && page.errors.push(message.text()));
     await page.exposeFunction('toApp', (text) => log.push(JSON.parse(text)) && channel.receive(text));

@@ -1,7 +1,7 @@
 // MapLibre compiles one shader for each mix of fixed and per-feature paint properties, and that is the largest cost of the first frame.
 // Giving all layers of a type the same mix halves the number of shaders.
 
-const PER_FEATURE = {fill: ['fill-color'], line: ['line-color', 'line-width'], symbol: ['text-color']};
+const PER_FEATURE = {fill: ['fill-color', 'fill-outline-color'], line: ['line-color', 'line-width'], symbol: ['text-color']};
 
 const isByZoom = (value) => value[0] === 'interpolate';
 
