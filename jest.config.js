@@ -22,4 +22,6 @@ module.exports = {
     setupFilesAfterEnv: ['<rootDir>/__tests__/support/phoneSetup.js'],
     transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED.join('|')})`],
     testTimeout: 120000,
+    // Jest keeps much of every file that a worker has run, and a swollen worker is slow to exit.
+    workerIdleMemoryLimit: '512MB',
 };

@@ -6,4 +6,6 @@ module.exports = {
     modulePathIgnorePatterns: ['<rootDir>/dist/'],
     transform: {},
     testTimeout: 120000,
+    // Jest keeps much of every file that a worker has run, and a swollen worker is slow to exit.
+    workerIdleMemoryLimit: '512MB',
 };

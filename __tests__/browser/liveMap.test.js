@@ -173,7 +173,7 @@ test('zoomed out, players gather by faction while the general and the objective 
     await open(world.gameMaster);
     await lookAt(page, {...at(0, 0), zoom: 13});
 
-    const plates = await waitForDrawn(page, 'clusters', (found) => found.length === 2);
+    const plates = await waitForDrawn(page, 'clusters', (found) => found.length === 2 && Number(found[0].count) + Number(found[1].count) === 5);
 
     expect(Object.fromEntries(plates.map(({factionId, count}) => [factionId, count]))).toEqual({[red.id]: '3', [blue.id]: '2'});
     await seeOnly(['Rhea']);

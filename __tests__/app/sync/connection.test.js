@@ -15,6 +15,8 @@ test('a slow server shows a spinner after 1 s, and a time-out with a retry after
     const {screen, link} = phone;
     const hold = link.holdReplies(({path}) => path === '/events');
 
+    // On screen the app repeats failed reads by itself, on a timer that was set before the freeze.
+    phone.device.appState.setActive(false);
     freezeTimers();
     link.refuseSockets();
     await phone.dispatch(signIn({email: helper.user.email, password: PASSWORD}));
