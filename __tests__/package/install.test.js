@@ -5,6 +5,7 @@ import {mkdir, mkdtemp, readdir, rm, writeFile} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join, resolve} from 'node:path';
 import {promisify} from 'node:util';
+import {clientsOf, ok} from '../support/client.js';
 import {freePort, startProcess} from '../support/processes.js';
 
 const INSTALL_MS = 1500000;
@@ -37,7 +38,7 @@ const whileRunning = async (program, args, look) => {
     const port = await freePort();
     const running = await startProcess(program, [...args, '--port', port], {ready: /is running at/});
 
-    await look((path) => fetch(`http://127.0.0.1:${port}${path}`)).finally(() => running.stop());
+    await look(`http://127.0.0.1:${port}`).finally(() => running.stop());
 };
 
 test.each([
@@ -57,16 +58,17 @@ test.each([
 
         expect(['react', 'react-native'].filter((library) => existsSync(join(home, 'node_modules', library)))).toEqual([]);
 
-        await whileRunning(program, ['serve', '--data', join(home, 'data')], async (get) => {
-            const [script] = /\/assets\/[^"]+\.js/.exec(await (await get('/')).text());
-            const statuses = await Promise.all([script, '/play/', '/map.html'].map(async (path) => (await get(path)).status));
+        await whileRunning(program, ['serve', '--data', join(home, 'data')], async (url) => {
+            const [script] = /\/assets\/[^"]+\.js/.exec(await (await fetch(url)).text());
+            const organiser = await clientsOf(url).signUp();
+            const statuses = await Promise.all([script, '/play/', '/map.html'].map(async (path) => (await fetch(url + path)).status));
 
             expect(statuses).toEqual([200, 200, 200]);
-            expect((await (await get('/api/v1/tiles/coverage')).json()).archives).toHaveLength(2);
+            expect((await ok(organiser.get('/tiles/coverage'))).archives).toHaveLength(2);
         });
 
-        await whileRunning(program, ['demo', '--players', '4'], async (get) => {
-            expect(await (await get('/api/v1/demo/roles')).json()).toHaveLength(5);
+        await whileRunning(program, ['demo', '--players', '4'], async (url) => {
+            expect(await ok(clientsOf(url).anonymous.get('/demo/roles'))).toHaveLength(5);
         });
     },
     INSTALL_MS,
