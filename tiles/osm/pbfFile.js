@@ -1,10 +1,10 @@
 // The framing of an .osm.pbf file: https://wiki.openstreetmap.org/wiki/PBF_Format
+import {readSync} from 'node:fs';
 import {open} from 'node:fs/promises';
 import {promisify} from 'node:util';
 import zlib from 'node:zlib';
 import {PbfReader} from 'pbf';
 import {MapError} from '../mapError.js';
-import {readAt} from '../readAt.js';
 import {readBlock} from './pbfBlock.js';
 
 const MAX_HEADER_BYTES = 64 * 1024;
@@ -15,6 +15,13 @@ const OTHER_COMPRESSION_FIELDS = [4, 5, 6, 7];
 
 // Runs on Node's worker pool, so the next blocks are unpacked on other cores while this one is read.
 const inflate = promisify(zlib.inflate);
+
+// Blocking, so that a block's unpacking starts at once. A read on the pool would be handed on only when the busy main thread next pauses.
+const readNow = (file, position, length) => {
+    const bytes = Buffer.allocUnsafe(length);
+
+    return bytes.subarray(0, readSync(file.fd, bytes, 0, length, position));
+};
 
 const cutOff = () => new MapError('The extract is cut off. Download it again.');
 
@@ -46,14 +53,14 @@ const listBlobs = async (file) => {
             throw cutOff();
         }
 
-        const headerBytes = (await readAt(file, start, 4)).readUInt32BE();
+        const headerBytes = readNow(file, start, 4).readUInt32BE();
         const offset = start + 4 + headerBytes;
 
         if (headerBytes > MAX_HEADER_BYTES || offset > size) {
             throw headerBytes > MAX_HEADER_BYTES ? damaged(start) : cutOff();
         }
 
-        const {type, length} = await blaming(start, async () => new PbfReader(await readAt(file, start + 4, headerBytes)).readFields(readBlobHeader, {}));
+        const {type, length} = await blaming(start, () => new PbfReader(readNow(file, start + 4, headerBytes)).readFields(readBlobHeader, {}));
 
         if (!['OSMHeader', 'OSMData'].includes(type) || !(length > 0 && length <= MAX_BLOCK_BYTES)) {
             throw damaged(start);
@@ -80,8 +87,8 @@ const readBlobField = (field, blob, pbf) => {
 };
 
 const unpack = (file, {offset, length}) =>
-    blaming(offset, async () => {
-        const {raw, rawSize = 0, deflated} = new PbfReader(await readAt(file, offset, length)).readFields(readBlobField, {});
+    blaming(offset, () => {
+        const {raw, rawSize = 0, deflated} = new PbfReader(readNow(file, offset, length)).readFields(readBlobField, {});
 
         // One chunk for the whole block saves a round trip to the pool for every 16 kB, and a copy.
         return raw ?? inflate(deflated, {chunkSize: Math.min(rawSize, MAX_BLOCK_BYTES) + 1024, maxOutputLength: MAX_BLOCK_BYTES});
