@@ -5,6 +5,7 @@ import swagger from '@fastify/swagger';
 import Fastify, {LogController} from 'fastify';
 import {generalProblems} from '../rules/problems/general.js';
 import {createChanges} from './changes.js';
+import {runCleanups} from './cleanups.js';
 import {openDatabase} from './database/index.js';
 import {claimDataFolder} from './database/sqlite.js';
 import {api} from './http/api.js';
@@ -97,11 +98,7 @@ export const buildServer = async ({settings, clock = {now: () => Date.now()}}) =
     const log = createLog(settings);
     const cleanups = [];
 
-    const close = async () => {
-        while (cleanups.length > 0) {
-            await cleanups.pop()();
-        }
-    };
+    const close = () => runCleanups(cleanups);
 
     try {
         if (!settings.databaseUrl) {

@@ -2,6 +2,7 @@ import {chmod, copyFile, mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {sql} from 'kysely';
+import {runCleanups} from '../cleanups.js';
 import {openDatabase} from '../database/index.js';
 import {countRows, findRow} from '../database/queries.js';
 import {claimDataFolder, sqliteFile} from '../database/sqlite.js';
@@ -66,8 +67,6 @@ export const restore = async (settings, file, log) => {
 
         return {events: await countRows(db, 'events', {}), accounts: await countRows(db, 'users', {}), photos: photoIds.length};
     } finally {
-        while (cleanups.length > 0) {
-            await cleanups.pop()();
-        }
+        await runCleanups(cleanups);
     }
 };
