@@ -8,6 +8,20 @@ export const BASE_SOURCE = {type: 'vector', tiles: ['tile://{z}/{x}/{y}'], maxzo
 /** Tiles from the app. `load` is the handler of `tile://`. */
 export const createBaseTiles = (channel) => {
     const early = new Map();
+    let isOutdated = false;
+
+    // A tile that has failed is never loaded again, whereas a missing one is.
+    const ask = (tile, signal) => channel.ask('tile', tile, {signal}).catch(() => null);
+
+    // MapLibre keeps the old answer of a tile that is refreshed while it loads.
+    const refreshOnceLoaded = (map) => {
+        if (map.isSourceLoaded('base')) {
+            isOutdated = false;
+            map.refreshTiles('base');
+        } else {
+            map.once('render', () => refreshOnceLoaded(map));
+        }
+    };
 
     return {
         /** Asks for the view's tiles before the renderer does, so that they travel while the style is being read. */
@@ -15,22 +29,23 @@ export const createBaseTiles = (channel) => {
             for (const {canonical} of map.coveringTiles({tileSize: TILE_PX, maxzoom: BASE_SOURCE.maxzoom})) {
                 const {z, x, y} = canonical;
 
-                early.set(
-                    `tile://${z}/${x}/${y}`,
-                    channel.ask('tile', {z, x, y}).catch(() => null),
-                );
+                early.set(`tile://${z}/${x}/${y}`, ask({z, x, y}));
             }
         },
 
         /** The app has other tiles now. */
         reload: (map) => {
             early.clear();
-            map.refreshTiles('base');
+
+            if (!isOutdated) {
+                isOutdated = true;
+                refreshOnceLoaded(map);
+            }
         },
 
         load: async ({url}, {signal}) => {
             const [z, x, y] = url.split('/').slice(2).map(Number);
-            const answer = early.get(url) ?? channel.ask('tile', {z, x, y}, {signal});
+            const answer = early.get(url) ?? ask({z, x, y}, signal);
 
             early.delete(url);
 

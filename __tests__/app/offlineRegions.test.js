@@ -210,6 +210,23 @@ test('a slow server is covered by the cache, also after a restart, and an unreac
     expect(await tileOn(phone, TILE)).toBeNull();
 });
 
+test('a start in flight mode shows no cached tile, and the server is used again once it is back', async () => {
+    const phone = await startBarePhone();
+
+    await eventually(async () => expect((await phone.services.tiles.coverage()).offline).toBe(false));
+    await tileOn(phone, TILE);
+    phone.goOffline();
+    await phone.restart();
+    expect(await tileOn(phone, TILE)).toBeNull();
+
+    const heard = jest.fn();
+
+    phone.services.tiles.subscribe(heard);
+    phone.goOnline();
+    await eventually(() => expect(heard).toHaveBeenCalled());
+    expect(await tileOn(phone, TILE)).toBe(await servedTile(TILE));
+});
+
 test('a map that gave up waiting for a slow disk hears of the coverage without asking again', async () => {
     const phone = await startBarePhone();
     const {tiles, api} = phone.services;

@@ -7,6 +7,7 @@ test('a map that gave up waiting while the first coverage was being stored hears
         api: {request: async () => ({version: '1', archives: []})},
         files: createFakeDevice().files,
         account: {folder: 'user', store: {read: async () => null, write: async () => tiles.noteMissed()}},
+        hasNetwork: true,
         onChange,
     });
 

@@ -5,7 +5,7 @@ import {launchBrowser} from '../support/browser.js';
 import {until} from '../support/live.js';
 import {TAG_HEIGHT, cameraOf, drawn, inMap, lookAt, settled, waitForDrawn} from '../support/map.js';
 import {at, boxAround, positionOf} from '../support/mapEvent.js';
-import {openMapPage, slideFinger, touch} from '../support/mapPage.js';
+import {fetchTile, openMapPage, slideFinger, touch} from '../support/mapPage.js';
 import {startServer} from '../support/server.js';
 
 const near = (place) => positionOf(place).map((degrees) => expect.closeTo(degrees, 4));
@@ -64,6 +64,25 @@ test('people are drawn while no tile has come yet', async () => {
     page.send('people', {changed: [{membershipId: 'fox', callsign: 'Fox', role: 'player', rank: 'unit', stale: false, ...at(0, 0)}], removed: []});
 
     expect((await waitForDrawn(page, 'people'))[0].callsign).toBe('Fox');
+});
+
+test.each([
+    ['goes blank', true],
+    ['fills', false],
+])('the map %s when the app gets other tiles while the old answers are on their way', async (_, hadTiles) => {
+    let hasTiles = hadTiles;
+    let letThrough;
+    const held = new Promise((resolve) => (letThrough = resolve));
+    const readTile = async (tile) => (await Promise.all([hasTiles ? fetchTile(server, tile) : null, held]))[0];
+
+    page = await openMapPage(browser, server, {scene: {fit: boxAround(150)}, readTile});
+    await until(() => page.heard('shown').length > 0);
+    hasTiles = !hadTiles;
+    await page.send('reloadTiles');
+    letThrough();
+    await settled(page);
+
+    expect((await drawn(page, 'buildings')).length > 0).toBe(hasTiles);
 });
 
 test.each(['light', 'dark'])('the %s style is valid, and draws the training ground', async (theme) => {

@@ -7,14 +7,14 @@ const COVERAGE_KEY = 'tileCoverage';
  * The server's maps for one account: what they cover, and their tiles through the cache.
  * `onChange` fires when other tiles can be had than before; `onTrouble` when a request has failed.
  */
-export const openServerTiles = async ({api, files, account, onChange, onTrouble}) => {
+export const openServerTiles = async ({api, files, account, hasNetwork, onChange, onTrouble}) => {
     const checks = createSingleFlight();
     const openCache = ({version}) => openTileCache({files, folder: `${account.folder}/tile-cache`, version});
 
     let coverage = await account.store.read(COVERAGE_KEY).catch(() => null);
     let cache = coverage && (await openCache(coverage));
-    let reachable = true;
-    let troubled = false;
+    let reachable = hasNetwork;
+    let troubled = !hasNetwork;
 
     const lose = () => {
         troubled = true;

@@ -19,6 +19,7 @@ export const createTileSource = (services) => {
     let watchers = 0;
     let bundled = null;
     let nextCheck = null;
+    let hasNetwork = true;
 
     const notify = () => fire('change');
 
@@ -26,7 +27,7 @@ export const createTileSource = (services) => {
         const {account} = services;
 
         if (account && !servers.has(account)) {
-            servers.set(account, openServerTiles({api, files: device.files, account, onChange: notify, onTrouble: () => checkWithin(RETRY_MS)}));
+            servers.set(account, openServerTiles({api, files: device.files, account, hasNetwork, onChange: notify, onTrouble: () => checkWithin(RETRY_MS)}));
         }
 
         return servers.get(account);
@@ -64,17 +65,19 @@ export const createTileSource = (services) => {
 
     const checkIfWatched = () => watchers > 0 && check();
 
+    const followNetwork = async (online) => {
+        hasNetwork = online;
+
+        return online ? checkIfWatched() : (await openServer())?.lose();
+    };
+
     const offlineCoverage = async (downloaded) => {
         const ground = await (await openBundled())?.describe();
 
         return {offline: true, archives: [...downloaded, ...(ground ? [{...ground, name: BUNDLED_ARCHIVE, attribution: '', fictional: true}] : [])]};
     };
 
-    const unsubscribes = [
-        regions.onReadyChange(notify),
-        connection.subscribe(checkIfWatched),
-        device.network.subscribe(async (online) => (online ? checkIfWatched() : (await openServer())?.lose())),
-    ];
+    const unsubscribes = [regions.onReadyChange(notify), connection.subscribe(checkIfWatched), device.network.subscribe(followNetwork)];
 
     return {
         async getTile(tile, signal) {
