@@ -37,6 +37,15 @@ describe('a QR token', () => {
         expect(await ok(game.gameMaster.get(`/missions/${mission.id}/tokens`))).toEqual([{...issued, redeemedCount: 3}]);
     });
 
+    test('gives the order also when it cannot be counted, as on a full disk', async () => {
+        const issued = await issue(await game.addMission({status: 'offered'}));
+        const write = import.meta.jest.spyOn(server.context.db, 'updateTable').mockImplementation(() => {
+            throw Object.assign(new Error('database or disk is full'), {code: 'SQLITE_FULL'});
+        });
+
+        expect((await redeem(issued).finally(() => write.mockRestore())).status).toBe(200);
+    });
+
     test('is refused once revoked, like one that never was', async () => {
         const mission = await game.addMission({status: 'offered'});
         const [revoked, kept] = [await issue(mission), await issue(mission)];

@@ -204,3 +204,7 @@ describe('members', () => {
         expect((await ok(game.helper.get(path))).ownerId).toBe(game.helper.user.id);
     });
 });
+
+test.each(['+0200', '+02'])('a time may give its offset as %s', async (offset) => {
+    expect((await ok(game.helper.post('/events', eventFields({startsAt: `2020-05-01T11:00:00${offset}`})))).startsAt).toBe('2020-05-01T09:00:00.000Z');
+});

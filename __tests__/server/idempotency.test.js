@@ -81,13 +81,23 @@ test('a refusal does not use up the key, and another request cannot borrow it', 
     expect((await game.gameMaster.patch(`/events/${game.event.id}`, {name: 'Other'}, key)).body.code).toBe('keyReused');
 });
 
-test('an answer that holds a secret is never stored', async () => {
+test('a repeat gets the same QR token or join code, though no secret is stored with a key', async () => {
     const {gameMaster, event, red} = game;
+    const paths = [`/missions/${(await game.addMission()).id}/tokens`, `/factions/${red.id}/join-codes`];
+    const secrets = [(await ok(gameMaster.post(`/events/${event.id}/invites`, {role: 'orga'}, key))).code];
 
-    await ok(gameMaster.post(`/missions/${(await game.addMission()).id}/tokens`, {}, key));
-    await ok(gameMaster.post(`/factions/${red.id}/join-codes`, {}, key));
-    await ok(gameMaster.post(`/events/${event.id}/invites`, {role: 'orga'}, key));
-    expect(await server.context.db.selectFrom('idempotencyKeys').selectAll().where('userId', '=', gameMaster.user.id).execute()).toEqual([]);
+    for (const path of paths) {
+        const headers = {'idempotency-key': randomUUID()};
+        const [first, repeat] = await Promise.all([1, 2].map(() => ok(gameMaster.post(path, {}, headers))));
+
+        expect(repeat).toEqual(first);
+        expect(await ok(gameMaster.get(path))).toEqual([first]);
+        secrets.push(first.token ?? first.code);
+    }
+
+    const stored = JSON.stringify(await server.context.db.selectFrom('idempotencyKeys').selectAll().execute());
+
+    expect(secrets.filter((secret) => stored.includes(secret))).toEqual([]);
 });
 
 test('an id that is taken neither overwrites nor reveals the record', async () => {

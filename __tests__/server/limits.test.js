@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {countRows, findRow, insertRows} from '../../server/database/queries.js';
 import {joinFaction} from '../../server/services/joinCodes.js';
+import {redeemToken} from '../../server/services/qrTokens.js';
 import {eventFields, FIELD, ok, PASSWORD, seedEvent, startServer} from '../support/server.js';
 
 let server;
@@ -75,6 +76,7 @@ test('wrong codes are throttled, and a right one still works from that address',
     const guess = async () => (await server.anonymous.post('/player/join', {code: 'WRONG', callsign: 'Fox'})).status;
 
     expect((await Promise.all(times(101, guess))).sort()).toEqual([...Array(100).fill(404), 429]);
+    expect((await server.anonymous.post('/player/redeem', {token: 'mistyped'})).body.message).toMatch(/unknown or no longer valid.*right one works at once/);
     expect((await game.joinPlayer()).token).toEqual(expect.any(String));
 });
 
@@ -100,7 +102,7 @@ test('by default one address may bring 2,000 players and 200 accounts a minute',
     const allowance = async (route, body) => Number((await server.anonymous.post(route, body)).headers['x-ratelimit-limit']);
 
     expect(await allowance('/player/join', {code: 'WRONG', callsign: 'Fox'})).toBeGreaterThanOrEqual(2000);
-    expect(await allowance('/auth/sign-up', {})).toBeGreaterThanOrEqual(200);
+    expect(await allowance('/auth/sign-up', {email: 'new@example.org', password: PASSWORD, displayName: 'A'})).toBeGreaterThanOrEqual(200);
 });
 
 test('sign-ups past the cap are refused, and a forwarded address is ignored unless the proxy is trusted', async () => {
@@ -110,4 +112,44 @@ test('sign-ups past the cap are refused, and a forwarded address is ignored unle
     const answers = await Promise.all(times(3, signUp)).finally(strict.close);
 
     expect(answers.map(({status, body}) => body.code ?? status).sort()).toEqual([201, 201, 'tooManyAttempts']);
+});
+
+test("one person's refused sign-ups do not use up the cap of their address", async () => {
+    const strict = await startServer({env: {SIGN_UPS_PER_MINUTE: '2'}});
+    const statuses = [];
+
+    try {
+        for (const email of ['taken@example.org', 'taken@example.org', 'taken@example.org', 'no address', 'no address', 'next@example.org']) {
+            statuses.push((await strict.anonymous.post('/auth/sign-up', {email, password: PASSWORD, displayName: 'A'})).status);
+        }
+    } finally {
+        await strict.close();
+    }
+    expect(statuses).toEqual([201, 409, 409, 400, 400, 201]);
+});
+
+test('a shape of over 1 MB, as an import can bring, can also be sent and reshaped', async () => {
+    const geometry = {type: 'LineString', coordinates: times(30000, (index) => [9 + index / 30001, 47 + index / 30001])};
+    const {id} = await ok(game.gameMaster.post(`${path}/layers`, {layer: 'terrain', geometry}));
+
+    expect((await game.gameMaster.patch(`/layers/${id}`, {geometry})).status).toBe(200);
+});
+
+test('a crowd that joins or scans at once shares its commits, and a full event refuses only those past the limit', async () => {
+    const commits = import.meta.jest.spyOn(server.context.db, 'transaction');
+    const {token} = await ok(game.gameMaster.post(`/missions/${(await game.addMission()).id}/tokens`));
+
+    await fillUp('memberships', (await game.joinPlayer()).membership.id, 10000 - 35);
+
+    const {code} = await ok(game.gameMaster.post(`/factions/${game.red.id}/join-codes`));
+
+    commits.mockClear();
+
+    const joins = await Promise.allSettled(times(40, (index) => joinFaction(server.context, '127.0.0.1', {code, callsign: `Fox ${index}`})));
+
+    await Promise.all(times(40, () => redeemToken(server.context, '127.0.0.1', {token})));
+    expect(commits.mock.calls.length).toBeLessThan(20);
+    commits.mockRestore();
+    expect(joins.map(({value, reason}) => value?.callsign ?? reason.code)).toEqual(times(40, (index) => (index < 35 ? `Fox ${index}` : 'eventFull')));
+    expect(await findRow(server.context.db, 'qrTokens', {token})).toMatchObject({redeemedCount: 40});
 });

@@ -4,7 +4,10 @@ import {says} from '../validation.js';
 
 const NO_NUL = says({en: 'must not contain a NUL character', de: 'darf kein NUL-Zeichen enthalten'});
 const NOT_A_TIME = says({en: 'must be a date and time such as 2027-05-01T09:00:00Z', de: 'muss ein Zeitpunkt wie 2027-05-01T09:00:00Z sein'});
-const ISO_TIME = /^(\d{4}-\d\d-\d\d)T\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/;
+const ISO_TIME = /^(\d{4}-\d\d-\d\d)T\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d(:?\d\d)?)$/;
+
+// ISO 8601 also writes an offset as +0200 or +02, which Date need not read.
+const withFullOffset = (value) => value.replace(/([+-]\d\d)(\d\d)?$/, (_offset, hours, minutes = '00') => `${hours}:${minutes}`);
 
 // Date.parse rolls 30 February over into March, so the day is compared after a round trip.
 const isRealTime = (value) => !Number.isNaN(Date.parse(value)) && new Date(value.slice(0, 10)).toISOString().startsWith(value.slice(0, 10));
@@ -45,6 +48,7 @@ export const typedCode = v.pipe(
 export const time = v.pipe(
     v.string(),
     v.regex(ISO_TIME, NOT_A_TIME),
+    v.transform(withFullOffset),
     v.check(isRealTime, NOT_A_TIME),
     v.transform((value) => new Date(value).toISOString()),
     // Times are compared as text, and an offset can carry the year past four digits.
@@ -52,4 +56,9 @@ export const time = v.pipe(
 );
 
 /** A time as milliseconds, for fixes: they come by the thousand, and one that is off by a day does no harm. */
-export const instant = v.pipe(v.string(), v.regex(ISO_TIME, NOT_A_TIME), v.transform(Date.parse), v.number(NOT_A_TIME));
+export const instant = v.pipe(
+    v.string(),
+    v.regex(ISO_TIME, NOT_A_TIME),
+    v.transform((value) => Date.parse(value.endsWith('Z') ? value : withFullOffset(value))),
+    v.number(NOT_A_TIME),
+);

@@ -4,13 +4,15 @@ import {languageOf} from '../http/errors.js';
 import {perMinute, route} from '../http/route.js';
 import {deleteAccount, listSoleEvents} from '../services/accountDeletion.js';
 import {confirmAddress, requestReset, resendConfirmation, resetPassword} from '../services/accountRecovery.js';
-import {getAccount, signInWithPassword, signOut, signUp} from '../services/accounts.js';
+import {getAccount, isEmailTaken, signInWithPassword, signOut, signUp} from '../services/accounts.js';
 import {signInWithProvider} from '../services/providerSignIn.js';
 
 export default async (app, {context}) => {
-    const forAnyone = {access: 'public', config: perMinute(context.settings.signUpsPerMinute)};
+    const forAnyone = (options) => ({access: 'public', config: perMinute(context.settings.signUpsPerMinute, options)});
+    // Only new accounts count, so that someone's refused tries do not use up the cap of everyone on their address.
+    const forNewcomers = forAnyone({hook: 'preHandler', allowList: ({body}) => isEmailTaken(context, body.email)});
 
-    app.post('/auth/sign-up', route('Create an account', {...forAnyone, body: SignUp, status: 201}), (request) =>
+    app.post('/auth/sign-up', route('Create an account', {...forNewcomers, body: SignUp, status: 201}), (request) =>
         signUp(context, languageOf(request), request.body),
     );
 
@@ -24,7 +26,7 @@ export default async (app, {context}) => {
 
     app.post('/auth/confirm/resend', route('Mail another confirmation code', {status: 204}), ({actor}) => resendConfirmation(context, actor));
 
-    app.post('/auth/forgot', route('Mail a code for resetting the password', {...forAnyone, body: ForgottenPassword, status: 204}), (request) =>
+    app.post('/auth/forgot', route('Mail a code for resetting the password', {...forAnyone(), body: ForgottenPassword, status: 204}), (request) =>
         requestReset(context, {address: request.ip, language: languageOf(request)}, request.body),
     );
 

@@ -1,4 +1,5 @@
 import {LayerFeatureChange, LayerFeatureIds, LayerImportQuery, NewLayerFeature} from '../../rules/schemas/layers.js';
+import {LIMITS} from '../../rules/terms.js';
 import {readUpload, registerUploads} from '../files/upload.js';
 import {route} from '../http/route.js';
 import {importLayerFeatures} from '../services/layerImport.js';
@@ -11,11 +12,11 @@ export default async (app, {context}) => {
         listLayerFeatures(context, actor, params.id),
     );
 
-    app.post('/events/:id/layers', route('Add a layer feature', {body: NewLayerFeature, status: 201}), ({actor, params, body}) =>
+    app.post('/events/:id/layers', route('Add a layer feature', {body: NewLayerFeature, bodyLimit: LIMITS.importBytes, status: 201}), ({actor, params, body}) =>
         createLayerFeature(context, actor, params.id, body),
     );
 
-    app.patch('/layers/:id', route('Edit a layer feature', {body: LayerFeatureChange}), ({actor, params, body}) =>
+    app.patch('/layers/:id', route('Edit a layer feature', {body: LayerFeatureChange, bodyLimit: LIMITS.importBytes}), ({actor, params, body}) =>
         updateLayerFeature(context, actor, params.id, body),
     );
 

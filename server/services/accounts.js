@@ -30,7 +30,14 @@ export const createUser = async ({trx, now}, fields) => {
     return user;
 };
 
+export const isEmailTaken = async ({db}, email) => Boolean(await findRow(db, 'users', {email}));
+
 export const signUp = async (context, language, {email, password, displayName}) => {
+    // Asked first, since these tries have no cap and must not cost a hash each.
+    if (await isEmailTaken(context, email)) {
+        throw problems.emailTaken();
+    }
+
     const passwordHash = await hash(password);
     const session = await transact(context, async (scope) => admit(scope.trx, context.clock, await createUser(scope, {email, displayName, passwordHash})));
 

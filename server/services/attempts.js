@@ -23,16 +23,16 @@ export const createAttemptLimiter = (clock) => {
         return windows.get(key);
     };
 
-    const requireRoom = ({attempts, endsAt}, limit) => {
+    const requireRoom = ({attempts, endsAt}, limit, refusal = problems.tooManyAttempts) => {
         if (attempts >= limit) {
-            throw problems.tooManyAttempts({seconds: Math.max(1, Math.ceil((endsAt - clock.now()) / 1000))});
+            throw refusal({seconds: Math.max(1, Math.ceil((endsAt - clock.now()) / 1000))});
         }
     };
 
-    const count = (keyParts, limit) => {
+    const count = (keyParts, limit, refusal) => {
         const window = windowOf(keyParts);
 
-        requireRoom(window, limit);
+        requireRoom(window, limit, refusal);
         window.attempts += 1;
     };
 
@@ -52,7 +52,7 @@ export const createAttemptLimiter = (clock) => {
 
 /** The refusal for a wrong code. Only wrong codes are throttled, so a right one works however much others on that address have guessed. */
 export const refuseCode = ({attempts}, ...guesser) => {
-    attempts.count(['code', ...guesser], WRONG_CODES);
+    attempts.count(['code', ...guesser], WRONG_CODES, codeProblems.tooManyWrongCodes);
 
     return codeProblems.invalidCode();
 };

@@ -1,6 +1,6 @@
 import {codeProblems as problems} from '../../rules/problems/codes.js';
 import {LIMITS} from '../../rules/terms.js';
-import {countRows, findRow, findRows, updateRows} from '../database/queries.js';
+import {countRows, findRows, updateRows} from '../database/queries.js';
 import {refuseCode} from './attempts.js';
 import {missionTarget} from './missionViews.js';
 import {insertNew, readInEvent, writeInEvent} from './scope.js';
@@ -18,17 +18,19 @@ export const listTokens = async (context, actor, missionId) => {
     return (await findRows(context.db, 'qrTokens', {missionId: record.id}, 'createdAt', 'id')).map(describeToken);
 };
 
-export const issueToken = (context, actor, missionId, {id}) =>
-    writeInEvent(context, actor, missionTarget(missionId, {action: 'issueCodes', secret: true}), async ({trx, now, event, record}) => {
+export const issueToken = async (context, actor, missionId, {id}) => {
+    // The write answers with the id alone, so that the token is not stored with the idempotency key.
+    const issuedId = await writeInEvent(context, actor, missionTarget(missionId, {action: 'issueCodes'}), async ({trx, now, event, record}) => {
         requireNotCalledOff(record);
         if ((await countRows(trx, 'qrTokens', {missionId: record.id})) >= LIMITS.tokens) {
             throw problems.tooManyTokens();
         }
 
-        const fields = {id, eventId: event.id, missionId: record.id, token: randomToken(TOKEN_BYTES), revoked: 0, redeemedCount: 0, createdAt: now};
-
-        return describeToken(await insertNew(trx, 'qrTokens', fields));
+        return (await insertNew(trx, 'qrTokens', {id, eventId: event.id, missionId: record.id, token: randomToken(TOKEN_BYTES), createdAt: now})).id;
     });
+
+    return describeToken((await readInEvent(context, actor, {table: 'qrTokens', id: issuedId, kind: 'codes'})).record);
+};
 
 // Allowed after the end too, or a token revoked offline would work again when the event is reopened.
 export const revokeToken = (context, actor, id) =>
@@ -36,13 +38,22 @@ export const revokeToken = (context, actor, id) =>
         await updateRows(trx, 'qrTokens', {id: record.id}, {revoked: 1});
     });
 
+const countScans = async ({db, log}, token, count) => {
+    try {
+        await updateRows(db, 'qrTokens', {token}, (eb) => ({redeemedCount: eb('redeemedCount', '+', count)}));
+    } catch (err) {
+        // A full disk must not stop players from reading their order.
+        log.warn({err}, 'A redeemed token could not be counted');
+    }
+};
+
 export const redeemToken = async (context, address, {token}) => {
-    const {db} = context;
-    const mission = await db
+    const mission = await context.db
         .selectFrom('qrTokens')
         .innerJoin('missions', 'missions.id', 'qrTokens.missionId')
+        .innerJoin('factions', 'factions.id', 'missions.factionId')
         .innerJoin('events', 'events.id', 'missions.eventId')
-        .select(['number', 'title', 'briefing', 'objectives', 'factionId'])
+        .select(['number', 'title', 'briefing', 'objectives', 'factions.name', 'color'])
         .where((eb) => eb.and({token, revoked: 0, calledOffAt: null}))
         .where('events.state', '!=', 'ended')
         .executeTakeFirst();
@@ -51,10 +62,9 @@ export const redeemToken = async (context, address, {token}) => {
         throw refuseCode(context, address);
     }
 
-    const {factionId, objectives, ...order} = mission;
-    const {name, color} = await findRow(db, 'factions', {id: factionId});
+    const {name, color, objectives, ...order} = mission;
 
-    await updateRows(db, 'qrTokens', {token}, (eb) => ({redeemedCount: eb('redeemedCount', '+', 1)}));
+    await context.crowdTurns.takeTogether(`redeem ${token}`, address, (scans) => countScans(context, token, scans.length));
 
     return {...order, objectives: JSON.parse(objectives).map(({label, lat, lng, radiusM}) => ({label, lat, lng, radiusM})), faction: {name, color}};
 };
