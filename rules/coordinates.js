@@ -15,10 +15,11 @@ const tidy = (text) =>
     text
         .toUpperCase()
         .replace(/[º˚]/g, '°')
-        .replace(/[′’‘´]/g, "'")
+        .replace(/[′’‘´`]/g, "'")
         .replace(/[″”“]|''/g, '"')
         .replace(/[−–]/g, '-')
-        .replace(/[()[\]]/g, '')
+        // Brackets, and the invisible marks that come along with copied text.
+        .replace(/[()[\]\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g, '')
         .replace(/\s+/g, ' ')
         .trim();
 
@@ -59,6 +60,9 @@ const parseGridReference = ([, zone, band, column, row, first, second]) => {
     return isInBand && isInZone ? {lat, lng: ((lng + 540) % 360) - 180} : null;
 };
 
+// German writes O for east.
+const withEnglishEast = (text) => text.replace(/O/g, 'E');
+
 const parseAngle = (text) => {
     const [matched, before, sign, ...rest] = ANGLE.exec(text.trim()) ?? [];
     const after = rest.pop();
@@ -78,6 +82,14 @@ const parseAngle = (text) => {
     const size = values.reduce((sum, value, index) => sum + value / 60 ** index, 0);
 
     return {degrees: sign === '-' || /[SW]/.test(hemisphere) ? -size : size, hemisphere, parts: parts.length};
+};
+
+/** One latitude ('NS') or longitude ('EW') with a degree sign or a hemisphere, in degrees. Null for any other text. */
+export const parseMarkedAngle = (typed, hemispheres) => {
+    const text = typed.length > LONGEST_TEXT ? '' : withEnglishEast(tidy(typed));
+    const angle = parseAngle(text);
+
+    return angle && (angle.hemisphere ? hemispheres.includes(angle.hemisphere) : text.includes('°')) ? angle.degrees : null;
 };
 
 const parsePair = (firstText, secondText) => {
@@ -117,11 +129,8 @@ export const parseCoordinates = (typed) => {
         return null;
     }
 
-    // German writes O for east.
-    const degrees = text.replace(/O/g, 'E');
-
     for (const separator of SEPARATORS) {
-        const readings = readingsAt(degrees, separator);
+        const readings = readingsAt(withEnglishEast(text), separator);
 
         if (readings.length > 0) {
             return readings.every(({lat, lng}) => lat === readings[0].lat && lng === readings[0].lng) ? readings[0] : null;

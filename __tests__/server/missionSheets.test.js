@@ -54,9 +54,8 @@ const stored = () => ok(game.gameMaster.get(`/events/${game.event.id}/missions`)
 const download = (name, language = 'en') => ok(game.gameMaster.get(`/events/${game.event.id}/missions/${name}.csv`, undefined, {'accept-language': language}));
 const placesOf = ({problems}) => problems.map(({row, column, code}) => [row, column, code]);
 
-const editSheet = (name, edit) => {
+const editSheet = (name, edit, path = 'xl/worksheets/sheet2.xml') => {
     const parts = unzipSync(fixture(name));
-    const path = 'xl/worksheets/sheet2.xml';
 
     return zipSync({...parts, [path]: strToU8(edit(strFromU8(parts[path])))});
 };
@@ -100,9 +99,26 @@ describe('a preview', () => {
             'a workbook formatted down to its last row',
             editSheet('organiser.xlsx', (xml) => xml.replace('</sheetData>', '<row r="1048576"><c r="XFD1048576" s="0"/></row></sheetData>')),
         ],
+        [
+            'a workbook with a chart on a sheet of its own',
+            editSheet('organiser.xlsx', (xml) => xml.replace(/worksheet(" Target="worksheets\/sheet1)/, 'chartsheet$1'), 'xl/_rels/workbook.xml.rels'),
+        ],
+        ['a header that is repeated further down', CLEAN.replace('2001', `${HEADER}\n2001`)],
+        ['cells pasted from a web page, with invisible marks', CLEAN.replace(/Blue|46\.49871|1500/g, '\u200e$&\u200b')],
     ])('reads %s', async (_name, content, query = '') => {
         expect(await preview(content, query)).toMatchObject({missions: expected(), problems: [], created: [1001, 1002, 2001]});
         expect(await stored()).toEqual([]);
+    });
+
+    test('reads degrees with minutes, seconds or a hemisphere', async () => {
+        const places = [`33°52'12"S;151°12'36"E`, 'S 33° 52,2;O 151° 12,6', '33.87 S;151.21° e'];
+        const {missions} = await preview(['number;title;faction;points;objective;lat;lng', ...places.map((place) => `1;A;Red;1;Hut;${place}`)].join('\n'));
+
+        expect(missions[0].objectives).toMatchObject(places.map(() => ({lat: expect.closeTo(-33.87, 7), lng: expect.closeTo(151.21, 7)})));
+    });
+
+    test('keeps a mission whose cells happen to be names of columns', async () => {
+        expect(await preview(`${HEADER}\n1,A,Red,1\n2,Kontrolle,Red,1,,Ziel,46.5,7.5,25,no`)).toMatchObject({created: [1, 2], problems: []});
     });
 
     test('names every problem by row and column', async () => {
@@ -140,6 +156,9 @@ one,Tower,Red,1,,,,,,
         ['a number that can be read in two ways', 'number,title,faction,points\n1,A,Red,1.500', [2, 'points', 'ambiguousNumber']],
         ['a missing column', 'number,title,faction\n1,A,Red', [1, 'points', 'missingColumn']],
         ['a column named twice', 'number,title,Titel,faction,points\n1,A,B,Red,1', [1, 'title', 'repeatedColumn']],
+        ['a longitude among the latitudes', `${HEADER}\n1,A,Red,1,,Hut,7.5 E,46.5`, [2, 'lat', 'notDegrees']],
+        ['degrees that may hold minutes or a thousands space', `${HEADER}\n1,A,Red,1,,Hut,46 012,7.5`, [2, 'lat', 'notDegrees']],
+        ['a text that Google Sheets took for a formula', `${HEADER}\n1,A,Red,1,#ERROR!`, [2, 'briefing', 'formulaError']],
         ['a header alone', HEADER, [1, null, 'noMissions']],
         ['an open quotation mark', `${HEADER}\n1,A,Red,1\n2,"B,Red,1\n3,C,Red,1`, [3, null, 'brokenQuotes']],
         ['too many objectives', `${HEADER}\n${'1,A,Red,1,,Hut,1,1\n'.repeat(51)}`, [52, 'objective', 'tooManyObjectives']],
@@ -159,7 +178,18 @@ one,Tower,Red,1,,,,,,
     });
 
     test('names the columns that it leaves out', async () => {
-        expect((await preview('number,title,faction,points,Brifing\n1,A,Red,1,Go')).ignoredColumns).toEqual(['Brifing']);
+        expect((await preview('number,title,faction,points,Brifing,,\n1,A,Red,1,Go,,No heading')).ignoredColumns).toEqual(['Brifing', 'G']);
+    });
+
+    test('does not go on to read a second table in the order of the first', async () => {
+        const row = (number, place) => `${number},A,Red,1,,Hut,${place}`;
+        const {problems} = await preview([HEADER, row(1, '46.5,7.5'), HEADER.replace('lat,lng', 'lng,lat'), row(2, '7.5,46.5')].join('\n'));
+
+        expect(problems).toMatchObject([{row: 3, code: 'otherHeader'}]);
+    });
+
+    test('reads short rows below a header as wide as a sheet', async () => {
+        expect((await preview(`${HEADER}${','.repeat(16000)}\n${'1,A,Red,1\n'.repeat(30000)}`)).created).toEqual([1]);
     });
 
     test('stops listing a flood of problems', async () => {

@@ -16,8 +16,8 @@ export const fileProblems = refusals({
         de: () => 'Das ist eine alte .xls-Arbeitsmappe oder eine mit Passwort. Speichere sie als .xlsx ohne Passwort.',
     },
     notAWorkbook: {
-        en: () => 'This is not a readable .xlsx workbook. If it is an .ods or Numbers file, save it as .xlsx or CSV.',
-        de: () => 'Das ist keine lesbare .xlsx-Arbeitsmappe. Speichere eine .ods- oder Numbers-Datei als .xlsx oder CSV.',
+        en: () => 'This is not a readable .xlsx workbook. Open it in Excel, LibreOffice or Numbers, and save or export it as .xlsx.',
+        de: () => 'Das ist keine lesbare .xlsx-Arbeitsmappe. Öffne sie in Excel, LibreOffice oder Numbers und speichere oder exportiere sie als .xlsx.',
     },
     sheetTooLarge: {
         en: () => 'A sheet reaches too far down or to the right. Copy the missions into a new workbook.',
@@ -41,6 +41,10 @@ export const sheetProblems = refusals({
     },
     missingColumn: {en: () => 'The header lacks this column.', de: () => 'Diese Spalte fehlt in der Kopfzeile.'},
     repeatedColumn: {en: () => 'The header names this column twice. Remove one.', de: () => 'Die Kopfzeile nennt diese Spalte zweimal. Entferne eine.'},
+    otherHeader: {
+        en: ({row}) => `This header has its columns in another order than the one in row ${row}. Use one order, or a sheet for each table.`,
+        de: ({row}) => `Diese Kopfzeile ordnet die Spalten anders als die in Zeile ${row}. Nimm dieselbe Reihenfolge oder für jede Tabelle ein Blatt.`,
+    },
     noMissions: {en: () => 'There is no mission below the header.', de: () => 'Unter der Kopfzeile steht keine Mission.'},
     brokenQuotes: {
         en: () => 'A quotation mark is not closed, or stands alone inside a quoted cell. Write it twice ("") there.',
@@ -68,8 +72,10 @@ export const sheetProblems = refusals({
         de: ({value, digits}) => `"${value}" lässt sich auf zwei Arten lesen. Wenn du ${digits} meinst, schreibe es ohne Trennzeichen.`,
     },
     notDegrees: {
-        en: ({value}) => `"${value}" is not in decimal degrees, such as 42.53591.`,
-        de: ({value}) => `"${value}" ist keine Angabe in Dezimalgrad wie 42,53591.`,
+        en: ({value, isLatitude}) =>
+            `"${value}" is not ${isLatitude ? `one latitude, such as 42.53591 or 42°32'09"N` : `one longitude, such as 1.49126 or 1°29'29"E`}.`,
+        de: ({value, isLatitude}) =>
+            `"${value}" ist keine einzelne ${isLatitude ? `Breite wie 42,53591 oder 42°32'09"N` : `Länge wie 1,49126 oder 1°29'29"O`}.`,
     },
     lostDecimalMark: {
         en: ({value}) => `"${value}" has lost its decimal mark: the spreadsheet took it for a thousands separator. Type it again with the other mark.`,

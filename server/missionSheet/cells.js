@@ -1,9 +1,10 @@
 // One cell to one value, and back. A reader throws a Problem that quotes the cell.
+import {parseMarkedAngle} from '../../rules/coordinates.js';
 import {sheetProblems} from '../../rules/problems/missionSheet.js';
 
 export const UNCOMPUTED_FORMULA = '#UNCOMPUTED!';
 
-const FORMULA_ERROR = /^(#(N\/A|NV|NAME\?|DIV\/0!|(REF|VALUE|NUM|NULL|SPILL|CALC|BEZUG|WERT|ZAHL)!)|(Err|Fehler):\d{3})$/;
+const FORMULA_ERROR = /^(#(N\/A|NV|NAME\?|DIV\/0!|(REF|VALUE|NUM|NULL|SPILL|CALC|FIELD|ERROR|BEZUG|WERT|ZAHL|ÜBERLAUF|KALK|FELD)!)|(Err|Fehler):\d{3})$/;
 
 const MONTH = '(jan|feb|m[aä]r|apr|ma[iy]|jun|jul|aug|sep|o[ck]t|nov|de[cz])[a-z]*';
 const LIKE_A_VALUE = String.raw`\d[\d\s.,:/%e-]*|true|false|wahr|falsch|${MONTH}[ .-]+\d[\d ,]*|\d+[ .-]+${MONTH}[\d .-]*`;
@@ -18,7 +19,13 @@ const QUOTED_LENGTH = 40;
 
 const quote = (cell) => ({value: String(cell).length > QUOTED_LENGTH ? `${String(cell).slice(0, QUOTED_LENGTH)}…` : String(cell)});
 
-const withPlainMinus = (cell) => String(cell).trim().replace(/^'/, '').replace(/^[−–]/, '-');
+// Text copied from a web page or a map brings invisible marks along.
+const plainNumber = (cell) =>
+    String(cell)
+        .replace(/\p{Cf}/gu, '')
+        .trim()
+        .replace(/^'/, '')
+        .replace(/^[−–]/, '-');
 
 export const isEmpty = (cell) => cell === null || cell === undefined || (typeof cell === 'string' && cell.trim() === '');
 
@@ -58,7 +65,7 @@ export const readWholeNumber = (cell, {decimalMark}) => {
         return readWholeNumber(String(Number(cell.toPrecision(15))), {decimalMark: '.'});
     }
 
-    const text = withPlainMinus(cell).replace(/(?<=\d)[\s'’](?=\d{3}(\D|$))/g, '');
+    const text = plainNumber(cell).replace(/(?<=\d)[\s'’](?=\d{3}(\D|$))/g, '');
     const [, grouped, separator, zeros] = /^([1-9]\d{0,2}([.,])\d{3})((?!\2)[.,]0+)?$/.exec(text) ?? [];
 
     if (grouped) {
@@ -79,17 +86,21 @@ export const readWholeNumber = (cell, {decimalMark}) => {
 
 export const readMetres = (cell, sheet) => readWholeNumber(typeof cell === 'string' ? cell.trim().replace(/(?<=\d)\s?m$/i, '') : cell, sheet);
 
-export const readDegrees = (cell) => {
-    const text = withPlainMinus(cell).replace(/\s?°$/, '');
+/** `hemispheres` is 'NS' for a latitude and 'EW' for a longitude. */
+export const readDegrees = (cell, hemispheres) => {
+    const text = plainNumber(cell);
 
-    if (/^-?(\d{4,}|\d{1,3}([.,]\d{3}){2,})$/.test(text)) {
+    if (/^-?(\d{4,}|\d{1,3}([.,]\d{3}){2,})°?$/.test(text)) {
         throw sheetProblems.lostDecimalMark(quote(cell));
     }
-    if (!/^[+-]?(\d+([.,]\d+)?|[.,]\d+)(e[+-]?\d+)?$/i.test(text)) {
-        throw sheetProblems.notDegrees(quote(cell));
+
+    const degrees = /^[+-]?(\d+([.,]\d+)?|[.,]\d+)(e[+-]?\d+)?$/i.test(text) ? Number(text.replace(',', '.')) : parseMarkedAngle(text, hemispheres);
+
+    if (degrees === null) {
+        throw sheetProblems.notDegrees({...quote(cell), isLatitude: hemispheres === 'NS'});
     }
 
-    return Number(text.replace(',', '.'));
+    return degrees;
 };
 
 export const readYesOrNo = (cell) => {
@@ -102,12 +113,12 @@ export const readYesOrNo = (cell) => {
     return YES.includes(word);
 };
 
-const looseName = (name) => name.normalize('NFC').replace(/\s+/g, ' ').toLowerCase();
+const LOOSELY = new Intl.Collator('en', {sensitivity: 'accent', ignorePunctuation: true});
 
 export const readFaction = (cell, {factions}) => {
     const wanted = readText(cell);
     const exact = factions.filter(({name}) => name === wanted);
-    const matches = exact.length > 0 ? exact : factions.filter(({name}) => looseName(name) === looseName(wanted));
+    const matches = exact.length > 0 ? exact : factions.filter(({name}) => LOOSELY.compare(name, wanted) === 0);
 
     if (matches.length !== 1) {
         throw sheetProblems[matches.length === 0 ? 'unknownFaction' : 'ambiguousFaction']({...quote(wanted), names: factions.map(({name}) => name)});

@@ -1,14 +1,16 @@
+import {isEmpty} from './cells.js';
+
 export const MISSION_COLUMNS = ['number', 'title', 'faction', 'points', 'briefing'];
 export const OBJECTIVE_COLUMNS = ['objective', 'lat', 'lng', 'radius', 'check'];
 export const COLUMNS = [...MISSION_COLUMNS, ...OBJECTIVE_COLUMNS];
 
 /** The header that exports write, and further names that imports know. */
 export const HEADINGS = {
-    number: {en: 'number', de: 'Nummer', also: ['no', 'nr', 'mission number', 'mission no', 'Missionsnummer']},
-    title: {en: 'title', de: 'Titel', also: ['mission title']},
+    number: {en: 'number', de: 'Nummer', also: ['no', 'nr', 'mission number', 'mission no', 'Missionsnummer', 'Missionsnr']},
+    title: {en: 'title', de: 'Titel', also: ['mission title', 'Missionstitel']},
     faction: {en: 'faction', de: 'Fraktion', also: ['Partei']},
     points: {en: 'points', de: 'Punkte', also: []},
-    briefing: {en: 'briefing', de: 'Briefing', also: ['Befehl', 'Auftrag', 'Einweisung', 'Beschreibung']},
+    briefing: {en: 'briefing', de: 'Briefing', also: ['description', 'Befehl', 'Auftrag', 'Einweisung', 'Beschreibung']},
     objective: {en: 'objective', de: 'Ziel', also: ['objectives', 'label', 'Zielpunkt', 'Missionsziel']},
     lat: {en: 'lat', de: 'Breite', also: ['latitude', 'Breitengrad']},
     lng: {en: 'lng', de: 'Länge', also: ['lon', 'long', 'longitude', 'Laenge', 'Längengrad', 'Laengengrad']},
@@ -28,14 +30,33 @@ const COLUMN_BY_HEADING = new Map(Object.entries(HEADINGS).flatMap(([column, {en
 const LONGEST_HEADING = 60;
 export const ROWS_ABOVE_HEADER = 100;
 const COLUMNS_OF_A_HEADER = 3;
+const LISTED_COLUMNS = 50;
 
-const columnOf = (cell) => (typeof cell === 'string' && cell.length <= LONGEST_HEADING ? COLUMN_BY_HEADING.get(simplify(cell)) : undefined);
+const columnOf = (cell) => (cell && typeof cell === 'string' && cell.length <= LONGEST_HEADING ? COLUMN_BY_HEADING.get(simplify(cell)) : undefined);
 
-export const isHeader = (cells) => new Set(cells.map(columnOf).filter(Boolean)).size >= COLUMNS_OF_A_HEADER;
+const isHeader = (cells) => new Set(cells.map(columnOf).filter(Boolean)).size >= COLUMNS_OF_A_HEADER;
 
 /** The header row, below any title: its `index`, and each cell's column or undefined. Null if there is none. */
 export const findHeader = (rows) => {
     const index = rows.slice(0, ROWS_ABOVE_HEADER).findIndex(isHeader);
 
     return index < 0 ? null : {index, columns: rows[index].map(columnOf)};
+};
+
+/** Whether a further row's `{column: cell}` are headings too. A mission may well be called "Kontrolle", but it has a number or coordinates. */
+export const areHeadings = (cells) => Object.values(cells).every(columnOf) && isHeader(Object.values(cells));
+
+export const areInOrder = (headings) => Object.entries(headings).every(([column, heading]) => columnOf(heading) === column);
+
+const lettersOf = (position) => (position < 0 ? '' : lettersOf(Math.floor(position / 26) - 1) + (10 + (position % 26)).toString(36).toUpperCase());
+
+/** The first columns that hold something and are not read, by their heading or else by their letter. */
+export const ignoredColumnsOf = ({rows, header: {index, columns}}) => {
+    const positions = new Set();
+
+    for (const row of rows.slice(index)) {
+        row.forEach((cell, position) => positions.size < LISTED_COLUMNS && !columns[position] && !isEmpty(cell) && positions.add(position));
+    }
+
+    return [...positions].map((position) => (isEmpty(rows[index][position]) ? lettersOf(position) : String(rows[index][position])));
 };

@@ -1,7 +1,7 @@
 import {sheetProblems} from '../../rules/problems/missionSheet.js';
 import {LIMITS} from '../../rules/terms.js';
-import {isEmpty, protectText, readLine, readText} from './cells.js';
-import {MISSION_COLUMNS} from './columns.js';
+import {protectText, readLine, readText} from './cells.js';
+import {ignoredColumnsOf, MISSION_COLUMNS} from './columns.js';
 import {FIELDS, readRows} from './rows.js';
 
 const LISTED_PROBLEMS = 200;
@@ -86,6 +86,6 @@ export const planImport = (tables, {sheet, factions, missions}) => {
         entries,
         problems: problems.list(),
         sheets: tables.map(({name}) => name).filter((name) => name !== null),
-        ignoredColumns: table ? table.rows[table.header.index].filter((cell, position) => !table.header.columns[position] && !isEmpty(cell)).map(String) : [],
+        ignoredColumns: table ? ignoredColumnsOf(table) : [],
     };
 };

@@ -5,7 +5,7 @@ import {NewMission, Objective} from '../../rules/schemas/missions.js';
 import {LIMITS} from '../../rules/terms.js';
 import {validate} from '../../rules/validation.js';
 import {decimalMarkOf, isEmpty, readDegrees, readFaction, readLine, readMetres, readText, readWholeNumber, readYesOrNo, refuseFaultyCell} from './cells.js';
-import {COLUMNS, isHeader, MISSION_COLUMNS, OBJECTIVE_COLUMNS} from './columns.js';
+import {areHeadings, areInOrder, COLUMNS, MISSION_COLUMNS, OBJECTIVE_COLUMNS} from './columns.js';
 
 export const FIELDS = {
     number: {field: 'number', read: readWholeNumber, required: true},
@@ -14,8 +14,8 @@ export const FIELDS = {
     points: {field: 'points', read: readWholeNumber, required: true},
     briefing: {field: 'briefing', read: readText},
     objective: {field: 'label', read: readLine, required: true},
-    lat: {field: 'lat', read: readDegrees, required: true},
-    lng: {field: 'lng', read: readDegrees, required: true},
+    lat: {field: 'lat', read: (cell) => readDegrees(cell, 'NS'), required: true},
+    lng: {field: 'lng', read: (cell) => readDegrees(cell, 'EW'), required: true},
     radius: {field: 'radiusM', read: readMetres},
     check: {field: 'requiresCheck', read: readYesOrNo},
 };
@@ -48,16 +48,26 @@ const checkHeader = ({index, columns}, report) => {
 
 /** `{row, cells: {column: cell}}` for each row that holds something, less empty cells. */
 const dataRows = ({name, rows, header}, {report, isFull}) => {
+    const positions = COLUMNS.map((column) => [column, header.columns.indexOf(column)]).filter(([, position]) => position >= 0);
     const found = [];
 
     for (let index = header.index + 1; index < rows.length && !isFull(); index++) {
         const line = rows[index];
-        const filled = header.columns.map((column, position) => [column, line[position]]).filter(([column, cell]) => column && !isEmpty(cell));
+        const cells = {};
 
+        for (const [column, position] of positions) {
+            if (!isEmpty(line[position])) {
+                cells[column] = line[position];
+            }
+        }
         if (name === null && !line.slice(header.columns.length).every(isEmpty)) {
             report(index + 1, null, sheetProblems.extraCells());
-        } else if (filled.length > 0 && !isHeader(filled.map(([, cell]) => cell))) {
-            found.push({row: index + 1, cells: Object.fromEntries(filled)});
+        } else if (areHeadings(cells)) {
+            if (!areInOrder(cells)) {
+                report(index + 1, null, sheetProblems.otherHeader({row: header.index + 1}));
+            }
+        } else if (Object.keys(cells).length > 0) {
+            found.push({row: index + 1, cells});
         }
     }
 

@@ -81,7 +81,8 @@ const readXlsx = async (bytes) => {
     try {
         const workbook = zipSync(Object.fromEntries(parts.map(({path, xml}) => [path, strToU8(xml)])), {level: 0});
 
-        return (await readWorkbook(workbook)).map(({sheet, data}) => ({name: sheet, rows: data}));
+        // A sheet that is only a chart has no data.
+        return (await readWorkbook(workbook)).map(({sheet, data = []}) => ({name: sheet, rows: data}));
     } catch {
         throw fileProblems.notAWorkbook();
     }
