@@ -37,7 +37,11 @@ export const boundsOf = (positions) =>
 
 /** Every `[lng, lat]` of a GeoJSON geometry. */
 export const positionsOf = (geometry) => {
-    const flatten = (coordinates) => (typeof coordinates[0] === 'number' ? [coordinates] : coordinates.flatMap(flatten));
+    const positions = [];
+    const addCoordinates = (coordinates) => (typeof coordinates[0] === 'number' ? positions.push(coordinates) : coordinates.forEach(addCoordinates));
+    const addShape = ({geometries, coordinates}) => (geometries ? geometries.forEach(addShape) : addCoordinates(coordinates));
 
-    return geometry.geometries ? geometry.geometries.flatMap(positionsOf) : flatten(geometry.coordinates);
+    addShape(geometry);
+
+    return positions;
 };

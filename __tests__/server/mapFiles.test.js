@@ -101,6 +101,12 @@ test('GeoJSON may be a collection, a feature or a bare geometry, and odd names b
     expect((await read(JSON.stringify(AREA))).shapes).toEqual([['', AREA]]);
 });
 
+test('GeoJSON properties typed by hand may be in any letter case', async () => {
+    const {shapes} = await readMapFile(Buffer.from(geoJsonOf([{geometry: POINT, properties: {Title: 'Camp', Layer: 'HQ', Visibility: 'Staff '}}])));
+
+    expect(shapes).toMatchObject([{name: 'Camp', properties: {layer: 'hq', visibility: 'staff'}}]);
+});
+
 test('a TAK data package gives its KMZ, markers and drawings, and names the files that it cannot read', async () => {
     const event = (type, callsign, corners = []) =>
         `<event type="${type}"><point lat="47.1" lon="9.52"/><detail>${corners.map(([lng, lat]) => `<link point="${lat},${lng}"/>`).join('')}<contact callsign="${callsign}"/></detail></event>`;

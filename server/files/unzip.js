@@ -1,5 +1,4 @@
-import {buffer} from 'node:stream/consumers';
-import {promisify} from 'node:util';
+import {Readable} from 'node:stream';
 import yauzl from 'yauzl';
 import {brokenZip, lockedZip, tooManyZipEntries, unpacksTooLarge} from '../../rules/problems/archives.js';
 import {Problem} from '../../rules/problems/problem.js';
@@ -12,28 +11,15 @@ export const isZip = (bytes) => bytes[0] === 0x50 && bytes[1] === 0x4b && bytes[
 /** What one upload may unpack to. Zips inside a zip share it. */
 export const unzipBudget = () => ({bytes: LIMITS.unpackedBytes, entries: MOST_ENTRIES});
 
-const listEntries = (zip) =>
-    new Promise((resolve, reject) => {
-        const entries = [];
-
-        zip.on('entry', (entry) => {
-            entries.push(entry);
-            zip.readEntry();
-        });
-        zip.on('end', () => resolve(entries));
-        zip.on('error', reject);
-        zip.readEntry();
-    });
-
 const unzip = async (bytes, wanted, budget) => {
-    const zip = await promisify(yauzl.fromBuffer)(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength), {lazyEntries: true});
+    const zip = await yauzl.fromBufferPromise(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength));
 
     budget.entries -= zip.entryCount;
     if (budget.entries < 0) {
         throw tooManyZipEntries({limit: MOST_ENTRIES});
     }
 
-    const entries = await listEntries(zip);
+    const entries = await Readable.from(zip.eachEntry()).toArray();
     const files = new Map();
 
     // Trusting the declared sizes is safe, because yauzl stops reading an entry that outgrows its own.
@@ -45,7 +31,7 @@ const unzip = async (bytes, wanted, budget) => {
         if (entry.isEncrypted()) {
             throw lockedZip();
         }
-        files.set(entry.fileName, await buffer(await promisify(zip.openReadStream).call(zip, entry)));
+        files.set(entry.fileName, Buffer.concat(await (await zip.openReadStreamPromise(entry)).toArray()));
     }
 
     return files;

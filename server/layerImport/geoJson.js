@@ -1,7 +1,5 @@
 import {brokenJson, foreignProjection, notAMapFile} from '../../rules/problems/layers.js';
 
-const NAME_KEYS = ['name', 'Name', 'NAME', 'title', 'label'];
-
 // WGS 84 in two and three dimensions, then ETRS89 and NAD83, which are within about a metre of it.
 const DEGREES = /(CRS:?84h?|\b(4326|4979|4258|4269))$/i;
 
@@ -35,6 +33,25 @@ const spendBrackets = (text, spendPoints) => {
     }
 };
 
+/** The first text or number under one of the keys, in any letter case. */
+const textAt = (entries, ...keys) =>
+    keys
+        .map((key) => entries.find(([own]) => own.toLowerCase() === key.toLowerCase())?.[1])
+        .find((text) => text !== undefined)
+        ?.toString();
+
+const describe = (properties) => {
+    const entries = Object.entries(typeof properties === 'object' ? properties : {}).filter(
+        ([, value]) => typeof value === 'number' || (typeof value === 'string' && value !== ''),
+    );
+    const wordAt = (key) => textAt(entries, key)?.trim().toLowerCase();
+
+    return {
+        name: textAt(entries, 'name', 'title', 'label', 'callsign'),
+        properties: {layer: wordAt('layer'), visibility: wordAt('visibility'), factionId: wordAt('factionId'), factionName: textAt(entries, 'factionName')},
+    };
+};
+
 export const readGeoJson = (text, onItem, spendPoints) => {
     spendBrackets(text, spendPoints);
 
@@ -45,12 +62,6 @@ export const readGeoJson = (text, onItem, spendPoints) => {
         throw foreignProjection({system: String(system).slice(0, 100)});
     }
     for (const feature of featuresOf(root)) {
-        const properties = feature?.properties ?? {};
-
-        onItem({
-            name: NAME_KEYS.map((key) => properties[key]).find((name) => typeof name === 'number' || (typeof name === 'string' && name !== '')),
-            geometry: feature?.coordinates || feature?.geometries ? feature : feature?.geometry,
-            properties,
-        });
+        onItem({...describe(feature?.properties ?? {}), geometry: feature?.coordinates || feature?.geometries ? feature : feature?.geometry});
     }
 };

@@ -16,6 +16,7 @@ export const childNamed = (element, tag) => element?.children.find((child) => ch
 /**
  * Streams an XML file, and calls `onRecord(format, element)` for each element that its format lists in `records`.
  * `formats` is keyed by root tag. An element is `{tag, attributes, children, text, oversized}`, and holds only the tags in `parts`.
+ * A format's `condense(part)` may give something smaller to keep in a finished part's place.
  * A whole DOM would take many times the file's size and stall a live event while it is built. No entity or DTD is ever loaded.
  */
 export const readXmlRecords = async (text, formats, onRecord) => {
@@ -66,9 +67,13 @@ export const readXmlRecords = async (text, formats, onRecord) => {
         open.push(startElement(tag, attributes));
     });
     parser.on('closetag', () => {
-        if (open.pop() === record && record) {
+        const element = open.pop();
+
+        if (element && element === record) {
             onRecord(format, record);
             record = null;
+        } else if (element && format.condense) {
+            open.at(-1).children.push(format.condense(open.at(-1).children.pop()));
         }
     });
     parser.on('text', addText);
