@@ -7,14 +7,14 @@ import {openArchive} from '../../tiles/archive/reader.js';
 import {writeArchive} from '../../tiles/archive/writer.js';
 import {openBytes, createScratch} from '../support/tiles.js';
 
-const {folder} = createScratch();
+const {folder, save} = createScratch();
 
 const BBOX = [-10.5, -20.25, 30.125, 40];
 
-const write = async (contents) => {
+const write = async (contents, metadata = {attribution: '<a href="https://example.org">&copy; Someone</a>'}) => {
     const path = join(folder, 'written.pmtiles');
     const tiles = contents.map(([tileId, text]) => ({tileId, bytes: gzipSync(text)}));
-    const {sizeBytes} = await writeArchive(path, tiles, {bbox: BBOX, metadata: {attribution: '<a href="https://example.org">&copy; Someone</a>'}});
+    const {sizeBytes} = await writeArchive(path, tiles, {bbox: BBOX, metadata});
     const bytes = await readFile(path);
 
     expect(bytes.length).toBe(sizeBytes);
@@ -67,4 +67,17 @@ test('both readers follow the leaf directories of a large archive', async () => 
         expect(await ours.locate(tileId + 1)).toBeNull();
     }
     await ours.close();
+});
+
+test.each([
+    ['OpenMapTiles', [{id: 'water'}, {id: 'transportation'}]],
+    ['Protomaps v3', [{id: 'earth'}, {id: 'roads', fields: {'pmap:kind': 'String'}}]],
+])('an archive in the schema of %s is refused, since it would draw blank', async (_schema, layers) => {
+    const {path} = await write([[0, 'tile']], {vector_layers: layers});
+
+    await expect(openArchive(path)).rejects.toThrow('Protomaps v4');
+});
+
+test('an empty file is called cut off', async () => {
+    await expect(openArchive(await save('empty.pmtiles', ''))).rejects.toThrow('cut off');
 });

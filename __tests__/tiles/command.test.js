@@ -26,6 +26,7 @@ test("builds into the server's tiles folder, one file for each field, and shows 
 test.each([
     [[], 'Name an OpenStreetMap extract'],
     [['--osm', 'region.osm', '--bbox', '-8.4,50.4,-8.6,50.6'], 'west and east swapped'],
+    [['--osm', 'neighbour.osm', '--osm', 'region.osm'], 'one extract'],
     [['--osm', 'region.osm', '--out', 'region.osm'], 'ends in .pmtiles'],
 ])('%j fails in one line', async (args, cause) => {
     const {status, stderr} = await tiles(...args);

@@ -65,6 +65,12 @@ describe('gives the same map', () => {
     });
 });
 
+test('warns of ways that were exported without their nodes', async () => {
+    const {warnings} = await build({osm: ELEMENTS.filter(({type, tags}) => type !== 'node' || tags.name)});
+
+    expect(warnings).toEqual([expect.stringContaining('holds none of their nodes: 1.')]);
+});
+
 describe('the area', () => {
     const near = (bbox) => bbox.map((degrees) => expect.closeTo(degrees, 3));
 
@@ -107,6 +113,7 @@ describe('names the cause, and leaves the earlier map as it was', () => {
         ['XML in Latin-1', file(() => Buffer.from(XML, 'latin1')), 'UTF-8'],
         ['a decimal comma', file(() => XML.replace('lat="50.', 'lat="50,')), /Line 3 .*lat="50,/],
         ['an export that timed out', file(() => XML.replace('</osm>', '<remark>runtime error: Query timed out</remark></osm>')), 'Query timed out'],
+        ['an Overpass export with "out geom"', file(() => XML.replace('<nd ', '<nd lat="50.5" lon="-8.5" ')), 'in place of "out geom;"'],
         ['a missing file', () => ({osm: join(folder, 'nothing.osm')}), 'There is no file'],
         ['a folder', () => ({osm: folder}), 'not a file'],
         ['a 404', () => ({osm: urlOf('/missing')}), 'answered 404'],

@@ -1,6 +1,7 @@
 import {gzipSync} from 'node:zlib';
 import {zipSync} from 'fflate';
 import {positionsOf} from '../../rules/geo.js';
+import {createSketch} from '../../tiles/osm/sketch.js';
 import {at, boxAround, sketchOf, square, toHgt, createScratch} from '../support/tiles.js';
 
 const {save, build} = createScratch();
@@ -13,8 +14,8 @@ const slope = (lng, lat) => 3000 + 4800 * (lng + 8.5) - 2400 * (lat - 50.5);
 
 const contoursOf = ({features}) => features.filter(({layer}) => layer === 'contours');
 
-const worstError = (map) =>
-    Math.max(...contoursOf(map).flatMap(({ele, geometry}) => positionsOf(geometry).map(([lng, lat]) => Math.abs(slope(lng, lat) - ele))));
+const worstError = (map, heightAt = slope) =>
+    Math.max(...contoursOf(map).flatMap(({ele, geometry}) => positionsOf(geometry).map(([lng, lat]) => Math.abs(heightAt(lng, lat) - ele))));
 
 const hgt = toHgt(CELL, slope);
 
@@ -72,22 +73,41 @@ test('a file that is all void gives a warning and no contours', async () => {
     expect(map.warnings).toEqual([expect.stringContaining('has no heights')]);
 });
 
-describe('a field across two files', () => {
-    const bbox = [-8.01, 50.495, -7.99, 50.505];
-    const reach = (map) => Math.max(...contoursOf(map).flatMap(({geometry}) => positionsOf(geometry).map(([lng]) => lng)));
+describe('a field where the equator meets the zero meridian', () => {
+    const corners = {N00E000: [0, 0], N00W001: [-1, 0], S01E000: [0, -1], S01W001: [-1, -1]};
+    const heightAt = (lng, lat) => 4800 * lng - 2400 * lat;
+    const sketch = createSketch(([lng, lat]) => ({lng, lat}));
+    const quartersOf = (map) =>
+        new Set(
+            contoursOf(map)
+                .flatMap(({geometry}) => positionsOf(geometry))
+                .filter((position) => position.every((degrees) => Math.abs(degrees) > 0.001))
+                .map((position) => position.map(Math.floor).join()),
+        );
 
-    test('has true contours on both sides', async () => {
-        const map = await build({osm, bbox, dems: [await save('N50W009.hgt', hgt), await save('N50W008.hgt', toHgt([-8, 50], slope))]});
+    const buildWith = async (names) =>
+        build({
+            osm: sketch.batches.flat(),
+            bbox: [-0.005, -0.005, 0.005, 0.005],
+            dems: await Promise.all(names.map((name) => save(`${name}.hgt`, name in corners ? toHgt(corners[name], heightAt) : hgt))),
+        });
 
-        expect(reach(map)).toBeGreaterThan(-7.99);
-        expect(worstError(map)).toBeLessThan(0.2);
+    sketch.line(square(0.1), {landuse: 'forest'});
+
+    test('has true contours from all four files, also below sea level', async () => {
+        const map = await buildWith(Object.keys(corners));
+
+        expect(quartersOf(map)).toEqual(new Set(Object.values(corners).map(String)));
+        expect(worstError(map, heightAt)).toBeLessThan(0.2);
+        expect(map.warnings).toEqual([]);
     });
 
-    test('names the file that is missing', async () => {
-        const map = await build({osm, bbox, dems: [await save('N50W009.hgt', hgt)]});
+    test('names every file that is missing', async () => {
+        const map = await buildWith(['S01W001']);
 
-        expect(reach(map)).toBeCloseTo(-8, 4);
-        expect(map.warnings).toEqual([expect.stringContaining('--dem N50W008.hgt')]);
+        expect(quartersOf(map)).toEqual(new Set(['-1,-1']));
+        expect(map.warnings).toEqual([expect.stringContaining('--dem S01E000.hgt --dem N00W001.hgt --dem N00E000.hgt for')]);
+        await expect(buildWith(['N50W009'])).rejects.toThrow('needs S01W001.hgt, S01E000.hgt, N00W001.hgt, N00E000.hgt.');
     });
 });
 

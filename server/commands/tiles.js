@@ -8,7 +8,7 @@ import {readSettings, SetupError} from '../settings.js';
 
 export const usage = 'tiles --osm FILE_OR_URL [--bbox w,s,e,n] [--dem FILE]... [--out FILE]';
 
-export const options = {osm: {type: 'string'}, bbox: {type: 'string'}, dem: {type: 'string', multiple: true}, out: {type: 'string'}};
+export const options = {osm: {type: 'string', multiple: true}, bbox: {type: 'string'}, dem: {type: 'string', multiple: true}, out: {type: 'string'}};
 
 /** The box is part of the name, so that a second field from the same extract does not replace the first. */
 const defaultPath = (osm, bbox) => {
@@ -55,11 +55,14 @@ const build = async (flags, signal) => {
     console.log(`Wrote ${out}: ${formatBox(map.bbox)}, ${map.featureCount} features in ${map.tileCount} tiles, ${Math.ceil(map.sizeBytes / 1024)} kB.`);
 };
 
-export const run = async (flags) => {
+export const run = async ({osm: extracts = [], ...flags}) => {
     const interruption = new AbortController();
 
-    if (!flags.osm) {
+    if (!extracts[0]) {
         throw new SetupError(`Name an OpenStreetMap extract: ${usage}`);
+    }
+    if (extracts.length > 1) {
+        throw new SetupError('A map is built from one extract. Use a larger region, or join them first: osmium merge A.osm.pbf B.osm.pbf -o both.osm.pbf');
     }
     if (flags.out !== undefined && !/\.pmtiles$/i.test(flags.out)) {
         throw new SetupError('--out must name a file that ends in .pmtiles.');
@@ -69,7 +72,7 @@ export const run = async (flags) => {
     ['SIGINT', 'SIGTERM'].forEach((name) => process.on(name, () => interruption.abort()));
 
     try {
-        await build(flags, interruption.signal);
+        await build({...flags, osm: extracts[0]}, interruption.signal);
     } catch (error) {
         if (interruption.signal.aborted) {
             throw new SetupError('Stopped. No map was written.');

@@ -9,6 +9,7 @@ import {digestOf} from './writer.js';
 
 const MAX_DIRECTORY_DEPTH = 4;
 const CACHED_DIRECTORIES = 64;
+const HEADER_BYTES = 127;
 
 const UNPACKERS = {
     [Compression.None]: async (bytes) => Buffer.from(bytes),
@@ -31,8 +32,22 @@ const toPlainText = (html) =>
         .replaceAll('&amp;', '&')
         .trim();
 
+const cutOff = () => new MapError('It is cut off, or still being copied.');
+
+/** Another schema would draw as a blank map, and hide a good archive beneath it. Protomaps called `kind` "pmap:kind" before version 4. */
+const checkSchema = (layers) => {
+    if (layers.length > 0 && (!layers.some(({id}) => id === 'earth') || layers.some(({fields}) => fields?.['pmap:kind'] && !fields.kind))) {
+        throw new MapError('Its layers do not follow the Protomaps v4 schema. Use a current Protomaps archive, or build one with the tiles command.');
+    }
+};
+
 const describe = async (file, path) => {
     const {size, mtimeMs} = await file.stat();
+
+    if (size < HEADER_BYTES) {
+        throw cutOff();
+    }
+
     const source = {
         getKey: () => path,
         getBytes: async (offset, length) => ({data: (await readAt(file, offset, Math.max(0, Math.min(length, size - offset)))).buffer}),
@@ -45,10 +60,13 @@ const describe = async (file, path) => {
         throw new MapError('It does not hold vector tiles, plain or compressed with gzip or Brotli.');
     }
     if (size < Math.max(header.tileDataOffset + header.tileDataLength, header.leafDirectoryOffset + header.leafDirectoryLength)) {
-        throw new MapError('It is cut off, or still being copied.');
+        throw cutOff();
     }
 
     const metadata = await new PMTiles(source, cache, decompress).getMetadata();
+    const layers = metadata.vector_layers ?? [];
+
+    checkSchema(layers);
 
     /** Where a tile's stored bytes are, as `{offset, length}`, or null. */
     const locate = async (tileId) => {
@@ -78,7 +96,7 @@ const describe = async (file, path) => {
         isGzipped: header.tileCompression === Compression.Gzip,
         attribution: toPlainText(metadata.attribution ?? ''),
         fictional: metadata.fictional === true,
-        layers: metadata.vector_layers?.map(({id}) => id) ?? [],
+        layers: layers.map(({id}) => id),
         locate,
         read,
         readUnpacked: async (place) => unpack(await read(place), header.tileCompression),

@@ -51,6 +51,7 @@ export const buildFeatures = (selection, box, {warn}) => {
     const features = [];
     const coastlines = [];
     let brokenCount = 0;
+    let placelessCount = 0;
 
     const draw = (drawings, partsByShape) => {
         for (const {layer, shape, properties} of drawings) {
@@ -74,6 +75,7 @@ export const buildFeatures = (selection, box, {warn}) => {
 
         draw(drawings, {...asArea(polygons), line: () => paths.flatMap((path) => clipLine(path, box))});
         brokenCount += Number(!isWhole && drawings.some(({shape}) => shape === 'area') && mayShow(paths, box));
+        placelessCount += Number(paths.every(({length}) => length === 0));
         coastlines.push(...(isCoast ? paths : []));
     }
     for (const {drawings, members} of selection.areas) {
@@ -88,6 +90,9 @@ export const buildFeatures = (selection, box, {warn}) => {
     draw([{layer: 'water', shape: 'area', properties: {kind: 'ocean', min_zoom: 0}}], {area: () => sea ?? []});
     if (!sea) {
         warn('The coastline in this extract has gaps, so the sea is left out. Use a larger extract, or a smaller --bbox.');
+    }
+    if (placelessCount > 0) {
+        warn(`Lines and areas left out, because the extract holds none of their nodes: ${placelessCount}. Export it again with them.`);
     }
     if (brokenCount > 0) {
         warn(

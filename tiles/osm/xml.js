@@ -46,6 +46,8 @@ export async function* parseOsmXml(chunks, onBounds) {
     const openChild = (tag) => {
         if (tag.name === 'tag') {
             element.tags[read(tag, 'k')] = read(tag, 'v');
+        } else if (tag.name === 'nd' && 'lat' in tag.attributes) {
+            refuse('its ways hold their own coordinates. In the Overpass query, write "(._;>;); out body;" in place of "out geom;".');
         } else if (tag.name === 'nd' && element.nodeIds) {
             element.nodeIds.push(readId(tag, 'ref'));
         } else if (tag.name === 'member' && element.members && ELEMENT_TYPES.includes(read(tag, 'type'))) {

@@ -1,6 +1,6 @@
 import {setImmediate} from 'node:timers/promises';
 import {contours} from 'd3-contour';
-import {formatBox, intersection, overlaps, subtract} from '../boxes.js';
+import {formatBox, intersection, overlaps} from '../boxes.js';
 import {clipLine, clipRing} from '../geometry.js';
 import {MapError} from '../mapError.js';
 import {MARGIN, sampleHeights, shadeOf} from './heightGrid.js';
@@ -83,10 +83,15 @@ const tracingSteps = (grid, interval) => {
 };
 
 const cellName = ([west, south]) => {
-    const part = (degrees, [positive, negative], digits) =>
-        `${degrees < 0 ? negative : positive}${String(Math.abs(Math.floor(degrees))).padStart(digits, '0')}`;
+    const part = (degrees, [positive, negative], digits) => `${degrees < 0 ? negative : positive}${String(Math.abs(degrees)).padStart(digits, '0')}`;
 
     return `${part(south, 'NS', 2)}${part(west, 'EW', 3)}.hgt`;
+};
+
+const namesUnder = ([west, south, east, north]) => {
+    const degrees = (from, to) => Array.from({length: Math.ceil(to) - Math.floor(from)}, (_, i) => Math.floor(from) + i);
+
+    return degrees(south, north).flatMap((lat) => degrees(west, east).map((lng) => cellName([lng, lat])));
 };
 
 /** The cells, among the given files, that lie under a box: the finest one for each degree. */
@@ -97,17 +102,18 @@ export const findCells = async (sources, bbox, job) => {
         all.push(...(await listCells(source, job)));
     }
 
-    const cells = [...new Map(all.sort((a, b) => a.size - b.size).map((cell) => [cellName(cell.bbox), cell])).values()];
-    const [missing] = cells.reduce((rest, cell) => rest.flatMap((box) => subtract(box, cell.bbox)), [bbox]);
+    const cells = new Map(all.sort((a, b) => a.size - b.size).map((cell) => [cellName(cell.bbox), cell]));
+    const needed = sources.length > 0 ? namesUnder(bbox) : [];
+    const missing = needed.filter((name) => !cells.has(name));
 
-    if (all.length > 0 && !cells.some((cell) => overlaps(cell.bbox, bbox))) {
-        throw new MapError(`The elevation files do not cover ${formatBox(bbox)}. That area needs ${cellName(bbox)}.`);
-    }
-    if (all.length > 0 && missing) {
-        job.warn(`A part of the map has no contours. Add --dem ${cellName(missing)} for it.`);
+    if (missing.length > 0) {
+        if (missing.length === needed.length) {
+            throw new MapError(`The elevation files do not cover ${formatBox(bbox)}. That area needs ${missing.join(', ')}.`);
+        }
+        job.warn(`A part of the map has no contours. Add ${missing.map((name) => `--dem ${name}`).join(' ')} for it.`);
     }
 
-    return cells;
+    return [...cells.values()];
 };
 
 /** Contour lines and relief shading within a box. */
