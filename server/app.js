@@ -20,6 +20,7 @@ import {attachRealtime} from './realtime/index.js';
 import health from './routes/health.js';
 import {createAttemptLimiter} from './services/attempts.js';
 import {startHousekeeping} from './services/housekeeping.js';
+import {createSharedLists} from './services/sharedLists.js';
 import {SetupError} from './settings.js';
 import {createCrowdTurns} from './turns.js';
 
@@ -117,6 +118,7 @@ export const buildServer = async ({settings, clock = {now: () => Date.now()}}) =
             changes: createChanges(log),
             attempts: createAttemptLimiter(clock),
             crowdTurns: createCrowdTurns(),
+            lists: createSharedLists(),
             photos: createPhotoStore(settings),
             mailer: createMailer(settings),
             providers: createProviders(settings, clock),

@@ -3,9 +3,9 @@ import rateLimit from '@fastify/rate-limit';
 import {generalProblems as problems} from '../../rules/problems/general.js';
 import {parse} from '../../rules/validation.js';
 import {withIdempotencyKey} from '../services/idempotency.js';
-import {sha256} from '../services/secrets.js';
 import {authenticate} from '../services/sessions.js';
 import {languageOf} from './errors.js';
+import {skipUnchanged} from './etags.js';
 
 const ROUTES_FOLDER = new URL('../routes/', import.meta.url);
 
@@ -28,20 +28,6 @@ const acceptEmptyBodies = (app) => {
     app.removeAllContentTypeParsers();
     app.addContentTypeParser('application/json', {parseAs: 'string'}, (request, text, done) => (text === '' ? done(null) : parseJson(request, text, done)));
     app.addContentTypeParser('*', {parseAs: 'string'}, (_request, text, done) => done(text === '' ? null : problems.unreadableRequest()));
-};
-
-// A phone refetches whole lists on every reconnect, and most of them have not changed.
-const skipUnchanged = async (request, reply, payload) => {
-    if (request.method !== 'GET' || reply.statusCode !== 200 || typeof payload !== 'string' || reply.hasHeader('etag')) {
-        return payload;
-    }
-
-    const etag = `W/"${sha256(payload).slice(0, 32)}"`;
-    const isUnchanged = request.headers['if-none-match'] === etag;
-
-    reply.header('etag', etag).code(isUnchanged ? 304 : 200);
-
-    return isUnchanged ? null : payload;
 };
 
 /** Every file in routes/, behind the token check. The check runs before a body is read. */

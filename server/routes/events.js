@@ -1,4 +1,5 @@
 import {EventChange, EventCopy, NewEvent} from '../../rules/schemas/events.js';
+import {sendList} from '../http/etags.js';
 import {route} from '../http/route.js';
 import {copyEvent} from '../services/eventCopy.js';
 import {createEvent, deleteEvent, getEvent, getSnapshot, listEvents, updateEvent} from '../services/events.js';
@@ -10,7 +11,11 @@ export default async (app, {context}) => {
 
     app.get('/events/:id', route('One event'), ({actor, params}) => getEvent(context, actor, params.id));
 
-    app.get('/events/:id/snapshot', route('An event with its factions and missions'), ({actor, params}) => getSnapshot(context, actor, params.id));
+    app.get('/events/:id/snapshot', route('An event with its factions and missions'), async ({actor, params}, reply) => {
+        const {missions, ...rest} = await getSnapshot(context, actor, params.id);
+
+        return sendList(reply, missions, 'missions', rest);
+    });
 
     app.post('/events/:id/copy', route('Copy factions, layers and missions into a new draft', {body: EventCopy, status: 201}), ({actor, params, body}) =>
         copyEvent(context, actor, params.id, body),

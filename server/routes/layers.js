@@ -1,6 +1,7 @@
 import {LayerFeatureChange, LayerFeatureIds, LayerImportQuery, NewLayerFeature} from '../../rules/schemas/layers.js';
 import {LIMITS} from '../../rules/terms.js';
 import {readUpload, registerUploads} from '../files/upload.js';
+import {sendList} from '../http/etags.js';
 import {route} from '../http/route.js';
 import {importLayerFeatures} from '../services/layerImport.js';
 import {createLayerFeature, deleteLayerFeature, deleteLayerFeatures, listLayerFeatures, updateLayerFeature} from '../services/layers.js';
@@ -8,8 +9,8 @@ import {createLayerFeature, deleteLayerFeature, deleteLayerFeatures, listLayerFe
 export default async (app, {context}) => {
     await registerUploads(app);
 
-    app.get('/events/:id/layers', route("An event's layer features, as a GeoJSON FeatureCollection"), ({actor, params}) =>
-        listLayerFeatures(context, actor, params.id),
+    app.get('/events/:id/layers', route("An event's layer features, as a GeoJSON FeatureCollection"), async ({actor, params}, reply) =>
+        sendList(reply, await listLayerFeatures(context, actor, params.id), 'features', {type: 'FeatureCollection'}),
     );
 
     app.post('/events/:id/layers', route('Add a layer feature', {body: NewLayerFeature, bodyLimit: LIMITS.importBytes, status: 201}), ({actor, params, body}) =>

@@ -3,7 +3,7 @@ import {checkProblems as problems} from '../../rules/problems/checks.js';
 import {generalProblems} from '../../rules/problems/general.js';
 import {countRows, findRow, updateRows} from '../database/queries.js';
 import {reviseMission} from './missions.js';
-import {DELETED_USER, loadMissions, missionTarget} from './missionViews.js';
+import {DELETED_USER, missionPages, missionTarget} from './missionViews.js';
 import {insertNew, readInEvent, writeInEvent} from './scope.js';
 import {requireNotCalledOff} from './transitions.js';
 
@@ -37,22 +37,27 @@ const loadChecks = async (db, where) => {
 export const listChecks = async (context, actor, missionId) =>
     loadChecks(context.db, {missionId: (await readInEvent(context, actor, missionTarget(missionId, {kind: 'checks'}))).record.id});
 
-export const listOpenCheckpoints = async (context, actor, eventId) => {
-    const {event} = await readInEvent(context, actor, {eventId, kind: 'checks'});
-    const missions = await loadMissions(context.db, {eventId: event.id, status: 'inVerification'});
+const openCheckpointsOf = ({number, title, objectives, checkpoints}) =>
+    checkpoints
+        .filter(({state}) => state === 'open')
+        .map((checkpoint) => ({
+            ...checkpoint,
+            missionNumber: number,
+            missionTitle: title,
+            objective: objectives.find(({id}) => id === checkpoint.objectiveId),
+        }));
 
-    return missions
-        .filter(({calledOff}) => !calledOff)
-        .flatMap(({number, title, objectives, checkpoints}) =>
-            checkpoints
-                .filter(({state}) => state === 'open')
-                .map((checkpoint) => ({
-                    ...checkpoint,
-                    missionNumber: number,
-                    missionTitle: title,
-                    objective: objectives.find(({id}) => id === checkpoint.objectiveId),
-                })),
-        );
+export const listOpenCheckpoints = async (context, actor, eventId) => {
+    const scope = await readInEvent(context, actor, {eventId, kind: 'checks'});
+
+    return context.lists.read('checkpoints', scope, async function* () {
+        for await (const missions of missionPages(context.db, scope.event.id, ({status}) => status === 'inVerification')) {
+            yield missions
+                .filter(({calledOff}) => !calledOff)
+                .flatMap(openCheckpointsOf)
+                .map((checkpoint) => JSON.stringify(checkpoint));
+        }
+    });
 };
 
 /** The result as the server finds it, whatever the device said. */

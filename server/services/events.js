@@ -7,6 +7,7 @@ import {factionsFor} from './factions.js';
 import {enrol} from './members.js';
 import {missionsFor} from './missionViews.js';
 import {insertNew, readInEvent, writeInEvent, writeIntoEvent} from './scope.js';
+import {newStamps} from './sharedLists.js';
 import {eventFor} from './views.js';
 
 export const listEvents = async ({db}, {userId}) => {
@@ -32,13 +33,13 @@ export const getEvent = async (context, actor, eventId) => {
 export const getSnapshot = async (context, actor, eventId) => {
     const {event, membership} = await readInEvent(context, actor, {eventId});
 
-    return {event: eventFor(membership, event), factions: await factionsFor(context.db, membership), missions: await missionsFor(context.db, membership)};
+    return {event: eventFor(membership, event), factions: await factionsFor(context.db, membership), missions: await missionsFor(context, {event, membership})};
 };
 
 /** A draft with the acting user as its owner and game master. */
 export const foundEvent = async (scope, fields) => {
     const {trx, now, user} = scope;
-    const event = await insertNew(trx, 'events', {orgaColor: DEFAULT_ORGA_COLOR, ...fields, state: 'draft', ownerId: user.id, createdAt: now});
+    const event = await insertNew(trx, 'events', {orgaColor: DEFAULT_ORGA_COLOR, ...fields, ...newStamps(), state: 'draft', ownerId: user.id, createdAt: now});
 
     return eventFor(await enrol({...scope, event}, user, {role: 'gameMaster'}), event);
 };

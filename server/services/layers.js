@@ -3,12 +3,13 @@ import {tooManyLayerFeatures} from '../../rules/problems/layers.js';
 import {Audience, startingVisibility} from '../../rules/schemas/layers.js';
 import {LIMITS} from '../../rules/terms.js';
 import {parse} from '../../rules/validation.js';
-import {countRows, deleteRows, findRows, updateRows} from '../database/queries.js';
+import {countRows, deleteRows, pagesOfIds, updateRows} from '../database/queries.js';
 import {requireFaction} from './factions.js';
 import {insertNew, readInEvent, writeInEvent} from './scope.js';
 
 // Both engines limit the parameters of one statement.
 const IDS_PER_DELETE = 5000;
+const FEATURES_PER_PAGE = 2000;
 
 export const layersTarget = (eventId) => ({eventId, kind: 'layers', action: 'manageLayers'});
 
@@ -42,11 +43,22 @@ export const requireRoom = async (db, eventId, count) => {
     }
 };
 
+// The geometry is stored as JSON, and reading it only to write it again would be most of a list's cost.
+const featureText = (row) => `${JSON.stringify(asFeature({...row, geometry: undefined})).slice(0, -1)},"geometry":${row.geometry}}`;
+
 export const listLayerFeatures = async (context, actor, eventId) => {
     const {event, membership} = await readInEvent(context, actor, {eventId, kind: 'layers'});
-    const rows = await findRows(context.db, 'layerFeatures', {eventId: event.id}, 'id');
+    const heads = context.db.selectFrom('layerFeatures').select(['id', 'eventId', 'visibility', 'factionId']).orderBy('id');
+    const isSeen = (row) => row.eventId === event.id && seesLayerFeature(membership, row);
 
-    return {type: 'FeatureCollection', features: rows.filter((row) => seesLayerFeature(membership, row)).map(featureFor)};
+    return context.lists.read('layers', {event, membership}, async function* () {
+        for await (const ids of pagesOfIds((await heads.where('eventId', '=', event.id).execute()).filter(isSeen), FEATURES_PER_PAGE)) {
+            const rows = await heads.select(['layer', 'name', 'geometry']).where('id', 'in', ids).execute();
+
+            // Asked again, since a feature may have been hidden meanwhile.
+            yield rows.filter(isSeen).map(featureText);
+        }
+    });
 };
 
 export const createLayerFeature = (context, actor, eventId, fields) =>

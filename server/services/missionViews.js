@@ -1,5 +1,7 @@
-import {reach, sees, seesMission} from '../../rules/access.js';
-import {findRows} from '../database/queries.js';
+import {sees, seesMission} from '../../rules/access.js';
+import {pagesOfIds} from '../database/queries.js';
+
+const MISSIONS_PER_PAGE = 200;
 
 export const DELETED_USER = 'Deleted user';
 
@@ -27,20 +29,10 @@ const failureOf = ({id, userId, byName, note, remark, distanceM, capturedAt}) =>
     at: capturedAt,
 });
 
-const loadCheckpoints = async (db, where) => {
-    const checkpoints = await findRows(db, 'checkpoints', where, 'place');
-    const failures = await db
-        .selectFrom('verifications')
-        .selectAll()
-        .where(
-            'id',
-            'in',
-            db
-                .selectFrom('checkpoints')
-                .select('lastFailureId')
-                .where((eb) => eb.and(where)),
-        )
-        .execute();
+const loadCheckpoints = async (db, missionIds) => {
+    const ofMissions = db.selectFrom('checkpoints').where('missionId', 'in', missionIds);
+    const checkpoints = await ofMissions.selectAll().orderBy('missionId').orderBy('place').execute();
+    const failures = await db.selectFrom('verifications').selectAll().where('id', 'in', ofMissions.select('lastFailureId')).execute();
     const failuresById = new Map(failures.map((failure) => [failure.id, failureOf(failure)]));
 
     return checkpoints.map(({id, missionId, objectiveId, state, verifiedBy, verifiedAt, lastFailureId}) => ({
@@ -75,28 +67,45 @@ const assemble = (row, log = [], checkpoints = []) => ({
     checkpoints,
 });
 
-/** Whole missions as staff see them, by number, for `{missionId}`, `{eventId}` or `{eventId, factionId}`. Four queries, however many there are. */
-export const loadMissions = async (db, {missionId, ...inEvent}) => {
+const loadByIds = async (db, ids) => {
     // The rows come first, so that a write in between can only make the rest newer than their revision.
-    const rows = await findRows(db, 'missions', missionId ? {id: missionId} : inEvent, 'number');
-    const parts = missionId ? {missionId} : {eventId: inEvent.eventId};
-    const log = byMission(await findRows(db, 'missionLog', parts, 'revision', 'step'));
-    const checkpoints = byMission(await loadCheckpoints(db, parts));
+    const rows = await db.selectFrom('missions').selectAll().where('id', 'in', ids).execute();
+    const log = byMission(await db.selectFrom('missionLog').selectAll().where('missionId', 'in', ids).orderBy('revision').orderBy('step').execute());
+    const checkpoints = byMission(await loadCheckpoints(db, ids));
 
-    return rows.map((row) => assemble(row, log.get(row.id), checkpoints.get(row.id)));
+    return rows.sort((one, other) => one.number - other.number).map((row) => assemble(row, log.get(row.id), checkpoints.get(row.id)));
 };
 
-export const loadMission = async (db, missionId) => (await loadMissions(db, {missionId}))[0];
+/** An event's whole missions as staff see them, by number and in pages. `isWanted` is asked with a mission's `factionId` and `status`. */
+export const missionPages = async function* (db, eventId, isWanted = () => true) {
+    const heads = await db.selectFrom('missions').select(['id', 'factionId', 'status']).where('eventId', '=', eventId).orderBy('number').execute();
+
+    for await (const ids of pagesOfIds(heads.filter(isWanted), MISSIONS_PER_PAGE)) {
+        yield (await loadByIds(db, ids)).filter(isWanted);
+    }
+};
+
+export const loadMissions = async (db, {eventId}) => {
+    const missions = [];
+
+    for await (const page of missionPages(db, eventId)) {
+        missions.push(...page);
+    }
+
+    return missions;
+};
+
+export const loadMission = async (db, missionId) => (await loadByIds(db, [missionId]))[0];
 
 export const missionFor = (membership, {checkpoints, ...mission}) => (sees(membership, 'checks') ? {...mission, checkpoints} : mission);
 
 /** The mission of a service's scope, as it now stands for the acting member. */
 export const answerWithMission = async ({trx, membership}, missionId) => missionFor(membership, await loadMission(trx, missionId));
 
-export const missionsFor = async (db, membership) => {
-    const {eventId, factionId} = membership;
-    const scope = reach(membership, 'missions');
-    const missions = scope === 'none' ? [] : await loadMissions(db, scope === 'all' ? {eventId} : {eventId, factionId});
-
-    return missions.filter((mission) => seesMission(membership, mission)).map((mission) => missionFor(membership, mission));
-};
+/** The missions that the member of a scope sees, as shared items. */
+export const missionsFor = ({db, lists}, {event, membership}) =>
+    lists.read('missions', {event, membership}, async function* () {
+        for await (const missions of missionPages(db, event.id, (mission) => seesMission(membership, mission))) {
+            yield missions.map((mission) => JSON.stringify(missionFor(membership, mission)));
+        }
+    });

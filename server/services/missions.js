@@ -108,8 +108,7 @@ const requireOwnPlace = async (scope, {id, number, factionId}) => {
     }
 };
 
-export const listMissions = async (context, actor, eventId) =>
-    missionsFor(context.db, (await readInEvent(context, actor, {eventId, kind: 'missions'})).membership);
+export const listMissions = async (context, actor, eventId) => missionsFor(context, await readInEvent(context, actor, {eventId, kind: 'missions'}));
 
 export const getMission = async (context, actor, id) => {
     const {membership, record} = await readInEvent(context, actor, missionTarget(id));

@@ -8,6 +8,7 @@ import {may, reach} from '../../rules/access.js';
 import {generalProblems as problems} from '../../rules/problems/general.js';
 import {findRow, insertIfFree, lockRow} from '../database/queries.js';
 import {findFirstWrite, rememberWrite, viewpointOf} from './idempotency.js';
+import {restamp} from './sharedLists.js';
 import {timestamp} from './time.js';
 
 // An id from a path can be any text, and PostgreSQL refuses some.
@@ -45,7 +46,13 @@ export const readInEvent = async ({db}, actor, target) => {
  */
 export const transact = async (context, work) => {
     const published = [];
-    const answer = await context.db.transaction().execute((trx) => work({trx, now: timestamp(context.clock), publish: (change) => published.push(change)}));
+    const answer = await context.db.transaction().execute(async (trx) => {
+        const result = await work({trx, now: timestamp(context.clock), publish: (change) => published.push(change)});
+
+        await restamp(trx, published);
+
+        return result;
+    });
 
     for (const change of published) {
         await context.changes.publish(change);

@@ -2,7 +2,7 @@
 
 import {isStaff, sees} from '../../rules/access.js';
 
-export const eventFor = ({id, role, factionId, rank, specialRole, callsign, sharingSince}, {createdAt, ownerId, ...event}) => ({
+export const eventFor = ({id, role, factionId, rank, specialRole, callsign, sharingSince}, {createdAt, ownerId, missionsStamp, layersStamp, ...event}) => ({
     ...event,
     ...(role !== 'player' && {ownerId}),
     membership: {id, role, factionId, rank, specialRole, callsign, sharing: sharingSince !== null},
