@@ -1,3 +1,4 @@
+import {act} from '@testing-library/react-native';
 import {eventFields, eventually, ok, seedEvent, startPhone, startServer} from '../support/phone.js';
 import {choose, enter, gone, openFromMenu, press} from '../support/touch.js';
 
@@ -237,6 +238,35 @@ test('acceptance check 11: a revoked QR token cannot be redeemed', async () => {
     await phone.screen.findByText('Revoked');
 
     expect((await redeem()).status).toBe(404);
+});
+
+test('a list of tokens that arrives late does not show a revoked one as valid again', async () => {
+    const {gameMaster, event, addMission} = await seedEvent(server);
+    const mission = await addMission({status: 'accepted'});
+    const {token} = await ok(gameMaster.post(`/missions/${mission.id}/tokens`));
+    const phone = await startPhone(server, {as: gameMaster});
+    const requests = jest.spyOn(phone.services.api, 'request');
+    const allAnswered = () => act(() => Promise.allSettled(requests.mock.results.map(({value}) => value)));
+    let lists = 0;
+
+    await press(phone, new RegExp(event.name));
+    await press(phone, 'Missions', 'tab');
+    await press(phone, new RegExp(mission.title));
+    await press(phone, 'Issue QR');
+    await press(phone, new RegExp(token.slice(0, 8)));
+    await allAnswered();
+
+    const late = phone.link.holdReplies(({path}) => path.endsWith('/tokens') && ++lists === 1);
+
+    await press(phone, 'Back');
+    await late.held;
+    await press(phone, 'Revoke');
+    await press(phone, 'Revoke code');
+    await phone.screen.findByText('Revoked');
+    late.release();
+    await allAnswered();
+
+    expect(phone.screen.getByText('Revoked')).toBeTruthy();
 });
 
 test('an open screen is taken away when its user is demoted, and the next when they are removed', async () => {

@@ -1,4 +1,4 @@
-import {useCallback, useEffect, useState} from 'react';
+import {useCallback, useEffect, useRef, useState} from 'react';
 import {useSelector} from 'react-redux';
 import {selectOnline, selectServerUrl} from '../reducers/selectors';
 import {useServerCall} from './useServerCall';
@@ -9,12 +9,15 @@ export const useServerData = (url) => {
     const online = useSelector(selectOnline);
     const source = `${useSelector(selectServerUrl)}${url}`;
     const [loaded, setLoaded] = useState(null);
+    const requests = useRef(0);
 
     const reload = useCallback(async () => {
+        const asked = ++requests.current;
         const outcome = await call({method: 'GET', url});
 
         if (outcome.state === 'sent') {
-            setLoaded({source, data: outcome.result});
+            // Answers can overtake each other.
+            setLoaded((shown) => (shown?.asked > asked ? shown : {asked, source, data: outcome.result}));
         }
     }, [call, url, source]);
 
