@@ -120,7 +120,7 @@ test('the app opens from its cache when the server is away', async () => {
     await tap(page, 'Missions', 'tab');
     await see(page, mission.title);
     await page.waitForFunction(() => navigator.serviceWorker.controller);
-    await waitForStored(page, mission.title);
+    await waitForStored(page, `fetchedAt/${event.id}`);
     await away.close();
     await see(page, /^Offline, data from/);
     await page.reload();

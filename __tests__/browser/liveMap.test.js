@@ -95,17 +95,23 @@ test('field fault: a marker is grey after 2 minutes, hidden after 10, and live a
     const sentry = await world.addPlayer('Sentry', at(0, 0));
     const turns = (color) => waitForDrawn(page, 'people', ([marker]) => marker && lookOf(marker)[0] === color);
 
-    const pass = (ms) => {
-        clock.advance(ms);
+    let passing;
 
-        return page.evaluate((skipped) => {
-            const {now} = Date;
+    const pass = (ms) =>
+        (passing = page
+            .evaluate((skipped) => {
+                const {now} = Date;
 
-            Date.now = () => now() + skipped;
-        }, ms);
-    };
+                Date.now = () => now() + skipped;
+            }, ms)
+            .then(() => clock.advance(ms)));
 
     await open(world.redGeneral);
+    // The app sets its clock by each answer, so none may be given while only one of the two clocks has jumped.
+    await page.route('**/api/**', async (route) => {
+        await passing;
+        await route.continue();
+    });
     await turns(world.red.color);
     await pass(STALE_AFTER_MS);
     await turns(STALE_COLOR);

@@ -41,7 +41,7 @@ beforeAll(async () => {
     await tap(page, 'Terrain', 'switch');
     await tap(page, 'MGRS grid', 'switch');
     await tap(page, 'Close');
-    await waitForDrawn(page, 'people');
+    await Promise.all(['people', 'objectives', 'field-lines'].map((layer) => waitForDrawn(page, layer)));
     await lookAt(page, {...at(100, 50), zoom: 15.8, bearing: 25});
     camera = await cameraOf(page);
     await markPage();
@@ -53,7 +53,7 @@ beforeAll(async () => {
     await lookAt(page, camera);
     await page.context().setOffline(true);
     await see(page, /^Offline, data from \d\d?:\d\d/);
-}, 180000);
+});
 
 afterAll(() => Promise.all([browser.close(), server.close()]));
 

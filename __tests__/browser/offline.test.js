@@ -51,4 +51,4 @@ test('a waiting write outlives a reload, is hidden from another user’s tab, an
     expect(await ownEvents(gameMaster)).toEqual(['Made in a dead zone', event.name]);
     expect(await ownEvents(helper)).toEqual([event.name]);
     expect(page.errors).toEqual([]);
-}, 120000);
+});

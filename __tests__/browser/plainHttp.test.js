@@ -29,4 +29,4 @@ test('the app draws its map over plain HTTP', async () => {
     await waitForDrawn(page, ['objectives']);
     await waitForDrawn(page, ['people']);
     expect([await page.evaluate(() => window.isSecureContext), page.errors]).toEqual([false, []]);
-}, 180000);
+});

@@ -4,8 +4,6 @@ import {buildFieldMap} from '../support/fieldMap.js';
 import {cameraOf, tapMap, waitForDrawn} from '../support/map.js';
 import {FIELD, PASSWORD, startServer} from '../support/server.js';
 
-const SKIRMISH_MS = 300000;
-
 // At 3 s a tap and two characters a second, this is under five minutes.
 const BUDGET = {taps: 50, characters: 150};
 
@@ -100,62 +98,58 @@ const callsignsOn = async ({page}, count) => {
     return namesOf(await waitForDrawn(page, 'people', (people) => namesOf(people).length >= count));
 };
 
-test(
-    'a Sunday skirmish goes from sign-up to an accepted mission, with players on the map',
-    async () => {
-        const marshal = await signUp('Alex');
+test('a Sunday skirmish goes from sign-up to an accepted mission, with players on the map', async () => {
+    const marshal = await signUp('Alex');
 
-        await marshal.tap('Create event');
-        await marshal.type('Name', 'Sunday skirmish');
-        await marshal.tap('Save');
-        await waitForDrawn(marshal.page, 'tracks', (tracks) => tracks.some(({geometry}) => geometry.coordinates.flat(2)[0] > 0));
+    await marshal.tap('Create event');
+    await marshal.type('Name', 'Sunday skirmish');
+    await marshal.tap('Save');
+    await waitForDrawn(marshal.page, 'tracks', (tracks) => tracks.some(({geometry}) => geometry.coordinates.flat(2)[0] > 0));
 
-        expect(distanceM(await cameraOf(marshal.page), FIELD)).toBeLessThan(100);
+    expect(distanceM(await cameraOf(marshal.page), FIELD)).toBeLessThan(100);
 
-        await marshal.tap('Set up');
+    await marshal.tap('Set up');
 
-        const [red, blue] = [await setUpSide(marshal, 'Red'), await setUpSide(marshal, 'Blue')];
+    const [red, blue] = [await setUpSide(marshal, 'Red'), await setUpSide(marshal, 'Blue')];
 
-        await marshal.tap('Back');
-        await marshal.tap('Start');
-        await marshal.tap('Start event');
-        await marshal.tap('Missions', 'tab');
-        await marshal.tap('New mission');
-        await marshal.type('Title', 'Hold the hill');
-        await marshal.tap('Red', 'radio');
-        await marshal.type('Points', '100');
-        await marshal.type('Briefing', 'Hold until noon.');
-        await marshal.page.locator('iframe').last().scrollIntoViewIfNeeded();
-        await waitForDrawn(marshal.page, 'landuse');
-        await marshal.tapMap(FIELD);
-        await see(marshal.page, 'Objective 1');
-        await marshal.tap('Save');
-        await marshal.tap('Offer');
-        await see(marshal.page, 'Offer to Red?');
-        await marshal.tap('Offer');
+    await marshal.tap('Back');
+    await marshal.tap('Start');
+    await marshal.tap('Start event');
+    await marshal.tap('Missions', 'tab');
+    await marshal.tap('New mission');
+    await marshal.type('Title', 'Hold the hill');
+    await marshal.tap('Red', 'radio');
+    await marshal.type('Points', '100');
+    await marshal.type('Briefing', 'Hold until noon.');
+    await marshal.page.locator('iframe').last().scrollIntoViewIfNeeded();
+    await waitForDrawn(marshal.page, 'landuse');
+    await marshal.tapMap(FIELD);
+    await see(marshal.page, 'Objective 1');
+    await marshal.tap('Save');
+    await marshal.tap('Offer');
+    await see(marshal.page, 'Offer to Red?');
+    await marshal.tap('Offer');
 
-        await joinAsPlayer(red.joinCode, 'Jäger', 0.002);
-        await joinAsPlayer(blue.joinCode, 'Heron', -0.002);
+    await joinAsPlayer(red.joinCode, 'Jäger', 0.002);
+    await joinAsPlayer(blue.joinCode, 'Heron', -0.002);
 
-        const general = await signUp('Sam');
+    const general = await signUp('Sam');
 
-        await general.tap('Enter invite code');
-        await general.type('Invite code', red.inviteCode);
-        await general.tap('Join event');
+    await general.tap('Enter invite code');
+    await general.type('Invite code', red.inviteCode);
+    await general.tap('Join event');
 
-        expect(await callsignsOn(general, 1)).toEqual(['Jäger']);
+    expect(await callsignsOn(general, 1)).toEqual(['Jäger']);
 
-        await general.tap('Missions', 'tab');
-        await general.tap(/^1001 Hold the hill/);
-        await general.tap('Accept');
-        await see(marshal.page, 'Accepted');
-        await marshal.tap('Back');
-        await marshal.tap('Map', 'tab');
+    await general.tap('Missions', 'tab');
+    await general.tap(/^1001 Hold the hill/);
+    await general.tap('Accept');
+    await see(marshal.page, 'Accepted');
+    await marshal.tap('Back');
+    await marshal.tap('Map', 'tab');
 
-        expect(await callsignsOn(marshal, 2)).toEqual(['Heron', 'Jäger']);
-        expect(marshal.effort.taps).toBeLessThanOrEqual(BUDGET.taps);
-        expect(marshal.effort.characters).toBeLessThanOrEqual(BUDGET.characters);
-        expect([...marshal.page.errors, ...general.page.errors]).toEqual([]);
-    },
-    SKIRMISH_MS,
-);
+    expect(await callsignsOn(marshal, 2)).toEqual(['Heron', 'Jäger']);
+    expect(marshal.effort.taps).toBeLessThanOrEqual(BUDGET.taps);
+    expect(marshal.effort.characters).toBeLessThanOrEqual(BUDGET.characters);
+    expect([...marshal.page.errors, ...general.page.errors]).toEqual([]);
+});

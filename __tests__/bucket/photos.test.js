@@ -48,7 +48,7 @@ beforeAll(async () => {
     seaweed = await startSeaweed();
     await until(async () => (await s3.fetch(bucketUrl, {method: 'PUT'}).catch(() => null))?.ok);
     server = await startServer({env: {S3_BUCKET_URL: bucketUrl, S3_ACCESS_KEY_ID: KEYS.accessKeyId, S3_SECRET_ACCESS_KEY: KEYS.secretAccessKey}});
-}, 180000);
+});
 
 afterAll(async () => {
     await server?.close();

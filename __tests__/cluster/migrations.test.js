@@ -9,4 +9,4 @@ test('eight nodes that start together on an empty database all come up', async (
     await Promise.all(starts.map(({value}) => value?.destroy()));
     await postgres.close();
     expect(starts.map(({reason}) => reason?.message)).toEqual(Array(8).fill(undefined));
-}, 180000);
+});

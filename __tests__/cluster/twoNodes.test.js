@@ -6,7 +6,6 @@ import {startPostgres} from '../support/postgres.js';
 import {startServerProcess} from '../support/processes.js';
 import {seedEvent} from '../support/seed.js';
 
-const SLOW_TEST_MS = 180000;
 let postgres;
 let first;
 let second;
@@ -17,7 +16,7 @@ beforeAll(async () => {
     postgres = await startPostgres();
     // Together, so that both find an empty database.
     [first, second] = await Promise.all([1, 2].map(() => startServerProcess({env: {DATABASE_URL: postgres.url}})));
-}, SLOW_TEST_MS);
+});
 beforeEach(async () => {
     [first, second].forEach((node) => node.hangUp());
     seed = await seedEvent(first);
@@ -112,65 +111,57 @@ describe('two nodes on one PostgreSQL', () => {
         expect(namesHeard(far)).toEqual(['event:remove']);
     });
 
-    it(
-        'lose no acknowledged write when one is killed',
-        async () => {
-            const far = await listen(onSecond(seed.helper), eventId);
-            const acknowledged = [];
+    it('lose no acknowledged write when one is killed', async () => {
+        const far = await listen(onSecond(seed.helper), eventId);
+        const acknowledged = [];
 
-            const writeUntilRefused = async () => {
-                for (;;) {
-                    acknowledged.push((await ok(seed.gameMaster.post(`/events/${eventId}/missions`, seed.missionFields({id: randomUUID()})))).id);
-                }
-            };
-            const writers = Promise.allSettled([1, 2, 3, 4].map(writeUntilRefused));
+        const writeUntilRefused = async () => {
+            for (;;) {
+                acknowledged.push((await ok(seed.gameMaster.post(`/events/${eventId}/missions`, seed.missionFields({id: randomUUID()})))).id);
+            }
+        };
+        const writers = Promise.allSettled([1, 2, 3, 4].map(writeUntilRefused));
 
-            await until(() => acknowledged.length >= 30);
-            await first.stop('SIGKILL');
-            await writers;
+        await until(() => acknowledged.length >= 30);
+        await first.stop('SIGKILL');
+        await writers;
 
-            const missions = await ok(onSecond(seed.gameMaster).get(`/events/${eventId}/missions`));
+        const missions = await ok(onSecond(seed.gameMaster).get(`/events/${eventId}/missions`));
 
-            // The survivor cannot know what the other committed last, so its sockets refetch.
-            await until(() => far.heard('event:stale').length > 0);
-            await first.start();
-            expect(missions.map(({id}) => id)).toEqual(expect.arrayContaining(acknowledged));
+        // The survivor cannot know what the other committed last, so its sockets refetch.
+        await until(() => far.heard('event:stale').length > 0);
+        await first.start();
+        expect(missions.map(({id}) => id)).toEqual(expect.arrayContaining(acknowledged));
 
-            await appear(seed.redPlayer, eventId);
-            await until(() => far.person(seed.redPlayer));
-        },
-        SLOW_TEST_MS,
-    );
+        await appear(seed.redPlayer, eventId);
+        await until(() => far.person(seed.redPlayer));
+    });
 
-    it.each(['fast', 'immediate'])(
-        'recover from a database restart (%s), and obey what they missed',
-        async (mode) => {
-            await appear(seed.redPlayer, eventId, {lat: 1});
+    it.each(['fast', 'immediate'])('recover from a database restart (%s), and obey what they missed', async (mode) => {
+        await appear(seed.redPlayer, eventId, {lat: 1});
 
-            const sender = await listen(seed.redPlayer);
-            const [near, far, removed] = await Promise.all(
-                [seed.redGeneral, onSecond(seed.redGeneral), onSecond(seed.helper)].map((each) => listen(each, eventId)),
-            );
-            const report = (lat) => sender.socket.emitWithAck('position:update', {eventId, ...fixAt({lat})});
+        const sender = await listen(seed.redPlayer);
+        const [near, far, removed] = await Promise.all(
+            [seed.redGeneral, onSecond(seed.redGeneral), onSecond(seed.helper)].map((each) => listen(each, eventId)),
+        );
+        const report = (lat) => sender.socket.emitWithAck('position:update', {eventId, ...fixAt({lat})});
 
-            await postgres.stop(mode);
-            expect((await seed.gameMaster.get(`/events/${eventId}`)).status).toBeGreaterThanOrEqual(500);
-            expect(await report(2)).toEqual({ok: true});
-            await postgres.start();
-            // At once, while the other node is most likely not listening yet.
-            await until(async () => (await seed.gameMaster.delete(`/members/${seed.helper.membership.id}`)).status === 204);
-            await report(3);
-            await until(() => [near, far].every((viewer) => viewer.person(seed.redPlayer)?.lat === 3 && viewer.heard('event:stale').length > 0));
-            await seed.addMission({status: 'offered'});
-            await until(() => far.heard('mission:status').length > 0);
-            await removed.drain();
+        await postgres.stop(mode);
+        expect((await seed.gameMaster.get(`/events/${eventId}`)).status).toBeGreaterThanOrEqual(500);
+        expect(await report(2)).toEqual({ok: true});
+        await postgres.start();
+        // At once, while the other node is most likely not listening yet.
+        await until(async () => (await seed.gameMaster.delete(`/members/${seed.helper.membership.id}`)).status === 204);
+        await report(3);
+        await until(() => [near, far].every((viewer) => viewer.person(seed.redPlayer)?.lat === 3 && viewer.heard('event:stale').length > 0));
+        await seed.addMission({status: 'offered'});
+        await until(() => far.heard('mission:status').length > 0);
+        await removed.drain();
 
-            expect(removed.heard('event:remove')).toHaveLength(1);
-            expect(removed.heard('mission:status')).toEqual([]);
-            expect(removed.person(seed.redPlayer)?.lat).not.toBe(3);
-        },
-        SLOW_TEST_MS,
-    );
+        expect(removed.heard('event:remove')).toHaveLength(1);
+        expect(removed.heard('mission:status')).toEqual([]);
+        expect(removed.person(seed.redPlayer)?.lat).not.toBe(3);
+    });
 
     it('shut down cleanly', async () => {
         await Promise.all([listen(seed.helper, eventId), appear(seed.helper, eventId)]);

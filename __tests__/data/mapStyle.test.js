@@ -15,7 +15,7 @@ beforeAll(async () => {
     const {gameMaster, event} = await seedEvent(server);
 
     page = await openApp(browser, server, {as: gameMaster, event});
-}, 120000);
+});
 
 afterAll(() => Promise.all([browser.close(), server.close()]));
 

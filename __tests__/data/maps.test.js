@@ -24,7 +24,7 @@ test('our reader and osm-pbf-parser-node agree on all of Andorra', async () => {
 
     expect([ours.length, theirs.length]).toEqual(Array(2).fill(471006 + 24607 + 614));
     expect(ours.find((element, i) => JSON.stringify(element) !== JSON.stringify(theirs[i]))).toBeUndefined();
-}, 180000);
+});
 
 describe('the field at Pal', () => {
     let map;
@@ -62,7 +62,7 @@ describe('the field at Pal', () => {
         osmium('cat', ANDORRA, '-o', 'andorra.osm', '-f', 'osm,add_metadata=false');
 
         expect((await buildBox(PAL, join(folder, 'andorra.osm'))).bytes.equals(map.bytes)).toBe(true);
-    }, 180000);
+    });
 });
 
 describe.each([

@@ -55,4 +55,4 @@ test('on a full disk writes are refused in words, reads and the map go on, and t
         await server.stop();
         await rm(folder, {recursive: true});
     }
-}, 120000);
+});

@@ -83,7 +83,7 @@ test('a backup made while the server writes restores whole, with its photos and 
     expect((await server.withToken(gameMaster.token).get('/me')).status).toBe(401);
     expect((await server.withToken(player.token).put(`/events/${event.id}/sharing`, {on: true})).status).toBe(200);
     expect(await readdir(folder)).toEqual(['one.backup']);
-}, 180000);
+});
 
 test('nothing is overwritten, and a file that is no backup is named as such', async () => {
     const source = await start();
@@ -101,4 +101,4 @@ test('nothing is overwritten, and a file that is no backup is named as such', as
     await source.stop();
     expect(await command(source, 'restore', '--from', file)).toMatchObject({code: 1, output: expect.stringContaining('already holds data')});
     await source.start();
-}, 180000);
+});

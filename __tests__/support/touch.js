@@ -1,22 +1,39 @@
-import {fireEvent} from '@testing-library/react-native';
+import {fireEvent, within} from '@testing-library/react-native';
 import {setRenderResult} from '@testing-library/react-native/build/screen';
+import {Overlay} from '../../src/components/Overlay/Overlay.js';
 import {eventually} from './phone.js';
 
-// Testing Library ignores events outside its latest render, so the phone is made the latest first.
-const fire = ({screen}, elements, ...event) => {
-    setRenderResult(screen);
-    fireEvent(elements.at(-1), ...event);
-};
+// A finger cannot reach behind a dialog, such as one that stays open until the server has answered.
+const inReach = (screen) => within(screen.UNSAFE_queryAllByType(Overlay).at(-1) ?? screen.UNSAFE_root);
 
-/** Presses the control with this accessible name once it is enabled. The newest wins, which is a dialog's. */
-export const press = async (phone, name, role = 'button') => fire(phone, await phone.screen.findAllByRole(role, {name, disabled: false}), 'press');
+// In one step, since an event for a control that was replaced meanwhile is dropped.
+const findAndFire = ({screen}, name, find, ...event) =>
+    eventually(
+        () => {
+            const control = find(inReach(screen)).at(-1);
 
-export const enter = async (phone, label, text) => fire(phone, await phone.screen.findAllByLabelText(label), 'changeText', text);
+            if (!control) {
+                throw new Error(`"${name}" is missing, disabled or behind a dialog.`);
+            }
+
+            // Testing Library ignores events outside its latest render, so the phone is made the latest first.
+            setRenderResult(screen);
+            fireEvent(control, ...event);
+        },
+        {interval: 50},
+    );
+
+const fireAtField = (phone, label, ...event) => findAndFire(phone, label, (part) => part.queryAllByLabelText(label), ...event);
+
+/** Presses the control with this accessible name once it is enabled and in reach. The newest wins. */
+export const press = (phone, name, role = 'button') => findAndFire(phone, name, (part) => part.queryAllByRole(role, {name, disabled: false}), 'press');
+
+export const enter = (phone, label, text) => fireAtField(phone, label, 'changeText', text);
 
 /** Unfolds a Select and turns its wheel to the value. */
 export const choose = async (phone, label, value) => {
     await press(phone, label);
-    fire(phone, await phone.screen.findAllByLabelText(label), 'valueChange', value);
+    await fireAtField(phone, label, 'valueChange', value);
 };
 
 // Compares a count, because printing an element on each failed try takes seconds.

@@ -69,36 +69,32 @@ test('every registered route is in the table of calls', () => {
     expect(registered.sort()).toEqual([...outsideTheApi, ...Object.keys(CALLS).map((route) => route.replace(' ', ' /api/v1'))].sort());
 });
 
-test.each(Object.keys(MAY_SEE))(
-    'field fault: no route gives %s an id or a word that is not theirs',
-    async (viewer) => {
-        const world = await createWorld(server);
-        const {red, blue, planned} = await world.plantEverything();
-        const client = await clientFor(world, viewer);
-        const secrets = world.secretsFrom(client, MAY_SEE[viewer], foreign);
-        const foreignBefore = await storedOf(foreign);
-        const calls = await callEverything(client, [foreignIds, {...foreignIds, event: world.event.id}, blue, planned, red], secrets);
-        const routesWhere = (matches) => [...new Set(calls.filter(matches).map(({route}) => route))];
-        const expectedOwners = viewer === 'anonymousPlayer' ? [] : MAY_SEE[viewer];
+test.each(Object.keys(MAY_SEE))('field fault: no route gives %s an id or a word that is not theirs', async (viewer) => {
+    const world = await createWorld(server);
+    const {red, blue, planned} = await world.plantEverything();
+    const client = await clientFor(world, viewer);
+    const secrets = world.secretsFrom(client, MAY_SEE[viewer], foreign);
+    const foreignBefore = await storedOf(foreign);
+    const calls = await callEverything(client, [foreignIds, {...foreignIds, event: world.event.id}, blue, planned, red], secrets);
+    const routesWhere = (matches) => [...new Set(calls.filter(matches).map(({route}) => route))];
+    const expectedOwners = viewer === 'anonymousPlayer' ? [] : MAY_SEE[viewer];
 
-        expect(calls.flatMap(({route, answer}) => findIn(answer, secrets).map((leak) => `${route} gave ${leak}`))).toEqual([]);
-        expect(routesWhere(({answer, ghostAnswer}) => !isDeepStrictEqual(refusalOf(answer), refusalOf(ghostAnswer)))).toEqual([]);
-        expect(await storedOf(foreign)).toEqual(foreignBefore);
+    expect(calls.flatMap(({route, answer}) => findIn(answer, secrets).map((leak) => `${route} gave ${leak}`))).toEqual([]);
+    expect(routesWhere(({answer, ghostAnswer}) => !isDeepStrictEqual(refusalOf(answer), refusalOf(ghostAnswer)))).toEqual([]);
+    expect(await storedOf(foreign)).toEqual(foreignBefore);
 
-        // The calls must have reached the rules, and the search must be able to find marks.
-        expect(routesWhere(({route, answer}) => answer.status >= 500 || (answer.body?.code === 'badInput' && !(route in PUBLIC_CALLS)))).toEqual([]);
-        expect(
-            expectedOwners.filter(
-                (owner) =>
-                    findIn(
-                        calls,
-                        [...world.marks].filter(([, each]) => each === owner),
-                    ).length === 0,
-            ),
-        ).toEqual([]);
-    },
-    180000,
-);
+    // The calls must have reached the rules, and the search must be able to find marks.
+    expect(routesWhere(({route, answer}) => answer.status >= 500 || (answer.body?.code === 'badInput' && !(route in PUBLIC_CALLS)))).toEqual([]);
+    expect(
+        expectedOwners.filter(
+            (owner) =>
+                findIn(
+                    calls,
+                    [...world.marks].filter(([, each]) => each === owner),
+                ).length === 0,
+        ),
+    ).toEqual([]);
+});
 
 describe('who may write', () => {
     // DELETE /me is refused here, because by then each account is the last game master of the event that it made.
