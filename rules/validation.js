@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import {defineProblems} from './problems/problem.js';
 
 const REQUIRED = {en: 'is required', de: 'wird benötigt'};
+const NOT_NULL = {en: 'must not be null', de: 'darf nicht null sein'};
 
 const EXPECTED = {
     string: {en: 'must be text', de: 'muss ein Text sein'},
@@ -38,12 +39,13 @@ export const says = (wording) => {
     return wording.en;
 };
 
-const wordingOf = (issue) => {
+// In a form null is an empty field. From a program it may stand in an optional one, which "is required" would misdescribe.
+const wordingOf = (issue, ofNull = REQUIRED) => {
     if (ownWordings.has(issue.message)) {
         return ownWordings.get(issue.message);
     }
     if (issue.input === undefined || issue.input === null || issue.input === '') {
-        return REQUIRED;
+        return issue.input === null ? ofNull : REQUIRED;
     }
     if (issue.type === 'picklist') {
         return {en: `must be one of ${issue.expected}`, de: `muss eines von ${issue.expected} sein`};
@@ -72,7 +74,7 @@ export const parse = (schema, input) => {
     const result = v.safeParse(schema, input, {abortEarly: true});
 
     if (!result.success) {
-        throw badInput({field: fieldOf(result.issues[0]), ...wordingOf(result.issues[0])});
+        throw badInput({field: fieldOf(result.issues[0]), ...wordingOf(result.issues[0], NOT_NULL)});
     }
 
     return result.output;

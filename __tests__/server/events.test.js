@@ -208,3 +208,7 @@ describe('members', () => {
 test.each(['+0200', '+02'])('a time may give its offset as %s', async (offset) => {
     expect((await ok(game.helper.post('/events', eventFields({startsAt: `2020-05-01T11:00:00${offset}`})))).startsAt).toBe('2020-05-01T09:00:00.000Z');
 });
+
+test('null in an optional field is not refused as a missing one', async () => {
+    expect((await game.helper.post('/events', eventFields({orgaColor: null}))).body.message).toBe('orgaColor must not be null.');
+});
