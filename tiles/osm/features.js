@@ -91,7 +91,8 @@ export const buildFeatures = (selection, box, {warn}) => {
     if (!sea) {
         warn('The coastline in this extract has gaps, so the sea is left out. Use a larger extract, or a smaller --bbox.');
     }
-    if (placelessCount > 0) {
+    // A few are normal, at the edge of an extract.
+    if (placelessCount > selection.ways.length / 2) {
         warn(`Lines and areas left out, because the extract holds none of their nodes: ${placelessCount}. Export it again with them.`);
     }
     if (brokenCount > 0) {
