@@ -267,6 +267,14 @@ describe('importing and exporting', () => {
         ]);
     });
 
+    test('missions that the sheet leaves out count towards the limit', async () => {
+        await game.addMission({number: 5000});
+
+        const sheet = [HEADER, ...Array.from({length: LIMITS.missions}, (_, index) => `${index},A,Red,1`)].join('\n');
+
+        expect(placesOf(await preview(sheet))).toEqual([[LIMITS.missions + 1, 'number', 'tooManyMissions']]);
+    });
+
     test('a refused import does not use up its key', async () => {
         const headers = {'idempotency-key': 'script'};
 

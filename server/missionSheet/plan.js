@@ -51,16 +51,17 @@ const collectProblems = () => {
 
 /**
  * What importing would do to an event's missions. Each of `entries` is `{effect: 'created' | 'updated' | 'unchanged', mission, stored?}`,
- * and each of `problems` is `{row, column, problem}`.
+ * and each of `problems` is `{row, column, problem}`. `loadStored(missions)` gives the event's missions that have their numbers, by number.
  */
-export const planImport = (tables, {sheet, factions, missions}) => {
+export const planImport = async (tables, {sheet, factions, storedCount, loadStored}) => {
     const problems = collectProblems();
     const {report} = problems;
     const table = chooseTable(tables, sheet, report);
-    const storedByNumber = new Map(missions.map((mission) => [mission.number, mission]));
-    let total = missions.length;
+    const found = table ? readRows(table, factions, problems) : [];
+    const storedByNumber = await loadStored(found.map(({mission}) => mission));
+    let total = storedCount;
 
-    const entries = (table ? readRows(table, factions, problems) : []).map(({row, mission: read}) => {
+    const entries = found.map(({row, mission: read}) => {
         const stored = storedByNumber.get(read.number);
         // A sheet without a column leaves that part of a mission as it is.
         const mission = {...read, briefing: read.briefing ?? stored?.briefing ?? '', objectives: read.objectives ?? stored?.objectives ?? []};

@@ -1,8 +1,7 @@
 import * as v from 'valibot';
 import {readUpload, registerUploads} from '../files/upload.js';
 import {route} from '../http/route.js';
-import {missionsCsv, resultsCsv, templateCsv} from '../missionSheet/exports.js';
-import {exportMissions, importMissions} from '../services/missionSheets.js';
+import {exportMissions, exportResults, exportTemplate, importMissions} from '../services/missionSheets.js';
 
 const ImportOptions = v.object({
     preview: v.optional(v.picklist(['true', 'false'])),
@@ -11,9 +10,9 @@ const ImportOptions = v.object({
 });
 
 const DOWNLOADS = {
-    template: {summary: 'A spreadsheet to fill with missions', toCsv: templateCsv},
-    export: {summary: "An event's missions, in the form that imports again", toCsv: missionsCsv},
-    results: {summary: "Each mission's status and score", toCsv: resultsCsv},
+    template: {summary: 'A spreadsheet to fill with missions', write: exportTemplate},
+    export: {summary: "An event's missions, in the form that imports again", write: exportMissions},
+    results: {summary: "Each mission's status and score", write: exportResults},
 };
 
 export default async (app, {context}) => {
@@ -29,9 +28,9 @@ export default async (app, {context}) => {
         },
     );
 
-    for (const [name, {summary, toCsv}] of Object.entries(DOWNLOADS)) {
+    for (const [name, {summary, write}] of Object.entries(DOWNLOADS)) {
         app.get(`/events/:id/missions/${name}.csv`, route(summary, {produces: 'text/csv'}), async ({actor, params}, reply) => {
-            const csv = await exportMissions(context, actor, params.id, toCsv);
+            const csv = await write(context, actor, params.id);
 
             return reply.type('text/csv; charset=utf-8').header('content-disposition', `attachment; filename="missions-${name}.csv"`).send(csv);
         });

@@ -1,6 +1,8 @@
 import {sheetProblems} from '../../rules/problems/missionSheet.js';
 import {generalProblems} from '../../rules/problems/general.js';
+import {countRows} from '../database/queries.js';
 import {HEADINGS} from '../missionSheet/columns.js';
+import {missionsCsv, resultsCsv, templateCsv} from '../missionSheet/exports.js';
 import {planImport} from '../missionSheet/plan.js';
 import {readTables} from '../missionSheet/tables.js';
 import {loadFactions} from './factions.js';
@@ -10,7 +12,12 @@ import {readInEvent, writeInEvent} from './scope.js';
 
 const targetOf = (eventId) => ({eventId, action: 'manageMissions'});
 
-const loadScript = async (db, eventId) => ({factions: await loadFactions(db, eventId), missions: await loadMissions(db, {eventId})});
+const loadByNumber = async (db, eventId, missions) => {
+    const numbers = new Set(missions.map(({number}) => number));
+    const stored = await loadMissions(db, {eventId}, ({number}) => numbers.has(number));
+
+    return new Map(stored.map((mission) => [mission.number, mission]));
+};
 
 const describePlan = ({entries, problems, sheets, ignoredColumns}, language) => {
     const numbersOf = (wanted) => entries.filter(({effect}) => effect === wanted).map(({mission}) => mission.number);
@@ -36,7 +43,13 @@ const refusalOf = ({problems}, language) => {
 export const importMissions = async (context, actor, eventId, {preview, sheet, encoding}, readFile) => {
     const {event} = await readInEvent(context, actor, targetOf(eventId));
     const tables = await readTables((await readFile()).bytes, encoding);
-    const planWith = async (db) => planImport(tables, {sheet, ...(await loadScript(db, event.id))});
+    const planWith = async (db) =>
+        planImport(tables, {
+            sheet,
+            factions: await loadFactions(db, event.id),
+            storedCount: await countRows(db, 'missions', {eventId: event.id}),
+            loadStored: (missions) => loadByNumber(db, event.id, missions),
+        });
 
     if (preview) {
         if (event.state === 'ended') {
@@ -64,15 +77,21 @@ export const importMissions = async (context, actor, eventId, {preview, sheet, e
         // Only planned missions change, and no general may learn even that.
         scope.publish({type: 'bulk', factionIds: []});
 
-        const storedByNumber = new Map((await loadMissions(scope.trx, {eventId: event.id})).map((mission) => [mission.number, mission]));
+        const storedByNumber = await loadByNumber(scope.trx, event.id, answer.missions);
 
         return {...answer, missions: answer.missions.map(({number}) => storedByNumber.get(number))};
     });
 };
 
-/** `toCsv` is one of the writers in missionSheet/exports.js. */
-export const exportMissions = async (context, actor, eventId, toCsv) => {
+/** A download that `toCsv`, one of the writers in missionSheet/exports.js, makes of what `load` gives of the event's missions. */
+const download = (toCsv, load) => async (context, actor, eventId) => {
     const {event} = await readInEvent(context, actor, targetOf(eventId));
 
-    return toCsv(await loadScript(context.db, event.id), actor.language);
+    return toCsv({factions: await loadFactions(context.db, event.id), missions: await load(context.db, {eventId: event.id})}, actor.language);
 };
+
+const loadNumbers = (db, {eventId}) => db.selectFrom('missions').select('number').where('eventId', '=', eventId).execute();
+
+export const exportTemplate = download(templateCsv, loadNumbers);
+export const exportMissions = download(missionsCsv, loadMissions);
+export const exportResults = download(resultsCsv, loadMissions);

@@ -76,19 +76,19 @@ const loadByIds = async (db, ids) => {
     return rows.sort((one, other) => one.number - other.number).map((row) => assemble(row, log.get(row.id), checkpoints.get(row.id)));
 };
 
-/** An event's whole missions as staff see them, by number and in pages. `isWanted` is asked with a mission's `factionId` and `status`. */
+/** An event's whole missions as staff see them, by number and in pages. `isWanted` is asked with a mission's `number`, `factionId` and `status`. */
 export const missionPages = async function* (db, eventId, isWanted = () => true) {
-    const heads = await db.selectFrom('missions').select(['id', 'factionId', 'status']).where('eventId', '=', eventId).orderBy('number').execute();
+    const heads = await db.selectFrom('missions').select(['id', 'number', 'factionId', 'status']).where('eventId', '=', eventId).orderBy('number').execute();
 
     for await (const ids of pagesOfIds(heads.filter(isWanted), MISSIONS_PER_PAGE)) {
         yield (await loadByIds(db, ids)).filter(isWanted);
     }
 };
 
-export const loadMissions = async (db, {eventId}) => {
+export const loadMissions = async (db, {eventId}, isWanted) => {
     const missions = [];
 
-    for await (const page of missionPages(db, eventId)) {
+    for await (const page of missionPages(db, eventId, isWanted)) {
         missions.push(...page);
     }
 
