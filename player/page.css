@@ -32,7 +32,7 @@
 body {
     background: var(--page);
     color: var(--text);
-    font: 17px/1.4 -apple-system, 'Segoe UI', Roboto, sans-serif;
+    font: 1.0625rem/1.4 -apple-system, 'Segoe UI', Roboto, sans-serif;
     overflow-wrap: anywhere;
 }
 
@@ -46,13 +46,13 @@ h2 {
 
 h1 {
     padding: 14px 16px;
-    font-size: 21px;
+    font-size: 1.3125rem;
 }
 
 h2 {
     padding: 6px 8px;
     border-top: 1px solid var(--outline);
-    font-size: 17px;
+    font-size: inherit;
     letter-spacing: 4px;
 }
 
@@ -148,6 +148,6 @@ video {
 
 h2.title {
     all: unset;
-    font-size: 21px;
+    font-size: 1.3125rem;
     font-weight: bold;
 }

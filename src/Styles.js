@@ -5,6 +5,9 @@ export const TOUCH = 48;
 export const RADIUS = 10;
 export const COLUMN_WIDTH = 720;
 
+/** How far the system's text size may enlarge text. What stays on screen while the page scrolls grows less, to leave the page its room. */
+export const TEXT_LIMITS = {page: 2, pinned: 1.4};
+
 /** Grows a size a little on large phones. It never shrinks, so the minimum sizes hold on small ones. */
 export const sized = (dp) => Math.max(dp, Math.round(moderateScale(dp, 0.25)));
 

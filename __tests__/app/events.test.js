@@ -35,7 +35,7 @@ test('acceptance check 2: an event and a red faction are saved and listed', asyn
     await eventually(async () => expect(await ok(owner.get(`/events/${event.id}/factions`))).toMatchObject([{name: 'Foxes', color: '#d32f2f'}]));
 
     await phone.restart();
-    expect(await phone.screen.findByRole('button', {name: /^Sunday skirmish, .*Draft, Game master$/})).toBeTruthy();
+    expect(await phone.screen.findByRole('button', {name: /^Sunday skirmish, .*Draft, Game master, Paintball$/})).toBeTruthy();
 });
 
 test('leaving the Event form with text in it asks first', async () => {

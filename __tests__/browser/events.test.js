@@ -124,8 +124,6 @@ test('the app opens from its cache when the server is away', async () => {
     await away.close();
     await see(page, /^Offline, data from/);
     await page.reload();
-    await tap(page, new RegExp(event.name));
-    await tap(page, 'Missions', 'tab');
     await see(page, mission.title);
 
     expect(page.errors).toEqual([]);

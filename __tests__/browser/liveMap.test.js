@@ -2,7 +2,7 @@ import {formatCoordinates, formatGridReference, parseCoordinates} from '../../ru
 import {distanceM} from '../../rules/geo.js';
 import {STALE_COLOR} from '../../rules/map/symbols.js';
 import {HIDDEN_AFTER_MS, STALE_AFTER_MS} from '../../rules/positions.js';
-import {launchBrowser, openApp, see, seeNo, tap, type} from '../support/browser.js';
+import {launchBrowser, openApp, see, seeNo, tap, type, waitForStored} from '../support/browser.js';
 import {appear, until} from '../support/live.js';
 import {TAG_HEIGHT, cameraOf, dragOnMap, drawn, lookAt, seeOnMap, tapMap, waitForDrawn} from '../support/map.js';
 import {at, positionOf, seedMapEvent} from '../support/mapEvent.js';
@@ -72,7 +72,7 @@ test('a game master sees each side in its colour, finds people and filters them'
 
     await tap(page, 'Find people, 1 live, Filtered');
     await type(page, 'Search by callsign', 'los');
-    await tap(page, `${AWKWARD}, Red · Player · Squad · Medic`);
+    await tap(page, new RegExp(`^${AWKWARD}, Red · Player · Squad · Medic, `));
     await page.getByRole('region', {name: AWKWARD}).getByText(AWKWARD).waitFor();
     await seeOnly([AWKWARD], 'selection');
     await see(page, '4 live');
@@ -141,7 +141,7 @@ test('a tap on a spot with two people asks which, and the card then follows that
     await see(page, '± 12 m');
     await see(page, /^\d+ (s|min) ago$/);
     await waitForDrawn(page, 'people-areas', ([circle]) => circle?.accuracyM === 12);
-    await tap(page, 'Locate me');
+    await tap(page, 'From me, Locate me');
     await tap(page, 'I agree');
     await see(page, /^(99|100|101) m · (89|90|91)° E$/);
 
@@ -213,8 +213,8 @@ test('the layers switch off one by one and are remembered, and the grid is numbe
     await tap(page, 'Legend');
     await Promise.all(['Platoon', 'Engineer', 'Fence', 'Bunker'].map((entry) => see(page, entry)));
 
+    await waitForStored(page, world.event.name);
     await page.reload();
-    await page.getByRole('button', {name: world.event.name}).click();
     await Promise.all(['headquarters', 'buildings', 'grid'].map((layer) => waitForDrawn(page, layer)));
     expect(await drawn(page, ['contours', 'feature-points', 'field-lines'])).toEqual([]);
 

@@ -47,10 +47,10 @@ test('acceptance check 3: an accepted mission shows as accepted on a second devi
 
     const [first, second] = await Promise.all([game.redGeneral, game.secondRedGeneral].map(openMissions));
 
-    await seeRow(second, /^1001 Hold the bridge, Red, Offered/);
+    await seeRow(second, /^1001 Hold the bridge, \d+ pts, Offered, Red/);
     await tap(first, /^1001 /);
     await tap(first, 'Accept');
-    await seeRow(second, /^1001 Hold the bridge, Red, Accepted/);
+    await seeRow(second, /^1001 Hold the bridge, \d+ pts, Accepted, Red/);
 
     expect(await missions()).toMatchObject([{status: 'accepted'}]);
 });
@@ -63,7 +63,7 @@ test("acceptance check 4: a general does not see another faction's missions", as
     await see(page, 'No missions for your faction yet.');
     await game.addMission({status: 'offered', title: 'Another secret of Red'});
     await game.addMission({status: 'offered', factionId: game.blue.id});
-    await seeRow(page, /^1003 Hold the bridge, Blue/);
+    await seeRow(page, /^1003 Hold the bridge, .*, Blue/);
 
     expect(await page.locator('body').innerText()).not.toMatch(/secret|1001|1002/i);
 });
@@ -92,7 +92,7 @@ test('acceptance check 12: the last passed checkpoint verifies the mission and r
 
     await see(page, '0 points');
     await ok(game.helper.put(`/verifications/${randomUUID()}`, game.checkFields(checkpoints[0])));
-    await seeRow(page, /^1001 Hold the bridge, Red, Verified/);
+    await seeRow(page, /^1001 Hold the bridge, \d+ pts, Verified, Red/);
 
     expect(await page.getByRole('group', {name: 'Red: 250 points'}).count()).toBe(1);
 });
@@ -136,7 +136,7 @@ test('the template is downloaded, chosen again and imported', async () => {
 
     await chooser.setFiles({name: download.suggestedFilename(), mimeType: 'text/csv', buffer});
     await tap(page, 'Import 1');
-    await seeRow(page, /^\d001 Hold the bridge, \w+, Planned/);
+    await seeRow(page, /^\d001 Hold the bridge, \d+ pts, Planned/);
 
     expect(buffer.toString()).toMatch(/^\ufeffnumber,title/);
 });

@@ -1,5 +1,6 @@
-import {launchBrowser, openApp, see, seeNo, tap, type} from '../support/browser.js';
-import {seedEvent, startServer} from '../support/server.js';
+import {launchBrowser, openApp, see, seeNo, signIn, tap, type, waitForStored} from '../support/browser.js';
+import {cameraOf, waitForDrawn} from '../support/map.js';
+import {ok, seedEvent, startServer} from '../support/server.js';
 
 let server;
 let browser;
@@ -59,6 +60,99 @@ test('a reload asks before typed text is lost', async () => {
 
     expect(question.type()).toBe('beforeunload');
     expect(await page.getByLabel('Name').inputValue()).toBe('Sunday');
+});
+
+describe('a reload', () => {
+    const openMission = async (game, as, mission) => {
+        const page = await openApp(browser, server, {as, event: game.event});
+
+        await tap(page, 'Missions', 'tab');
+        await tap(page, new RegExp(`^${mission.number} `));
+        await see(page, mission.briefing);
+        await waitForStored(page, mission.title);
+
+        return page;
+    };
+
+    test('stays on the screen, which is live, with the way back intact', async () => {
+        const game = await seedEvent(server);
+        const mission = await game.addMission({status: 'offered'});
+        const page = await openMission(game, game.gameMaster, mission);
+
+        await page.reload();
+        await see(page, mission.briefing);
+        await ok(game.redGeneral.post(`/missions/${mission.id}/transitions`, {to: 'accepted'}));
+        await see(page, 'Start verification');
+        await page.goBack();
+        await see(page, 'New mission');
+        await tap(page, 'Back');
+        await see(page, 'Create event');
+
+        expect(page.errors).toEqual([]);
+    });
+
+    test('leaves the map beneath the screen fitted to the field', async () => {
+        const game = await seedEvent(server);
+        const mission = await game.addMission();
+        const page = await openApp(browser, server, {as: game.gameMaster, event: game.event});
+
+        await waitForDrawn(page, 'objectives');
+
+        const {zoom} = await cameraOf(page);
+
+        await tap(page, 'Event menu');
+        await tap(page, 'Members & factions');
+        await waitForStored(page, mission.title);
+        await page.reload();
+        await see(page, 'Add faction');
+        await tap(page, 'Back');
+        await waitForDrawn(page, 'objectives');
+
+        expect((await cameraOf(page)).zoom).toBeCloseTo(zoom, 0);
+    });
+
+    test('shows no code again, and stores none', async () => {
+        const game = await seedEvent(server);
+        const mission = await game.addMission({status: 'offered'});
+        const page = await openMission(game, game.gameMaster, mission);
+
+        await tap(page, 'Issue QR');
+        await tap(page, 'New QR code');
+        await see(page, 'Copy');
+
+        const [{token}] = await ok(game.gameMaster.get(`/missions/${mission.id}/tokens`));
+
+        expect(await page.evaluate(() => JSON.stringify(sessionStorage))).not.toContain(token);
+        await page.reload();
+        await see(page, 'Revoke');
+    });
+
+    test('takes away a mission that the user may no longer see', async () => {
+        const game = await seedEvent(server);
+        const mission = await game.addMission({status: 'offered'});
+        const page = await openMission(game, game.redGeneral, mission);
+
+        await page.goto('about:blank');
+        await ok(game.gameMaster.patch(`/members/${game.redGeneral.membership.id}`, {factionId: game.blue.id}));
+        await page.goto(server.url);
+        await see(page, 'This mission was deleted, or is no longer yours to see.');
+
+        expect(await page.getByText(mission.briefing).count()).toBe(0);
+    });
+
+    test("does not take the tab's next user to the last one's screens", async () => {
+        const game = await seedEvent(server);
+        const page = await openApp(browser, server, {as: game.gameMaster, event: game.event});
+
+        await tap(page, 'Event menu');
+        await tap(page, 'Settings');
+        await tap(page, 'Sign out');
+        await see(page, 'Cancel');
+        await tap(page, 'Sign out');
+        await signIn(page, game.helper);
+        await page.reload();
+        await see(page, 'Create event');
+    });
 });
 
 test("the page's language follows the setting", async () => {

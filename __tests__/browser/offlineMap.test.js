@@ -41,7 +41,9 @@ const switchNetworkOff = async (page) => {
 
 const openEvent = (page) => tap(page, new RegExp(game.event.name));
 
+// As a phone starts: at the Event list.
 const restartApp = async (page) => {
+    await page.evaluate(() => sessionStorage.removeItem('screens'));
     await page.reload();
     await openEvent(page);
 };

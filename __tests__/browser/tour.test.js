@@ -7,11 +7,27 @@ import {waitForDrawn} from '../support/map.js';
 
 const TOUR_MS = 400000;
 
-// The rule left out wants a card's spoken label to repeat all its text letter for letter, counts and icons included.
 const AXE_OPTIONS = {
     runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'],
-    rules: {'label-content-name-mismatch': {enabled: false}},
+
     iframes: false,
+};
+
+// axe reads a control's text and its label at different moments, between which an age may tick. So a mismatch is checked again in one go.
+const findViolations = async (options) => {
+    const {violations} = await window.axe.run({...options, elementRef: true});
+
+    window.axe.setup();
+
+    const mismatches = (id, {element}) => element.isConnected && window.axe.runVirtualRule(id, window.axe.utils.getNodeFromTree(element)).violations.length > 0;
+    const confirmed = violations.map(({id, nodes}) => ({
+        id,
+        nodes: nodes.filter((node) => id !== 'label-content-name-mismatch' || mismatches(id, node)).map(({html}) => ({html})),
+    }));
+
+    window.axe.teardown();
+
+    return confirmed.filter(({nodes}) => nodes.length > 0);
 };
 
 let demo;
@@ -33,8 +49,8 @@ const wordsIn = (language) => (key, values) => {
     return text.replace(/{{(\w+)}}/g, (_, name) => values[name]);
 };
 
-const startTour = async (theme, language) => {
-    const page = await openPage(browser, 'about:blank', {theme, language});
+const startTour = async (theme, language, textScale) => {
+    const page = await openPage(browser, 'about:blank', {theme, language, textScale});
     const hosts = new Set();
     const faults = [];
     const note = (url) => /^(http|ws)/.test(url) && hosts.add(new URL(url).host);
@@ -47,7 +63,7 @@ const startTour = async (theme, language) => {
         await page.screenshot({path: `screenshots/${theme}-${language}/${name}.png`});
         await page.evaluate(axe.source);
 
-        const {violations} = await page.evaluate((options) => window.axe.run(options), AXE_OPTIONS);
+        const violations = await page.evaluate(findViolations, AXE_OPTIONS);
 
         faults.push(...violations.map(({id, nodes}) => `${name}: ${id} at ${nodes[0].html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 160)}`));
     };
@@ -56,13 +72,13 @@ const startTour = async (theme, language) => {
 };
 
 test.each([
-    ['light', 'en'],
-    ['dark', 'de'],
+    ['light', 'en', 1],
+    ['dark', 'de', 2],
 ])(
-    'every screen is accessible and talks to our server alone (%s, %s)',
-    async (theme, language) => {
+    'every screen is accessible and talks to our server alone (%s, %s, text × %d)',
+    async (theme, language, textScale) => {
         const t = wordsIn(language);
-        const {page, hosts, faults, look} = await startTour(theme, language);
+        const {page, hosts, faults, look} = await startTour(theme, language, textScale);
 
         // Opens a screen or dialog, looks at it and at whatever lies behind it, and comes back.
         const visit = async (name, control, {leave = 'common:back', then} = {}) => {
@@ -114,6 +130,12 @@ test.each([
         await tap(page, t('events:home.missions'), 'tab');
         await page.getByText('Raid the enemy depot').waitFor();
         await look('missions');
+        expect(
+            await page
+                .getByRole('button', {name: /^1005 /})
+                .getByText('Red Foxes')
+                .evaluate((tag) => tag.scrollWidth - tag.clientWidth),
+        ).toBe(0);
         await visit('mission-detail', /Silence the relay masts/, {then: () => visit('qr-issue', t('missions:detail.issueQr'))});
         await visit('mission-form', t('missions:list.new'));
         await visit('mission-import', t('missions:sheet.title'));

@@ -67,7 +67,7 @@ const STEPS = {
     },
 
     async 'pass a checkpoint with a photo'() {
-        await tap('Verification');
+        await tap(/^Verification/);
         await tap(/Bridge/);
         await tap('Add photo');
         await tap('Take photo');

@@ -33,7 +33,7 @@ export const launchBrowser = (args = [], {isolateMap = false} = {}) =>
 const dateFixesAfresh = () => Object.defineProperty(window.GeolocationPosition.prototype, 'timestamp', {get: () => Date.now()});
 
 /** A phone-sized page in a context of its own. Other options go to Playwright's newContext. `page.errors` collects uncaught errors. */
-export const openPage = async (browser, url, {theme = 'light', language = 'en', ...options} = {}) => {
+export const openPage = async (browser, url, {theme = 'light', language = 'en', textScale = 1, ...options} = {}) => {
     const context = await browser.newContext({
         viewport: PHONE,
         colorScheme: theme,
@@ -48,13 +48,19 @@ export const openPage = async (browser, url, {theme = 'light', language = 'en', 
     page.errors = [];
     page.on('pageerror', (error) => page.errors.push(error.message));
     await (options.geolocation && context.addInitScript(dateFixesAfresh));
+    await (textScale > 1 && (await context.newCDPSession(page)).send('Page.setFontSizes', {fontSizes: {standard: 16 * textScale}}));
     await page.goto(url);
 
     return page;
 };
 
-/** Taps the visible control with this accessible name (the whole text, or a pattern). The newest wins, which is a dialog's. */
-export const tap = (page, name, role = 'button') => page.getByRole(role, {name, exact: true}).filter({visible: true}).last().click();
+/** Taps the visible control with this accessible name (the whole text, or a pattern). The newest wins, which is a dialog's. A tab is named without its count. */
+export const tap = (page, name, role = 'button') =>
+    page
+        .getByRole(role, {name: role === 'tab' && typeof name === 'string' ? new RegExp(`^${name}(, \\d+)?$`) : name, exact: true})
+        .filter({visible: true})
+        .last()
+        .click();
 
 export const type = (page, label, text) => page.getByLabel(label, {exact: true}).filter({visible: true}).last().fill(text);
 

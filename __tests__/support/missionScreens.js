@@ -43,6 +43,6 @@ export const setUpMissionScene = () => {
 };
 
 /** The numbers of the list's rows, from the top. */
-export const listedNumbers = ({screen}) => screen.queryAllByLabelText(/^\d+ .*points?/).map(({props}) => parseInt(props.accessibilityLabel, 10));
+export const listedNumbers = ({screen}) => screen.queryAllByLabelText(/^\d+ .* pts,/).map(({props}) => parseInt(props.accessibilityLabel, 10));
 
 export const expectListed = (phone, numbers) => eventually(() => expect(listedNumbers(phone)).toEqual(numbers));

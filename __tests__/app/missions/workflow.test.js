@@ -16,10 +16,10 @@ test('acceptance check 3: an accepted mission shows as accepted on a second devi
     const second = await openMissions(scene.game.secondRedGeneral);
     const first = await openMission(scene.game.redGeneral, mission);
 
-    await second.screen.findByLabelText(/^1001 Hold the bridge, Red, Offered/);
+    await second.screen.findByLabelText(/^1001 Hold the bridge, \d+ pts, Offered, Red/);
     await press(first, 'Accept');
 
-    expect(await second.screen.findByLabelText(/^1001 Hold the bridge, Red, Accepted/)).toBeTruthy();
+    expect(await second.screen.findByLabelText(/^1001 Hold the bridge, \d+ pts, Accepted, Red/)).toBeTruthy();
     await gone(first, 'Accept');
 });
 
@@ -76,7 +76,7 @@ test('acceptance check 12: the last passed checkpoint verifies the mission and r
     expect(phone.screen.getByLabelText('Red: 0 points')).toBeTruthy();
 
     await pass(checkpoints[1]);
-    await phone.screen.findByLabelText(/^1001 Hold the bridge, Red, Verified/);
+    await phone.screen.findByLabelText(/^1001 Hold the bridge, \d+ pts, Verified, Red/);
     expect(phone.screen.getByLabelText('Red: 250 points')).toBeTruthy();
 });
 

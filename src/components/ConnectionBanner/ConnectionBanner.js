@@ -4,7 +4,7 @@ import {useConnection} from '../../hooks/useConnection';
 import {useFormat} from '../../hooks/useFormat';
 import {useSlow} from '../../hooks/useSlow';
 import {useThemedSheet} from '../../hooks/useThemedSheet';
-import {TOUCH} from '../../Styles';
+import {TEXT_LIMITS, TOUCH} from '../../Styles';
 import {Icon} from '../Icon/Icon';
 import {Tappable} from '../Tappable/Tappable';
 import {Text} from '../Text/Text';
@@ -31,7 +31,7 @@ export const ConnectionBanner = ({eventId}) => {
     return text ? (
         <Tappable label={text} onPress={() => navigation.navigate('Outbox')} style={styles.banner}>
             <Icon name={refused > 0 ? 'alert-circle-outline' : online ? 'cloud-upload-outline' : 'cloud-off-outline'} size={20} tone={tone} />
-            <Text variant="caption" tone={tone} style={styles.text}>
+            <Text variant="caption" tone={tone} maxFontSizeMultiplier={TEXT_LIMITS.pinned} style={styles.text}>
                 {text}
             </Text>
             <Icon name="chevron-right" size={20} tone={tone} />

@@ -1,14 +1,16 @@
 import {KeyboardAvoidingView, Platform, Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {TextLimitContext} from '../../contexts/TextLimitContext';
 import {useTheme} from '../../hooks/useTheme';
 import {useThemedSheet} from '../../hooks/useThemedSheet';
 import {useUnloadWarning} from '../../hooks/useUnloadWarning';
-import {RADIUS} from '../../Styles';
+import {RADIUS, TEXT_LIMITS} from '../../Styles';
 import {Footer} from '../Footer/Footer';
 import {IconAction} from '../IconAction/IconAction';
 import {Overlay} from '../Overlay/Overlay';
 import {Text} from '../Text/Text';
+import {DialogToast} from '../Toasts/Toasts';
 
 // In a browser the slide would share a thread with the map, and stutter under the pointer.
 const ENTRANCE = Platform.select({web: {from: {opacity: 1}, to: {opacity: 1}}, default: 'slideInUp'});
@@ -41,16 +43,17 @@ export const Dialog = ({visible = true, title, onClose, footer, flush = false, k
                 <Pressable aria-hidden focusable={false} tabIndex={-1} onPress={dismiss} style={StyleSheet.absoluteFill} />
                 <View style={[styles.panel, {paddingBottom: bottom}]}>
                     <View style={styles.head}>
-                        <Text role="heading" aria-level={2} variant="title" style={styles.title}>
+                        <Text role="heading" aria-level={2} variant="title" maxFontSizeMultiplier={TEXT_LIMITS.pinned} style={styles.title}>
                             {title}
                         </Text>
                         <IconAction icon="close" label={t('close')} onPress={onClose} />
                     </View>
                     <ScrollView style={styles.body} contentContainerStyle={!flush && sheet.padded} keyboardShouldPersistTaps="handled">
-                        {children}
+                        <TextLimitContext value={TEXT_LIMITS.page}>{children}</TextLimitContext>
                     </ScrollView>
                     {footer ? <Footer>{footer}</Footer> : null}
                 </View>
+                <DialogToast />
             </KeyboardAvoidingView>
         </Overlay>
     ) : null;

@@ -13,10 +13,11 @@ export const EventCard = ({event, onPress}) => {
     const format = useFormat();
     const period = format.period(event.startsAt, event.endsAt);
     const role = t(`role.${event.membership.role}`);
+    const gameType = t(`gameType.${event.gameType}`);
 
     return (
         <Card
-            label={[event.name, period, t(`eventState.${event.state}`), role].join(', ')}
+            label={[event.name, period, t(`eventState.${event.state}`), role, event.waiting && t('waiting'), gameType].filter(Boolean).join(', ')}
             stripe={event.state === 'active' && palette.success}
             onPress={onPress}
         >
@@ -26,7 +27,7 @@ export const EventCard = ({event, onPress}) => {
                 <EventBadge state={event.state} />
                 <Badge icon="account-outline" tone="accent" label={role} />
                 {event.waiting && <Badge icon="cloud-upload-outline" tone="warning" label={t('waiting')} />}
-                <Text variant="caption">{t(`gameType.${event.gameType}`)}</Text>
+                <Text variant="caption">{gameType}</Text>
             </View>
         </Card>
     );

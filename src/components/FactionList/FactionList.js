@@ -1,6 +1,5 @@
 import {useTranslation} from 'react-i18next';
 import {whoConfuses} from '../../../rules/color';
-import {Badge} from '../Badge/Badge';
 import {Button} from '../Button/Button';
 import {Heading} from '../Heading/Heading';
 import {IconAction} from '../IconAction/IconAction';
@@ -26,7 +25,7 @@ export const FactionList = ({sides, headcounts, editable, onEdit, onJoinCode}) =
                     title={side.name}
                     detail={headcounts.has(side.id) ? t('members.count', {count: headcounts.get(side.id)}) : undefined}
                     left={<Swatch color={side.color} size={28} />}
-                    right={side.waiting && <Badge icon="cloud-upload-outline" tone="warning" label={t('common:waiting')} />}
+                    badge={side.waiting && {icon: 'cloud-upload-outline', tone: 'warning', label: t('common:waiting')}}
                     action={
                         editable &&
                         !side.organisers && <IconAction icon="qrcode" label={t('codes:join.for', {name: side.name})} onPress={() => onJoinCode(side)} />

@@ -1,6 +1,5 @@
 import {useTranslation} from 'react-i18next';
 import {shapeOf, useFeatureName} from '../../hooks/useFeatureList';
-import {Badge} from '../Badge/Badge';
 import {Row} from '../Row/Row';
 import {Swatch} from '../Swatch/Swatch';
 
@@ -11,16 +10,19 @@ export const FeatureRow = ({feature, factions, ...row}) => {
     const nameOf = useFeatureName();
     const {layer, visibility, factionId} = feature.properties;
     const faction = factions.find(({id}) => id === factionId);
-    const waiting = feature.waiting && (
-        <Badge icon="cloud-upload-outline" tone="warning" label={t(feature.waiting.kind.startsWith('delete') ? 'deleting' : 'waiting')} />
-    );
+    const waiting = feature.waiting && {
+        icon: 'cloud-upload-outline',
+        tone: 'warning',
+        label: t(feature.waiting.kind.startsWith('delete') ? 'deleting' : 'waiting'),
+    };
 
     return (
         <Row
             icon={SHAPE_ICONS[shapeOf(feature.geometry)]}
             title={nameOf(feature)}
             detail={`${t(`common:layer.${layer}`)} · ${t(`audience.${visibility}`, {faction: faction?.name})}`}
-            right={waiting ?? (faction && <Swatch color={faction.color} />)}
+            badge={waiting}
+            right={!waiting && faction && <Swatch color={faction.color} />}
             {...row}
         />
     );

@@ -1,6 +1,8 @@
 import {View} from 'react-native';
+import {TextLimitContext} from '../../contexts/TextLimitContext';
 import {useTheme} from '../../hooks/useTheme';
 import {useThemedSheet} from '../../hooks/useThemedSheet';
+import {TEXT_LIMITS} from '../../Styles';
 
 /** The bar at the foot of a screen or tab that keeps its main actions in thumb's reach. */
 export const Footer = ({children}) => {
@@ -9,7 +11,9 @@ export const Footer = ({children}) => {
 
     return (
         <View style={styles.bar}>
-            <View style={[sheet.column, styles.content]}>{children}</View>
+            <View style={[sheet.column, styles.content]}>
+                <TextLimitContext value={TEXT_LIMITS.pinned}>{children}</TextLimitContext>
+            </View>
         </View>
     );
 };

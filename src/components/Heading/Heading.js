@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 import {useThemedSheet} from '../../hooks/useThemedSheet';
+import {TEXT_LIMITS} from '../../Styles';
 import {Text} from '../Text/Text';
 
 export const Heading = ({text}) => {
@@ -7,7 +8,7 @@ export const Heading = ({text}) => {
 
     return (
         <View style={styles.band}>
-            <Text role="heading" aria-level={2} variant="label" center style={styles.text}>
+            <Text role="heading" aria-level={2} variant="label" center maxFontSizeMultiplier={TEXT_LIMITS.pinned} style={styles.text}>
                 {text}
             </Text>
         </View>

@@ -2,9 +2,10 @@ import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {NO_FILTER, isFiltering, matchesFilter} from '../../../rules/map/people';
+import {TextLimitContext} from '../../contexts/TextLimitContext';
 import {useFollowMe} from '../../hooks/useFollowMe';
 import {useMapLayers} from '../../hooks/useMapLayers';
-import {TOUCH} from '../../Styles';
+import {TEXT_LIMITS, TOUCH} from '../../Styles';
 import {IconAction} from '../IconAction/IconAction';
 import {MapOptions} from '../MapOptions/MapOptions';
 import {MapView} from '../MapView/MapView';
@@ -79,48 +80,50 @@ export const LiveMap = ({eventId, onScreen, objectives, sides, onOpenMission, on
 
     return (
         <View style={styles.fill}>
-            <MapView
-                ref={map}
-                {...{eventId, objectives, layers, filter, selectedId, me, coveredHeight}}
-                people={onScreen}
-                follow={following}
-                onCounts={setCounts}
-                onFollowEnd={stopFollowing}
-                onMarkersPress={handleMarkers}
-                onMapPress={() => setSelectedId(null)}
-                style={styles.fill}
-            />
-            <View style={styles.top}>
-                <PeopleCounts
-                    counts={counts}
-                    filtered={isFiltering(filter)}
-                    onPress={() => setPanel({name: 'people'})}
-                    onClearFilter={() => setFilter(NO_FILTER)}
+            <TextLimitContext value={TEXT_LIMITS.pinned}>
+                <MapView
+                    ref={map}
+                    {...{eventId, objectives, layers, filter, selectedId, me, coveredHeight}}
+                    people={onScreen}
+                    follow={following}
+                    onCounts={setCounts}
+                    onFollowEnd={stopFollowing}
+                    onMarkersPress={handleMarkers}
+                    onMapPress={() => setSelectedId(null)}
+                    style={styles.fill}
                 />
-            </View>
-            <View style={[styles.tools, {bottom: coveredHeight + MARGIN}]}>
-                {hasRoomForOptions && <IconAction raised icon="layers-outline" label={t('options')} onPress={() => setPanel({name: 'options'})} />}
-                <IconAction raised icon="fit-to-screen-outline" label={t('fit')} onPress={fitField} />
-                <IconAction
-                    raised
-                    role="switch"
-                    aria-checked={following}
-                    selected={following}
-                    icon={following ? 'crosshairs-gps' : 'crosshairs'}
-                    label={t('follow')}
-                    onPress={following ? stopFollowing : follow}
-                />
-            </View>
-            {selectedId ? (
-                <View style={styles.card} onLayout={({nativeEvent}) => setCardHeight(Math.round(nativeEvent.layout.height))}>
-                    <PersonCard eventId={eventId} membershipId={selectedId} sides={sides} me={me} onLocate={locate} onClose={() => setSelectedId(null)} />
+                <View style={styles.top}>
+                    <PeopleCounts
+                        counts={counts}
+                        filtered={isFiltering(filter)}
+                        onPress={() => setPanel({name: 'people'})}
+                        onClearFilter={() => setFilter(NO_FILTER)}
+                    />
                 </View>
-            ) : null}
-            {panel?.name === 'options' ? <MapOptions {...{layers, sides, onDownload, onEditLayers}} onShowLayer={showLayer} onClose={closePanel} /> : null}
-            {panel?.name === 'people' ? <PeopleFinder {...{eventId, sides, filter}} onFilter={setFilter} onPick={goTo} onClose={closePanel} /> : null}
-            {panel?.name === 'picker' ? (
-                <MarkerPicker {...{eventId, sides}} {...panel.hit} onPerson={select} onObjective={openMission} onClose={closePanel} />
-            ) : null}
+                <View style={[styles.tools, {bottom: coveredHeight + MARGIN}]}>
+                    {hasRoomForOptions && <IconAction raised icon="layers-outline" label={t('options')} onPress={() => setPanel({name: 'options'})} />}
+                    <IconAction raised icon="fit-to-screen-outline" label={t('fit')} onPress={fitField} />
+                    <IconAction
+                        raised
+                        role="switch"
+                        aria-checked={following}
+                        selected={following}
+                        icon={following ? 'crosshairs-gps' : 'crosshairs'}
+                        label={t('follow')}
+                        onPress={following ? stopFollowing : follow}
+                    />
+                </View>
+                {selectedId ? (
+                    <View style={styles.card} onLayout={({nativeEvent}) => setCardHeight(Math.round(nativeEvent.layout.height))}>
+                        <PersonCard eventId={eventId} membershipId={selectedId} sides={sides} me={me} onLocate={locate} onClose={() => setSelectedId(null)} />
+                    </View>
+                ) : null}
+                {panel?.name === 'options' ? <MapOptions {...{layers, sides, onDownload, onEditLayers}} onShowLayer={showLayer} onClose={closePanel} /> : null}
+                {panel?.name === 'people' ? <PeopleFinder {...{eventId, sides, filter}} onFilter={setFilter} onPick={goTo} onClose={closePanel} /> : null}
+                {panel?.name === 'picker' ? (
+                    <MarkerPicker {...{eventId, sides}} {...panel.hit} onPerson={select} onObjective={openMission} onClose={closePanel} />
+                ) : null}
+            </TextLimitContext>
         </View>
     );
 };

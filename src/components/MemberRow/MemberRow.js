@@ -1,5 +1,4 @@
 import {useTranslation} from 'react-i18next';
-import {Badge} from '../Badge/Badge';
 import {Row} from '../Row/Row';
 import {Swatch} from '../Swatch/Swatch';
 
@@ -19,7 +18,7 @@ export const MemberRow = ({member, side, onPress}) => {
             title={member.callsign ?? member.email}
             detail={facts.filter(Boolean).join(' · ')}
             left={<Swatch color={side?.color} />}
-            right={member.waiting && <Badge icon="cloud-upload-outline" tone="warning" label={t('waiting')} />}
+            badge={member.waiting && {icon: 'cloud-upload-outline', tone: 'warning', label: t('waiting')}}
             onPress={onPress}
         />
     );

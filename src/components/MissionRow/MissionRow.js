@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {shallowEqual} from 'react-redux';
 import {useFormat} from '../../hooks/useFormat';
+import {useTextRoom} from '../../hooks/useTextRoom';
 import {useTheme} from '../../hooks/useTheme';
 import {Card} from '../Card/Card';
 import {FactionTag} from '../FactionTag/FactionTag';
@@ -13,7 +14,7 @@ import {Text} from '../Text/Text';
 const Mark = ({label, icon, tone}) => (
     <View style={styles.mark}>
         <Icon name={icon} size={16} tone={tone} />
-        <Text variant="caption" tone={tone} numberOfLines={1} style={styles.markText}>
+        <Text variant="caption" tone={tone} numberOfLines={2} style={styles.markText}>
             {label}
         </Text>
     </View>
@@ -29,10 +30,11 @@ export const MissionRow = memo(({mission, faction, age, marksOf, selected, disab
     const {t} = useTranslation('missions');
     const {sheet, palette} = useTheme();
     const format = useFormat();
+    const {cramped} = useTextRoom();
     const marks = marksOf(mission);
     const selecting = selected !== undefined;
-    const points = t('points', {count: mission.points, amount: format.number(mission.points)});
-    const spoken = [`${mission.number} ${mission.title}`, faction?.name, t(`common:status.${mission.status}`), age, points, ...marks.map(({label}) => label)];
+    const points = `${format.number(mission.points)} ${t('pointsShort')}`;
+    const spoken = [`${mission.number} ${mission.title}`, points, t(`common:status.${mission.status}`), faction?.name, age, ...marks.map(({label}) => label)];
 
     return (
         <Card
@@ -46,19 +48,21 @@ export const MissionRow = memo(({mission, faction, age, marksOf, selected, disab
         >
             {selecting && <Icon name={selected ? 'checkbox-marked' : 'checkbox-blank-outline'} size={28} tone={selected ? 'accent' : 'outline'} />}
             <View style={styles.lines}>
-                <View style={styles.head}>
-                    <Text variant="strong" tone="accent" style={styles.figure}>
-                        {mission.number}
-                    </Text>
-                    <Text variant="strong" numberOfLines={2} style={[sheet.grow, mission.calledOff && styles.struck]}>
-                        {mission.title}
-                    </Text>
+                <View style={!cramped && styles.head}>
+                    <View style={[styles.head, !cramped && sheet.grow]}>
+                        <Text variant="strong" tone="accent" style={styles.figure}>
+                            {mission.number}
+                        </Text>
+                        <Text variant="strong" numberOfLines={cramped ? 4 : 2} style={[sheet.grow, mission.calledOff && styles.struck]}>
+                            {mission.title}
+                        </Text>
+                    </View>
                     <Text variant="strong" style={styles.figure}>
                         {format.number(mission.points)}
                         <Text variant="caption">{` ${t('pointsShort')}`}</Text>
                     </Text>
                 </View>
-                <View style={sheet.inline}>
+                <View style={styles.facts}>
                     <StatusChip status={mission.status} />
                     {faction && <FactionTag faction={faction} />}
                     <Text variant="caption" style={styles.age}>
@@ -81,6 +85,7 @@ const styles = StyleSheet.create({
     card: {flexDirection: 'row', alignItems: 'center', gap: 10, marginHorizontal: 12, marginBottom: 8, paddingVertical: 10},
     lines: {flex: 1, gap: 6},
     head: {flexDirection: 'row', alignItems: 'flex-start', gap: 8},
+    facts: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, rowGap: 4},
     figure: {fontVariant: ['tabular-nums']},
     struck: {textDecorationLine: 'line-through'},
     age: {marginLeft: 'auto', flexShrink: 0},

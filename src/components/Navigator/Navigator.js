@@ -1,9 +1,10 @@
-import {Fragment, useMemo} from 'react';
+import {useMemo} from 'react';
 import {StatusBar, View} from 'react-native';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {ThemeContext} from '../../contexts/ThemeContext';
+import {useKeptScreens} from '../../hooks/useKeptScreens';
 import {useShell} from '../../hooks/useShell';
 import {EventAccess} from '../EventAccess/EventAccess';
 import {LocationPrompts} from '../LocationPrompts/LocationPrompts';
@@ -76,9 +77,32 @@ const guardScreen = ({route: {name, params}, children}) =>
         children
     );
 
+const Screens = ({userId, theme}) => {
+    const {ready, ...kept} = useKeptScreens(userId, NEEDED_RIGHTS);
+    const navigationTheme = useMemo(() => ({...DefaultTheme, dark: theme.dark, colors: {...DefaultTheme.colors, background: theme.palette.page}}), [theme]);
+
+    return (
+        ready && (
+            <NavigationContainer theme={navigationTheme} documentTitle={{enabled: false}} {...kept}>
+                <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={guardScreen}>
+                    {Object.entries(userId ? SIGNED_IN : SIGNED_OUT).map(([name, component]) => (
+                        <Stack.Screen key={name} name={name} component={component} />
+                    ))}
+                </Stack.Navigator>
+                {userId && (
+                    <>
+                        <LocationPrompts />
+                        <MissionAlerts />
+                        <PushMessages />
+                    </>
+                )}
+            </NavigationContainer>
+        )
+    );
+};
+
 export const Navigator = () => {
     const {theme, ready, userId} = useShell();
-    const navigationTheme = useMemo(() => ({...DefaultTheme, dark: theme.dark, colors: {...DefaultTheme.colors, background: theme.palette.page}}), [theme]);
 
     return (
         <ThemeContext value={theme}>
@@ -87,24 +111,9 @@ export const Navigator = () => {
                     <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} backgroundColor={theme.palette.panel} />
                     {ready && (
                         // Keyed by user, so that no screen, dialog or toast outlives a sign-out.
-                        <Fragment key={userId ?? 'nobody'}>
-                            <Toasts>
-                                <NavigationContainer theme={navigationTheme} documentTitle={{enabled: false}}>
-                                    <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={guardScreen}>
-                                        {Object.entries(userId ? SIGNED_IN : SIGNED_OUT).map(([name, component]) => (
-                                            <Stack.Screen key={name} name={name} component={component} />
-                                        ))}
-                                    </Stack.Navigator>
-                                    {userId && (
-                                        <>
-                                            <LocationPrompts />
-                                            <MissionAlerts />
-                                            <PushMessages />
-                                        </>
-                                    )}
-                                </NavigationContainer>
-                            </Toasts>
-                        </Fragment>
+                        <Toasts key={userId ?? 'nobody'}>
+                            <Screens userId={userId} theme={theme} />
+                        </Toasts>
                     )}
                 </View>
             </SafeAreaProvider>

@@ -1,7 +1,9 @@
 import {useState} from 'react';
 import {View} from 'react-native';
 import {useTranslation} from 'react-i18next';
+import {TextLimitContext} from '../../contexts/TextLimitContext';
 import {useNow} from '../../hooks/useNow';
+import {useTextRoom} from '../../hooks/useTextRoom';
 import {useThemedSheet} from '../../hooks/useThemedSheet';
 import {Button} from '../Button/Button';
 import {IconAction} from '../IconAction/IconAction';
@@ -22,16 +24,19 @@ const dueStep = ({state, startsAt, endsAt}, hasFactions, now) => {
 export const NextStep = ({event, hasFactions, onChoose}) => {
     const {t} = useTranslation('events');
     const styles = useThemedSheet(describeStyles);
+    const {lineLimit} = useTextRoom();
     const [dismissed, setDismissed] = useState(null);
     const step = dueStep(event, hasFactions, useNow());
 
     return step && step !== dismissed && !event.waiting ? (
         <View style={styles.bar}>
-            <Text variant="caption" tone="text" style={styles.text}>
-                {t(`due.${step}`)}
-            </Text>
-            <Button label={t(`due.${step}Action`)} onPress={() => onChoose(step)} />
-            <IconAction icon="close" label={t('due.later')} onPress={() => setDismissed(step)} />
+            <TextLimitContext value={lineLimit}>
+                <Text variant="caption" tone="text" style={styles.text}>
+                    {t(`due.${step}`)}
+                </Text>
+                <Button label={t(`due.${step}Action`)} onPress={() => onChoose(step)} />
+                <IconAction icon="close" label={t('due.later')} onPress={() => setDismissed(step)} />
+            </TextLimitContext>
         </View>
     ) : null;
 };

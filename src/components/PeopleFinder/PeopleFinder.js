@@ -9,6 +9,7 @@ import {useTheme} from '../../hooks/useTheme';
 import {Button} from '../Button/Button';
 import {Chip} from '../Chip/Chip';
 import {Dialog} from '../Dialog/Dialog';
+import {Field} from '../Field/Field';
 import {PersonRow} from '../PersonRow/PersonRow';
 import {SearchField} from '../SearchField/SearchField';
 import {Section} from '../Section/Section';
@@ -70,14 +71,13 @@ export const PeopleFinder = ({eventId, sides, filter, onFilter, onPick, onClose}
             <Section>
                 <SearchField label={t('people.search')} value={typed} onChange={setTyped} />
                 {(query ? [] : groups).map(([key, title, options]) => (
-                    <View key={key} role="group" aria-label={title} style={{gap: 4}}>
-                        <Text variant="label">{title}</Text>
-                        <View style={sheet.wrapping}>
+                    <Field key={key} label={title}>
+                        <View role="group" aria-label={title} style={sheet.wrapping}>
                             {options.map(({id, name, color}) => (
                                 <Chip key={id} label={name} color={color} selected={filter[key].includes(id)} onPress={() => flip(key, id)} />
                             ))}
                         </View>
-                    </View>
+                    </Field>
                 ))}
             </Section>
             <Matches eventId={eventId} query={query} filter={filter} sides={sides} onPick={onPick} />

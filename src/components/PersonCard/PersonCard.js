@@ -19,7 +19,7 @@ const Fact = ({title, value, tone, onPress}) => {
     const Frame = onPress ? Tappable : View;
 
     return (
-        <Frame style={styles.fact} {...(onPress && {label: value, onPress})}>
+        <Frame style={styles.fact} {...(onPress && {label: `${title}, ${value}`, onPress})}>
             <Text variant="caption">{title}</Text>
             <Text variant="strong" tone={onPress ? 'accent' : tone}>
                 {value}

@@ -20,14 +20,15 @@ export const PersonMarker = ({person, sides, scale}) => (
 
 export const PersonRow = ({person, sides, onPress}) => {
     const {t} = useTranslation('map');
-    const format = useFormat();
+    const age = useFormat().duration(person.ageMs);
 
     return (
         <Row
             title={person.callsign}
             detail={[findSide(sides, person)?.name, describePerson(t, person)].filter(Boolean).join(' · ')}
             left={<PersonMarker person={person} sides={sides} />}
-            right={<Text variant="caption">{format.duration(person.ageMs)}</Text>}
+            right={<Text variant="caption">{age}</Text>}
+            aside={age}
             onPress={() => onPress(person)}
         />
     );

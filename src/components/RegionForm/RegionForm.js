@@ -4,13 +4,13 @@ import {sidesOf} from '../../../rules/regions';
 import {LIMITS} from '../../../rules/terms';
 import {useFormat} from '../../hooks/useFormat';
 import {useRegionProblem} from '../../hooks/useRegions';
-import {useTheme} from '../../hooks/useTheme';
 import {Notice} from '../Notice/Notice';
+import {Pair} from '../Pair/Pair';
 import {Select} from '../Select/Select';
 import {Text} from '../Text/Text';
 import {TextField} from '../TextField/TextField';
 
-const ZOOMS = Array.from({length: LIMITS.regionZoom + 1}, (_, zoom) => zoom);
+const ZOOMS = Array.from({length: LIMITS.regionZoom + 1}, (_, zoom) => ({value: String(zoom), label: String(zoom)}));
 
 // The zoom from which each word applies.
 const SCALES = [
@@ -24,11 +24,10 @@ const SCALES = [
 /** The name and zooms of a new region, with the estimate of its size. */
 export const RegionForm = ({area: {bbox, name, minZoom, maxZoom}, standInName, estimate, onChange}) => {
     const {t} = useTranslation('regions');
-    const {sheet} = useTheme();
     const format = useFormat();
     const word = useRegionProblem();
     const [width, height] = sidesOf(bbox).map(format.distance);
-    const options = ZOOMS.map((zoom) => ({value: String(zoom), label: `${zoom} · ${t(`scale.${SCALES.find(([from]) => zoom >= from)[1]}`)}`}));
+    const scaleOf = (zoom) => t(`scale.${SCALES.find(([from]) => zoom >= from)[1]}`);
     const estimateText = estimate.sizeBytes === undefined ? t('estimating') : t('estimate', {size: format.bytes(estimate.sizeBytes)});
 
     return (
@@ -38,22 +37,22 @@ export const RegionForm = ({area: {bbox, name, minZoom, maxZoom}, standInName, e
                 <Text variant="caption">{t('extent', {width, height, size: format.bytes(LIMITS.regionBytes)})}</Text>
             </View>
             <Notice tone="danger" text={word(estimate.problem)} action={estimate.problem?.passes && {label: t('common:retry'), onPress: estimate.retry}} />
-            <View style={sheet.inline}>
+            <Pair>
                 <Select
                     label={t('minZoom')}
-                    options={options}
+                    hint={scaleOf(minZoom)}
+                    options={ZOOMS}
                     value={String(minZoom)}
                     onChange={(zoom) => onChange({minZoom: Number(zoom), maxZoom: Math.max(maxZoom, Number(zoom))})}
-                    style={sheet.grow}
                 />
                 <Select
                     label={t('maxZoom')}
-                    options={options}
+                    hint={scaleOf(maxZoom)}
+                    options={ZOOMS}
                     value={String(maxZoom)}
                     onChange={(zoom) => onChange({maxZoom: Number(zoom), minZoom: Math.min(minZoom, Number(zoom))})}
-                    style={sheet.grow}
                 />
-            </View>
+            </Pair>
             <TextField
                 label={t('common:name')}
                 placeholder={standInName}

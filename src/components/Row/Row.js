@@ -1,14 +1,19 @@
 import {View} from 'react-native';
+import {useTextRoom} from '../../hooks/useTextRoom';
 import {useThemedSheet} from '../../hooks/useThemedSheet';
+import {Badge} from '../Badge/Badge';
 import {Icon} from '../Icon/Icon';
 import {Tappable} from '../Tappable/Tappable';
 import {Text} from '../Text/Text';
 
-/** A line of a list or menu. `left` and `right` are part of the tap; `action` is a control of its own beside it. */
-export const Row = ({title, detail, icon, tone = 'text', left, right, action, onPress, ...rest}) => {
+const BADGE_BESIDE_FROM = 360;
+
+/** A line of a list or menu. `left`, `right` and `badge` (a Badge's props) are part of the tap, and `aside` words what `right` shows; `action` is a control of its own beside it. */
+export const Row = ({title, detail, icon, tone = 'text', left, right, aside, badge, action, onPress, ...rest}) => {
     const styles = useThemedSheet(describeStyles);
+    const {room} = useTextRoom();
     const Frame = onPress ? Tappable : View;
-    const tap = onPress && {label: [title, detail].filter(Boolean).join(', '), onPress: () => onPress()};
+    const tap = onPress && {label: [title, detail, badge?.label, aside].filter(Boolean).join(', '), onPress: () => onPress()};
 
     return (
         <View style={styles.row}>
@@ -19,7 +24,13 @@ export const Row = ({title, detail, icon, tone = 'text', left, right, action, on
                         {title}
                     </Text>
                     {detail ? <Text variant="caption">{detail}</Text> : null}
+                    {badge && room < BADGE_BESIDE_FROM ? (
+                        <View style={styles.below}>
+                            <Badge {...badge} />
+                        </View>
+                    ) : null}
                 </View>
+                {badge && room >= BADGE_BESIDE_FROM ? <Badge {...badge} /> : null}
                 {right}
             </Frame>
             {action ? <View style={styles.action}>{action}</View> : null}
@@ -31,5 +42,6 @@ const describeStyles = (palette) => ({
     row: {flexDirection: 'row', alignItems: 'center', borderBottomWidth: 0.5, borderColor: palette.hairline},
     content: {flex: 1, minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 16, paddingVertical: 8},
     texts: {flex: 1},
+    below: {alignItems: 'flex-start', paddingTop: 4},
     action: {flexDirection: 'row', alignItems: 'center', paddingRight: 8},
 });

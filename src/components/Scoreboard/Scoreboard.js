@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import {useFormat} from '../../hooks/useFormat';
+import {useTextRoom} from '../../hooks/useTextRoom';
 import {useThemedSheet} from '../../hooks/useThemedSheet';
 import {RADIUS, sized} from '../../Styles';
 import {Icon} from '../Icon/Icon';
@@ -13,7 +14,7 @@ export const Scoreboard = ({scores, factionsById, chosenId, onChoose}) => {
     const {t} = useTranslation('missions');
     const styles = useThemedSheet(describeStyles);
     const format = useFormat();
-    const {fontScale} = useWindowDimensions();
+    const {scale} = useTextRoom();
     const filters = scores.length > 1;
 
     const tile = ({factionId, points}) => {
@@ -23,7 +24,7 @@ export const Scoreboard = ({scores, factionsById, chosenId, onChoose}) => {
         const amount = format.number(points);
         const label = `${name}: ${t('points', {count: points, amount})}`;
         // The score decides the width, and a long name is cut.
-        const width = sized(Math.max(66, 30 + 11 * amount.length)) * fontScale;
+        const width = sized(Math.max(66, 30 + 11 * amount.length)) * scale;
 
         return filters ? (
             <Tappable
@@ -72,6 +73,6 @@ const describeStyles = (palette) => ({
     chosen: {backgroundColor: palette.fill, borderColor: palette.text},
     name: {fontWeight: 'bold'},
     score: {flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between'},
-    only: {marginHorizontal: 12, flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 12, paddingVertical: 10},
-    onlyName: {flex: 1, fontVariant: ['small-caps']},
+    only: {marginHorizontal: 12, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12, paddingHorizontal: 12, paddingVertical: 10},
+    onlyName: {flexGrow: 1, flexShrink: 1, fontVariant: ['small-caps']},
 });

@@ -24,7 +24,7 @@ export const CodeScreen = ({route}) => {
     const size = Math.max(200, Math.min(width, height - ROOM_FOR_TEXT));
 
     const footer = (
-        <View style={sheet.inline}>
+        <View style={sheet.wrapping}>
             <Button grow variant="quiet" icon="content-copy" label={t('common:copy')} onPress={() => copy(shown)} />
             {forPlayers && <Button grow variant="quiet" label={t(showsAddress ? 'showCode' : 'showAddress')} onPress={() => setShowsAddress(!showsAddress)} />}
         </View>
@@ -50,5 +50,5 @@ export const CodeScreen = ({route}) => {
 const styles = StyleSheet.create({
     paper: {backgroundColor: '#ffffff'},
     content: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 8, paddingBottom: 16},
-    ink: {color: '#000000', paddingHorizontal: 16},
+    ink: {maxWidth: '100%', color: '#000000', paddingHorizontal: 16},
 });

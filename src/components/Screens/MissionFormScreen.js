@@ -1,6 +1,6 @@
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {movableObjectiveIds} from '../../../rules/missionDraft';
 import {LIMITS} from '../../../rules/terms';
 import {useEventMissions} from '../../hooks/useEventMissions';
@@ -9,7 +9,6 @@ import {useLeaveGuard} from '../../hooks/useLeaveGuard';
 import {useMissionForm} from '../../hooks/useMissionForm';
 import {usePageScroll} from '../../hooks/usePageScroll';
 import {useStoredDraft} from '../../hooks/useStoredDraft';
-import {useTheme} from '../../hooks/useTheme';
 import {useToast} from '../../hooks/useToast';
 import {Button} from '../Button/Button';
 import {Choice} from '../Choice/Choice';
@@ -19,6 +18,7 @@ import {EmptyState} from '../EmptyState/EmptyState';
 import {MissionGone} from '../MissionGone/MissionGone';
 import {Notice} from '../Notice/Notice';
 import {ObjectivesEditor} from '../ObjectivesEditor/ObjectivesEditor';
+import {Pair} from '../Pair/Pair';
 import {Screen} from '../Screen/Screen';
 import {Section} from '../Section/Section';
 import {Text} from '../Text/Text';
@@ -27,7 +27,6 @@ import {TextField} from '../TextField/TextField';
 const MissionForm = ({navigation, factionsById, ...subject}) => {
     const {eventId, mission, original, factions, draft} = subject;
     const {t} = useTranslation('missions');
-    const {sheet} = useTheme();
     const toast = useToast();
     const namesOf = useFieldNames();
     const {pageRef, scrollTo} = usePageScroll();
@@ -114,10 +113,10 @@ const MissionForm = ({navigation, factionsById, ...subject}) => {
                     hint={offered ? t('form.factionFixed') : undefined}
                     onChange={editing.chooseFaction}
                 />
-                <View style={styles.pair}>
-                    <TextField inputMode="numeric" style={sheet.grow} {...text('number')} />
-                    <TextField inputMode="numeric" style={sheet.grow} subject={t('form.pointsSubject')} hint={`0–${LIMITS.points}`} {...text('points')} />
-                </View>
+                <Pair>
+                    <TextField inputMode="numeric" {...text('number')} />
+                    <TextField inputMode="numeric" subject={t('form.pointsSubject')} hint={`0–${LIMITS.points}`} {...text('points')} />
+                </Pair>
                 <TextField multiline inputStyle={styles.briefing} {...text('briefing')} />
                 {offered && (
                     <TextField label={t('field.reason')} hint={t(movableIds ? 'form.reasonNeeded' : 'form.reasonOptional')} {...form.field('reason')} />
@@ -171,6 +170,5 @@ export const MissionFormScreen = ({navigation, route}) => {
 };
 
 const styles = StyleSheet.create({
-    pair: {flexDirection: 'row', alignItems: 'flex-start', gap: 12},
     briefing: {minHeight: 168},
 });

@@ -6,7 +6,6 @@ import {useFormat} from '../../hooks/useFormat';
 import {useSheetExport, useSheetImport} from '../../hooks/useMissionSheets';
 import {useTheme} from '../../hooks/useTheme';
 import {useToast} from '../../hooks/useToast';
-import {Badge} from '../Badge/Badge';
 import {Button} from '../Button/Button';
 import {Choice} from '../Choice/Choice';
 import {Heading} from '../Heading/Heading';
@@ -139,7 +138,7 @@ export const MissionImportScreen = ({navigation, route}) => {
                 left={<Swatch color={faction?.color} />}
                 title={`${number} ${title}`}
                 detail={facts.join(' · ')}
-                right={<Badge label={t(`sheet.effect.${effect}`)} {...EFFECTS[effect]} />}
+                badge={{label: t(`sheet.effect.${effect}`), ...EFFECTS[effect]}}
             />
         );
     };

@@ -7,7 +7,6 @@ import {useServerData} from '../../hooks/useServerData';
 import {useWrite} from '../../hooks/useWrite';
 import {selectMission, selectOutbox} from '../../reducers/selectors';
 import {revokeToken} from '../../reducers/writes';
-import {Badge} from '../Badge/Badge';
 import {Button} from '../Button/Button';
 import {Confirm} from '../Confirm/Confirm';
 import {EmptyState} from '../EmptyState/EmptyState';
@@ -67,7 +66,7 @@ export const QrIssueScreen = ({navigation, route}) => {
                 icon={token.revoked ? 'qrcode-remove' : 'qrcode'}
                 title={`${token.token.slice(0, 8)}…`}
                 detail={facts.filter(Boolean).join(' · ')}
-                right={token.revoked && <Badge icon="cancel" tone="danger" label={t('token.revoked')} />}
+                badge={token.revoked && {icon: 'cancel', tone: 'danger', label: t('token.revoked')}}
                 action={usable && <Button variant="danger" label={t('token.revoke')} onPress={() => setAsked(token)} />}
                 onPress={usable ? () => show(token) : undefined}
             />
@@ -84,6 +83,7 @@ export const QrIssueScreen = ({navigation, route}) => {
             <Section>
                 <Notice tone="danger" text={issuing.problem?.message} />
                 <Text tone="secondary">{t('token.explain')}</Text>
+                {mission?.status === 'planned' && <Notice tone="warning" text={t('token.stillPlanned')} />}
             </Section>
             <Heading text={t('token.issued')} />
             <LoadState load={load} ready={Boolean(tokens)} onRetry={reload}>

@@ -48,7 +48,7 @@ export const VerificationScreen = ({eventId, active}) => {
             <Row
                 title={title}
                 detail={detail}
-                label={[title, detail, distance].filter(Boolean).join(', ')}
+                aside={distance}
                 right={distance && <Text variant="title">{distance}</Text>}
                 onPressIn={hold}
                 onPressOut={release}

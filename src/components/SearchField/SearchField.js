@@ -1,7 +1,7 @@
 import {StyleSheet, TextInput, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {useTheme} from '../../hooks/useTheme';
-import {TOUCH} from '../../Styles';
+import {TEXT_LIMITS, TOUCH} from '../../Styles';
 import {Icon} from '../Icon/Icon';
 import {IconAction} from '../IconAction/IconAction';
 
@@ -10,7 +10,7 @@ export const SearchField = ({label, value, onChange, style, ...rest}) => {
     const {sheet, palette, name} = useTheme();
 
     return (
-        <View style={style}>
+        <View style={[styles.frame, style]}>
             <TextInput
                 role="searchbox"
                 aria-label={label}
@@ -21,6 +21,7 @@ export const SearchField = ({label, value, onChange, style, ...rest}) => {
                 autoCapitalize="none"
                 autoCorrect={false}
                 enterKeyHint="search"
+                maxFontSizeMultiplier={TEXT_LIMITS.pinned}
                 keyboardAppearance={name}
                 style={[sheet.field, styles.input]}
                 {...rest}
@@ -34,6 +35,7 @@ export const SearchField = ({label, value, onChange, style, ...rest}) => {
 };
 
 const styles = StyleSheet.create({
+    frame: {justifyContent: 'center'},
     input: {paddingLeft: 42, paddingRight: TOUCH},
     lens: {position: 'absolute', left: 12, top: 0, bottom: 0, justifyContent: 'center', pointerEvents: 'none'},
     clear: {position: 'absolute', right: 0},

@@ -8,9 +8,10 @@ import {Tappable} from '../Tappable/Tappable';
 import {Text} from '../Text/Text';
 
 /** One of many `options` (`{value, label}`, with text values), in the platform's picker. */
-export const Select = ({label, hint, error, options, value, onChange, style}) => {
+export const Select = ({label, hint, error, options, value, onChange}) => {
     const {sheet, palette} = useTheme();
     const [open, setOpen] = useState(false);
+    const chosenLabel = options.find((option) => option.value === value)?.label;
 
     const picker = (pickerStyle) => (
         <Picker
@@ -28,14 +29,20 @@ export const Select = ({label, hint, error, options, value, onChange, style}) =>
     );
 
     return (
-        <Field label={label} hint={hint} error={error} style={style}>
+        <Field label={label} hint={hint} error={error}>
             {Platform.OS === 'web' && picker(sheet.field)}
             {Platform.OS === 'android' && <View style={[sheet.field, styles.frame]}>{picker({color: palette.text})}</View>}
             {Platform.OS === 'ios' && (
                 // The iOS picker is a tall wheel, so it folds away.
                 <>
-                    <Tappable label={label} aria-expanded={open} onPress={() => setOpen(!open)} style={[sheet.field, sheet.inline]}>
-                        <Text style={sheet.grow}>{options.find((option) => option.value === value)?.label}</Text>
+                    <Tappable
+                        label={label}
+                        aria-valuetext={chosenLabel}
+                        aria-expanded={open}
+                        onPress={() => setOpen(!open)}
+                        style={[sheet.field, sheet.inline]}
+                    >
+                        <Text style={sheet.grow}>{chosenLabel}</Text>
                         <Icon name={open ? 'chevron-up' : 'chevron-down'} />
                     </Tappable>
                     {open && picker()}

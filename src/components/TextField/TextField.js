@@ -1,5 +1,6 @@
 import {StyleSheet, TextInput} from 'react-native';
 import {useTheme} from '../../hooks/useTheme';
+import {TEXT_LIMITS} from '../../Styles';
 import {Field} from '../Field/Field';
 
 export const TextField = ({label, subject, hint, error, value, onChange, multiline = false, style, inputStyle, ...rest}) => {
@@ -12,6 +13,7 @@ export const TextField = ({label, subject, hint, error, value, onChange, multili
                 value={value}
                 onChangeText={onChange}
                 multiline={multiline}
+                maxFontSizeMultiplier={TEXT_LIMITS.page}
                 keyboardAppearance={name}
                 placeholderTextColor={palette.secondary}
                 style={[sheet.field, multiline && styles.multiline, error && {borderColor: palette.danger, borderWidth: 2}, inputStyle]}

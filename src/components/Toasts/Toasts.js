@@ -1,8 +1,9 @@
-import {useCallback, useEffect, useState} from 'react';
+import {use, useCallback, useEffect, useId, useMemo, useState} from 'react';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import {ToastContext} from '../../contexts/ToastContext';
+import {ToastStageContext} from '../../contexts/ToastStageContext';
 import {useTheme} from '../../hooks/useTheme';
 import {RADIUS, TOUCH} from '../../Styles';
 import {Icon} from '../Icon/Icon';
@@ -14,11 +15,11 @@ import {Text} from '../Text/Text';
 const FOOTER_CLEARANCE = 84;
 
 // Filled with its ink, since it floats over cards and maps that an outlined notice would melt into.
-const Message = ({text, tone, onPress}) => {
+const Message = ({text, tone, onPress, style}) => {
     const {sheet, palette} = useTheme();
 
     return (
-        <View role="status" style={styles.toast}>
+        <View role="status" style={[styles.toast, style]}>
             <Tappable label={text} onPress={onPress} style={[sheet.inline, styles.message, {backgroundColor: palette[tone]}]}>
                 <Icon name={NOTICE_ICONS[tone]} size={22} tone="page" />
                 <Text tone="page" style={sheet.grow}>
@@ -29,12 +30,37 @@ const Message = ({text, tone, onPress}) => {
     );
 };
 
-const LAYOUTS = {notice: ({text1, isVisible, onPress, props}) => (isVisible ? <Message text={text1} tone={props.tone} onPress={onPress} /> : null)};
+const ScreenToast = (message) => (use(ToastStageContext).frontDialog ? null : <Message {...message} />);
+
+/**
+ * A dialog has a window of its own above the screen's toast, so the one in front shows the toast instead, clear of its panel.
+ * A tap only puts it away: a screen that it led to would open beneath the dialog.
+ */
+export const DialogToast = () => {
+    const {latest, frontDialog, addDialog} = use(ToastStageContext);
+    const {top} = useSafeAreaInsets();
+    const id = useId();
+
+    useEffect(() => addDialog(id), [addDialog, id]);
+
+    return latest && frontDialog === id ? <Message {...latest} onPress={() => Toast.hide()} style={[styles.overDialog, {top: top + 8}]} /> : null;
+};
+
+const LAYOUTS = {notice: ({text1, isVisible, onPress, props}) => (isVisible ? <ScreenToast text={text1} tone={props.tone} onPress={onPress} /> : null)};
 
 export const Toasts = ({children}) => {
     const {bottom} = useSafeAreaInsets();
     const [latest, setLatest] = useState(null);
+    const [dialogs, setDialogs] = useState([]);
     const toast = useCallback((text, options) => setLatest({text, tone: 'success', ...options}), []);
+
+    const addDialog = useCallback((id) => {
+        setDialogs((open) => [...open, id]);
+
+        return () => setDialogs((open) => open.filter((other) => other !== id));
+    }, []);
+
+    const stage = useMemo(() => ({latest, frontDialog: dialogs.at(-1), addDialog}), [latest, dialogs, addDialog]);
 
     useEffect(() => {
         if (!latest) {
@@ -42,25 +68,29 @@ export const Toasts = ({children}) => {
         }
 
         const {text, tone, onPress} = latest;
+        const onHide = () => setLatest((current) => (current === latest ? null : current));
 
         const open = () => {
             Toast.hide();
             onPress?.();
         };
 
-        Toast.show({type: 'notice', text1: text, visibilityTime: tone === 'success' ? 3000 : 7000, onPress: open, props: {tone}});
+        Toast.show({type: 'notice', text1: text, visibilityTime: tone === 'success' ? 3000 : 7000, onPress: open, onHide, props: {tone}});
         AccessibilityInfo.announceForAccessibility(text);
     }, [latest]);
 
     return (
         <ToastContext value={toast}>
-            {children}
-            <Toast config={LAYOUTS} position="bottom" bottomOffset={bottom + FOOTER_CLEARANCE} />
+            <ToastStageContext value={stage}>
+                {children}
+                <Toast config={LAYOUTS} position="bottom" bottomOffset={bottom + FOOTER_CLEARANCE} />
+            </ToastStageContext>
         </ToastContext>
     );
 };
 
 const styles = StyleSheet.create({
     toast: {width: '92%', maxWidth: 520},
+    overDialog: {position: 'absolute', alignSelf: 'center'},
     message: {minHeight: TOUCH, padding: 12, borderRadius: RADIUS},
 });

@@ -10,7 +10,15 @@ export const Toggle = ({label, hint, value, onChange, disabled}) => {
     const {sheet} = useTheme();
 
     return (
-        <Tappable role="switch" label={label} aria-checked={value} disabled={disabled} onPress={() => onChange(!value)} style={[sheet.inline, styles.row]}>
+        <Tappable
+            role="switch"
+            label={label}
+            accessibilityHint={hint || undefined}
+            aria-checked={value}
+            disabled={disabled}
+            onPress={() => onChange(!value)}
+            style={[sheet.inline, styles.row]}
+        >
             <View style={sheet.grow}>
                 <Text>{label}</Text>
                 {hint ? <Text variant="caption">{hint}</Text> : null}

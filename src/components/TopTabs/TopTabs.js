@@ -1,5 +1,6 @@
 import {Platform, View} from 'react-native';
 import {TabView} from 'react-native-tab-view';
+import {useTextRoom} from '../../hooks/useTextRoom';
 import {useTheme} from '../../hooks/useTheme';
 import {useThemedSheet} from '../../hooks/useThemedSheet';
 import {TOUCH} from '../../Styles';
@@ -10,6 +11,7 @@ import {Text} from '../Text/Text';
 export const TopTabs = ({tabs, chosenKey, onChoose}) => {
     const {sheet} = useTheme();
     const styles = useThemedSheet(describeStyles);
+    const {lineLimit} = useTextRoom();
     const index = Math.max(
         0,
         tabs.findIndex(({key}) => key === chosenKey),
@@ -22,16 +24,22 @@ export const TopTabs = ({tabs, chosenKey, onChoose}) => {
                     <Tappable
                         key={key}
                         role="tab"
-                        label={title}
+                        label={count > 0 ? `${title}, ${count}` : title}
                         aria-selected={position === index}
                         onPress={() => onChoose(key)}
                         style={[styles.tab, position === index && styles.chosen]}
                     >
-                        <Text variant="label" tone={position === index ? 'accent' : 'secondary'} numberOfLines={1} style={styles.title}>
+                        <Text
+                            variant="label"
+                            tone={position === index ? 'accent' : 'secondary'}
+                            numberOfLines={1}
+                            maxFontSizeMultiplier={lineLimit}
+                            style={styles.title}
+                        >
                             {title}
                         </Text>
                         {count > 0 && (
-                            <Text variant="caption" tone="page" center style={styles.count}>
+                            <Text variant="caption" tone="page" center maxFontSizeMultiplier={lineLimit} style={styles.count}>
                                 {count}
                             </Text>
                         )}
