@@ -213,7 +213,7 @@ test('the layers switch off one by one and are remembered, and the grid is numbe
     await tap(page, 'Legend');
     await Promise.all(['Platoon', 'Engineer', 'Fence', 'Bunker'].map((entry) => see(page, entry)));
 
-    await waitForStored(page, world.event.name);
+    await Promise.all([world.event.name, 'grid\\":true'].map((text) => waitForStored(page, text)));
     await page.reload();
     await Promise.all(['headquarters', 'buildings', 'grid'].map((layer) => waitForDrawn(page, layer)));
     expect(await drawn(page, ['contours', 'feature-points', 'field-lines'])).toEqual([]);

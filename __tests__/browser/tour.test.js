@@ -2,30 +2,33 @@
 import {readFileSync} from 'node:fs';
 import axe from 'axe-core';
 import {startDemo} from '../../server/demo/index.js';
-import {launchBrowser, openPage, tap} from '../support/browser.js';
+import {launchBrowser, openPage, see, tap} from '../support/browser.js';
 import {waitForDrawn} from '../support/map.js';
-
-const TOUR_MS = 400000;
 
 const AXE_OPTIONS = {
     runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'],
-
     iframes: false,
 };
 
-// axe reads a control's text and its label at different moments, between which an age may tick. So a mismatch is checked again in one go.
+// axe reads a control's text and its label at different moments, between which an age may tick, and skips the lines that a list's edge cuts off.
+// So a mismatch is checked again in one go, with the whole control in view.
 const findViolations = async (options) => {
     const {violations} = await window.axe.run({...options, elementRef: true});
 
-    window.axe.setup();
+    const mismatches = (id, {element}) => {
+        element.scrollIntoView({block: 'nearest'});
+        window.axe.setup();
 
-    const mismatches = (id, {element}) => element.isConnected && window.axe.runVirtualRule(id, window.axe.utils.getNodeFromTree(element)).violations.length > 0;
+        const again = element.isConnected && window.axe.runVirtualRule(id, window.axe.utils.getNodeFromTree(element));
+
+        window.axe.teardown();
+
+        return again && again.violations.length > 0;
+    };
     const confirmed = violations.map(({id, nodes}) => ({
         id,
         nodes: nodes.filter((node) => id !== 'label-content-name-mismatch' || mismatches(id, node)).map(({html}) => ({html})),
     }));
-
-    window.axe.teardown();
 
     return confirmed.filter(({nodes}) => nodes.length > 0);
 };
@@ -74,84 +77,81 @@ const startTour = async (theme, language, textScale) => {
 test.each([
     ['light', 'en', 1],
     ['dark', 'de', 2],
-])(
-    'every screen is accessible and talks to our server alone (%s, %s, text × %d)',
-    async (theme, language, textScale) => {
-        const t = wordsIn(language);
-        const {page, hosts, faults, look} = await startTour(theme, language, textScale);
+])('every screen is accessible and talks to our server alone (%s, %s, text × %d)', async (theme, language, textScale) => {
+    const t = wordsIn(language);
+    const {page, hosts, faults, look} = await startTour(theme, language, textScale);
 
-        // Opens a screen or dialog, looks at it and at whatever lies behind it, and comes back.
-        const visit = async (name, control, {leave = 'common:back', then} = {}) => {
-            await tap(page, control);
-            await page
-                .getByRole('button', {name: t(leave), exact: true})
-                .last()
-                .click({trial: true});
-            await look(name);
-            await then?.();
-            await tap(page, t(leave));
-        };
-        const dialog = {leave: 'common:close'};
+    // Opens a screen or dialog, looks at it and at whatever lies behind it, and comes back.
+    const visit = async (name, control, {leave = 'common:back', then} = {}) => {
+        await tap(page, control);
+        await page
+            .getByRole('button', {name: t(leave), exact: true})
+            .last()
+            .click({trial: true});
+        await look(name);
+        await then?.();
+        await tap(page, t(leave));
+    };
+    const dialog = {leave: 'common:close'};
 
-        const fromMenu = async (name, key, options) => {
-            await tap(page, t('events:menu.title'));
-            await visit(name, t(`events:menu.${key}`), options);
-        };
+    const fromMenu = async (name, key, options) => {
+        await tap(page, t('events:menu.title'));
+        await visit(name, t(`events:menu.${key}`), options);
+    };
 
-        await page.getByText('Fox Actual').waitFor();
-        await look('sign-in');
-        await tap(page, new RegExp(`^${t('common:role.gameMaster')}`));
-        await page.getByText(demo.event.name).waitFor();
-        await look('event-list');
-        await tap(page, /^Iron Fern/);
-        await waitForDrawn(page, ['objectives']);
-        await look('map');
-        await visit('find-people', new RegExp(`^${t('map:people.find')}`), dialog);
+    await page.getByText('Fox Actual').waitFor();
+    await look('sign-in');
+    await tap(page, new RegExp(`^${t('common:role.gameMaster')}`));
+    await page.getByText(demo.event.name).waitFor();
+    await look('event-list');
+    await tap(page, /^Iron Fern/);
+    await waitForDrawn(page, ['objectives']);
+    await see(page, /^\d\d live$/);
+    await look('map');
+    await visit('find-people', new RegExp(`^${t('map:people.find')}`), dialog);
 
-        for (const [name, entry] of [
-            ['offline-regions', 'map:download'],
-            ['layers', 'map:editLayers'],
-        ]) {
-            await tap(page, t('map:options'));
-            await visit(name, new RegExp(`^${t(entry)}`));
-        }
+    for (const [name, entry] of [
+        ['offline-regions', 'map:download'],
+        ['layers', 'map:editLayers'],
+    ]) {
+        await tap(page, t('map:options'));
+        await visit(name, new RegExp(`^${t(entry)}`));
+    }
 
-        await visit('map-options', t('map:options'), dialog);
-        await visit('event-menu', t('events:menu.title'), dialog);
-        await fromMenu('event-form', 'edit');
-        await fromMenu('settings', 'settings', {then: () => visit('delete-account', t('account:delete.title'))});
-        await fromMenu('members', 'members', {
-            then: async () => {
-                await visit('faction', t('events:factions.add'), dialog);
-                await visit('member', t('events:members.add'), dialog);
-                await visit('join-codes', t('codes:join.for', {name: 'Red Foxes'}), {then: () => visit('code', t('codes:showCode'))});
-            },
-        });
-        await tap(page, t('events:home.missions'), 'tab');
-        await page.getByText('Raid the enemy depot').waitFor();
-        await look('missions');
-        expect(
-            await page
-                .getByRole('button', {name: /^1005 /})
-                .getByText('Red Foxes')
-                .evaluate((tag) => tag.scrollWidth - tag.clientWidth),
-        ).toBe(0);
-        await visit('mission-detail', /Silence the relay masts/, {then: () => visit('qr-issue', t('missions:detail.issueQr'))});
-        await visit('mission-form', t('missions:list.new'));
-        await visit('mission-import', t('missions:sheet.title'));
-        await tap(page, t('events:home.verification'), 'tab');
-        await page.getByText('Mast Bravo').waitFor();
-        await look('verification');
-        await visit('verify', /Mast Bravo/);
-        await page.context().setOffline(true);
-        await visit('outbox', /^Offline/);
-        await page.context().setOffline(false);
-        await page.goto(`${demo.url}/play`);
-        await look('player');
+    await visit('map-options', t('map:options'), dialog);
+    await visit('event-menu', t('events:menu.title'), dialog);
+    await fromMenu('event-form', 'edit');
+    await fromMenu('settings', 'settings', {then: () => visit('delete-account', t('account:delete.title'))});
+    await fromMenu('members', 'members', {
+        then: async () => {
+            await visit('faction', t('events:factions.add'), dialog);
+            await visit('member', t('events:members.add'), dialog);
+            await visit('join-codes', t('codes:join.for', {name: 'Red Foxes'}), {then: () => visit('code', t('codes:showCode'))});
+        },
+    });
+    await tap(page, t('events:home.missions'), 'tab');
+    await page.getByText('Raid the enemy depot').waitFor();
+    await look('missions');
+    expect(
+        await page
+            .getByRole('button', {name: /^1005 /})
+            .getByText('Red Foxes')
+            .evaluate((tag) => tag.scrollWidth - tag.clientWidth),
+    ).toBe(0);
+    await visit('mission-detail', /Silence the relay masts/, {then: () => visit('qr-issue', t('missions:detail.issueQr'))});
+    await visit('mission-form', t('missions:list.new'));
+    await visit('mission-import', t('missions:sheet.title'));
+    await tap(page, t('events:home.verification'), 'tab');
+    await page.getByText('Mast Bravo').waitFor();
+    await look('verification');
+    await visit('verify', /Mast Bravo/);
+    await page.context().setOffline(true);
+    await visit('outbox', /^Offline/);
+    await page.context().setOffline(false);
+    await page.goto(`${demo.url}/play`);
+    await look('player');
 
-        expect(faults).toEqual([]);
-        expect(page.errors).toEqual([]);
-        expect([...hosts]).toEqual([new URL(demo.url).host]);
-    },
-    TOUR_MS,
-);
+    expect(faults).toEqual([]);
+    expect(page.errors).toEqual([]);
+    expect([...hosts]).toEqual([new URL(demo.url).host]);
+});
