@@ -31,7 +31,7 @@ export const ConnectionBanner = ({eventId}) => {
     return text ? (
         <Tappable label={text} onPress={() => navigation.navigate('Outbox')} style={styles.banner}>
             <Icon name={refused > 0 ? 'alert-circle-outline' : online ? 'cloud-upload-outline' : 'cloud-off-outline'} size={20} tone={tone} />
-            <Text variant="caption" tone={tone} maxFontSizeMultiplier={TEXT_LIMITS.pinned} style={styles.text}>
+            <Text variant="caption" tone={tone} limit={TEXT_LIMITS.pinned} style={styles.text}>
                 {text}
             </Text>
             <Icon name="chevron-right" size={20} tone={tone} />

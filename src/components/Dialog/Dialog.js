@@ -1,11 +1,11 @@
-import {KeyboardAvoidingView, Platform, Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView, Platform, Pressable, ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {TextLimitContext} from '../../contexts/TextLimitContext';
 import {useTheme} from '../../hooks/useTheme';
 import {useThemedSheet} from '../../hooks/useThemedSheet';
 import {useUnloadWarning} from '../../hooks/useUnloadWarning';
-import {RADIUS, TEXT_LIMITS} from '../../Styles';
+import {COLUMN_WIDTH, RADIUS, TEXT_LIMITS} from '../../Styles';
 import {Footer} from '../Footer/Footer';
 import {IconAction} from '../IconAction/IconAction';
 import {Overlay} from '../Overlay/Overlay';
@@ -16,7 +16,7 @@ import {DialogToast} from '../Toasts/Toasts';
 const ENTRANCE = Platform.select({web: {from: {opacity: 1}, to: {opacity: 1}}, default: 'slideInUp'});
 
 /**
- * A panel that rises from the bottom, in thumb's reach. Its content is mounted only while it shows.
+ * A panel that rises from the bottom, in thumb's reach, or stands in the middle of a wide screen. Its content is mounted only while it shows.
  * `flush` drops the padding, for rows. Back or a tap outside closes it unless `keep` is set, as while it holds typed text.
  */
 export const Dialog = ({visible = true, title, onClose, footer, flush = false, keep = false, children}) => {
@@ -24,6 +24,7 @@ export const Dialog = ({visible = true, title, onClose, footer, flush = false, k
     const {sheet} = useTheme();
     const styles = useThemedSheet(describeStyles);
     const {top, bottom} = useSafeAreaInsets();
+    const floats = useWindowDimensions().width >= COLUMN_WIDTH;
     const dismiss = () => keep || onClose();
 
     useUnloadWarning(visible && keep);
@@ -39,11 +40,11 @@ export const Dialog = ({visible = true, title, onClose, footer, flush = false, k
             onBackButtonPress={dismiss}
             style={styles.modal}
         >
-            <KeyboardAvoidingView behavior="padding" style={[styles.stage, {paddingTop: top + 16}]}>
+            <KeyboardAvoidingView behavior="padding" style={[styles.stage, floats && styles.centred, {paddingTop: top + 16}]}>
                 <Pressable aria-hidden focusable={false} tabIndex={-1} onPress={dismiss} style={StyleSheet.absoluteFill} />
-                <View style={[styles.panel, {paddingBottom: bottom}]}>
+                <View style={[styles.panel, floats ? {borderRadius: RADIUS, marginBottom: bottom + 16} : {paddingBottom: bottom}]}>
                     <View style={styles.head}>
-                        <Text role="heading" aria-level={2} variant="title" maxFontSizeMultiplier={TEXT_LIMITS.pinned} style={styles.title}>
+                        <Text role="heading" aria-level={2} variant="title" limit={TEXT_LIMITS.pinned} style={styles.title}>
                             {title}
                         </Text>
                         <IconAction icon="close" label={t('close')} onPress={onClose} />
@@ -62,6 +63,7 @@ export const Dialog = ({visible = true, title, onClose, footer, flush = false, k
 const describeStyles = (palette) => ({
     modal: {margin: 0},
     stage: {flex: 1, justifyContent: 'flex-end', alignItems: 'center'},
+    centred: {justifyContent: 'center'},
     panel: {
         width: '100%',
         maxWidth: 560,

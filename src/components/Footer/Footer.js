@@ -1,5 +1,7 @@
+import {use, useEffect, useId} from 'react';
 import {View} from 'react-native';
 import {TextLimitContext} from '../../contexts/TextLimitContext';
+import {ToastStageContext} from '../../contexts/ToastStageContext';
 import {useTheme} from '../../hooks/useTheme';
 import {useThemedSheet} from '../../hooks/useThemedSheet';
 import {TEXT_LIMITS} from '../../Styles';
@@ -8,9 +10,13 @@ import {TEXT_LIMITS} from '../../Styles';
 export const Footer = ({children}) => {
     const {sheet} = useTheme();
     const styles = useThemedSheet(describeStyles);
+    const {noteFooter} = use(ToastStageContext);
+    const id = useId();
+
+    useEffect(() => () => noteFooter(id, 0), [noteFooter, id]);
 
     return (
-        <View style={styles.bar}>
+        <View style={styles.bar} onLayout={({nativeEvent}) => noteFooter(id, nativeEvent.layout.height)}>
             <View style={[sheet.column, styles.content]}>
                 <TextLimitContext value={TEXT_LIMITS.pinned}>{children}</TextLimitContext>
             </View>

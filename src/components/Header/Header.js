@@ -10,7 +10,7 @@ import {IconAction} from '../IconAction/IconAction';
 import {Text} from '../Text/Text';
 
 // The width of an average letter of the title, and what the zones beside it take.
-const LETTER_WIDTH = 12;
+const LETTER_WIDTH = 10.8;
 const ZONES_WIDTH = 2 * TOUCH + 16;
 
 export const Header = ({title, subtitle, back = true, onBack, action}) => {
@@ -28,19 +28,11 @@ export const Header = ({title, subtitle, back = true, onBack, action}) => {
         <View style={[styles.header, {paddingTop: top + 4}]}>
             <View style={styles.zone}>{back && <IconAction icon="chevron-left" label={t('back')} onPress={goBack} />}</View>
             <View style={styles.titles}>
-                <Text
-                    role="heading"
-                    aria-level={1}
-                    variant={long ? 'strong' : 'title'}
-                    center
-                    numberOfLines={2}
-                    maxFontSizeMultiplier={lineLimit}
-                    style={styles.title}
-                >
+                <Text role="heading" aria-level={1} variant={long ? 'strong' : 'title'} center numberOfLines={2} limit={lineLimit} style={styles.title}>
                     {title}
                 </Text>
                 {subtitle ? (
-                    <Text variant="caption" center numberOfLines={1} maxFontSizeMultiplier={lineLimit}>
+                    <Text variant="caption" center numberOfLines={1} limit={lineLimit}>
                         {subtitle}
                     </Text>
                 ) : null}

@@ -8,7 +8,7 @@ export const Heading = ({text}) => {
 
     return (
         <View style={styles.band}>
-            <Text role="heading" aria-level={2} variant="label" center maxFontSizeMultiplier={TEXT_LIMITS.pinned} style={styles.text}>
+            <Text role="heading" aria-level={2} variant="label" center limit={TEXT_LIMITS.pinned} style={styles.text}>
                 {text}
             </Text>
         </View>

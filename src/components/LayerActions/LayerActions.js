@@ -68,5 +68,5 @@ export const ImportActions = ({count, busy, onImport, onPick, onCancel}) => {
 };
 
 const styles = StyleSheet.create({
-    tool: {flexDirection: 'column', gap: 0, minWidth: '28%'},
+    tool: {flexDirection: 'column', gap: 0, minWidth: '28%', paddingHorizontal: 4},
 });

@@ -1,6 +1,6 @@
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {NO_FILTER, isFiltering, matchesFilter} from '../../../rules/map/people';
 import {TextLimitContext} from '../../contexts/TextLimitContext';
 import {useFollowMe} from '../../hooks/useFollowMe';
@@ -15,18 +15,19 @@ import {PeopleFinder} from '../PeopleFinder/PeopleFinder';
 import {PersonCard} from '../PersonCard/PersonCard';
 
 const MARGIN = 10;
-const TALL_WINDOW = 680;
+const TOOL_GAP = 8;
+const COMPASS_ROOM = 70;
 
 /** The map with people on it, and its controls. Positions are asked for only while it is `onScreen`. */
 export const LiveMap = ({eventId, onScreen, objectives, sides, onOpenMission, onDownload, onEditLayers}) => {
     const {t} = useTranslation('map');
-    const {height} = useWindowDimensions();
     const map = useRef(null);
     const [layers, showLayer] = useMapLayers();
     const {me, following, locate, follow, stopFollowing} = useFollowMe(onScreen);
     const [counts, setCounts] = useState({live: 0, stale: 0, hidden: 0});
     const [filter, setFilter] = useState(NO_FILTER);
     const [selectedId, setSelectedId] = useState(null);
+    const [height, setHeight] = useState(Infinity);
     const [cardHeight, setCardHeight] = useState(0);
     const [panel, setPanel] = useState(null);
     const sought = useRef(null);
@@ -75,11 +76,11 @@ export const LiveMap = ({eventId, onScreen, objectives, sides, onOpenMission, on
     };
 
     const coveredHeight = selectedId ? cardHeight : 0;
-    // On a small phone a card would push the top button onto the compass.
-    const hasRoomForOptions = !selectedId || height >= TALL_WINDOW;
+    // On a small phone, or with large text, a card would push the upper buttons onto the compass.
+    const hasRoomFor = (tools) => !selectedId || height - cardHeight - MARGIN - COMPASS_ROOM >= tools * (TOUCH + TOOL_GAP);
 
     return (
-        <View style={styles.fill}>
+        <View style={styles.fill} onLayout={({nativeEvent}) => setHeight(nativeEvent.layout.height)}>
             <TextLimitContext value={TEXT_LIMITS.pinned}>
                 <MapView
                     ref={map}
@@ -101,8 +102,8 @@ export const LiveMap = ({eventId, onScreen, objectives, sides, onOpenMission, on
                     />
                 </View>
                 <View style={[styles.tools, {bottom: coveredHeight + MARGIN}]}>
-                    {hasRoomForOptions && <IconAction raised icon="layers-outline" label={t('options')} onPress={() => setPanel({name: 'options'})} />}
-                    <IconAction raised icon="fit-to-screen-outline" label={t('fit')} onPress={fitField} />
+                    {hasRoomFor(3) && <IconAction raised icon="layers-outline" label={t('options')} onPress={() => setPanel({name: 'options'})} />}
+                    {hasRoomFor(2) && <IconAction raised icon="fit-to-screen-outline" label={t('fit')} onPress={fitField} />}
                     <IconAction
                         raised
                         role="switch"
@@ -132,6 +133,6 @@ const styles = StyleSheet.create({
     fill: {flex: 1},
     // Level with the page's compass, and clear of it and of the grid's numbers above.
     top: {position: 'absolute', top: 20, left: MARGIN, right: TOUCH + 2 * MARGIN, alignItems: 'flex-start', pointerEvents: 'box-none'},
-    tools: {position: 'absolute', right: MARGIN, gap: 8, pointerEvents: 'box-none'},
+    tools: {position: 'absolute', right: MARGIN, gap: TOOL_GAP, pointerEvents: 'box-none'},
     card: {position: 'absolute', left: 0, bottom: 0, width: '100%', maxWidth: 480, padding: 4},
 });

@@ -5,16 +5,18 @@ import {useTheme} from '../../hooks/useTheme';
 import {IconAction} from '../IconAction/IconAction';
 import {MapView} from '../MapView/MapView';
 
-// Shares of the window's height. Either leaves room to scroll the page beside a map that takes every drag.
+// Shares of the window's height. Each leaves room to scroll the page beside a map that takes every drag.
 const USUAL = 0.34;
+const USUAL_WHEN_WIDE = 0.45;
 const ENLARGED = 0.62;
 
 /** The map of one mission's objectives, inside a scrolling page. Other props go to MapView. */
 export const MissionMap = ({mission: {id: missionId, number, status, calledOff}, objectives, color, ...map}) => {
     const {t} = useTranslation('missions');
     const {sheet, palette} = useTheme();
-    const {height} = useWindowDimensions();
+    const {width, height} = useWindowDimensions();
     const [enlarged, setEnlarged] = useState(false);
+    const usual = width > height ? USUAL_WHEN_WIDE : USUAL;
 
     const markers = useMemo(
         () =>
@@ -33,7 +35,7 @@ export const MissionMap = ({mission: {id: missionId, number, status, calledOff},
     );
 
     return (
-        <View style={[styles.frame, {height: Math.max(220, height * (enlarged ? ENLARGED : USUAL)), borderColor: palette.outline}]}>
+        <View style={[styles.frame, {height: Math.max(220, height * (enlarged ? ENLARGED : usual)), borderColor: palette.outline}]}>
             <MapView objectives={markers} fit="objectives" style={sheet.grow} {...map} />
             <IconAction
                 raised

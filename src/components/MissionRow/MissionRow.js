@@ -11,6 +11,8 @@ import {Icon} from '../Icon/Icon';
 import {StatusChip} from '../StatusChip/StatusChip';
 import {Text} from '../Text/Text';
 
+const ROOM_PER_LETTER = 9;
+
 const Mark = ({label, icon, tone}) => (
     <View style={styles.mark}>
         <Icon name={icon} size={16} tone={tone} />
@@ -30,7 +32,9 @@ export const MissionRow = memo(({mission, faction, age, marksOf, selected, disab
     const {t} = useTranslation('missions');
     const {sheet, palette} = useTheme();
     const format = useFormat();
-    const {cramped} = useTextRoom();
+    const {cramped, room} = useTextRoom();
+    // The points give way to a title that needs the whole width.
+    const stacked = cramped || mission.title.length * ROOM_PER_LETTER > room;
     const marks = marksOf(mission);
     const selecting = selected !== undefined;
     const points = `${format.number(mission.points)} ${t('pointsShort')}`;
@@ -48,12 +52,12 @@ export const MissionRow = memo(({mission, faction, age, marksOf, selected, disab
         >
             {selecting && <Icon name={selected ? 'checkbox-marked' : 'checkbox-blank-outline'} size={28} tone={selected ? 'accent' : 'outline'} />}
             <View style={styles.lines}>
-                <View style={!cramped && styles.head}>
-                    <View style={[styles.head, !cramped && sheet.grow]}>
+                <View style={!stacked && styles.head}>
+                    <View style={[styles.head, !stacked && sheet.grow]}>
                         <Text variant="strong" tone="accent" style={styles.figure}>
                             {mission.number}
                         </Text>
-                        <Text variant="strong" numberOfLines={cramped ? 4 : 2} style={[sheet.grow, mission.calledOff && styles.struck]}>
+                        <Text variant="strong" numberOfLines={4} style={[sheet.grow, mission.calledOff && styles.struck]}>
                             {mission.title}
                         </Text>
                     </View>

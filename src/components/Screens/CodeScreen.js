@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import QRCode from 'react-native-qrcode-svg';
 import {useCopy} from '../../hooks/useCopy';
 import {usePlayerPage} from '../../hooks/usePlayerPage';
+import {useTextRoom} from '../../hooks/useTextRoom';
 import {useTheme} from '../../hooks/useTheme';
 import {Button} from '../Button/Button';
 import {Screen} from '../Screen/Screen';
@@ -19,6 +20,7 @@ export const CodeScreen = ({route}) => {
     const copy = useCopy();
     const playerPage = usePlayerPage();
     const {width, height} = useWindowDimensions();
+    const {lineLimit} = useTextRoom();
     const [showsAddress, setShowsAddress] = useState(false);
     const shown = showsAddress ? playerPage : code;
     const size = Math.max(200, Math.min(width, height - ROOM_FOR_TEXT));
@@ -36,7 +38,7 @@ export const CodeScreen = ({route}) => {
                 <View accessible role="img" aria-label={t('qrLabel')}>
                     <QRCode value={shown} size={size} quietZone={size / 7} color="#000000" backgroundColor="#ffffff" ecl="M" />
                 </View>
-                <Text selectable variant="title" center style={styles.ink}>
+                <Text selectable variant="title" center limit={lineLimit} style={styles.ink}>
                     {shown}
                 </Text>
                 <Text center style={styles.ink}>

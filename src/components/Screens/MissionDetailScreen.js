@@ -7,7 +7,6 @@ import {useFormat} from '../../hooks/useFormat';
 import {useMissionActions} from '../../hooks/useMissionActions';
 import {useOrderReading} from '../../hooks/useOrderReading';
 import {usePageScroll} from '../../hooks/usePageScroll';
-import {useTextRoom} from '../../hooks/useTextRoom';
 import {useTheme} from '../../hooks/useTheme';
 import {selectMission, selectOpenCheckpoints} from '../../reducers/selectors';
 import {TOUCH} from '../../Styles';
@@ -63,7 +62,6 @@ const MissionDetail = ({mission, event, faction, navigation}) => {
     const {t} = useTranslation('missions');
     const {sheet} = useTheme();
     const format = useFormat();
-    const {cramped} = useTextRoom();
     const {pageRef, scrollTo} = usePageScroll();
     const openChecks = useSelector((state) => selectOpenCheckpoints(state, event.id));
     const {settled, steps, issueQr, menu, question, reasonQuestion} = useMissionActions(mission, event, faction);
@@ -97,8 +95,8 @@ const MissionDetail = ({mission, event, faction, navigation}) => {
                 action={menu.length > 0 && <IconAction icon="dots-vertical" label={t('menu.title')} onPress={() => setMenuOpen(true)} />}
             >
                 <Section>
-                    <View style={!cramped && styles.head}>
-                        <Text role="heading" aria-level={2} variant="title" style={!cramped && sheet.grow}>
+                    <View style={styles.head}>
+                        <Text role="heading" aria-level={2} variant="title" style={styles.title}>
                             {title}
                         </Text>
                         <Text variant="title" aria-label={t('points', {count: points, amount: format.number(points)})}>
@@ -157,6 +155,7 @@ export const MissionDetailScreen = ({navigation, route}) => {
 };
 
 const styles = StyleSheet.create({
-    head: {flexDirection: 'row', alignItems: 'flex-start', gap: 12},
+    head: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 12},
+    title: {flexGrow: 1, flexShrink: 1},
     waiting: {flexGrow: 1, minHeight: TOUCH, justifyContent: 'center'},
 });

@@ -11,8 +11,10 @@ import {useMissionBatch} from '../../hooks/useMissionBatch';
 import {useMissionFilters} from '../../hooks/useMissionFilters';
 import {useMissionMarks} from '../../hooks/useMissionMarks';
 import {useNow} from '../../hooks/useNow';
+import {useTextRoom} from '../../hooks/useTextRoom';
 import {useTheme} from '../../hooks/useTheme';
 import {selectScores} from '../../reducers/selectors';
+import {COLUMN_WIDTH} from '../../Styles';
 import {Button} from '../Button/Button';
 import {Dialog} from '../Dialog/Dialog';
 import {EmptyState} from '../EmptyState/EmptyState';
@@ -33,6 +35,9 @@ const MINUTE_MS = 60000;
 const SEARCH_FROM = 6;
 
 const keyOf = (item) => item.id ?? item.group;
+
+// An icon, with its words where there is room.
+const Tool = (props) => (useTextRoom().room >= COLUMN_WIDTH ? <Button variant="quiet" {...props} /> : <IconAction raised {...props} />);
 
 const MissionList = ({event, factionsById, missions, reload}) => {
     const {t} = useTranslation('missions');
@@ -131,14 +136,8 @@ const MissionList = ({event, factionsById, missions, reload}) => {
                         <MissionBatchBar batch={batch} factionsById={factionsById} />
                     ) : (
                         <View style={sheet.inline}>
-                            <IconAction raised icon="file-table-outline" label={t('sheet.title')} onPress={openSheets} />
-                            <IconAction
-                                raised
-                                icon="checkbox-multiple-marked-outline"
-                                label={t('batch.start')}
-                                disabled={missions.length === 0}
-                                onPress={batch.start}
-                            />
+                            <Tool icon="file-table-outline" label={t('sheet.title')} onPress={openSheets} />
+                            <Tool icon="checkbox-multiple-marked-outline" label={t('batch.start')} disabled={missions.length === 0} onPress={batch.start} />
                             <Button
                                 grow
                                 icon="plus"

@@ -5,14 +5,14 @@ import Toast from 'react-native-toast-message';
 import {ToastContext} from '../../contexts/ToastContext';
 import {ToastStageContext} from '../../contexts/ToastStageContext';
 import {useTheme} from '../../hooks/useTheme';
-import {RADIUS, TOUCH} from '../../Styles';
+import {RADIUS, TEXT_LIMITS, TOUCH} from '../../Styles';
 import {Icon} from '../Icon/Icon';
 import {NOTICE_ICONS} from '../Notice/Notice';
 import {Tappable} from '../Tappable/Tappable';
 import {Text} from '../Text/Text';
 
-// Above the footer, so that a toast never covers the next action.
-const FOOTER_CLEARANCE = 84;
+const ONE_ROW_FOOTER = 70;
+const GAP = 14;
 
 // Filled with its ink, since it floats over cards and maps that an outlined notice would melt into.
 const Message = ({text, tone, onPress, style}) => {
@@ -22,7 +22,7 @@ const Message = ({text, tone, onPress, style}) => {
         <View role="status" style={[styles.toast, style]}>
             <Tappable label={text} onPress={onPress} style={[sheet.inline, styles.message, {backgroundColor: palette[tone]}]}>
                 <Icon name={NOTICE_ICONS[tone]} size={22} tone="page" />
-                <Text tone="page" style={sheet.grow}>
+                <Text tone="page" limit={TEXT_LIMITS.pinned} style={sheet.grow}>
                     {text}
                 </Text>
             </Tappable>
@@ -30,7 +30,12 @@ const Message = ({text, tone, onPress, style}) => {
     );
 };
 
-const ScreenToast = (message) => (use(ToastStageContext).frontDialog ? null : <Message {...message} />);
+// Above the tallest footer, so that a toast never covers the next action.
+const ScreenToast = (message) => {
+    const {frontDialog, footerHeights} = use(ToastStageContext);
+
+    return frontDialog ? null : <Message {...message} style={{marginBottom: Math.max(ONE_ROW_FOOTER, ...footerHeights.values())}} />;
+};
 
 /**
  * A dialog has a window of its own above the screen's toast, so the one in front shows the toast instead, clear of its panel.
@@ -52,6 +57,7 @@ export const Toasts = ({children}) => {
     const {bottom} = useSafeAreaInsets();
     const [latest, setLatest] = useState(null);
     const [dialogs, setDialogs] = useState([]);
+    const [footerHeights, setFooterHeights] = useState(new Map());
     const toast = useCallback((text, options) => setLatest({text, tone: 'success', ...options}), []);
 
     const addDialog = useCallback((id) => {
@@ -60,7 +66,15 @@ export const Toasts = ({children}) => {
         return () => setDialogs((open) => open.filter((other) => other !== id));
     }, []);
 
-    const stage = useMemo(() => ({latest, frontDialog: dialogs.at(-1), addDialog}), [latest, dialogs, addDialog]);
+    const noteFooter = useCallback(
+        (id, height) => setFooterHeights((heights) => new Map([...new Map(heights).set(id, height)].filter(([, each]) => each > 0))),
+        [],
+    );
+
+    const stage = useMemo(
+        () => ({latest, frontDialog: dialogs.at(-1), addDialog, footerHeights, noteFooter}),
+        [latest, dialogs, addDialog, footerHeights, noteFooter],
+    );
 
     useEffect(() => {
         if (!latest) {
@@ -83,7 +97,7 @@ export const Toasts = ({children}) => {
         <ToastContext value={toast}>
             <ToastStageContext value={stage}>
                 {children}
-                <Toast config={LAYOUTS} position="bottom" bottomOffset={bottom + FOOTER_CLEARANCE} />
+                <Toast config={LAYOUTS} position="bottom" bottomOffset={bottom + GAP} />
             </ToastStageContext>
         </ToastContext>
     );

@@ -29,17 +29,11 @@ export const TopTabs = ({tabs, chosenKey, onChoose}) => {
                         onPress={() => onChoose(key)}
                         style={[styles.tab, position === index && styles.chosen]}
                     >
-                        <Text
-                            variant="label"
-                            tone={position === index ? 'accent' : 'secondary'}
-                            numberOfLines={1}
-                            maxFontSizeMultiplier={lineLimit}
-                            style={styles.title}
-                        >
+                        <Text variant="label" tone={position === index ? 'accent' : 'secondary'} numberOfLines={1} limit={lineLimit} style={styles.title}>
                             {title}
                         </Text>
                         {count > 0 && (
-                            <Text variant="caption" tone="page" center maxFontSizeMultiplier={lineLimit} style={styles.count}>
+                            <Text variant="caption" tone="page" center limit={lineLimit} style={styles.count}>
                                 {count}
                             </Text>
                         )}
