@@ -5,6 +5,8 @@ import {viewOf} from './geojson.js';
 const CLOSEST_FIT_ZOOM = 17;
 // An event's people are some way from its first objective, while a mission's map needs only the way there.
 const SURROUNDINGS_M = {event: 300, objectives: 80};
+// The people counter, and an objective's tag below it.
+const CONTROLS_PX = 104;
 const TILES_INSET = 0.28;
 const WORLD_EDGES = [180, 85];
 const WHOLE_WORLD = [-160, -60, 160, 70];
@@ -48,7 +50,11 @@ export const homeOf = ({fit, features, objectives, me, coverage}, people) => {
     return {bbox: WHOLE_WORLD, fallback: candidates.length};
 };
 
-export const fitOptions = ({clientWidth, clientHeight}) => ({padding: Math.min(clientWidth / 16, clientHeight / 6), maxZoom: CLOSEST_FIT_ZOOM});
+export const fitOptions = ({clientWidth, clientHeight}) => {
+    const [side, end] = [clientWidth / 16, Math.min(CONTROLS_PX, clientHeight / 6)];
+
+    return {padding: {left: side, right: side, top: end, bottom: end}, maxZoom: CLOSEST_FIT_ZOOM};
+};
 
 /** Moves the view for the app, but never away from where the user has put it. */
 export const createCamera = (map, scene, people, {restored, send}) => {

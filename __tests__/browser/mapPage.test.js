@@ -3,7 +3,7 @@ import {boundsOfFeatures, boxGeometry} from '../../rules/boxes.js';
 import {distanceM} from '../../rules/geo.js';
 import {launchBrowser} from '../support/browser.js';
 import {until} from '../support/live.js';
-import {TAG_HEIGHT, cameraOf, drawn, inMap, lookAt, settled, waitForDrawn} from '../support/map.js';
+import {TAG_HEIGHT, cameraOf, drawn, inMap, lookAt, pixelOf, settled, waitForDrawn} from '../support/map.js';
 import {at, boxAround, positionOf} from '../support/mapEvent.js';
 import {fetchTile, openMapPage, slideFinger, touch} from '../support/mapPage.js';
 import {startServer} from '../support/server.js';
@@ -190,6 +190,14 @@ test('the view fits the field, else the objectives, else the user, and stays whe
 
     await page.getByRole('button', {name: /^Compass/}).click();
     await until(async () => (await cameraOf(page)).bearing === 0);
+});
+
+test('objectives far apart are fitted clear of the controls at the top', async () => {
+    const objectives = [-1500, 1500].map((north) => ({id: String(north), number: 1, radiusM: 25, ...at(0, north)}));
+
+    page = await openMapPage(browser, server, {scene: {fit: 'objectives', objectives}});
+
+    expect((await pixelOf(page, objectives[1])).y - 2 * TAG_HEIGHT).toBeGreaterThan(70);
 });
 
 test("with nothing to fit, the view leaves the training ground once the server's own map is known", async () => {
