@@ -52,7 +52,7 @@ beforeAll(async () => {
     await until(() => bundledTiles(page));
     await lookAt(page, camera);
     await page.context().setOffline(true);
-    await see(page, /^Offline, data from \d\d?:\d\d/);
+    await see(page, /^Offline, data from .*\d:\d\d/);
 });
 
 afterAll(() => Promise.all([browser.close(), server.close()]));

@@ -17,12 +17,7 @@ export const MemberFilters = ({filter, sides, onChange}) => {
             <SearchField label={t('members.search')} {...control('query')} />
             <Pair>
                 {sides.length > 1 && (
-                    <Select
-                        label={t('common:faction')}
-
-                        options={[all, ...sides.map(({id, name}) => ({value: id, label: name}))]}
-                        {...control('sideId')}
-                    />
+                    <Select label={t('common:faction')} options={[all, ...sides.map(({id, name}) => ({value: id, label: name}))]} {...control('sideId')} />
                 )}
                 <Select label={t('members.role')} options={[all, ...choices('role', ROLES)]} {...control('role')} />
             </Pair>
