@@ -50,8 +50,9 @@ export const homeOf = ({fit, features, objectives, me, coverage}, people) => {
     return {bbox: WHOLE_WORLD, fallback: candidates.length};
 };
 
-export const fitOptions = ({clientWidth, clientHeight}) => {
-    const [side, end] = [clientWidth / 16, Math.min(CONTROLS_PX, clientHeight / 6)];
+export const fitOptions = ({clientWidth, clientHeight}, {fit}) => {
+    const side = clientWidth / 16;
+    const end = Math.min(fit === 'event' ? CONTROLS_PX : side, clientHeight / 6);
 
     return {padding: {left: side, right: side, top: end, bottom: end}, maxZoom: CLOSEST_FIT_ZOOM};
 };
@@ -66,7 +67,7 @@ export const createCamera = (map, scene, people, {restored, send}) => {
         const home = homeOf(scene, people);
 
         [touched, fallback] = [false, home.fallback];
-        map.fitBounds(home.bbox, {...fitOptions(map.getContainer()), animate, duration: 400});
+        map.fitBounds(home.bbox, {...fitOptions(map.getContainer(), scene), animate, duration: 400});
     };
 
     const show = ({lat, lng}, leastZoom) => {

@@ -78,6 +78,8 @@ const chooseTagged = ({objectives, fit}, spots, zoom) => {
 /** Tags that would cover each other are stacked. Those of missions that are over are smaller, and give way. */
 export const drawObjectives = (scene, palette, room, zoom) => {
     const scale = tagSizeAt(zoom);
+    // On one mission's map every tag has the same number, so only the names tell them apart.
+    const named = scene.fit === 'objectives';
     const tagged = chooseTagged(scene, room.copy(), zoom);
 
     const drawTag = ({id, label, number = null, status = null, lat, lng}, color) => {
@@ -86,7 +88,10 @@ export const drawObjectives = (scene, palette, room, zoom) => {
         const scaled = (lengths) => lengths.map((pixels) => pixels * size * scale);
         const [, lift] = room.take([lng, lat], scaled([-half, -30, half, -10]), TAG_STACK.map(scaled));
 
-        return point({lat, lng}, {id, label: label ?? '', icon: imageId('objective', color, number, status), size, shiftX: 0, shiftY: lift / size / scale});
+        return point(
+            {lat, lng},
+            {id, label: label ?? '', named, icon: imageId('objective', color, number, status), size, shiftX: 0, shiftY: lift / size / scale},
+        );
     };
 
     const draw = (objective) => {

@@ -18,7 +18,7 @@ const openMap = (scene, people, restored) => {
     const map = new MapLibre({
         container,
         ...(restored ? {center: restored.center, zoom: restored.zoom, bearing: restored.bearing} : {bounds: homeOf(scene, people).bbox}),
-        fitBoundsOptions: fitOptions(container),
+        fitBoundsOptions: fitOptions(container, scene),
         attributionControl: false,
         // The style is checked by the tests, which spares every phone the time.
         validateStyle: false,

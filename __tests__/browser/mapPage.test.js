@@ -192,12 +192,20 @@ test('the view fits the field, else the objectives, else the user, and stays whe
     await until(async () => (await cameraOf(page)).bearing === 0);
 });
 
-test('objectives far apart are fitted clear of the controls at the top', async () => {
-    const objectives = [-1500, 1500].map((north) => ({id: String(north), number: 1, radiusM: 25, ...at(0, north)}));
+describe('objectives far apart', () => {
+    const objectives = Object.entries({South: -2500, North: 2500}).map(([label, north]) => ({id: label, label, number: 1, radiusM: 25, ...at(0, north)}));
 
-    page = await openMapPage(browser, server, {scene: {fit: 'objectives', objectives}});
+    test("are fitted clear of the controls at the top of the event's map", async () => {
+        page = await openMapPage(browser, server, {scene: {fit: 'event', objectives}});
 
-    expect((await pixelOf(page, objectives[1])).y - 2 * TAG_HEIGHT).toBeGreaterThan(70);
+        expect((await pixelOf(page, objectives[1])).y - 2 * TAG_HEIGHT).toBeGreaterThan(70);
+    });
+
+    test("keep their names on the mission's map", async () => {
+        page = await openMapPage(browser, server, {scene: {fit: 'objectives', objectives}});
+
+        expect(await waitForDrawn(page, 'objective-names')).toContainEqual(expect.objectContaining({label: 'North'}));
+    });
 });
 
 test("with nothing to fit, the view leaves the training ground once the server's own map is known", async () => {

@@ -19,6 +19,8 @@ const PERSON_SIZE = byZoom(12, 0.65, 14, 0.8, 16, 0.95, 17, LARGEST_PERSON);
 /** The scale of objectives' tags, which grow from zoom 13 to 15. */
 export const tagSizeAt = (zoom) => Math.min(1, Math.max(0.76, 0.76 + (zoom - 13) * 0.12));
 
+const isNamedFrom = (zoom) => ['any', ['>=', ['zoom'], zoom], ['get', 'named']];
+
 const shift = (unit) => ['semiliteral', ['shiftX', 'shiftY'].map((axis) => ['/', ['get', axis], unit])];
 
 const from = (source) => (id, type, rest) => ({id, type, source, ...rest});
@@ -65,7 +67,7 @@ export const markerLayers = (palette) => [
         paint: inked(palette, ['get', 'ink']),
     }),
     people('callsigns', 'symbol', {
-        filter: all(['has', 'callsign'], ['any', ['>=', ['zoom'], CALLSIGNS_FROM_ZOOM], ['get', 'named']]),
+        filter: all(['has', 'callsign'], isNamedFrom(CALLSIGNS_FROM_ZOOM)),
         layout: {
             ...text(['get', 'callsign'], CALLSIGN_SIZE, 'bold'),
             'text-variable-anchor': ['top', 'left', 'right'],
@@ -76,8 +78,7 @@ export const markerLayers = (palette) => [
         paint: inked(palette, ['case', ['get', 'stale'], palette.softInk, palette.ink], 1.8),
     }),
     objectives('objective-names', 'symbol', {
-        minzoom: 14,
-        filter: all(isShape('Point'), ['!', IS_PIN]),
+        filter: all(isShape('Point'), ['!', IS_PIN], isNamedFrom(14)),
         layout: {...text(['get', 'label'], 12.5, 'bold'), 'text-anchor': 'top', 'text-offset': [0, 0.45], 'text-max-width': 9},
         paint: inked(palette, palette.ink, 2),
     }),
