@@ -1,3 +1,6 @@
+const {existsSync, readdirSync} = require('node:fs');
+const {join} = require('node:path');
+
 // Each place, and the places of ours that it may import besides itself. See docs/architecture.md.
 const MAY_IMPORT = {
     rules: [],
@@ -8,12 +11,13 @@ const MAY_IMPORT = {
     web: ['App.js', 'app.json'],
     'src/Styles.js': [],
     'src/device': [],
+    'src/utils': ['rules'],
     'src/database': ['rules'],
-    'src/lib': ['src/database', 'rules', 'public'],
-    'src/reducers': ['rules'],
+    'src/lib': ['src/database', 'src/utils', 'rules', 'public'],
+    'src/reducers': ['src/utils', 'rules'],
     'src/contexts': ['src/reducers', 'src/Styles.js', 'rules'],
-    'src/hooks': ['src/contexts', 'src/reducers', 'src/Styles.js', 'rules'],
-    'src/components': ['src/hooks', 'src/contexts', 'src/reducers', 'src/Styles.js', 'rules', 'public'],
+    'src/hooks': ['src/contexts', 'src/reducers', 'src/Styles.js', 'src/utils', 'rules'],
+    'src/components': ['src/hooks', 'src/contexts', 'src/reducers', 'src/Styles.js', 'src/utils', 'rules', 'public'],
 };
 
 const folderZones = Object.entries(MAY_IMPORT).map(([place, allowed]) => ({
@@ -22,8 +26,19 @@ const folderZones = Object.entries(MAY_IMPORT).map(([place, allowed]) => ({
     except: [place, ...allowed, 'node_modules', 'package.json'].map((path) => `./${path}`),
 }));
 
+// A folder of components with no file of its own name is a feature. Only screens and the navigator put features together.
+const FEATURES = readdirSync(join(__dirname, 'src/components')).filter(
+    (name) => name !== 'Screens' && !existsSync(join(__dirname, 'src/components', name, `${name}.js`)),
+);
+
+const featureZones = FEATURES.map((name) => ({
+    target: `./src/components/!(Screens|Navigator|${name})/**`,
+    from: `./src/components/${name}`,
+    message: 'What several features use gets a folder of its own.',
+}));
+
 const layerZones = [
-    {target: './src/components/!(Screens)/**', from: './src/reducers', message: 'Only screens and hooks use the store.'},
+    {target: './src/components/!(Screens)/!(use*)', from: './src/reducers', message: 'Only screens and hooks use the store.'},
     {target: './server/database', from: ['./server/services', './server/routes', './server/realtime']},
     {target: './server/services', from: ['./server/routes', './server/realtime']},
 ];
@@ -49,7 +64,7 @@ module.exports = {
         'import/named': 'error',
         'import/default': 'error',
         'import/no-cycle': ['error', {ignoreExternal: true}],
-        'import/no-restricted-paths': ['error', {basePath: __dirname, zones: [...folderZones, ...layerZones]}],
+        'import/no-restricted-paths': ['error', {basePath: __dirname, zones: [...folderZones, ...featureZones, ...layerZones]}],
     },
     overrides: [
         {files: ['server/**', 'tiles/**', 'scripts/**', 'benchmarks/**', '__tests__/**', '__mocks__/**', '*.config.js', '.*.js'], env: {node: true}},

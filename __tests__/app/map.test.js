@@ -2,7 +2,7 @@ import {fireEvent} from '@testing-library/react-native';
 import fc from 'fast-check';
 import {HIDDEN_AFTER_MS, STALE_AFTER_MS} from '../../rules/positions.js';
 import {MapFrame} from '../../src/device/MapFrame.js';
-import {createSketch} from '../../src/lib/mapSketch.js';
+import {createSketch} from '../../src/lib/map/mapSketch.js';
 import {selectLoad} from '../../src/reducers/selectors.js';
 import {appear} from '../support/live.js';
 import {FIELD, eventually, seedEvent, startPhone, startServer} from '../support/phone.js';

@@ -1,6 +1,6 @@
 import {packBatch} from '../../rules/positionBatch.js';
 import {createEmitter} from '../../src/lib/emitter.js';
-import {createPositionFeed} from '../../src/lib/positionFeed.js';
+import {createPositionFeed} from '../../src/lib/map/positionFeed.js';
 import {signOut} from '../../src/reducers/session.js';
 import {appear} from '../support/live.js';
 import {eventually, ok, seedEvent, startPhone, startServer} from '../support/phone.js';

@@ -1,4 +1,4 @@
-import {openServerTiles} from '../../src/lib/serverTiles.js';
+import {openServerTiles} from '../../src/lib/map/serverTiles.js';
 import {createFakeDevice} from '../support/fakeDevice.js';
 
 test('a map that gave up waiting while the first coverage was being stored hears of it', async () => {

@@ -11,7 +11,7 @@ test('an archive is read without the web APIs that Hermes lacks', async () => {
 
     MISSING_ON_HERMES.forEach((name) => delete global[name]);
     try {
-        const {openArchive} = require('../../src/lib/tileArchive.js');
+        const {openArchive} = require('../../src/lib/map/tileArchive.js');
         const archive = openArchive('ground', async (offset, length) => (lastRead = file.subarray(offset, offset + length)));
         const {bbox, maxZoom, sizeBytes} = await archive.describe();
         const tile = await archive.getTile(tileAt({lng: bbox[0], lat: bbox[1]}, maxZoom));

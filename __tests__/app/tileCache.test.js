@@ -1,4 +1,4 @@
-import {openTileCache} from '../../src/lib/tileCache.js';
+import {openTileCache} from '../../src/lib/map/tileCache.js';
 import {createFakeDevice} from '../support/fakeDevice.js';
 
 const TILE_BYTES = 10000;

@@ -1,19 +1,19 @@
 import {v4 as uuid} from 'uuid';
 import {pickLanguage} from '../../rules/problems/problem';
 import {createRecords} from '../database/records';
-import {openAccount} from './account';
-import {createApi} from './api';
-import {createClock} from './clock';
-import {createConnection} from './connection';
-import {createMapBridge} from './mapBridge';
-import {createLocationSharing} from './locationSharing';
-import {createPositionFeed} from './positionFeed';
+import {openAccount} from './sync/account';
+import {createApi} from './sync/api';
+import {createClock} from './sync/clock';
+import {createConnection} from './sync/connection';
+import {createMapBridge} from './map/mapBridge';
+import {createLocationSharing} from './location/locationSharing';
+import {createPositionFeed} from './map/positionFeed';
 import {createLocalPushChannel} from './PushChannel';
-import {createRealtime} from './realtime';
-import {createRegions} from './regions';
+import {createRealtime} from './sync/realtime';
+import {createRegions} from './map/regions';
 import {createQueue, orAfter, retryDelayMs} from './scheduling';
-import {createSessions} from './sessions';
-import {createTileSource} from './tileSource';
+import {createSessions} from './sync/sessions';
+import {createTileSource} from './map/tileSource';
 import {createTranslator} from './translations';
 
 /** Builds what thunks and screens work with. Nothing here runs until `startApp`. */

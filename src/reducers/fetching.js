@@ -1,4 +1,4 @@
-import {toProblem} from '../../rules/problems/toProblem';
+import {toProblem} from '../utils/toProblem';
 import {commit} from './cached';
 import {loadEnded, loadStarted} from './loads';
 import {foundCurrent} from './records';

@@ -1,4 +1,4 @@
-import {toProblem} from '../../rules/problems/toProblem';
+import {toProblem} from '../utils/toProblem';
 
 /** Runs work for a screen, which gets `{state: 'sent', result}` or `{state: 'refused', problem}` and never an exception. */
 export const outcomeOf = async (work, {translator}) => {

@@ -1,4 +1,4 @@
-import {serverAddress} from '../../rules/schemas/serverAddress';
+import {serverAddress} from '../utils/serverAddress';
 import {validate} from '../../rules/validation';
 import {refetchAfter, trackWrite} from './answers';
 import {refreshEvents} from './events';

@@ -1,4 +1,4 @@
-import {toProblem} from '../../rules/problems/toProblem';
+import {toProblem} from '../utils/toProblem';
 import {connectionChanged} from './connection';
 import {refreshEvents} from './events';
 import {sendNow} from './outbox';

@@ -1,4 +1,4 @@
-import {createMemoryRealtime} from '../../../src/lib/memoryRealtime.js';
+import {createMemoryRealtime} from '../../../src/lib/sync/memoryRealtime.js';
 import {openEvent, refreshEvent, refreshMembers} from '../../../src/reducers/events.js';
 import * as selectors from '../../../src/reducers/selectors.js';
 import {createFaction, createMission, setSharing} from '../../../src/reducers/writes.js';

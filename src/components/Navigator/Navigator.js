@@ -4,11 +4,11 @@ import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-con
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {ThemeContext} from '../../contexts/ThemeContext';
-import {useKeptScreens} from '../../hooks/useKeptScreens';
-import {useShell} from '../../hooks/useShell';
+import {useKeptScreens} from './useKeptScreens';
+import {useShell} from './useShell';
 import {EventAccess} from '../EventAccess/EventAccess';
-import {LocationPrompts} from '../LocationPrompts/LocationPrompts';
-import {MissionAlerts} from '../MissionAlerts/MissionAlerts';
+import {LocationPrompts} from '../Location/LocationPrompts';
+import {MissionAlerts} from '../Missions/MissionAlerts';
 import {PushMessages} from '../PushMessages/PushMessages';
 import {CodeScreen} from '../Screens/CodeScreen';
 import {DeleteAccountScreen} from '../Screens/DeleteAccountScreen';

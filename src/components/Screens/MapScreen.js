@@ -3,11 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {may, sees} from '../../../rules/access';
-import {ORGANISERS} from '../../../rules/map/people';
+import {ORGANISERS} from '../../utils/people';
 import {useEventMap} from '../../hooks/useEventMap';
 import {useMembership} from '../../hooks/useMembership';
 import {selectMissions} from '../../reducers/selectors';
-import {LiveMap} from '../LiveMap/LiveMap';
+import {LiveMap} from '../Map/LiveMap';
 
 const objectivesOf = ({id: missionId, number, title, status, calledOff, factionId, objectives}, factionColors) =>
     objectives.map((objective) => ({...objective, missionId, number, title, status: calledOff ? 'calledOff' : status, color: factionColors[factionId]}));

@@ -1,9 +1,9 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, View} from 'react-native';
-import {useEventMissions} from '../../hooks/useEventMissions';
+import {useEventMissions} from '../Missions/useEventMissions';
 import {useFormat} from '../../hooks/useFormat';
-import {useSheetExport, useSheetImport} from '../../hooks/useMissionSheets';
+import {useSheetExport, useSheetImport} from '../Missions/useMissionSheets';
 import {useTheme} from '../../hooks/useTheme';
 import {useToast} from '../../hooks/useToast';
 import {Button} from '../Button/Button';

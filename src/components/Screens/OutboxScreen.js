@@ -9,7 +9,7 @@ import {Button} from '../Button/Button';
 import {EmptyState} from '../EmptyState/EmptyState';
 import {Heading} from '../Heading/Heading';
 import {Notice} from '../Notice/Notice';
-import {OutboxCard} from '../OutboxCard/OutboxCard';
+import {OutboxCard} from '../Outbox/OutboxCard';
 import {Screen} from '../Screen/Screen';
 
 export const OutboxScreen = () => {

@@ -9,7 +9,7 @@ import {changeSettings} from '../../reducers/settings';
 import {Choice} from '../Choice/Choice';
 import {Confirm} from '../Confirm/Confirm';
 import {Heading} from '../Heading/Heading';
-import {LocationSettings} from '../LocationSettings/LocationSettings';
+import {LocationSettings} from '../Location/LocationSettings';
 import {Row} from '../Row/Row';
 import {Screen} from '../Screen/Screen';
 import {Section} from '../Section/Section';

@@ -9,14 +9,14 @@ import {useServices} from '../../hooks/useServices';
 import {selectOnline, selectServerUrl, selectSessionProblem} from '../../reducers/selectors';
 import {changeServer, signIn, signInAsDemo, signUp} from '../../reducers/session';
 import {Button} from '../Button/Button';
-import {CredentialsForm} from '../CredentialsForm/CredentialsForm';
-import {DemoRoles} from '../DemoRoles/DemoRoles';
+import {CredentialsForm} from '../Account/CredentialsForm';
+import {DemoRoles} from '../Account/DemoRoles';
 import {Icon} from '../Icon/Icon';
 import {Notice} from '../Notice/Notice';
 import {Row} from '../Row/Row';
 import {Screen} from '../Screen/Screen';
 import {Section} from '../Section/Section';
-import {ServerDialog} from '../ServerDialog/ServerDialog';
+import {ServerDialog} from '../Account/ServerDialog';
 import {Text} from '../Text/Text';
 
 const PROVIDERS = {apple: 'Apple', google: 'Google'};

@@ -1,0 +1,27 @@
+import {eventArea, includesRegion, regionBox, sidesOf} from '../../src/components/Regions/regionPlan.js';
+
+const featureAt = (layer, lng, lat) => ({geometry: {type: 'Point', coordinates: [lng, lat]}, properties: {layer}});
+const metres = (length) => expect.closeTo(length, -1);
+
+test('the event area holds the field, headquarters and objectives with 500 m around them, and far-off terrain only when there is nothing else', () => {
+    const road = featureAt('terrain', 20, 60);
+    const missions = [{objectives: [{lat: 47.01, lng: 9}]}];
+
+    expect(sidesOf(eventArea([featureAt('hq', 9, 47), road], missions))).toEqual([metres(1000), metres(2112)]);
+    expect(eventArea([road], [])).toEqual([19.991007, 59.995503, 20.008993, 60.004497]);
+    expect(eventArea([], [{objectives: []}])).toBeNull();
+});
+
+test('a drawn box stays on the map, and has an area after two taps on one spot', () => {
+    expect(regionBox([9, 47, 9.1, 47.1])).toEqual([9, 47, 9.1, 47.1]);
+    expect(regionBox([-200, -89, 200, 80])).toEqual([-180, -85.05, 180, 80]);
+    expect(sidesOf(regionBox([9, 47, 9, 47]))).toEqual([metres(200), metres(200)]);
+});
+
+test('a region includes another only with its whole box and all its zooms', () => {
+    const region = {bbox: [9, 47, 10, 48], minZoom: 8, maxZoom: 15};
+
+    expect(includesRegion(region, {...region, bbox: [9.1, 47, 10, 47.5]})).toBe(true);
+    expect(includesRegion(region, {...region, bbox: [8.9, 47, 10, 48]})).toBe(false);
+    expect(includesRegion(region, {...region, maxZoom: 17})).toBe(false);
+});

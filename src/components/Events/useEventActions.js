@@ -1,0 +1,56 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useNavigation} from '@react-navigation/native';
+import {deleteEvent, removeMember, updateEvent} from '../../reducers/writes';
+import {useWrite} from '../../hooks/useWrite';
+
+const STATE_AFTER = {start: 'active', end: 'ended', reopen: 'active'};
+
+/** Carries out the event menu's entries. Those with consequences first give a `question` for Confirm. */
+export const useEventActions = (event) => {
+    const {t} = useTranslation('events');
+    const navigation = useNavigation();
+    const write = useWrite();
+    const [asked, setAsked] = useState(null);
+    const eventId = event?.id;
+
+    const choose = (key) => {
+        if (key === 'members') {
+            navigation.navigate('Members', {eventId});
+        } else if (key === 'settings') {
+            navigation.navigate('Settings');
+        } else if (key === 'edit' || key === 'copy') {
+            navigation.navigate('EventForm', {eventId, mode: key});
+        } else {
+            setAsked(key);
+        }
+    };
+
+    const confirm = async () => {
+        setAsked(null);
+
+        if (asked in STATE_AFTER) {
+            await write(updateEvent({eventId, state: STATE_AFTER[asked]}));
+
+            return;
+        }
+
+        const outcome = await write(asked === 'delete' ? deleteEvent({eventId}) : removeMember({eventId, membershipId: event.membership.id}));
+
+        if (outcome.state !== 'refused') {
+            navigation.popTo('EventList');
+        }
+    };
+
+    const question = asked &&
+        event && {
+            title: t(`ask.${asked}Title`),
+            text: t(`ask.${asked}`, {name: event.name}),
+            confirmLabel: t(`menu.${asked}`),
+            danger: asked !== 'start' && asked !== 'reopen',
+            onConfirm: confirm,
+            onCancel: () => setAsked(null),
+        };
+
+    return {choose, question};
+};

@@ -1,0 +1,52 @@
+import {useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useAttempts} from './useAttempts';
+import {Heading} from '../Heading/Heading';
+import {MissionMap} from './MissionMap';
+import {Notice} from '../Notice/Notice';
+import {ObjectiveCard} from './ObjectiveCard';
+import {Section} from '../Section/Section';
+import {Text} from '../Text/Text';
+
+/** The map and a card for each objective. `openCheckIds` are the checkpoints that this user can check now. */
+export const MissionObjectives = ({mission, event, faction, openCheckIds, onVerify, onScrollTo}) => {
+    const {t} = useTranslation('missions');
+    const {attempts, problem, reload} = useAttempts(mission);
+    const map = useRef(null);
+    const section = useRef(null);
+    const {objectives, checkpoints = []} = mission;
+
+    const show = ({lat, lng}) => {
+        map.current?.show({lat, lng});
+        onScrollTo(section.current);
+    };
+
+    return (
+        <View ref={section} collapsable={false}>
+            <Heading text={t('field.objectives')} />
+            {objectives.length > 0 && <MissionMap eventId={event.id} mission={mission} objectives={objectives} color={faction?.color} ref={map} />}
+            <Section>
+                {objectives.length === 0 && <Text tone="secondary">{t('objective.none')}</Text>}
+                {problem && (
+                    <Notice tone="warning" title={t('attempt.notLoaded')} text={problem.message} action={{label: t('common:retry'), onPress: reload}} />
+                )}
+                {objectives.map((objective) => {
+                    const checkpoint = checkpoints.find(({objectiveId}) => objectiveId === objective.id);
+
+                    return (
+                        <ObjectiveCard
+                            key={objective.id}
+                            objective={objective}
+                            checkpoint={checkpoint}
+                            attempts={attempts.filter(({checkpointId}) => checkpointId === checkpoint?.id)}
+                            event={event}
+                            onShow={() => show(objective)}
+                            onVerify={openCheckIds.includes(checkpoint?.id) ? () => onVerify(checkpoint.id) : undefined}
+                        />
+                    );
+                })}
+            </Section>
+        </View>
+    );
+};

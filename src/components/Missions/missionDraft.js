@@ -1,0 +1,101 @@
+// A mission as it is typed, and the way from there to what the server takes.
+import * as v from 'valibot';
+import {formatCoordinates, parseCoordinates} from '../../../rules/coordinates';
+import {hasFixedObjectives} from '../../../rules/editing';
+import {suggestNumber} from '../../../rules/missionList';
+import {NewMission, Objective, Reason} from '../../../rules/schemas/missions';
+import {DEFAULT_RADIUS_M, LIMITS} from '../../../rules/terms';
+import {says} from '../../../rules/validation';
+
+const NOT_A_PLACE = says({
+    en: 'must be coordinates such as 42.53591, 1.49126 or 31T CH 76104 10263',
+    de: 'muss eine Koordinate wie 42.53591, 1.49126 oder 31T CH 76104 10263 sein',
+});
+const NUMBER_TAKEN = says({en: 'is already used by another mission', de: 'gehört schon zu einer anderen Mission'});
+const NOT_WHOLE = says({en: 'must be a whole number', de: 'muss eine ganze Zahl sein'});
+
+const EDITED_FIELDS = ['title', 'number', 'factionId', 'points', 'briefing', 'objectives'];
+
+// Six decimals are about 10 cm.
+const rounded = (degrees) => Number(degrees.toFixed(6));
+
+/** `position` is the text, and `place` what it means. The text is rounded, so an untouched objective keeps its exact place. */
+export const placedAt = ({lat, lng}) => ({position: formatCoordinates({lat, lng}), place: {lat: rounded(lat), lng: rounded(lng)}});
+
+export const typedAs = (position) => {
+    const place = parseCoordinates(position);
+
+    return {position, place: place && placedAt(place).place};
+};
+
+export const blankObjective = (id, label) => ({id, label, position: '', place: null, radiusM: String(DEFAULT_RADIUS_M), requiresCheck: true});
+
+export const draftOf = ({title, number, factionId, points, briefing, objectives}) => ({
+    title,
+    number: String(number),
+    factionId,
+    points: String(points),
+    briefing,
+    objectives: objectives.map(({id, label, lat, lng, radiusM, requiresCheck}) => ({
+        id,
+        label,
+        position: formatCoordinates({lat, lng}),
+        place: {lat, lng},
+        radiusM: String(radiusM),
+        requiresCheck,
+    })),
+    reason: '',
+});
+
+/** The faction with its next number. A faction that is still waiting to be sent has no block yet. */
+export const numberedFor = (faction, missions) => ({
+    factionId: faction?.id ?? null,
+    number: faction?.numberBlock ? String(suggestNumber(faction, missions)) : '',
+});
+
+export const blankDraft = (faction, missions) => ({
+    ...draftOf({title: '', points: '', briefing: '', objectives: []}),
+    ...numberedFor(faction, missions),
+});
+
+export const duplicateDraft = (mission, faction, missions, newId) => ({
+    ...draftOf({...mission, objectives: mission.objectives.map((objective) => ({...objective, id: newId()}))}),
+    ...numberedFor(faction, missions),
+});
+
+/** The fields in which two drafts differ. */
+export const differingFields = (one, other) => EDITED_FIELDS.filter((field) => JSON.stringify(one[field]) !== JSON.stringify(other[field]));
+
+/** The objectives that can still be moved, or null while the list itself may change. */
+export const movableObjectiveIds = (mission) =>
+    mission && hasFixedObjectives(mission) ? mission.checkpoints.filter(({state}) => state === 'open').map(({objectiveId}) => objectiveId) : null;
+
+const typedNumber = (schema) => v.pipe(v.string(), v.trim(), v.nonEmpty(), v.regex(/^-?\d+$/, NOT_WHOLE), v.transform(Number), schema);
+
+const DraftObjective = v.pipe(
+    v.object({
+        ...v.pick(Objective, ['id', 'label', 'requiresCheck']).entries,
+        position: v.pipe(v.string(), v.trim(), v.nonEmpty(), v.check(parseCoordinates, NOT_A_PLACE)),
+        place: v.any(),
+        radiusM: typedNumber(Objective.entries.radiusM),
+    }),
+    v.transform(({position: _typed, place, ...objective}) => ({...objective, ...place})),
+);
+
+const isCorrection = (mission, draft) =>
+    mission && hasFixedObjectives(mission) && differingFields(draftOf(mission), draft).some((field) => field === 'points' || field === 'objectives');
+
+/** Checks a draft by the server's own rules, and gives the fields to send. `mission` is the one being edited, if any. */
+export const draftSchema = ({mission, takenNumbers}) =>
+    v.lazy((draft) =>
+        v.object({
+            ...v.pick(NewMission, ['title', 'factionId', 'briefing']).entries,
+            number: v.pipe(
+                typedNumber(NewMission.entries.number),
+                v.check((number) => !takenNumbers.includes(number), NUMBER_TAKEN),
+            ),
+            points: typedNumber(NewMission.entries.points),
+            objectives: v.pipe(v.array(DraftObjective), v.maxLength(LIMITS.objectives)),
+            reason: isCorrection(mission, draft) ? Reason.entries.reason : v.pipe(v.string(), v.trim(), v.maxLength(LIMITS.noteLength)),
+        }),
+    );

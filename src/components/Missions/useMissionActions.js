@@ -1,0 +1,123 @@
+import {useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useDispatch} from 'react-redux';
+import {useNavigation} from '@react-navigation/native';
+import {may} from '../../../rules/access';
+import {openSteps} from '../../../rules/missionList';
+import {canCallOff, canDelete} from '../../../rules/workflow';
+import {callOffMission, deleteMission, moveMission, reinstateMission} from '../../reducers/writes';
+import {useFormat} from '../../hooks/useFormat';
+import {useWrite} from '../../hooks/useWrite';
+
+/**
+ * What this member can do with a mission: `steps` of the workflow, `issueQr` and the `menu`, each entry as `{key, label, onPress}`.
+ * While one of them asks first, `question` holds the props of a Confirm, or `reasonQuestion` those of a ReasonDialog.
+ */
+export const useMissionActions = (mission, event, faction) => {
+    const {t} = useTranslation('missions');
+    const navigation = useNavigation();
+    const dispatch = useDispatch();
+    const write = useWrite();
+    const format = useFormat();
+    const [asking, setAsking] = useState(null);
+    const [unsentReasons, setUnsentReasons] = useState({});
+    const writing = useRef(false);
+
+    const {id: missionId, number, revision, waiting} = mission;
+    const ids = {eventId: event.id, missionId};
+    const named = {number, faction: faction?.name, points: t('points', {count: mission.points, amount: format.number(mission.points)})};
+    const checks = mission.objectives.filter(({requiresCheck}) => requiresCheck).length;
+    const manages = may(event.membership, 'manageMissions') && event.state !== 'ended';
+    // While one of these waits, the mission is no longer what it shows.
+    const settled = !waiting || (!waiting.to && ['createMission', 'updateMission'].includes(waiting.kind));
+
+    // A gloved tap often lands twice, and sooner than the first write shows as waiting.
+    const writeOnce = async (thunk) => {
+        if (!writing.current) {
+            writing.current = true;
+            await write(thunk);
+            writing.current = false;
+        }
+    };
+
+    const move = (to) => writeOnce(moveMission({...ids, to, revision}));
+
+    const remove = async () => {
+        navigation.goBack();
+        await write(deleteMission(ids), t('detail.deleted', named));
+    };
+
+    // What cannot be taken back is confirmed. Accept is not: a general answers on the move.
+    const questions = {
+        offered: () => move('offered'),
+        inVerification: () => move('inVerification'),
+        verifyAtOnce: () => move('inVerification'),
+        released: () => move('released'),
+        delete: remove,
+    };
+
+    const reasonQuestions = {
+        declined: (reason) => dispatch(moveMission({...ids, to: 'declined', reason, revision: asking.revision})),
+        callOff: (reason) => dispatch(callOffMission({...ids, reason})),
+    };
+
+    const ask = (key) => setAsking({key, revision});
+
+    const take = (to) => (to === 'accepted' ? move(to) : ask(to === 'inVerification' && checks === 0 ? 'verifyAtOnce' : to));
+
+    const findSteps = () => {
+        if (!settled) {
+            return [];
+        }
+        if (manages && mission.calledOff) {
+            return [{key: 'reinstate', label: t('step.reinstate'), icon: 'restore', onPress: () => writeOnce(reinstateMission(ids))}];
+        }
+
+        return openSteps(mission, event).map(({from, to}) => ({
+            key: to,
+            label: t(from === 'declined' ? 'step.offeredAgain' : `step.${to}`),
+            onPress: () => take(to),
+        }));
+    };
+
+    const menu = [
+        mission.status !== 'released' && settled && {key: 'edit', icon: 'pencil-outline', onPress: () => navigation.navigate('MissionForm', ids)},
+        {key: 'duplicate', icon: 'content-copy', onPress: () => navigation.navigate('MissionForm', {eventId: event.id, duplicateOf: missionId})},
+        canCallOff(mission) && settled && {key: 'callOff', icon: 'cancel', tone: 'danger', onPress: () => ask('callOff')},
+        canDelete(mission) && settled && {key: 'delete', icon: 'delete-outline', tone: 'danger', onPress: () => ask('delete')},
+    ];
+
+    const wording = asking && {
+        title: t(`ask.${asking.key}.title`, named),
+        text: t(`ask.${asking.key}.text`, {...named, count: checks}),
+        confirmLabel: t(`ask.${asking.key}.confirm`, named),
+    };
+
+    const closeKeeping = (reason) => {
+        setUnsentReasons({...unsentReasons, [asking.key]: reason});
+        setAsking(null);
+    };
+
+    return {
+        settled,
+        steps: findSteps(),
+        issueQr: may(event.membership, 'issueCodes') ? () => navigation.navigate('QrIssue', ids) : null,
+        menu: manages ? menu.filter(Boolean).map((entry) => ({...entry, label: t(`menu.${entry.key}`)})) : [],
+        question: questions[asking?.key] && {
+            ...wording,
+            danger: asking.key === 'delete',
+            onCancel: () => setAsking(null),
+            onConfirm: () => {
+                setAsking(null);
+                questions[asking.key]();
+            },
+        },
+        reasonQuestion: reasonQuestions[asking?.key] && {
+            ...wording,
+            initial: unsentReasons[asking.key],
+            send: reasonQuestions[asking.key],
+            onDone: () => closeKeeping(''),
+            onCancel: closeKeeping,
+        },
+    };
+};

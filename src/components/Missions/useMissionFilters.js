@@ -1,0 +1,27 @@
+import {useMemo, useState} from 'react';
+import {GROUPS, groupOf} from '../../../rules/missionList';
+import {searchFor} from '../../utils/search';
+
+const NO_FILTERS = {query: '', factionId: null, status: null};
+
+/** `matching` passes all filters but the status, for its counts. `shown` passes all, and `items` is `shown` under `{group, count}` headings. */
+export const useMissionFilters = (missions, event, factionsById) => {
+    const [filters, setFilters] = useState(NO_FILTERS);
+
+    const lists = useMemo(() => {
+        const found = searchFor(filters.query);
+        const isFound = ({number, title, factionId, objectives}) =>
+            found(number, title, factionsById.get(factionId)?.name, ...objectives.map(({label}) => label));
+        const matching = missions.filter((mission) => (!filters.factionId || mission.factionId === filters.factionId) && isFound(mission));
+        const shown = matching.filter(({status}) => !filters.status || status === filters.status);
+        const items = GROUPS.flatMap((group) => {
+            const members = shown.filter((mission) => groupOf(mission, event) === group);
+
+            return members.length > 0 ? [{group, count: members.length}, ...members] : [];
+        });
+
+        return {matching, shown, items};
+    }, [missions, event, factionsById, filters]);
+
+    return {...lists, filters, change: (changes) => setFilters((current) => ({...current, ...changes})), clear: () => setFilters(NO_FILTERS)};
+};

@@ -1,0 +1,81 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {fileTooLarge} from '../../../rules/problems/uploads';
+import {LIMITS} from '../../../rules/terms';
+import {useServerCall} from '../../hooks/useServerCall';
+import {useServices} from '../../hooks/useServices';
+import {useToast} from '../../hooks/useToast';
+
+// Excel needs it to read UTF-8, and the HTTP client drops it from the answer.
+const BYTE_ORDER_MARK = '\ufeff';
+
+/** Picks a spreadsheet, previews it and imports it. `options` are the import's `sheet` and `encoding`. */
+export const useSheetImport = (eventId) => {
+    const {t, i18n} = useTranslation('missions');
+    const {device} = useServices();
+    const {call, busy} = useServerCall();
+    const [{file, options, preview, problem}, setState] = useState({});
+
+    const upload = (chosen, params) => {
+        const data = new FormData();
+
+        data.append('file', chosen.part);
+
+        return call({method: 'POST', url: `/events/${eventId}/missions/import`, data, params});
+    };
+
+    const check = async (chosen, chosenOptions) => {
+        setState({file: chosen, options: chosenOptions});
+
+        const outcome =
+            chosen.size > LIMITS.importBytes ? {problem: fileTooLarge().toBody(i18n.language)} : await upload(chosen, {...chosenOptions, preview: true});
+
+        setState({file: chosen, options: chosenOptions, preview: outcome.result, problem: outcome.problem});
+    };
+
+    const pick = () =>
+        device.documents.pick().then(
+            (chosen) => chosen && check(chosen, {}),
+            () => setState({problem: {message: t('sheet.notOpened')}}),
+        );
+
+    const confirm = async () => {
+        const outcome = await upload(file, options);
+
+        if (outcome.problem?.code === 'sheetHasProblems') {
+            // The event has changed since the preview.
+            await check(file, options);
+        } else {
+            setState({file, options, preview, problem: outcome.problem});
+        }
+
+        return outcome.result;
+    };
+
+    return {file, options, preview, problem, busy, pick, confirm, recheck: (changes) => check(file, {...options, ...changes})};
+};
+
+/** Gives `save(kind)`, which downloads the template, the missions or the results and hands the file to the system. */
+export const useSheetExport = (event) => {
+    const {t} = useTranslation('missions');
+    const {device} = useServices();
+    const toast = useToast();
+    const {call, busy} = useServerCall();
+
+    const save = async (kind) => {
+        const {result, problem} = await call({method: 'GET', url: `/events/${event.id}/missions/${kind}.csv`, responseType: 'text'});
+
+        if (problem) {
+            return toast(problem.message, {tone: 'danger'});
+        }
+
+        const name = `${event.name} - ${t(`sheet.${kind}.file`)}.csv`;
+
+        return device.documents.save({name, type: 'text/csv', text: BYTE_ORDER_MARK + result.replace(/^\ufeff/, '')}).then(
+            (saved) => saved && toast(t('sheet.saved', {name})),
+            () => toast(t('sheet.notSaved'), {tone: 'danger'}),
+        );
+    };
+
+    return {save, busy};
+};

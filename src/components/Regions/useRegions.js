@@ -1,0 +1,50 @@
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useDispatch, useSelector} from 'react-redux';
+import {LIMITS} from '../../../rules/terms';
+import {selectRegions, watchRegions} from '../../reducers/regions';
+import {useFormat} from '../../hooks/useFormat';
+import {useServices} from '../../hooks/useServices';
+
+/** The user's offline regions with their progress, or null until they are read. */
+export const useRegions = () => {
+    const dispatch = useDispatch();
+
+    useEffect(() => dispatch(watchRegions()), [dispatch]);
+
+    return useSelector(selectRegions);
+};
+
+/** Gives the function that words a region's problem. A refusal comes worded by the server. */
+export const useRegionProblem = () => {
+    const {t} = useTranslation('regions');
+    const format = useFormat();
+
+    return (problem) => problem && (problem.message ?? t(`problem.${problem.code}`, {size: format.bytes(LIMITS.regionBytes), most: LIMITS.regions}));
+};
+
+/** The server's estimate for `{bbox, minZoom, maxZoom}`: `{sizeBytes}` or `{problem}`, and neither while it is being asked. */
+export const useRegionEstimate = ({bbox, minZoom, maxZoom}) => {
+    const {regions} = useServices();
+    const [attempt, setAttempt] = useState(0);
+    const [estimate, setEstimate] = useState({});
+
+    useEffect(() => {
+        const asking = new AbortController();
+        const show = (answer) => asking.signal.aborted || setEstimate(answer);
+
+        if (bbox) {
+            regions.estimate({bbox, minZoom, maxZoom}, asking.signal).then(
+                (sizeBytes) => show({sizeBytes, problem: sizeBytes > LIMITS.regionBytes ? {code: 'tooLarge'} : null}),
+                (problem) => show({problem}),
+            );
+        }
+
+        return () => {
+            asking.abort();
+            setEstimate({});
+        };
+    }, [regions, bbox, minZoom, maxZoom, attempt]);
+
+    return {...estimate, retry: () => setAttempt(attempt + 1)};
+};

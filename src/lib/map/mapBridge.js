@@ -1,0 +1,164 @@
+import {fromByteArray} from 'base64-js';
+import {is} from 'valibot';
+import {createChannel} from '../../../rules/map/channel';
+import {PAGE_EVENTS} from './pageEvents';
+import {createSketch} from './mapSketch';
+import {createPeopleOnMap} from './peopleOnMap';
+
+const PING_TIMEOUT_MS = 4000;
+const START_TIMEOUT_MS = 30000;
+// A page that dies this often within a minute will not get better by itself.
+const MOST_RESTARTS = 3;
+const RESTART_MEMORY_MS = 60000;
+
+// Comparing the text of thousands of layer features would cost more than sending them, so they count as changed with their array.
+const isSame = (key, one, other) => one === other || (!/features$/i.test(key) && JSON.stringify(one) === JSON.stringify(other));
+
+/**
+ * The app's side of one map. It holds everything that the page shows (scene, people, camera), so a page that dies can be replaced by an equal one.
+ * `post(text)` reaches the page. `onEvent(name, data)` gets shown, restart, failed, counts, camera, press, drawing, objectiveMoved and followEnded.
+ */
+export const createMapBridge = ({tiles, positions, clock, appState, eventId, post, onEvent}) => {
+    const scene = {coverage: null};
+    const sketch = createSketch();
+    let camera = null;
+    let running = false;
+    let wantsPeople = false;
+    let restarts = [];
+    let restartOnReturn = false;
+    let startTimer = null;
+    let coverageRequests = 0;
+
+    const tell = (type, data) => running && channel.send(type, data);
+
+    const people = createPeopleOnMap({positions, clock, eventId, onChange: (news) => tell('people', news), onCounts: (counts) => onEvent('counts', counts)});
+
+    const update = (parts) => {
+        const changes = Object.fromEntries(Object.entries(parts).filter(([key, value]) => !isSame(key, scene[key], value)));
+
+        Object.assign(scene, changes);
+
+        if ('drawing' in changes && sketch.isEcho(changes.drawing)) {
+            delete changes.drawing;
+        }
+
+        return Object.keys(changes).length > 0 && tell('scene', changes);
+    };
+
+    const readCoverage = async () => {
+        const request = ++coverageRequests;
+        const coverage = await tiles.coverage();
+
+        return request === coverageRequests && update({coverage});
+    };
+
+    const forgetPage = () => {
+        running = false;
+        clearTimeout(startTimer);
+        channel.reset();
+    };
+
+    const expectPage = () => {
+        forgetPage();
+        startTimer = setTimeout(pageGone, START_TIMEOUT_MS);
+    };
+
+    const fail = () => {
+        forgetPage();
+        onEvent('failed');
+    };
+
+    // A page started in the background would only be ended again.
+    const pageGone = () => {
+        forgetPage();
+        restartOnReturn = !appState.current();
+
+        if (!restartOnReturn) {
+            restarts = [...restarts.filter((time) => clock.now() - time < RESTART_MEMORY_MS), clock.now()];
+            onEvent(restarts.length > MOST_RESTARTS ? 'failed' : 'restart');
+        }
+    };
+
+    // iOS does not always say that it has ended a page.
+    const checkPage = () =>
+        channel.ask('ping', null, {timeoutMs: PING_TIMEOUT_MS}).then(
+            (isWell) => isWell || pageGone(),
+            ({name}) => name === 'TimeoutError' && pageGone(),
+        );
+
+    const remember = {camera: (view) => (camera = view), drawing: ({geometry}) => sketch.report(geometry)};
+
+    const passOn = ([name, schema]) => [
+        name,
+        (data) => {
+            if (is(schema, data)) {
+                remember[name]?.(data);
+                onEvent(name, data);
+            }
+        },
+    ];
+
+    const channel = createChannel({
+        post,
+        handlers: {
+            ...Object.fromEntries(Object.entries(PAGE_EVENTS).map(passOn)),
+            ready: () => {
+                clearTimeout(startTimer);
+                running = true;
+                tell('start', {scene: {...scene, drawing: sketch.current()}, people: people.all(), camera});
+            },
+            tile: async (tile, signal) => {
+                const {z, x, y} = tile ?? {};
+                const bytes = [z, x, y].every(Number.isInteger) && (await tiles.getTile({z, x, y}, signal));
+
+                return bytes ? fromByteArray(bytes) : null;
+            },
+            lost: pageGone,
+            failed: fail,
+        },
+    });
+
+    const watchPeople = () => people.setWatching(wantsPeople && appState.current());
+
+    const handleAppState = (active) => {
+        watchPeople();
+
+        if (active && restartOnReturn) {
+            pageGone();
+        } else if (active && running) {
+            checkPage();
+        }
+    };
+
+    const subscriptions = [
+        appState.subscribe(handleAppState),
+        tiles.subscribe(() => {
+            tell('reloadTiles');
+            readCoverage();
+        }),
+    ];
+
+    readCoverage();
+
+    return {
+        receive: channel.receive,
+        update,
+        expectPage,
+        pageGone,
+        goHome: () => tell('goHome'),
+        show: ({lat, lng}) => tell('show', {lat, lng}),
+        setFilter: people.setFilter,
+
+        wantPeople: (wanted) => {
+            wantsPeople = wanted;
+            watchPeople();
+        },
+
+        close: () => {
+            coverageRequests++;
+            subscriptions.forEach((unsubscribe) => unsubscribe());
+            forgetPage();
+            people.setWatching(false);
+        },
+    };
+};

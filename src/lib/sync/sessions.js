@@ -1,0 +1,55 @@
+import {serverKey} from './account';
+import {createQueue} from '../scheduling';
+
+/** One session per server, in the keychain. A token signed out with no connection stays there until the server has revoked it. */
+export const createSessions = ({keychain, api}) => {
+    const inTurn = createQueue();
+
+    const read = async (serverUrl) => {
+        const text = await keychain.read(serverKey(serverUrl));
+
+        try {
+            return {retired: [], ...JSON.parse(text)};
+        } catch {
+            return {retired: []};
+        }
+    };
+
+    const change = (serverUrl, edit) =>
+        inTurn(async () => {
+            const entry = edit(await read(serverUrl));
+
+            await (entry.token || entry.retired.length > 0
+                ? keychain.write(serverKey(serverUrl), JSON.stringify(entry))
+                : keychain.remove(serverKey(serverUrl)));
+        });
+
+    return {
+        async current(serverUrl) {
+            const {token, user} = await inTurn(() => read(serverUrl));
+
+            return token && user?.id ? {token, user} : null;
+        },
+
+        keep: (serverUrl, {token, user}) => change(serverUrl, (entry) => ({...entry, token, user})),
+        updateUser: (serverUrl, user) => change(serverUrl, (entry) => (entry.user?.id === user.id ? {...entry, user} : entry)),
+        forget: (serverUrl) => change(serverUrl, ({retired}) => ({retired})),
+        retire: (serverUrl) => change(serverUrl, ({token, retired}) => ({retired: token ? [...retired, token] : retired})),
+
+        async revokeRetired(serverUrl) {
+            for (const token of (await inTurn(() => read(serverUrl))).retired) {
+                // The server may have been changed meanwhile, and a token goes to its own only.
+                const isDead =
+                    api.serverUrl() === serverUrl &&
+                    (await api.request({method: 'POST', url: '/auth/sign-out', token}).then(
+                        () => true,
+                        ({status}) => status === 401,
+                    ));
+
+                if (isDead) {
+                    await change(serverUrl, (entry) => ({...entry, retired: entry.retired.filter((other) => other !== token)}));
+                }
+            }
+        },
+    };
+};
