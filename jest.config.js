@@ -9,6 +9,9 @@ const UNCOMPILED = [
     'pbf',
     '@mapbox',
     'lru-cache',
+    'p-limit',
+    'yocto-queue',
+    'geodesy',
 ];
 
 module.exports = {
