@@ -22,7 +22,7 @@ import {createAttemptLimiter} from './services/attempts.js';
 import {startHousekeeping} from './services/housekeeping.js';
 import {createSharedLists} from './services/sharedLists.js';
 import {SetupError} from './settings.js';
-import {createCrowdTurns} from './turns.js';
+import {createCrowdQueues} from './queues.js';
 
 const DRAIN_MS = 5000;
 
@@ -117,7 +117,7 @@ export const buildServer = async ({settings, clock = {now: () => Date.now()}}) =
             log,
             changes: createChanges(log),
             attempts: createAttemptLimiter(clock),
-            crowdTurns: createCrowdTurns(),
+            crowdQueues: createCrowdQueues(),
             lists: createSharedLists(),
             photos: createPhotoStore(settings),
             mailer: createMailer(settings),

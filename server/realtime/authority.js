@@ -4,7 +4,7 @@ import {eventFor} from '../services/views.js';
 
 export const isAnonymous = (actor) => !actor.userId;
 
-/** Keeps what each open socket may see in line with the database. Call these in the event's turn. */
+/** Keeps what each open socket may see in line with the database. Call these in the event's queue. */
 export const createAuthority = ({db}, {connections, positions}) => {
     const dismiss = (connection, eventId) => {
         if (connection.membership?.eventId === eventId) {

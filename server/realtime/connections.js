@@ -36,7 +36,7 @@ export const createConnections = ({db, clock}, positions) => {
         connection.membership = null;
     };
 
-    /** Call in the event's turn, and with its positions open if they are wanted. */
+    /** Call in the event's queue, and with its positions open if they are wanted. */
     const watch = (connection, membership, wantsPositions) => {
         if (!connection.socket.connected) {
             return;

@@ -11,7 +11,7 @@ const hearsOfBulk = (membership, {factionIds}) =>
     isStaff(membership) || (reach(membership, 'missions') !== 'none' && (!factionIds || factionIds.includes(membership.factionId)));
 
 /**
- * One handler for each type of change, to be run in the event's turn. A change carries ids only:
+ * One handler for each type of change, to be run in the event's queue. A change carries ids only:
  * the node that delivers reads the record itself, and shapes it for each of its own sockets by the access table.
  */
 export const createDelivery = ({db}, {connections, authority, positions, roster, emitTo}) => {

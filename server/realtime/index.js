@@ -2,7 +2,7 @@ import {Server} from 'socket.io';
 import {pickLanguage} from '../../rules/problems/problem.js';
 import {bearerToken} from '../http/api.js';
 import {authenticate} from '../services/sessions.js';
-import {createTurns} from '../turns.js';
+import {createQueues} from '../queues.js';
 import {createAuthority} from './authority.js';
 import {createConnections} from './connections.js';
 import {createDelivery} from './delivery.js';
@@ -39,28 +39,28 @@ export const attachRealtime = async (app, context) => {
     let isClosing = false;
     let peers = null;
     const io = new Server(app.server, {...SOCKET_OPTIONS, allowRequest: (_request, decide) => decide(null, !isClosing)});
-    const turns = createTurns();
+    const queues = createQueues();
 
     // Encodes once for all. With no room named, Socket.IO would send to everyone.
     const emitTo = (recipients, name, payload) => recipients.length > 0 && io.local.to(recipients.map(({socket}) => socket.id)).emit(name, payload);
 
     const positions = createPositions(context, {
-        turns,
+        queues,
         emitTo,
-        isPaused: () => recovery.inDoubt(),
+        isPaused: () => recovery.needsRecheck(),
         sendToPeers: context.settings.databaseUrl && ((eventId, reports) => peers.sendPositions(eventId, reports)),
     });
     const connections = createConnections(context, positions);
     const authority = createAuthority(context, {connections, positions});
     const roster = createRoster({emitTo});
-    const parts = {turns, roster, emitTo, positions, connections, authority};
+    const parts = {queues, roster, emitTo, positions, connections, authority};
     const recovery = createRecovery(context, parts);
     const delivery = createDelivery(context, parts);
     const answerMessages = createMessageHandler(context, parts);
 
-    const doubtAfter = (err) => {
+    const recheckAfter = (err) => {
         context.log.warn({err}, 'A change could not be delivered');
-        recovery.doubt();
+        recovery.requestRecheck();
     };
 
     const apply = async (change) => {
@@ -68,22 +68,22 @@ export const attachRealtime = async (app, context) => {
             return connections.endSessions(change.userId, change.sessionIds);
         }
 
-        return turns
-            .take(change.eventId, async () => {
-                if (recovery.inDoubt()) {
+        return queues
+            .run(change.eventId, async () => {
+                if (recovery.needsRecheck()) {
                     await connections.checkSessions(({userId}) => userId);
                     await authority.review(change.eventId);
                 }
                 await delivery[change.type](change);
             })
-            .catch(doubtAfter);
+            .catch(recheckAfter);
     };
 
     if (context.settings.databaseUrl) {
         peers = await connectPeers(io, context, {
             onChange: async (change) => isClosing || apply(change),
-            onPositions: (eventId, reports) => isClosing || positions.adopt(eventId, reports).catch(doubtAfter),
-            onDoubt: recovery.doubt,
+            onPositions: (eventId, reports) => isClosing || positions.adopt(eventId, reports).catch(recheckAfter),
+            onMissed: recovery.requestRecheck,
         });
     }
 
@@ -94,7 +94,7 @@ export const attachRealtime = async (app, context) => {
 
     const ticker = setInterval(() => {
         positions.tick();
-        if (!recovery.inDoubt()) {
+        if (!recovery.needsRecheck()) {
             roster.tick();
         }
         peers?.tick();
@@ -111,7 +111,7 @@ export const attachRealtime = async (app, context) => {
     });
     app.addHook('onClose', async () => {
         clearInterval(ticker);
-        await Promise.all([recovery.finished(), turns.finished()]);
+        await Promise.all([recovery.finished(), queues.finished()]);
         await positions.close();
         await peers?.close();
     });

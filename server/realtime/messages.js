@@ -30,7 +30,7 @@ export const refusalOf = (error, log, language) => {
 };
 
 /** Gives the function that makes a connection answer the client's messages. */
-export const createMessageHandler = (context, {turns, connections, positions}) => {
+export const createMessageHandler = (context, {queues, connections, positions}) => {
     const watch = (connection, payload) => {
         const {eventId, positions: wantsPositions} = parse(Watch, payload);
 
@@ -45,8 +45,8 @@ export const createMessageHandler = (context, {turns, connections, positions}) =
 
         requireAccount(connection.actor);
 
-        // In the socket's turn as well, so that of two quick wishes for different events the later one holds.
-        return turns.take(connection, () => turns.take(eventId, join));
+        // In the socket's queue as well, so that of two quick wishes for different events the later one holds.
+        return queues.run(connection, () => queues.run(eventId, join));
     };
 
     const report = ({actor}, payload) => {

@@ -13,7 +13,7 @@ const CREATE_ATTACHMENTS = `
 const mustBeObeyed = ({type, before}) => (type === 'member' ? Boolean(before) : ['session', 'event', 'bulk'].includes(type));
 
 /** The other nodes on the same PostgreSQL, reached through Socket.IO's adapter. They exchange changes and positions, never messages for clients. */
-export const connectPeers = async (io, {settings, log}, {onChange, onPositions, onDoubt}) => {
+export const connectPeers = async (io, {settings, log}, {onChange, onPositions, onMissed}) => {
     const pool = createPool(settings.databaseUrl, log);
     const state = {linked: false, closed: false, owesWarning: false, nodes: 1};
     const sending = new Set();
@@ -30,7 +30,7 @@ export const connectPeers = async (io, {settings, log}, {onChange, onPositions, 
 
         client.once('end', () => {
             state.linked = false;
-            onDoubt();
+            onMissed();
             client.release(true);
         });
         await client.query(`listen "${CHANNEL}"`);
@@ -60,7 +60,7 @@ export const connectPeers = async (io, {settings, log}, {onChange, onPositions, 
             log.warn({err}, 'A message between nodes was lost');
         }
         state.owesWarning = true;
-        onDoubt();
+        onMissed();
     };
 
     await pool.query(CREATE_ATTACHMENTS).catch(async (error) => {
@@ -70,7 +70,7 @@ export const connectPeers = async (io, {settings, log}, {onChange, onPositions, 
     io.adapter(createAdapter({connect: connectListener, query}, {heartbeatInterval: 1000, heartbeatTimeout: 4000, errorHandler}));
     io.on('change', (change, acknowledge) => onChange(change).then(() => acknowledge?.(true)));
     io.on('positions', onPositions);
-    io.on('doubt', onDoubt);
+    io.on('missed', onMissed);
     await firstLink;
 
     return {
@@ -96,12 +96,12 @@ export const connectPeers = async (io, {settings, log}, {onChange, onPositions, 
             const nodes = await io.sockets.adapter.serverCount();
 
             if (nodes < state.nodes) {
-                onDoubt();
+                onMissed();
             }
             state.nodes = nodes;
             if (state.owesWarning && state.linked) {
                 state.owesWarning = false;
-                io.serverSideEmit('doubt');
+                io.serverSideEmit('missed');
             }
         },
         close: async () => {

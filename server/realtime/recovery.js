@@ -2,31 +2,31 @@ const REVIEW_EVERY_MS = 30000;
 
 /**
  * A change can be missed: the database was away, or a node died between its commit and telling the others.
- * From the first doubt no positions are sent, until every socket has been checked against the database and told to refetch.
+ * From then on no positions are sent, until every socket has been checked against the database and told to refetch.
  */
-export const createRecovery = ({log}, {turns, connections, authority, positions, roster}) => {
-    let doubts = 0;
-    let settledDoubts = 0;
+export const createRecovery = ({log}, {queues, connections, authority, positions, roster}) => {
+    let rechecksRequested = 0;
+    let rechecksDone = 0;
     let reviewedAt = performance.now();
     let running = null;
 
-    const inDoubt = () => doubts > settledDoubts;
+    const needsRecheck = () => rechecksRequested > rechecksDone;
 
     const reviewEvents = async () => {
         for (const eventId of new Set([...connections.eventIds(), ...positions.eventIds()])) {
-            await turns.take(eventId, async () => {
+            await queues.run(eventId, async () => {
                 await authority.review(eventId);
                 positions.closeIfIdle(eventId);
             });
         }
     };
 
-    const settle = async () => {
-        const known = doubts;
+    const recheck = async () => {
+        const known = rechecksRequested;
 
         await connections.checkSessions(() => true);
         await reviewEvents();
-        settledDoubts = known;
+        rechecksDone = known;
         connections.eventIds().forEach((eventId) => roster.markStale(connections.watching(eventId), eventId));
     };
 
@@ -38,13 +38,13 @@ export const createRecovery = ({log}, {turns, connections, authority, positions,
     };
 
     return {
-        inDoubt,
-        doubt: () => {
-            doubts += 1;
+        needsRecheck,
+        requestRecheck: () => {
+            rechecksRequested += 1;
         },
         tick: () => {
-            if (!running && (inDoubt() || performance.now() - reviewedAt > REVIEW_EVERY_MS)) {
-                running = (inDoubt() ? settle() : reviewRoutinely())
+            if (!running && (needsRecheck() || performance.now() - reviewedAt > REVIEW_EVERY_MS)) {
+                running = (needsRecheck() ? recheck() : reviewRoutinely())
                     .catch((err) => log.warn({err}, 'Open sockets could not be checked against the database'))
                     .then(() => {
                         running = null;

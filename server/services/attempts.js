@@ -1,7 +1,7 @@
 import {LRUCache} from 'lru-cache';
 import {codeProblems} from '../../rules/problems/codes.js';
 import {generalProblems as problems} from '../../rules/problems/general.js';
-import {createTurns} from '../turns.js';
+import {createQueues} from '../queues.js';
 import {MINUTE_MS} from './time.js';
 
 const WINDOW_MS = 15 * MINUTE_MS;
@@ -11,7 +11,7 @@ const WRONG_CODES = 100;
 /** Counts attempts by key, such as an account and an address, so that people who share an address do not lock each other out. */
 export const createAttemptLimiter = (clock) => {
     const windows = new LRUCache({max: 100000});
-    const turns = createTurns();
+    const queues = createQueues();
 
     const windowOf = (keyParts) => {
         const key = keyParts.join(' ');
@@ -36,9 +36,9 @@ export const createAttemptLimiter = (clock) => {
         window.attempts += 1;
     };
 
-    /** Counts `work` only if it is refused. Guesses under one key take turns, so that a burst cannot pass the limit. */
+    /** Counts `work` only if it is refused. Guesses under one key are queued, so that a burst cannot pass the limit. */
     const guess = (keyParts, work) =>
-        turns.take(keyParts.join(' '), async () => {
+        queues.run(keyParts.join(' '), async () => {
             requireRoom(windowOf(keyParts), WRONG_GUESSES);
 
             return work().catch((error) => {

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import {sweepPhotos} from './photos.js';
 import {SESSION_LIFE_MS} from './sessions.js';
 import {DAY_MS, HOUR_MS, timestamp} from './time.js';
@@ -19,10 +20,10 @@ export const tidyUp = async (context) => {
 
 /** Tidies up at the start, every hour and after an event is deleted. Gives the function that stops it. */
 export const startHousekeeping = (context) => {
-    let running = Promise.resolve();
+    const queue = pLimit(1);
 
     const run = () => {
-        running = running.then(() => tidyUp(context)).catch((err) => context.log.warn({err}, 'Expired data could not be deleted'));
+        queue(() => tidyUp(context)).catch((err) => context.log.warn({err}, 'Expired data could not be deleted'));
     };
 
     const timer = setInterval(run, HOUR_MS).unref();
@@ -34,6 +35,6 @@ export const startHousekeeping = (context) => {
         clearInterval(timer);
         unsubscribe();
 
-        return running;
+        return queue(() => {});
     };
 };

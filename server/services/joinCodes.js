@@ -93,7 +93,7 @@ const admitPlayers = (context, code, players) =>
  */
 export const joinFaction = async (context, address, {code, token, ...details}) => {
     const player = {token, details, session: await findSession(context, token)};
-    const outcome = await context.crowdTurns.takeTogether(`join ${code}`, player, (players) => admitPlayers(context, code, players));
+    const outcome = await context.crowdQueues.runGrouped(`join ${code}`, player, (players) => admitPlayers(context, code, players));
 
     if (!outcome || outcome instanceof Problem) {
         throw outcome ?? refuseCode(context, address);

@@ -22,7 +22,7 @@ const switchSharing = (context, actor, eventId, {on}) =>
     });
 
 /** Switching off is always allowed, and deletes the position. A crowd waits here, since at the event's lock each would hold a database connection. */
-export const setSharing = (context, actor, eventId, sharing) => context.crowdTurns.take(eventId, () => switchSharing(context, actor, eventId, sharing));
+export const setSharing = (context, actor, eventId, sharing) => context.crowdQueues.run(eventId, () => switchSharing(context, actor, eventId, sharing));
 
 const reportAfterReading = async (context, actor, eventId, position, arrivedAt) => {
     const {membership} = await readInEvent(context, actor, {eventId, action: 'sharePosition'});

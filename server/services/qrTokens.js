@@ -64,7 +64,7 @@ export const redeemToken = async (context, address, {token}) => {
 
     const {name, color, objectives, ...order} = mission;
 
-    await context.crowdTurns.takeTogether(`redeem ${token}`, address, (scans) => countScans(context, token, scans.length));
+    await context.crowdQueues.runGrouped(`redeem ${token}`, address, (scans) => countScans(context, token, scans.length));
 
     return {...order, objectives: JSON.parse(objectives).map(({label, lat, lng, radiusM}) => ({label, lat, lng, radiusM})), faction: {name, color}};
 };

@@ -70,8 +70,8 @@ export class Audience {
     #news = new News();
     #viewers = new Map();
 
-    constructor({eventId, standing, people, emitTo, isPaused}) {
-        Object.assign(this, {eventId, standing, emitTo, isPaused});
+    constructor({eventId, viewpoint, people, emitTo, isPaused}) {
+        Object.assign(this, {eventId, viewpoint, emitTo, isPaused});
         for (const person of people) {
             if (this.#shows(person)) {
                 this.#slots.set(person, this.#nextSlot++);
@@ -84,7 +84,7 @@ export class Audience {
     }
 
     #shows(person) {
-        return person.fix !== null && sees(this.standing, 'positions', person.member.factionId);
+        return person.fix !== null && sees(this.viewpoint, 'positions', person.member.factionId);
     }
 
     #send(viewers, {strangers, moved}) {
@@ -110,13 +110,13 @@ export class Audience {
         viewer.synced = false;
         viewer.owed = new News();
         this.#slots.forEach((_slot, person) => viewer.owed.introduce(person));
-        viewer.socket.emit('position:snapshot', {eventId: this.eventId, viewer: viewer.standing});
+        viewer.socket.emit('position:snapshot', {eventId: this.eventId, viewer: viewer.viewpoint});
         this.#catchUp(viewer);
     }
 
-    add(socket, standing) {
+    add(socket, viewpoint) {
         const link = linkOf(socket);
-        const viewer = {socket, link, standing, owed: null, synced: false};
+        const viewer = {socket, link, viewpoint, owed: null, synced: false};
 
         this.#viewers.set(socket, viewer);
         link.onRoom = () => this.#catchUp(viewer);

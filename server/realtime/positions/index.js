@@ -8,9 +8,9 @@ import {createWriteBehind, reportOf} from './writeBehind.js';
 
 /**
  * The latest position of everyone who shares, in memory, and the open maps that follow them.
- * `refresh`, `open` and `addViewer` read the database or rely on what was read, so they are called in the event's turn.
+ * `refresh`, `open` and `addViewer` read the database or rely on what was read, so they are called in the event's queue.
  */
-export const createPositions = (context, {turns, emitTo, isPaused, sendToPeers}) => {
+export const createPositions = (context, {queues, emitTo, isPaused, sendToPeers}) => {
     const {db, clock} = context;
     const fields = new Map();
     const audienceOf = new Map();
@@ -75,7 +75,7 @@ export const createPositions = (context, {turns, emitTo, isPaused, sendToPeers})
 
     /** Takes in positions that reached another node, which also saves them. */
     const adopt = (eventId, reports) =>
-        turns.take(eventId, async () => {
+        queues.run(eventId, async () => {
             const field = await open(eventId);
 
             for (const {membershipId, sharingSince, fix} of reports) {
@@ -99,16 +99,16 @@ export const createPositions = (context, {turns, emitTo, isPaused, sendToPeers})
 
     /** Starts a snapshot, and batches after it. The event must be open. */
     const addViewer = (socket, {eventId, role, factionId}) => {
-        const standing = {role, factionId};
+        const viewpoint = {role, factionId};
         const field = fields.get(eventId);
-        const room = reach(standing, 'positions') === 'all' ? 'staff' : factionId;
+        const room = reach(viewpoint, 'positions') === 'all' ? 'staff' : factionId;
 
         removeViewer(socket);
         if (!field.audiences.has(room)) {
-            field.audiences.set(room, new Audience({eventId, standing, people: field.people.values(), emitTo, isPaused}));
+            field.audiences.set(room, new Audience({eventId, viewpoint, people: field.people.values(), emitTo, isPaused}));
         }
         audienceOf.set(socket, {audience: field.audiences.get(room), leave: () => field.audiences.delete(room)});
-        field.audiences.get(room).add(socket, standing);
+        field.audiences.get(room).add(socket, viewpoint);
     };
 
     return {
@@ -143,7 +143,7 @@ export const createPositions = (context, {turns, emitTo, isPaused, sendToPeers})
             record,
             /** As `record`, for a membership that shares according to the database but was not known to. */
             recordAfterReading: (actor, {id, eventId}, position, arrivedAt) =>
-                turns.take(eventId, async () => {
+                queues.run(eventId, async () => {
                     if (!(await open(eventId)).people.has(id)) {
                         await refresh(eventId, id);
                     }
@@ -152,7 +152,7 @@ export const createPositions = (context, {turns, emitTo, isPaused, sendToPeers})
                 }),
             /** Everyone in the event who has a position, as `{member, fix}`. */
             list: (eventId) =>
-                turns.take(eventId, async () => {
+                queues.run(eventId, async () => {
                     if (isPaused()) {
                         await refresh(eventId);
                     }
