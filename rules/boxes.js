@@ -14,7 +14,8 @@ export const boxGeometry = ([west, south, east, north]) => ({
     ],
 });
 
-export const overlaps = ([west, south, east, north], other) => west <= other[2] && east >= other[0] && south <= other[3] && north >= other[1];
+/** Boxes that only touch do not overlap. */
+export const overlaps = (a, b) => a[0] < b[2] && b[0] < a[2] && a[1] < b[3] && b[1] < a[3];
 
 /** The box around GeoJSON features, or null when there are none. */
 export const boundsOfFeatures = (features) => boundsOf(features.flatMap(({geometry}) => positionsOf(geometry)));

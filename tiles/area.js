@@ -1,4 +1,5 @@
-import {covers, formatBox, intersection, MAX_LATITUDE, overlaps} from './boxes.js';
+import {overlaps} from '../rules/boxes.js';
+import {covers, formatBox, intersection, MAX_LATITUDE} from './boxes.js';
 import {countTiles, growToWholeTiles} from './grid.js';
 import {MapError} from './mapError.js';
 import {MAX_ZOOM} from './schema.js';

@@ -1,8 +1,7 @@
 // A box is [west, south, east, north], or [left, top, right, bottom] in a tile: either way the minima come first.
+import {overlaps} from '../rules/boxes.js';
 
 export const MAX_LATITUDE = 85.0511;
-
-export const overlaps = (a, b) => a[0] < b[2] && b[0] < a[2] && a[1] < b[3] && b[1] < a[3];
 
 export const covers = (outer, inner) => outer[0] <= inner[0] && outer[1] <= inner[1] && outer[2] >= inner[2] && outer[3] >= inner[3];
 

@@ -2,7 +2,8 @@
 import {VectorTile} from '@mapbox/vector-tile';
 import {PbfReader} from 'pbf';
 import {zxyToTileId} from 'pmtiles';
-import {intersection, overlaps, subtract} from '../boxes.js';
+import {overlaps} from '../../rules/boxes.js';
+import {intersection, subtract} from '../boxes.js';
 import {clipLine, clipRing, signedArea} from '../geometry.js';
 import {toTileUnits} from '../grid.js';
 import {BUFFER, encodeTile, EXTENT, LINES, POINTS, POLYGONS} from '../vectorTile.js';

@@ -1,5 +1,5 @@
 // A feature is {layer, shape, properties, parts}. Its parts are one position, paths, or polygons, by its shape.
-import {overlaps} from '../boxes.js';
+import {overlaps} from '../../rules/boxes.js';
 import {boxOf, clipLine, clipRing, isRing, pointInside, signedArea} from '../geometry.js';
 import {joinPaths, nestRings} from './rings.js';
 import {seaWithin} from './sea.js';

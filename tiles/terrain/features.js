@@ -1,6 +1,7 @@
 import {setImmediate} from 'node:timers/promises';
 import {contours} from 'd3-contour';
-import {formatBox, intersection, overlaps} from '../boxes.js';
+import {overlaps} from '../../rules/boxes.js';
+import {formatBox, intersection} from '../boxes.js';
 import {clipLine, clipRing} from '../geometry.js';
 import {MapError} from '../mapError.js';
 import {MARGIN, sampleHeights, shadeOf} from './heightGrid.js';
