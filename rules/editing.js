@@ -1,6 +1,8 @@
 // What may still be edited at each stage of a mission.
 
+import {mergeEdits} from './merging.js';
 import {missionProblems as problems} from './problems/missions.js';
+import {LIMITS} from './terms.js';
 
 const EDITABLE_FIELDS = ['number', 'title', 'factionId', 'points', 'briefing', 'objectives'];
 const PLACEMENT = ['lat', 'lng', 'radiusM'];
@@ -13,6 +15,23 @@ const objectivesDiffer = (before, after) =>
 
 export const changedFields = (before, after) =>
     EDITABLE_FIELDS.filter((field) => (field === 'objectives' ? objectivesDiffer(before.objectives, after.objectives) : before[field] !== after[field]));
+
+/**
+ * The fields to store for a `change`, or null if it conflicts with another edit. `base` holds what its author saw of
+ * these fields. Without that nothing can be merged, and any edit after `revision` is a conflict.
+ */
+export const mergeChange = (mission, {change, base, revision}) => {
+    const hasBase = base !== undefined && Object.keys(change).every((field) => base[field] !== undefined);
+
+    if (!hasBase) {
+        // An answer or a check in between leaves the text as the editor saw it.
+        return revision < mission.editedInRevision || revision > mission.revision ? null : change;
+    }
+
+    const {merged, conflicts} = mergeEdits({base, mine: change, theirs: mission});
+
+    return conflicts.length > 0 || merged.objectives?.length > LIMITS.objectives ? null : merged;
+};
 
 /** From verification on, the checkpoints exist, and so the set of objectives is fixed. */
 export const hasFixedObjectives = ({status}) => status === 'inVerification' || status === 'verified';

@@ -36,7 +36,14 @@ export const NewMission = v.object({
     objectives: v.optional(missionFields.objectives, []),
 });
 
-export const MissionChange = v.object({...v.partial(v.object(missionFields)).entries, revision, reason: v.nullish(text(LIMITS.noteLength))});
+const SomeFields = v.partial(v.object(missionFields));
+
+export const MissionChange = v.object({
+    ...SomeFields.entries,
+    revision,
+    base: v.optional(SomeFields),
+    reason: v.nullish(text(LIMITS.noteLength)),
+});
 
 export const Reason = v.object({reason: requiredText(LIMITS.noteLength)});
 

@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {sees, seesMission} from '../../rules/access.js';
-import {changedFields, findRefusedEdit} from '../../rules/editing.js';
+import {changedFields, findRefusedEdit, mergeChange} from '../../rules/editing.js';
 import {generalProblems} from '../../rules/problems/general.js';
 import {missionProblems as problems} from '../../rules/problems/missions.js';
 import {LIMITS} from '../../rules/terms.js';
@@ -135,17 +135,18 @@ export const createMission = (context, actor, eventId, fields) =>
         return answerWithMission(scope, id);
     });
 
-export const updateMission = (context, actor, id, {revision, reason, ...change}) =>
+export const updateMission = (context, actor, id, {revision, base, reason, ...sent}) =>
     writeInEvent(context, actor, missionTarget(id, {action: 'manageMissions'}), async (scope) => {
         const {trx, record} = scope;
+        const before = await loadMission(trx, record.id);
+        const change = sent.objectives ? {...sent, objectives: withIds(sent.objectives)} : sent;
+        const merged = mergeChange({...before, editedInRevision: record.editedInRevision}, {change, base, revision});
 
-        // Only another edit conflicts. An answer or a check in between leaves the text as the editor saw it.
-        if (revision < record.editedInRevision || revision > record.revision) {
+        if (!merged) {
             throw problems.editConflict();
         }
 
-        const before = await loadMission(trx, record.id);
-        const after = {...before, ...change, objectives: withIds(change.objectives ?? before.objectives)};
+        const after = {...before, ...merged};
         const refusal = findRefusedEdit(before, after, reason);
         const fields = changedFields(before, after);
 
