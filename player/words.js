@@ -3,16 +3,14 @@ import german from '../public/locales/de/player.json';
 import {specialRole as englishRoles} from '../public/locales/en/common.json';
 import english from '../public/locales/en/player.json';
 import {pickLanguage} from '../rules/problems/problem.js';
+import {createTranslator} from '../src/lib/translations.js';
 
 export const language = pickLanguage(navigator.languages.join());
 
 // The browser's own variant of the language decides between "14:05" and "2:05 PM".
 export const locale = navigator.languages.find((tag) => tag.startsWith(language)) ?? language;
 
-const WORDS = {en: {...english, specialRole: englishRoles}, de: {...german, specialRole: germanRoles}}[language];
-
-export const t = (key, values) =>
-    key
-        .split('.')
-        .reduce((words, part) => words[part], WORDS)
-        .replace(/{{(\w+)}}/g, (_, name) => values[name]);
+export const {t} = createTranslator(language, {
+    en: {common: {...english, specialRole: englishRoles}},
+    de: {common: {...german, specialRole: germanRoles}},
+});

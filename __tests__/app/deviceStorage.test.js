@@ -106,7 +106,7 @@ test('the clipboard takes text', async () => {
     expect(native.RNCClipboard.setString).toHaveBeenCalledWith('32T NT 39450 16380');
 });
 
-test('work under one lock takes turns, also after a failure', async () => {
+test('work under one lock runs in order, also after a failure', async () => {
     const lock = createTabLock();
     const order = [];
     let fail;

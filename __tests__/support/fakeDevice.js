@@ -1,6 +1,6 @@
 import {readFile} from 'node:fs/promises';
 import {resolve} from 'node:path';
-import {createTurns} from '../../src/device/turns.js';
+import {createLocalLock} from '../../src/device/localLock.js';
 import {createFakeCamera, createFakeLocation} from './fakeSensors.js';
 
 /** What a phone keeps when the app is killed. Hand one to a second device to restart the app. */
@@ -110,7 +110,7 @@ export const createFakeDevice = ({disk = createDisk(), now = Date.now, online = 
             },
         },
         appState: {current: screen.current, subscribe: screen.subscribe, setActive: screen.set},
-        tabLock: createTurns(),
+        tabLock: createLocalLock(),
         bundled: {read: async (name) => new Uint8Array(await readFile(resolve('public/tiles', name)))},
         location: createFakeLocation(now),
         camera: createFakeCamera(),

@@ -1,2 +1,2 @@
-// A phone runs one copy of the app, so taking turns within it is enough.
-export {createTurns as createTabLock} from './turns';
+// A phone runs one copy of the app, so a lock within it is enough.
+export {createLocalLock as createTabLock} from './localLock';

@@ -1,20 +1,23 @@
+import EventEmitter from 'eventemitter3';
+
+/** eventemitter3, with an `on` that returns the function that stops listening, as React's effects want it. */
 export const createEmitter = () => {
-    const listeners = new Map();
+    const emitter = new EventEmitter();
 
     return {
-        /** Returns the function that stops listening. */
         on(name, listener) {
-            listeners.set(name, [...(listeners.get(name) ?? []), listener]);
+            // A function of its own, since `off` removes every use of the one that it is given.
+            const subscription = (...values) => listener(...values);
 
-            return () =>
-                listeners.set(
-                    name,
-                    listeners.get(name).filter((other) => other !== listener),
-                );
+            emitter.on(name, subscription);
+
+            return () => {
+                emitter.off(name, subscription);
+            };
         },
 
         fire(name, ...values) {
-            listeners.get(name)?.forEach((listener) => listener(...values));
+            emitter.emit(name, ...values);
         },
     };
 };

@@ -1,16 +1,3 @@
-/** Runs tasks one after another. A failed task rejects for its own caller only. */
-export const createQueue = () => {
-    let last = Promise.resolve();
-
-    return (task) => {
-        const result = last.then(task);
-
-        last = result.catch(() => {});
-
-        return result;
-    };
-};
-
 /** One run per key at a time. Calls that come meanwhile share a single further run, since the one under way may be too early for them. */
 export const createSingleFlight = () => {
     const flights = new Map();

@@ -1,4 +1,9 @@
+// Hermes has no Intl.PluralRules, which i18next needs.
+import 'intl-pluralrules';
+import pLimit from 'p-limit';
 import {v4 as uuid} from 'uuid';
+import de from '../../public/locales/de';
+import en from '../../public/locales/en';
 import {pickLanguage} from '../../rules/problems/problem';
 import {createRecords} from '../database/records';
 import {openAccount} from './sync/account';
@@ -11,7 +16,7 @@ import {createPositionFeed} from './map/positionFeed';
 import {createLocalPushChannel} from './PushChannel';
 import {createRealtime} from './sync/realtime';
 import {createRegions} from './map/regions';
-import {createQueue, orAfter, retryDelayMs} from './scheduling';
+import {orAfter, retryDelayMs} from './scheduling';
 import {createSessions} from './sync/sessions';
 import {createTileSource} from './map/tileSource';
 import {createTranslator} from './translations';
@@ -19,7 +24,7 @@ import {createTranslator} from './translations';
 /** Builds what thunks and screens work with. Nothing here runs until `startApp`. */
 export const createServices = ({device, clock: timeSource, openSocket, callerWaitsMs}) => {
     const clock = createClock(timeSource);
-    const translator = createTranslator(pickLanguage(device.locale));
+    const translator = createTranslator(pickLanguage(device.locale), {en, de});
     const connection = createConnection();
     const api = createApi({clock, connection, translator});
     const realtime = createRealtime({openSocket, translator});
@@ -52,8 +57,8 @@ export const createServices = ({device, clock: timeSource, openSocket, callerWai
         sessions: createSessions({keychain: device.keychain, api}),
         push: createLocalPushChannel({translator}),
 
-        /** Signing in, signing out and changing server take turns here. */
-        inSessionTurn: createQueue(),
+        /** Signing in, signing out and changing server run one after another here. */
+        sessionQueue: pLimit(1),
         account: null,
         openAccount: (who) => openAccount({...who, callerWaitsMs}, services),
         userFolder: () => signedIn().folder,

@@ -1,14 +1,11 @@
-// Hermes has no Intl.PluralRules, which i18next needs.
-import 'intl-pluralrules';
 import {createInstance} from 'i18next';
-import de from '../../public/locales/de';
-import en from '../../public/locales/en';
 
-export const createTranslator = (language) => {
+/** `resources` has the texts by language and namespace. A key with no namespace is looked up in `common`. */
+export const createTranslator = (language, resources) => {
     const translator = createInstance();
 
     translator.init({
-        resources: {en, de},
+        resources,
         lng: language,
         fallbackLng: 'en',
         defaultNS: 'common',

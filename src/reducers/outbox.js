@@ -1,4 +1,4 @@
-import {createAction} from '@reduxjs/toolkit';
+import {createAction, prepareAutoBatched} from '@reduxjs/toolkit';
 import {outcomeOf} from './outcome';
 
 /** Also picks up what another tab has queued. */
@@ -12,7 +12,8 @@ export const dismissRefusal = (id) => (_dispatch, _getState, services) => outcom
 
 export const sendWithoutPhoto = (id) => (_dispatch, _getState, services) => outcomeOf(() => services.account.outbox.sendWithoutPhoto(id), services);
 
-export const outboxChanged = createAction('outbox/changed');
+// A write changes the store three times, and 150 missions may be offered together: screens redraw once a frame.
+export const outboxChanged = createAction('outbox/changed', prepareAutoBatched());
 
 // The outbox service owns the items. This is their copy for screens.
 const outboxReducer = (state = [], action) => (outboxChanged.match(action) ? action.payload : state);

@@ -1,8 +1,12 @@
-import {createAction} from '@reduxjs/toolkit';
+import {createAction, SHOULD_AUTOBATCH} from '@reduxjs/toolkit';
 import {membersKey} from './loads';
 
 /** A list of `{collection, eventId, id, record}`. No record means that it is gone. */
-export const recordsChanged = createAction('records/changed');
+export const recordsChanged = createAction('records/changed', (changes) => ({
+    payload: changes,
+    // Screens redraw once a frame. An event's own change cannot wait for one: it may stop location in the background.
+    meta: {[SHOULD_AUTOBATCH]: changes.every(({collection}) => collection !== 'events')},
+}));
 /** `{collection, eventId, list, changedSince(id)}`: the server's whole list. */
 export const listFetched = createAction('records/listFetched');
 export const foundCurrent = createAction('records/foundCurrent');

@@ -79,7 +79,7 @@ export const startApp = () => (dispatch, _getState, services) => {
     return async () => {
         await started;
         stops.forEach((stop) => stop());
-        await services.inSessionTurn(() => dispatch(leave()));
+        await services.sessionQueue(() => dispatch(leave()));
         await services.stop();
     };
 };

@@ -244,6 +244,7 @@ test('offering 150 missions at once redraws the screens in steps, not for each w
     await Promise.all(missions.map(({id}) => phone.dispatch(moveMission({eventId, missionId: id, to: 'offered'}))));
 
     expect(redraws.length).toBeLessThan(60);
+    jest.advanceTimersByTime(100);
     expect(redraws.at(-1)).toBe(0);
     expect(phone.select(selectMissions, eventId)).toMatchObject(Array(150).fill({status: 'offered'}));
 });

@@ -1,4 +1,5 @@
 import {useEffect, useMemo, useState} from 'react';
+import pLimit from 'p-limit';
 import {useServices} from '../../hooks/useServices';
 
 /**
@@ -19,14 +20,14 @@ export const useStoredDraft = (eventId, name) => {
     }, [draftStore, key]);
 
     const store = useMemo(() => {
-        let last = Promise.resolve();
+        const enqueue = pLimit(1);
 
-        // In turn, so that a slow write cannot bring back a draft that was removed after it.
+        // In order, so that a slow write cannot bring back a draft that was removed after it.
         const queue = (work) =>
-            (last = last.then(work).then(
+            enqueue(work).then(
                 () => setFailed(false),
                 () => setFailed(true),
-            ));
+            );
 
         return {keep: (draft) => queue(() => draftStore.write(key, draft)), drop: () => queue(() => draftStore.remove(key))};
     }, [draftStore, key]);

@@ -1,14 +1,14 @@
-import {createQueue} from '../scheduling';
+import pLimit from 'p-limit';
 
 /** Keeps the device's background service in line with the plan. `background` is null where the device has none. */
 export const createBackgroundTracker = ({background, clock, translator, onFix, onChange}) => {
-    const inTurn = createQueue();
+    const enqueue = pLimit(1);
     // Undefined at first: a service left over from a crashed run has to be stopped.
     let runningUntil;
     let refused = false;
 
     const start = (until) =>
-        inTurn(async () => {
+        enqueue(async () => {
             await background.stop();
 
             if (runningUntil === until) {
@@ -25,7 +25,7 @@ export const createBackgroundTracker = ({background, clock, translator, onFix, o
 
     // At once, since a start can wait long for its first fix, and again behind that start.
     const stop = () =>
-        Promise.all([background.stop(), inTurn(() => background.stop())]).catch(() => {
+        Promise.all([background.stop(), enqueue(() => background.stop())]).catch(() => {
             // Unknown again, so that the next `follow` repeats the stop.
             runningUntil ??= undefined;
         });
@@ -53,7 +53,7 @@ export const createBackgroundTracker = ({background, clock, translator, onFix, o
         async revive() {
             const until = runningUntil;
 
-            if (until && !refused && !(await inTurn(() => background.isRunning()).catch(() => false)) && until === runningUntil) {
+            if (until && !refused && !(await enqueue(() => background.isRunning()).catch(() => false)) && until === runningUntil) {
                 await start(until);
             }
         },

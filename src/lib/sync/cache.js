@@ -1,4 +1,4 @@
-import {createQueue} from '../scheduling';
+import pLimit from 'p-limit';
 
 const WRITE_BEHIND_MS = 250;
 
@@ -9,7 +9,7 @@ const COLLECTIONS = ['factions', 'members', 'missions', 'layerFeatures'];
  * `events/<id>`, `fetchedAt/<load key>` and `content/<event id>/<collection>/<id>`.
  */
 export const createCache = ({records, onHealth}) => {
-    const inTurn = createQueue();
+    const enqueue = pLimit(1);
     let unwritten = new Map();
     let unwiped = new Set();
     let timer = null;
@@ -49,7 +49,7 @@ export const createCache = ({records, onHealth}) => {
         clearTimeout(timer);
         timer = null;
 
-        return inTurn(writeOut);
+        return enqueue(writeOut);
     };
 
     const flushSoon = () => {
@@ -60,7 +60,7 @@ export const createCache = ({records, onHealth}) => {
     const readFolder = async (folder, isWhole) => {
         await flush();
 
-        return (await inTurn(() => records.readAll(folder).catch(() => [])))
+        return (await enqueue(() => records.readAll(folder).catch(() => [])))
             .filter(({key, data}) => isWhole(data, key))
             .map(({key, data}) => [key.slice(folder.length), data]);
     };

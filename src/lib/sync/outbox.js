@@ -1,8 +1,9 @@
+import pLimit from 'p-limit';
 import {v4 as uuid} from 'uuid';
 import {toProblem} from '../../utils/toProblem';
 import {createEmitter} from '../emitter';
 import {createOwnRevisions, replaced, unblocked} from './outboxOrder';
-import {createQueue, createRetries, orAfter} from '../scheduling';
+import {createRetries, orAfter} from '../scheduling';
 
 const PARALLEL_SENDS = 3;
 const CALLER_WAITS_MS = 3000;
@@ -18,7 +19,7 @@ const inOrder = (items) => items.sort((a, b) => a.order - b.order);
  */
 export const createOutbox = ({records, files, clock, connection, exclusively, send, callerWaitsMs = CALLER_WAITS_MS}) => {
     const {on, fire} = createEmitter();
-    const inTurn = createQueue();
+    const enqueue = pLimit(1);
     const ownRevisions = createOwnRevisions();
     const sending = new Map();
     const retries = createRetries(() => drain());
@@ -103,7 +104,7 @@ export const createOutbox = ({records, files, clock, connection, exclusively, se
     };
 
     const attempt = async (id, signal) => {
-        const settle = (step, outcome) => inTurn(() => !closed && find(id) && step({...find(id), attempts: find(id).attempts + 1}, outcome));
+        const settle = (step, outcome) => enqueue(() => !closed && find(id) && step({...find(id), attempts: find(id).attempts + 1}, outcome));
 
         try {
             // Another tab may have sent, changed or cancelled it since.
@@ -132,7 +133,7 @@ export const createOutbox = ({records, files, clock, connection, exclusively, se
 
                 sending.set(item.id, controller);
                 attempt(item.id, controller.signal).finally(() => {
-                    inTurn(async () => {
+                    enqueue(async () => {
                         sending.delete(item.id);
                         await (closed || dropReplaced());
                         nudge();
@@ -166,7 +167,7 @@ export const createOutbox = ({records, files, clock, connection, exclusively, se
     };
 
     const reload = () =>
-        inTurn(async () => {
+        enqueue(async () => {
             show(inOrder(await records.readAll()));
             await dropReplaced();
         });
@@ -200,7 +201,7 @@ export const createOutbox = ({records, files, clock, connection, exclusively, se
 
         /** Rejects if the write cannot be stored. Otherwise resolves to `{state: 'sent' | 'waiting' | 'refused', result?, problem?}`. */
         async add(write) {
-            const {id} = await inTurn(() => store(write));
+            const {id} = await enqueue(() => store(write));
             const answered = new Promise((resolve) => callers.set(id, resolve));
 
             drain();
@@ -218,10 +219,10 @@ export const createOutbox = ({records, files, clock, connection, exclusively, se
             drain();
         },
 
-        dismiss: (id) => inTurn(() => find(id)?.refused && remove(find(id))),
+        dismiss: (id) => enqueue(() => find(id)?.refused && remove(find(id))),
 
         async sendWithoutPhoto(id) {
-            await inTurn(async () => {
+            await enqueue(async () => {
                 const item = find(id);
 
                 if (item?.photo) {
@@ -241,7 +242,7 @@ export const createOutbox = ({records, files, clock, connection, exclusively, se
             retries.forgetAll();
             callers.forEach((caller) => caller({state: 'waiting'}));
 
-            return inTurn(() => {});
+            return enqueue(() => {});
         },
     };
 };

@@ -1,9 +1,9 @@
+import pLimit from 'p-limit';
 import {serverKey} from './account';
-import {createQueue} from '../scheduling';
 
 /** One session per server, in the keychain. A token signed out with no connection stays there until the server has revoked it. */
 export const createSessions = ({keychain, api}) => {
-    const inTurn = createQueue();
+    const enqueue = pLimit(1);
 
     const read = async (serverUrl) => {
         const text = await keychain.read(serverKey(serverUrl));
@@ -16,7 +16,7 @@ export const createSessions = ({keychain, api}) => {
     };
 
     const change = (serverUrl, edit) =>
-        inTurn(async () => {
+        enqueue(async () => {
             const entry = edit(await read(serverUrl));
 
             await (entry.token || entry.retired.length > 0
@@ -26,7 +26,7 @@ export const createSessions = ({keychain, api}) => {
 
     return {
         async current(serverUrl) {
-            const {token, user} = await inTurn(() => read(serverUrl));
+            const {token, user} = await enqueue(() => read(serverUrl));
 
             return token && user?.id ? {token, user} : null;
         },
@@ -37,7 +37,7 @@ export const createSessions = ({keychain, api}) => {
         retire: (serverUrl) => change(serverUrl, ({token, retired}) => ({retired: token ? [...retired, token] : retired})),
 
         async revokeRetired(serverUrl) {
-            for (const token of (await inTurn(() => read(serverUrl))).retired) {
+            for (const token of (await enqueue(() => read(serverUrl))).retired) {
                 // The server may have been changed meanwhile, and a token goes to its own only.
                 const isDead =
                     api.serverUrl() === serverUrl &&
