@@ -1,0 +1,29 @@
+import {lineFor, pickFields} from './audience.js';
+
+const FIELDS = ['id', 'name', 'gameType', 'startsAt', 'endsAt', 'state', 'orgaColor', 'membership'];
+
+/** The event itself. Its messages need no watch, and `event:remove` also tells a member that they are out of it. */
+export const events = {
+    name: 'events',
+    table: 'events',
+    path: 'events',
+    audience: [
+        {group: 'staff', fields: [...FIELDS, 'ownerId']},
+        {group: 'generals', fields: [...FIELDS, 'ownerId']},
+        {group: 'everyone', fields: FIELDS},
+    ],
+    messages: {update: 'event:update', field: 'event', remove: 'event:remove', idField: 'eventId'},
+};
+
+const ownMembership = ({id, role, factionId, rank, specialRole, callsign, sharingSince}) => ({
+    id,
+    role,
+    factionId,
+    rank,
+    specialRole,
+    callsign,
+    sharing: sharingSince !== null,
+});
+
+/** A stored event as one member gets it, with their own membership. */
+export const eventFor = (membership, event) => pickFields(lineFor(events, membership, event), {...event, membership: ownMembership(membership)});

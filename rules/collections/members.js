@@ -1,0 +1,18 @@
+const TEAM_FIELDS = ['id', 'eventId', 'role', 'factionId', 'rank', 'specialRole', 'callsign'];
+const FIELDS = [...TEAM_FIELDS, 'userId', 'hasAccount'];
+
+export const members = {
+    name: 'members',
+    table: 'memberships',
+    path: 'members',
+    order: ['createdAt', 'id'],
+    accountColumns: ['email'],
+    audience: [
+        {group: 'gameMasters', fields: [...FIELDS, 'email']},
+        {group: 'staff', fields: FIELDS},
+        {group: 'factionGenerals', key: 'factionId', fields: FIELDS},
+        {group: 'self', key: 'id', fields: FIELDS},
+        {group: 'factionAdmittedPlayers', key: 'factionId', fields: TEAM_FIELDS},
+    ],
+    messages: {update: 'member:update', field: 'member', remove: 'member:remove', idField: 'membershipId', paced: true},
+};
