@@ -23,6 +23,7 @@ import {startHousekeeping} from './services/housekeeping.js';
 import {createSharedLists} from './services/sharedLists.js';
 import {SetupError} from './settings.js';
 import {createCrowdQueues} from './queues.js';
+import {createWorkerPool, LONG_TASKS, SHORT_TASKS} from './workers/pool.js';
 
 const DRAIN_MS = 5000;
 
@@ -120,10 +121,13 @@ export const buildServer = async ({settings, clock = {now: () => Date.now()}}) =
             crowdQueues: createCrowdQueues(),
             lists: createSharedLists(),
             photos: createPhotoStore(settings),
+            workers: createWorkerPool(SHORT_TASKS, log),
+            longWorkers: createWorkerPool(LONG_TASKS, log),
             mailer: createMailer(settings),
             providers: createProviders(settings, clock),
         };
 
+        cleanups.push(context.workers.close, context.longWorkers.close);
         cleanups.push(startHousekeeping(context));
 
         const app = await buildApp(context);

@@ -2,7 +2,6 @@ import {randomUUID} from 'node:crypto';
 import {startingVisibility} from '../../rules/schemas/layers.js';
 import {LAYERS, LAYER_VISIBILITIES} from '../../rules/terms.js';
 import {insertRows} from '../database/queries.js';
-import {readMapFile} from '../layerImport/readMapFile.js';
 import {loadFactions, requireFaction} from './factions.js';
 import {asFeature, asRow, layersTarget, publishBulk, requireRoom} from './layers.js';
 import {readInEvent, writeInEvent} from './scope.js';
@@ -44,11 +43,11 @@ const planImport = async (db, event, {shapes}, choice) => {
 /** `readBytes` is called only once the actor may import. The file is read outside the transaction, so that it holds up no other write. */
 export const importLayerFeatures = async (context, actor, eventId, {preview, ...choice}, readBytes) => {
     const {event} = await readInEvent(context, actor, layersTarget(eventId));
-    const file = await readMapFile(await readBytes());
+    const file = await context.workers.run('readMapFile', {bytes: await readBytes(), language: actor.language});
 
     const answer = (planned) => ({
         features: planned.map(asFeature),
-        skipped: file.skipped.map(({name, reason}) => ({name, code: reason.code, reason: reason.describe(actor.language)})),
+        skipped: file.skipped,
         hasOwnSettings: file.shapes.some(({properties}) => ownLayer(properties) || LAYER_VISIBILITIES.includes(properties.visibility)),
     });
 

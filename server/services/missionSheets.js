@@ -1,35 +1,45 @@
-import {sheetProblems} from '../../rules/problems/missionSheet.js';
+// A sheet is read and compared in a worker thread, outside any transaction, so that it holds up no other write.
+// The transaction then checks that the plan still fits the event, and the sheet is planned again if it does not.
+
 import {generalProblems} from '../../rules/problems/general.js';
+import {missionProblems} from '../../rules/problems/missions.js';
+import {sheetProblems} from '../../rules/problems/missionSheet.js';
 import {countRows} from '../database/queries.js';
 import {HEADINGS} from '../missionSheet/columns.js';
-import {missionsCsv, resultsCsv, templateCsv} from '../missionSheet/exports.js';
-import {planImport} from '../missionSheet/plan.js';
-import {readTables} from '../missionSheet/tables.js';
+import {templateCsv} from '../missionSheet/exports.js';
+import {servePages} from '../workers/pages.js';
 import {loadFactions} from './factions.js';
 import {insertMissions, replacePlannedMissions} from './missions.js';
-import {loadMissions} from './missionViews.js';
+import {loadMissions, missionPages} from './missionViews.js';
 import {readInEvent, writeInEvent} from './scope.js';
+
+const MOST_PLANS = 3;
+
+class OutdatedPlan extends Error {}
 
 const targetOf = (eventId) => ({eventId, action: 'manageMissions'});
 
-const loadByNumber = async (db, eventId, missions) => {
-    const numbers = new Set(missions.map(({number}) => number));
-    const stored = await loadMissions(db, {eventId}, ({number}) => numbers.has(number));
+const loadHeads = (db, eventId) => db.selectFrom('missions').select(['id', 'number', 'revision']).where('eventId', '=', eventId).execute();
 
-    return new Map(stored.map((mission) => [mission.number, mission]));
+const planSheet = async ({db, workers}, eventId, input) => {
+    const factions = await loadFactions(db, eventId);
+    const storedCount = await countRows(db, 'missions', {eventId});
+    const missions = servePages((numbers) => missionPages(db, eventId, ({number}) => numbers.has(number)));
+
+    return workers.run('planMissionImport', {...input, factions, storedCount}, {calls: {missions}});
 };
 
-const describePlan = ({entries, problems, sheets, ignoredColumns}, language) => {
-    const numbersOf = (wanted) => entries.filter(({effect}) => effect === wanted).map(({mission}) => mission.number);
+const withEffect = (entries, wanted) => entries.filter(({effect}) => effect === wanted);
+
+const describePlan = ({entries, ...rest}) => {
+    const numbersOf = (effect) => withEffect(entries, effect).map(({mission}) => mission.number);
 
     return {
         missions: entries.map(({mission}) => mission),
-        problems: problems.map(({row, column, problem}) => ({row, column, ...problem.toBody(language)})),
         created: numbersOf('created'),
         updated: numbersOf('updated'),
         unchanged: numbersOf('unchanged'),
-        sheets,
-        ignoredColumns,
+        ...rest,
     };
 };
 
@@ -39,59 +49,79 @@ const refusalOf = ({problems}, language) => {
     return sheetProblems.sheetHasProblems({row, column: HEADINGS[column]?.[language], message, count: problems.length, body: {missions: [], problems}});
 };
 
+const isUpToDate = async ({trx, event}, {entries}) => {
+    const heads = new Map((await loadHeads(trx, event.id)).map((head) => [head.number, head]));
+    const factionIds = new Set((await loadFactions(trx, event.id)).map(({id}) => id));
+
+    return entries.every(({effect, mission, stored}) => {
+        const head = heads.get(mission.number);
+
+        return factionIds.has(mission.factionId) && head?.id === stored?.id && (effect !== 'updated' || head.revision === stored.revision);
+    });
+};
+
+const storePlan = async (scope, plan, language) => {
+    if (plan.problems.length > 0) {
+        throw refusalOf(plan, language);
+    }
+    if (!(await isUpToDate(scope, plan))) {
+        throw new OutdatedPlan();
+    }
+    await insertMissions(
+        scope,
+        withEffect(plan.entries, 'created').map(({mission}) => mission),
+    );
+    await replacePlannedMissions(scope, withEffect(plan.entries, 'updated'));
+    // Only planned missions change, and no general may learn even that.
+    scope.publish({type: 'bulk', factionIds: []});
+
+    const numbers = new Set(plan.entries.map(({mission}) => mission.number));
+    const stored = await loadMissions(scope.trx, {eventId: scope.event.id}, ({number}) => numbers.has(number));
+    const storedByNumber = new Map(stored.map((mission) => [mission.number, mission]));
+
+    return {...describePlan(plan), missions: [...numbers].map((number) => storedByNumber.get(number))};
+};
+
 /** `readFile` is called only for a game master. */
-export const importMissions = async (context, actor, eventId, {preview, sheet, encoding}, readFile) => {
+export const importMissions = async (context, actor, eventId, {preview, ...options}, readFile) => {
     const {event} = await readInEvent(context, actor, targetOf(eventId));
-    const tables = await readTables((await readFile()).bytes, encoding);
-    const planWith = async (db) =>
-        planImport(tables, {
-            sheet,
-            factions: await loadFactions(db, event.id),
-            storedCount: await countRows(db, 'missions', {eventId: event.id}),
-            loadStored: (missions) => loadByNumber(db, event.id, missions),
-        });
+    const input = {...options, bytes: (await readFile()).bytes, language: actor.language};
 
     if (preview) {
         if (event.state === 'ended') {
             throw generalProblems.eventEnded();
         }
 
-        return describePlan(await planWith(context.db), actor.language);
+        return describePlan(await planSheet(context, event.id, input));
     }
 
-    return writeInEvent(context, actor, targetOf(eventId), async (scope) => {
-        const plan = await planWith(scope.trx);
-        const answer = describePlan(plan, actor.language);
+    for (let attempt = 0; attempt < MOST_PLANS; attempt++) {
+        const plan = await planSheet(context, event.id, input);
 
-        if (plan.problems.length > 0) {
-            throw refusalOf(answer, actor.language);
+        try {
+            return await writeInEvent(context, actor, targetOf(eventId), (scope) => storePlan(scope, plan, actor.language));
+        } catch (error) {
+            if (!(error instanceof OutdatedPlan)) {
+                throw error;
+            }
         }
-        await insertMissions(
-            scope,
-            plan.entries.filter(({effect}) => effect === 'created').map(({mission}) => mission),
-        );
-        await replacePlannedMissions(
-            scope,
-            plan.entries.filter(({effect}) => effect === 'updated'),
-        );
-        // Only planned missions change, and no general may learn even that.
-        scope.publish({type: 'bulk', factionIds: []});
-
-        const storedByNumber = await loadByNumber(scope.trx, event.id, answer.missions);
-
-        return {...answer, missions: answer.missions.map(({number}) => storedByNumber.get(number))};
-    });
+    }
+    throw missionProblems.editConflict();
 };
 
-/** A download that `toCsv`, one of the writers in missionSheet/exports.js, makes of what `load` gives of the event's missions. */
-const download = (toCsv, load) => async (context, actor, eventId) => {
+export const exportTemplate = async (context, actor, eventId) => {
     const {event} = await readInEvent(context, actor, targetOf(eventId));
 
-    return toCsv({factions: await loadFactions(context.db, event.id), missions: await load(context.db, {eventId: event.id})}, actor.language);
+    return templateCsv({factions: await loadFactions(context.db, event.id), missions: await loadHeads(context.db, event.id)}, actor.language);
 };
 
-const loadNumbers = (db, {eventId}) => db.selectFrom('missions').select('number').where('eventId', '=', eventId).execute();
+const exportSheet = (kind) => async (context, actor, eventId) => {
+    const {db, workers} = context;
+    const {event} = await readInEvent(context, actor, targetOf(eventId));
+    const input = {kind, factions: await loadFactions(db, event.id), language: actor.language};
 
-export const exportTemplate = download(templateCsv, loadNumbers);
-export const exportMissions = download(missionsCsv, loadMissions);
-export const exportResults = download(resultsCsv, loadMissions);
+    return workers.run('writeMissionSheet', input, {calls: {missions: servePages(() => missionPages(db, event.id))}});
+};
+
+export const exportMissions = exportSheet('missions');
+export const exportResults = exportSheet('results');
