@@ -1,4 +1,5 @@
-import {formatCoordinates, formatGridReference, parseCoordinates} from '../../rules/coordinates.js';
+import {formatCoordinates, formatGridReference} from '../../rules/coordinates.js';
+import {readPlace} from '../../rules/places/readPlace.js';
 import {distanceM} from '../../rules/geo.js';
 import {STALE_COLOR} from '../../rules/map/symbols.js';
 import {HIDDEN_AFTER_MS, STALE_AFTER_MS} from '../../rules/positions.js';
@@ -159,7 +160,7 @@ test('a tap on a spot with two people asks which, and the card then follows that
         const copied = await until(() => page.evaluate(() => navigator.clipboard.readText()));
 
         expect(copied.slice(0, 6)).toBe(format(at(-100, 150)).slice(0, 6));
-        expect(distanceM(parseCoordinates(copied), at(-100, 150))).toBeLessThan(3);
+        expect(distanceM(readPlace(copied).place, at(-100, 150))).toBeLessThan(3);
     }
 
     await fox.put(`/events/${world.event.id}/sharing`, {on: false});

@@ -1,6 +1,9 @@
 import fc from 'fast-check';
-import {formatCoordinates, formatGridReference, parseCoordinates} from '../../rules/coordinates.js';
-import {distanceM} from '../../rules/geo.js';
+import {formatCoordinates, formatGridReference} from '../../rules/coordinates.js';
+import {distanceM, offsetM} from '../../rules/geo.js';
+import {readPlace} from '../../rules/places/readPlace.js';
+
+const parseCoordinates = (text, near) => readPlace(text, near).place ?? null;
 
 const SEEDED = {seed: 1405, numRuns: 2000};
 
@@ -99,4 +102,80 @@ test('any text gives a place on Earth or null', () => {
         }),
         {...SEEDED, numRuns: 20000},
     );
+});
+
+describe('field fault 23: a place as people copy it', () => {
+    const SHED = {lat: 42.53825, lng: 1.4864};
+    const FIELD = {lat: 42.5305, lng: 1.4995};
+
+    test.each([
+        'Lat: 42.53825 Lon: 1.48640',
+        'Longitude 1.48640, Latitude 42.53825',
+        'lat=42.53825&lng=1.48640',
+        'Breite: 42,53825° N\nLänge: 1,48640° O\nHöhe: 1890 m',
+        `Lat 42°32'17.7"N Long 1°29'11.0"E Alt 1890`,
+        '{"lat": 42.53825, "lng": 1.48640}',
+        'Lat/Long: 42.53825, 1.48640',
+        'POINT (1.48640 42.53825)',
+        'https://www.openstreetmap.org/?mlat=42.53825&mlon=1.48640',
+        'https://www.openstreetmap.org/?mlat=42.53825&mlon=1.48640#map=12/42.6/1.6',
+        'openstreetmap.org/#map=17/42.53825/1.48640&layers=C',
+        'https://www.google.com/maps/@42.53825,1.48640,17z?entry=ttu',
+        'https://www.google.de/maps/place/Caseta/@42.6,1.6,12z/data=!3m1!4b1!4m6!8m2!3d42.53825!4d1.4864!16s',
+        `https://www.google.com/maps/place/42%C2%B032'17.7%22N+1%C2%B029'11.0%22E/@42.6,1.6,12z`,
+        'https://www.google.com/maps/search/?api=1&query=42.53825%2C1.48640',
+        'HTTPS://MAPS.GOOGLE.COM/?Q=42.53825,1.48640',
+        'The shed: https://maps.apple.com/?ll=42.53825,1.48640&q=Dropped%20Pin',
+        'https://www.bing.com/maps?cp=42.53825~1.48640&lvl=17',
+        'https://osmand.net/map?pin=42.53825,1.48640#9/42.6/1.6',
+        'geo:42.53825,1.48640',
+        'geo:42.53825,1.48640,1890;u=35',
+        'geo:0,0?q=42.53825,1.48640(The%20shed)',
+        '31T 375708 4710650',
+        'UTM 31 T 0375708mE 4710650mN',
+        'Zone 31N E 375708, N 4710650',
+        'MGRS: 31TCH7570810650',
+        '75708 10650',
+    ])('%s', (text) => {
+        expect(distanceM(parseCoordinates(text, FIELD), SHED)).toBeLessThan(3);
+    });
+
+    test.each(['757 106', '757106', 'CH 757 106', 'grid 757-106'])('"%s" lies in the event\'s square', (text) => {
+        expect(distanceM(parseCoordinates(text, FIELD), SHED)).toBeLessThan(71);
+    });
+
+    test('a short reference is found from anywhere near, across the edges of squares and zones', () => {
+        const step = fc.integer({min: -5000, max: 5000});
+
+        fc.assert(
+            fc.property(fc.record({lat: degrees(-70, 70), lng: degrees(-179, 179)}), step, step, (place, east, north) => {
+                const figures = formatGridReference(place).slice(-11);
+
+                expect(distanceM(parseCoordinates(figures, offsetM(place, east, north)), place)).toBeLessThan(2);
+            }),
+            {...SEEDED, numRuns: 500},
+        );
+    });
+
+    test.each([
+        ['18S 323480 4306470', {lat: 38.8894, lng: -77.0353}],
+        ['56H 334900 6252290', {lat: -33.8568, lng: 151.2153}],
+        ['56S 334900 6252290', {lat: -33.8568, lng: 151.2153}],
+    ])('the letter of %s decides its hemisphere', (text, place) => {
+        expect(distanceM(parseCoordinates(text), place)).toBeLessThan(30);
+    });
+
+    test.each([
+        ['https://maps.app.goo.gl/Ab3dE', 'shortLink'],
+        ['https://osm.org/go/xUbQ~~?m=', 'shortLink'],
+        ['https://www.google.com/maps/place/Pal,+Andorra', 'linkWithoutPlace'],
+        ['https://www.google.com/maps/dir/Pal/Ordino/@42.55,1.5,13z', 'linkWithoutPlace'],
+        ['https://yandex.com/maps/?ll=1.48640,42.53825', 'linkWithoutPlace'],
+        ['geo:0,0?q=Pal+Andorra', 'linkWithoutPlace'],
+        ['757 106', 'unknownSquare'],
+        ['31U 375708 4710650', 'notAPlace'],
+        ['Lat: 42.53825', 'notAPlace'],
+    ])('%s is refused as %s', (text, code) => {
+        expect(readPlace(text).fault).toBe(code);
+    });
 });

@@ -1,5 +1,5 @@
 // One cell to one value, and back. A reader throws a Problem that quotes the cell.
-import {parseMarkedAngle} from '../../rules/coordinates.js';
+import {parseMarkedAngle} from '../../rules/places/degrees.js';
 import {sheetProblems} from '../../rules/problems/missionSheet.js';
 
 export const UNCOMPUTED_FORMULA = '#UNCOMPUTED!';

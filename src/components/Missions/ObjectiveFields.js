@@ -1,6 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {formatCoordinates, formatGridReference} from '../../../rules/coordinates';
+import {readPlace} from '../../../rules/places/readPlace';
+import {PLACE_FAULTS} from '../../../rules/problems/places';
 import {typedAs} from './missionDraft';
 import {useTheme} from '../../hooks/useTheme';
 import {Button} from '../Button/Button';
@@ -12,13 +14,14 @@ import {TextField} from '../TextField/TextField';
 import {Toggle} from '../Toggle/Toggle';
 
 /** One objective of the mission form. Without `onRemove` only its place and radius can change. */
-export const ObjectiveFields = ({ref, objective, title, errorOf, locating, locationNotice, onChange, onTyped, onLocate, onRemove}) => {
-    const {t} = useTranslation('missions');
+export const ObjectiveFields = ({ref, objective, near, title, errorOf, locating, locationNotice, onChange, onTyped, onLocate, onRemove}) => {
+    const {t, i18n} = useTranslation('missions');
     const {sheet} = useTheme();
     const {label, position, place, radiusM, requiresCheck} = objective;
 
     // The other notation, so that a slip in the typed one shows.
-    const readAs = place && (/[a-z°]/i.test(position) ? formatCoordinates(place) : formatGridReference(place));
+    const readAs = place && (/[a-z°]|^[^.,]*$/i.test(position) ? formatCoordinates(place) : formatGridReference(place));
+    const cause = position.trim() && PLACE_FAULTS[readPlace(position, near).fault]?.[i18n.language];
 
     return (
         <Card ref={ref} role="group" aria-label={title} style={styles.card}>
@@ -32,11 +35,11 @@ export const ObjectiveFields = ({ref, objective, title, errorOf, locating, locat
             <TextField
                 label={t('field.position')}
                 value={position}
-                error={errorOf('position')}
+                error={errorOf('position') && (cause || errorOf('position'))}
                 hint={readAs ? `= ${readAs}` : t('form.positionHint')}
                 autoCapitalize="characters"
                 autoCorrect={false}
-                onChange={(text) => onChange(typedAs(text))}
+                onChange={(text) => onChange(typedAs(text, near))}
                 onBlur={onTyped}
             />
             <Button variant="quiet" icon="crosshairs-gps" label={t('form.myPosition')} busy={locating} onPress={onLocate} />

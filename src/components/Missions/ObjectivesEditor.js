@@ -2,6 +2,7 @@ import {useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {blankObjective, placedAt} from './missionDraft';
 import {DEFAULT_RADIUS_M, LIMITS} from '../../../rules/terms';
+import {useEventPlace} from '../../hooks/useEventPlace';
 import {useFormat} from '../../hooks/useFormat';
 import {useMyLocation} from '../../hooks/useMyLocation';
 import {useServices} from '../../hooks/useServices';
@@ -29,6 +30,7 @@ export const ObjectivesEditor = ({eventId, form, color, movableIds, faultyRef}) 
     const location = useMyLocation({watch: false});
     const {objectives, number} = form.values;
     const markers = useMemo(() => drawable(objectives), [objectives]);
+    const near = useEventPlace(eventId) ?? markers[0];
     const map = useRef(null);
     const [located, setLocated] = useState(null);
     const [removed, setRemoved] = useState(null);
@@ -110,6 +112,7 @@ export const ObjectivesEditor = ({eventId, form, color, movableIds, faultyRef}) 
                             key={objective.id}
                             ref={index === firstFaulty ? faultyRef : null}
                             objective={objective}
+                            near={near}
                             title={t('form.objective', {position: index + 1})}
                             errorOf={(field) => form.errors[`objectives.${index}.${field}`]}
                             locating={located?.id === objective.id && located.busy}

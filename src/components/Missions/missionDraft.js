@@ -1,16 +1,15 @@
 // A mission as it is typed, and the way from there to what the server takes.
 import * as v from 'valibot';
-import {formatCoordinates, parseCoordinates} from '../../../rules/coordinates';
+import {formatCoordinates} from '../../../rules/coordinates';
 import {hasFixedObjectives} from '../../../rules/editing';
 import {suggestNumber} from '../../../rules/missionList';
+import {readPlace} from '../../../rules/places/readPlace';
+import {PLACE_FAULTS} from '../../../rules/problems/places';
 import {NewMission, Objective, Reason} from '../../../rules/schemas/missions';
 import {DEFAULT_RADIUS_M, LIMITS} from '../../../rules/terms';
 import {says} from '../../../rules/validation';
 
-const NOT_A_PLACE = says({
-    en: 'must be coordinates such as 42.53591, 1.49126 or 31T CH 76104 10263',
-    de: 'muss eine Koordinate wie 42.53591, 1.49126 oder 31T CH 76104 10263 sein',
-});
+const NOT_A_PLACE = says(PLACE_FAULTS.notAPlace);
 const NUMBER_TAKEN = says({en: 'is already used by another mission', de: 'gehört schon zu einer anderen Mission'});
 const NOT_WHOLE = says({en: 'must be a whole number', de: 'muss eine ganze Zahl sein'});
 
@@ -22,10 +21,10 @@ const rounded = (degrees) => Number(degrees.toFixed(6));
 /** `position` is the text, and `place` what it means. The text is rounded, so an untouched objective keeps its exact place. */
 export const placedAt = ({lat, lng}) => ({position: formatCoordinates({lat, lng}), place: {lat: rounded(lat), lng: rounded(lng)}});
 
-export const typedAs = (position) => {
-    const place = parseCoordinates(position);
+export const typedAs = (position, near) => {
+    const {place} = readPlace(position, near);
 
-    return {position, place: place && placedAt(place).place};
+    return {position, place: place ? placedAt(place).place : null};
 };
 
 export const blankObjective = (id, label) => ({id, label, position: '', place: null, radiusM: String(DEFAULT_RADIUS_M), requiresCheck: true});
@@ -75,10 +74,14 @@ const typedNumber = (schema) => v.pipe(v.string(), v.trim(), v.nonEmpty(), v.reg
 const DraftObjective = v.pipe(
     v.object({
         ...v.pick(Objective, ['id', 'label', 'requiresCheck']).entries,
-        position: v.pipe(v.string(), v.trim(), v.nonEmpty(), v.check(parseCoordinates, NOT_A_PLACE)),
+        position: v.pipe(v.string(), v.trim(), v.nonEmpty()),
         place: v.any(),
         radiusM: typedNumber(Objective.entries.radiusM),
     }),
+    v.forward(
+        v.partialCheck([['position'], ['place']], ({place}) => place !== null, NOT_A_PLACE),
+        ['position'],
+    ),
     v.transform(({position: _typed, place, ...objective}) => ({...objective, ...place})),
 );
 
