@@ -1,18 +1,15 @@
 const TIMEOUT_MS = 10000;
 
-/** `send({to, subject, text})` over SMTP, or null where none is set up. */
+const openTransport = async (url) => {
+    const {default: nodemailer} = await import('nodemailer');
+
+    return nodemailer.createTransport({url, connectionTimeout: TIMEOUT_MS, greetingTimeout: TIMEOUT_MS, socketTimeout: TIMEOUT_MS});
+};
+
+/** `send({to, subject, text})` over SMTP, and `check()`, which only connects and logs in. Null where no mail is set up. */
 export const createMailer = ({mail}) =>
     mail && {
-        send: async ({to, ...message}) => {
-            const {default: nodemailer} = await import('nodemailer');
-            const transport = nodemailer.createTransport({
-                url: mail.url,
-                connectionTimeout: TIMEOUT_MS,
-                greetingTimeout: TIMEOUT_MS,
-                socketTimeout: TIMEOUT_MS,
-            });
-
-            // As an object, the address is not read as a list with other recipients in it.
-            await transport.sendMail({from: mail.from, to: {name: '', address: to}, ...message});
-        },
+        // As an object, the address is not read as a list with other recipients in it.
+        send: async ({to, ...message}) => (await openTransport(mail.url)).sendMail({from: mail.from, to: {name: '', address: to}, ...message}),
+        check: async () => (await openTransport(mail.url)).verify(),
     };

@@ -41,6 +41,7 @@ const Environment = v.object({
     TRUST_PROXY: v.pipe(list, v.array(proxyAddress)),
     SIGN_UPS_PER_MINUTE: whole(1, 1000000, '600'),
     JOINS_PER_MINUTE: whole(1, 1000000, '6000'),
+    PRIVACY_POLICY_URL: webAddress(),
     SMTP_URL: address(['smtp', 'smtps']),
     MAIL_FROM: word(),
     S3_BUCKET_URL: webAddress(),
@@ -105,6 +106,7 @@ export const readSettings = (environment = {}, flags = {}) => {
         trustProxy: env.TRUST_PROXY,
         signUpsPerMinute: env.SIGN_UPS_PER_MINUTE,
         joinsPerMinute: env.JOINS_PER_MINUTE,
+        privacyPolicyUrl: env.PRIVACY_POLICY_URL,
         mail: env.SMTP_URL ? {url: env.SMTP_URL, from: env.MAIL_FROM} : null,
         s3: env.S3_BUCKET_URL
             ? {bucketUrl: env.S3_BUCKET_URL, region: env.S3_REGION, accessKeyId: env.S3_ACCESS_KEY_ID, secretAccessKey: env.S3_SECRET_ACCESS_KEY}

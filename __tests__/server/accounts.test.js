@@ -1,4 +1,4 @@
-import {createClock, ok, PASSWORD, seedEvent, startServer} from '../support/server.js';
+import {createClock, eventFields, ok, PASSWORD, seedEvent, startServer} from '../support/server.js';
 
 const MINUTE_MS = 60 * 1000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
@@ -83,6 +83,41 @@ test('guessing stops that address on that account for a while, and locks no one 
     expect((await signIn(neighbour)).status).toBe(200);
     clock.advance(15 * MINUTE_MS);
     expect((await Promise.all(Array.from({length: 12}, () => signIn(target)))).map(({status}) => status)).toEqual(Array(12).fill(200));
+});
+
+test("a guesser on the same network does not lock out the owner's devices, and gains nothing from a mark of their own", async () => {
+    const {anonymous} = server;
+    const signUp = (email) => ok(anonymous.post('/auth/sign-up', {email, password: PASSWORD, displayName: 'A'}));
+    const attempt = (device, password = PASSWORD) => anonymous.post('/auth/sign-in', {email: 'owner@example.org', password, device});
+    const guessTenTimes = (device) => Promise.all(Array.from({length: 10}, () => attempt(device, 'a guess')));
+    const [phone, guesser, tablet] = [await signUp('owner@example.org'), await signUp('guesser@example.org'), await signUp('friend@example.org')];
+
+    expect((await ok(attempt(tablet.device))).device).toBe(tablet.device);
+    await guessTenTimes(guesser.device);
+    expect([(await attempt(guesser.device)).status, (await attempt('made up')).status, (await attempt()).status]).toEqual([429, 429, 429]);
+    expect([(await attempt(phone.device)).status, (await attempt(tablet.device)).status]).toEqual([200, 200]);
+
+    await guessTenTimes(tablet.device);
+    expect([(await attempt(tablet.device)).status, (await attempt(phone.device)).status]).toEqual([429, 200]);
+});
+
+test('after 30 taken addresses in a minute, a sign-up no longer tells whether one has an account', async () => {
+    const {user} = await server.signUp();
+    const signUp = async (email, address = '192.0.2.7') =>
+        (await server.anonymous.post('/auth/sign-up', {email, password: PASSWORD, displayName: 'A'}, {'x-forwarded-for': address})).status;
+
+    expect((await Promise.all(Array.from({length: 31}, () => signUp(user.email)))).sort()).toEqual([...Array(30).fill(409), 429]);
+    expect([await signUp('free@example.org'), await signUp(user.email, '192.0.2.8')]).toEqual([429, 409]);
+    clock.advance(MINUTE_MS);
+    expect(await signUp('free@example.org')).toBe(201);
+});
+
+test('look-ups that find an account are counted too', async () => {
+    const [curious, {user}] = [await server.signUp(), await server.signUp()];
+    const event = await ok(curious.post('/events', eventFields()));
+    const lookUp = async () => (await curious.post(`/events/${event.id}/members/lookup`, user)).status;
+
+    expect((await Promise.all(Array.from({length: 101}, lookUp))).sort()).toEqual([...Array(100).fill(200), 429]);
 });
 
 test('a way to sign in that is not set up says so', async () => {

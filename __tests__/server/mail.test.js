@@ -1,48 +1,26 @@
 import {randomUUID} from 'node:crypto';
-import {text} from 'node:stream/consumers';
-import {SMTPServer} from 'smtp-server';
-import {until} from '../support/live.js';
+import {startMailServer} from '../support/mailServer.js';
 import {createClock, eventFields, ok, PASSWORD, startServer} from '../support/server.js';
 
 const NEW_PASSWORD = 'a brand new password';
 
 const clock = createClock();
-const inbox = [];
-let mailServer;
+let mailbox;
 let server;
 
+const startWithMail = (smtpUrl) => startServer({clock, env: {SMTP_URL: smtpUrl, MAIL_FROM: 'orga@example.org', LOG_LEVEL: 'silent'}});
+
 beforeAll(async () => {
-    mailServer = new SMTPServer({
-        authOptional: true,
-        disabledCommands: ['STARTTLS'],
-        disableReverseLookup: true,
-        onRcptTo: ({address}, _session, done) => done(address.startsWith('full') ? new Error('Mailbox full') : null),
-        onData: async (stream, {envelope}, done) => {
-            inbox.push({to: envelope.rcptTo.map(({address}) => address).join(), source: await text(stream)});
-            done();
-        },
-    });
-    await new Promise((resolve) => mailServer.listen(0, '127.0.0.1', resolve));
-    server = await startServer({
-        clock,
-        env: {SMTP_URL: `smtp://127.0.0.1:${mailServer.server.address().port}`, MAIL_FROM: 'orga@example.org', LOG_LEVEL: 'silent'},
-    });
+    mailbox = await startMailServer();
+    server = await startWithMail(mailbox.url);
 });
 
 afterAll(async () => {
     await server.close();
-    await new Promise((resolve) => mailServer.close(resolve));
+    await mailbox.close();
 });
 
-const nextMail = async ({email}, words) => {
-    const indexOf = () => inbox.findIndex(({to, source}) => to === email && source.includes(words));
-
-    await until(() => indexOf() >= 0);
-
-    const [{source}] = inbox.splice(indexOf(), 1);
-
-    return /^(\w{4}-){2}\w{4}/m.exec(source)[0];
-};
+const nextMail = (user, words) => mailbox.nextCode(user.email, words);
 
 const resetCodeFor = async (user) => {
     await ok(server.anonymous.post('/auth/forgot', user));
@@ -57,6 +35,7 @@ test('an address is confirmed by code before it can be added to an event', async
     const event = await ok(gameMaster.post('/events', eventFields()));
     const add = () => gameMaster.post(`/events/${event.id}/members`, {email: guest.user.email, role: 'orga'});
 
+    expect((await ok(guest.get('/me'))).confirmationSent).toBe(true);
     expect((await add()).body.code).toBe('emailUnconfirmed');
     expect((await guest.post('/auth/confirm', {code: await nextMail(gameMaster.user, 'Confirm')})).body.field).toBe('code');
     expect((await ok(guest.post('/auth/confirm', {code: await nextMail(guest.user, 'Confirm')}))).emailConfirmed).toBe(true);
@@ -75,6 +54,7 @@ test('a refused mail does not stop a sign-up, and asking again says that it fail
     const client = await server.signUp('Full', 'full@example.org');
 
     expect(await client.post('/auth/confirm/resend')).toMatchObject({status: 503, body: {code: 'mailFailed'}});
+    expect([client.user.confirmationSent, (await ok(client.get('/me'))).confirmationSent]).toEqual([false, false]);
 });
 
 test('a reset code sets the password once, and ends the old sessions', async () => {
@@ -99,4 +79,48 @@ test('a reset code expires, and an unknown address is answered like a known one'
     clock.advance(60 * 60 * 1000);
     expect((await server.anonymous.post('/auth/forgot', stranger)).status).toBe(204);
     expect([(await reset(user, code)).body.code, (await reset(stranger, code)).body.code]).toEqual(['wrongMailCode', 'wrongMailCode']);
+});
+
+test("a stranger on the same network uses up neither the owner's mails nor their tries at the code", async () => {
+    const email = 'owner@example.org';
+    const {device, token} = await ok(server.anonymous.post('/auth/sign-up', {email, password: PASSWORD, displayName: 'A'}));
+    const forgot = async (body) => (await server.anonymous.post('/auth/forgot', {email, ...body})).status;
+
+    await Promise.all([...Array.from({length: 5}, () => forgot()), ...Array.from({length: 10}, () => reset({email}, 'AAAA-AAAA-AAAA'))]);
+
+    const code = await nextMail({email}, 'Reset your password');
+
+    expect([await forgot(), (await reset({email}, code)).status]).toEqual([429, 429]);
+    expect([await forgot({device}), (await server.withToken(token).post('/auth/confirm/resend')).status]).toEqual([204, 204]);
+    expect((await ok(server.anonymous.post('/auth/reset', {email, code, password: NEW_PASSWORD, device}))).device).toBe(device);
+});
+
+test('a new address is confirmed afresh, and codes that went to the old one are void', async () => {
+    const client = await server.signUp();
+    const moved = {email: 'moved@example.org'};
+
+    await ok(client.post('/auth/confirm', {code: await nextMail(client.user, 'Confirm')}));
+
+    const oldCode = await resetCodeFor(client.user);
+
+    expect(await ok(client.put('/me/email', {...moved, password: PASSWORD}))).toMatchObject({emailConfirmed: false, confirmationSent: true});
+    expect((await reset(moved, oldCode)).body.code).toBe('wrongMailCode');
+    expect((await ok(client.post('/auth/confirm', {code: await nextMail(moved, 'Confirm')}))).emailConfirmed).toBe(true);
+});
+
+test('while the mail server is down, asking for a reset code says so for any address', async () => {
+    const stopped = await startMailServer();
+
+    await stopped.close();
+
+    const cutOff = await startWithMail(stopped.url);
+    const forgot = async (email) => (await cutOff.anonymous.post('/auth/forgot', {email})).body?.code;
+
+    try {
+        const {user} = await cutOff.signUp();
+
+        expect([await forgot(user.email), await forgot('unknown@example.org')]).toEqual(['mailFailed', 'mailFailed']);
+    } finally {
+        await cutOff.close();
+    }
 });

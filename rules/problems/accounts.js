@@ -8,6 +8,19 @@ export const accountProblems = defineProblems({
         de: () => 'Zu dieser E-Mail-Adresse gibt es schon ein Konto. Melde dich stattdessen an.',
     },
     wrongCredentials: {status: 401, en: () => 'The e-mail address or the password is wrong.', de: () => 'Die E-Mail-Adresse oder das Passwort stimmt nicht.'},
+    addressTaken: {
+        status: 409,
+        field: 'email',
+        en: () => 'Another account has this e-mail address.',
+        de: () => 'Ein anderes Konto hat diese E-Mail-Adresse.',
+    },
+    // Not 401, which would end the session of someone who only mistyped.
+    wrongPassword: {
+        status: 400,
+        field: 'password',
+        en: () => 'The current password is wrong.',
+        de: () => 'Das aktuelle Passwort stimmt nicht.',
+    },
     providerNotConfigured: {
         status: 400,
         field: 'provider',

@@ -17,6 +17,7 @@ export default async (app, {context}) => {
             ok,
             time: timestamp(clock),
             signIn: {apple: Boolean(settings.apple), google: settings.google?.clients ?? false, mail: Boolean(settings.mail)},
+            privacyPolicyUrl: settings.privacyPolicyUrl,
             demo: Boolean(settings.demo),
         };
     });

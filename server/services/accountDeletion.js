@@ -1,52 +1,13 @@
 import {OUT_OF_RANGE} from '../../rules/checks.js';
-import {accountProblems as problems} from '../../rules/problems/accounts.js';
 import {purgeDeletedRows} from '../database/index.js';
-import {countRows, deleteRows, findRow, findRows, lockRow, updateRows} from '../database/queries.js';
-import {eraseEvent} from './events.js';
-import {changeMember, expel} from './members.js';
+import {deleteRows, findRows, updateRows} from '../database/queries.js';
 import {DELETED_USER} from './missionViews.js';
 import {sweepPhotos} from './photos.js';
 import {transactAs} from './scope.js';
 import {endSessions} from './sessions.js';
+import {leaveEvents} from './soleEvents.js';
 
 const NO_PLACE = {lat: null, lng: null, accuracyM: null};
-
-const isSoleGameMaster = async (db, {eventId, role}) => role === 'gameMaster' && (await countRows(db, 'memberships', {eventId, role})) === 1;
-
-/** The events that need a decision before the account can go, each with the members who could take it over. */
-export const listSoleEvents = async ({db}, {userId}) => {
-    const led = db.selectFrom('memberships').select('eventId').where('role', '=', 'gameMaster');
-    const sole = led
-        .where('eventId', 'in', led.where('userId', '=', userId))
-        .groupBy('eventId')
-        .having(db.fn.countAll(), '=', 1);
-    const events = await db.selectFrom('events').select(['id', 'name']).where('id', 'in', sole).orderBy('startsAt').execute();
-    const others = await db.selectFrom('memberships').selectAll().where('eventId', 'in', sole).where('userId', '!=', userId).orderBy('callsign').execute();
-
-    return events.map((event) => ({
-        ...event,
-        candidates: others.filter(({eventId}) => eventId === event.id).map(({id, callsign, role}) => ({id, callsign, role})),
-    }));
-};
-
-const leaveEvent = async (scope, membership, decision) => {
-    const {trx, event} = scope;
-
-    if (await isSoleGameMaster(trx, membership)) {
-        if (decision?.delete && !decision.handOverTo) {
-            return eraseEvent(scope, event.id);
-        }
-
-        const heir = decision?.handOverTo && (await findRow(trx, 'memberships', {id: decision.handOverTo, eventId: event.id}));
-
-        if (!heir?.userId || heir.id === membership.id) {
-            throw problems.soleGameMaster(event);
-        }
-        await changeMember(scope, heir, {role: 'gameMaster'});
-    }
-
-    return expel(scope, membership);
-};
 
 const anonymiseAnswer = (answer, userId) =>
     JSON.stringify(JSON.parse(answer), (_key, value) => {
@@ -96,26 +57,14 @@ const anonymiseHistory = async ({trx, publish}, userId) => {
     }
 };
 
-export const deleteAccount = async (context, actor, {events: decisions}) => {
+export const deleteAccount = async (context, actor, decisions) => {
     const {userId} = actor;
     const identities = await findRows(context.db, 'identities', {userId});
 
     await transactAs(context, actor, async (scope) => {
         const {trx} = scope;
 
-        // In the order of their ids, so that two deletions cannot each hold an event that the other waits for.
-        for (const {id, eventId} of await findRows(trx, 'memberships', {userId}, 'eventId')) {
-            const event = await lockRow(trx, 'events', eventId);
-            const membership = await findRow(trx, 'memberships', {id});
-
-            if (membership) {
-                await leaveEvent(
-                    {...scope, event},
-                    membership,
-                    decisions.find((decision) => decision.eventId === eventId),
-                );
-            }
-        }
+        await leaveEvents(scope, decisions);
         await endSessions(scope, userId);
         await anonymiseHistory(scope, userId);
         await deleteRows(trx, 'users', {id: userId});

@@ -4,24 +4,23 @@ import {hash} from '@node-rs/argon2';
 import {accountProblems as problems} from '../../rules/problems/accounts.js';
 import {findRow, lockRow, updateRows} from '../database/queries.js';
 import {admit, describeUser} from './accounts.js';
-import {draftCodeMail, mailCodeInBackground, trySending, useCode} from './mailCodes.js';
+import {attemptKey} from './knownDevices.js';
+import {countMail, isMailServerUp, mailCode, mailConfirmation, useCode} from './mailCodes.js';
 import {transact, transactAs} from './scope.js';
 import {endSessions} from './sessions.js';
 
-const MAILS_PER_WINDOW = 5;
-
-const allowMail = ({mailer, attempts}, email, address) => {
-    if (!mailer) {
+const allowMail = (context, keyParts) => {
+    if (!context.mailer) {
         throw problems.mailNotConfigured();
     }
-    attempts.count(['mail', email, address], MAILS_PER_WINDOW);
+    countMail(context, keyParts);
 };
 
 export const resendConfirmation = async (context, actor) => {
     const user = await findRow(context.db, 'users', {id: actor.userId});
 
-    allowMail(context, user.email, actor.address);
-    if (!user.emailConfirmed && !(await trySending(context, await draftCodeMail(context, user, 'confirm', actor.language)))) {
+    allowMail(context, ['confirmationMail', user.id]);
+    if (!user.emailConfirmed && !(await mailConfirmation(context, user, actor.language))) {
         throw problems.mailFailed();
     }
 };
@@ -34,17 +33,21 @@ export const confirmAddress = (context, actor, {code}) =>
                 await updateRows(scope.trx, 'users', {id: actor.userId}, {emailConfirmed: 1});
             }
 
-            return describeUser(scope.trx, {...scope.user, emailConfirmed: 1});
+            return describeUser(scope.trx, context.clock, {...scope.user, emailConfirmed: 1});
         }),
     );
 
-export const requestReset = async (context, {address, language}, {email}) => {
-    allowMail(context, email, address);
+/** Answers the same, and as fast, whether or not the address has an account. So it checks the mail server, and does not wait for the mail. */
+export const requestReset = async (context, {address, language}, body) => {
+    allowMail(context, await attemptKey(context, 'resetMail', address, body));
+    if (!(await isMailServerUp(context))) {
+        throw problems.mailFailed();
+    }
 
-    const user = await findRow(context.db, 'users', {email});
+    const user = await findRow(context.db, 'users', {email: body.email});
 
     if (user) {
-        await mailCodeInBackground(context, user, 'reset', language);
+        mailCode(context, user, 'reset', language);
     }
 };
 
@@ -58,8 +61,8 @@ export const setPassword = async (scope, user, password, fields) => {
     return {...user, ...changed};
 };
 
-export const resetPassword = (context, address, {email, code, password}) =>
-    context.attempts.guess(['reset', email, address], () =>
+export const resetPassword = async (context, address, {email, code, password, device}) =>
+    context.attempts.guess(await attemptKey(context, 'reset', address, {email, device}), () =>
         transact(context, async (scope) => {
             const found = await findRow(scope.trx, 'users', {email});
             const user = found && (await lockRow(scope.trx, 'users', found.id));
@@ -67,6 +70,6 @@ export const resetPassword = (context, address, {email, code, password}) =>
             await useCode(scope, user, 'reset', code);
 
             // The code came by mail, which also proves the address.
-            return admit(scope.trx, context.clock, await setPassword(scope, user, password, {emailConfirmed: 1}));
+            return admit(scope.trx, context.clock, await setPassword(scope, user, password, {emailConfirmed: 1}), device);
         }),
     );

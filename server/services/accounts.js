@@ -2,23 +2,34 @@ import {randomUUID} from 'node:crypto';
 import {hash, verify} from '@node-rs/argon2';
 import {accountProblems as problems} from '../../rules/problems/accounts.js';
 import {findRow, findRows, insertIfFree, lockRow} from '../database/queries.js';
-import {mailCodeInBackground} from './mailCodes.js';
+import {attemptKey, rememberDevice} from './knownDevices.js';
+import {mailConfirmation, wasConfirmationSent} from './mailCodes.js';
 import {transact, transactAs} from './scope.js';
 import {randomCode} from './secrets.js';
 import {endSessions, startSession} from './sessions.js';
+import {MINUTE_MS} from './time.js';
 
-export const describeUser = async (db, {id, email, displayName, passwordHash, shortCode, emailConfirmed, createdAt}) => ({
+const TAKEN_ADDRESSES_PER_MINUTE = 30;
+
+export const describeUser = async (db, clock, {id, email, displayName, passwordHash, shortCode, emailConfirmed, createdAt}) => ({
     id,
     email,
     displayName,
     authProviders: [...(passwordHash ? ['email'] : []), ...(await findRows(db, 'identities', {userId: id}, 'provider')).map(({provider}) => provider)],
     shortCode,
     emailConfirmed: Boolean(emailConfirmed),
+    confirmationSent: !emailConfirmed && (await wasConfirmationSent(db, clock, id)),
     createdAt,
 });
 
-/** What a sign-in answers with. */
-export const admit = async (db, clock, user) => ({token: await startSession(db, clock, {userId: user.id}), user: await describeUser(db, user)});
+export const getAccount = async ({db, clock}, {userId}) => describeUser(db, clock, await findRow(db, 'users', {id: userId}));
+
+/** What a sign-in answers with. `device` is the mark that the request brought, if any. */
+export const admit = async (trx, clock, user, device) => ({
+    token: await startSession(trx, clock, {userId: user.id}),
+    user: await describeUser(trx, clock, user),
+    device: await rememberDevice(trx, clock, user.id, device),
+});
 
 export const createUser = async ({trx, now}, fields) => {
     const user = {id: randomUUID(), passwordHash: null, emailConfirmed: 0, shortCode: randomCode(6), createdAt: now, ...fields};
@@ -32,24 +43,32 @@ export const createUser = async ({trx, now}, fields) => {
 
 export const isEmailTaken = async ({db}, email) => Boolean(await findRow(db, 'users', {email}));
 
-export const signUp = async (context, language, {email, password, displayName}) => {
-    // Asked first, since these tries have no cap and must not cost a hash each.
-    if (await isEmailTaken(context, email)) {
-        throw problems.emailTaken();
+/** The refusal tells that an address has an account, so it is counted. The wait is short, since a whole field shares it. */
+export const requireFreeAddress = async (context, address, email, refusal = problems.emailTaken) => {
+    const taken = await isEmailTaken(context, email);
+
+    context.attempts.probe(['takenAddress', address], {limit: TAKEN_ADDRESSES_PER_MINUTE, windowMs: MINUTE_MS, counts: taken});
+    if (taken) {
+        throw refusal();
     }
-
-    const passwordHash = await hash(password);
-    const session = await transact(context, async (scope) => admit(scope.trx, context.clock, await createUser(scope, {email, displayName, passwordHash})));
-
-    if (context.mailer) {
-        await mailCodeInBackground(context, session.user, 'confirm', language);
-    }
-
-    return session;
 };
 
-export const signInWithPassword = (context, address, {email, password}) =>
-    context.attempts.guess(['password', email, address], async () => {
+export const signUp = async (context, {address, language}, {email, password, displayName, device}) => {
+    await requireFreeAddress(context, address, email);
+
+    const passwordHash = await hash(password);
+    const session = await transact(context, async (scope) => {
+        const user = await createUser(scope, {email, displayName, passwordHash});
+
+        return admit(scope.trx, context.clock, user, device);
+    });
+    const confirmationSent = await mailConfirmation(context, session.user, language);
+
+    return {...session, user: {...session.user, confirmationSent}};
+};
+
+export const signInWithPassword = async (context, address, {email, password, device}) =>
+    context.attempts.guess(await attemptKey(context, 'password', address, {email, device}), async () => {
         const user = await findRow(context.db, 'users', {email});
 
         // An unknown address costs a hash too, so that the time taken tells nothing.
@@ -63,10 +82,9 @@ export const signInWithPassword = (context, address, {email, password}) =>
                 throw problems.wrongCredentials();
             }
 
-            return admit(trx, context.clock, user);
+            return admit(trx, context.clock, user, device);
         });
     });
 
-export const signOut = (context, actor) => transactAs(context, actor, (scope) => endSessions(scope, actor.userId, {id: actor.sessionId}));
-
-export const getAccount = async ({db}, actor) => describeUser(db, await findRow(db, 'users', {id: actor.userId}));
+export const signOut = (context, actor, {thisDeviceOnly}) =>
+    transactAs(context, actor, (scope) => endSessions(scope, actor.userId, {only: actor.sessionId, stopAllSharing: !thisDeviceOnly}));

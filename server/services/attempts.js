@@ -13,11 +13,11 @@ export const createAttemptLimiter = (clock) => {
     const windows = new LRUCache({max: 100000});
     const queues = createQueues();
 
-    const windowOf = (keyParts) => {
+    const windowOf = (keyParts, windowMs = WINDOW_MS) => {
         const key = keyParts.join(' ');
 
         if (!(windows.get(key)?.endsAt > clock.now())) {
-            windows.set(key, {attempts: 0, endsAt: clock.now() + WINDOW_MS});
+            windows.set(key, {attempts: 0, endsAt: clock.now() + windowMs});
         }
 
         return windows.get(key);
@@ -47,7 +47,18 @@ export const createAttemptLimiter = (clock) => {
             });
         });
 
-    return {count, guess, requireRoom: (keyParts, limit) => requireRoom(windowOf(keyParts), limit)};
+    /**
+     * Counts a question about an account if `counts` says so. Past the limit every question is refused,
+     * or the refusal itself would give the answer away.
+     */
+    const probe = (keyParts, {limit, windowMs, counts}) => {
+        const window = windowOf(keyParts, windowMs);
+
+        requireRoom(window, limit);
+        window.attempts += counts ? 1 : 0;
+    };
+
+    return {count, guess, probe};
 };
 
 /** The refusal for a wrong code. Only wrong codes are throttled, so a right one works however much others on that address have guessed. */

@@ -1,8 +1,14 @@
+import {setTimeout} from 'node:timers/promises';
 import {accountProblems as problems} from '../../rules/problems/accounts.js';
-import {deleteRows, findRow} from '../database/queries.js';
+import {deleteRows, findRow, findRows, updateRows} from '../database/queries.js';
 import {insertNew} from './scope.js';
 import {randomCode, sha256} from './secrets.js';
 import {DAY_MS, HOUR_MS, timestamp} from './time.js';
+
+const MAILS_PER_WINDOW = 5;
+
+// Well inside the app's time-out. A slower mail still goes out.
+const WAIT_FOR_MAIL_MS = 8000;
 
 const PURPOSES = {
     confirm: {
@@ -23,22 +29,11 @@ const PURPOSES = {
     },
 };
 
-/** Stores a new code and gives its message. Earlier codes stay valid, since mail can arrive late and out of order. */
-export const draftCodeMail = async ({db, clock}, user, purpose, language) => {
-    const code = randomCode();
-    const {
-        lifeMs,
-        [language]: [subject, advice],
-    } = PURPOSES[purpose];
+export const countMail = ({attempts}, keyParts) => attempts.count(keyParts, MAILS_PER_WINDOW);
 
-    await insertNew(db, 'mailCodes', {userId: user.id, purpose, codeHash: sha256(code), expiresAt: timestamp(clock, lifeMs)});
-
-    return {to: user.email, subject: `Tactical Event Companion: ${subject}`, text: `${code.match(/.{4}/g).join('-')}\n\n${advice}\n`};
-};
-
-/** Whether the message went out. A mail server's reply quotes the address, so only its codes are logged. */
-export const trySending = ({mailer, log}, message) =>
-    mailer.send(message).then(
+// A mail server's reply quotes the address, so only its codes are logged.
+const succeedsSoon = ({log}, attempt) => {
+    const outcome = attempt.then(
         () => true,
         ({code, responseCode}) => {
             log.error({code, responseCode}, 'An e-mail could not be sent');
@@ -47,15 +42,36 @@ export const trySending = ({mailer, log}, message) =>
         },
     );
 
-/** Does not wait for the mail server: a slow one would hold up the answer, and the delay would show that an address has an account. */
-export const mailCodeInBackground = async (context, user, purpose, language) => {
-    trySending(context, await draftCodeMail(context, user, purpose, language));
+    return Promise.race([outcome, setTimeout(WAIT_FOR_MAIL_MS, false, {ref: false})]);
 };
+
+export const isMailServerUp = (context) => succeedsSoon(context, context.mailer.check());
+
+/** Earlier codes stay valid, since mail can arrive late and out of order. */
+const sendCode = async ({db, clock, mailer}, {id: userId, email}, purpose, language) => {
+    const code = randomCode();
+    const {lifeMs, [language]: wording} = PURPOSES[purpose];
+    const [subject, advice] = wording;
+    const expiresAt = timestamp(clock, lifeMs);
+    const {id} = await insertNew(db, 'mailCodes', {userId, email, purpose, codeHash: sha256(code), expiresAt, sent: 0});
+
+    await mailer.send({to: email, subject: `Tactical Event Companion: ${subject}`, text: `${code.match(/.{4}/g).join('-')}\n\n${advice}\n`});
+    await updateRows(db, 'mailCodes', {id}, {sent: 1});
+};
+
+/** Mails a new code, and gives whether the mail server has taken it. Never fails. */
+export const mailCode = (context, user, purpose, language) => succeedsSoon(context, sendCode(context, user, purpose, language));
+
+export const mailConfirmation = async (context, user, language) => Boolean(context.mailer) && mailCode(context, user, 'confirm', language);
+
+export const wasConfirmationSent = async (db, clock, userId) =>
+    (await findRows(db, 'mailCodes', {userId, purpose: 'confirm', sent: 1})).some(({expiresAt}) => expiresAt > timestamp(clock));
 
 export const useCode = async ({trx, now}, user, purpose, code) => {
     const stored = user && (await findRow(trx, 'mailCodes', {userId: user.id, purpose, codeHash: sha256(code)}));
 
-    if (!stored || stored.expiresAt <= now) {
+    // A code proves only the address that it went to. Codes from before addresses could change name none.
+    if (!stored || stored.expiresAt <= now || (stored.email ?? user.email) !== user.email) {
         throw problems.wrongMailCode();
     }
     await deleteRows(trx, 'mailCodes', {userId: user.id, purpose});

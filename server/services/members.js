@@ -5,11 +5,10 @@ import {Member} from '../../rules/schemas/events.js';
 import {LIMITS} from '../../rules/terms.js';
 import {parse} from '../../rules/validation.js';
 import {countRows, deleteRows, findRow, findRows, updateRows} from '../database/queries.js';
+import {findAccountToAdd, findAccountToShow} from './accountLookup.js';
 import {requireFaction} from './factions.js';
 import {insertNew, readInEvent, writeInEvent} from './scope.js';
 import {memberFor, seesMember} from './views.js';
-
-const MISSED_LOOKUPS = 100;
 
 const memberTarget = (id, action) => ({table: 'memberships', id, visible: seesMember, action, afterEnd: true});
 
@@ -76,32 +75,17 @@ export const enrol = async (scope, user, fields) => {
     return member;
 };
 
-// Misses are counted, since anyone can be a game master and could otherwise test a list of addresses.
-const findAccount = async ({attempts}, db, actor, email) => {
-    const key = ['lookup', actor.userId];
-    const user = await findRow(db, 'users', {email});
-
-    // Past the limit a hit is refused too, or the refusal itself would tell it from a miss.
-    attempts.requireRoom(key, MISSED_LOOKUPS);
-    if (!user) {
-        attempts.count(key, MISSED_LOOKUPS);
-        throw problems.noSuchAccount();
-    }
-
-    return user;
-};
-
 export const lookUpAccount = async (context, actor, eventId, {email}) => {
     await readInEvent(context, actor, {eventId, action: 'manageMembers'});
 
-    const {displayName, shortCode, emailConfirmed} = await findAccount(context, context.db, actor, email);
+    const {displayName, shortCode, emailConfirmed} = await findAccountToShow(context, actor, email);
 
-    return {displayName, shortCode, emailConfirmed: Boolean(emailConfirmed)};
+    return {displayName, shortCode, emailConfirmed: Boolean(emailConfirmed), ...(context.mailer && {mustConfirm: !emailConfirmed})};
 };
 
 export const addMember = (context, actor, eventId, {email, ...fields}) =>
     writeInEvent(context, actor, {eventId, action: 'manageMembers', afterEnd: true}, async (scope) => {
-        const user = await findAccount(context, scope.trx, actor, email);
+        const user = await findAccountToAdd(context, scope.trx, actor, email);
 
         if (context.settings.mail && !user.emailConfirmed) {
             throw problems.emailUnconfirmed();

@@ -12,6 +12,10 @@ const switchSharing = (context, actor, eventId, {on}) =>
     writeInEvent(context, actor, {eventId, action: 'sharePosition', afterEnd: !on}, async ({trx, membership, publish}) => {
         const {id, userId, role, factionId, sharingSince} = membership;
 
+        if (on) {
+            // Signing out on another device then leaves this sharing alone.
+            await updateRows(trx, 'memberships', {id}, {sharingSessionId: actor.sessionId});
+        }
         if (on !== (sharingSince !== null)) {
             await updateRows(trx, 'memberships', {id}, {sharingSince: on ? newSpell(context.clock) : null});
             await deleteRows(trx, 'positions', {membershipId: id});

@@ -46,6 +46,6 @@ export const signInWithProvider = async (context, body) => {
             await updateRows(trx, 'identities', {id}, {refreshToken, clientId: claims.clientId});
         }
 
-        return admit(trx, context.clock, user);
+        return admit(trx, context.clock, user, body.device);
     });
 };

@@ -40,23 +40,30 @@ export const authenticate = async (context, token) => {
     return {sessionId: session.id, userId: session.userId, membershipId: session.membershipId};
 };
 
-/** Ends the sessions that match, and with them the user's sharing. */
-export const endSessions = async ({trx, publish}, userId, where = {userId}) => {
-    const sessions = await trx
+/**
+ * Ends the user's sessions: all, `only` one, or all `except` one.
+ * Sharing goes on only where a session that remains switched it on, and nowhere with `stopAllSharing`.
+ */
+export const endSessions = async ({trx, publish}, userId, {only, except, stopAllSharing = false} = {}) => {
+    const ended = await trx
         .deleteFrom('sessions')
-        .where((eb) => eb.and(where))
+        .where('userId', '=', userId)
+        .$if(Boolean(only), (query) => query.where('id', '=', only))
+        .$if(Boolean(except), (query) => query.where('id', '!=', except))
         .returning('id')
         .execute();
-    const shared = await trx
+    const remaining = trx.selectFrom('sessions').select('id').where('userId', '=', userId);
+    const stopped = await trx
         .updateTable('memberships')
         .set({sharingSince: null})
         .where('userId', '=', userId)
         .where('sharingSince', 'is not', null)
+        .$if(!stopAllSharing, (query) => query.where((eb) => eb.not(eb.exists(remaining.whereRef('id', '=', 'memberships.sharingSessionId')))))
         .returningAll()
         .execute();
 
-    publish({type: 'session', userId, sessionIds: sessions.map(({id}) => id)});
-    for (const {id, eventId, role, factionId} of shared) {
+    publish({type: 'session', userId, sessionIds: ended.map(({id}) => id)});
+    for (const {id, eventId, role, factionId} of stopped) {
         await deleteRows(trx, 'positions', {membershipId: id});
         publish({type: 'member', eventId, membershipId: id, userId, before: {role, factionId}});
     }

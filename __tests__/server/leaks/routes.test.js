@@ -98,7 +98,7 @@ test.each(Object.keys(MAY_SEE))('field fault: no route gives %s an id or a word 
 
 describe('who may write', () => {
     // DELETE /me is refused here, because by then each account is the last game master of the event that it made.
-    const OWN_ACCOUNT = ['POST /events', 'POST /auth/sign-out'];
+    const OWN_ACCOUNT = ['POST /events', 'PATCH /me', 'POST /auth/sign-out'];
     const OWN_POSITION = ['PUT /events/:id/sharing', 'PUT /events/:id/position'];
     const ALLOWED = {
         helper: [...OWN_ACCOUNT, ...OWN_POSITION, 'PUT /verifications/:id/photo', 'PUT /verifications/:id'],
