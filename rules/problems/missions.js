@@ -67,6 +67,11 @@ export const missionProblems = defineProblems({
         en: () => 'This mission is offered, but its order was edited or offered again after you read it. Read it again, then answer.',
         de: () => 'Diese Mission ist angeboten, wurde aber geändert oder neu angeboten, nachdem du sie gelesen hast. Lies sie noch einmal und antworte dann.',
     },
+    missionChanged: {
+        status: 409,
+        en: () => 'This mission was edited after you last saw it. Look at it again, then take this step.',
+        de: () => 'Diese Mission wurde geändert, nachdem du sie zuletzt gesehen hast. Sieh sie dir noch einmal an und wiederhole dann den Schritt.',
+    },
     calledOff: {
         status: 409,
         en: ({status}) => `This mission was called off while ${STATUS[status].en}. A game master can undo that.`,

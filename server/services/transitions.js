@@ -40,6 +40,10 @@ const requireStep = async (scope, {to, reason, revision}) => {
     if (isAnswer(to) && hasChangedSince(record, revision)) {
         throw problems.orderChanged();
     }
+    // A game master's step shows the order to a faction or awards its points, so it must be the order that they saw.
+    if (!isAnswer(to) && revision < record.editedInRevision) {
+        throw problems.missionChanged();
+    }
 };
 
 const openCheckpoints = async (trx, {id, eventId, objectives}) => {

@@ -64,7 +64,7 @@ export const createRetries = (onDue) => {
         forgetAll: () => [...failures.keys()].forEach(forget),
         isWaiting: (id) => timers.has(id),
 
-        failed(id) {
+        failed(id, {backOff = true} = {}) {
             const runOut = () => {
                 end(id);
                 onDue();
@@ -72,7 +72,7 @@ export const createRetries = (onDue) => {
 
             if (!excused.delete(id)) {
                 failures.set(id, (failures.get(id) ?? 0) + 1);
-                timers.set(id, setTimeout(runOut, retryDelayMs(failures.get(id))));
+                timers.set(id, setTimeout(runOut, retryDelayMs(backOff ? failures.get(id) : 1)));
             }
         },
     };

@@ -10,6 +10,10 @@ export const sendNow = () => (_dispatch, _getState, services) => {
 
 export const dismissRefusal = (id) => (_dispatch, _getState, services) => outcomeOf(() => services.account.outbox.dismiss(id), services);
 
+export const sendAgain = (id) => (_dispatch, _getState, services) => outcomeOf(() => services.account.outbox.sendAgain(id), services);
+
+export const takeBack = (id) => (_dispatch, _getState, services) => outcomeOf(() => services.account.outbox.takeBack(id), services);
+
 export const sendWithoutPhoto = (id) => (_dispatch, _getState, services) => outcomeOf(() => services.account.outbox.sendWithoutPhoto(id), services);
 
 // A write changes the store three times, and 150 missions may be offered together: screens redraw once a frame.

@@ -34,7 +34,7 @@ const BLANK = {
 // An event's state, like a mission's status, changes only when the server says so.
 const EDITED = {
     events: (event, {state: _wanted, ...fields}) => ({...event, ...fields}),
-    missions: (mission, {revision: _base, reason: _why, objectives = mission.objectives, ...fields}) => ({
+    missions: (mission, {revision: _revision, base: _base, reason: _why, objectives = mission.objectives, ...fields}) => ({
         ...mission,
         ...fields,
         objectives: objectives.map((objective) => ({missionId: mission.id, radiusM: DEFAULT_RADIUS_M, requiresCheck: false, ...given(objective)})),

@@ -109,6 +109,7 @@ export const revokeToken = write('revokeToken', ({eventId, tokenId, label = ''})
     ...removal(null, 'tokens', tokenId),
     marks: [staffWork(eventId)],
     label,
+    alwaysListed: true,
 }));
 
 const aboutMission = (state, eventId, missionId, fields = {}) => {
@@ -150,7 +151,11 @@ export const deleteMission = write('deleteMission', ({eventId, missionId}, state
 
 export const moveMission = write('moveMission', ({eventId, missionId, to, reason, revision}, state) => ({
     ...aboutMission(state, eventId, missionId, {reason}),
-    request: {method: 'POST', url: `/missions/${missionId}/transitions`, data: {to, reason, revision}},
+    request: {
+        method: 'POST',
+        url: `/missions/${missionId}/transitions`,
+        data: {to, reason, revision: revision ?? selectMission(state, eventId, missionId)?.revision},
+    },
     to,
     isAnswer: to === 'accepted' || to === 'declined',
 }));

@@ -3,8 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
 import {useTheme} from '../../hooks/useTheme';
 import {useWrite} from '../../hooks/useWrite';
-import {dismissRefusal, sendNow, sendWithoutPhoto} from '../../reducers/outbox';
-import {selectCacheHealthy, selectOnline, selectOutbox, selectRefusedWrites} from '../../reducers/selectors';
+import {readContent} from '../../reducers/cached';
+import {dismissRefusal, sendAgain, sendNow, sendWithoutPhoto, takeBack} from '../../reducers/outbox';
+import {selectCacheHealthy, selectEvents, selectOnline, selectOutbox, selectRefusedWrites} from '../../reducers/selectors';
 import {Button} from '../Button/Button';
 import {EmptyState} from '../EmptyState/EmptyState';
 import {Heading} from '../Heading/Heading';
@@ -12,7 +13,7 @@ import {Notice} from '../Notice/Notice';
 import {OutboxCard} from '../Outbox/OutboxCard';
 import {Screen} from '../Screen/Screen';
 
-export const OutboxScreen = () => {
+export const OutboxScreen = ({navigation}) => {
     const {t} = useTranslation('account');
     const {sheet} = useTheme();
     const dispatch = useDispatch();
@@ -21,6 +22,15 @@ export const OutboxScreen = () => {
     const cacheHealthy = useSelector(selectCacheHealthy);
     const waiting = useSelector(selectOutbox);
     const refused = useSelector(selectRefusedWrites);
+    const events = useSelector(selectEvents);
+
+    // The write may belong to an event that is not open.
+    const reopen = async ({screen, params}) => {
+        await (params.eventId && dispatch(readContent(params.eventId)));
+        navigation.navigate(screen, params);
+    };
+
+    const canReopen = ({kind, eventId}) => kind === 'createEvent' || events.some(({id}) => id === eventId);
 
     const sections = [
         {title: t('outbox.refused'), data: refused},
@@ -48,7 +58,14 @@ export const OutboxScreen = () => {
                 ListEmptyComponent={<EmptyState icon="cloud-check-outline" text={t('outbox.empty')} />}
                 renderSectionHeader={({section}) => <Heading text={section.title} />}
                 renderItem={({item}) => (
-                    <OutboxCard item={item} onDismiss={() => write(dismissRefusal(item.id))} onDropPhoto={() => write(sendWithoutPhoto(item.id))} />
+                    <OutboxCard
+                        item={item}
+                        onReopen={canReopen(item) ? reopen : undefined}
+                        onSendAgain={() => write(sendAgain(item.id))}
+                        onDropPhoto={() => write(sendWithoutPhoto(item.id))}
+                        onTakeBack={() => write(takeBack(item.id))}
+                        onDismiss={() => write(dismissRefusal(item.id))}
+                    />
                 )}
             />
         </Screen>

@@ -18,6 +18,7 @@ export const openAccount = ({serverUrl, userId, track, callerWaitsMs}, {device, 
     const folder = `users/${serverKey(serverUrl)}/${userId}`;
     const records = deviceStore.within(`${folder}/`);
     const deliver = createDelivery({api, realtime, files: device.files, clock, translator});
+    const describeProblem = (code) => ({kind: 'device', code, message: translator.t(`sync:problem.${code}`)});
 
     const account = {
         on,
@@ -30,7 +31,8 @@ export const openAccount = ({serverUrl, userId, track, callerWaitsMs}, {device, 
         fetches: createSingleFlight(),
         cache: createCache({records: records.within('cache/'), onHealth: (healthy) => fire('cacheHealth', healthy)}),
         outbox: createOutbox({
-            records: createOutboxRecords(records.within('outbox/'), () => ({kind: 'device', code: 'damaged', message: translator.t('sync:problem.damaged')})),
+            records: createOutboxRecords(records.within('outbox/'), () => describeProblem('damaged')),
+            describeProblem,
             files: device.files,
             clock,
             connection,

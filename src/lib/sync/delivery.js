@@ -3,15 +3,20 @@ import {ApiError} from './api';
 // The server drops a photo whose check does not follow, so an old upload is repeated.
 const PHOTO_KEPT_MS = 30 * 60 * 1000;
 
+// Deleting an event, or leaving it. Either has done its job once the event answers 404.
+const isOwnExit = ({collection, eventId, marks}) => collection === 'events' || (collection === 'members' && marks.includes(eventId));
+
 /** Sends one outbox item, and gives the server's answer or throws an ApiError. */
 export const createDelivery = ({api, realtime, files, clock, translator}) => {
     const uploadedAt = new Map();
+
+    const refusal = (status, code) => new ApiError({kind: 'refused', status, code, message: translator.t(`sync:problem.${code}`)});
 
     const readPhoto = async (path) => {
         const bytes = await files.read(path);
 
         if (!bytes) {
-            throw new ApiError({kind: 'refused', status: 400, code: 'photoUnreadable', message: translator.t('sync:problem.photoUnreadable')});
+            throw refusal(400, 'photoUnreadable');
         }
 
         return bytes;
@@ -44,20 +49,39 @@ export const createDelivery = ({api, realtime, files, clock, translator}) => {
         return answer?.mission ?? null;
     };
 
+    // A 404 means "gone" or "not yours to see". Only a game master sees everything, so only for one is it sure to mean "gone".
+    const requireGone = async (item, signal) => {
+        if (isOwnExit(item)) {
+            return;
+        }
+
+        const event = await api.request({url: `/events/${item.eventId}`, signal}).catch((error) => (error.status === 404 ? null : Promise.reject(error)));
+
+        if (event?.membership.role !== 'gameMaster') {
+            throw refusal(404, 'rightsLost');
+        }
+    };
+
+    const sendRequest = (item, signal) => api.request({...item.request, headers: {'Idempotency-Key': item.id}, signal});
+
     return async (item, signal) => {
         if (item.photo) {
             await sendPhoto(item, signal);
         }
 
         try {
-            return (item.isAnswer && (await respond(item))) || (await api.request({...item.request, headers: {'Idempotency-Key': item.id}, signal}));
+            return (item.isAnswer && (await respond(item))) || (await sendRequest(item, signal));
         } catch (error) {
-            // What was to go is gone, perhaps by an earlier attempt.
-            if (error.status === 404 && item.effect === 'remove') {
-                return null;
+            if (error.kind === 'refused') {
+                uploadedAt.delete(item.id);
+            }
+            if (error.status !== 404 || item.effect !== 'remove') {
+                throw error;
             }
 
-            throw error;
+            await requireGone(item, signal);
+
+            return null;
         }
     };
 };

@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import {v4 as uuid} from 'uuid';
 import {toProblem} from '../../utils/toProblem';
 import {createEmitter} from '../emitter';
-import {createOwnRevisions, replaced, unblocked} from './outboxOrder';
+import {createOwnRevisions, refusalsSettledBy, replaced, stepsBehind, unblocked} from './outboxOrder';
 import {createRetries, orAfter} from '../scheduling';
 
 const PARALLEL_SENDS = 3;
@@ -15,9 +15,9 @@ const inOrder = (items) => items.sort((a, b) => a.order - b.order);
 
 /**
  * One user's durable writes; docs/offline.md describes an item. `send(item, signal)` delivers one and takes in the answer,
- * and the item leaves the disk only after that. Fires `change` with all items, and `refused` with one.
+ * and the item leaves the disk only after that. Fires `change` with all items, and `refused` with one that was refused or taken back.
  */
-export const createOutbox = ({records, files, clock, connection, exclusively, send, callerWaitsMs = CALLER_WAITS_MS}) => {
+export const createOutbox = ({records, files, clock, connection, exclusively, send, describeProblem, callerWaitsMs = CALLER_WAITS_MS}) => {
     const {on, fire} = createEmitter();
     const enqueue = pLimit(1);
     const ownRevisions = createOwnRevisions();
@@ -77,8 +77,18 @@ export const createOutbox = ({records, files, clock, connection, exclusively, se
             }
         }
 
-        await remove(item);
+        for (const settled of [...refusalsSettledBy(item, items), item]) {
+            await remove(settled);
+        }
+
         callers.get(item.id)?.({state: 'sent', result});
+    };
+
+    // Before the edit itself leaves the queue, so that a crash cannot let them through.
+    const refuseStepsBehind = async (edit) => {
+        for (const step of stepsBehind(edit, items)) {
+            await settleRefused(step, describeProblem('editNotSaved'));
+        }
     };
 
     // Stored as refused before anyone is told, so that a crash can neither send it after all nor hide the refusal.
@@ -86,6 +96,7 @@ export const createOutbox = ({records, files, clock, connection, exclusively, se
         const refused = {...item, refused: true, problem};
         const isQuiet = item.quiet || item.quietRefusal;
 
+        await refuseStepsBehind(item);
         await (isQuiet || records.write(refused));
 
         const caller = callers.get(item.id);
@@ -96,7 +107,7 @@ export const createOutbox = ({records, files, clock, connection, exclusively, se
     };
 
     const settleFailed = async (item, problem) => {
-        retries.failed(item.id);
+        retries.failed(item.id, {backOff: !item.urgent});
         callers.get(item.id)?.({state: 'waiting'});
         replace({...item, problem});
         // Only the count of attempts is lost if the disk is full.
@@ -124,9 +135,16 @@ export const createOutbox = ({records, files, clock, connection, exclusively, se
         }
     };
 
+    // A photo can fill a weak link for minutes. It starts again once the urgent write is through.
+    const interruptPhotos = () => sending.forEach((controller, id) => find(id)?.photo && controller.abort());
+
     const startDue = () => {
         for (const item of due()) {
             const urgentUnderWay = [...sending.keys()].some((id) => find(id)?.urgent);
+
+            if (item.urgent) {
+                interruptPhotos();
+            }
 
             if (item.urgent || (!urgentUnderWay && sending.size < PARALLEL_SENDS)) {
                 const controller = new AbortController();
@@ -195,6 +213,11 @@ export const createOutbox = ({records, files, clock, connection, exclusively, se
         return item;
     };
 
+    const requeue = async (item) => {
+        await save({...item, refused: false, problem: undefined});
+        retries.forget(item.id);
+    };
+
     return {
         on,
         reload,
@@ -221,14 +244,33 @@ export const createOutbox = ({records, files, clock, connection, exclusively, se
 
         dismiss: (id) => enqueue(() => find(id)?.refused && remove(find(id))),
 
+        /** Takes a waiting write out of the queue. An attempt whose reply was lost may have reached the server all the same. */
+        takeBack: (id) =>
+            enqueue(async () => {
+                const item = find(id);
+
+                if (item) {
+                    await refuseStepsBehind(item);
+                    await remove(item);
+                    sending.get(id)?.abort();
+                    fire('refused', item);
+                    drain();
+                }
+            }),
+
+        /** Queues a refused write again. The server keeps no refusal, so its idempotency key is still unused. */
+        async sendAgain(id) {
+            await enqueue(() => find(id)?.refused && requeue(find(id)));
+            drain();
+        },
+
         async sendWithoutPhoto(id) {
             await enqueue(async () => {
                 const item = find(id);
 
                 if (item?.photo) {
-                    await save({...item, photo: undefined, hasPhoto: false, refused: false, problem: undefined});
+                    await requeue({...item, photo: undefined, hasPhoto: false});
                     sending.get(id)?.abort();
-                    retries.forget(id);
                     await deletePhoto(item);
                 }
             });

@@ -22,22 +22,43 @@ export const replaced = (items) => {
     return items.filter((item) => item.replaces && newest.get(item.replaces) !== item);
 };
 
+const isMissionEdit = ({collection, effect}) => collection === 'missions' && (effect === 'create' || effect === 'edit');
+
+/** The waiting steps that were taken on a mission as this edit showed it. Without the edit they would offer or award something else. */
+export const stepsBehind = (edit, items) =>
+    isMissionEdit(edit) ? items.filter((item) => !item.refused && item.to && item.targetId === edit.targetId && item.order > edit.order) : [];
+
+/** The refusals that say nothing more, now that the server has taken `sent`: the same write, with nothing entered that it lacks. */
+export const refusalsSettledBy = (sent, items) =>
+    items.filter((item) => {
+        if (!item.refused || !item.targetId || item.targetId !== sent.targetId || item.kind !== sent.kind || item.order > sent.order) {
+            return false;
+        }
+
+        const hasSameText = !item.typed || item.typed === sent.typed;
+        const hasAllFields = Object.keys(item.request.data ?? {}).every((field) => field in sent.request.data);
+
+        return (item.isAnswer && sent.isAnswer) || (item.to === sent.to && hasSameText && hasAllFields && (sent.hasPhoto || !item.hasPhoto));
+    });
+
 /** Remembers which revisions of a mission this user's own edits made, so that those never count as someone else's. */
 export const createOwnRevisions = () => {
     const stepsByMission = new Map();
 
     return {
-        /** The server took this edit, so no other lies between the revision that it was based on and the one that it made. */
-        note({collection, effect, targetId, request}, mission) {
-            if (collection === 'missions' && (effect === 'create' || effect === 'edit')) {
-                stepsByMission.set(targetId, [...(stepsByMission.get(targetId) ?? []), {from: request.data.revision ?? 0, to: mission.revision}]);
+        /** Notes an edit that the server took, unless it may have been merged with someone else's. */
+        note(item, mission) {
+            const {revision: from = 0, base} = item.request.data ?? {};
+
+            if (isMissionEdit(item) && !(base && mission.revision > from + 1)) {
+                stepsByMission.set(item.targetId, [...(stepsByMission.get(item.targetId) ?? []), {from, to: mission.revision}]);
             }
         },
 
         /** The item, based on the last of the user's own edits. */
         rebase(item) {
             const based = item.request.data?.revision;
-            const steps = item.effect === 'edit' ? (stepsByMission.get(item.targetId) ?? []) : [];
+            const steps = stepsByMission.get(item.targetId) ?? [];
             const revision = steps.reduce((current, {from, to}) => (current >= from && current < to ? to : current), based);
 
             return revision === based ? item : {...item, request: {...item.request, data: {...item.request.data, revision}}};
