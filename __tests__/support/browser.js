@@ -1,5 +1,6 @@
 import {existsSync} from 'node:fs';
 import {delimiter, join} from 'node:path';
+import {setTimeout as sleep} from 'node:timers/promises';
 import {chromium} from 'playwright-core';
 import {PASSWORD} from './client.js';
 import {until} from './live.js';
@@ -32,6 +33,8 @@ export const launchBrowser = (args = [], {isolateMap = false} = {}) =>
 // An emulated position keeps the time at which it was set, whereas a receiver dates each reading afresh.
 const dateFixesAfresh = () => Object.defineProperty(window.GeolocationPosition.prototype, 'timestamp', {get: () => Date.now()});
 
+const noteClicks = () => window.addEventListener('click', ({x, y, isTrusted}) => isTrusted && (window.lastClick = {x, y}), true);
+
 /** A phone-sized page in a context of its own. Other options go to Playwright's newContext. `page.errors` collects uncaught errors. */
 export const openPage = async (browser, url, {theme = 'light', language = 'en', textScale = 1, ...options} = {}) => {
     const context = await browser.newContext({
@@ -47,6 +50,7 @@ export const openPage = async (browser, url, {theme = 'light', language = 'en', 
     context.setDefaultTimeout(WAIT_MS);
     page.errors = [];
     page.on('pageerror', (error) => page.errors.push(error.message));
+    await context.addInitScript(noteClicks);
     await (options.geolocation && context.addInitScript(dateFixesAfresh));
     await (textScale > 1 && (await context.newCDPSession(page)).send('Page.setFontSizes', {fontSizes: {standard: 16 * textScale}}));
     await page.goto(url);
@@ -54,13 +58,30 @@ export const openPage = async (browser, url, {theme = 'light', language = 'en', 
     return page;
 };
 
+// Above the app's own, in src/hooks/useSingleTap.js.
+const DOUBLE_TAP = {ms: 550, radius: 48};
+
+/** Taps a locator. Like a person, it pauses before a second tap on the same spot, which the app would take for a slip. */
+export const tapOn = async (control) => {
+    const isOnLastSpot = (element, radius) => {
+        const {x, y, width, height} = element.getBoundingClientRect();
+
+        return Math.hypot(x + width / 2 - window.lastClick?.x, y + height / 2 - window.lastClick?.y) < radius;
+    };
+
+    await control.click({trial: true});
+    await ((await control.evaluate(isOnLastSpot, DOUBLE_TAP.radius)) && sleep(DOUBLE_TAP.ms));
+    await control.click();
+};
+
 /** Taps the visible control with this accessible name (the whole text, or a pattern). The newest wins, which is a dialog's. A tab is named without its count. */
 export const tap = (page, name, role = 'button') =>
-    page
-        .getByRole(role, {name: role === 'tab' && typeof name === 'string' ? new RegExp(`^${name}(, \\d+)?$`) : name, exact: true})
-        .filter({visible: true})
-        .last()
-        .click();
+    tapOn(
+        page
+            .getByRole(role, {name: role === 'tab' && typeof name === 'string' ? new RegExp(`^${name}(, \\d+)?$`) : name, exact: true})
+            .filter({visible: true})
+            .last(),
+    );
 
 export const type = (page, label, text) => page.getByLabel(label, {exact: true}).filter({visible: true}).last().fill(text);
 
@@ -88,7 +109,7 @@ export const openApp = async (browser, server, {as, event, ...options} = {}) => 
         await signIn(page, as);
     }
     if (event) {
-        await page.getByRole('button', {name: event.name}).click();
+        await tapOn(page.getByRole('button', {name: event.name}));
     }
 
     return page;

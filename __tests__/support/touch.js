@@ -26,7 +26,18 @@ const findAndFire = ({screen}, name, find, ...event) =>
 const fireAtField = (phone, label, ...event) => findAndFire(phone, label, (part) => part.queryAllByLabelText(label), ...event);
 
 /** Presses the control with this accessible name once it is enabled and in reach. The newest wins. */
-export const press = (phone, name, role = 'button') => findAndFire(phone, name, (part) => part.queryAllByRole(role, {name, disabled: false}), 'press');
+export const press = (phone, name, role = 'button', ...event) =>
+    findAndFire(phone, name, (part) => part.queryAllByRole(role, {name, disabled: false}), 'press', ...event);
+
+let doubleTaps = 0;
+
+/** Two taps on one spot, 150 ms apart by the touch screen's clock. `second` names what lies there by then. */
+export const doubleTap = async (phone, first, second = first) => {
+    const spot = {pageX: 100, pageY: 100 * ++doubleTaps};
+
+    await press(phone, first, 'button', {nativeEvent: {...spot, timestamp: 0}});
+    await press(phone, second, 'button', {nativeEvent: {...spot, timestamp: 150}});
+};
 
 export const enter = (phone, label, text) => fireAtField(phone, label, 'changeText', text);
 

@@ -1,41 +1,91 @@
-import {useRef, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {validate} from '../../rules/validation';
 
+const same = (one, other) => JSON.stringify(one) === JSON.stringify(other);
+
 /**
- * A form checked by a schema from rules/. `toInput` turns what was typed into the schema's input.
- * `field(name)` gives a control its props. `submit(send)` calls `send(cleanValue)`, which gives a write's outcome; it answers null while the form is invalid or refused.
+ * A form checked by a schema from rules/. `toInput` turns what was typed into the schema's input, and `field(name)` gives a control its props.
+ * A form that edits a shared record sets `onlyChanges`, so that it cannot undo what a colleague changed while it was open.
+ *
+ * `submit(send, prepare?)` calls `send(cleanValue)`, which gives a write's outcome. It answers null while the form is invalid or refused.
+ * `prepare(cleanValue)` is a step before that which changes nothing, such as a look-up. Closing the form during it sends nothing.
+ * Once `sending` is set, it is too late to cancel.
  */
-export const useForm = ({schema, initial, toInput = (typed) => typed}) => {
+export const useForm = ({schema, initial, toInput = (typed) => typed, onlyChanges = false}) => {
     const {i18n} = useTranslation();
     const [saved, setSaved] = useState(initial);
     const [values, setValues] = useState(saved);
     const [showErrors, setShowErrors] = useState(false);
     const [problem, setProblem] = useState(null);
-    const [busy, setBusy] = useState(false);
-    // State alone would let a double tap through before the next render.
-    const sending = useRef(false);
+    const [stage, setStage] = useState(null);
+    // State alone would let a second submit through before the next render.
+    const underWay = useRef(false);
+    const open = useRef(false);
+
+    useEffect(() => {
+        open.current = true;
+
+        return () => {
+            open.current = false;
+        };
+    }, []);
 
     const check = () => validate(schema, toInput(values), i18n.language);
     const errors = (showErrors && check().errors) || {};
 
     const change = (changes) => setValues((current) => ({...current, ...(typeof changes === 'function' ? changes(current) : changes)}));
 
-    const submit = async (send) => {
-        const checked = check();
-
-        setShowErrors(true);
+    const clearErrors = () => {
+        setShowErrors(false);
         setProblem(null);
+    };
 
-        if (checked.errors || sending.current) {
+    const sendChanges = (send, clean) => {
+        const [before, after] = [toInput(saved), toInput(values)];
+        const changed = Object.entries(clean).filter(([name]) => !same(before[name], after[name]));
+
+        return changed.length > 0 ? send(Object.fromEntries(changed)) : {state: 'sent'};
+    };
+
+    const deliver = async (clean, send, prepare) => {
+        if (prepare) {
+            setStage('preparing');
+
+            const prepared = await prepare(clean);
+
+            if (prepared.state === 'refused' || !open.current) {
+                return {...prepared, state: 'refused'};
+            }
+        }
+
+        setStage('sending');
+
+        return onlyChanges ? sendChanges(send, clean) : send(clean);
+    };
+
+    const submit = async (send, prepare) => {
+        if (underWay.current) {
             return null;
         }
 
-        sending.current = true;
-        setBusy(true);
+        const checked = check();
+
+        clearErrors();
+
+        if (checked.errors) {
+            // Errors that are shown anew come into sight, and are read out, at every try.
+            await (showErrors && new Promise(requestAnimationFrame));
+            setShowErrors(true);
+
+            return null;
+        }
+
+        underWay.current = true;
+        setShowErrors(true);
 
         try {
-            const outcome = await send(checked.value);
+            const outcome = await deliver(checked.value, send, prepare);
 
             if (outcome.state === 'refused') {
                 setProblem(outcome.problem);
@@ -47,17 +97,13 @@ export const useForm = ({schema, initial, toInput = (typed) => typed}) => {
 
             return outcome;
         } finally {
-            sending.current = false;
-            setBusy(false);
+            underWay.current = false;
+            setStage(null);
         }
     };
 
-    const clearErrors = () => {
-        setShowErrors(false);
-        setProblem(null);
-    };
-
     const field = (name) => ({value: values[name], onChange: (value) => change({[name]: value}), error: errors[name]});
+    const progress = {busy: stage !== null, sending: stage === 'sending', dirty: !same(values, saved)};
 
-    return {values, errors, problem, busy, dirty: JSON.stringify(values) !== JSON.stringify(saved), change, field, submit, clearErrors};
+    return {values, errors, problem, ...progress, change, field, submit, clearErrors};
 };

@@ -5,8 +5,9 @@ import {useUnloadWarning} from './useUnloadWarning';
 
 /**
  * Asks before a screen with unsaved text is left. Render `<Confirm {...guard.question} />`, and after a save leave by `guard.leave(navigate)`.
+ * The question waits while the form is `sending`, since Discard could no longer stop that.
  */
-export const useLeaveGuard = (dirty) => {
+export const useLeaveGuard = (dirty, sending = false) => {
     const navigation = useNavigation();
     const {t} = useTranslation();
     const [heldAction, setHeldAction] = useState(null);
@@ -26,7 +27,7 @@ export const useLeaveGuard = (dirty) => {
     };
 
     const question = {
-        visible: heldAction !== null,
+        visible: heldAction !== null && !sending,
         title: t('discard.title'),
         text: t('discard.text'),
         confirmLabel: t('discard.confirm'),

@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {LayerFeatureChange} from '../../../rules/schemas/layers';
 import {useForm} from '../../hooks/useForm';
@@ -6,13 +5,13 @@ import {FormDialog} from '../FormDialog/FormDialog';
 import {LayerFields} from './LayerFields';
 import {TextField} from '../TextField/TextField';
 
-/** Names a feature and sets who sees it. `onSave(fields, changes)` also gets what the user changed, so that a rename cannot undo a colleague's hiding. */
-export const FeatureDialog = ({title, properties: {name, layer, visibility, factionId}, factions, onSave, onClose}) => {
+/** Names a feature and sets who sees it. `onSave` gets all fields of one that `isNew`, else those that the user changed. */
+export const FeatureDialog = ({title, isNew = false, properties: {name, layer, visibility, factionId}, factions, onSave, onClose}) => {
     const {t} = useTranslation();
-    const [initial] = useState({name, layer, visibility, factionId});
-    const form = useForm({schema: LayerFeatureChange, initial});
+    const form = useForm({schema: LayerFeatureChange, initial: {name, layer, visibility, factionId}, onlyChanges: !isNew});
 
-    const save = (fields) => onSave(fields, Object.fromEntries(Object.entries(fields).filter(([key, value]) => value !== initial[key])));
+    // It opens to the faction that the user saw, even if a colleague has picked another since.
+    const save = (fields) => onSave(fields.visibility === 'faction' ? {...fields, factionId: form.values.factionId} : fields);
 
     return (
         <FormDialog title={title} form={form} onSubmit={save} onClose={onClose}>

@@ -46,7 +46,7 @@ export const SketchActions = ({doneLabel, ready, busy, onDone, onRestart, onCanc
     return (
         <Bar>
             <IconAction raised icon="restore" label={t('startOver')} disabled={!ready} onPress={onRestart} />
-            <Button grow variant="quiet" label={t('common:cancel')} onPress={onCancel} />
+            <Button grow variant="quiet" label={t('common:cancel')} disabled={busy} onPress={onCancel} />
             <Button grow label={doneLabel} busy={busy} disabled={!ready} onPress={onDone} />
         </Bar>
     );

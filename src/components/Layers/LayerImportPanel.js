@@ -6,6 +6,7 @@ import {useTheme} from '../../hooks/useTheme';
 import {Heading} from '../Heading/Heading';
 import {LayerFields} from './LayerFields';
 import {Notice} from '../Notice/Notice';
+import {PageScroll} from '../PageScroll/PageScroll';
 import {Row} from '../Row/Row';
 import {Section} from '../Section/Section';
 import {Text} from '../Text/Text';
@@ -56,6 +57,7 @@ export const LayerImportPanel = ({upload: {file, preview, problem, choice, keepO
         <FlatList
             data={skipped}
             windowSize={5}
+            renderScrollComponent={(scrollView) => <PageScroll {...scrollView} />}
             ListHeaderComponent={header}
             renderItem={({item}) => <Row icon="alert-outline" tone="warning" title={item.name || t('import.unnamed')} detail={item.reason} />}
         />

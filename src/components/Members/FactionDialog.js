@@ -12,6 +12,7 @@ export const FactionDialog = ({faction, others, onSave, onDelete, onClose}) => {
     const {t} = useTranslation('events');
     const form = useForm({
         schema: faction ? FactionChange : NewFaction,
+        onlyChanges: Boolean(faction),
         initial: {name: faction?.name ?? '', color: faction?.color ?? suggestColor(others.map(({color}) => color))},
     });
 

@@ -22,10 +22,11 @@ export const MemberDialog = ({member, factions, onLookUp, onSave, onRemove, onCl
     const form = useForm({
         schema: member ? Member : NewMember,
         initial: member ?? {...NEW_MEMBER, factionId: factions.length === 1 ? factions[0].id : null},
+        onlyChanges: Boolean(member),
         toInput: (typed) => ({...withoutStaffFaction(typed), callsign: member ? typed.callsign : typed.callsign.trim() || undefined}),
     });
 
-    const add = async (fields) => {
+    const checkAccount = async (fields) => {
         const found = await onLookUp(fields.email);
 
         if (found.state === 'refused') {
@@ -36,7 +37,7 @@ export const MemberDialog = ({member, factions, onLookUp, onSave, onRemove, onCl
 
         setComparison(null);
 
-        return approved ? onSave(fields) : {state: 'refused', problem: {message: t('members.compare.notAdded')}};
+        return approved ? found : {state: 'refused', problem: {message: t('members.compare.notAdded')}};
     };
 
     return (
@@ -44,7 +45,8 @@ export const MemberDialog = ({member, factions, onLookUp, onSave, onRemove, onCl
             title={member?.callsign ?? t('members.add')}
             confirmLabel={member ? undefined : t('members.addConfirm')}
             form={form}
-            onSubmit={member ? onSave : add}
+            onPrepare={member ? undefined : checkAccount}
+            onSubmit={onSave}
             onClose={onClose}
         >
             {member ? (

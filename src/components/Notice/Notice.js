@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {useReveal} from '../../hooks/useReveal';
 import {useTheme} from '../../hooks/useTheme';
 import {RADIUS} from '../../Styles';
 import {Button} from '../Button/Button';
@@ -7,12 +8,20 @@ import {Text} from '../Text/Text';
 
 export const NOTICE_ICONS = {info: 'information-outline', warning: 'alert-outline', danger: 'alert-circle-outline', success: 'check-circle-outline'};
 
-/** A message in the flow of a screen, with an optional `action` (`{label, onPress}`). It shows nothing without `text`. */
-export const Notice = ({text, title, tone = 'info', icon = NOTICE_ICONS[tone], action, style}) => {
+/**
+ * A message in the flow of a screen, with an optional `action` (`{label, onPress}`). It shows nothing without `text`.
+ * A new one scrolls into sight if its tone is danger, or with `reveal`.
+ */
+export const Notice = ({text, title, tone = 'info', icon = NOTICE_ICONS[tone], action, reveal = tone === 'danger', style}) => {
     const {palette, sheet} = useTheme();
+    const view = useReveal(reveal && (title || text));
 
     return text || title ? (
-        <View role={tone === 'danger' ? 'alert' : undefined} style={[styles.notice, {borderColor: palette[tone], backgroundColor: palette.panel}, style]}>
+        <View
+            ref={view}
+            role={tone === 'danger' ? 'alert' : undefined}
+            style={[styles.notice, {borderColor: palette[tone], backgroundColor: palette.panel}, style]}
+        >
             <View style={styles.message}>
                 <Icon name={icon} size={22} tone={tone} />
                 <View style={sheet.grow}>

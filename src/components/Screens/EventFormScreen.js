@@ -46,8 +46,8 @@ export const EventFormScreen = ({navigation, route}) => {
     const dispatch = useDispatch();
     const choices = useChoices();
     const event = useSelector((state) => eventId && selectEvent(state, eventId));
-    const form = useForm({schema: NewEvent, initial: firstValues(event ? mode : 'create', event, clock.now())});
-    const guard = useLeaveGuard(form.dirty);
+    const form = useForm({schema: NewEvent, initial: firstValues(event ? mode : 'create', event, clock.now()), onlyChanges: mode === 'edit'});
+    const guard = useLeaveGuard(form.dirty, form.sending);
 
     // The end follows the start, as in a calendar.
     const moveStart = (startsAt) => form.change((current) => (startsAt && lengthOf(current) > 0 ? startingAt(startsAt, current) : {startsAt}));

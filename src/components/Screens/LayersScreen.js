@@ -191,6 +191,7 @@ export const LayersScreen = ({route}) => {
             )}
             {dialog?.kind === 'create' && (
                 <FeatureDialog
+                    isNew
                     title={t(`new.${sketch.mode}`)}
                     properties={{name: '', layer: sketch.mode === 'area' && lacksField ? 'field' : 'terrain', visibility: 'everyone', factionId: null}}
                     factions={factions}
@@ -206,7 +207,7 @@ export const LayersScreen = ({route}) => {
                     title={nameOf(selected)}
                     properties={selected.properties}
                     factions={factions}
-                    onSave={(_fields, changes) => dispatch(updateLayerFeature({eventId, featureId: selected.id, ...changes}))}
+                    onSave={(changes) => dispatch(updateLayerFeature({eventId, featureId: selected.id, ...changes}))}
                     onClose={close}
                 />
             )}

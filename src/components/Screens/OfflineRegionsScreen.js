@@ -1,6 +1,6 @@
 import {useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {boundsOfFeatures, boxGeometry} from '../../../rules/boxes';
 import {eventArea, includesRegion, regionBox, sidesOf, USUAL_ZOOMS, widened} from '../Regions/regionPlan';
@@ -18,6 +18,7 @@ import {IconAction} from '../IconAction/IconAction';
 import {MapView} from '../MapView/MapView';
 import {MapWithPanel} from '../MapWithPanel/MapWithPanel';
 import {Notice} from '../Notice/Notice';
+import {PageScroll} from '../PageScroll/PageScroll';
 import {RegionCard} from '../Regions/RegionCard';
 import {RegionForm} from '../Regions/RegionForm';
 import {Screen} from '../Screen/Screen';
@@ -91,7 +92,7 @@ export const OfflineRegionsScreen = ({route}) => {
     const draftFooter = draft && (
         <View style={sheet.wrapping}>
             {draft.bbox && <IconAction raised icon="restore" label={t('drawAgain')} onPress={() => changeDraft({bbox: null})} />}
-            <Button grow variant="quiet" label={t('common:cancel')} onPress={() => changeDraft(null)} />
+            <Button grow variant="quiet" label={t('common:cancel')} disabled={starting} onPress={() => changeDraft(null)} />
             {draft.bbox ? (
                 <Button
                     grow
@@ -138,7 +139,7 @@ export const OfflineRegionsScreen = ({route}) => {
             <MapWithPanel map={mapView} size="content">
                 {!draft && <Heading text={t('count', {used: regions.length, most: LIMITS.regions})} />}
                 <Notice tone="danger" text={word(problem)} style={styles.problem} />
-                <ScrollView contentContainerStyle={sheet.padded} keyboardShouldPersistTaps="handled">
+                <PageScroll contentContainerStyle={sheet.padded}>
                     {draft && !draft.bbox && <Text>{t('drawHint')}</Text>}
                     {draft?.bbox && <RegionForm area={draft} standInName={standInName} estimate={estimate} onChange={changeDraft} />}
                     {!draft && full && <Notice text={word({code: 'tooMany'})} />}
@@ -156,7 +157,7 @@ export const OfflineRegionsScreen = ({route}) => {
                                 />
                             ))
                             .reverse()}
-                </ScrollView>
+                </PageScroll>
             </MapWithPanel>
             {doomed && (
                 <Confirm
