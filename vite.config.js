@@ -12,6 +12,8 @@ module.exports = {
         alias: [
             {find: /^react-native$/, replacement: fromRoot('web/shims/reactNative.js')},
             {find: /^react-native-size-matters$/, replacement: fromRoot('web/shims/sizeMatters.js')},
+            {find: '@react-native-vector-icons/material-design-icons/static', replacement: fromRoot('web/shims/icons.js')},
+            {find: 'icons-in-use', replacement: fromRoot('dist/icons/glyphs.json')},
         ],
     },
     build: {

@@ -1,5 +1,14 @@
-/** The address of the renderer's worker, which the page carries as text. */
-export const workerUrl = () => URL.createObjectURL(new Blob([document.getElementById('worker').textContent], {type: 'text/javascript'}));
+import {prewarm, setWorkerCount, setWorkerUrl} from 'maplibre-gl';
+
+/** Starts the renderer's worker, which the page carries as text. */
+export const startWorker = () => {
+    const code = new Blob([document.getElementById('worker').textContent], {type: 'text/javascript'});
+
+    // The ending asks for a classic worker. A page with no origin cannot start a module worker from a blob.
+    setWorkerUrl(`${URL.createObjectURL(code)}#.cjs`);
+    setWorkerCount(1);
+    prewarm();
+};
 
 export const postToApp = (text) => (window.ReactNativeWebView ? window.ReactNativeWebView.postMessage(text) : window.parent.postMessage(text, '*'));
 

@@ -1,9 +1,7 @@
 import {addProtocol} from 'maplibre-gl';
 import {createChannel} from '../rules/map/channel.js';
 import {createBaseTiles} from './baseTiles.js';
-import {loadFont} from './fonts.js';
-import {postToApp} from './link.js';
-import {adoptWorkers} from './shortcuts.js';
+import {listenToApp, postToApp, startWorker} from './link.js';
 import {createView} from './view.js';
 
 const COMMANDS = ['scene', 'people', 'reloadTiles', 'goHome', 'show'];
@@ -49,7 +47,7 @@ const tiles = createBaseTiles(channel);
 // Android may add its side of the bridge after the page has first said this.
 const announcing = setInterval(() => channel.send('ready'), READY_AGAIN_MS);
 
-adoptWorkers(window.headStart.workers);
+startWorker();
 addProtocol('tile', tiles.load);
-addProtocol('font', loadFont);
-window.headStart.listen(channel.receive);
+listenToApp(channel.receive);
+channel.send('ready');

@@ -73,3 +73,10 @@ export const watchObjectiveDrags = (map, scene, {onMove, onDrop}) => {
     ['mousemove', 'touchmove'].forEach((type) => map.on(type, move));
     ['mouseup', 'touchend', 'touchcancel'].forEach((type) => window.addEventListener(type, drop));
 };
+
+/** A tap and then a drag zooms, but while drawing that is how a corner is set and then moved. Two fingers always zoom. */
+export const keepZoomOutOfDrawing = (map, scene) => {
+    const choose = ({touches}) => (scene.drawing && touches.length === 1 ? map.touchZoomRotate.disable() : map.touchZoomRotate.enable());
+
+    map.getContainer().addEventListener('touchstart', choose, {capture: true, passive: true});
+};

@@ -5,13 +5,10 @@ import {SINGLY_FROM_ZOOM} from './crowd.js';
 import {createDrawing} from './drawing.js';
 import {createFurniture} from './furniture.js';
 import {createGrid} from './grid.js';
-import {holdFirstFrame, skipSky} from './shortcuts.js';
 import {createSources} from './sources.js';
-import {watchObjectiveDrags, watchTaps} from './touch.js';
+import {keepZoomOutOfDrawing, watchObjectiveDrags, watchTaps} from './touch.js';
 
 const FOLLOW_ZOOM = 15;
-// On a slow link the markers then come without the ground.
-const WAIT_FOR_TILES_MS = 1000;
 
 const openMap = (scene, people, restored) => {
     const container = document.getElementById('map');
@@ -29,9 +26,6 @@ const openMap = (scene, people, restored) => {
         clickTolerance: 6,
     });
 
-    skipSky(map);
-    // A tap and then a drag would zoom, which is also how a corner is set and then moved. MapLibre has no public switch for this gesture alone.
-    map.touchZoomRotate._tapDragZoom.disable();
     // A missing tile is no fault, and the app's tile source tries failed ones again.
     map.on('error', ({error, sourceId}) => sourceId === 'base' || console.error(error));
 
@@ -53,7 +47,6 @@ export const createView = ({scene, people: firstPeople, camera: restored}, send,
 
     map.setStyle(style, {validate: false});
 
-    const firstFrame = holdFirstFrame(map, WAIT_FOR_TILES_MS);
     const camera = createCamera(map, scene, people, {restored, send});
     const furniture = createFurniture(map, scene);
     const grid = createGrid(map, furniture.foot);
@@ -89,18 +82,10 @@ export const createView = ({scene, people: firstPeople, camera: restored}, send,
         redraw('objectives');
     };
 
-    let peopleRedraw = null;
-
-    // News of people would put off the first frame, so they are drawn together after it.
-    const redrawPeople = () =>
-        (peopleRedraw ??= firstFrame.then(() => {
-            peopleRedraw = null;
-            redraw('people');
-        }));
-
     const ready = map.once('style.load').then(() => {
         grid.show(scene.layers.grid);
         drawing.set(scene.drawing);
+        keepZoomOutOfDrawing(map, scene);
         watchTaps(map, scene, send);
         watchObjectiveDrags(map, scene, {onMove: moveObjective, onDrop: (id, place) => send('objectiveMoved', {id, ...place})});
         followZoom();
@@ -118,7 +103,7 @@ export const createView = ({scene, people: firstPeople, camera: restored}, send,
         people: ({changed, removed}) => {
             changed.forEach((person) => people.set(person.membershipId, person));
             removed.forEach((membershipId) => people.delete(membershipId));
-            redrawPeople();
+            redraw('people');
             camera.reconsider();
         },
         reloadTiles: () => tiles.reload(map),

@@ -1,4 +1,4 @@
-// Builds the map page into one file that needs nothing else: renderer, worker, fonts and symbols.
+// Builds the map page into one file that needs nothing else: renderer, worker and symbols.
 import {createHash} from 'node:crypto';
 import {mkdir, readFile, rename, writeFile} from 'node:fs/promises';
 import {dirname} from 'node:path';
@@ -21,29 +21,29 @@ export const bundleScript = async (entry) => {
     return output[0].code.replace(/<(\/script|!--)/gi, '\\x3C$1');
 };
 
-/** Wraps scripts in the page that carries MapLibre's worker. The policy lets those scripts run and lets nothing be fetched. */
-export const assemblePage = async (...entries) => {
-    const [scripts, worker, css] = await Promise.all([
-        Promise.all(entries.map(bundleScript)),
+/** Wraps a script in the page that carries MapLibre's worker. The policy lets that script run and lets nothing be fetched. */
+export const assemblePage = async (entry) => {
+    const [script, worker, css] = await Promise.all([
+        bundleScript(entry),
         bundleScript('node_modules/maplibre-gl/dist/maplibre-gl-worker.mjs'),
         readFile(inProject('map/page.css'), 'utf8'),
     ]);
-    const hashes = scripts.map((script) => `'sha256-${createHash('sha256').update(script).digest('base64')}'`);
-    const policy = `default-src 'none'; script-src ${hashes.join(' ')}; style-src 'unsafe-inline'; worker-src blob:; child-src blob:; connect-src blob:`;
+    const hash = createHash('sha256').update(script).digest('base64');
+    const policy = `default-src 'none'; script-src 'sha256-${hash}'; style-src 'unsafe-inline'; worker-src blob:; child-src blob:; connect-src blob:`;
 
     return `<!doctype html>
 <html><head><meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="${policy}">
 <meta name="viewport" content="width=device-width, initial-scale=1, maximum-scale=1">
 <title>Map</title><style>${css}</style></head>
-<body><div id="map"></div><script type="text/plain" id="worker">${worker}</script>${scripts.map((script) => `<script>${script}</script>`).join('')}</body></html>`;
+<body><div id="map"></div><script type="text/plain" id="worker">${worker}</script><script>${script}</script></body></html>`;
 };
 
 export const buildMap = async () => {
     const draft = `${MAP_PAGE}.${process.pid}`;
 
     await mkdir(dirname(MAP_PAGE), {recursive: true});
-    await writeFile(draft, await assemblePage('map/headStart.js', 'map/main.js'));
+    await writeFile(draft, await assemblePage('map/main.js'));
     await rename(draft, MAP_PAGE);
 
     return MAP_PAGE;

@@ -1,32 +1,66 @@
 // Builds what the server serves: the app for browsers, the map page and the player page.
 import {cp, readdir, readFile, writeFile} from 'node:fs/promises';
 import {join, relative} from 'node:path';
+import {promisify} from 'node:util';
+import {brotliCompress, constants, gzip} from 'node:zlib';
 import {build} from 'vite';
+import {buildIcons} from './build-icons.js';
 import {buildMap, MAP_PAGE} from './build-map.js';
 import {inProject} from './inProject.js';
+import {INSTALL_FOLDER, installable} from './installable.js';
 
 const WEB = inProject('dist/web');
+const TEXT_FILE = /\.(html|js|css|json|svg)$/;
+
+// Browsers take Brotli only over HTTPS, so a field network needs gzip. Brotli's top level saves 7% more in 20 times as long.
+const ENCODERS = {
+    br: (bytes) => promisify(brotliCompress)(bytes, {params: {[constants.BROTLI_PARAM_QUALITY]: 9}}),
+    gz: (bytes) => promisify(gzip)(bytes, {level: 9}),
+};
+
+const filesIn = async (folder) => {
+    const entries = await readdir(folder, {recursive: true, withFileTypes: true});
+
+    return entries.filter((entry) => entry.isFile()).map((entry) => join(entry.parentPath, entry.name));
+};
 
 // Each page gets a service worker that knows its files, so that it opens again with no connection.
 const writeServiceWorker = async (folder, name) => {
-    const entries = await readdir(folder, {recursive: true, withFileTypes: true});
-    const files = entries.filter((entry) => entry.isFile()).map((entry) => relative(WEB, join(entry.parentPath, entry.name)).replaceAll('\\', '/'));
+    const paths = (await filesIn(folder)).map((file) => relative(WEB, file).replaceAll('\\', '/'));
+    const files = paths.filter((path) => !path.split('/').includes(INSTALL_FOLDER));
     const code = await readFile(inProject('web/serviceWorker.js'), 'utf8');
 
     await writeFile(join(WEB, name), `self.BUILD = ${JSON.stringify({at: Date.now(), files})};\n${code}`);
 };
 
-await Promise.all([buildMap(), build({configFile: inProject('vite.config.js')})]);
+const compress = async (file) => {
+    const bytes = await readFile(file);
+
+    await Promise.all(Object.entries(ENCODERS).map(async ([suffix, encode]) => writeFile(`${file}.${suffix}`, await encode(bytes))));
+};
+
+const buildApp = async () => {
+    await buildIcons();
+    await build({configFile: inProject('vite.config.js'), plugins: [installable({name: 'Field Control'})]});
+};
+
+const buildPlayerPage = () =>
+    build({
+        configFile: false,
+        root: inProject('player'),
+        base: '/play/',
+        publicDir: false,
+        logLevel: 'warn',
+        plugins: [installable({name: 'Field Control Player', shortName: 'Field Player'})],
+        build: {outDir: join(WEB, 'play'), emptyOutDir: true},
+    });
+
+await Promise.all([buildMap(), buildApp()]);
 await cp(MAP_PAGE, join(WEB, 'map.html'));
 await cp(inProject('public/tiles'), join(WEB, 'bundled-tiles'), {recursive: true});
 await writeServiceWorker(WEB, 'sw.js');
 
-await build({
-    configFile: false,
-    root: inProject('player'),
-    base: '/play/',
-    publicDir: false,
-    logLevel: 'warn',
-    build: {outDir: join(WEB, 'play'), emptyOutDir: true},
-});
+await buildPlayerPage();
 await writeServiceWorker(join(WEB, 'play'), 'play-sw.js');
+
+await Promise.all((await filesIn(WEB)).filter((file) => TEXT_FILE.test(file)).map(compress));

@@ -28,10 +28,10 @@ const mark = (
 
 const svg = (body) => `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 100 100">\n${body}\n</svg>\n`;
 
-const tile = (cornerRadius) =>
+const tile = (cornerRadius, markScale = 0.92) =>
     svg(`<clipPath id="tile"><rect width="100" height="100" rx="${cornerRadius}"/></clipPath>
 <g clip-path="url(#tile)"><rect width="100" height="100" fill="${NIGHT}"/>${contours}</g>
-${mark(0.92)}`);
+${mark(markScale)}`);
 
 const save = async (path, content) => {
     await mkdir(dirname(path), {recursive: true});
@@ -43,6 +43,11 @@ const savePng = async (path, drawing, size) => save(path, await render(drawing, 
 
 await save('public/images/icon.svg', tile(22));
 await savePng('public/images/logo.png', tile(22), 288);
+
+// A home screen may mask all but the middle 80%.
+for (const size of [192, 512]) {
+    await savePng(`public/images/icon-${size}.png`, tile(0, 0.84), size);
+}
 
 for (const [density, scale] of Object.entries(ANDROID_DENSITIES)) {
     await savePng(`${ANDROID}/mipmap-${density}/ic_launcher.png`, tile(22), 48 * scale);

@@ -3,8 +3,8 @@ import {spawnSync} from 'node:child_process';
 import {existsSync, readdirSync, readFileSync, statSync} from 'node:fs';
 import {join} from 'node:path';
 
-const SOURCES = ['App.js', 'package-lock.json', 'vite.config.js', 'map', 'player', 'public', 'rules', 'src', 'web'];
-const LAST_BUILT = 'dist/web/play-sw.js';
+const SOURCES = ['App.js', 'package-lock.json', 'vite.config.js', 'map', 'player', 'public', 'rules', 'scripts', 'src', 'web'];
+const LAST_BUILT = 'dist/web/play-sw.js.br';
 
 const readJson = (path) => (existsSync(path) ? JSON.parse(readFileSync(path, 'utf8')) : {});
 

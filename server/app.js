@@ -1,6 +1,5 @@
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
-import fastifyStatic from '@fastify/static';
 import swagger from '@fastify/swagger';
 import Fastify, {LogController} from 'fastify';
 import {generalProblems} from '../rules/problems/general.js';
@@ -11,6 +10,7 @@ import {claimDataFolder} from './database/sqlite.js';
 import {api} from './http/api.js';
 import {sendProblem} from './http/errors.js';
 import {OPENAPI_OPTIONS} from './http/openapi.js';
+import {servePages} from './http/pages.js';
 import {addSecurityHeaders} from './http/securityHeaders.js';
 import {createLog} from './log.js';
 import {createMailer} from './mailer.js';
@@ -68,7 +68,7 @@ const buildApp = async (context) => {
     await attachRealtime(app, context);
     await app.register(api, {context, prefix: '/api/v1'});
     await app.register(health, {context});
-    await app.register(fastifyStatic, {root: settings.webDir, redirect: true});
+    await servePages(app, settings.webDir);
 
     return app;
 };

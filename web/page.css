@@ -1,6 +1,6 @@
 @font-face {
     font-family: MaterialDesignIcons;
-    src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+    src: url('../dist/icons/icons.woff2');
     font-display: block;
 }
 

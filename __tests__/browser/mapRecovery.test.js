@@ -80,13 +80,11 @@ test('night falls on the same map', async () => {
     expect(await ground()).not.toBe(byDay);
 });
 
-test('field fault: a page started offline has its own fonts and icons, and has fetched nothing', async () => {
+test('field fault: a page started offline draws its callsigns and icons, and has fetched nothing', async () => {
     const [{icon}] = await waitForDrawn(page, 'people');
-    const loadedFonts = () => inMap(page, () => [...document.fonts].filter(({status}) => status === 'loaded').length);
 
     expect(await inMap(page, (map, id) => map.getImage(id).data.data.some((byte) => byte > 0), icon)).toBe(true);
-    // "Jäger" needs the Latin file, and "Łoś" the extended one.
-    expect(await loadedFonts()).toBeGreaterThanOrEqual(2);
+    await waitForDrawn(page, 'callsigns', (names) => ['Jäger', 'Łoś'].every((name) => names.some(({callsign}) => callsign === name)));
     expect(await inMap(page, () => performance.getEntriesByType('resource').filter(({name}) => !name.startsWith('blob:')))).toEqual([]);
 });
 

@@ -1,6 +1,7 @@
 import {mkdir, mkdtemp, rm, writeFile} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
+import {brotliCompressSync, gzipSync} from 'node:zlib';
 import {sql} from 'kysely';
 import {asProblem} from '../../server/http/errors.js';
 import {FIELD, ok, PASSWORD, seedEvent, startServer} from '../support/server.js';
@@ -17,6 +18,12 @@ beforeAll(async () => {
     await mkdir(join(webDir, 'play'));
     await writeFile(join(webDir, 'index.html'), 'app');
     await writeFile(join(webDir, 'play/index.html'), 'player');
+    await mkdir(join(webDir, 'assets'));
+    // Each copy has a text of its own, which tells which one was sent.
+    await writeFile(join(webDir, 'assets/app-1a2b.js'), 'plain');
+    await writeFile(join(webDir, 'assets/app-1a2b.js.gz'), gzipSync('built with gzip'));
+    await writeFile(join(webDir, 'assets/app-1a2b.js.br'), brotliCompressSync('built with Brotli'));
+    await writeFile(join(webDir, 'play/index.html.gz'), gzipSync('player'));
     await writeFile(join(webDir, 'map.html'), "script-src 'sha256-abc='");
     server = await startServer({settings: {webDir, logLevel: 'debug', logStream: {write: (line) => logLines.push(line)}}});
     game = await seedEvent(server);
@@ -36,6 +43,29 @@ test('the pages are served with a policy that allows the map and plain HTTP', as
     expect(policy).toContain("worker-src 'self' blob:");
     expect(policy).not.toContain('upgrade-insecure-requests');
     expect(app.headers.get('x-content-type-options')).toBe('nosniff');
+});
+
+test.each([
+    ['gzip, deflate, br', 'built with Brotli'],
+    ['gzip, deflate', 'built with gzip'],
+    ['identity', 'plain'],
+])('a browser that accepts %s gets the built copy of a hashed file, to keep for good', async (accepted, text) => {
+    const answer = await fetch(`${server.url}/assets/app-1a2b.js`, {headers: {'accept-encoding': accepted}});
+
+    expect(await answer.text()).toBe(text);
+    expect(Object.fromEntries(answer.headers)).toMatchObject({
+        'content-type': expect.stringContaining('javascript'),
+        'cache-control': 'public, max-age=31536000, immutable',
+        vary: expect.stringMatching(/accept-encoding/i),
+    });
+});
+
+test.each(['/', '/play/', '/map.html'])('%s is checked again at each load', async (path) => {
+    expect((await fetch(server.url + path)).headers.get('cache-control')).toBe('no-cache');
+});
+
+test('the player page without its slash leads to the address that its manifest covers', async () => {
+    expect((await fetch(`${server.url}/play?from=qr`)).url).toBe(`${server.url}/play/?from=qr`);
 });
 
 test.each([

@@ -24,7 +24,10 @@ export const scaled = (width) => [
     ].flatMap(([zoom, share]) => [zoom, typeof width === 'number' ? width * share : ['*', width, share]]),
 ];
 
-export const text = (field, size, font = 'regular') => ({'text-field': field, 'text-size': size, 'text-font': [font]});
+// The style names no glyphs, so labels are drawn in the device's own font. The renderer reads weight and slant from the first name.
+export const fontOf = (variant) => [`Label ${variant}`, 'system-ui', 'sans-serif'];
+
+export const text = (field, size, font = 'regular') => ({'text-field': field, 'text-size': size, 'text-font': ['literal', fontOf(font)]});
 
 export const inked = (palette, color, haloWidth = 1.5) => ({'text-color': color, 'text-halo-color': palette.halo, 'text-halo-width': haloWidth});
 

@@ -1,17 +1,15 @@
-import {FONT_FACES} from '../fonts.js';
 import {groundLayers} from './ground.js';
 import {nameLayers} from './names.js';
 import {OVERLAY_SOURCES, areaLayers, markerLayers} from './overlays.js';
-import {shareShaders} from './shaders.js';
 import {structureLayers} from './structures.js';
 
 /** The whole style. `base` is the source of the tiles, and `dataOf(source)` gives an overlay's first data, so that the first frame has everything. */
 export const buildStyle = ({palette, base, dataOf, visibilityOf}) => ({
     version: 8,
-    'font-faces': FONT_FACES,
     transition: {duration: 0},
     sources: {base, ...Object.fromEntries(OVERLAY_SOURCES.map((source) => [source, {type: 'geojson', data: dataOf(source), buffer: 32}]))},
-    layers: [...groundLayers(palette), ...structureLayers(palette), ...areaLayers(palette), ...nameLayers(palette), ...markerLayers(palette)].map((layer) =>
-        shareShaders({...layer, layout: {...layer.layout, visibility: visibilityOf(layer)}}),
-    ),
+    layers: [...groundLayers(palette), ...structureLayers(palette), ...areaLayers(palette), ...nameLayers(palette), ...markerLayers(palette)].map((layer) => ({
+        ...layer,
+        layout: {...layer.layout, visibility: visibilityOf(layer)},
+    })),
 });

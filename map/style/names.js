@@ -1,5 +1,5 @@
 import {imageId} from '../images.js';
-import {DETAIL, KIND, all, byZoom, choose, fromTiles, inked, isKind, isShape, text} from './expressions.js';
+import {DETAIL, KIND, all, byZoom, choose, fromTiles, fontOf, inked, isKind, isShape, text} from './expressions.js';
 
 const [contours, water, roads, pois, fieldDetail, places] = ['contours', 'water', 'roads', 'pois', 'field_detail', 'places'].map(fromTiles);
 
@@ -114,7 +114,7 @@ export const nameLayers = (palette) => [
         filter: all(['has', 'name'], ['>=', ['+', ['zoom'], 1], ['coalesce', ['get', 'min_zoom'], 0]]),
         layout: {
             ...text(NAME, byZoom(8, settlementSize(11), 15, settlementSize(14.5))),
-            'text-font': ['case', IS_FIELD_NAME, ['literal', ['italic']], ['literal', ['bold']]],
+            'text-font': ['case', IS_FIELD_NAME, ['literal', fontOf('italic')], ['literal', fontOf('bold')]],
             'text-letter-spacing': 0.04,
             'text-max-width': 7,
             'symbol-sort-key': ['coalesce', ['get', 'min_zoom'], 99],

@@ -8,8 +8,10 @@ const downloadPage = () =>
         .then((response) => (response.ok ? response.text() : Promise.reject(new Error(`The map page answered ${response.status}`))))
         .catch(() => new Promise((resolve) => setTimeout(resolve, RETRY_MS)).then(downloadPage));
 
+let download;
+
 // Kept in memory, as a phone keeps it in its bundle, so that a map can open after the network has gone.
-const download = downloadPage();
+const preload = () => (download ??= downloadPage());
 
 /** The map page in a frame with an origin of its own, so it can reach neither the app's storage nor its token. */
 export const MapFrame = ({ref, label, onMessage}) => {
@@ -19,7 +21,7 @@ export const MapFrame = ({ref, label, onMessage}) => {
     useImperativeHandle(ref, () => ({postMessage: (text) => frame.current?.contentWindow?.postMessage(text, '*')}), []);
 
     useEffect(() => {
-        download.then(setPage);
+        preload().then(setPage);
     }, []);
 
     useEffect(() => {
@@ -32,3 +34,5 @@ export const MapFrame = ({ref, label, onMessage}) => {
 
     return page && <iframe ref={frame} title={label} sandbox="allow-scripts" srcDoc={page} style={FILL} />;
 };
+
+MapFrame.preload = preload;
