@@ -19,9 +19,9 @@ export const buildIcons = async () => {
     const names = await Promise.all(files.map(async (file) => findIconNames(file, await readFile(file, 'utf8'), allGlyphs)));
     const glyphs = Object.fromEntries(names.flat().map((name) => [name, allGlyphs[name]]));
     const wholeFont = await readFile(require.resolve(`${LIBRARY}/fonts/MaterialDesignIcons.ttf`));
-    const font = await subsetFont(wholeFont, String.fromCodePoint(...Object.values(glyphs)), {targetFormat: 'woff2'});
+    const font = await subsetFont(wholeFont, String.fromCodePoint(...Object.values(glyphs)), {targetFormat: 'woff'});
 
     await mkdir(OUTPUT, {recursive: true});
     await writeFile(join(OUTPUT, 'glyphs.json'), JSON.stringify(glyphs));
-    await writeFile(join(OUTPUT, 'icons.woff2'), font);
+    await writeFile(join(OUTPUT, 'icons.woff'), font);
 };

@@ -1,5 +1,6 @@
 import {parseSync, Visitor} from 'vite';
 
+const QUOTED_WORD = /(?<=['"`])[a-z\d-]+(?=['"`])/g;
 // icon, onIcon, NOTICE_ICONS
 const HOLDS_ICONS = /^icon$|[a-z]Icon$|(^|_)ICONS?$/;
 
@@ -24,14 +25,7 @@ const textsOf = (node) => {
     }
 };
 
-/**
- * The icons that a script may show. Every string that is an icon's name counts, since a name can reach `Icon` by any way.
- * Throws where an icon is asked for by a name that the font lacks, or by one put together at run time.
- */
-export const findIconNames = (file, code, glyphs) => {
-    const isKnown = (name) => typeof name === 'string' && Object.hasOwn(glyphs, name);
-    const found = [];
-
+const checkNames = (file, code, isKnown) => {
     const check = (value) => {
         const unknown = textsOf(value).find((name) => !isKnown(name));
 
@@ -43,7 +37,6 @@ export const findIconNames = (file, code, glyphs) => {
     const checkIfIcon = ({name = ''}, value) => HOLDS_ICONS.test(name) && check(value);
 
     new Visitor({
-        Literal: ({value}) => isKnown(value) && found.push(value),
         JSXAttribute: ({name, value}) => checkIfIcon(name, value),
         JSXOpeningElement: ({name, attributes}) => name.name === 'Icon' && check(attributes.find((each) => each.name?.name === 'name')?.value),
         // Android's notification names a drawable of its own.
@@ -51,6 +44,18 @@ export const findIconNames = (file, code, glyphs) => {
         VariableDeclarator: ({id, init}) => checkIfIcon(id, init),
         AssignmentPattern: ({left, right}) => checkIfIcon(left, right),
     }).visit(parseSync(file, code, {lang: 'jsx'}).program);
+};
 
-    return found;
+/**
+ * The icons that a script may show. Every quoted word that is an icon's name counts, since a name can reach `Icon` by any way.
+ * Throws where an icon is asked for by a name that the font lacks, or by one put together at run time.
+ */
+export const findIconNames = (file, code, glyphs) => {
+    const isKnown = (name) => Object.hasOwn(glyphs, name);
+
+    if (/icon/i.test(code)) {
+        checkNames(file, code, isKnown);
+    }
+
+    return (code.match(QUOTED_WORD) ?? []).filter(isKnown);
 };

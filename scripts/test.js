@@ -1,7 +1,7 @@
 // Runs suites by folder: `node scripts/test.js server app/missions -- -t "decline"`. With no folder, those that need only Node.
 import {spawnSync} from 'node:child_process';
 
-const DEFAULT_SUITES = ['rules', 'tiles', 'server', 'app'];
+const DEFAULT_SUITES = ['rules', 'tiles', 'scripts', 'server', 'app'];
 
 const args = process.argv.slice(2);
 const firstOption = args.findIndex((arg) => arg.startsWith('-'));
