@@ -25,7 +25,7 @@ export const scaled = (width) => [
 ];
 
 // The style names no glyphs, so labels are drawn in the device's own font. The renderer reads weight and slant from the first name.
-export const fontOf = (variant) => [`Label ${variant}`, 'system-ui', 'sans-serif'];
+export const fontOf = (variant) => [`Label ${variant}`, 'Roboto', 'system-ui'];
 
 export const text = (field, size, font = 'regular') => ({'text-field': field, 'text-size': size, 'text-font': ['literal', fontOf(font)]});
 

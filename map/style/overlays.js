@@ -85,6 +85,14 @@ export const markerLayers = (palette) => [
     markers(features, 'feature-points', all(['has', 'icon'], ['!=', ['get', 'layer'], 'hq']), {'icon-allow-overlap': false}),
     markers(zones, 'preview-points', true),
     markers(objectives, 'pins', IS_PIN, {'icon-anchor': 'bottom', 'icon-size': byZoom(13, 0.8, 16, 1.4)}),
+    markers(features, 'headquarters', all(['has', 'icon'], ['==', ['get', 'layer'], 'hq']), {'icon-offset': [8, -13]}),
+    markers(objectives, 'objectives', ['!', IS_PIN], {
+        'icon-size': byZoom(...[13, 15].flatMap((zoom) => [zoom, ['*', tagSizeAt(zoom), ['get', 'size']]])),
+        'icon-anchor': 'bottom',
+        'icon-offset': shift(1),
+        'symbol-z-order': 'source',
+    }),
+    // People come above tags and flags: those are large enough to be read with a marker on them, but would hide one whole.
     markers(me, 'me', true),
     markers(people, 'people', ['!', IS_CLUSTER], {'icon-size': PERSON_SIZE, 'symbol-z-order': 'source'}),
     markers(
@@ -99,13 +107,6 @@ export const markerLayers = (palette) => [
         },
         {'text-color': ['get', 'ink']},
     ),
-    markers(features, 'headquarters', all(['has', 'icon'], ['==', ['get', 'layer'], 'hq']), {'icon-offset': [8, -13]}),
-    markers(objectives, 'objectives', ['!', IS_PIN], {
-        'icon-size': byZoom(...[13, 15].flatMap((zoom) => [zoom, ['*', tagSizeAt(zoom), ['get', 'size']]])),
-        'icon-anchor': 'bottom',
-        'icon-offset': shift(1),
-        'symbol-z-order': 'source',
-    }),
     markers(people, 'leaders', ['==', ['get', 'leader'], true], {'icon-size': PERSON_SIZE, 'symbol-z-order': 'source'}),
     markers(people, 'selection', ['has', 'selected'], {'icon-image': ['get', 'selected'], 'icon-size': LARGEST_PERSON}),
 ];
