@@ -1,13 +1,20 @@
 // The payload of `position:update` from the server. docs/realtime.md describes the format.
 import {createTextReader, packId, packNumber, packWords} from './packedText.js';
-import {RANKS, ROLES, SPECIAL_ROLES} from './terms.js';
 
 const FORMAT = 1;
 const STEPS_PER_DEGREE = 100000;
 const MS_PER_TICK = 100;
 
+const combinations = (roles, ranks, specialRoles) =>
+    roles.flatMap((role) => ranks.flatMap((rank) => specialRoles.map((specialRole) => ({role, rank, specialRole}))));
+
+// A place in this table is a number on the wire, so these 80 never change: a new role or rank appends its combinations.
 // Players and generals come first, so that nearly everyone's traits take one character.
-const TRAITS = [...ROLES].reverse().flatMap((role) => RANKS.flatMap((rank) => SPECIAL_ROLES.map((specialRole) => ({role, rank, specialRole}))));
+const TRAITS = combinations(
+    ['player', 'general', 'orga', 'gameMaster'],
+    ['unit', 'squad', 'platoon', 'general'],
+    ['none', 'medic', 'shield', 'mg', 'engineer'],
+);
 
 const traitsIndex = ({role, rank, specialRole}) =>
     TRAITS.findIndex((traits) => traits.role === role && traits.rank === rank && traits.specialRole === specialRole);

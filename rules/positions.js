@@ -18,6 +18,16 @@ export const freshnessOf = (recordedAt, now) => {
     return age > STALE_AFTER_MS ? 'stale' : 'live';
 };
 
+export const SHARING_GRACE_MS = 2 * 60 * 60 * 1000;
+
+/** Sharing ends by itself two hours after the event's planned end, or after it was switched on if that is later. */
+export const sharingLapsesAt = (endsAt, sharingSince) => Math.max(Date.parse(endsAt), sharingSince) + SHARING_GRACE_MS;
+
+const FIX_BEFORE_SHARING_MS = 30000;
+
+/** Whether a fix is from before the consent to show it. `now` matters only once the server's clock was put back. */
+export const predatesSharing = (recordedAt, sharingSince, now) => recordedAt < Math.min(sharingSince, now) - FIX_BEFORE_SHARING_MS;
+
 export const SEND_AT_MOST_EVERY_MS = 5000;
 
 const SEND_EVERY_MS = 15000;
@@ -39,6 +49,16 @@ export const dateFix = (claimedAt, arrivedAt) => {
 
     // Arrival is only a guess at its time, and must not shut out a true fix that was already on its way.
     return {recordedAt: arrivedAt, replaceableFrom: arrivedAt - TRANSIT_MS};
+};
+
+/**
+ * When a receiver's fix was taken, on the device's clock. `offsetMs` is how far the server's clock is ahead of that.
+ * Android dates a fix by the satellites, others by the device, and none says which. The reading that is nearer to now counts.
+ */
+export const deviceTimeOfFix = (timestamp, now, offsetMs) => {
+    const ifSatelliteTime = timestamp - offsetMs;
+
+    return Math.min(now, Math.abs(now - ifSatelliteTime) < Math.abs(now - timestamp) ? ifSatelliteTime : timestamp);
 };
 
 /** The fix to keep, given the one held so far, or null when that one is newer. Its time never runs backwards. */

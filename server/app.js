@@ -5,6 +5,7 @@ import Fastify, {LogController} from 'fastify';
 import {generalProblems} from '../rules/problems/general.js';
 import {createChanges} from './changes.js';
 import {runCleanups} from './cleanups.js';
+import {createDiskReserve} from './database/diskReserve.js';
 import {openDatabase} from './database/index.js';
 import {claimDataFolder} from './database/sqlite.js';
 import {api} from './http/api.js';
@@ -128,6 +129,8 @@ export const buildServer = async ({settings, clock = {now: () => Date.now()}}) =
         };
 
         cleanups.push(context.workers.close, context.longWorkers.close);
+        context.diskReserve = createDiskReserve(context);
+        await context.diskReserve.fill();
         cleanups.push(startHousekeeping(context));
 
         const app = await buildApp(context);

@@ -5,8 +5,10 @@ import {appear, fixAt, listen, until} from '../support/live.js';
 import {startPostgres} from '../support/postgres.js';
 import {startServerProcess} from '../support/processes.js';
 import {seedEvent} from '../support/seed.js';
+import {createTcpLink} from '../support/tcpLink.js';
 
 let postgres;
+let links;
 let first;
 let second;
 let seed;
@@ -14,8 +16,9 @@ let eventId;
 
 beforeAll(async () => {
     postgres = await startPostgres();
+    links = await Promise.all([1, 2].map(() => createTcpLink(postgres.url)));
     // Together, so that both find an empty database.
-    [first, second] = await Promise.all([1, 2].map(() => startServerProcess({env: {DATABASE_URL: postgres.url}})));
+    [first, second] = await Promise.all(links.map(({url}) => startServerProcess({env: {DATABASE_URL: url}})));
 });
 beforeEach(async () => {
     [first, second].forEach((node) => node.hangUp());
@@ -24,6 +27,7 @@ beforeEach(async () => {
 });
 afterAll(async () => {
     await Promise.all([first?.close(), second?.close()]);
+    await Promise.all(links?.map((link) => link.close()) ?? []);
     await postgres?.close();
 });
 
@@ -161,6 +165,36 @@ describe('two nodes on one PostgreSQL', () => {
         expect(removed.heard('event:remove')).toHaveLength(1);
         expect(removed.heard('mission:status')).toEqual([]);
         expect(removed.person(seed.redPlayer)?.lat).not.toBe(3);
+    });
+
+    it('show nothing to a general who was removed while one link was silent', async () => {
+        await appear(onSecond(seed.redPlayer), eventId, {lat: 1});
+
+        const sender = await listen(onSecond(seed.redPlayer));
+        const [removed, witness] = await Promise.all([seed.redGeneral, seed.helper].map((each) => listen(onSecond(each), eventId)));
+
+        links[1].silence();
+
+        const caughtQuery = onSecond(seed.helper).get(`/events/${eventId}`);
+
+        await ok(seed.gameMaster.delete(`/members/${seed.redGeneral.membership.id}`));
+        await sender.socket.emitWithAck('position:update', {eventId, ...fixAt({lat: 2})});
+        links[1].restore();
+        await until(() => witness.person(seed.redPlayer)?.lat === 2 && removed.heard('event:remove').length > 0);
+
+        expect(removed.person(seed.redPlayer).lat).toBe(1);
+        expect((await caughtQuery).status).toBeGreaterThanOrEqual(500);
+    });
+
+    it('are live again after the database lost power, which closes no connection', async () => {
+        const [near, far] = await Promise.all([seed.helper, onSecond(seed.helper)].map((each) => listen(each, eventId)));
+
+        links.forEach((link) => link.silence());
+        links.forEach((link) => link.restore());
+        await until(() => [near, far].every((viewer) => viewer.heard('event:stale').length > 0));
+        await Promise.all([seed.addMission(), appear(onSecond(seed.redPlayer), eventId, {lat: 3})]);
+
+        await until(() => far.heard('mission:status').length > 0 && near.person(seed.redPlayer)?.lat === 3);
     });
 
     it('shut down cleanly', async () => {

@@ -3,7 +3,7 @@ import {mkdtemp, rm, writeFile} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {clientsOf, ok} from '../support/client.js';
-import {appear} from '../support/live.js';
+import {appear, fixAt} from '../support/live.js';
 import {picture, putPhoto} from '../support/photos.js';
 import {freePort, startProcess} from '../support/processes.js';
 import {FIELD, seedEvent} from '../support/seed.js';
@@ -50,6 +50,35 @@ test('on a full disk writes are refused in words, reads and the map go on, and t
         await rm(ballast);
         await ok(gameMaster.post(...request));
         expect(await ok(gameMaster.get(path))).toHaveLength(saved + 1);
+    } finally {
+        server.hangUp();
+        await server.stop();
+        await rm(folder, {recursive: true});
+    }
+});
+
+test('on a full disk everyone can still switch sharing off', async () => {
+    const folder = await mkdtemp(join(tmpdir(), 'small-disk-'));
+    const server = await startOnSmallDisk(folder);
+
+    try {
+        const {event, gameMaster, joinPlayer} = await seedEvent(server);
+        const players = [];
+        const path = `/events/${event.id}`;
+
+        while (players.length < 30) {
+            players.push(await joinPlayer());
+            await appear(players.at(-1), event.id);
+        }
+        for (const player of players) {
+            await expect(writeFile(join(server.disk, randomUUID()), Buffer.alloc(DISK_MB * 2 ** 20))).rejects.toMatchObject({code: 'ENOSPC'});
+            for (let round = 0; round < 1000 && (await gameMaster.patch(path, {name: `Round ${round}`})).status === 200; round++);
+
+            expect((await player.put(`${path}/sharing`, {on: false})).status).toBe(200);
+            expect((await player.put(`${path}/position`, fixAt())).status).toBe(409);
+        }
+
+        expect(await ok(gameMaster.get(`${path}/positions`))).toEqual([]);
     } finally {
         server.hangUp();
         await server.stop();

@@ -1,3 +1,4 @@
+import {execFileSync} from 'node:child_process';
 import fc from 'fast-check';
 import {distanceM} from '../../rules/geo.js';
 import {UnreadableText} from '../../rules/packedText.js';
@@ -40,7 +41,43 @@ const outcomeOf = (text) => {
     }
 };
 
+// Written by release 0.1.0.
+const RELEASED =
+    "#TgsR%XoWv%w[eVcz##{];MG*y#!!Vdn|?!!!!!'#!!'!!!!!!*y#!!Vdn|?!!!!!!#%Łoś%{[Q#!'!c{eg%*y#!!Vdn|?!!!!!<!%Łoś%whR$!'!FxKO)*y#!!Vdn|?!!!!!V#!%Łoś%stS%!'!*u28-*y#!!Vdn|?!!!!!q#!%Łoś%oQU&!'!kqv}0*y#!!Vdn|?!!!!!5!%Łoś";
+
+const RELEASED_ENTRIES = [
+    {role: 'player', rank: 'unit', specialRole: 'none', factionId: 'a0000000-0000-4000-8000-000000000000'},
+    {role: 'general', rank: 'squad', specialRole: 'medic', factionId: null},
+    {role: 'orga', rank: 'platoon', specialRole: 'shield', factionId: null},
+    {role: 'gameMaster', rank: 'general', specialRole: 'mg', factionId: null},
+    {role: 'player', rank: 'general', specialRole: 'engineer', factionId: null},
+].map((member, index) => ({
+    slot: index * 2,
+    fix: {lat: 47 + index, lng: -9.5, accuracyM: 5, recordedAt: 1800000000000},
+    member: {membershipId: `${index}0000000-0000-4000-8000-000000000000`, callsign: 'Łoś', ...member},
+}));
+
 describe('a position batch', () => {
+    it('is read and written as it was released', () => {
+        expect(unpackBatch(RELEASED)).toEqual(RELEASED_ENTRIES);
+        expect(packBatch(RELEASED_ENTRIES)).toBe(RELEASED);
+    });
+
+    it('keeps its numbers when a rank is added', () => {
+        const script = `(await import('./rules/terms.js')).RANKS.unshift('recruit');
+            console.log(JSON.stringify((await import('./rules/positionBatch.js')).unpackBatch(process.argv[1])))`;
+
+        expect(JSON.parse(execFileSync(process.execPath, ['--input-type=module', '-e', script, RELEASED]))).toEqual(RELEASED_ENTRIES);
+    });
+
+    it('has a number for every role, rank and special role', () => {
+        const members = ROLES.flatMap((role) => RANKS.flatMap((rank) => SPECIAL_ROLES.map((specialRole) => ({role, rank, specialRole}))));
+        const [{fix, member}] = RELEASED_ENTRIES;
+        const entries = members.map((traits, slot) => ({slot, fix, member: {...member, ...traits}}));
+
+        expect(unpackBatch(packBatch(entries))).toEqual(entries);
+    });
+
     it('comes back through JSON with its members exact, places within a metre and times within 100 ms', () => {
         const survives = (entries) => {
             const unpacked = unpackBatch(JSON.parse(Buffer.from(JSON.stringify(packBatch(entries))).toString()));

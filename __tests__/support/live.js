@@ -23,10 +23,13 @@ export const until = async (check, timeoutMs = 30000) => {
 
 export const fixAt = (fields) => ({...FIELD, accuracyM: 5, recordedAt: new Date().toISOString(), ...fields});
 
-/** Switches a client's sharing on and sends one position. */
+/** Switches a client's sharing on and sends one position, dated by the server's clock. */
 export const appear = async (client, eventId, fields) => {
-    await ok(client.put(`/events/${eventId}/sharing`, {on: true}));
-    await ok(client.put(`/events/${eventId}/position`, fixAt(fields)));
+    const answer = await client.put(`/events/${eventId}/sharing`, {on: true});
+    const recordedAt = new Date(Number(answer.headers['x-server-time'])).toISOString();
+
+    await ok(answer);
+    await ok(client.put(`/events/${eventId}/position`, fixAt({recordedAt, ...fields})));
 };
 
 /** Keeps `people`, by membership id, from the socket's position events. `onMove` hears of each. */

@@ -26,9 +26,22 @@ export const openDatabase = async (settings, log) => {
     return db;
 };
 
-/** SQLite overwrites deleted rows, but keeps earlier copies of them in its log until that is emptied. */
+/**
+ * SQLite overwrites deleted rows, but keeps earlier copies of them in its log until that is emptied.
+ * It does not wait for a reader such as a backup, which would stop the whole server. The next purge makes up for it.
+ */
 export const purgeDeletedRows = async ({db, settings}) => {
-    if (!settings.databaseUrl) {
-        await sql`pragma wal_checkpoint(truncate)`.execute(db);
+    if (settings.databaseUrl) {
+        return;
     }
+    await db.connection().execute(async (connection) => {
+        const [{timeout}] = (await sql`pragma busy_timeout`.execute(connection)).rows;
+
+        await sql`pragma busy_timeout = 0`.execute(connection);
+        try {
+            await sql`pragma wal_checkpoint(truncate)`.execute(connection);
+        } finally {
+            await sql`pragma busy_timeout = ${sql.lit(timeout)}`.execute(connection);
+        }
+    });
 };

@@ -7,17 +7,18 @@ const FIX_COLUMNS = ['lat', 'lng', 'accuracyM', 'recordedAt'];
 export const loadSharers = (db, eventId, membershipId) =>
     db
         .selectFrom('memberships')
+        .innerJoin('events', 'events.id', 'memberships.eventId')
         .leftJoin('positions', 'positions.membershipId', 'memberships.id')
-        .select(['id', 'userId', 'callsign', 'role', 'rank', 'specialRole', 'factionId', 'sharingSince', ...FIX_COLUMNS])
+        .select(['memberships.id', 'events.endsAt', 'userId', 'callsign', 'role', 'rank', 'specialRole', 'factionId', 'sharingSince', ...FIX_COLUMNS])
         .where('memberships.eventId', '=', eventId)
-        .$if(Boolean(membershipId), (query) => query.where('id', '=', membershipId))
+        .$if(Boolean(membershipId), (query) => query.where('memberships.id', '=', membershipId))
         .where('sharingSince', 'is not', null)
         .execute();
 
 const item = (index, type) => sql.raw(`cast(report.value ->> ${index} as ${type})`);
 
 /**
- * Stores each `{membershipId, sharingSince, fix}` unless that spell of sharing has ended, so that a cleared position never comes back.
+ * Stores each `{membershipId, sharingSince, fix}` unless that period of sharing has ended, so that a cleared position never comes back.
  * They travel as one JSON parameter, since building a statement with thousands of them costs more than running it.
  */
 export const savePositions = ({db, settings}, eventId, reports) => {

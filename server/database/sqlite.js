@@ -52,7 +52,8 @@ export const sqliteDialect = (dataDir) => {
 
     return new Dialect({
         database: {
-            prepare: (text) => statements.memo(text),
+            // A pragma may act when it is prepared, and so cannot be kept.
+            prepare: (text) => (text.startsWith('pragma') ? database.prepare(text) : statements.memo(text)),
             close: () => database.close(),
             // Kysely reads this to see that SQLite has rolled back by itself, as it does on a full disk.
             get inTransaction() {

@@ -8,6 +8,7 @@ import {createConnections} from './connections.js';
 import {createDelivery} from './delivery.js';
 import {createMessageHandler, refusalOf} from './messages.js';
 import {connectPeers} from './peers.js';
+import {startErasing} from './positions/erasing.js';
 import {createPositions} from './positions/index.js';
 import {createRecovery} from './recovery.js';
 import {createRoster} from './roster.js';
@@ -92,6 +93,7 @@ export const attachRealtime = async (app, context) => {
     context.positions = positions.store;
     context.changes.subscribe((change) => Promise.all([apply(change), peers?.sendChange(change)]));
 
+    const stopErasing = startErasing(context);
     const ticker = setInterval(() => {
         positions.tick();
         if (!recovery.needsRecheck()) {
@@ -110,6 +112,7 @@ export const attachRealtime = async (app, context) => {
         io.engine.close();
     });
     app.addHook('onClose', async () => {
+        await stopErasing();
         clearInterval(ticker);
         await Promise.all([recovery.finished(), queues.finished()]);
         await positions.close();

@@ -1,6 +1,7 @@
 import {Position, Sharing} from '../../rules/schemas/positions.js';
 import {route} from '../http/route.js';
-import {listPositions, reportPosition, setSharing} from '../services/positions.js';
+import {listPositions, reportPosition} from '../services/positions.js';
+import {setSharing} from '../services/sharing.js';
 
 export default async (app, {context}) => {
     app.put('/events/:id/sharing', route('Switch location sharing on or off', {body: Sharing, access: 'player'}), ({actor, params, body}) =>

@@ -44,6 +44,15 @@ const addCrowd = async () => {
 const showsAllAt = ({map}, lat) => map.people.size === CROWD && [...map.people.values()].every((person) => person.lat === lat);
 const webSocketOf = ({socket}) => socket.io.engine.transport.ws;
 
+/** The payloads that a viewer got before its first mission event, which must have come. */
+const aheadOfMission = ({log}) => {
+    const place = log.findIndex(({name}) => name === 'mission:status');
+
+    expect(place).toBeGreaterThanOrEqual(0);
+
+    return log.slice(0, place).map(({payload}) => payload);
+};
+
 describe('a slow viewer', () => {
     it('has little queued ahead of a mission event, delays no one, and then gets only the newest positions', async () => {
         const moveTo = await addCrowd();
@@ -58,14 +67,9 @@ describe('a slow viewer', () => {
         }
         await seed.addMission();
         webSocketOf(slow).resume();
-        await until(() => showsAllAt(slow, 6));
+        await until(() => showsAllAt(slow, 6) && slow.heard('mission:status').length > 0);
 
-        const ahead = slow.log.slice(
-            0,
-            slow.log.findIndex(({name}) => name === 'mission:status'),
-        );
-
-        expect(ahead.map(({payload}) => payload).join('').length).toBeLessThan(30000);
+        expect(aheadOfMission(slow).join('').length).toBeLessThan(30000);
         expect(slow.heard('position:update').flatMap(unpackBatch).length).toBeLessThan(CROWD * 4);
     });
 
@@ -83,9 +87,9 @@ describe('a slow viewer', () => {
 
         await seed.addMission();
         webSocketOf(slow).resume();
-        await until(() => slow.heard('member:update').length === joined.length);
+        await until(() => slow.heard('member:update').length === joined.length && slow.heard('mission:status').length > 0);
 
-        expect(slow.log.findIndex(({name}) => name === 'mission:status')).toBeLessThan(50);
+        expect(aheadOfMission(slow).length).toBeLessThan(50);
         expect(new Set(slow.heard('member:update').map(({member}) => member.id))).toEqual(new Set(joined.map(({membershipId}) => membershipId)));
     });
 
@@ -108,15 +112,22 @@ describe('a slow viewer', () => {
         await appear(seed.redPlayer, eventId);
 
         const slow = await listen(seed.helper);
-        const witness = await listen(seed.helper, eventId, {positions: false});
+        const {pong} = webSocketOf(slow);
 
-        webSocketOf(slow).pause();
-        slow.socket.emit('event:watch', {eventId, positions: true});
-        await witness.drain();
+        // Its pings go unanswered, so most of the snapshot is still owed when the position is cleared.
+        webSocketOf(slow).pong = () => {};
+        await slow.socket.emitWithAck('event:watch', {eventId, positions: true});
+        expect(slow.map.synced).toBe(false);
         await ok(seed.redPlayer.put(`/events/${eventId}/sharing`, {on: false}));
-        webSocketOf(slow).resume();
+        webSocketOf(slow).pong = pong;
         await until(() => slow.map.synced);
 
+        expect(
+            slow
+                .heard('position:update')
+                .flatMap(unpackBatch)
+                .filter(({member}) => member?.callsign === 'Pia'),
+        ).toEqual([]);
         expect(showsAllAt(slow, 1)).toBe(true);
     });
 });

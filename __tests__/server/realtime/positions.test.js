@@ -135,6 +135,7 @@ describe('time', () => {
     });
 
     it('dates a fix from 1970 by its arrival, and never lets an older fix replace a newer one', async () => {
+        clock.advance(MINUTE_MS);
         await ok(send(seed.redPlayer, {lat: 1, recordedAt: '1970-01-01T00:00:00Z'}));
         await ok(send(seed.redPlayer, {lat: 2, recordedAt: at(-MINUTE_MS)}));
 

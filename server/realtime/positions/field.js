@@ -1,5 +1,5 @@
 import {isDeepStrictEqual} from 'node:util';
-import {freshnessOf, nextFix} from '../../../rules/positions.js';
+import {freshnessOf, nextFix, sharingLapsesAt} from '../../../rules/positions.js';
 import {Allowance} from '../allowance.js';
 
 // Clients send every 5 s at most. The burst lets through a tracker's backlog, or updates that a stalled link delivers at once.
@@ -94,6 +94,7 @@ export class Field {
             const person = this.people.get(row.id) ?? this.#admit(row);
             const fix = storedFixOf(row);
 
+            person.lapsesAt = sharingLapsesAt(row.endsAt, row.sharingSince);
             if (fix && (person.fix === null || fix.recordedAt > person.fix.recordedAt)) {
                 this.move(person, fix);
             }

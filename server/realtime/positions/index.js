@@ -1,5 +1,5 @@
 import {reach} from '../../../rules/access.js';
-import {dateFix} from '../../../rules/positions.js';
+import {dateFix, predatesSharing} from '../../../rules/positions.js';
 import {positionProblems as problems} from '../../../rules/problems/positions.js';
 import {loadSharers} from '../../database/positions.js';
 import {Audience} from './audience.js';
@@ -47,15 +47,19 @@ export const createPositions = (context, {queues, emitTo, isPaused, sendToPeers}
         const field = fields.get(eventId);
         const person = field?.personOf(actor);
 
-        if (!person) {
+        if (!person || arrivedAt >= person.lapsesAt) {
             return false;
         }
-        if (!person.allowance.take(arrivedAt)) {
+        // A tracker sends its backlog oldest first, so a limit would keep out the one fix that matters.
+        if (!actor.isTracker && !person.allowance.take(arrivedAt)) {
             throw problems.tooManyPositions();
         }
 
         const dated = dateFix(recordedAt, arrivedAt);
 
+        if (predatesSharing(dated.recordedAt, person.sharingSince, arrivedAt)) {
+            return true;
+        }
         if (field.move(person, {lat, lng, accuracyM, recordedAt: dated.recordedAt, replaceableFrom: dated.replaceableFrom})) {
             field.markUnsaved(person);
             if (sendToPeers) {
@@ -144,7 +148,9 @@ export const createPositions = (context, {queues, emitTo, isPaused, sendToPeers}
             /** As `record`, for a membership that shares according to the database but was not known to. */
             recordAfterReading: (actor, {id, eventId}, position, arrivedAt) =>
                 queues.run(eventId, async () => {
-                    if (!(await open(eventId)).people.has(id)) {
+                    const person = (await open(eventId)).people.get(id);
+
+                    if (!person || arrivedAt >= person.lapsesAt) {
                         await refresh(eventId, id);
                     }
 
@@ -157,7 +163,10 @@ export const createPositions = (context, {queues, emitTo, isPaused, sendToPeers}
                         await refresh(eventId);
                     }
 
-                    return [...(await open(eventId)).people.values()].filter(({fix}) => fix !== null).map(({member, fix}) => ({member, fix}));
+                    const {people} = await open(eventId);
+                    const shown = [...people.values()].filter(({fix, lapsesAt}) => fix !== null && clock.now() < lapsesAt);
+
+                    return shown.map(({member, fix}) => ({member, fix}));
                 }),
         },
     };

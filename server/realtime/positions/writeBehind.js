@@ -1,4 +1,5 @@
 import {setImmediate} from 'node:timers/promises';
+import {purgeDeletedRows} from '../../database/index.js';
 import {savePositions} from '../../database/positions.js';
 
 // A few positions are on disk within a second. A crowd waits longer, so that the cost of saving stays a small share of the work.
@@ -24,6 +25,8 @@ export const createWriteBehind = (context) => {
                 await savePositions(context, field.eventId, reports.slice(start, start + POSITIONS_PER_SAVE));
                 await setImmediate();
             }
+            // Otherwise SQLite's log would hold a track.
+            await purgeDeletedRows(context);
         } catch (err) {
             context.log.warn({err}, 'Positions could not be saved, and stay in memory');
             people.filter((person) => person.fix !== null).forEach((person) => field.markUnsaved(person));
