@@ -27,8 +27,9 @@ const sharingPart = (go, membership) =>
         element('p', null, element('strong', null, membership.callsign), ` · ${membership.eventName}`),
         factionTag(membership.faction),
         sharingStatus,
-        membership.sharing === 'on'
-            ? button(t('sharing.stop'), stopSharing)
+        // Until the server has heard "off", a tracker app is still shown, so the stop must not look done.
+        membership.sharing
+            ? button(t(membership.sharing === 'on' ? 'sharing.stop' : 'sharing.stopAgain'), stopSharing)
             : form(t('sharing.start'), () => startSharing().then(go.home), element('p', null, t('sharing.consent'))),
     );
 

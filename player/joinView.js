@@ -23,6 +23,11 @@ export const joinView = (go, scanned) => {
         // Consent was given for one event, and does not carry over to another.
         if (earlier?.sharing && !same) {
             await stopSharing();
+
+            // The new membership would replace the token that the stop still needs.
+            if (recall().membership?.sharing) {
+                throw new Error(t('offline'));
+            }
         }
 
         remember({membership: {...(same && earlier), ...joined, ...details}});

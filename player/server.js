@@ -1,10 +1,20 @@
+import {deviceTimeOfFix} from '../rules/positions.js';
 import {language, t} from './words.js';
 
 const TIMEOUT_MS = 15000;
 
 let clockOffsetMs = 0;
 
-export const onServerClock = (deviceMs) => deviceMs + clockOffsetMs;
+export const serverTimeOfFix = (timestamp) => deviceTimeOfFix(timestamp, Date.now(), clockOffsetMs) + clockOffsetMs;
+
+// Safari has AbortSignal.timeout only from version 16.
+const abortAfter = (delayMs) => {
+    const controller = new AbortController();
+
+    setTimeout(() => controller.abort(), delayMs);
+
+    return controller.signal;
+};
 
 /** Gives the answer's body. A refusal throws with the server's message and `status`; no connection throws without a status. */
 export const ask = async (method, path, body, token) => {
@@ -12,7 +22,7 @@ export const ask = async (method, path, body, token) => {
         method,
         headers: {'content-type': 'application/json', 'accept-language': language, ...(token && {authorization: `Bearer ${token}`})},
         body: JSON.stringify(body),
-        signal: AbortSignal.timeout(TIMEOUT_MS),
+        signal: abortAfter(TIMEOUT_MS),
     }).catch(() => null);
     // A Wi-Fi login page answers too, but without this header.
     const serverTime = Number(response?.headers.get('x-server-time'));

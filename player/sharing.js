@@ -1,7 +1,8 @@
 // `membership.sharing` is 'on', 'stopping' (off here, but the server has not heard yet) or unset.
+import pLimit from 'p-limit';
 import {sendIntervalMs} from '../rules/positions.js';
 import {recall, remember} from './memory.js';
-import {ask, onServerClock} from './server.js';
+import {ask, serverTimeOfFix} from './server.js';
 import {locale, t} from './words.js';
 
 const TICK_MS = 5000;
@@ -10,14 +11,13 @@ const FIX_OPTIONS = {enableHighAccuracy: true, maximumAge: 3000, timeout: 12000}
 let listener;
 let sent = null;
 let reporting = false;
-let switches = Promise.resolve();
 
 const mark = (sharing) => remember({membership: recall().membership && {...recall().membership, sharing}});
 
 const askFor = ({eventId, token}, what, body) => ask('PUT', `/events/${eventId}/${what}`, body, token);
 
 // One after the other, so that a late "off" cannot overtake a new "on".
-const inTurn = (work) => (switches = switches.then(work, work));
+const enqueue = pLimit(1);
 
 const locate = () =>
     new Promise((resolve) =>
@@ -48,30 +48,35 @@ const report = async (membership) => {
 
     if (!fix) {
         listener.onStatus(t(denied ? 'sharing.denied' : 'sharing.searching'));
-    } else if (!sent || Date.now() - sent.at >= sendIntervalMs(sent.fix, fix) - TICK_MS / 10) {
-        const at = Date.now();
+    } else if (!sent || performance.now() - sent.at >= sendIntervalMs(sent.fix, fix) - TICK_MS / 10) {
+        // Not the time of day, which can be put back.
+        const at = performance.now();
 
-        await askFor(membership, 'position', {...fix, recordedAt: new Date(onServerClock(timestamp)).toISOString()});
+        await askFor(membership, 'position', {...fix, recordedAt: new Date(serverTimeOfFix(timestamp)).toISOString()});
         sent = {fix, at};
-        listener.onStatus(recall().membership?.sharing === 'on' ? t('sharing.sent', {time: new Date(at).toLocaleTimeString(locale)}) : '');
+        if (recall().membership?.sharing === 'on') {
+            listener.onStatus(t('sharing.sent', {time: new Date().toLocaleTimeString(locale)}));
+        }
     }
 };
 
 const sendStop = () =>
-    inTurn(async () => {
+    enqueue(async () => {
         const {membership} = recall();
 
         if (membership?.sharing === 'stopping') {
+            listener.onStatus(t('sharing.stopping'));
             await askFor(membership, 'sharing', {on: false});
             mark(undefined);
-            listener.onStatus('');
+            listener.onStatus(t('sharing.stopped'));
+            listener.onEnded();
         }
     }).catch((error) => handleFailure(error, t('sharing.stopping')));
 
 const tick = async () => {
     const {membership} = recall();
 
-    if (membership?.sharing === 'stopping') {
+    if (membership?.sharing === 'stopping' && enqueue.activeCount === 0) {
         await sendStop();
     } else if (membership?.sharing === 'on' && !reporting) {
         reporting = true;
@@ -89,7 +94,7 @@ export const keepSharing = (pageListener) => {
 };
 
 export const startSharing = () =>
-    inTurn(async () => {
+    enqueue(async () => {
         await askFor(recall().membership, 'sharing', {on: true}).catch((error) => {
             handleFailure(error, '');
             throw error;
@@ -103,7 +108,7 @@ export const startSharing = () =>
 /** Collection has stopped by the time this returns. The promise waits for the server. */
 export const stopSharing = () => {
     mark('stopping');
-    listener.onStatus('');
+    listener.onStatus(t('sharing.stopping'));
     listener.onEnded();
 
     return sendStop();

@@ -133,6 +133,7 @@ describe('background location', () => {
 
         expect(fixes).toEqual([FIX]);
         expect(config).toMatchObject({geolocation: {stopAfterElapsedMinutes: 90}, activity: {disableStopDetection: true}, persistence: {persistMode: 0}});
+        expect(config.geolocation.filter.trackingAccuracyThreshold).toBe(0);
         expect(config).not.toHaveProperty('http');
         expect(library.changePace).toHaveBeenCalledWith(true);
         expect(requestNotifications).toHaveBeenCalledTimes(1);

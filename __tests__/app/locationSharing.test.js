@@ -1,5 +1,6 @@
 import {offsetM} from '../../rules/geo.js';
 import {freshnessOf} from '../../rules/positions.js';
+import {fixForCheck} from '../../src/reducers/checks.js';
 import {answerConsent, chooseMode, requestFix, selectLocation, selectSharedEvent, startSharing, stopSharing} from '../../src/reducers/location.js';
 import {selectEvent} from '../../src/reducers/selectors.js';
 import {signOut} from '../../src/reducers/session.js';
@@ -238,7 +239,7 @@ test('background sharing runs only while the event is active', async () => {
     await eventually(() => expect(collecting(phone)).toEqual({foreground: true, background: true}));
 });
 
-test('background sharing stops two hours after the planned end, even offline, with a notice', async () => {
+test('sharing stops two hours after the planned end, even offline, with a notice', async () => {
     const phone = await sharingPhone('background');
 
     expect(phone.gps.backgroundOptions).toMatchObject({stopAfterMinutes: 180, wording: {title: 'Sharing your location'}});
@@ -249,10 +250,96 @@ test('background sharing stops two hours after the planned end, even offline, wi
     walk(phone, 10, FIELD);
 
     await collectsNothing(phone);
-    expect(phone.select(selectLocation).notice).toEqual({kind: 'backgroundExpired'});
+    expect(phone.select(selectLocation).notice).toEqual({kind: 'expired'});
 
     phone.device.appState.setActive(true);
-    await eventually(() => expect(collecting(phone)).toEqual({foreground: true, background: false}));
+    expect(collecting(phone)).toEqual({foreground: false, background: false});
+    expect(phone.select(selectSharedEvent)).toBeNull();
+});
+
+test('sharing that is switched on after the planned end lasts two hours, also through a restart', async () => {
+    time += 5 * HOUR;
+
+    const phone = await sharingPhone();
+
+    await phone.restart();
+    await eventually(() => expect(collecting(phone).foreground).toBe(true));
+    phone.goOffline();
+    walk(phone, 2 * 3600 - 10, FIELD);
+    expect(collecting(phone).foreground).toBe(true);
+    walk(phone, 10, FIELD);
+
+    await collectsNothing(phone);
+    expect(phone.select(selectLocation)).toMatchObject({eventId: null, notice: {kind: 'expired'}});
+});
+
+test.each([
+    ['when the app is opened', (phone) => [false, true].forEach(phone.device.appState.setActive)],
+    ['after a while', (phone) => walk(phone, 10, FIELD)],
+])('a background start that failed is tried again %s', async (_when, act) => {
+    const phone = await sharingPhone();
+
+    phone.gps.backgroundRefuses = true;
+    await phone.dispatch(chooseMode('background'));
+    await eventually(() => expect(phone.services.location.status().trouble).toBe('backgroundRefused'));
+    phone.gps.backgroundRefuses = false;
+    act(phone);
+
+    await eventually(() => expect([collecting(phone).background, phone.services.location.status().trouble]).toEqual([true, null]));
+});
+
+test('background sharing starts when a draft goes active while the phone is in the pocket', async () => {
+    seeded = await seedEvent(server, {state: 'draft', endsAt: new Date(time + 48 * HOUR).toISOString()});
+    eventPath = `/events/${seeded.event.id}`;
+
+    const phone = await sharingPhone('background');
+    const {notice} = phone.select(selectLocation);
+
+    phone.device.appState.setActive(false);
+    await ok(seeded.gameMaster.patch(eventPath, {state: 'active'}));
+
+    await eventually(() => expect(collecting(phone)).toEqual({foreground: false, background: true}));
+    expect(notice).toEqual({kind: 'started.draft'});
+});
+
+test('the user is told that they are sharing only once there is a fix', async () => {
+    const phone = await consentingPhone();
+
+    phone.gps.moveTo(null);
+    await phone.dispatch(startSharing(seeded.event.id));
+    expect(phone.select(selectLocation).notice).toEqual({kind: 'searching'});
+
+    phone.gps.moveTo(FIELD);
+    expect(phone.select(selectLocation).notice).toEqual({kind: 'started.foreground'});
+});
+
+test.each([
+    ['ahead', HOUR],
+    ['behind', -HOUR],
+])('a phone whose clock is an hour %s passes a check with a fix in satellite time, but not with an old one', async (_way, errorMs) => {
+    const phone = await consentingPhone({clock: {now: () => time + errorMs}});
+
+    await eventually(() => expect(Math.abs(phone.services.clock.offsetMs() + errorMs)).toBeLessThan(2 * SECOND));
+    phone.gps.moveTo({...FIELD, recordedAt: time - SECOND});
+    expect((await phone.dispatch(fixForCheck('pass'))).fix).toMatchObject(FIELD);
+
+    phone.gps.moveTo({...FIELD, recordedAt: time - 300 * SECOND});
+    expect((await phone.dispatch(fixForCheck('pass'))).fix).toBeNull();
+});
+
+test('the marker goes on moving after the phone’s clock is put back', async () => {
+    let errorMs = 0;
+    const phone = await consentingPhone({clock: {now: () => time + errorMs}});
+
+    await phone.dispatch(startSharing(seeded.event.id));
+    await arrives(FIELD);
+    await phone.open(seeded.event.id);
+    errorMs = -HOUR;
+    walk(phone, 15, north(50));
+    await eventually(() => expect(phone.services.clock.offsetMs()).toBe(HOUR));
+    walk(phone, 15, north(100));
+
+    await arrives(north(100));
 });
 
 test('switching off does not wait for a background start that is still under way', async () => {

@@ -112,6 +112,30 @@ describe('on scripted messages', () => {
         expect(wishes).toEqual([true, false, true]);
     });
 
+    it('waits longer and longer while every snapshot is unreadable', () => {
+        jest.useFakeTimers();
+        try {
+            const {feed, fire, wishes} = startFeed();
+
+            const requestsAfter = (waitMs) => {
+                fire('position:snapshot', {eventId, viewer: staff});
+                fire('position:update', 'damaged');
+                jest.advanceTimersByTime(waitMs);
+
+                return wishes.filter(Boolean).length - 1;
+            };
+
+            expect(requestsAfter(0)).toBe(1);
+            expect(requestsAfter(4000)).toBe(1);
+            jest.advanceTimersByTime(3000);
+            expect(requestsAfter(9000)).toBe(2);
+            feed.stop();
+            expect(jest.getTimerCount()).toBe(0);
+        } finally {
+            jest.useRealTimers();
+        }
+    });
+
     it('asks for batches only while someone listens', () => {
         const {feed, wishes, unsubscribe} = startFeed();
 

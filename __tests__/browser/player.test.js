@@ -127,20 +127,49 @@ test('a player joins, shares only after consent, stops, and keeps the membership
     expect((await ok(gameMaster.get(`/events/${event.id}/members`))).filter(({hasAccount}) => !hasAccount)).toMatchObject([{callsign: 'Jäger 2'}]);
 });
 
-test('stopping without a connection says so, and clears the position once it is back', async () => {
+test('stopping on a link that answers nothing does not look done, and clears the position once the link is back', async () => {
     const {code, positions} = await seedJoin();
     const page = await openPage(browser, `${server.url}/play`, AT_THE_FIELD);
 
     await joinAs(page, code, 'Fox');
     await tap(page, 'Agree and share');
     await see(page, /Last sent at/);
-    await page.context().setOffline(true);
+    await page.route('**/sharing', () => {});
     await tap(page, 'Stop sharing');
-    await see(page, /for up to 10 minutes/);
+    await see(page, /Not stopped yet.*tracker app/);
+    expect(await page.getByRole('button', {name: 'Agree and share'}).count()).toBe(0);
     expect(await positions()).toHaveLength(1);
 
-    await page.context().setOffline(false);
-    await until(async () => (await positions()).length === 0);
+    await page.unrouteAll();
+    await page.reload();
+    await see(page, 'Sharing is off, and your position is deleted.');
+    expect(await positions()).toEqual([]);
+});
+
+test('sharing goes on after the clock is put back', async () => {
+    const {code, positions} = await seedJoin();
+    const page = await openPage(browser, `${server.url}/play`, AT_THE_FIELD);
+
+    await joinAs(page, code, 'Fox');
+    await tap(page, 'Agree and share');
+    await see(page, /Last sent at/);
+    await page.evaluate(() => {
+        const {now} = Date;
+
+        Date.now = () => now() - 3600000;
+    });
+    await page.context().setGeolocation({latitude: 48, longitude: FIELD.lng});
+
+    await until(async () => (await positions())[0].lat === 48);
+});
+
+test('the page works without AbortSignal.timeout, as in Safari 15', async () => {
+    const {mission, token} = await issueOrder(server);
+    const page = await openPage(browser, `${server.url}/play`);
+
+    await page.evaluate(() => delete AbortSignal.timeout);
+    await typeCode(page, token);
+    await see(page, mission.briefing);
 });
 
 test('without HTTPS the page says what it lacks, and a tracker works with what it shows', async () => {

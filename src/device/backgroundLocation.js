@@ -15,7 +15,8 @@ const configFor = ({stopAfterMinutes, wording}) => ({
         fastestLocationUpdateInterval: FIX_EVERY_MS,
         allowIdenticalLocations: true,
         pausesLocationUpdatesAutomatically: false,
-        filter: {policy: LocationFilterPolicy.PassThrough, useKalman: false},
+        // It would drop every fix that is worse than 100 m, as many are under trees.
+        filter: {policy: LocationFilterPolicy.PassThrough, useKalman: false, trackingAccuracyThreshold: 0},
         // Tracking that starts on screen goes on in the background without the "always" permission.
         locationAuthorizationRequest: 'WhenInUse',
         disableLocationAuthorizationAlert: true,

@@ -1,6 +1,6 @@
 const PERMISSION_DENIED = 1;
 
-/** A position as the browser and both location libraries give it, in the app's own shape. The time is on the device's clock. */
+/** A position as the browser and both location libraries give it, in the app's own shape. The time is the device's or the satellites'. */
 export const toFix = ({coords, timestamp}) => ({
     lat: coords.latitude,
     lng: coords.longitude,

@@ -2,7 +2,43 @@ import {readFix} from './fix';
 
 const READ_EVERY_MS = 3000;
 
-const currentFix = () => readFix(navigator.geolocation);
+// Safari says "prompt" even after the user has agreed, so the answer is kept here.
+const AGREED_KEY = 'location-permission';
+
+let agreedWithoutStorage = false;
+
+const hasAgreed = () => {
+    try {
+        return agreedWithoutStorage || localStorage.getItem(AGREED_KEY) === 'true';
+    } catch {
+        return false;
+    }
+};
+
+const noteAnswer = (agreed) => {
+    try {
+        agreedWithoutStorage = false;
+        localStorage.setItem(AGREED_KEY, agreed);
+    } catch {
+        agreedWithoutStorage = agreed;
+    }
+};
+
+const currentFix = async () => {
+    const reading = await readFix(navigator.geolocation);
+
+    noteAnswer(reading.failure !== 'denied');
+
+    return reading;
+};
+
+const browserState = async () => (await navigator.permissions?.query({name: 'geolocation'}))?.state ?? 'prompt';
+
+const permission = async () => {
+    const state = await browserState();
+
+    return window.isSecureContext && (state === 'granted' || (state === 'prompt' && hasAgreed())) ? 'granted' : 'denied';
+};
 
 // Not watchPosition: while that runs, Chromium answers nothing until the device moves, and someone standing still would get no fresh fix.
 const watch = (onFix, onFailure) => {
@@ -26,28 +62,17 @@ const watch = (onFix, onFailure) => {
     };
 };
 
-export const createLocation = () => {
-    // Safari says "prompt" even after the user has agreed.
-    let agreed = false;
+export const createLocation = () => ({
+    watch,
+    currentFix,
+    permission,
+    requestPermission: async () => {
+        // A browser only asks when a position is read.
+        await currentFix();
 
-    const permission = async () => {
-        const state = (await navigator.permissions?.query({name: 'geolocation'}))?.state ?? 'prompt';
-
-        return window.isSecureContext && (state === 'granted' || (state === 'prompt' && agreed)) ? 'granted' : 'denied';
-    };
-
-    return {
-        watch,
-        currentFix,
-        permission,
-        requestPermission: async () => {
-            // A browser only asks when a position is read.
-            agreed = (await permission()) === 'granted' || (await currentFix()).failure !== 'denied';
-
-            return permission();
-        },
-        // A page can neither open the browser's settings nor track from a pocket.
-        openSettings: null,
-        background: null,
-    };
-};
+        return permission();
+    },
+    // A page can neither open the browser's settings nor track from a pocket.
+    openSettings: null,
+    background: null,
+});

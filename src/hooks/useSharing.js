@@ -37,6 +37,7 @@ export const useSharing = (eventId) => {
         sharedEvent: useSelector(selectSharedEvent),
         eventEnded: useSelector((state) => selectEvent(state, eventId)?.state === 'ended'),
         state: useLocationStatus('state'),
+        hasFix: useLocationStatus('hasFix'),
         trouble: useLocationStatus('trouble'),
         onScreen: useLocationStatus('onScreen'),
     };

@@ -18,10 +18,15 @@ const selectChoices = createSelector(
     [
         (state) => state.location.consent,
         (state) => state.location.mode,
+        (state) => state.location.since,
         selectSharedEvent,
         (state) => selectOutbox(state).some(({kind, eventId}) => kind === 'setSharing' && eventId === state.location.eventId),
     ],
-    (consent, mode, event, waiting) => ({consent, mode, shared: event && {id: event.id, state: event.state, endsAt: event.endsAt, confirmed: !waiting}}),
+    (consent, mode, since, event, waiting) => ({
+        consent,
+        mode,
+        shared: event && {id: event.id, state: event.state, endsAt: event.endsAt, since, confirmed: !waiting},
+    }),
 );
 
 /** A choice holds at once, and is stored afterwards. */
@@ -30,9 +35,9 @@ const choose =
     async (dispatch, getState, {userStore}) => {
         dispatch(chosen(changes));
 
-        const {consent, mode, eventId} = getState().location;
+        const {consent, mode, eventId, since} = getState().location;
 
-        await userStore.write(STORE_KEY, {consent, mode, eventId}).catch(() => dispatch(noticeRaised({kind: 'notSaved'})));
+        await userStore.write(STORE_KEY, {consent, mode, eventId, since}).catch(() => dispatch(noticeRaised({kind: 'notSaved'})));
     };
 
 export const answerConsent = (agreed) => (dispatch, _getState, services) => {
@@ -90,7 +95,23 @@ export const chooseMode = (mode) => async (dispatch) => {
     }
 };
 
-export const startSharing = (eventId) => async (dispatch, getState) => {
+/** Says that the user is on the map only when there is a fix to put them there, and else waits for it. */
+const announceStart =
+    () =>
+    (dispatch, getState, {location}) => {
+        const {hasFix, trouble} = location.status();
+        const {mode} = getState().location;
+        const waitsForStart = mode === 'background' && selectSharedEvent(getState())?.state === 'draft';
+
+        dispatch(searchChanged(!hasFix));
+
+        // Trouble has a notice of its own, which says more.
+        if (!trouble) {
+            dispatch(noticeRaised({kind: hasFix ? `started.${waitsForStart ? 'draft' : mode}` : 'searching'}));
+        }
+    };
+
+export const startSharing = (eventId) => async (dispatch, getState, services) => {
     if (!(await dispatch(allowLocation()))) {
         return;
     }
@@ -98,7 +119,7 @@ export const startSharing = (eventId) => async (dispatch, getState) => {
     const mode = getState().location.mode === 'off' ? 'foreground' : getState().location.mode;
     const others = selectEvents(getState()).filter(({id, membership}) => membership.sharing && id !== eventId);
 
-    dispatch(choose({mode, eventId}));
+    dispatch(choose({mode, eventId, since: services.clock.serverNow()}));
     others.forEach(({id}) => dispatch(setSharing({eventId: id, on: false})));
 
     const outcome = await dispatch(setSharing({eventId, on: true}));
@@ -109,8 +130,10 @@ export const startSharing = (eventId) => async (dispatch, getState) => {
     if (outcome.state === 'refused') {
         dispatch(choose({eventId: null}));
         dispatch(noticeRaised({kind: 'refused', message: outcome.problem.message}));
+    } else if (outcome.state === 'sent') {
+        dispatch(announceStart());
     } else if (!getState().location.notice) {
-        dispatch(noticeRaised({kind: outcome.state === 'sent' ? `started.${mode}` : 'startedOffline'}));
+        dispatch(noticeRaised({kind: 'startedOffline'}));
     }
 };
 
@@ -160,26 +183,36 @@ export const followLocation =
             }
         };
 
-        const reportTrouble = () => {
+        const followStatus = () => {
             const before = trouble;
+            const status = location.status();
 
-            trouble = location.status().trouble;
+            trouble = status.trouble;
 
-            if (trouble && trouble !== before) {
-                dispatch(noticeRaised({kind: trouble}));
+            if (status.trouble && status.trouble !== before) {
+                dispatch(noticeRaised({kind: status.trouble}));
+
+                // The server lets it lapse by the same rule, so it needs no "off".
+                if (status.trouble === 'expired') {
+                    dispatch(choose({eventId: null}));
+                }
+            }
+            if (status.hasFix && getState().location.searching && selectSharedEvent(getState())) {
+                dispatch(announceStart());
             }
         };
 
-        const stops = [subscribe(followStore), location.on('change', reportTrouble), location.on('refused', () => dispatch(refreshEvents())), location.start()];
+        const stops = [subscribe(followStore), location.on('change', followStatus), location.on('refused', () => dispatch(refreshEvents())), location.start()];
 
         return () => stops.forEach((stop) => stop());
     };
 
 const locationSlice = createSlice({
     name: 'location',
-    initialState: {consent: false, mode: 'off', eventId: null, prompt: null, notice: null},
+    initialState: {consent: false, mode: 'off', eventId: null, since: 0, searching: false, prompt: null, notice: null},
     reducers: {
-        chosen: (state, {payload}) => ({...state, ...payload}),
+        chosen: (state, {payload}) => ({...state, ...('eventId' in payload && {searching: false}), ...payload}),
+        searchChanged: (state, {payload}) => ({...state, searching: payload}),
         /** 'consent', 'denied' or null */
         promptChanged: (state, {payload}) => ({...state, prompt: payload}),
         noticeRaised: (state, {payload}) => ({...state, notice: payload}),
@@ -187,7 +220,7 @@ const locationSlice = createSlice({
     },
 });
 
-const {chosen, noticeRaised} = locationSlice.actions;
+const {chosen, noticeRaised, searchChanged} = locationSlice.actions;
 
 export const {promptChanged, noticeShown} = locationSlice.actions;
 

@@ -5,7 +5,7 @@ import {useToast} from '../../hooks/useToast';
 import {Confirm} from '../Confirm/Confirm';
 import {Text} from '../Text/Text';
 
-const GOOD_NEWS = ['started.foreground', 'started.background', 'stopped'];
+const GOOD_NEWS = ['started.foreground', 'started.background', 'started.draft', 'stopped'];
 const FIXED_IN_SETTINGS = ['denied', 'approximate'];
 
 /** The consent dialog, the "Location off" dialog, and toasts about sharing. */

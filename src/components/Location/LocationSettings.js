@@ -9,7 +9,7 @@ import {Text} from '../Text/Text';
 
 export const LocationSettings = () => {
     const {t} = useTranslation('location');
-    const {consent, mode, state, trouble, sharedEvent, hasBackground, chooseMode, withdrawConsent} = useSharing();
+    const {consent, mode, state, hasFix, trouble, sharedEvent, hasBackground, chooseMode, withdrawConsent} = useSharing();
     const modes = hasBackground ? ['off', 'foreground', 'background'] : ['off', 'foreground'];
 
     return (
@@ -22,9 +22,11 @@ export const LocationSettings = () => {
                 onChange={chooseMode}
             />
             {!hasBackground && <Text variant="caption">{t('settings.noBackground')}</Text>}
-            {mode !== 'off' && <Text>{sharedEvent ? t('settings.sharingWith', {name: sharedEvent.name}) : t('settings.notSharing')}</Text>}
+            {mode !== 'off' && (
+                <Text>{sharedEvent ? t(hasFix ? 'settings.sharingWith' : 'settings.searching', {name: sharedEvent.name}) : t('settings.notSharing')}</Text>
+            )}
             {(sharedEvent || state === 'denied') && <LocationNotice state={state} />}
-            {trouble?.startsWith('background') && <Notice tone="warning" text={t(`notice.${trouble}`)} />}
+            {trouble === 'backgroundRefused' && <Notice tone="warning" text={t(`notice.${trouble}`)} />}
             {consent && <Button variant="quiet" icon="map-marker-remove-outline" label={t('settings.withdraw')} onPress={withdrawConsent} />}
         </Section>
     );

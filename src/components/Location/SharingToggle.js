@@ -4,9 +4,9 @@ import {IconAction} from '../IconAction/IconAction';
 
 export const SharingToggle = ({eventId}) => {
     const {t} = useTranslation('location');
-    const {sharedEvent, eventEnded, state, startSharing, stopSharing} = useSharing(eventId);
+    const {sharedEvent, eventEnded, state, hasFix, startSharing, stopSharing} = useSharing(eventId);
     const on = sharedEvent?.id === eventId;
-    const onIcon = state === 'on' ? 'map-marker-radius' : 'map-marker-alert';
+    const onIcon = state === 'on' && hasFix ? 'map-marker-radius' : 'map-marker-alert';
 
     return eventEnded ? null : (
         <IconAction

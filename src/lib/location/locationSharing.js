@@ -1,4 +1,4 @@
-import {STALE_AFTER_MS} from '../../../rules/positions';
+import {deviceTimeOfFix, STALE_AFTER_MS} from '../../../rules/positions';
 import {createBackgroundTracker} from './backgroundTracker';
 import {createEmitter} from '../emitter';
 import {planLocation} from './locationPlan';
@@ -18,7 +18,7 @@ export const createLocationSharing = ({device, realtime, api, clock, translator}
     const {on, fire} = createEmitter();
     const inputs = {...NO_CHOICES, permission: null, onScreen: false, watchers: 0};
     let plan = planLocation({...inputs, now: 0});
-    let status = {fix: null, state: 'noConsent', trouble: null, onScreen: false};
+    let status = {fix: null, hasFix: false, state: 'noConsent', trouble: null, onScreen: false};
     let fix = null;
     let noReception = false;
     let polling = false;
@@ -28,7 +28,7 @@ export const createLocationSharing = ({device, realtime, api, clock, translator}
 
     const isCollecting = () => plan.foreground || plan.backgroundUntil !== null;
     const ageOf = ({recordedAt}) => clock.now() - recordedAt;
-    const notAhead = (reading) => ({...reading, recordedAt: Math.min(reading.recordedAt, clock.now())});
+    const onDeviceClock = (reading) => ({...reading, recordedAt: deviceTimeOfFix(reading.recordedAt, clock.now(), clock.offsetMs())});
 
     const stateNow = () => {
         if (!inputs.consent || inputs.permission === 'denied') {
@@ -42,11 +42,11 @@ export const createLocationSharing = ({device, realtime, api, clock, translator}
     };
 
     const troubleNow = () => {
+        if (plan.expired) {
+            return 'expired';
+        }
         if (inputs.shared && ['denied', 'approximate'].includes(inputs.permission)) {
             return inputs.permission;
-        }
-        if (plan.backgroundExpired && location.background) {
-            return 'backgroundExpired';
         }
 
         return tracker.wasRefused() ? 'backgroundRefused' : null;
@@ -67,7 +67,8 @@ export const createLocationSharing = ({device, realtime, api, clock, translator}
         } else {
             ticker ??= setInterval(tick, TICK_MS);
         }
-        if (!isCollecting() || (fix && ageOf(fix) > STALE_AFTER_MS)) {
+        // Once the device's clock was put back, the age of a fix is unknown.
+        if (!isCollecting() || (fix && (ageOf(fix) > STALE_AFTER_MS || ageOf(fix) < 0))) {
             fix = null;
         }
         if (plan.foreground) {
@@ -79,7 +80,7 @@ export const createLocationSharing = ({device, realtime, api, clock, translator}
         tracker.follow({until: plan.backgroundUntil, onScreen: inputs.onScreen});
         sender.offer({eventId: plan.sendTo, fix, onScreen: inputs.onScreen});
 
-        const next = {fix, state: stateNow(), trouble: troubleNow(), onScreen: inputs.onScreen};
+        const next = {fix, hasFix: fix !== null, state: stateNow(), trouble: troubleNow(), onScreen: inputs.onScreen};
 
         if (Object.keys(next).some((key) => next[key] !== status[key])) {
             status = next;
@@ -88,7 +89,7 @@ export const createLocationSharing = ({device, realtime, api, clock, translator}
     };
 
     const takeFix = (reading) => {
-        const taken = notAhead(reading);
+        const taken = onDeviceClock(reading);
 
         // A fix that lies ahead now is from before the device's clock was put back.
         if (!fix || taken.recordedAt >= fix.recordedAt || ageOf(fix) < 0) {
@@ -123,7 +124,7 @@ export const createLocationSharing = ({device, realtime, api, clock, translator}
 
         takeFix(reading);
 
-        return notAhead(reading);
+        return onDeviceClock(reading);
     };
 
     // Some receivers report only movement, so someone who stands still has to be asked for.
@@ -157,7 +158,7 @@ export const createLocationSharing = ({device, realtime, api, clock, translator}
         on,
         answerConsent,
 
-        /** `{fix, state, trouble, onScreen}`, the same object until something in it changes. */
+        /** `{fix, hasFix, state, trouble, onScreen}`, the same object until something in it changes. */
         status: () => status,
 
         /** Takes the user's `{consent, mode, shared}`. */

@@ -1,6 +1,8 @@
 import {SEND_AT_MOST_EVERY_MS, sendIntervalMs} from '../../../rules/positions';
 import {TIMEOUT_MS} from '../sync/api';
 
+const LONGEST_GAP_MS = 60000;
+
 /**
  * Sends the newest fix every 15 s or after 20 m, and at most every 5 s. It keeps no backlog.
  * Android pauses timers in the background, so each call to `offer` also does whatever is due.
@@ -33,12 +35,15 @@ export const createPositionSender = ({realtime, api, clock, onRefused}) => {
     const send = ({eventId, fix, onScreen}) => {
         const {lat, lng, accuracyM} = fix;
         const data = {lat, lng, accuracyM, recordedAt: new Date(fix.recordedAt + clock.offsetMs()).toISOString()};
+        const gapMs = clock.now() - sentAt;
+        // The device's clock may have been set, and only the answer to a request corrects the offset to the server's.
+        const clockJumped = Number.isFinite(gapMs) && (gapMs < 0 || gapMs > LONGEST_GAP_MS);
 
         sent = fix;
         sentAt = clock.now();
 
         // In the background a socket can look connected long after it has died.
-        if (!(onScreen && realtime.emit('position:update', {eventId, ...data}))) {
+        if (clockJumped || !(onScreen && realtime.emit('position:update', {eventId, ...data}))) {
             overRest(eventId, data);
         }
     };

@@ -1,6 +1,7 @@
 import {sees} from '../../../rules/access';
 import {UnreadableText} from '../../../rules/packedText';
 import {unpackBatch} from '../../../rules/positionBatch';
+import {retryDelayMs} from '../scheduling';
 
 /** Who is where, kept from the socket's position events. It lives outside the store, so that a moving marker re-renders no screen. */
 export const createPositionFeed = ({realtime, clock}) => {
@@ -8,6 +9,8 @@ export const createPositionFeed = ({realtime, clock}) => {
     // The run of batches that the last `position:snapshot` began. Slots mean something only within one run.
     let run = null;
     let wanted = false;
+    let unreadableRuns = 0;
+    let retryTimer;
 
     const fieldOf = (eventId) => {
         if (!fields.has(eventId)) {
@@ -53,10 +56,19 @@ export const createPositionFeed = ({realtime, clock}) => {
         }
     };
 
+    // A server that writes a format unknown here would otherwise be asked for snapshots without pause.
     const startOver = () => {
+        const askAgain = () => realtime.wantPositions(wanted);
+
         run = null;
         realtime.wantPositions(false);
-        realtime.wantPositions(wanted);
+        clearTimeout(retryTimer);
+        if (unreadableRuns === 0) {
+            askAgain();
+        } else {
+            retryTimer = setTimeout(askAgain, retryDelayMs(unreadableRuns));
+        }
+        unreadableRuns += 1;
     };
 
     const applyEntries = ({field, slots, unconfirmed}, entries) => {
@@ -114,6 +126,7 @@ export const createPositionFeed = ({realtime, clock}) => {
         'session:revoked': forget,
         disconnect: () => {
             run = null;
+            unreadableRuns = 0;
         },
     };
     const stopListening = Object.entries(handlers).map(([name, handler]) => realtime.on(name, handler));
@@ -137,6 +150,9 @@ export const createPositionFeed = ({realtime, clock}) => {
         heardAt: (eventId) => fieldOf(eventId).heardAt,
         /** Drops everyone: for a sign-out or a change of server. */
         forget,
-        stop: () => stopListening.forEach((stop) => stop()),
+        stop: () => {
+            clearTimeout(retryTimer);
+            stopListening.forEach((stop) => stop());
+        },
     };
 };
