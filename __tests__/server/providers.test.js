@@ -1,59 +1,28 @@
-import {createHash, generateKeyPairSync, randomUUID} from 'node:crypto';
-import {once} from 'node:events';
-import {createServer} from 'node:http';
-import {text} from 'node:stream/consumers';
-import {jwtVerify, SignJWT, UnsecuredJWT} from 'jose';
+import {createHash} from 'node:crypto';
+import {jwtVerify, UnsecuredJWT} from 'jose';
+import * as standIns from '../support/identityProviders.js';
 import {ok, startServer} from '../support/server.js';
 
 const NONCE = 'a nonce';
-const APPLE = {iss: 'https://appleid.apple.com', aud: 'org.example.app', nonce: createHash('sha256').update(NONCE).digest('hex'), email_verified: 'true'};
-const GOOGLE = {iss: 'https://accounts.google.com', aud: 'android-client', nonce: NONCE, email_verified: true};
+const APPLE = {...standIns.APPLE, nonce: createHash('sha256').update(NONCE).digest('hex')};
+const GOOGLE = {...standIns.GOOGLE, nonce: NONCE};
 
-const [providerKey, strangerKey] = [1, 2].map(() => generateKeyPairSync('rsa', {modulusLength: 2048}));
-const teamKey = generateKeyPairSync('ec', {namedCurve: 'P-256'});
-const calls = [];
-let keyServer;
+const {claimsOf} = standIns;
+const strangerKey = standIns.newProviderKey();
+let providers;
 let server;
 
-// Stands in for Apple and Google, as their documents describe them.
-const answerAsProvider = async (request, response) => {
-    const answers = {
-        '/auth/keys': {keys: [{...providerKey.publicKey.export({format: 'jwk'}), kid: 'one', alg: 'RS256'}]},
-        '/auth/token': {refresh_token: 'grant'},
-        '/auth/revoke': {},
-    };
-
-    calls.push({path: request.url, ...Object.fromEntries(new URLSearchParams(await text(request)))});
-    response.writeHead(answers[request.url] ? 200 : 503, {'content-type': 'application/json'}).end(JSON.stringify(answers[request.url] ?? {}));
-};
-
-const providerEnv = (keysPath) => {
-    const url = `http://127.0.0.1:${keyServer.address().port}`;
-
-    return {
-        GOOGLE_ANDROID_CLIENT_ID: GOOGLE.aud,
-        GOOGLE_KEYS_URL: url + keysPath,
-        APPLE_CLIENT_IDS: APPLE.aud,
-        APPLE_URL: url,
-        APPLE_TEAM_ID: 'TEAM',
-        APPLE_KEY_ID: 'KEY',
-        APPLE_PRIVATE_KEY: teamKey.privateKey.export({format: 'pem', type: 'pkcs8'}),
-    };
-};
-
 beforeAll(async () => {
-    keyServer = createServer(answerAsProvider).listen(0, '127.0.0.1');
-    await once(keyServer, 'listening');
-    server = await startServer({env: providerEnv('/auth/keys')});
+    providers = await standIns.startIdentityProviders();
+    server = await startServer({env: providers.env});
 });
 
 afterAll(async () => {
     await server.close();
-    keyServer.close().closeAllConnections();
+    providers.close();
 });
 
-const claimsOf = (base, claims) => ({...base, sub: randomUUID(), email: `${randomUUID()}@example.org`, exp: Math.floor(Date.now() / 1000) + 600, ...claims});
-const sign = (claims, {privateKey} = providerKey) => new SignJWT(claims).setProtectedHeader({alg: 'RS256', kid: 'one'}).sign(privateKey);
+const sign = (claims, key) => providers.sign(claims, key);
 const present = (provider, identityToken, body, {anonymous} = server) => anonymous.post('/auth/sign-in', {provider, identityToken, nonce: NONCE, ...body});
 const withGoogle = async (claims) => present('google', await sign(claimsOf(GOOGLE, claims)));
 const withApple = async (claims, body) => present('apple', await sign(claimsOf(APPLE, claims)), body);
@@ -118,18 +87,18 @@ test("deleting an account withdraws Apple's grant", async () => {
 
     await ok(server.withToken(token).delete('/me'));
 
-    const [exchange, revocation] = calls.filter(({client_id}) => client_id === APPLE.aud);
+    const [exchange, revocation] = providers.calls.filter(({client_id}) => client_id === APPLE.aud);
 
     expect(exchange).toMatchObject({path: '/auth/token', grant_type: 'authorization_code', code: 'one-time'});
     expect(revocation).toMatchObject({path: '/auth/revoke', token: 'grant', token_type_hint: 'refresh_token'});
-    expect(await jwtVerify(revocation.client_secret, teamKey.publicKey)).toMatchObject({
+    expect(await jwtVerify(revocation.client_secret, providers.teamKey.publicKey)).toMatchObject({
         protectedHeader: {alg: 'ES256', kid: 'KEY'},
         payload: {iss: 'TEAM', sub: APPLE.aud, aud: APPLE.iss},
     });
 });
 
 test("a key server that is down is not blamed on the user's token", async () => {
-    const cutOff = await startServer({env: providerEnv('/down')});
+    const cutOff = await startServer({env: {...providers.env, GOOGLE_KEYS_URL: `${providers.url}/down`}});
     const answer = await present('google', await sign(claimsOf(GOOGLE)), {}, cutOff).finally(cutOff.close);
 
     expect(answer).toMatchObject({status: 503, body: {code: 'providerUnreachable'}});

@@ -114,7 +114,7 @@ export const createFakeDevice = ({disk = createDisk(), now = Date.now, online = 
         bundled: {read: async (name) => new Uint8Array(await readFile(resolve('public/tiles', name)))},
         location: createFakeLocation(now),
         camera: createFakeCamera(),
-        signIn: {supports: () => true, apple: async () => null, google: async () => null},
+        signIn: {providers: ['apple', 'google'], supports: () => true, apple: async () => null, google: async () => null},
         MapFrame: () => null,
         ...replacements,
     };

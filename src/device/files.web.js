@@ -1,88 +1,85 @@
-// IndexedDB, since plain HTTP has no origin file system. A file is a run of blobs keyed [path, index], so an append copies nothing.
-const STORE = 'parts';
+// IndexedDB, since plain HTTP has no origin file system. A file is a run of parts keyed [path, index, size], so an append
+// copies nothing and a read loads only the parts that it needs. Parts are bytes, since Safari's private windows store no Blobs.
 
-const settled = (request) =>
-    new Promise((resolve, reject) => {
-        request.onsuccess = () => resolve(request.result);
-        request.onerror = () => reject(request.error);
-    });
+import {openStore} from './indexedDb.web';
 
-let opening = null;
+const PART_BYTES = 128 * 1024;
 
-const open = () => {
-    const request = indexedDB.open('field-control-files', 1);
-
-    request.onupgradeneeded = () => request.result.createObjectStore(STORE);
-
-    return settled(request);
-};
-
-const transact = async (mode, work) => {
-    opening ??= open();
-
-    const transaction = (await opening).transaction(STORE, mode, {durability: 'strict'});
-    const committed = new Promise((resolve, reject) => {
-        transaction.oncomplete = resolve;
-        transaction.onabort = () => reject(transaction.error);
-    });
-    const [result] = await Promise.all([work(transaction.objectStore(STORE)), committed]).catch((error) => {
-        throw error?.name === 'QuotaExceededError' ? Object.assign(new Error('The disk is full', {cause: error}), {code: 'ENOSPC'}) : error;
-    });
-
-    return result;
-};
+const transact = openStore('field-control-files', 'parts', {durability: 'strict'});
 
 const partsOf = (path) => IDBKeyRange.bound([path, 0], [path, Infinity]);
 const below = (folder) => IDBKeyRange.bound([`${folder}/`], [`${folder}/\uffff`]);
 
-const blobOf = async (path) => {
-    const parts = await transact('readonly', (store) => settled(store.getAll(partsOf(path))));
+/** Each part as `{key, start, end}`. */
+const listParts = async (store, path) => {
+    const keys = await store.getAllKeys(partsOf(path));
+    // Release 0.1.0 stored Blobs, with no size in their keys.
+    const sizes = await Promise.all(keys.map(async (key) => key[2] ?? (await store.get(key)).size));
+    let end = 0;
 
-    return parts.length > 0 ? new Blob(parts) : null;
+    return keys.map((key, index) => ({key, start: end, end: (end += sizes[index])}));
 };
+
+const addParts = async (store, path, bytes) => {
+    const firstIndex = await store.count(partsOf(path));
+    const count = Math.max(1, Math.ceil(bytes.length / PART_BYTES));
+    // Copies, since a view would be stored with its whole buffer.
+    const parts = Array.from({length: count}, (_, index) => new Uint8Array(bytes.subarray(index * PART_BYTES, (index + 1) * PART_BYTES)));
+
+    await Promise.all(parts.map((part, index) => store.put(part, [path, firstIndex + index, part.length])));
+};
+
+const readBlob = (path, {offset = 0, length = Infinity} = {}) =>
+    transact('readonly', async (store) => {
+        const parts = await listParts(store, path);
+        const needed = parts.filter(({start, end}) => end > offset && start < offset + length);
+        const joined = new Blob(await Promise.all(needed.map(({key}) => store.get(key))));
+        const skipped = offset - (needed[0]?.start ?? offset);
+
+        return parts.length > 0 ? joined.slice(skipped, Math.min(skipped + length, joined.size)) : null;
+    });
 
 export const files = {
     write: (path, bytes) =>
-        transact('readwrite', (store) => {
-            store.delete(partsOf(path));
-            store.put(new Blob([bytes]), [path, 0]);
-        }),
-    append: (path, bytes) =>
         transact('readwrite', async (store) => {
-            store.put(new Blob([bytes]), [path, await settled(store.count(partsOf(path)))]);
+            await store.delete(partsOf(path));
+            await addParts(store, path, bytes);
         }),
-    read: async (path, {offset = 0, length = Infinity} = {}) => {
-        const blob = await blobOf(path);
+    append: (path, bytes) => transact('readwrite', (store) => addParts(store, path, bytes)),
+    read: async (path, range) => {
+        const blob = await readBlob(path, range);
 
-        return blob && new Uint8Array(await blob.slice(offset, Math.min(offset + length, blob.size)).arrayBuffer());
+        return blob && new Uint8Array(await blob.arrayBuffer());
     },
-    size: async (path) => (await blobOf(path))?.size ?? null,
+    size: (path) => transact('readonly', async (store) => (await listParts(store, path)).at(-1)?.end ?? null),
     move: (from, to) =>
         transact('readwrite', async (store) => {
-            const parts = await settled(store.getAll(partsOf(from)));
+            const keys = await store.getAllKeys(partsOf(from));
 
-            if (parts.length === 0) {
+            if (keys.length === 0) {
                 throw new Error(`No such file: ${from}`);
             }
 
-            store.delete(partsOf(from));
-            store.delete(partsOf(to));
-            parts.forEach((part, index) => store.put(part, [to, index]));
+            await store.delete(partsOf(to));
+            for (const key of keys) {
+                await store.put(await store.get(key), [to, ...key.slice(1)]);
+            }
+            await store.delete(partsOf(from));
         }),
     remove: (path) =>
-        transact('readwrite', (store) => {
-            store.delete(partsOf(path));
-            store.delete(below(path));
+        transact('readwrite', async (store) => {
+            await store.delete(partsOf(path));
+            await store.delete(below(path));
         }),
     list: async (folder) => {
-        const keys = await transact('readonly', (store) => settled(store.getAllKeys(below(folder))));
+        const keys = await transact('readonly', (store) => store.getAllKeys(below(folder)));
 
         return [...new Set(keys.map(([path]) => path.slice(folder.length + 1).split('/')[0]))];
     },
-    uri: async (path) => URL.createObjectURL(await blobOf(path)),
+    uri: async (path) => URL.createObjectURL(await readBlob(path)),
     freeBytes: async () => {
-        // Unknown on plain HTTP, where a full disk shows as a failed write instead.
-        const estimate = await navigator.storage?.estimate();
+        // Unknown on plain HTTP and before Safari 17, where a full disk shows as a failed write instead.
+        const estimate = await navigator.storage?.estimate?.();
 
         return estimate ? estimate.quota - estimate.usage : Infinity;
     },

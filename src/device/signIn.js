@@ -54,6 +54,7 @@ const google = async (clientIds) => {
 
 /** Each provider gives the body for POST /auth/sign-in, or null when the user cancels. `config` is the provider's entry in /health. */
 export const signIn = {
+    providers: ['apple', 'google'],
     apple,
     google,
     supports: (provider, config) => (provider === 'apple' ? appleAuth.isSupported : Boolean(config?.[Platform.OS])),

@@ -1,34 +1,45 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useServerCall} from '../../hooks/useServerCall';
 import {useServerData} from '../../hooks/useServerData';
 import {Button} from '../Button/Button';
 import {CodeDialog} from '../CodeDialog/CodeDialog';
 import {Notice} from '../Notice/Notice';
+import {useAccountCall} from './useAccountCall';
+import {useFreshUser} from './useFreshUser';
 
 /** How a game master can trust an unconfirmed address: by the mailed code, or on a server without mail by the account's short code. */
-export const AccountNotice = ({user, onConfirmed}) => {
+export const AccountNotice = ({user}) => {
     const {t} = useTranslation('account');
     const {data: server} = useServerData('/health');
-    const {call} = useServerCall();
+    const call = useAccountCall();
     const [confirming, setConfirming] = useState(false);
     const [resent, setResent] = useState(null);
+    const canMail = server?.signIn.mail;
 
-    if (!server?.signIn.mail) {
+    useFreshUser(canMail);
+
+    if (!canMail) {
         return <Notice icon="card-account-details-outline" title={t('shortCode', {code: user.shortCode})} text={t('shortCodeExplain', {email: user.email})} />;
     }
 
-    const close = (outcome) => {
+    const close = () => {
         setConfirming(false);
-
-        if (outcome) {
-            onConfirmed();
-        }
+        setResent(null);
     };
+
+    const resend = async () => {
+        setResent(null);
+        setConfirming(true);
+        setResent(await call({method: 'POST', url: '/auth/confirm/resend'}));
+    };
+
+    const next = user.confirmationSent
+        ? {text: t('confirm.explain', {email: user.email}), action: {label: t('confirm.title'), onPress: () => setConfirming(true)}}
+        : {text: t('confirm.notSent', {email: user.email}), action: {label: t('forgot.submit'), onPress: resend}};
 
     return (
         <>
-            <Notice tone="warning" text={t('confirm.explain', {email: user.email})} action={{label: t('confirm.title'), onPress: () => setConfirming(true)}} />
+            <Notice tone="warning" {...next} />
             {confirming && (
                 <CodeDialog
                     title={t('confirm.title')}
@@ -37,11 +48,7 @@ export const AccountNotice = ({user, onConfirmed}) => {
                     onSubmit={(data) => call({method: 'POST', url: '/auth/confirm', data})}
                     onClose={close}
                 >
-                    <Button
-                        variant="link"
-                        label={t('confirm.resend')}
-                        onPress={async () => setResent(await call({method: 'POST', url: '/auth/confirm/resend'}))}
-                    />
+                    <Button variant="link" label={t('confirm.resend')} onPress={resend} />
                     {resent && <Notice tone={resent.problem ? 'danger' : 'success'} text={resent.problem?.message ?? t('confirm.resent')} />}
                 </CodeDialog>
             )}

@@ -8,6 +8,7 @@ import {Button} from '../Button/Button';
 import {Notice} from '../Notice/Notice';
 import {Section} from '../Section/Section';
 import {TextField} from '../TextField/TextField';
+import {EmailField, PasswordField} from './AccountFields';
 
 const SCHEMAS = {signIn: PasswordSignIn, signUp: SignUp, forgot: ForgottenPassword, reset: PasswordReset};
 
@@ -17,6 +18,7 @@ export const CredentialsForm = ({canMail, onSubmit}) => {
     const {sheet} = useTheme();
     const [step, setStep] = useState('signIn');
     const form = useForm({schema: SCHEMAS[step], initial: {email: '', password: '', displayName: '', code: ''}});
+    const [codeAskedFor, setCodeAskedFor] = useState(false);
     const password = useRef(null);
     const operatorResets = step === 'forgot' && canMail === false;
 
@@ -25,41 +27,35 @@ export const CredentialsForm = ({canMail, onSubmit}) => {
         setStep(next);
     };
 
+    const enterCode = (justAskedFor) => {
+        setCodeAskedFor(justAskedFor);
+        form.change({password: ''});
+        goTo('reset');
+    };
+
     const submit = async () => {
         if ((await form.submit((fields) => onSubmit(step, fields))) && step === 'forgot') {
-            form.change({password: ''});
-            goTo('reset');
+            enterCode(true);
         }
     };
 
     return (
         <Section title={t(`${step}.title`)}>
-            {step === 'reset' && <Notice text={t('reset.explain')} />}
+            {step === 'reset' && codeAskedFor && <Notice text={t('reset.explain')} />}
             {step === 'signUp' && <TextField label={t('displayName')} hint={t('displayNameHint')} autoComplete="nickname" {...form.field('displayName')} />}
             {operatorResets ? (
                 <Notice text={t('forgot.noMail')} />
             ) : (
-                <TextField
-                    label={t('email')}
-                    inputMode="email"
-                    autoComplete="email"
-                    autoCapitalize="none"
-                    autoCorrect={false}
-                    onSubmitEditing={step === 'forgot' ? submit : () => password.current?.focus()}
-                    {...form.field('email')}
-                />
+                <EmailField onSubmitEditing={step === 'forgot' ? submit : () => password.current?.focus()} {...form.field('email')} />
             )}
             {step === 'reset' && (
                 <TextField label={t('mailedCode')} autoComplete="one-time-code" autoCapitalize="characters" autoCorrect={false} {...form.field('code')} />
             )}
             {step !== 'forgot' && (
-                <TextField
+                <PasswordField
                     ref={password}
                     label={t(step === 'reset' ? 'newPassword' : 'password')}
-                    hint={step === 'signIn' ? undefined : t('passwordHint')}
-                    secureTextEntry
-                    autoComplete={step === 'signIn' ? 'current-password' : 'new-password'}
-                    autoCapitalize="none"
+                    isNew={step !== 'signIn'}
                     enterKeyHint="go"
                     onSubmitEditing={submit}
                     {...form.field('password')}
@@ -67,6 +63,7 @@ export const CredentialsForm = ({canMail, onSubmit}) => {
             )}
             <Notice tone="danger" text={form.problem?.message} />
             {!operatorResets && <Button label={t(`${step}.submit`)} busy={form.busy} onPress={submit} />}
+            {step === 'forgot' && !operatorResets && <Button variant="quiet" label={t('forgot.haveCode')} onPress={() => enterCode(false)} />}
             {step === 'signIn' ? (
                 <View style={sheet.wrapping}>
                     <Button grow variant="link" label={t('signUp.submit')} onPress={() => goTo('signUp')} />

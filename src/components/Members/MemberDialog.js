@@ -32,6 +32,10 @@ export const MemberDialog = ({member, factions, onLookUp, onSave, onRemove, onCl
         if (found.state === 'refused') {
             return found;
         }
+        // On a server with mail, people prove their address by a mailed code, and are shown no account code.
+        if (found.result.mustConfirm) {
+            return {state: 'refused', problem: {message: t('account:confirm.notAdded')}};
+        }
 
         const approved = found.result.emailConfirmed || (await new Promise((answer) => setComparison({...found.result, answer})));
 

@@ -1,82 +1,82 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
-import {useServerData} from '../../hooks/useServerData';
+import {useServerCall} from '../../hooks/useServerCall';
+import {useToast} from '../../hooks/useToast';
 import {deleteAccount} from '../../reducers/session';
+import {SoleEventChoices} from '../Account/SoleEventChoices';
+import {useSoleEvents} from '../Account/useSoleEvents';
 import {Button} from '../Button/Button';
 import {Confirm} from '../Confirm/Confirm';
 import {LoadState} from '../LoadState/LoadState';
 import {Notice} from '../Notice/Notice';
 import {Screen} from '../Screen/Screen';
 import {Section} from '../Section/Section';
-import {Select} from '../Select/Select';
 import {Text} from '../Text/Text';
-
-const DELETE_EVENT = 'delete';
 
 export const DeleteAccountScreen = () => {
     const {t} = useTranslation('account');
     const dispatch = useDispatch();
-    const {data: soleEvents, load, reload} = useServerData('/me/sole-events');
-    const [fates, setFates] = useState({});
-    const [step, setStep] = useState('choosing');
+    const toast = useToast();
+    const {call} = useServerCall();
+    const sole = useSoleEvents();
+    const {events, decisions, load, reload} = sole;
+    // 'delete' for the account, or 'giveUp' for its events alone
+    const [asking, setAsking] = useState(null);
+    const [running, setRunning] = useState(null);
     const [problem, setProblem] = useState(null);
-    const decided = soleEvents?.every(({id}) => fates[id]);
+    const deleted = decisions?.filter((decision) => decision.delete).length;
 
     const confirm = async () => {
-        setStep('deleting');
+        const data = {events: decisions};
 
-        const events = soleEvents.map(({id}) => ({eventId: id, ...(fates[id] === DELETE_EVENT ? {delete: true} : {handOverTo: fates[id]})}));
-        const outcome = await dispatch(deleteAccount({events}));
+        setRunning(asking);
+        setAsking(null);
 
-        if (outcome.state === 'refused') {
-            setProblem(outcome.problem);
-            setStep('choosing');
-            reload();
+        const outcome = await (asking === 'delete' ? dispatch(deleteAccount(data)) : call({method: 'DELETE', url: '/me/sole-events', data}));
+
+        if (asking === 'delete' && outcome.state === 'sent') {
+            return;
         }
+        if (outcome.state === 'sent') {
+            toast(t('giveUp.done'), {tone: 'success'});
+        }
+
+        setProblem(outcome.problem);
+        await reload();
+        setRunning(null);
     };
 
-    const fatesOf = ({candidates}) => [
-        {value: '', label: t('delete.choose')},
-        ...candidates.map(({id, callsign}) => ({value: id, label: t('delete.handOver', {name: callsign})})),
-        {value: DELETE_EVENT, label: t('events:menu.delete')},
-    ];
-
-    const footer = <Button variant="danger" label={t('delete.submit')} disabled={!decided} busy={step === 'deleting'} onPress={() => setStep('asking')} />;
+    const footer = (
+        <Button
+            variant="danger"
+            label={t('delete.submit')}
+            disabled={!decisions || running === 'giveUp'}
+            busy={running === 'delete'}
+            onPress={() => setAsking('delete')}
+        />
+    );
 
     return (
         <Screen title={t('delete.title')} footer={footer}>
             <Section>
                 <Notice tone="danger" text={problem?.message} />
                 <Text>{t('delete.explain')}</Text>
-                {!soleEvents && load.problem?.kind === 'offline' ? (
+                {!events && load.problem?.kind === 'offline' ? (
                     <Notice tone="warning" text={load.problem.message} action={{label: t('common:retry'), onPress: reload}} />
                 ) : (
-                    <LoadState load={load} ready={Boolean(soleEvents)} onRetry={reload} />
+                    <LoadState load={load} ready={Boolean(events)} onRetry={reload} />
                 )}
             </Section>
-            {soleEvents?.length > 0 && (
-                <Section title={t('events:list.title')}>
-                    <Text>{t('delete.lastGameMaster')}</Text>
-                    {soleEvents.map((event) => (
-                        <Select
-                            key={event.id}
-                            label={event.name}
-                            options={fatesOf(event)}
-                            value={fates[event.id] ?? ''}
-                            onChange={(fate) => setFates({...fates, [event.id]: fate})}
-                        />
-                    ))}
-                </Section>
-            )}
-            {step === 'asking' && (
+            {events?.length > 0 && <SoleEventChoices sole={sole} busy={Boolean(running)} onGiveUp={() => setAsking('giveUp')} />}
+            {asking && decisions && (
                 <Confirm
                     danger
-                    title={t('delete.ask')}
-                    text={t('delete.final')}
-                    confirmLabel={t('delete.confirm')}
+                    title={t(`${asking}.ask`)}
+                    text={decisions.length > 0 ? t('delete.finalWithEvents', {deleted, handedOver: decisions.length - deleted}) : t('delete.final')}
+                    confirmLabel={t(`${asking}.confirm`)}
                     onConfirm={confirm}
-                    onCancel={() => setStep('choosing')}
+                    onCancel={() => setAsking(null)}
                 />
             )}
         </Screen>

@@ -7,7 +7,6 @@ import {useServerCall} from '../../hooks/useServerCall';
 import {useTheme} from '../../hooks/useTheme';
 import {refreshEvents} from '../../reducers/events';
 import {selectEvents, selectLoad, selectUser} from '../../reducers/selectors';
-import {refreshUser} from '../../reducers/session';
 import {AccountNotice} from '../Account/AccountNotice';
 import {Button} from '../Button/Button';
 import {CodeDialog} from '../CodeDialog/CodeDialog';
@@ -71,7 +70,7 @@ export const EventListScreen = ({navigation}) => {
                 }
                 ListFooterComponent={
                     <View style={{gap: 12}}>
-                        {user?.email && !user.emailConfirmed && <AccountNotice user={user} onConfirmed={() => dispatch(refreshUser())} />}
+                        {user?.email && !user.emailConfirmed && <AccountNotice user={user} />}
                         <Button variant="link" icon="ticket-outline" label={t('codes:invite.enter')} onPress={() => setRedeeming(true)} />
                     </View>
                 }

@@ -2,13 +2,18 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
 import {version} from '../../../package.json';
+import {useServerData} from '../../hooks/useServerData';
 import {useServices} from '../../hooks/useServices';
 import {selectOutbox, selectRefusedWrites, selectServerUrl, selectSettings, selectUser} from '../../reducers/selectors';
 import {signOut} from '../../reducers/session';
 import {changeSettings} from '../../reducers/settings';
+import {AccountDialog} from '../Account/AccountDialog';
+import {PrivacyPolicyRow} from '../Account/PrivacyPolicyRow';
+import {useFreshUser} from '../Account/useFreshUser';
 import {Choice} from '../Choice/Choice';
 import {Confirm} from '../Confirm/Confirm';
 import {Heading} from '../Heading/Heading';
+import {Icon} from '../Icon/Icon';
 import {LocationSettings} from '../Location/LocationSettings';
 import {Row} from '../Row/Row';
 import {Screen} from '../Screen/Screen';
@@ -26,6 +31,12 @@ export const SettingsScreen = ({navigation}) => {
     const serverUrl = useSelector(selectServerUrl);
     const unsent = useSelector((state) => selectOutbox(state).length + selectRefusedWrites(state).length);
     const [signingOut, setSigningOut] = useState(false);
+    const [changing, setChanging] = useState(null);
+    const {data: server} = useServerData('/health');
+
+    useFreshUser();
+
+    const opensDialog = (part) => ({right: <Icon name="pencil-outline" tone="secondary" />, onPress: () => setChanging(part)});
 
     return (
         <Screen title={t('settings.title')}>
@@ -42,8 +53,11 @@ export const SettingsScreen = ({navigation}) => {
                 ))}
             </Section>
             <Heading text={t('settings.account')} />
-            <Row icon="account-outline" title={user?.displayName} detail={user?.email} />
+            <Row icon="account-outline" title={t('displayName')} detail={user?.displayName} {...opensDialog('name')} />
+            <Row icon="email-outline" title={t('email')} detail={user?.email} {...opensDialog('address')} />
+            <Row icon="key-outline" title={t('change.password.title')} {...opensDialog('password')} />
             <Row icon="server-network" title={t('server.title')} detail={serverUrl} />
+            <PrivacyPolicyRow url={server?.privacyPolicyUrl} />
             <Row icon="bell-outline" title={t('settings.testMessage')} onPress={push.sendTest} />
             <Row icon="logout" title={t('signOut.title')} onPress={() => setSigningOut(true)} />
             <Row icon="account-remove-outline" tone="danger" title={t('delete.title')} onPress={() => navigation.navigate('DeleteAccount')} />
@@ -52,6 +66,7 @@ export const SettingsScreen = ({navigation}) => {
                     {`${t('common:appName')} ${version}`}
                 </Text>
             </Section>
+            {changing && user && <AccountDialog part={changing} user={user} onClose={() => setChanging(null)} />}
             {signingOut && (
                 <Confirm
                     title={t('signOut.ask')}

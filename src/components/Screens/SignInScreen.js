@@ -7,19 +7,22 @@ import {useServerCall} from '../../hooks/useServerCall';
 import {useServerData} from '../../hooks/useServerData';
 import {useServices} from '../../hooks/useServices';
 import {selectOnline, selectServerUrl, selectSessionProblem} from '../../reducers/selectors';
-import {changeServer, signIn, signInAsDemo, signUp} from '../../reducers/session';
+import {changeServer, requestPasswordReset, resetPassword, signIn, signInAsDemo, signUp} from '../../reducers/session';
 import {Button} from '../Button/Button';
 import {CredentialsForm} from '../Account/CredentialsForm';
 import {DemoRoles} from '../Account/DemoRoles';
 import {Icon} from '../Icon/Icon';
 import {Notice} from '../Notice/Notice';
+import {PrivacyPolicyRow} from '../Account/PrivacyPolicyRow';
 import {Row} from '../Row/Row';
 import {Screen} from '../Screen/Screen';
 import {Section} from '../Section/Section';
 import {ServerDialog} from '../Account/ServerDialog';
 import {Text} from '../Text/Text';
 
-const PROVIDERS = {apple: 'Apple', google: 'Google'};
+const PROVIDER_NAMES = {apple: 'Apple', google: 'Google'};
+
+const STEPS = {signIn, signUp, forgot: requestPasswordReset, reset: resetPassword};
 
 const refusal = (message) => ({state: 'refused', problem: {message}});
 
@@ -31,26 +34,17 @@ export const SignInScreen = () => {
     const online = useSelector(selectOnline);
     const serverUrl = useSelector(selectServerUrl);
     const sessionProblem = useSelector(selectSessionProblem);
-    const {data: server, reload} = useServerData('/health');
+    const {data: server, load, reload} = useServerData('/health');
     const [choosingServer, setChoosingServer] = useState(false);
     const [providerProblem, setProviderProblem] = useState(null);
     const [demoProblem, setDemoProblem] = useState(null);
 
+    const serverHint = !serverUrl ? t('server.explain') : load.problem?.status === 404 && t('server.notFound');
+
     const worded = (outcome) => (outcome.problem?.kind === 'offline' ? refusal(t('offline')) : outcome);
 
-    const steps = {
-        signIn: (fields) => dispatch(signIn(fields)),
-        signUp: (fields) => dispatch(signUp(fields)),
-        forgot: (data) => call({method: 'POST', url: '/auth/forgot', data}),
-        reset: async (data) => {
-            const outcome = await call({method: 'POST', url: '/auth/reset', data});
-
-            return outcome.state === 'sent' ? dispatch(signIn({email: data.email, password: data.password})) : outcome;
-        },
-    };
-
     const askProvider = async (provider) => {
-        const name = PROVIDERS[provider];
+        const name = PROVIDER_NAMES[provider];
         const health = await call({method: 'GET', url: '/health'});
         const config = health.result?.signIn[provider];
 
@@ -81,25 +75,27 @@ export const SignInScreen = () => {
                 </View>
                 <Notice tone="warning" text={sessionProblem?.message} />
                 <Notice tone="danger" text={demoProblem?.message} />
-                {!serverUrl && <Notice text={t('server.explain')} action={{label: t('server.choose'), onPress: () => setChoosingServer(true)}} />}
+                {serverHint && <Notice text={serverHint} action={{label: t('server.choose'), onPress: () => setChoosingServer(true)}} />}
                 {serverUrl && !online ? (
                     <Notice tone="warning" icon="cloud-off-outline" text={t('offline')} action={{label: t('common:retry'), onPress: reload}} />
                 ) : null}
             </Section>
             {server?.demo && <DemoRoles onChoose={async (key) => setDemoProblem(worded(await dispatch(signInAsDemo(key))).problem)} />}
-            <CredentialsForm canMail={server?.signIn.mail} onSubmit={async (step, fields) => worded(await steps[step](fields))} />
-            <Section>
-                <Notice tone="danger" text={providerProblem?.message} />
-                {Object.entries(PROVIDERS).map(([provider, name]) => (
-                    <Button
-                        key={provider}
-                        variant="quiet"
-                        icon={provider}
-                        label={t('provider.button', {name})}
-                        onPress={async () => setProviderProblem(worded(await askProvider(provider)).problem)}
-                    />
-                ))}
-            </Section>
+            <CredentialsForm canMail={server?.signIn.mail} onSubmit={async (step, fields) => worded(await dispatch(STEPS[step](fields)))} />
+            {device.signIn.providers.length > 0 && (
+                <Section>
+                    <Notice tone="danger" text={providerProblem?.message} />
+                    {device.signIn.providers.map((provider) => (
+                        <Button
+                            key={provider}
+                            variant="quiet"
+                            icon={provider}
+                            label={t('provider.button', {name: PROVIDER_NAMES[provider]})}
+                            onPress={async () => setProviderProblem(worded(await askProvider(provider)).problem)}
+                        />
+                    ))}
+                </Section>
+            )}
             <Row
                 icon="server-network"
                 title={t('server.title')}
@@ -107,6 +103,7 @@ export const SignInScreen = () => {
                 right={<Icon name="pencil-outline" tone="secondary" />}
                 onPress={() => setChoosingServer(true)}
             />
+            <PrivacyPolicyRow url={server?.privacyPolicyUrl} />
             {choosingServer && (
                 <ServerDialog address={serverUrl} onSave={(address) => dispatch(changeServer(address))} onClose={() => setChoosingServer(false)} />
             )}

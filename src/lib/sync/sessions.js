@@ -20,7 +20,7 @@ export const createSessions = ({keychain, api}) => {
             const entry = edit(await read(serverUrl));
 
             await (entry.token || entry.retired.length > 0
-                ? keychain.write(serverKey(serverUrl), JSON.stringify(entry))
+                ? keychain.write(serverKey(serverUrl), JSON.stringify(entry), entry.user?.id)
                 : keychain.remove(serverKey(serverUrl)));
         });
 
@@ -41,7 +41,7 @@ export const createSessions = ({keychain, api}) => {
                 // The server may have been changed meanwhile, and a token goes to its own only.
                 const isDead =
                     api.serverUrl() === serverUrl &&
-                    (await api.request({method: 'POST', url: '/auth/sign-out', token}).then(
+                    (await api.request({method: 'POST', url: '/auth/sign-out', data: {thisDeviceOnly: true}, token}).then(
                         () => true,
                         ({status}) => status === 401,
                     ));
