@@ -4,8 +4,9 @@ import {HIDDEN_AFTER_MS, STALE_AFTER_MS} from '../../rules/positions.js';
 import {MapFrame} from '../../src/device/MapFrame.js';
 import {createSketch} from '../../src/lib/map/mapSketch.js';
 import {selectLoad} from '../../src/reducers/selectors.js';
+import {signOut} from '../../src/reducers/session.js';
 import {appear} from '../support/live.js';
-import {FIELD, eventually, seedEvent, startPhone, startServer} from '../support/phone.js';
+import {FIELD, eventFields, eventually, ok, seedEvent, startPhone, startServer} from '../support/phone.js';
 
 // Each WebView that was mounted, with what the app posted to it.
 const mockViews = [];
@@ -142,6 +143,59 @@ describe('the Map tab', () => {
         expect(mockViews).toHaveLength(4);
         await press('Try again');
         await pageStarts(5);
+    });
+
+    test('a layer switch holds for its user in its event, and for nobody else', async () => {
+        const shownLayers = async (pages) => {
+            await pageStarts(pages);
+
+            return toPage('start')[0].scene.layers;
+        };
+        const other = await ok(world.redGeneral.post('/events', eventFields({name: 'Other game'})));
+
+        await press('Map layers');
+        await press('Playing field', 'switch');
+        await eventually(() => expect(toPage('scene').at(-1)?.layers).toMatchObject({field: false}));
+        await phone.restart();
+        await press(new RegExp(other.name));
+        expect(await shownLayers(2)).toMatchObject({field: true});
+
+        await press('Back');
+        await press(new RegExp(world.event.name));
+        expect(await shownLayers(3)).toMatchObject({field: false});
+
+        await phone.dispatch(signOut());
+        await phone.signIn(world.blueGeneral);
+        await press(new RegExp(world.event.name));
+        expect(await shownLayers(4)).toMatchObject({field: true});
+    });
+
+    test('planned missions stay off the staff map until asked for', async () => {
+        const numbersOnMap = () => Object.assign({}, toPage('start')[0].scene, ...toPage('scene')).objectives.map(({number}) => number);
+        const planned = await world.addMission();
+        const offered = await world.addMission({status: 'offered'});
+
+        await press('Map layers');
+        await phone.screen.findByText('MGRS grid');
+        expect(phone.screen.queryByText('Planned missions')).toBeNull();
+        await phone.close();
+
+        phone = await startPhone(server, {as: world.gameMaster, device: {MapFrame}});
+        await press(new RegExp(world.event.name));
+        await pageStarts(2);
+        await eventually(() => expect(numbersOnMap()).toEqual([offered.number]));
+        await press('Map layers');
+        await press('Planned missions', 'switch');
+        await eventually(() => expect(numbersOnMap().sort()).toEqual([planned.number, offered.number]));
+    });
+
+    test('the finder says how many people it leaves out', async () => {
+        for (let count = 1; count <= 22; count++) {
+            await appear(await world.joinPlayer(world.red, `Fox ${count}`), world.event.id);
+        }
+        await press(/^Find people/);
+
+        expect(await phone.screen.findByText('3 more. Search by callsign to find them.')).toBeTruthy();
     });
 
     test('malformed messages from the page are dropped', async () => {

@@ -3,13 +3,24 @@ import {useDispatch, useSelector} from 'react-redux';
 import {selectSettings} from '../reducers/selectors';
 import {changeSettings} from '../reducers/settings';
 
-export const DEFAULT_MAP_LAYERS = {terrain: true, field: true, hq: true, grid: false};
+export const DEFAULT_MAP_LAYERS = {terrain: true, field: true, hq: true, grid: false, planned: false};
 
-/** Which of the map's layers are on, remembered on the device: `[layers, show(name, on)]`. */
-export const useMapLayers = () => {
+const REMEMBERED_MEMBERSHIPS = 20;
+
+/** Which of the map's layers are on, remembered on the device for one user in one event: `[layers, show(name, on)]`. */
+export const useMapLayers = (membershipId) => {
     const dispatch = useDispatch();
-    const chosen = useSelector((state) => selectSettings(state).mapLayers);
+    // Release 0.1.0 stored one choice for the whole device, in `mapLayers`. It holds until the next change.
+    const {mapLayers, mapLayerChoices = []} = useSelector(selectSettings);
+    const chosen = mapLayerChoices.find((choice) => choice.membershipId === membershipId)?.layers ?? mapLayers;
     const layers = useMemo(() => ({...DEFAULT_MAP_LAYERS, ...chosen}), [chosen]);
 
-    return [layers, (name, on) => dispatch(changeSettings({mapLayers: {...layers, [name]: on}}))];
+    const show = (name, on) => {
+        const others = mapLayerChoices.filter((choice) => choice.membershipId !== membershipId);
+        const newestFirst = [{membershipId, layers: {...layers, [name]: on}}, ...others];
+
+        dispatch(changeSettings({mapLayers: null, mapLayerChoices: newestFirst.slice(0, REMEMBERED_MEMBERSHIPS)}));
+    };
+
+    return [layers, show];
 };

@@ -4,7 +4,6 @@ import {StyleSheet, View} from 'react-native';
 import {NO_FILTER, isFiltering, matchesFilter} from '../../utils/people';
 import {TextLimitContext} from '../../contexts/TextLimitContext';
 import {useFollowMe} from './useFollowMe';
-import {useMapLayers} from '../../hooks/useMapLayers';
 import {TEXT_LIMITS, TOUCH} from '../../Styles';
 import {IconAction} from '../IconAction/IconAction';
 import {MapOptions} from './MapOptions';
@@ -19,10 +18,9 @@ const TOOL_GAP = 8;
 const COMPASS_ROOM = 70;
 
 /** The map with people on it, and its controls. Positions are asked for only while it is `onScreen`. */
-export const LiveMap = ({eventId, onScreen, objectives, sides, onOpenMission, onDownload, onEditLayers}) => {
+export const LiveMap = ({eventId, onScreen, objectives, sides, layers, hasPlanned, onShowLayer, onOpenMission, onDownload, onEditLayers}) => {
     const {t} = useTranslation('map');
     const map = useRef(null);
-    const [layers, showLayer] = useMapLayers();
     const {me, following, locate, follow, stopFollowing} = useFollowMe(onScreen);
     const [counts, setCounts] = useState({live: 0, stale: 0, hidden: 0});
     const [filter, setFilter] = useState(NO_FILTER);
@@ -119,7 +117,7 @@ export const LiveMap = ({eventId, onScreen, objectives, sides, onOpenMission, on
                         <PersonCard eventId={eventId} membershipId={selectedId} sides={sides} me={me} onLocate={locate} onClose={() => setSelectedId(null)} />
                     </View>
                 ) : null}
-                {panel?.name === 'options' ? <MapOptions {...{layers, sides, onDownload, onEditLayers}} onShowLayer={showLayer} onClose={closePanel} /> : null}
+                {panel?.name === 'options' ? <MapOptions {...{layers, hasPlanned, sides, onShowLayer, onDownload, onEditLayers}} onClose={closePanel} /> : null}
                 {panel?.name === 'people' ? <PeopleFinder {...{eventId, sides, filter}} onFilter={setFilter} onPick={goTo} onClose={closePanel} /> : null}
                 {panel?.name === 'picker' ? (
                     <MarkerPicker {...{eventId, sides}} {...panel.hit} onPerson={select} onObjective={openMission} onClose={closePanel} />

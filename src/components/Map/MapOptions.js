@@ -9,7 +9,7 @@ import {Row} from '../Row/Row';
 import {Toggle} from '../Toggle/Toggle';
 
 /** The layer switches, and the way to everything else about the map. `onEditLayers` is given only to those who may. */
-export const MapOptions = ({layers, sides, onShowLayer, onDownload, onEditLayers, onClose}) => {
+export const MapOptions = ({layers, hasPlanned, sides, onShowLayer, onDownload, onEditLayers, onClose}) => {
     const {t} = useTranslation('map');
     const styles = useThemedSheet(describeStyles);
     const [legendOpen, setLegendOpen] = useState(false);
@@ -29,6 +29,7 @@ export const MapOptions = ({layers, sides, onShowLayer, onDownload, onEditLayers
                 <>
                     <View style={styles.switches}>
                         {LAYERS.map((name) => toggle(name, t(`common:layer.${name}`), name === 'terrain' && t('terrainHint')))}
+                        {hasPlanned && toggle('planned', t('planned'), t('plannedHint'))}
                         {toggle('grid', t('grid'), t('gridHint'))}
                     </View>
                     <Row icon="map-legend" title={t('legend.title')} onPress={() => setLegendOpen(true)} />
