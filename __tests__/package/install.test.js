@@ -1,7 +1,7 @@
 // Installs the package as its users would. It takes minutes, since npm builds from a fresh clone and compiles SQLite.
 import {execFile} from 'node:child_process';
 import {existsSync} from 'node:fs';
-import {mkdir, mkdtemp, readdir, rm, writeFile} from 'node:fs/promises';
+import {cp, mkdir, mkdtemp, readdir, rm, symlink, writeFile} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join, resolve} from 'node:path';
 import {promisify} from 'node:util';
@@ -25,8 +25,15 @@ beforeAll(async () => {
 
 afterAll(() => rm(folder, {recursive: true, force: true}), INSTALL_MS);
 
+// Packing builds the app, so it happens in a copy. Other tests may be using this folder's build.
 const pack = async () => {
-    await run('.', 'npm', 'pack', '--pack-destination', folder);
+    const copy = join(folder, 'project');
+    const {stdout} = await run('.', 'git', 'ls-files', '-z', '--cached', '--others', '--exclude-standard');
+    const files = stdout.split('\0').filter((file) => existsSync(file) && file !== 'node_modules');
+
+    await Promise.all(files.map((file) => cp(file, join(copy, file))));
+    await symlink(resolve('node_modules'), join(copy, 'node_modules'));
+    await run(copy, 'npm', 'pack', '--pack-destination', folder);
 
     return join(
         folder,
@@ -53,7 +60,7 @@ test.each([
         await mkdir(home);
         await writeFile(join(home, 'package.json'), '{}');
         await writeFile(join(home, 'field.osm'), FIELD_WITH_A_TRACK);
-        await run(home, 'npm', 'install', '--prefer-offline', await source());
+        await run(home, 'npm', 'install', '--prefer-offline', '--no-audit', '--no-fund', await source());
         await run(home, program, 'tiles', '--osm', 'field.osm');
 
         expect(['react', 'react-native'].filter((library) => existsSync(join(home, 'node_modules', library)))).toEqual([]);
