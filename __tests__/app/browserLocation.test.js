@@ -7,10 +7,10 @@ let answer;
 beforeAll(() => {
     global.isSecureContext = true;
     global.localStorage = {getItem: (key) => stored.get(key) ?? null, setItem: (key, value) => stored.set(key, String(value))};
-    Object.assign(navigator, {
+    global.navigator = {
         permissions: {query: async () => ({state: 'prompt'})},
         geolocation: {getCurrentPosition: (succeed, fail) => (answer === 'allow' ? succeed({coords: {}, timestamp: 0}) : fail({code: 1}))},
-    });
+    };
 });
 
 test('a browser’s permission is remembered through a reload, until it is refused', async () => {

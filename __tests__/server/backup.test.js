@@ -57,6 +57,7 @@ test('a backup made while the server writes restores whole, with its photos and 
     await ok(putPhoto(helper, checkId, checkpoint, photo));
     await ok(helper.put(`/verifications/${checkId}`, checkFields(checkpoint)));
     await appear(redGeneral, event.id, FIELD);
+    await appear(player, event.id, FIELD);
 
     const before = await ok(gameMaster.get(`/events/${event.id}/missions`));
     let outcome;
@@ -79,6 +80,8 @@ test('a backup made while the server writes restores whole, with its photos and 
     expect(missions).toEqual(expect.arrayContaining(before));
     expect(missions.filter(({status, statusHistory}) => statusHistory.at(-1)?.status !== status)).toEqual([]);
     expect(await ok(again.get(`/verifications/${checkId}/photo`))).toEqual(photo);
+    // The player may have stopped sharing since the backup, while their tracker goes on sending.
+    expect(await ok(server.anonymous.get(`/osmand?id=${player.token}&lat=1&lon=2`))).toEqual({stored: false});
     expect(await ok(again.get(`/events/${event.id}/positions`))).toEqual([]);
     expect((await server.withToken(gameMaster.token).get('/me')).status).toBe(401);
     expect((await server.withToken(player.token).put(`/events/${event.id}/sharing`, {on: true})).status).toBe(200);

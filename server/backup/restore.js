@@ -4,7 +4,7 @@ import {join} from 'node:path';
 import {sql} from 'kysely';
 import {runCleanups} from '../cleanups.js';
 import {openDatabase} from '../database/index.js';
-import {countRows, findRow} from '../database/queries.js';
+import {countRows, findRow, updateRows} from '../database/queries.js';
 import {claimDataFolder, sqliteFile} from '../database/sqlite.js';
 import {createPhotoStore} from '../photoStore.js';
 import {SetupError} from '../settings.js';
@@ -63,6 +63,8 @@ export const restore = async (settings, file, log) => {
             for (const table of await tablesOf(backup)) {
                 await copyTable(sqliteBatches(backup, table), trx, table);
             }
+            // Anyone may have withdrawn their consent since the backup was made.
+            await updateRows(trx, 'memberships', {}, {sharingSince: null});
         });
 
         return {events: await countRows(db, 'events', {}), accounts: await countRows(db, 'users', {}), photos: photoIds.length};
