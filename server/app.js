@@ -9,7 +9,7 @@ import {createDiskReserve} from './database/diskReserve.js';
 import {openDatabase} from './database/index.js';
 import {claimDataFolder} from './database/sqlite.js';
 import {api} from './http/api.js';
-import {sendProblem} from './http/errors.js';
+import {isDiskFullError, sendProblem} from './http/errors.js';
 import {OPENAPI_OPTIONS} from './http/openapi.js';
 import {servePages} from './http/pages.js';
 import {addSecurityHeaders} from './http/securityHeaders.js';
@@ -20,6 +20,7 @@ import {createProviders} from './providers.js';
 import {attachRealtime} from './realtime/index.js';
 import health from './routes/health.js';
 import {createAttemptLimiter} from './services/attempts.js';
+import {createHealth} from './services/health.js';
 import {startHousekeeping} from './services/housekeeping.js';
 import {createSharedLists} from './services/sharedLists.js';
 import {SetupError} from './settings.js';
@@ -54,6 +55,11 @@ const buildApp = async (context) => {
     app.setNotFoundHandler((request, reply) => sendProblem(generalProblems.notFound(), request, reply));
     app.addHook('onRequest', async (_request, reply) => {
         stamp(reply);
+    });
+    app.addHook('onError', async (_request, _reply, error) => {
+        if (isDiskFullError(error)) {
+            context.health.noteFullDisk();
+        }
     });
     app.addHook('onResponse', async (req, res) => log.debug({req, res, ms: Math.round(res.elapsedTime)}, 'Request'));
 
@@ -121,7 +127,8 @@ export const buildServer = async ({settings, clock = {now: () => Date.now()}}) =
             attempts: createAttemptLimiter(clock),
             crowdQueues: createCrowdQueues(),
             lists: createSharedLists(),
-            photos: createPhotoStore(settings),
+            health: createHealth({db, clock, settings}),
+            photos: createPhotoStore(settings, db),
             workers: createWorkerPool(SHORT_TASKS, log),
             longWorkers: createWorkerPool(LONG_TASKS, log),
             mailer: createMailer(settings),

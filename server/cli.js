@@ -1,11 +1,11 @@
 #!/usr/bin/env node
-import {readdirSync} from 'node:fs';
 import {parseArgs} from 'node:util';
+import {modulesIn} from './modulesIn.js';
 import {SetupError} from './settings.js';
 
 const PROGRAM = 'tactical-event-companion';
 
-const commandNames = readdirSync(new URL('commands', import.meta.url)).map((file) => file.replace(/\.js$/, ''));
+const commandNames = modulesIn(new URL('commands', import.meta.url));
 
 const loadCommand = (name) => import(`./commands/${name}.js`);
 

@@ -1,6 +1,7 @@
-import {mkdir, open, readFile, rm, writeFile} from 'node:fs/promises';
-import {join} from 'node:path';
+import {mkdir, open, readdir, readFile, rm, writeFile} from 'node:fs/promises';
+import {basename, join} from 'node:path';
 import {AwsClient} from 'aws4fetch';
+import {deleteRows, findRow, insertIfFree} from './database/queries.js';
 
 const S3_TIMEOUT_MS = 12000;
 
@@ -13,6 +14,8 @@ const syncFolder = async (folder) => {
     }
 };
 
+const ifPresent = (reading) => reading.catch((error) => (error.code === 'ENOENT' ? null : Promise.reject(error)));
+
 const folderStore = (folder) => {
     const fileOf = (id) => join(folder, `${id}.jpg`);
 
@@ -22,8 +25,9 @@ const folderStore = (folder) => {
             await writeFile(fileOf(id), bytes, {flush: true});
             await syncFolder(folder);
         },
-        read: (id) => readFile(fileOf(id)).catch((error) => (error.code === 'ENOENT' ? null : Promise.reject(error))),
+        read: (id) => ifPresent(readFile(fileOf(id))),
         remove: (id) => rm(fileOf(id), {force: true}),
+        listIds: async () => ((await ifPresent(readdir(folder))) ?? []).map((name) => basename(name, '.jpg')),
     };
 };
 
@@ -51,5 +55,35 @@ const s3Store = ({bucketUrl, ...credentials}) => {
     };
 };
 
-/** `write(id, bytes)`, `read(id)` (null if it is missing) and `remove(id)`, in an S3-compatible bucket or the data folder. */
-export const createPhotoStore = ({s3, dataDir}) => (s3 ? s3Store(s3) : folderStore(join(dataDir, 'photos')));
+// Nodes on PostgreSQL need share nothing else. Photos that an earlier release left in this node's folder are moved in.
+const databaseStore = (db, folder) => {
+    const write = (id, bytes) => insertIfFree(db, 'photoFiles', {id, bytes});
+
+    return {
+        write,
+        // The folder comes first, since a photo that is being moved leaves it last.
+        read: async (id) => (await folder.read(id)) ?? (await findRow(db, 'photoFiles', {id}))?.bytes ?? null,
+        remove: (id) => Promise.all([folder.remove(id), deleteRows(db, 'photoFiles', {id})]),
+        moveIn: async () => {
+            for (const id of await folder.listIds()) {
+                const bytes = (await findRow(db, 'photos', {id})) && (await folder.read(id));
+
+                if (bytes) {
+                    await write(id, bytes);
+                    await folder.remove(id);
+                }
+            }
+        },
+    };
+};
+
+/** `write(id, bytes)`, `read(id)` (null if it is missing) and `remove(id)`: in an S3-compatible bucket, else in PostgreSQL, else in the data folder. */
+export const createPhotoStore = ({s3, databaseUrl, dataDir}, db) => {
+    if (s3) {
+        return s3Store(s3);
+    }
+
+    const folder = folderStore(join(dataDir, 'photos'));
+
+    return databaseUrl ? databaseStore(db, folder) : folder;
+};

@@ -41,6 +41,7 @@ test('on a full disk writes are refused in words, reads and the map go on, and t
         } while (answer.status === 201 && ++saved < 1000);
 
         expect(answer).toMatchObject({status: 507, body: {code: 'storageFull'}});
+        expect(await server.anonymous.get('/health')).toMatchObject({status: 503, body: {ok: false, code: 'storageFull'}});
         expect((await putPhoto(helper, randomUUID(), checkpoint, photo)).status).toBe(507);
         expect(await ok(gameMaster.get(path))).toHaveLength(saved);
 
@@ -48,6 +49,7 @@ test('on a full disk writes are refused in words, reads and the map go on, and t
         expect(await ok(gameMaster.get(`/events/${event.id}/positions`))).toMatchObject([{lat: 1, lng: 2}]);
 
         await rm(ballast);
+        expect((await server.anonymous.get('/health')).status).toBe(200);
         await ok(gameMaster.post(...request));
         expect(await ok(gameMaster.get(path))).toHaveLength(saved + 1);
     } finally {

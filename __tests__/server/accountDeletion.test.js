@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {readdir, readFile} from 'node:fs/promises';
 import {join} from 'node:path';
-import {picture, putPhoto} from '../support/photos.js';
+import {picture, putPhoto, storedPhotos} from '../support/photos.js';
 import {eventFields, FIELD, ok, seedEvent, startServer} from '../support/server.js';
 
 let server;
@@ -21,7 +21,7 @@ const everythingStored = async () => {
 
     return {
         text: JSON.stringify(rows) + (await Promise.all(files.map(({parentPath, name}) => readFile(join(parentPath, name), 'latin1')))).join(),
-        photos: files.filter(({name}) => name.endsWith('.jpg')),
+        photos: await storedPhotos(server),
     };
 };
 

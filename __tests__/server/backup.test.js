@@ -1,8 +1,8 @@
-import {execFile} from 'node:child_process';
 import {randomUUID} from 'node:crypto';
 import {mkdtemp, readdir, readFile, rm, writeFile} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
+import {runCommand} from '../support/commands.js';
 import {appear} from '../support/live.js';
 import {picture, putPhoto} from '../support/photos.js';
 import {FIELD, ok, PASSWORD, seedEvent, startServer} from '../support/server.js';
@@ -26,12 +26,7 @@ afterEach(async () => {
     await rm(folder, {recursive: true});
 });
 
-const command = ({settings}, ...args) =>
-    new Promise((resolve) => {
-        const env = {DATA_DIR: settings.dataDir, DATABASE_URL: settings.databaseUrl ?? ''};
-
-        execFile(process.execPath, ['server/cli.js', ...args], {env}, (error, stdout, stderr) => resolve({code: error?.code ?? 0, output: stdout + stderr}));
-    });
+const command = (server, ...args) => runCommand(server, args);
 
 const restored = async (file, options) => {
     const server = await start(options);

@@ -1,9 +1,8 @@
 import {randomUUID} from 'node:crypto';
-import {readdir} from 'node:fs/promises';
-import {join} from 'node:path';
 import sharp from 'sharp';
 import {tidyUp} from '../../server/services/housekeeping.js';
-import {picture, putPhoto} from '../support/photos.js';
+import {until} from '../support/live.js';
+import {picture, putPhoto, storedPhotos} from '../support/photos.js';
 import {createClock, ok, seedEvent, startServer} from '../support/server.js';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -29,7 +28,7 @@ afterEach(() => server.close());
 const upload = (bytes, client = game.helper, verificationId = id) => putPhoto(client, verificationId, checkpoint, bytes);
 const submit = () => ok(game.helper.put(`/verifications/${id}`, game.checkFields(checkpoint)));
 const download = (client = game.gameMaster) => client.get(`/verifications/${id}/photo`);
-const storedFiles = () => readdir(join(server.settings.dataDir, 'photos')).catch(() => []);
+const storedFiles = () => storedPhotos(server);
 
 test('a photo goes first, can be replaced until the check is stored, and is fixed from then on', async () => {
     const other = await picture(10, 10).jpeg().toBuffer();
@@ -89,6 +88,5 @@ test("a photo without a check expires, and an event's photos go with it", async 
     expect((await download()).status).toBe(200);
 
     await ok(game.gameMaster.delete(`/events/${game.event.id}`));
-    await server.stop();
-    expect(await storedFiles()).toEqual([]);
+    await until(async () => (await storedFiles()).length === 0);
 });

@@ -17,11 +17,17 @@ export const createClock = () => {
     return {now: () => Date.now() + offsetMs, advance: (ms) => (offsetMs += ms)};
 };
 
-/** A real server on a free port with data of its own. `env` goes through readSettings, and `settings` is laid over the result. */
-export const startServer = async ({env, settings: overrides, clock} = {}) => {
+/**
+ * A real server on a free port with data of its own. `env` goes through readSettings, and `settings` is laid over the result.
+ * `prepare(settings)` may fill the empty folder and database first.
+ */
+export const startServer = async ({env, settings: overrides, clock, prepare} = {}) => {
     const dataDir = await mkdtemp(join(tmpdir(), 'event-server-'));
     const database = await createTestDatabase();
     const settings = {...readSettings({LOG_LEVEL: 'error', DATABASE_URL: database.url, ...env}, {port: 0, data: dataDir}), ...overrides};
+
+    await prepare?.(settings);
+
     let running = await buildServer({settings, clock});
     const url = await running.listen();
     const clients = clientsOf(url);

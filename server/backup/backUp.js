@@ -4,14 +4,10 @@ import {dirname, join} from 'node:path';
 import {Kysely, sql} from 'kysely';
 import {openDatabase} from '../database/index.js';
 import {postgresDialect} from '../database/postgres.js';
-import {countRows} from '../database/queries.js';
 import {sqliteDialect, sqliteFile} from '../database/sqlite.js';
-import {createPhotoStore} from '../photoStore.js';
 import {SetupError} from '../settings.js';
-import {copyTable, PHOTO_FILES, postgresBatches, schemaVersionOf, sqliteBatches, tablesOf} from './tables.js';
-
-// A restore must not bring back a position that was cleared since. Without its session, an app also drops a cache that is newer than the backup.
-const KEEP = {positions: () => false, sessions: ({userId}) => userId === null};
+import {copyContents, countContents, FILE_KINDS} from './contents.js';
+import {readPostgres, readSqlite, schemaVersionOf} from './tables.js';
 
 // Opened without migrating, since an older server may be running on it.
 const openSource = ({databaseUrl, dataDir}, log) => {
@@ -22,7 +18,7 @@ const openSource = ({databaseUrl, dataDir}, log) => {
     return new Kysely({dialect: databaseUrl ? postgresDialect(databaseUrl, log) : sqliteDialect(dataDir)});
 };
 
-const copySnapshot = async (source, copy, onPostgres) => {
+const copySnapshot = async (source, copy, {onPostgres, signal}) => {
     const version = await schemaVersionOf(source).catch((error) =>
         Promise.reject(new SetupError(`The database could not be read: ${error.message || error.code}`)),
     );
@@ -32,29 +28,37 @@ const copySnapshot = async (source, copy, onPostgres) => {
     }
 
     // SQLite's transactions see one moment anyway.
-    await (onPostgres ? source.transaction().setIsolationLevel('repeatable read') : source.transaction()).execute(async (trx) => {
-        for (const table of await tablesOf(copy)) {
-            await copyTable((onPostgres ? postgresBatches : sqliteBatches)(trx, table), copy, table, KEEP[table]);
-        }
-    });
+    const transaction = onPostgres ? source.transaction().setIsolationLevel('repeatable read') : source.transaction();
+    const read = onPostgres ? readPostgres : readSqlite;
+
+    await transaction.execute((trx) => copyContents({backup: copy, read: (table) => read(trx, table), target: copy, signal}));
 };
 
-const copyPhotos = async (store, copy) => {
-    await sql`create table ${sql.table(PHOTO_FILES)} (id text primary key, bytes blob not null)`.execute(copy);
+/** Gives the number of files that their stores lack. */
+const copyFiles = async (settings, source, copy, signal) => {
+    let missing = 0;
 
-    const missing = [];
+    for (const {table, openStore, selectIds} of FILE_KINDS) {
+        const store = openStore(settings, source);
 
-    for (const {id} of await copy.selectFrom('photos').select('id').where('verificationId', 'is not', null).execute()) {
-        const bytes = await store.read(id);
+        await sql`create table ${sql.table(table)} (id text primary key, bytes blob not null)`.execute(copy);
+        for (const {id} of await selectIds(copy).execute()) {
+            const bytes = await store.read(id);
 
-        await (bytes ? copy.insertInto(PHOTO_FILES).values({id, bytes}).execute() : missing.push(id));
+            signal.throwIfAborted();
+            if (bytes) {
+                await copy.insertInto(table).values({id, bytes}).execute();
+            } else {
+                missing += 1;
+            }
+        }
     }
 
-    return missing.length;
+    return missing;
 };
 
 /** Writes the database at one moment, and its photos, into one SQLite file. The file appears only once it is whole. */
-export const backUp = async (settings, file, log) => {
+export const backUp = async (settings, file, {log, signal}) => {
     if (existsSync(file)) {
         throw new SetupError(`${file} exists already. Choose another name with --out.`);
     }
@@ -69,17 +73,17 @@ export const backUp = async (settings, file, log) => {
         copy = await openDatabase({dataDir}, log);
         await sql`pragma journal_mode = memory`.execute(copy);
         await sql`pragma synchronous = off`.execute(copy);
-        await copySnapshot(source, copy, Boolean(settings.databaseUrl));
+        await copySnapshot(source, copy, {onPostgres: Boolean(settings.databaseUrl), signal});
 
-        const missingPhotos = await copyPhotos(createPhotoStore(settings), copy);
-        const [events, accounts, photos] = await Promise.all(['events', 'users', PHOTO_FILES].map((table) => countRows(copy, table, {})));
+        const missingFiles = await copyFiles(settings, source, copy, signal);
+        const counts = await countContents(copy);
         const written = await open(sqliteFile(dataDir), 'r+');
 
         await written.sync().finally(() => written.close());
         await chmod(sqliteFile(dataDir), 0o600);
         await rename(sqliteFile(dataDir), file);
 
-        return {events, accounts, photos, missingPhotos};
+        return {...counts, missingFiles};
     } finally {
         await Promise.all([source.destroy(), copy?.destroy()]);
         await rm(dataDir, {recursive: true, force: true});

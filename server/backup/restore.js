@@ -4,11 +4,11 @@ import {join} from 'node:path';
 import {sql} from 'kysely';
 import {runCleanups} from '../cleanups.js';
 import {openDatabase} from '../database/index.js';
-import {countRows, findRow, updateRows} from '../database/queries.js';
+import {findRow} from '../database/queries.js';
 import {claimDataFolder, sqliteFile} from '../database/sqlite.js';
-import {createPhotoStore} from '../photoStore.js';
 import {SetupError} from '../settings.js';
-import {copyTable, PHOTO_FILES, sqliteBatches, tablesOf} from './tables.js';
+import {copyContents, countContents, FILE_KINDS} from './contents.js';
+import {readSqlite} from './tables.js';
 
 // A copy is opened, so that the backup of an earlier release goes through the migrations and itself stays as it is.
 const openBackup = async (file, dataDir, log) => {
@@ -23,20 +23,33 @@ const openBackup = async (file, dataDir, log) => {
             throw new Error('it is damaged');
         }
 
-        return {backup, photoIds: await backup.selectFrom(PHOTO_FILES).select('id').execute()};
+        return {backup, counts: await countContents(backup)};
     } catch (error) {
         await backup?.destroy();
         throw new SetupError(`${file} is not a backup that this version can read (${error.message}).`, {cause: error});
     }
 };
 
+const restoreFiles = async (settings, backup, db, signal) => {
+    const tableNames = (await backup.introspection.getTables()).map(({name}) => name);
+
+    for (const {table, openStore} of FILE_KINDS.filter((kind) => tableNames.includes(kind.table))) {
+        const store = openStore(settings, db);
+
+        for (const {id} of await backup.selectFrom(table).select('id').execute()) {
+            signal.throwIfAborted();
+            await store.write(id, (await findRow(backup, table, {id})).bytes);
+        }
+    }
+};
+
 /** Fills an empty database, of either engine, from a backup. All of it arrives or none. */
-export const restore = async (settings, file, log) => {
+export const restore = async (settings, file, {log, signal}) => {
     const scratch = await mkdtemp(join(tmpdir(), 'event-restore-'));
     const cleanups = [() => rm(scratch, {recursive: true, force: true})];
 
     try {
-        const {backup, photoIds} = await openBackup(file, scratch, log);
+        const {backup, counts} = await openBackup(file, scratch, log);
 
         cleanups.push(() => backup.destroy());
 
@@ -45,7 +58,6 @@ export const restore = async (settings, file, log) => {
         }
 
         const db = await openDatabase(settings, log);
-        const store = createPhotoStore(settings);
 
         cleanups.push(() => db.destroy());
 
@@ -55,19 +67,10 @@ export const restore = async (settings, file, log) => {
             );
         }
 
-        for (const {id} of photoIds) {
-            await store.write(id, (await findRow(backup, PHOTO_FILES, {id})).bytes);
-        }
+        await restoreFiles(settings, backup, db, signal);
+        await db.transaction().execute((trx) => copyContents({backup, read: (table) => readSqlite(backup, table), target: trx, signal}));
 
-        await db.transaction().execute(async (trx) => {
-            for (const table of await tablesOf(backup)) {
-                await copyTable(sqliteBatches(backup, table), trx, table);
-            }
-            // Anyone may have withdrawn their consent since the backup was made.
-            await updateRows(trx, 'memberships', {}, {sharingSince: null});
-        });
-
-        return {events: await countRows(db, 'events', {}), accounts: await countRows(db, 'users', {}), photos: photoIds.length};
+        return counts;
     } finally {
         await runCleanups(cleanups);
     }

@@ -1,44 +1,108 @@
+// Copies tables between any two databases of one schema. It learns them from that schema, so a new table needs no edit here.
+// Memory stays flat, since rows travel in pages that are counted in bytes.
+
+import {setImmediate} from 'node:timers/promises';
 import {sql} from 'kysely';
-import {insertRows} from '../database/queries.js';
+import {rowBytes, splitIntoPages} from '../database/pages.js';
+import {insertRows, updateRows} from '../database/queries.js';
 
-const ROWS_AT_ONCE = 500;
-
-/** Where a backup keeps the photos' bytes. */
-export const PHOTO_FILES = 'backupPhotoFiles';
-
-/** The tables of a SQLite database in the order of their creation, which puts each after those that it refers to. */
-export const tablesOf = async (sqlite) =>
-    (await sql`select name from sqlite_master where type = 'table' order by rowid`.execute(sqlite)).rows
-        .map(({name}) => name)
-        .filter((name) => name !== PHOTO_FILES && !/^(kysely|sqlite)_/.test(name));
+const SIZES_AT_ONCE = 2000;
 
 export const schemaVersionOf = async (db) => (await db.selectFrom('kysely_migration').select(db.fn.max('name').as('name')).executeTakeFirst()).name;
 
-export const sqliteBatches = async function* (trx, table) {
-    for (let after = 0; ;) {
-        const {rows} = await sql`select rowid as "rowid", * from ${sql.table(table)} where rowid > ${after} order by rowid limit ${ROWS_AT_ONCE}`.execute(trx);
+const linksOf = async (sqlite, table) => (await sql`select "table" as parent, "from" as "column" from pragma_foreign_key_list(${table})`.execute(sqlite)).rows;
 
-        if (rows.length === 0) {
-            return;
+/**
+ * The tables of a SQLite database as `{name, columns, lateLinks}`, each after those that it refers to.
+ * Where no order can do that, as with a table that refers to itself, `lateLinks` names the columns to fill in last.
+ */
+export const describeTables = async (sqlite) => {
+    const tables = await sqlite.introspection.getTables();
+    const ordered = new Map();
+
+    const visit = async ({name, columns}, path) => {
+        const links = await linksOf(sqlite, name);
+
+        for (const parent of tables.filter((table) => links.some((link) => link.parent === table.name))) {
+            if (!ordered.has(parent.name) && !path.includes(parent.name)) {
+                await visit(parent, [...path, parent.name]);
+            }
         }
+        if (!ordered.has(name)) {
+            const lateLinks = links.filter(({parent}) => !ordered.has(parent)).map(({column}) => column);
 
-        after = rows.at(-1).rowid;
-        yield rows.map(({rowid, ...row}) => row);
+            ordered.set(name, {name, columns: columns.map((column) => column.name), lateLinks});
+        }
+    };
+
+    for (const table of tables.filter(({isView}) => !isView)) {
+        await visit(table, [table.name]);
+    }
+
+    return [...ordered.values()];
+};
+
+/** Gives the rows of a table in pages. */
+export const readSqlite = async function* (db, {name, columns}) {
+    const table = db.selectFrom(name).orderBy('rowid');
+    const sizesAfter = (id) =>
+        table
+            .select(['rowid as id', rowBytes(columns).as('bytes')])
+            .where('rowid', '>', id)
+            .limit(SIZES_AT_ONCE);
+
+    for (let sizes = await sizesAfter(0).execute(); sizes.length > 0; sizes = await sizesAfter(sizes.at(-1).id).execute()) {
+        for await (const ids of splitIntoPages(sizes)) {
+            yield await table.selectAll().where('rowid', 'in', ids).execute();
+        }
     }
 };
 
-export const postgresBatches = async function* (trx, table) {
-    await sql`declare copied cursor for select * from ${sql.table(table)}`.execute(trx);
+export const readPostgres = async function* (trx, {name, columns}) {
+    const nextSizes = async () => (await sql`fetch ${sql.lit(SIZES_AT_ONCE)} from sizes`.execute(trx)).rows;
 
-    for (let rows; (rows = (await sql`fetch ${sql.lit(ROWS_AT_ONCE)} from copied`.execute(trx)).rows).length > 0;) {
-        yield rows;
+    await sql`declare sizes cursor for select ctid as id, ${rowBytes(columns)} as bytes from ${sql.table(name)}`.execute(trx);
+    for (let sizes = await nextSizes(); sizes.length > 0; sizes = await nextSizes()) {
+        for await (const ids of splitIntoPages(sizes)) {
+            yield (await sql`select * from ${sql.table(name)} where ctid = any(${ids}::tid[])`.execute(trx)).rows;
+        }
     }
-
-    await sql`close copied`.execute(trx);
+    await sql`close sizes`.execute(trx);
 };
 
-export const copyTable = async (batches, target, table, keep = () => true) => {
-    for await (const rows of batches) {
-        await insertRows(target, table, rows.filter(keep));
+const pick = (columns, valueOf) => Object.fromEntries(columns.map((column) => [column, valueOf(column)]));
+
+/** `read(table)` gives a table's pages, and `adapt(tableName, rows)` what of a page to store. */
+export const copyTables = async (tables, {read, target, adapt, signal}) => {
+    const pagesOf = async function* (table) {
+        for await (const rows of read(table)) {
+            // SQLite answers at once, so Ctrl-C would otherwise go unheard.
+            await setImmediate(null, {signal});
+            yield adapt(table.name, rows);
+        }
+    };
+
+    for (const table of tables) {
+        const unlinked = pick(table.lateLinks, () => null);
+
+        for await (const rows of pagesOf(table)) {
+            await insertRows(
+                target,
+                table.name,
+                rows.map((row) => ({...row, ...unlinked})),
+            );
+        }
+    }
+    for (const table of tables.filter(({lateLinks}) => lateLinks.length > 0)) {
+        for await (const rows of pagesOf(table)) {
+            for (const row of rows.filter((each) => table.lateLinks.some((column) => each[column] !== null))) {
+                await updateRows(
+                    target,
+                    table.name,
+                    {id: row.id},
+                    pick(table.lateLinks, (column) => row[column]),
+                );
+            }
+        }
     }
 };

@@ -1,6 +1,7 @@
 import {restore} from '../backup/restore.js';
 import {createLog} from '../log.js';
 import {readSettings, SetupError} from '../settings.js';
+import {runInterruptibly} from '../shutdown.js';
 
 export const usage = 'restore --from FILE [--data DIR]';
 
@@ -12,7 +13,8 @@ export const run = async (flags) => {
     }
 
     const settings = readSettings(process.env, flags);
-    const {events, accounts, photos} = await restore(settings, flags.from, createLog(settings));
+    const fill = (signal) => restore(settings, flags.from, {log: createLog(settings), signal});
+    const {events, accounts, photos} = await runInterruptibly(fill, 'Stopped. The database is still empty.');
 
     console.log(`Restored ${flags.from} (events: ${events}, accounts: ${accounts}, photos: ${photos}). Account holders sign in again.`);
 };

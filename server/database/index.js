@@ -2,12 +2,14 @@ import {Kysely, Migrator, sql} from 'kysely';
 import {SetupError} from '../settings.js';
 import * as tables from './migrations/001-tables.js';
 import * as accounts from './migrations/003-accounts.js';
+import * as storage from './migrations/005-storage.js';
 import {postgresDialect} from './postgres.js';
 import {sqliteDialect} from './sqlite.js';
 
 const MIGRATIONS = {
     '001-tables': tables,
     '003-accounts': accounts,
+    '005-storage': storage,
 };
 
 /** Opens PostgreSQL, or else SQLite in the data folder, and brings its tables up to date. */

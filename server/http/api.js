@@ -1,7 +1,7 @@
-import {readdirSync} from 'node:fs';
 import rateLimit from '@fastify/rate-limit';
 import {generalProblems as problems} from '../../rules/problems/general.js';
 import {parse} from '../../rules/validation.js';
+import {modulesIn} from '../modulesIn.js';
 import {withIdempotencyKey} from '../services/idempotency.js';
 import {authenticate} from '../services/sessions.js';
 import {languageOf} from './errors.js';
@@ -58,7 +58,7 @@ export const api = async (app, {context}) => {
         );
     });
 
-    for (const file of readdirSync(ROUTES_FOLDER).sort()) {
-        await app.register((await import(new URL(file, ROUTES_FOLDER).href)).default, {context});
+    for (const name of modulesIn(ROUTES_FOLDER)) {
+        await app.register((await import(new URL(`${name}.js`, ROUTES_FOLDER).href)).default, {context});
     }
 };

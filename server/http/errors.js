@@ -2,7 +2,7 @@ import {generalProblems as problems} from '../../rules/problems/general.js';
 import {pickLanguage, Problem} from '../../rules/problems/problem.js';
 import {LIMITS} from '../../rules/terms.js';
 
-const DISK_FULL_CODES = ['ENOSPC', 'SQLITE_FULL', '53100'];
+export const isDiskFullError = ({code}) => ['ENOSPC', 'SQLITE_FULL', '53100'].includes(code);
 
 // Kysely's words to a request that outlived its client and the server's shutdown, which is no fault.
 const DATABASE_CLOSED = 'driver has already been destroyed';
@@ -27,7 +27,7 @@ export const asProblem = (error, log, byteLimit = LIMITS.importBytes) => {
         log.error({err: error}, 'A request failed');
     }
 
-    return DISK_FULL_CODES.includes(error.code) ? problems.storageFull() : problems.serverFault();
+    return isDiskFullError(error) ? problems.storageFull() : problems.serverFault();
 };
 
 export const sendProblem = (error, request, reply) => {

@@ -1,20 +1,18 @@
-import {sql} from 'kysely';
+import {languageOf} from '../http/errors.js';
 import {route} from '../http/route.js';
 import {timestamp} from '../services/time.js';
 
 export default async (app, {context}) => {
-    const {db, clock, settings} = context;
+    const {clock, health, settings} = context;
 
-    app.get('/health', route("The server's state, its time and its ways to sign in", {access: 'public'}), async (_request, reply) => {
-        const ok = await sql`select 1`.execute(db).then(
-            () => true,
-            () => false,
-        );
+    app.get('/health', route("The server's state, its time and its ways to sign in", {access: 'public'}), async (request, reply) => {
+        const problem = await health.findProblem();
 
-        reply.code(ok ? 200 : 503).header('cache-control', 'no-store');
+        reply.code(problem ? 503 : 200).header('cache-control', 'no-store');
 
         return {
-            ok,
+            ok: !problem,
+            ...problem?.toBody(languageOf(request)),
             time: timestamp(clock),
             signIn: {apple: Boolean(settings.apple), google: settings.google?.clients ?? false, mail: Boolean(settings.mail)},
             privacyPolicyUrl: settings.privacyPolicyUrl,

@@ -59,7 +59,13 @@ export const uploadPhoto = async (context, actor, verificationId, checkpointId, 
 
     const jpeg = await cleanJpeg(bytes);
     // The row comes before the file, so that a crash in between leaves nothing that the sweep cannot find.
-    const photo = await insertNew(db, 'photos', {checkpointId, userId: actor.userId, digest: sha256(bytes), createdAt: timestamp(clock)});
+    const photo = await insertNew(db, 'photos', {
+        checkpointId,
+        userId: actor.userId,
+        digest: sha256(bytes),
+        sizeBytes: jpeg.length,
+        createdAt: timestamp(clock),
+    });
 
     await photos.write(photo.id, jpeg);
     await writeInEvent(context, actor, target, (scope) => assignPhoto(scope, photo, verificationId));
@@ -79,6 +85,8 @@ export const getPhoto = async (context, actor, id) => {
 
 /** Removes the photos of deleted events and accounts, and those whose check never came. */
 export const sweepPhotos = async ({db, clock, photos}) => {
+    await photos.moveIn?.();
+
     const unwanted = await db
         .updateTable('photos')
         .set({verificationId: null, attached: 0})

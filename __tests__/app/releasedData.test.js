@@ -1,0 +1,101 @@
+import {openEvent} from '../../src/reducers/events.js';
+import * as selectors from '../../src/reducers/selectors.js';
+import {createDisk} from '../support/fakeDevice.js';
+import {createLink} from '../support/link.js';
+import {ok, startPhone, stopPhones} from '../support/phone.js';
+import {drained} from '../support/syncScene.js';
+
+let notes;
+let phones;
+let server;
+let link;
+let gameMaster;
+
+beforeAll(async () => {
+    const released = await global.importNatively('./released.js');
+
+    ({notes, phones} = released);
+    server = await released.startUpgradedServer();
+    link = await createLink(server.url);
+    gameMaster = server.withToken(notes.accounts.gameMaster.token);
+});
+
+afterAll(async () => {
+    await stopPhones();
+    await link.close();
+    await server.close();
+});
+
+/** Today's app, with no signal, on the disk that release 0.1.0 left. */
+const startUpgradedPhone = async (name) => {
+    const withPort = (text) => text.replaceAll('PORT', new URL(link.url).port);
+    const asMap = (table, read = withPort) => new Map(Object.entries(table).map(([key, value]) => [withPort(key), read(value)]));
+    const {records, secrets, files} = phones[name];
+    const disk = {
+        ...createDisk(),
+        records: asMap(records),
+        secrets: asMap(secrets),
+        files: asMap(files, (base64) => new Uint8Array(Buffer.from(base64, 'base64'))),
+    };
+
+    link.cut();
+
+    const phone = await startPhone(server, {link, rendered: false, clock: server.clock, device: {disk}});
+
+    await phone.dispatch(openEvent(notes.eventId));
+
+    return {phone, select: (selector) => phone.select(selector, notes.eventId)};
+};
+
+const read = (path = '') => ok(gameMaster.get(`/events/${notes.eventId}${path}`));
+const readMission = (name) => ok(gameMaster.get(`/missions/${notes.missionIds[name]}`));
+const sorted = (records, field) => records.map((record) => record[field]).sort();
+
+test("a general's phone shows its orders offline, and then sends its answers", async () => {
+    const {phone, select} = await startUpgradedPhone('redGeneral');
+    const orders = notes.accounts.redGeneral.answers[`/events/${notes.eventId}/missions`];
+
+    expect(select(selectors.selectUser).displayName).toBe('Rhea');
+    expect(select(selectors.selectMissions)).toMatchObject(orders.map(({id, title, briefing, objectives}) => ({id, title, briefing, objectives})));
+    expect(select(selectors.selectOutbox)).toHaveLength(2);
+
+    phone.goOnline();
+    await drained(phone);
+
+    expect(select(selectors.selectRefusedWrites)).toEqual([]);
+    expect(await readMission('offered')).toMatchObject({status: 'accepted'});
+    expect(await readMission('secondOffer')).toMatchObject({status: 'declined', declineReason: 'No ammunition'});
+});
+
+test("a game master's phone keeps its settings, cache and refused write, and every waiting write arrives", async () => {
+    const {phone, select} = await startUpgradedPhone('gameMaster');
+    const refused = [{label: '1001 Taken number', typed: expect.stringContaining('Typed and refused'), problem: {code: 'duplicateNumber'}}];
+
+    expect(select(selectors.selectSettings)).toMatchObject({theme: 'dark', language: 'de'});
+    expect(select(selectors.selectEvent)).toMatchObject({membership: {role: 'gameMaster'}});
+    expect(select(selectors.selectLayerFeatures).map(({properties}) => properties.name)).toEqual(expect.arrayContaining(['Red HQ', 'Blue HQ']));
+    expect(select(selectors.selectOpenCheckpoints)).toMatchObject([{objective: {label: 'Tower'}}]);
+    expect(select(selectors.selectRefusedWrites)).toMatchObject(refused);
+    expect(select(selectors.selectOutbox)).toHaveLength(phones.gameMaster.waiting.length);
+
+    phone.goOnline();
+    await drained(phone);
+
+    const titles = sorted(await read('/missions'), 'title');
+    const checks = await ok(gameMaster.get(`/missions/${notes.missionIds.inVerification}/verifications`));
+    const check = checks.find(({note}) => note === 'Checked offline');
+
+    expect(select(selectors.selectRefusedWrites)).toMatchObject(refused);
+    expect(sorted(await ok(gameMaster.get('/events')), 'name')).toEqual(['Last year', 'Planned offline', 'Renamed offline']);
+    expect(sorted(await read('/factions'), 'name')).toEqual(['Navy', 'Red', 'Yellow']);
+    expect(sorted(await read('/members'), 'callsign')).toEqual(['Badger', 'Bruno', 'Hawk', 'Jäger', 'Morgan', 'Pia', 'Rhea', 'Rolf']);
+    expect((await read('/layers')).features.map(({properties}) => properties.name).sort()).toEqual(['Blue HQ', 'Red HQ', 'Well', 'Whole field']);
+    expect([titles.includes('Made offline'), titles.includes('Spare')]).toEqual([true, false]);
+    expect(await readMission('planned')).toMatchObject({status: 'offered', briefing: 'Typed in the forest', objectives: [{label: 'Ford', radiusM: 40}]});
+    expect(await readMission('verified')).toMatchObject({status: 'released'});
+    expect(await readMission('toCallOff')).toMatchObject({calledOff: {reason: 'Hunters'}});
+    expect(await readMission('calledOff')).toMatchObject({calledOff: null});
+    expect((await server.anonymous.post('/player/redeem', {token: notes.codes.orderToRevoke})).status).toBeGreaterThanOrEqual(400);
+    expect(check.result).toBe('pass');
+    expect((await ok(gameMaster.get(`/verifications/${check.id}/photo`))).toString('base64')).toBe(Object.values(phones.gameMaster.files)[0]);
+});
