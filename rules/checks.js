@@ -1,9 +1,12 @@
 import {distanceM} from './geo.js';
 
 export const OUT_OF_RANGE = 'out of range';
-export const FRESH_FIX_MS = 30000;
 
+const FRESH_FIX_MS = 30000;
 const MAX_ACCURACY_ALLOWANCE_M = 50;
+
+/** Whether a fix is recent enough for a pass. `now` is on the clock of the device that took it. */
+export const isFreshFix = (fix, now) => now - fix.recordedAt < FRESH_FIX_MS;
 
 /** How far a fix is from an objective, and whether that is near enough for a pass. */
 export const measureRange = (objective, fix) => {

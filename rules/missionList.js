@@ -1,6 +1,6 @@
 // What a list of missions tells each member: what is theirs to do, and what is new.
 import {may} from './access.js';
-import {nextSteps} from './workflow.js';
+import {canCallOff, nextSteps} from './workflow.js';
 
 const BLOCK_SIZE = 1000;
 
@@ -42,13 +42,25 @@ const isUnderWay = (mission) => !mission.calledOff && ['offered', 'accepted', 'i
 /** No general has opened the current offer, or its latest edit. */
 export const isUnread = (mission) => isUnderWay(mission) && !mission.openedAt && (mission.status === 'offered' || changeSinceOffer(mission) !== null);
 
+/** False while a step, a call-off or a deletion is waiting to be sent, since the mission is then no longer what it shows. */
+export const isSettled = ({waiting}) => !waiting || (!waiting.to && ['createMission', 'updateMission'].includes(waiting.kind));
+
 /** The steps that a member can take, less any while one of theirs is waiting to be sent. */
 export const openSteps = (mission, event) => (mission.waiting?.to ? [] : nextSteps(mission, event.membership, event));
 
-export const BATCH_TARGETS = ['offered', 'released'];
+export const BATCH_ACTIONS = ['callOff', 'offered', 'accepted', 'inVerification', 'released'];
 
-/** The status that a mission can be moved to together with others, if any. */
-export const batchTargetOf = (mission, event) => openSteps(mission, event).find(({to}) => BATCH_TARGETS.includes(to))?.to;
+/** What a member can do with a mission as part of a selection. An offer is accepted that way only once it has been read. */
+export const batchActionsOf = (mission, event) => {
+    const steps = openSteps(mission, event).map(({to}) => to);
+    const manages = may(event.membership, 'manageMissions') && event.state !== 'ended';
+    const allowed = manages && canCallOff(mission) ? [...steps, 'callOff'] : steps;
+
+    return isSettled(mission) ? allowed.filter((action) => BATCH_ACTIONS.includes(action) && !(action === 'accepted' && isUnread(mission))) : [];
+};
+
+/** What the list's filter counts a mission as. */
+export const filterStatusOf = ({status, calledOff}) => (calledOff ? 'calledOff' : status);
 
 const needsAction = (mission, event) => {
     if (may(event.membership, 'manageMissions')) {

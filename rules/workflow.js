@@ -23,6 +23,9 @@ export const nextSteps = (mission, membership, event) =>
 
 export const isScored = ({status}) => status === 'verified' || status === 'released';
 
+/** Starting the verification of such a mission verifies it at once. */
+export const needsNoCheck = ({objectives}) => !objectives.some(({requiresCheck}) => requiresCheck);
+
 export const canDelete = ({status}) => status === 'planned';
 
 export const canCallOff = (mission) => !mission.calledOff && !canDelete(mission) && !isScored(mission);

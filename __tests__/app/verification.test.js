@@ -69,9 +69,9 @@ test('acceptance check 6: checkpoints are listed nearest first, with their dista
 
     const phone = await helperOnTab();
 
-    await showsRows(phone, ['1002 Bridge, Flag, 40 m', '1003 Bunker, Flag, 340 m', '1001 Tower, Flag, 1.2 km']);
+    await showsRows(phone, ['1002 Bridge, Red, Flag, 40 m', '1003 Bunker, Red, Flag, 340 m', '1001 Tower, Red, Flag, 1.2 km']);
     phone.gps.moveTo(north(1100));
-    await showsRows(phone, ['1001 Tower, Flag, 100 m', '1003 Bunker, Flag, 760 m', '1002 Bridge, Flag, 1.1 km']);
+    await showsRows(phone, ['1001 Tower, Red, Flag, 100 m', '1003 Bunker, Red, Flag, 760 m', '1002 Bridge, Red, Flag, 1.1 km']);
     expect(await ok(seeded.gameMaster.get(`/events/${seeded.event.id}/positions`))).toEqual([]);
 
     await press(phone, 'Missions', 'tab');
@@ -85,7 +85,7 @@ test('without location the list goes by mission number, under "Location off"', a
     const phone = await helperOnTab({consent: false});
 
     await phone.screen.findByText('Location off');
-    await showsRows(phone, ['1001 Tower, Flag', '1002 Bridge, Flag']);
+    await showsRows(phone, ['1001 Tower, Red, Flag', '1002 Bridge, Red, Flag']);
     expect(phone.gps.reads).toBe(0);
 });
 
@@ -94,13 +94,13 @@ test('rows do not reorder under a finger', async () => {
     await addCheckpoint('Bunker', 340);
 
     const phone = await helperOnTab();
-    const bridge = await phone.screen.findByRole('button', {name: /Bridge, Flag, 40 m/});
+    const bridge = await phone.screen.findByRole('button', {name: /Bridge, Red, Flag, 40 m/});
 
     fireEvent(bridge, 'pressIn');
     phone.gps.moveTo(north(300));
-    await showsRows(phone, ['1001 Bridge, Flag, 260 m', '1002 Bunker, Flag, 40 m']);
+    await showsRows(phone, ['1001 Bridge, Red, Flag, 260 m', '1002 Bunker, Red, Flag, 40 m']);
     fireEvent(bridge, 'pressOut');
-    await showsRows(phone, ['1002 Bunker, Flag, 40 m', '1001 Bridge, Flag, 260 m']);
+    await showsRows(phone, ['1002 Bunker, Red, Flag, 40 m', '1001 Bridge, Red, Flag, 260 m']);
 });
 
 test('acceptance check 7: a check made offline is queued, and passes the checkpoint when the connection returns', async () => {
@@ -132,7 +132,7 @@ test('acceptance check 8: a pass from 200 m is stored as a fail with the note "o
     await press(phone, 'Send anyway');
 
     await phone.screen.findByText('Stored as a fail. The checkpoint is open for another try.');
-    await showsRows(phone, ['1001 Bridge, Flag\nLast check failed: out of range, 200 m']);
+    await showsRows(phone, ['1001 Bridge, Red, Flag, Last check failed: out of range, 200 m']);
     expect(await checksOf(mission)).toMatchObject([{result: 'fail', note: 'out of range', remark: 'Seen from the ridge'}]);
 });
 
@@ -170,7 +170,7 @@ test('a fail needs no location, and a double tap sends one check', async () => {
     fireEvent.press(fail);
     fireEvent.press(fail);
 
-    await showsRows(phone, ['1001 Bridge, Flag\nLast check failed']);
+    await showsRows(phone, ['1001 Bridge, Red, Flag, Last check failed']);
     expect(await checksOf(mission)).toMatchObject([{result: 'fail'}]);
     expect(phone.gps).toMatchObject({prompts: 0, reads: 0});
 });
@@ -229,7 +229,7 @@ test('on a full disk the form stays, with its photo, and says that nothing was s
     phone.device.disk.capacityBytes = 0;
     await press(phone, 'Pass');
 
-    await phone.screen.findByText(phone.services.translator.t('sync:problem.notSaved'));
+    await phone.screen.findByText('Not saved: this device could not store it. Free some space and try again.');
     expect(phone.screen.getByLabelText('The attached photo')).toBeTruthy();
     expect(await checksOf(mission)).toEqual([]);
 });

@@ -53,7 +53,7 @@ test('acceptance check 6: checkpoints are listed nearest first, with their dista
     const page = await helperOnTab();
 
     await see(page, '340 m');
-    expect(await rows(page)).toEqual(['1002 Bridge, Flag, 40 m', '1003 Bunker, Flag, 340 m', '1001 Tower, Flag, 1.2 km']);
+    expect(await rows(page)).toEqual(['1002 Bridge, Red, Flag, 40 m', '1003 Bunker, Red, Flag, 340 m', '1001 Tower, Red, Flag, 1.2 km']);
 });
 
 test('acceptance check 7: a check made offline is queued, and passes the checkpoint when the connection returns', async () => {
@@ -109,6 +109,28 @@ test('a photo leaves the device upright, at 1600 px and without its EXIF data', 
     expect({format, width, height, exif}).toEqual({format: 'jpeg', width: 1200, height: 1600, exif: undefined});
     await until(async () => (await checksOf(mission)).length > 0);
     expect(await checksOf(mission)).toMatchObject([{result: 'pass', photoUrl: expect.any(String)}]);
+});
+
+test('a file that is no photo is refused within sight', async () => {
+    await addCheckpoint('Bridge', 0);
+
+    const page = await helperOnTab();
+
+    await tap(page, /, Flag/);
+
+    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, 'Add photo')]);
+
+    await chooser.setFiles({name: 'flag.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('no picture')});
+
+    const message = page.getByText(/^The photo could not be taken/);
+    const footer = await page.getByRole('button', {name: 'Pass'}).boundingBox();
+
+    await until(async () => {
+        const {y, height} = await message.boundingBox();
+
+        return y + height < footer.y;
+    });
+    expect(await message.isVisible()).toBe(true);
 });
 
 test('acceptance check 10: switching sharing off takes the marker away for others', async () => {

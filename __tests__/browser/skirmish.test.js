@@ -126,9 +126,7 @@ test('a Sunday skirmish goes from sign-up to an accepted mission, with players o
     await marshal.tapMap(FIELD);
     await see(marshal.page, 'Objective 1');
     await marshal.tap('Save');
-    await marshal.tap('Offer');
-    await see(marshal.page, 'Offer to Red?');
-    await marshal.tap('Offer');
+    await marshal.tap('Offer to Red');
 
     await joinAsPlayer(red.joinCode, 'Jäger', 0.002);
     await joinAsPlayer(blue.joinCode, 'Heron', -0.002);

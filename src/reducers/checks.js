@@ -1,8 +1,8 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {FRESH_FIX_MS} from '../../rules/checks';
+import {isFreshFix, measureRange} from '../../rules/checks';
 import {allowLocation} from './location';
 import {outcomeOf} from './outcome';
-import {selectOutbox, selectRefusedWrites} from './selectors';
+import {selectMissions, selectOutbox, selectRefusedWrites} from './selectors';
 import {submitCheck} from './writes';
 
 // How long to wait for a fix that the check can do without.
@@ -13,7 +13,36 @@ const checksAmong = (selectItems) =>
         items.filter((item) => item.kind === 'submitCheck' && item.eventId === eventId),
     );
 
-export const selectQueuedChecks = checksAmong(selectOutbox);
+const selectCheckWrites = checksAmong(selectOutbox);
+
+/** What the server will make of a check: 'pass', 'fail' or 'outOfRange'. */
+const verdictOf = ({request: {data}}, objective) =>
+    data.result === 'pass' && objective && !measureRange(objective, data).inRange ? 'outOfRange' : data.result;
+
+const describeCheckpoint = (mission, {id, objectiveId, state: storedState, lastFailure}, writes) => {
+    const objective = mission.objectives.find((each) => each.id === objectiveId);
+    const passWaits = writes.some((write) => write.targetId === id && verdictOf(write, objective) === 'pass');
+    const state = (storedState === 'passed' && 'passed') || (mission.calledOff && 'calledOff') || (passWaits && 'passQueued') || 'open';
+
+    return {id, mission, objective, lastFailure, state};
+};
+
+/** Every checkpoint by its id, with the `state` 'open', 'passed', 'calledOff' or 'passQueued'. A queued fail leaves it open. */
+export const selectCheckpoints = createSelector([selectMissions, selectCheckWrites], (missions, writes) => {
+    const checkpoints = missions.flatMap((mission) => (mission.checkpoints ?? []).map((checkpoint) => describeCheckpoint(mission, checkpoint, writes)));
+
+    return new Map(checkpoints.filter(({objective}) => objective).map((checkpoint) => [checkpoint.id, checkpoint]));
+});
+
+/** The waiting checks, each with its `verdict`. The last one of a checkpoint that is still open has `canRepeat`. */
+export const selectQueuedChecks = createSelector([selectCheckWrites, selectCheckpoints], (writes, checkpoints) =>
+    writes.map((write) => {
+        const checkpoint = checkpoints.get(write.targetId);
+        const isLast = write === writes.findLast(({targetId}) => targetId === write.targetId);
+
+        return {...write, verdict: verdictOf(write, checkpoint?.objective), canRepeat: isLast && checkpoint?.state === 'open'};
+    }),
+);
 
 export const selectRejectedChecks = checksAmong(selectRefusedWrites);
 
@@ -25,7 +54,7 @@ export const fixForCheck =
             return {fix: null, declined: true};
         }
 
-        const ifFresh = (fix) => (fix && clock.now() - fix.recordedAt < FRESH_FIX_MS ? fix : null);
+        const ifFresh = (fix) => (fix && isFreshFix(fix, clock.now()) ? fix : null);
         const reading = location.freshFix();
         const soon = ifFresh((await orAfter(SHORT_WAIT_MS, null, reading)) ?? location.status().fix);
 

@@ -50,7 +50,7 @@ test('what needs the user comes first, and filters narrow the list with their co
 });
 
 test('several missions are offered and released together', async () => {
-    await addMissions({}, {}, {status: 'verified'}, {status: 'accepted'});
+    await addMissions({}, {}, {status: 'verified'}, {status: 'released'});
 
     const phone = await scene.openMissions(scene.game.gameMaster);
 
@@ -65,7 +65,7 @@ test('several missions are offered and released together', async () => {
     await press(phone, 'Release');
     await phone.screen.findByText('1 mission released.');
 
-    expect(await statuses()).toEqual(['offered', 'planned', 'released', 'accepted']);
+    expect(await statuses()).toEqual(['offered', 'planned', 'released', 'released']);
 });
 
 test('a mission that is refused in a batch is named, and the others go through', async () => {

@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {Vibration} from 'react-native';
 import {expectListed, setUpMissionScene} from '../../support/missionScreens.js';
 import {eventually, FIELD, ok} from '../../support/phone.js';
-import {enter, gone, press} from '../../support/touch.js';
+import {doubleTap, enter, gone, press} from '../../support/touch.js';
 
 const scene = setUpMissionScene();
 const {openMission, openMissions} = scene;
@@ -86,9 +86,7 @@ test('a game master takes a mission from planned to released, and sees when the 
     const gameMaster = await openMission(scene.game.gameMaster, mission);
 
     await gameMaster.screen.findByText('Red does not see this mission until it is offered.');
-    await press(gameMaster, 'Offer');
-    await gameMaster.screen.findByText('Offer to Red?');
-    await press(gameMaster, 'Offer');
+    await press(gameMaster, 'Offer to Red');
     await press(general, 'New offer: 1001 Hold the bridge');
     expect(Vibration.vibrate).toHaveBeenCalled();
     await gameMaster.screen.findByText(/^A general opened this offer/);
@@ -121,6 +119,20 @@ test('an order that changes on screen has to be read again before it is answered
     await expectOnServer(mission, {openedAt: expect.any(String)});
     await press(phone, 'Accept');
     await expectOnServer(mission, {status: 'accepted'});
+});
+
+test('a double tap does not land on Accept', async () => {
+    const mission = await scene.game.addMission({status: 'offered'});
+    const phone = await openMissions(scene.game.redGeneral);
+
+    await doubleTap(phone, /^1001 /, 'Accept');
+    await edit(mission, {briefing: 'Blow it up instead.'});
+    await doubleTap(phone, 'Order changed – read it', 'Accept');
+    await press(phone, 'Decline');
+    await enter(phone, 'Reason', 'Too loud');
+    await press(phone, 'Decline');
+
+    await expectOnServer(mission, {status: 'declined'});
 });
 
 test('the slower of two generals is told who answered, and keeps the typed reason', async () => {

@@ -1,36 +1,47 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import {needsNoCheck} from '../../../rules/workflow';
 import {useTheme} from '../../hooks/useTheme';
+import {TOUCH} from '../../Styles';
+import {BatchSummary} from './BatchSummary';
 import {Button} from '../Button/Button';
 import {Confirm} from '../Confirm/Confirm';
 import {IconAction} from '../IconAction/IconAction';
+import {ReasonDialog} from './ReasonDialog';
 import {Text} from '../Text/Text';
 
-/** "1001–1004, 1007" */
-const inRuns = (numbers) => {
-    const sorted = [...numbers].sort((one, other) => one - other);
-    const firsts = sorted.filter((number, index) => sorted[index - 1] !== number - 1);
-    const lasts = sorted.filter((number, index) => sorted[index + 1] !== number + 1);
+// Starting verification is asked about only where it awards points at once.
+const missionsToConfirm = ({action, missions}) => (action === 'inVerification' ? missions.filter(needsNoCheck) : missions);
 
-    return firsts.map((first, index) => (first === lasts[index] ? first : `${first}–${lasts[index]}`)).join(', ');
-};
-
-/** The footer while missions are being selected. `batch` comes from useMissionBatch. */
-export const MissionBatchBar = ({batch, factionsById}) => {
+/** The footer while missions are being selected. `batch` comes from useMissionBatch, and `hint` shows while nothing is selected. */
+export const MissionBatchBar = ({batch, factionsById, hint}) => {
     const {t} = useTranslation('missions');
     const {sheet} = useTheme();
     const [asked, setAsked] = useState(null);
+    const [unsentReason, setUnsentReason] = useState('');
 
-    const confirm = () => {
+    const choose = (option) => (missionsToConfirm(option).length > 0 ? setAsked(option) : batch.send(option));
+
+    const confirm = (reason) => {
         setAsked(null);
-        batch.send(asked);
+        batch.send({...asked, reason});
+
+        // The batch reports its own refusals.
+        return {state: 'waiting'};
     };
 
-    const byFaction = (missions) =>
-        [...factionsById.values()]
-            .map(({id, name}) => ({id, name, numbers: missions.filter(({factionId}) => factionId === id).map(({number}) => number)}))
-            .filter(({numbers}) => numbers.length > 0);
+    const cancel = (reason = unsentReason) => {
+        setUnsentReason(reason);
+        setAsked(null);
+    };
+
+    const question = asked && {
+        title: t(`batch.${asked.action}.question`, {count: asked.missions.length}),
+        text: t(`batch.${asked.action}.effect`),
+        confirmLabel: t(`step.${asked.action}`),
+        children: <BatchSummary action={asked.action} missions={missionsToConfirm(asked)} factionsById={factionsById} />,
+    };
 
     return (
         <>
@@ -41,33 +52,28 @@ export const MissionBatchBar = ({batch, factionsById}) => {
                 </Text>
                 <Button variant="link" label={t(batch.allSelected ? 'batch.none' : 'batch.all')} onPress={batch.toggleAll} />
             </View>
-            <View style={sheet.wrapping}>
-                {batch.moves.map((move) => (
+            <View style={[sheet.wrapping, styles.options]}>
+                {batch.options.length === 0 && (
+                    <Text variant="caption" center style={sheet.grow}>
+                        {hint}
+                    </Text>
+                )}
+                {batch.options.map((option) => (
                     <Button
-                        key={move.to}
+                        key={option.action}
                         grow
-                        label={t(`batch.${move.to}.button`, {count: move.missions.length})}
-                        disabled={move.missions.length === 0}
-                        onPress={() => setAsked(move)}
+                        variant={option.action === 'callOff' ? 'danger' : 'primary'}
+                        label={t(`batch.${option.action}.button`, {count: option.missions.length})}
+                        onPress={() => choose(option)}
                     />
                 ))}
             </View>
-            {asked && (
-                <Confirm
-                    title={t(`batch.${asked.to}.question`, {count: asked.missions.length})}
-                    text={t(`batch.${asked.to}.effect`)}
-                    confirmLabel={t(`step.${asked.to}`)}
-                    onConfirm={confirm}
-                    onCancel={() => setAsked(null)}
-                >
-                    {byFaction(asked.missions).map(({id, name, numbers}) => (
-                        <Text key={id}>
-                            <Text variant="strong">{`${name}: `}</Text>
-                            {inRuns(numbers)}
-                        </Text>
-                    ))}
-                </Confirm>
-            )}
+            {asked?.action === 'callOff' && <ReasonDialog {...question} initial={unsentReason} send={confirm} onDone={() => cancel('')} onCancel={cancel} />}
+            {asked && asked.action !== 'callOff' && <Confirm {...question} onConfirm={() => confirm()} onCancel={() => cancel()} />}
         </>
     );
 };
+
+const styles = StyleSheet.create({
+    options: {minHeight: TOUCH},
+});

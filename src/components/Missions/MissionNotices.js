@@ -1,10 +1,12 @@
 import {useTranslation} from 'react-i18next';
+import {useNavigation} from '@react-navigation/native';
 import {isStaff} from '../../../rules/access';
 import {changeSinceOffer, isUnread} from '../../../rules/missionList';
 import {isScored} from '../../../rules/workflow';
 import {useConnection} from '../../hooks/useConnection';
 import {useFieldNames} from './useFieldNames';
 import {useFormat} from '../../hooks/useFormat';
+import {useRefusedWrites} from './useRefusedWrites';
 import {useSlow} from '../../hooks/useSlow';
 import {Notice} from '../Notice/Notice';
 
@@ -13,6 +15,8 @@ export const MissionNotices = ({mission, event, faction}) => {
     const {t} = useTranslation('missions');
     const format = useFormat();
     const namesOf = useFieldNames();
+    const navigation = useNavigation();
+    const refused = useRefusedWrites().find(({targetId}) => targetId === mission.id);
     const {status, waiting, calledOff, declineReason, openedAt} = mission;
     const {online} = useConnection(event.id);
     // A write that goes straight through would only make the page jump.
@@ -21,7 +25,10 @@ export const MissionNotices = ({mission, event, faction}) => {
     const change = !calledOff && !isScored(mission) && changeSinceOffer(mission);
     const time = (at) => format.time(at, event);
 
+    const reopen = () => navigation.navigate('MissionForm', {eventId: event.id, missionId: mission.id, refusedId: refused.id});
+
     const notices = {
+        refused: refused && {tone: 'danger', title: t('notice.refused'), text: refused.problem.message, action: {label: t('notice.reopen'), onPress: reopen}},
         waiting: waiting &&
             (slow || !online) && {
                 tone: 'warning',

@@ -9,8 +9,8 @@ import {ObjectiveCard} from './ObjectiveCard';
 import {Section} from '../Section/Section';
 import {Text} from '../Text/Text';
 
-/** The map and a card for each objective. `openCheckIds` are the checkpoints that this user can check now. */
-export const MissionObjectives = ({mission, event, faction, openCheckIds, onVerify, onScrollTo}) => {
+/** The map and a card for each objective. `canCheck(checkpointId)` says whether this user can check one now. */
+export const MissionObjectives = ({mission, event, faction, canCheck, onVerify, onScrollTo}) => {
     const {t} = useTranslation('missions');
     const {attempts, problem, reload} = useAttempts(mission);
     const map = useRef(null);
@@ -42,7 +42,7 @@ export const MissionObjectives = ({mission, event, faction, openCheckIds, onVeri
                             attempts={attempts.filter(({checkpointId}) => checkpointId === checkpoint?.id)}
                             event={event}
                             onShow={() => show(objective)}
-                            onVerify={openCheckIds.includes(checkpoint?.id) ? () => onVerify(checkpoint.id) : undefined}
+                            onVerify={canCheck(checkpoint?.id) ? () => onVerify(checkpoint.id) : undefined}
                         />
                     );
                 })}

@@ -14,7 +14,7 @@ import {TextField} from '../TextField/TextField';
 import {Toggle} from '../Toggle/Toggle';
 
 /** One objective of the mission form. Without `onRemove` only its place and radius can change. */
-export const ObjectiveFields = ({ref, objective, near, title, errorOf, locating, locationNotice, onChange, onTyped, onLocate, onRemove}) => {
+export const ObjectiveFields = ({objective, near, title, errorOf, locating, locationNotice, onChange, onTyped, onLocate, onRemove}) => {
     const {t, i18n} = useTranslation('missions');
     const {sheet} = useTheme();
     const {label, position, place, radiusM, requiresCheck} = objective;
@@ -24,7 +24,7 @@ export const ObjectiveFields = ({ref, objective, near, title, errorOf, locating,
     const cause = position.trim() && PLACE_FAULTS[readPlace(position, near).fault]?.[i18n.language];
 
     return (
-        <Card ref={ref} role="group" aria-label={title} style={styles.card}>
+        <Card role="group" aria-label={title} style={styles.card}>
             <View style={sheet.inline}>
                 <Text variant="strong" style={sheet.grow}>
                     {onRemove ? title : label}

@@ -19,11 +19,8 @@ const drawable = (objectives) =>
         .filter(({place}) => place)
         .map(({id, label, place, radiusM}) => ({id, label, ...place, radiusM: Math.min(Math.abs(Number(radiusM)) || DEFAULT_RADIUS_M, LIMITS.radiusM)}));
 
-/**
- * Objectives are tapped onto the map, dragged, typed or set at the user's position. `movableIds` is null while the list itself may change.
- * `faultyRef` gets the first objective that has an error.
- */
-export const ObjectivesEditor = ({eventId, form, color, movableIds, faultyRef}) => {
+/** Objectives are tapped onto the map, dragged, typed or set at the user's position. `movableIds` is null while the list itself may change. */
+export const ObjectivesEditor = ({eventId, form, color, movableIds}) => {
     const {t} = useTranslation('missions');
     const {newId} = useServices();
     const format = useFormat();
@@ -37,7 +34,6 @@ export const ObjectivesEditor = ({eventId, form, color, movableIds, faultyRef}) 
 
     const free = movableIds === null;
     const hasRoom = free && objectives.length < LIMITS.objectives;
-    const firstFaulty = Math.min(...Object.keys(form.errors).map((path) => Number(path.split('.')[1] ?? Infinity)));
     const isMovable = ({id}) => free || movableIds.includes(id);
     const update = (edit) => form.change((values) => ({objectives: edit(values.objectives)}));
     const change = (id, changes) => update((list) => list.map((objective) => (objective.id === id ? {...objective, ...changes} : objective)));
@@ -110,7 +106,6 @@ export const ObjectivesEditor = ({eventId, form, color, movableIds, faultyRef}) 
                     isMovable(objective) ? (
                         <ObjectiveFields
                             key={objective.id}
-                            ref={index === firstFaulty ? faultyRef : null}
                             objective={objective}
                             near={near}
                             title={t('form.objective', {position: index + 1})}

@@ -6,7 +6,7 @@ import {Notice} from '../Notice/Notice';
 import {TextField} from '../TextField/TextField';
 
 /** Asks for a reason and passes it to `send`, which gives a write's outcome. After a refusal it stays open with the text. */
-export const ReasonDialog = ({initial = '', send, onDone, onCancel, ...confirm}) => {
+export const ReasonDialog = ({initial = '', send, onDone, onCancel, children, ...confirm}) => {
     const {t} = useTranslation('missions');
     const form = useForm({schema: Reason, initial: {reason: initial}});
 
@@ -18,6 +18,7 @@ export const ReasonDialog = ({initial = '', send, onDone, onCancel, ...confirm})
 
     return (
         <Confirm danger keep={form.dirty} busy={form.busy} onConfirm={submit} onCancel={() => onCancel(form.values.reason)} {...confirm}>
+            {children}
             <Notice tone="danger" text={form.problem?.message} />
             <TextField multiline autoFocus label={t('field.reason')} {...form.field('reason')} />
         </Confirm>

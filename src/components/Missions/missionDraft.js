@@ -2,6 +2,7 @@
 import * as v from 'valibot';
 import {formatCoordinates} from '../../../rules/coordinates';
 import {hasFixedObjectives} from '../../../rules/editing';
+import {mergeEdits} from '../../../rules/merging';
 import {suggestNumber} from '../../../rules/missionList';
 import {readPlace} from '../../../rules/places/readPlace';
 import {PLACE_FAULTS} from '../../../rules/problems/places';
@@ -14,6 +15,10 @@ const NUMBER_TAKEN = says({en: 'is already used by another mission', de: 'gehör
 const NOT_WHOLE = says({en: 'must be a whole number', de: 'muss eine ganze Zahl sein'});
 
 const EDITED_FIELDS = ['title', 'number', 'factionId', 'points', 'briefing', 'objectives'];
+
+const NO_FIELDS = {title: '', number: '', factionId: null, points: '', briefing: '', objectives: []};
+
+const DEFAULT_POINTS = 100;
 
 // Six decimals are about 10 cm.
 const rounded = (degrees) => Number(degrees.toFixed(6));
@@ -46,6 +51,24 @@ export const draftOf = ({title, number, factionId, points, briefing, objectives}
     reason: '',
 });
 
+/** The other way, for a draft that draftOf has made. */
+export const fieldsOf = (draft) => ({
+    ...draft,
+    number: Number(draft.number),
+    points: Number(draft.points),
+    objectives: draft.objectives.map(({id, label, place, radiusM, requiresCheck}) => ({id, label, ...place, radiusM: Number(radiusM), requiresCheck})),
+});
+
+/** `{base, values}` for the body of a refused write. Where it has no base, both versions count as changed, so that neither is dropped unasked. */
+export const reopenedDrafts = ({base, reason = '', ...sent}, mission = NO_FIELDS) => {
+    const unknown = Object.fromEntries(Object.keys(sent).map((field) => [field, NO_FIELDS[field]]));
+
+    return {base: draftOf({...mission, ...unknown, ...base}), values: {...draftOf({...mission, ...sent}), reason}};
+};
+
+/** Merges three drafts as rules/merging.js does. */
+export const mergeDrafts = ({mine: {reason: _own, ...mine}, ...others}, choose) => mergeEdits({...others, mine}, {choose, placeKeys: ['position', 'place']});
+
 /** The faction with its next number. A faction that is still waiting to be sent has no block yet. */
 export const numberedFor = (faction, missions) => ({
     factionId: faction?.id ?? null,
@@ -53,7 +76,7 @@ export const numberedFor = (faction, missions) => ({
 });
 
 export const blankDraft = (faction, missions) => ({
-    ...draftOf({title: '', points: '', briefing: '', objectives: []}),
+    ...draftOf({...NO_FIELDS, points: DEFAULT_POINTS}),
     ...numberedFor(faction, missions),
 });
 

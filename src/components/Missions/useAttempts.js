@@ -9,6 +9,9 @@ export const useAttempts = ({id, eventId, revision, checkpoints}) => {
     const [attempts, setAttempts] = useState([]);
     const hasAny = Boolean(checkpoints?.some(({state, lastFailure}) => state === 'passed' || lastFailure));
 
+    // A failed check leaves the revision as it is.
+    const lastFailures = checkpoints?.map(({lastFailure}) => lastFailure?.id).join();
+
     const reload = useCallback(async () => {
         const {result} = await call({method: 'GET', url: `/missions/${id}/verifications`});
 
@@ -20,7 +23,7 @@ export const useAttempts = ({id, eventId, revision, checkpoints}) => {
         if (hasAny) {
             reload();
         }
-    }, [hasAny, revision, online, reload]);
+    }, [hasAny, revision, lastFailures, online, reload]);
 
     return {attempts, problem, reload};
 };

@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import {useNavigation} from '@react-navigation/native';
 import {may} from '../../../rules/access';
-import {openSteps} from '../../../rules/missionList';
-import {canCallOff, canDelete} from '../../../rules/workflow';
+import {isSettled, openSteps} from '../../../rules/missionList';
+import {canCallOff, canDelete, needsNoCheck} from '../../../rules/workflow';
 import {callOffMission, deleteMission, moveMission, reinstateMission} from '../../reducers/writes';
 import {useFormat} from '../../hooks/useFormat';
 import {useWrite} from '../../hooks/useWrite';
@@ -23,13 +23,11 @@ export const useMissionActions = (mission, event, faction) => {
     const [unsentReasons, setUnsentReasons] = useState({});
     const writing = useRef(false);
 
-    const {id: missionId, number, revision, waiting} = mission;
+    const {id: missionId, number, revision} = mission;
     const ids = {eventId: event.id, missionId};
     const named = {number, faction: faction?.name, points: t('points', {count: mission.points, amount: format.number(mission.points)})};
-    const checks = mission.objectives.filter(({requiresCheck}) => requiresCheck).length;
     const manages = may(event.membership, 'manageMissions') && event.state !== 'ended';
-    // While one of these waits, the mission is no longer what it shows.
-    const settled = !waiting || (!waiting.to && ['createMission', 'updateMission'].includes(waiting.kind));
+    const settled = isSettled(mission);
 
     // A gloved tap often lands twice, and sooner than the first write shows as waiting.
     const writeOnce = async (thunk) => {
@@ -47,10 +45,8 @@ export const useMissionActions = (mission, event, faction) => {
         await write(deleteMission(ids), t('detail.deleted', named));
     };
 
-    // What cannot be taken back is confirmed. Accept is not: a general answers on the move.
+    // Only what cannot be undone is confirmed. An offer and a verification can be called off, and a general accepts on the move.
     const questions = {
-        offered: () => move('offered'),
-        inVerification: () => move('inVerification'),
         verifyAtOnce: () => move('inVerification'),
         released: () => move('released'),
         delete: remove,
@@ -63,7 +59,13 @@ export const useMissionActions = (mission, event, faction) => {
 
     const ask = (key) => setAsking({key, revision});
 
-    const take = (to) => (to === 'accepted' ? move(to) : ask(to === 'inVerification' && checks === 0 ? 'verifyAtOnce' : to));
+    const take = (to) => {
+        const key = to === 'inVerification' && needsNoCheck(mission) ? 'verifyAtOnce' : to;
+
+        return key in questions || key in reasonQuestions ? ask(key) : move(to);
+    };
+
+    const labelOf = ({from, to}) => (to === 'offered' ? t(from === 'declined' ? 'step.offeredAgain' : 'step.offerTo', named) : t(`step.${to}`));
 
     const findSteps = () => {
         if (!settled) {
@@ -73,11 +75,7 @@ export const useMissionActions = (mission, event, faction) => {
             return [{key: 'reinstate', label: t('step.reinstate'), icon: 'restore', onPress: () => writeOnce(reinstateMission(ids))}];
         }
 
-        return openSteps(mission, event).map(({from, to}) => ({
-            key: to,
-            label: t(from === 'declined' ? 'step.offeredAgain' : `step.${to}`),
-            onPress: () => take(to),
-        }));
+        return openSteps(mission, event).map((step) => ({key: step.to, label: labelOf(step), onPress: () => take(step.to)}));
     };
 
     const menu = [
@@ -89,7 +87,7 @@ export const useMissionActions = (mission, event, faction) => {
 
     const wording = asking && {
         title: t(`ask.${asking.key}.title`, named),
-        text: t(`ask.${asking.key}.text`, {...named, count: checks}),
+        text: t(`ask.${asking.key}.text`, named),
         confirmLabel: t(`ask.${asking.key}.confirm`, named),
     };
 

@@ -1,5 +1,5 @@
 import {useMemo, useState} from 'react';
-import {GROUPS, groupOf} from '../../../rules/missionList';
+import {filterStatusOf, GROUPS, groupOf} from '../../../rules/missionList';
 import {searchFor} from '../../utils/search';
 
 const NO_FILTERS = {query: '', factionId: null, status: null};
@@ -13,7 +13,7 @@ export const useMissionFilters = (missions, event, factionsById) => {
         const isFound = ({number, title, factionId, objectives}) =>
             found(number, title, factionsById.get(factionId)?.name, ...objectives.map(({label}) => label));
         const matching = missions.filter((mission) => (!filters.factionId || mission.factionId === filters.factionId) && isFound(mission));
-        const shown = matching.filter(({status}) => !filters.status || status === filters.status);
+        const shown = matching.filter((mission) => !filters.status || filterStatusOf(mission) === filters.status);
         const items = GROUPS.flatMap((group) => {
             const members = shown.filter((mission) => groupOf(mission, event) === group);
 

@@ -1,51 +1,64 @@
 import {useEffect, useRef, useState} from 'react';
 import {useDispatch} from 'react-redux';
-import {blankDraft, differingFields, draftOf, draftSchema, duplicateDraft, numberedFor} from './missionDraft';
+import {blankDraft, differingFields, draftOf, draftSchema, duplicateDraft, fieldsOf, numberedFor, reopenedDrafts} from './missionDraft';
 import {refreshEvent} from '../../reducers/events';
+import {dismissRefusal} from '../../reducers/outbox';
 import {createMission, updateMission} from '../../reducers/writes';
 import {useForm} from '../../hooks/useForm';
+import {useOtherEdits} from './useOtherEdits';
 import {useServices} from '../../hooks/useServices';
 
 const KEEP_AFTER_MS = 400;
 
 const pick = (values, fields) => Object.fromEntries(fields.map((field) => [field, values[field]]));
 
-/** The state of the mission form. `mission` is the one being edited, `original` the one being duplicated, and `draft` comes from useStoredDraft. */
-export const useMissionForm = ({eventId, mission, original, likelyFactionId, factions, missions, draft}) => {
+/**
+ * The state of the mission form. `mission` is the one being edited, `original` the one being duplicated,
+ * `refused` an outbox item to take up again, and `draft` comes from useStoredDraft.
+ */
+export const useMissionForm = ({eventId, mission, original, refused, likelyFactionId, factions, missions, draft}) => {
     const dispatch = useDispatch();
     const {newId} = useServices();
     const factionOf = (factionId) => factions.find(({id}) => id === factionId);
 
-    const freshStart = () => ({
-        values: mission
-            ? draftOf(mission)
-            : original
-              ? duplicateDraft(original, factionOf(original.factionId), missions, newId)
-              : blankDraft(factions.length === 1 ? factions[0] : factionOf(likelyFactionId), missions),
-        revision: mission?.revision,
-    });
+    const freshDraft = () => {
+        if (mission) {
+            return draftOf(mission);
+        }
 
-    // What the form started from. Only what differs from it is sent, so another person's edit of another field survives.
-    const [base, setBase] = useState(() => draft.stored?.base ?? freshStart());
+        return original
+            ? duplicateDraft(original, factionOf(original.factionId), missions, newId)
+            : blankDraft(factions.length === 1 ? factions[0] : factionOf(likelyFactionId), missions);
+    };
+
+    const [start] = useState(() => {
+        if (draft.stored) {
+            return {base: draft.stored.base.values, values: draft.stored.values};
+        }
+
+        return refused ? reopenedDrafts(refused.request.data, mission) : {base: freshDraft()};
+    });
+    // Only what differs from the base is sent, and the base with it, so that the server can merge it with another person's edit.
+    const [base, setBase] = useState(start.base);
     const [restored, setRestored] = useState(Boolean(draft.stored));
-    const [createdId] = useState(newId);
-    const [settledProblem, setSettledProblem] = useState(null);
-    const suggestion = useRef(base.values.number);
+    const [createdId] = useState(() => refused?.targetId ?? newId());
+    const suggestion = useRef(base.number);
     const finished = useRef(false);
 
     const takenNumbers = missions.filter(({id}) => id !== (mission?.id ?? createdId)).map(({number}) => number);
-    const form = useForm({schema: draftSchema({mission, takenNumbers}), initial: draft.stored?.values ?? base.values});
+    const form = useForm({schema: draftSchema({mission, takenNumbers}), initial: start.values ?? base});
     const {values} = form;
 
-    const mine = differingFields(base.values, values);
-    // While it is being saved, the mission already shows this user's own edit.
-    const latest = mission && !form.busy && !finished.current ? draftOf(mission) : base.values;
-    const theirs = differingFields(base.values, latest).filter((field) => differingFields(values, latest).includes(field));
-    const dirty = mine.length > 0 || values.reason !== '';
+    // A mission with a waiting write shows this user's own edit, which the server may yet refuse.
+    const showsStored = mission && !mission.waiting && !form.busy && !finished.current;
+    const otherEdits = useOtherEdits({form, base, latest: showsStored ? draftOf(mission) : base, onBaseChange: setBase});
+
+    const changedFields = differingFields(base, values);
+    const dirty = changedFields.length > 0 || values.reason !== '';
     const {keep, drop} = draft;
 
     useEffect(() => {
-        const timer = setTimeout(() => !finished.current && (dirty ? keep({base, values}) : drop()), KEEP_AFTER_MS);
+        const timer = setTimeout(() => !finished.current && (dirty ? keep({base: {values: base}, values}) : drop()), KEEP_AFTER_MS);
 
         return () => clearTimeout(timer);
     }, [base, values, dirty, keep, drop]);
@@ -53,15 +66,10 @@ export const useMissionForm = ({eventId, mission, original, likelyFactionId, fac
     const finish = () => {
         finished.current = true;
         drop();
-    };
 
-    /** Takes over the other person's edit. With `keepMine`, fields that this user changed too stay as typed. */
-    const catchUp = (keepMine) => {
-        const current = freshStart();
-
-        form.change({...current.values, ...pick(values, [...mine.filter((field) => keepMine || !theirs.includes(field)), 'reason'])});
-        setBase(current);
-        setSettledProblem(form.problem);
+        if (refused) {
+            dispatch(dismissRefusal(refused.id));
+        }
     };
 
     const send = async ({reason, ...fields}) => {
@@ -69,9 +77,8 @@ export const useMissionForm = ({eventId, mission, original, likelyFactionId, fac
             return dispatch(createMission({eventId, id: createdId, ...fields}));
         }
 
-        // An edit in between that left nothing different is no conflict.
-        const revision = theirs.length > 0 ? base.revision : mission.revision;
-        const outcome = await dispatch(updateMission({eventId, missionId: mission.id, revision, ...pick(fields, mine), ...(reason && {reason})}));
+        const change = {...pick(fields, changedFields), base: pick(fieldsOf(base), changedFields), ...(reason && {reason})};
+        const outcome = await dispatch(updateMission({eventId, missionId: mission.id, ...change}));
 
         if (outcome.problem?.code === 'editConflict') {
             // The other version has not arrived if the socket is down.
@@ -83,15 +90,12 @@ export const useMissionForm = ({eventId, mission, original, likelyFactionId, fac
 
     return {
         form,
-        problem: form.problem === settledProblem ? null : form.problem,
         dirty,
-        changed: mine.length > 0,
+        changed: changedFields.length > 0,
         restored,
-        theirs,
-        clashing: theirs.filter((field) => mine.includes(field)),
-        catchUp,
+        otherEdits,
         finish,
-        save: () => form.submit(send),
+        save: () => (otherEdits.conflicts.length > 0 ? null : form.submit(send)),
 
         /** The number follows the faction until one has been typed. */
         chooseFaction: (factionId) => {
@@ -102,10 +106,10 @@ export const useMissionForm = ({eventId, mission, original, likelyFactionId, fac
         },
 
         startOver: () => {
-            const current = freshStart();
+            const fresh = freshDraft();
 
-            form.change(current.values);
-            setBase(current);
+            form.change(fresh);
+            setBase(fresh);
             setRestored(false);
         },
     };

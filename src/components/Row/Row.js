@@ -9,7 +9,7 @@ import {Text} from '../Text/Text';
 const BADGE_BESIDE_FROM = 360;
 
 /** A line of a list or menu. `left`, `right` and `badge` (a Badge's props) are part of the tap, and `aside` words what `right` shows; `action` is a control of its own beside it. */
-export const Row = ({title, detail, icon, tone = 'text', left, right, aside, badge, action, onPress, ...rest}) => {
+export const Row = ({title, detail, icon, tone = 'text', left, right, aside, badge, action, onPress, children, ...rest}) => {
     const styles = useThemedSheet(describeStyles);
     const {room} = useTextRoom();
     const Frame = onPress ? Tappable : View;
@@ -24,6 +24,7 @@ export const Row = ({title, detail, icon, tone = 'text', left, right, aside, bad
                         {title}
                     </Text>
                     {detail ? <Text variant="caption">{detail}</Text> : null}
+                    {children}
                     {badge && room < BADGE_BESIDE_FROM ? (
                         <View style={styles.below}>
                             <Badge {...badge} />

@@ -8,7 +8,8 @@ import {useMissionActions} from '../Missions/useMissionActions';
 import {useOrderReading} from '../Missions/useOrderReading';
 import {usePageScroll} from '../../hooks/usePageScroll';
 import {useTheme} from '../../hooks/useTheme';
-import {selectMission, selectOpenCheckpoints} from '../../reducers/selectors';
+import {selectCheckpoints} from '../../reducers/checks';
+import {selectMission} from '../../reducers/selectors';
 import {TOUCH} from '../../Styles';
 import {Badge} from '../Badge/Badge';
 import {Button} from '../Button/Button';
@@ -63,7 +64,7 @@ const MissionDetail = ({mission, event, faction, navigation}) => {
     const {sheet} = useTheme();
     const format = useFormat();
     const {pageRef, scrollTo} = usePageScroll();
-    const openChecks = useSelector((state) => selectOpenCheckpoints(state, event.id));
+    const checkpoints = useSelector((state) => selectCheckpoints(state, event.id));
     const {settled, steps, issueQr, menu, question, reasonQuestion} = useMissionActions(mission, event, faction);
     const reading = useOrderReading(mission, event);
     const [menuOpen, setMenuOpen] = useState(false);
@@ -121,7 +122,7 @@ const MissionDetail = ({mission, event, faction, navigation}) => {
                     mission={mission}
                     event={event}
                     faction={faction}
-                    openCheckIds={openChecks.map(({id}) => id)}
+                    canCheck={(checkpointId) => checkpoints.get(checkpointId)?.state === 'open'}
                     onVerify={(checkpointId) => navigation.navigate('Verify', {eventId: event.id, checkpointId})}
                     onScrollTo={scrollTo}
                 />

@@ -1,19 +1,22 @@
-import {useEffect, useRef, useState} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {movableObjectiveIds} from '../Missions/missionDraft';
 import {LIMITS} from '../../../rules/terms';
 import {useEventMissions} from '../Missions/useEventMissions';
 import {useFieldNames} from '../Missions/useFieldNames';
 import {useLeaveGuard} from '../../hooks/useLeaveGuard';
 import {useMissionForm} from '../Missions/useMissionForm';
-import {usePageScroll} from '../../hooks/usePageScroll';
+import {useRefusedWrites} from '../Missions/useRefusedWrites';
 import {useStoredDraft} from '../Missions/useStoredDraft';
+import {useTheme} from '../../hooks/useTheme';
 import {useToast} from '../../hooks/useToast';
+import {useWrite} from '../../hooks/useWrite';
+import {moveMission} from '../../reducers/writes';
 import {Button} from '../Button/Button';
 import {Choice} from '../Choice/Choice';
 import {Confirm} from '../Confirm/Confirm';
-import {EditConflict} from '../Missions/EditConflict';
+import {EditConflicts} from '../Missions/EditConflicts';
 import {EmptyState} from '../EmptyState/EmptyState';
 import {MissionGone} from '../Missions/MissionGone';
 import {Notice} from '../Notice/Notice';
@@ -27,33 +30,27 @@ import {TextField} from '../TextField/TextField';
 const MissionForm = ({navigation, factionsById, ...subject}) => {
     const {eventId, mission, original, factions, draft} = subject;
     const {t} = useTranslation('missions');
+    const {sheet} = useTheme();
     const toast = useToast();
+    const write = useWrite();
     const namesOf = useFieldNames();
-    const {pageRef, scrollTo} = usePageScroll();
-    const faultyObjective = useRef(null);
     const [failedSaves, setFailedSaves] = useState(0);
     const editing = useMissionForm(subject);
-    const {form, problem} = editing;
-    const guard = useLeaveGuard(editing.dirty);
+    const {form, otherEdits} = editing;
+    const guard = useLeaveGuard(editing.dirty, form.sending);
 
     const faulty = [...new Set(Object.keys(form.errors).map((path) => path.split('.')[0]))].reverse();
     const offered = Boolean(mission) && mission.status !== 'planned';
+    const faction = factionsById.get(form.values.factionId);
     const movableIds = movableObjectiveIds(mission);
     const text = (field) => ({label: t(`field.${field}`), ...form.field(field)});
-
-    // After the render that shows the errors, so that the first one is there to go to.
-    useEffect(() => {
-        if (failedSaves > 0) {
-            scrollTo(faultyObjective.current);
-        }
-    }, [failedSaves, scrollTo]);
 
     const leave = (navigate) => {
         editing.finish();
         guard.leave(navigate);
     };
 
-    const save = async () => {
+    const save = async ({offer = false} = {}) => {
         if (mission && !editing.changed) {
             return leave();
         }
@@ -63,7 +60,12 @@ const MissionForm = ({navigation, factionsById, ...subject}) => {
         if (!outcome) {
             return setFailedSaves((count) => count + 1);
         }
-        toast(outcome.state === 'sent' ? t('form.saved') : t('common:savedWaiting'), {tone: outcome.state === 'sent' ? 'success' : 'info'});
+        if (offer) {
+            // A mission that is still waiting to be sent has revision 0.
+            write(moveMission({eventId, missionId: outcome.id, to: 'offered', revision: outcome.result?.revision ?? 0}), t('form.offered'));
+        } else {
+            toast(outcome.state === 'sent' ? t('form.saved') : t('common:savedWaiting'), {tone: outcome.state === 'sent' ? 'success' : 'info'});
+        }
 
         return leave(mission ? undefined : () => navigation.replace('MissionDetail', {eventId, missionId: outcome.id}));
     };
@@ -80,33 +82,30 @@ const MissionForm = ({navigation, factionsById, ...subject}) => {
                     {t('form.check', {fields: namesOf(faulty)})}
                 </Text>
             )}
-            <Button label={t('common:save')} busy={form.busy} onPress={save} />
+            <View style={sheet.wrapping}>
+                {!mission && faction && (
+                    <Button
+                        grow
+                        variant="quiet"
+                        label={t('form.saveAndOffer', {faction: faction.name})}
+                        disabled={form.busy}
+                        onPress={() => save({offer: true})}
+                    />
+                )}
+                <Button grow label={t('common:save')} busy={form.busy} onPress={save} />
+            </View>
         </>
     );
 
     return (
-        <Screen
-            title={mission ? t('form.editTitle', mission) : t(original ? 'form.duplicateTitle' : 'list.new')}
-            eventId={eventId}
-            scrollRef={pageRef}
-            footer={footer}
-        >
+        <Screen title={mission ? t('form.editTitle', mission) : t(original ? 'form.duplicateTitle' : 'list.new')} eventId={eventId} footer={footer}>
             <Section>
                 {editing.restored && <Notice icon="history" text={t('form.restored')} action={{label: t('form.startOver'), onPress: editing.startOver}} />}
                 {draft.failed && <Notice tone="warning" text={t('form.draftNotKept')} />}
-                {editing.theirs.length === 0 && <Notice tone="danger" text={problem?.message} />}
-                {editing.theirs.length > 0 && (
-                    <EditConflict
-                        problem={problem}
-                        mission={mission}
-                        factionsById={factionsById}
-                        theirs={editing.theirs}
-                        clashing={editing.clashing}
-                        onCatchUp={editing.catchUp}
-                    />
-                )}
+                {otherEdits.conflicts.length === 0 && <Notice tone="danger" text={form.problem?.message} />}
+                <EditConflicts otherEdits={otherEdits} factionsById={factionsById} failedSaves={failedSaves} />
                 {offered && <Notice text={t('form.alreadyOffered', {faction: factionsById.get(mission.factionId)?.name})} />}
-                <TextField {...text('title')} />
+                <TextField autoFocus={!mission && form.values.title === ''} {...text('title')} />
                 <Choice
                     {...text('factionId')}
                     options={factions.filter(({id}) => !offered || id === form.values.factionId).map(({id, name, color}) => ({value: id, label: name, color}))}
@@ -115,32 +114,25 @@ const MissionForm = ({navigation, factionsById, ...subject}) => {
                 />
                 <Pair>
                     <TextField inputMode="numeric" {...text('number')} />
-                    <TextField inputMode="numeric" subject={t('form.pointsSubject')} hint={`0–${LIMITS.points}`} {...text('points')} />
+                    <TextField selectTextOnFocus inputMode="numeric" subject={t('form.pointsSubject')} hint={`0–${LIMITS.points}`} {...text('points')} />
                 </Pair>
                 <TextField multiline inputStyle={styles.briefing} {...text('briefing')} />
                 {offered && (
                     <TextField label={t('field.reason')} hint={t(movableIds ? 'form.reasonNeeded' : 'form.reasonOptional')} {...form.field('reason')} />
                 )}
             </Section>
-            {movableIds?.length !== 0 && (
-                <ObjectivesEditor
-                    eventId={eventId}
-                    form={form}
-                    color={factionsById.get(form.values.factionId)?.color}
-                    movableIds={movableIds}
-                    faultyRef={faulty.length === 1 ? faultyObjective : null}
-                />
-            )}
+            {movableIds?.length !== 0 && <ObjectivesEditor eventId={eventId} form={form} color={faction?.color} movableIds={movableIds} />}
             <Confirm {...guard.question} onConfirm={discard} />
         </Screen>
     );
 };
 
 export const MissionFormScreen = ({navigation, route}) => {
-    const {eventId, missionId, duplicateOf, factionId: likelyFactionId} = route.params;
+    const {eventId, missionId, duplicateOf, refusedId, factionId: likelyFactionId} = route.params;
     const {t} = useTranslation('missions');
     const {missions, load, reload, factions, factionsById} = useEventMissions(eventId);
-    const draft = useStoredDraft(eventId, missionId ?? `new-${duplicateOf ?? 'mission'}`);
+    const refused = useRefusedWrites().find(({id}) => id === refusedId);
+    const draft = useStoredDraft(eventId, refusedId ?? missionId ?? `new-${duplicateOf ?? 'mission'}`);
     // The mission as last seen, so that the typed text outlives its deletion by someone else.
     const source = useRef(null);
 
@@ -163,7 +155,7 @@ export const MissionFormScreen = ({navigation, route}) => {
 
     return draft.stored === undefined ? null : (
         <MissionForm
-            {...{navigation, eventId, missions, draft, likelyFactionId, factions, factionsById}}
+            {...{navigation, eventId, missions, draft, refused, likelyFactionId, factions, factionsById}}
             {...{[missionId ? 'mission' : 'original']: source.current}}
         />
     );

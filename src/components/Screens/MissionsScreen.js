@@ -4,7 +4,7 @@ import {FlatList, StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {useNavigation} from '@react-navigation/native';
 import {isStaff, may} from '../../../rules/access';
-import {batchTargetOf, statusSince} from '../../../rules/missionList';
+import {batchActionsOf, statusSince} from '../../../rules/missionList';
 import {useEventMissions} from '../Missions/useEventMissions';
 import {useFormat} from '../../hooks/useFormat';
 import {useMissionBatch} from '../Missions/useMissionBatch';
@@ -34,6 +34,8 @@ const MINUTE_MS = 60000;
 // Fewer missions than this fit on a screen or two, where a search box is only in the way.
 const SEARCH_FROM = 6;
 
+const SELECT_ICON = 'checkbox-multiple-marked-outline';
+
 const keyOf = (item) => item.id ?? item.group;
 
 // An icon, with its words where there is room.
@@ -53,6 +55,7 @@ const MissionList = ({event, factionsById, missions, reload}) => {
 
     const eventId = event.id;
     const manages = may(event.membership, 'manageMissions');
+    const isSelectable = (mission) => batchActionsOf(mission, event).length > 0;
     const open = useCallback(({id}) => navigation.navigate('MissionDetail', {eventId, missionId: id}), [navigation, eventId]);
     const openSheets = () => navigation.navigate('MissionImport', {eventId});
 
@@ -77,7 +80,7 @@ const MissionList = ({event, factionsById, missions, reload}) => {
             );
         }
 
-        const selectable = Boolean(batchTargetOf(item, event));
+        const selectable = isSelectable(item);
 
         return (
             <MissionRow
@@ -115,6 +118,24 @@ const MissionList = ({event, factionsById, missions, reload}) => {
             />
         );
 
+    const tools = manages ? (
+        <View style={sheet.inline}>
+            <Tool icon="file-table-outline" label={t('sheet.title')} onPress={openSheets} />
+            <Tool icon={SELECT_ICON} label={t('batch.start')} disabled={missions.length === 0} onPress={batch.start} />
+            <Button
+                grow
+                icon="plus"
+                label={t('list.new')}
+                disabled={event.state === 'ended'}
+                onPress={() => navigation.navigate('MissionForm', {eventId, factionId: filters.factionId})}
+            />
+        </View>
+    ) : (
+        shown.filter(isSelectable).length > 1 && <Button variant="quiet" icon={SELECT_ICON} label={t('batch.start')} onPress={batch.start} />
+    );
+
+    const footer = batch.ids ? <MissionBatchBar batch={batch} factionsById={factionsById} hint={t(manages ? 'batch.hint' : 'batch.hintForGeneral')} /> : tools;
+
     return (
         <View style={sheet.page}>
             <FlatList
@@ -130,25 +151,7 @@ const MissionList = ({event, factionsById, missions, reload}) => {
                 refreshing={refreshing}
                 onRefresh={refresh}
             />
-            {manages && (
-                <Footer>
-                    {batch.ids ? (
-                        <MissionBatchBar batch={batch} factionsById={factionsById} />
-                    ) : (
-                        <View style={sheet.inline}>
-                            <Tool icon="file-table-outline" label={t('sheet.title')} onPress={openSheets} />
-                            <Tool icon="checkbox-multiple-marked-outline" label={t('batch.start')} disabled={missions.length === 0} onPress={batch.start} />
-                            <Button
-                                grow
-                                icon="plus"
-                                label={t('list.new')}
-                                disabled={event.state === 'ended'}
-                                onPress={() => navigation.navigate('MissionForm', {eventId, factionId: filters.factionId})}
-                            />
-                        </View>
-                    )}
-                </Footer>
-            )}
+            {footer && <Footer>{footer}</Footer>}
             <Dialog flush visible={batch.refusals.length > 0} title={t('batch.refused', {count: batch.refusals.length})} onClose={batch.dismissRefusals}>
                 {batch.refusals.map(({mission, problem}) => (
                     <Row key={mission.id} icon="alert-circle-outline" title={`${mission.number} ${mission.title}`} detail={problem.message} />

@@ -1,24 +1,22 @@
-import {useMemo} from 'react';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {useNavigation} from '@react-navigation/native';
 import {distanceM} from '../../../rules/geo';
-import {useFailureNote} from '../Verification/useFailureNote';
-import {useFormat} from '../../hooks/useFormat';
 import {useMyLocation} from '../../hooks/useMyLocation';
 import {useSteadyOrder} from '../Verification/useSteadyOrder';
 import {useTheme} from '../../hooks/useTheme';
 import {selectQueuedChecks, selectRejectedChecks} from '../../reducers/checks';
 import {refreshEvent} from '../../reducers/events';
 import {dismissRefusal} from '../../reducers/outbox';
-import {selectLoad, selectOnline, selectOpenCheckpoints} from '../../reducers/selectors';
+import {selectFactions, selectLoad, selectOnline, selectOpenCheckpoints} from '../../reducers/selectors';
 import {CheckBanner} from '../Verification/CheckBanner';
+import {CheckpointRow} from '../Verification/CheckpointRow';
 import {EmptyState} from '../EmptyState/EmptyState';
 import {LoadState} from '../LoadState/LoadState';
 import {LocationNotice} from '../LocationNotice/LocationNotice';
-import {Row} from '../Row/Row';
-import {Text} from '../Text/Text';
+import {QueuedChecks} from '../Verification/QueuedChecks';
 
 // The checkpoints come by mission number, which is the order without a fix.
 const nearestFirst = (checkpoints, fix) =>
@@ -27,35 +25,36 @@ const nearestFirst = (checkpoints, fix) =>
 export const VerificationScreen = ({eventId, active}) => {
     const {t} = useTranslation('verification');
     const {sheet} = useTheme();
-    const format = useFormat();
-    const noteOf = useFailureNote();
     const dispatch = useDispatch();
     const navigation = useNavigation();
     const load = useSelector((state) => selectLoad(state, eventId));
     const checkpoints = useSelector((state) => selectOpenCheckpoints(state, eventId));
     const queued = useSelector((state) => selectQueuedChecks(state, eventId));
     const rejected = useSelector((state) => selectRejectedChecks(state, eventId));
+    const factions = useSelector((state) => selectFactions(state, eventId));
+    const [queueOpen, setQueueOpen] = useState(false);
     const online = useSelector(selectOnline);
     const {fix, state: locationState} = useMyLocation({watch: active});
     const {rows, hold, release} = useSteadyOrder(useMemo(() => nearestFirst(checkpoints, fix), [checkpoints, fix]));
 
-    const renderRow = ({item: {id, mission, objective, lastFailure, awayM}}) => {
-        const title = `${mission.number} ${mission.title}`;
-        const detail = [objective.label, lastFailure && [t('failedBefore'), noteOf(lastFailure)].filter(Boolean).join(': ')].filter(Boolean).join('\n');
-        const distance = awayM === undefined ? null : format.distance(awayM);
+    if (queueOpen && queued.length === 0) {
+        setQueueOpen(false);
+    }
 
-        return (
-            <Row
-                title={title}
-                detail={detail}
-                aside={distance}
-                right={distance && <Text variant="title">{distance}</Text>}
-                onPressIn={hold}
-                onPressOut={release}
-                onPress={() => navigation.navigate('Verify', {eventId, checkpointId: id})}
-            />
-        );
+    const verify = (checkpointId) => {
+        setQueueOpen(false);
+        navigation.navigate('Verify', {eventId, checkpointId});
     };
+
+    const renderRow = ({item}) => (
+        <CheckpointRow
+            checkpoint={item}
+            faction={factions.find(({id}) => id === item.mission.factionId)}
+            onPressIn={hold}
+            onPressOut={release}
+            onPress={() => verify(item.id)}
+        />
+    );
 
     // While another tab is in front, location is off by design and not worth a notice.
     const lacksLocation = active && locationState !== 'on';
@@ -66,6 +65,7 @@ export const VerificationScreen = ({eventId, active}) => {
                 queued={queued}
                 rejected={rejected}
                 online={online}
+                onShowQueued={() => setQueueOpen(true)}
                 onOpenOutbox={() => navigation.navigate('Outbox')}
                 onDismiss={(id) => dispatch(dismissRefusal(id))}
             />
@@ -85,6 +85,7 @@ export const VerificationScreen = ({eventId, active}) => {
                 onScrollBeginDrag={hold}
                 onScrollEndDrag={release}
             />
+            {queueOpen && <QueuedChecks checks={queued} onCheckAgain={verify} onClose={() => setQueueOpen(false)} />}
         </LoadState>
     );
 };

@@ -4,12 +4,13 @@ import {View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {measureRange} from '../../../rules/checks';
 import {LIMITS} from '../../../rules/terms';
-import {useFormat} from '../../hooks/useFormat';
+import {useCheckpoint} from '../Verification/useCheckpoint';
 import {useLeaveGuard} from '../../hooks/useLeaveGuard';
+import {useRangeWords} from '../Verification/useRangeWords';
 import {useTheme} from '../../hooks/useTheme';
 import {useToast} from '../../hooks/useToast';
 import {fixForCheck, recordCheck} from '../../reducers/checks';
-import {selectFactions, selectOpenCheckpoints} from '../../reducers/selectors';
+import {selectFactions} from '../../reducers/selectors';
 import {Button} from '../Button/Button';
 import {CheckTarget} from '../Verification/CheckTarget';
 import {Confirm} from '../Confirm/Confirm';
@@ -18,37 +19,41 @@ import {Notice} from '../Notice/Notice';
 import {PhotoField} from '../Verification/PhotoField';
 import {Screen} from '../Screen/Screen';
 import {Section} from '../Section/Section';
+import {Text} from '../Text/Text';
 import {TextField} from '../TextField/TextField';
 
 export const VerifyScreen = ({route, navigation}) => {
     const {eventId, checkpointId} = route.params;
     const {t} = useTranslation('verification');
     const {sheet} = useTheme();
-    const format = useFormat();
+    const rangeWords = useRangeWords();
     const dispatch = useDispatch();
     const toast = useToast();
-    const open = useSelector((state) => selectOpenCheckpoints(state, eventId).find(({id}) => id === checkpointId));
+    const checkpoint = useCheckpoint(eventId, checkpointId);
     const factions = useSelector((state) => selectFactions(state, eventId));
     const [note, setNote] = useState('');
     const [photo, setPhoto] = useState(null);
-    // `{result, checkpoint}` from the tap until the screen is left. The checkpoint is kept, since queuing the check hides it.
+    // 'pass' or 'fail', from the tap until the screen is left.
     const [attempt, setAttempt] = useState(null);
+    const [sending, setSending] = useState(false);
     const [farFix, setFarFix] = useState(null);
     const [problem, setProblem] = useState(null);
-    const guard = useLeaveGuard(Boolean(note.trim() || photo));
+    const hasEvidence = Boolean(note.trim() || photo);
+    const guard = useLeaveGuard(hasEvidence, sending);
     // State alone would let a double tap through before the next render.
     const underWay = useRef(false);
-    const checkpoint = open ?? attempt?.checkpoint;
 
     const giveUp = (message = null) => {
         underWay.current = false;
         setAttempt(null);
+        setSending(false);
         setFarFix(null);
         setProblem(message);
     };
 
     const record = async (result, fix) => {
         setFarFix(null);
+        setSending(true);
 
         const outcome = await dispatch(recordCheck({eventId, checkpointId, result, note: note.trim(), fix, photo}));
 
@@ -73,7 +78,7 @@ export const VerifyScreen = ({route, navigation}) => {
 
         underWay.current = true;
         setProblem(null);
-        setAttempt({result, checkpoint});
+        setAttempt(result);
 
         const {fix, declined} = await dispatch(fixForCheck(result));
 
@@ -92,8 +97,7 @@ export const VerifyScreen = ({route, navigation}) => {
     if (!checkpoint) {
         return (
             <Screen title={t('title')} eventId={eventId}>
-                <EmptyState icon="clipboard-check-outline" text={t('closed')} action={{label: t('common:back'), onPress: () => guard.leave()}} />
-                <Confirm {...guard.question} />
+                <EmptyState icon="clipboard-check-outline" text={t('notOpen.closed')} action={{label: t('common:back'), onPress: () => guard.leave()}} />
             </Screen>
         );
     }
@@ -102,10 +106,20 @@ export const VerifyScreen = ({route, navigation}) => {
     const far = farFix && measureRange(objective, farFix);
 
     const verdict = (result, variant) => (
-        <Button grow label={t(result)} busy={attempt?.result === result} disabled={attempt !== null} onPress={() => submit(result)} variant={variant} />
+        <Button grow label={t(result)} busy={attempt === result} disabled={attempt !== null} onPress={() => submit(result)} variant={variant} />
     );
 
-    const footer = (
+    // The user's own check closes the checkpoint too, a moment before the screen is left.
+    const isClosed = checkpoint.state !== 'open' && attempt === null;
+
+    const footer = isClosed ? (
+        <Notice
+            tone="warning"
+            title={t(`notOpen.${checkpoint.state}`)}
+            text={hasEvidence && t('notOpen.kept')}
+            action={{label: t('common:back'), onPress: navigation.goBack}}
+        />
+    ) : (
         <>
             <Notice tone="danger" text={problem} />
             <View style={sheet.wrapping}>
@@ -117,7 +131,12 @@ export const VerifyScreen = ({route, navigation}) => {
 
     return (
         <Screen title={t('title')} subtitle={`${mission.number} ${mission.title}`} eventId={eventId} footer={footer}>
-            <CheckTarget checkpoint={checkpoint} color={factions.find(({id}) => id === mission.factionId)?.color} />
+            <CheckTarget checkpoint={checkpoint} faction={factions.find(({id}) => id === mission.factionId)} />
+            {mission.briefing ? (
+                <Section title={t('missions:field.briefing')}>
+                    <Text selectable>{mission.briefing}</Text>
+                </Section>
+            ) : null}
             <Section title={t('evidence')}>
                 <TextField multiline label={t('note')} maxLength={LIMITS.noteLength} value={note} onChange={setNote} />
                 <PhotoField value={photo} onChange={setPhoto} />
@@ -126,7 +145,7 @@ export const VerifyScreen = ({route, navigation}) => {
                 <Confirm
                     danger
                     title={t('outOfRange')}
-                    text={t('farWarning', {distance: format.distance(far.distanceM), allowed: format.distance(far.allowedM)})}
+                    text={t('farWarning', rangeWords(far))}
                     confirmLabel={t('sendAnyway')}
                     onConfirm={() => record('pass', farFix)}
                     onCancel={() => giveUp()}
