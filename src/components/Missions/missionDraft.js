@@ -94,18 +94,21 @@ export const movableObjectiveIds = (mission) =>
 
 const typedNumber = (schema) => v.pipe(v.string(), v.trim(), v.nonEmpty(), v.regex(/^-?\d+$/, NOT_WHOLE), v.transform(Number), schema);
 
-const DraftObjective = v.pipe(
-    v.object({
-        ...v.pick(Objective, ['id', 'label', 'requiresCheck']).entries,
-        position: v.pipe(v.string(), v.trim(), v.nonEmpty()),
-        place: v.any(),
-        radiusM: typedNumber(Objective.entries.radiusM),
-    }),
-    v.forward(
-        v.partialCheck([['position'], ['place']], ({place}) => place !== null, NOT_A_PLACE),
-        ['position'],
+const DraftObjective = v.lazy((typed) =>
+    v.pipe(
+        v.object({
+            ...v.pick(Objective, ['id', 'label', 'requiresCheck']).entries,
+            position: v.pipe(
+                v.string(),
+                v.trim(),
+                v.nonEmpty(),
+                v.check(() => typed.place !== null, NOT_A_PLACE),
+            ),
+            place: v.any(),
+            radiusM: typedNumber(Objective.entries.radiusM),
+        }),
+        v.transform(({position: _typed, place, ...objective}) => ({...objective, ...place})),
     ),
-    v.transform(({position: _typed, place, ...objective}) => ({...objective, ...place})),
 );
 
 const isCorrection = (mission, draft) =>
