@@ -28,9 +28,3 @@ export const sees = (membership, kind, factionId = null) => {
 
     return scope === 'all' || (scope === 'own' && factionId !== null && factionId === membership.factionId);
 };
-
-export const seesMission = (membership, mission) =>
-    sees(membership, 'missions', mission.factionId) && (mission.status !== 'planned' || reach(membership, 'missions') === 'all');
-
-export const seesLayerFeature = (membership, {visibility, factionId}) =>
-    visibility === 'everyone' ? reach(membership, 'layers') !== 'none' : sees(membership, 'layers', visibility === 'faction' ? factionId : null);

@@ -2,12 +2,15 @@ import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import swagger from '@fastify/swagger';
 import Fastify, {LogController} from 'fastify';
+import {COLLECTIONS} from '../rules/collections/index.js';
 import {generalProblems} from '../rules/problems/general.js';
 import {createChanges} from './changes.js';
 import {runCleanups} from './cleanups.js';
 import {createDiskReserve} from './database/diskReserve.js';
+import {createPageCache} from './collections/lists.js';
 import {openDatabase} from './database/index.js';
 import {claimDataFolder} from './database/sqlite.js';
+import {installTriggers} from './database/triggers.js';
 import {api} from './http/api.js';
 import {isDiskFullError, sendProblem} from './http/errors.js';
 import {OPENAPI_OPTIONS} from './http/openapi.js';
@@ -22,7 +25,6 @@ import health from './routes/health.js';
 import {createAttemptLimiter} from './services/attempts.js';
 import {createHealth} from './services/health.js';
 import {startHousekeeping} from './services/housekeeping.js';
-import {createSharedLists} from './services/sharedLists.js';
 import {SetupError} from './settings.js';
 import {createCrowdQueues} from './queues.js';
 import {createWorkerPool, LONG_TASKS, SHORT_TASKS} from './workers/pool.js';
@@ -117,6 +119,7 @@ export const buildServer = async ({settings, clock = {now: () => Date.now()}}) =
         const db = await openDatabase(settings, log);
 
         cleanups.push(() => db.destroy());
+        await installTriggers(db, settings, COLLECTIONS);
 
         const context = {
             db,
@@ -126,7 +129,7 @@ export const buildServer = async ({settings, clock = {now: () => Date.now()}}) =
             changes: createChanges(log),
             attempts: createAttemptLimiter(clock),
             crowdQueues: createCrowdQueues(),
-            lists: createSharedLists(),
+            listPages: createPageCache(),
             health: createHealth({db, clock, settings}),
             photos: createPhotoStore(settings, db),
             workers: createWorkerPool(SHORT_TASKS, log),

@@ -13,6 +13,7 @@
 //   personal        `[{key, erase, table?, unless?}]`: what to erase where the column `key` names a deleted account
 //   parts           `[{table, key}]`: other tables whose rows are part of a record
 //   accountColumns  columns that a record takes from the account in its `userId`
+//   computed        functions that give further fields from a row, by the field's name
 //   jsonColumns, flagColumns, longColumns   stored as JSON text; stored as 0 or 1; long enough to count towards a page
 //   shape, listedIn the form of a record and of the list, where these are not a flat object and a plain array
 

@@ -1,6 +1,7 @@
 import {Kysely, Migrator, sql} from 'kysely';
 import {SetupError} from '../settings.js';
 import * as tables from './migrations/001-tables.js';
+import * as feeds from './migrations/002-feeds.js';
 import * as accounts from './migrations/003-accounts.js';
 import * as storage from './migrations/005-storage.js';
 import {postgresDialect} from './postgres.js';
@@ -8,6 +9,7 @@ import {sqliteDialect} from './sqlite.js';
 
 const MIGRATIONS = {
     '001-tables': tables,
+    '002-feeds': feeds,
     '003-accounts': accounts,
     '005-storage': storage,
 };

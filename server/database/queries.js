@@ -40,13 +40,13 @@ export const insertRows = (db, table, rows) => inBatches(rows, (batch) => db.ins
 /** For ON CONFLICT: sets the columns to the values that were to be inserted. */
 export const toInserted = (columns) => (eb) => Object.fromEntries(columns.map((column) => [column, eb.ref(`excluded.${column}`)]));
 
-/** Overwrites stored rows by id, many to a statement. The rows have the same columns, which include the required ones. */
-export const overwriteRows = (db, table, rows) =>
+/** Inserts rows or overwrites those with the same `key`, many to a statement. The rows have the same columns, which include the required ones. */
+export const overwriteRows = (db, table, rows, key = ['id']) =>
     inBatches(rows, (batch) =>
         db
             .insertInto(table)
             .values(batch)
-            .onConflict((conflict) => conflict.column('id').doUpdateSet(toInserted(Object.keys(batch[0]).filter((column) => column !== 'id')))),
+            .onConflict((conflict) => conflict.columns(key).doUpdateSet(toInserted(Object.keys(batch[0]).filter((column) => !key.includes(column))))),
     );
 
 /** Inserts the row unless its id or another unique value is taken, and says whether it did. */

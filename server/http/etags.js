@@ -1,7 +1,9 @@
-// A phone refetches whole lists on every reconnect, and most of them have not changed.
+// A client that reads whole lists reads them again on every reconnect, and most of them have not changed.
 
 import {Readable} from 'node:stream';
 import {sha256} from '../services/secrets.js';
+
+const COMMA = Buffer.from(',');
 
 /** Tags the answer by its content, and makes it a 304 if the client has that already. */
 const isKnown = (reply, content) => {
@@ -20,16 +22,31 @@ export const skipUnchanged = async (request, reply, payload) => {
     return isUntagged && isKnown(reply, payload) ? null : payload;
 };
 
-/** Sends shared `items` as an array, or with `field` as that field of an object that also has the `rest`. */
-export const sendList = (reply, {chunks, digest}, field, rest) => {
+/** Sends a list's `pages` as an array, or with `field` as that field of an object that also has the `rest`. */
+export const sendList = async (reply, {tag, pages}, {field, rest} = {}) => {
     const [opening, closing] = field ? [JSON.stringify({...rest, [field]: []}).slice(0, -']}'.length), ']}'] : ['[', ']'];
 
-    if (isKnown(reply, opening + digest)) {
+    if (isKnown(reply, opening + tag)) {
         return reply.send();
     }
 
-    const parts = [Buffer.from(opening), ...chunks, Buffer.from(closing)];
+    const [first, second] = [await pages.next(), await pages.next()];
 
-    // A stream spares each reader a copy of a long list, but is compressed however short it is.
-    return reply.type('application/json; charset=utf-8').send(chunks.length > 1 ? Readable.from(parts) : Buffer.concat(parts));
+    const parts = async function* () {
+        let isEmpty = true;
+
+        yield Buffer.from(opening);
+        for (const source of [[first.value, second.value], pages]) {
+            for await (const page of source) {
+                yield* isEmpty || page.length === 0 ? [page] : [COMMA, page];
+                isEmpty &&= page.length === 0;
+            }
+        }
+        yield Buffer.from(closing);
+    };
+
+    reply.type('application/json; charset=utf-8');
+
+    // A stream holds one page at a time, but is compressed however short it is.
+    return reply.send(second.done ? `${opening}${first.value ?? ''}${closing}` : Readable.from(parts()));
 };

@@ -1,6 +1,8 @@
-import {findRow} from '../database/queries.js';
-import {viewpointOf} from '../services/idempotency.js';
-import {eventFor} from '../services/views.js';
+import {viewpointOf} from '../../rules/collections/audience.js';
+import {eventFor} from '../../rules/collections/events.js';
+import {findRow, findRows} from '../database/queries.js';
+
+const holderIdOf = (membership) => membership.userId ?? membership.id;
 
 export const isAnonymous = (actor) => !actor.userId;
 
@@ -13,12 +15,12 @@ export const createAuthority = ({db}, {connections, positions}) => {
         connection.socket.emit('event:remove', {eventId});
     };
 
-    /** Tells one account's sockets their own place in the event. `before` is their role and faction until now, where known. */
-    const inform = async (userId, event, membership, before) => {
-        if (connections.heldBy(userId).some(({wantsPositions}) => wantsPositions)) {
+    /** Tells the sockets of one account or player their own place in the event. `before` is their viewpoint until now, where known. */
+    const inform = async (holderId, event, membership, before) => {
+        if (connections.heldBy(holderId).some(({wantsPositions}) => wantsPositions)) {
             await positions.open(event.id);
         }
-        for (const connection of connections.heldBy(userId)) {
+        for (const connection of connections.heldBy(holderId)) {
             const watched = connection.membership?.eventId === event.id ? connection.membership : null;
             const hasMoved = Boolean(watched ?? before) && viewpointOf(watched ?? before) !== viewpointOf(membership);
 
@@ -34,36 +36,40 @@ export const createAuthority = ({db}, {connections, positions}) => {
         }
     };
 
-    /** After a change to one account's membership, which is undefined once it is gone. */
-    const applyMembership = async ({eventId, userId, before}, membership) => {
-        if (connections.heldBy(userId).length === 0) {
-            return;
-        }
-
+    /** After a change to the membership of an account or player, which is undefined once it is gone. */
+    const applyMembership = async ({eventId, holderId, before}, membership) => {
         const event = membership && (await findRow(db, 'events', {id: eventId}));
 
         if (event) {
-            await inform(userId, event, membership, before);
-        } else {
-            connections.heldBy(userId).forEach((connection) => dismiss(connection, eventId));
+            await inform(holderId, event, membership, before);
+
+            return;
+        }
+        for (const connection of connections.heldBy(holderId)) {
+            // A player's token ends with its membership.
+            if (isAnonymous(connection.actor)) {
+                connections.revoke(connection);
+            } else {
+                dismiss(connection, eventId);
+            }
         }
     };
 
-    const loadAccountMemberships = (eventId) =>
-        db.selectFrom('memberships').selectAll().where('eventId', '=', eventId).where('userId', 'is not', null).execute();
+    const loadMemberships = (eventId) => findRows(db, 'memberships', {eventId});
 
     /** Reads everything again that decides who gets what of this event. */
     const review = async (eventId) => {
         const watchers = connections.watching(eventId);
 
         if (watchers.length > 0) {
-            const memberships = new Map((await loadAccountMemberships(eventId)).map((membership) => [membership.userId, membership]));
+            const memberships = new Map((await loadMemberships(eventId)).map((membership) => [holderIdOf(membership), membership]));
 
             for (const {actor, membership} of watchers) {
-                const current = memberships.get(actor.userId);
+                const holderId = actor.userId ?? actor.membershipId;
+                const current = memberships.get(holderId);
 
-                if (membership?.eventId === eventId && (viewpointOf(membership) !== viewpointOf(current) || membership.id !== current.id)) {
-                    await applyMembership({eventId, userId: actor.userId}, current);
+                if (membership?.eventId === eventId && viewpointOf(membership, {self: true}) !== viewpointOf(current, {self: true})) {
+                    await applyMembership({eventId, holderId}, current);
                 }
             }
         }
@@ -74,8 +80,8 @@ export const createAuthority = ({db}, {connections, positions}) => {
     const announceEvent = async (eventId) => {
         const event = await findRow(db, 'events', {id: eventId});
 
-        for (const membership of event ? await loadAccountMemberships(eventId) : []) {
-            await inform(membership.userId, event, membership);
+        for (const membership of event ? await loadMemberships(eventId) : []) {
+            await inform(holderIdOf(membership), event, membership);
         }
     };
 

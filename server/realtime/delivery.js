@@ -1,39 +1,74 @@
-import {isStaff, reach, seesLayerFeature, seesMission} from '../../rules/access.js';
+import {audiencesOf, lineFor} from '../../rules/collections/audience.js';
+import {collectionNamed} from '../../rules/collections/index.js';
+import {loadRecords, pagesOfRecords, textOfLine} from '../collections/records.js';
 import {findRow} from '../database/queries.js';
-import {viewpointOf} from '../services/idempotency.js';
-import {featureFor} from '../services/layers.js';
-import {loadMembers} from '../services/members.js';
-import {loadMission, missionFor} from '../services/missionViews.js';
-import {factionFor, memberFor, seesFaction, seesMember} from '../services/views.js';
 import {isAnonymous} from './authority.js';
 
-const hearsOfBulk = (membership, {factionIds}) =>
-    isStaff(membership) || (reach(membership, 'missions') !== 'none' && (!factionIds || factionIds.includes(membership.factionId)));
+const groupBy = (items, keysOf) => {
+    const groups = new Map();
+
+    for (const item of items) {
+        keysOf(item).forEach((key) => groups.get(key)?.push(item) ?? groups.set(key, [item]));
+    }
+
+    return groups;
+};
+
+/** `[name, payload]` for those who get the record by this line, or with no line for those who no longer get it. */
+const messageOf = (collection, line, record, id) => {
+    const {update, field, alongside, remove, idField} = collection.messages;
+
+    if (!line) {
+        return [remove, {[idField]: id}];
+    }
+
+    const view = JSON.parse(textOfLine(collection, line, record));
+
+    return [update, field ? {...alongside?.(view), [field]: view} : view];
+};
 
 /**
  * One handler for each type of change, to be run in the event's queue. A change carries ids only:
- * the node that delivers reads the record itself, and shapes it for each of its own sockets by the access table.
+ * the node that delivers reads the records itself, and shapes them for each of its own sockets by their declaration.
  */
 export const createDelivery = ({db}, {connections, authority, positions, roster, emitTo}) => {
-    /** `messageFor(membership)` gives `[name, payload]` or nothing, and is asked once for each role and faction. */
-    const tellWatchers = (eventId, messageFor, send = emitTo) => {
-        const groups = new Map();
+    // Worked out once for each membership, since a crowd watches and every join is a change.
+    const knownAudiences = new WeakMap();
 
-        for (const connection of connections.watching(eventId)) {
-            const viewpoint = viewpointOf(connection.membership);
+    const audiencesOfWatcher = ({membership}) => knownAudiences.get(membership) ?? knownAudiences.set(membership, audiencesOf(membership)).get(membership);
 
-            groups.get(viewpoint)?.push(connection) ?? groups.set(viewpoint, [connection]);
-        }
-        for (const group of groups.values()) {
-            const [name, payload] = messageFor(group[0].membership) || [];
+    const tell = (eventId, collection, {id, recipients}, record) => {
+        const watching = recipients.filter(({membership}) => membership?.eventId === eventId);
 
-            if (name) {
-                send(group, name, {eventId, ...payload});
+        for (const [line, group] of groupBy(watching, ({membership}) => [record && lineFor(collection, membership, record)])) {
+            const [name, payload] = messageOf(collection, line, record, id);
+
+            if (collection.messages.paced) {
+                roster.tell(group, id, name, {eventId, ...payload});
+            } else {
+                emitTo(group, name, {eventId, ...payload});
             }
         }
     };
 
-    const whenWatched = (handler) => (change) => connections.watching(change.eventId).length > 0 && handler(change);
+    /** Each record goes to the audiences whose view of it changed, and to no one else. */
+    const records = async ({eventId, records: changed, staleAudiences}) => {
+        const watchers = groupBy(connections.watching(eventId), audiencesOfWatcher);
+        const watchersIn = (audiences) => [...new Set(audiences.flatMap((audience) => watchers.get(audience) ?? []))];
+        const heard = changed.map((change) => ({...change, recipients: watchersIn(change.audiences)})).filter(({recipients}) => recipients.length > 0);
+
+        roster.markStale(watchersIn(staleAudiences), eventId);
+        for (const [name, changes] of groupBy(heard, ({collection}) => [collection])) {
+            const collection = collectionNamed(name);
+            const changesById = new Map(changes.map((change) => [change.id, change]));
+
+            for await (const ids of pagesOfRecords(db, collection, [...changesById.keys()])) {
+                const loaded = await loadRecords(db, collection, eventId, ids);
+
+                ids.forEach((id) => tell(eventId, collection, changesById.get(id), loaded.get(id)));
+            }
+        }
+    };
 
     const event = async ({eventId, removed, userIds}) => {
         if (removed) {
@@ -45,82 +80,24 @@ export const createDelivery = ({db}, {connections, authority, positions, roster,
         await positions.refresh(eventId);
     };
 
-    const faction = async ({eventId, factionId}) => {
-        const row = await findRow(db, 'factions', {id: factionId, eventId});
+    /** A membership decides what its own sockets may see, and whether its position is shown. Others hear of it as a record. */
+    const member = async ({eventId, membershipId, userId, before}) => {
+        const holderId = userId ?? membershipId;
 
-        tellWatchers(
-            eventId,
-            (viewer) =>
-                seesFaction(viewer, {id: factionId}) && (row ? ['faction:update', {faction: factionFor(viewer, row)}] : ['faction:remove', {factionId}]),
-        );
-    };
+        if (connections.heldBy(holderId).length > 0) {
+            const membership = await findRow(db, 'memberships', userId ? {eventId, userId} : {eventId, id: membershipId});
 
-    const member = async (change) => {
-        const {eventId, membershipId, userId, before, sharingOnly} = change;
-        const [row] = await loadMembers(db, userId ? {eventId, userId} : {eventId, id: membershipId});
-        const current = row?.id === membershipId ? row : undefined;
-
-        if (userId) {
-            await authority.applyMembership(change, row);
-        } else if (!current) {
-            connections.heldBy(membershipId).forEach(connections.revoke);
+            await authority.applyMembership({eventId, holderId, before}, membership);
         }
         if (before) {
             await positions.refresh(eventId, membershipId);
         }
-
-        const messageFor = (viewer) => {
-            // Watchers are told by role and faction, and a member's own place travels in `event:update`.
-            const standing = {role: viewer.role, factionId: viewer.factionId, id: null};
-
-            if (current && seesMember(standing, current)) {
-                return ['member:update', {member: memberFor(viewer, current)}];
-            }
-
-            return before && seesMember(standing, before) && ['member:remove', {membershipId}];
-        };
-
-        if (!sharingOnly) {
-            tellWatchers(eventId, messageFor, (group, ...message) => roster.tell(group, membershipId, ...message));
-        }
     };
 
-    const mission = async ({eventId, missionId, staffOnly}) => {
-        const found = await loadMission(db, missionId);
-
-        tellWatchers(eventId, (viewer) => {
-            // Only a planned mission can be deleted, and only staff ever saw it.
-            if (found?.eventId !== eventId) {
-                return isStaff(viewer) && ['mission:remove', {missionId}];
-            }
-
-            return (
-                (staffOnly ? isStaff(viewer) : seesMission(viewer, found)) && [
-                    'mission:status',
-                    {missionId, status: found.status, revision: found.revision, mission: missionFor(viewer, found)},
-                ]
-            );
-        });
-    };
-
-    const layer = async ({eventId, featureId, before}) => {
-        const row = await findRow(db, 'layerFeatures', {id: featureId, eventId});
-
-        tellWatchers(eventId, (viewer) =>
-            row && seesLayerFeature(viewer, row)
-                ? ['layer:update', {feature: featureFor(row)}]
-                : before && seesLayerFeature(viewer, before) && ['layer:remove', {featureId}],
-        );
-    };
-
-    const bulk = async (change) => {
-        await authority.review(change.eventId);
+    const bulk = async ({eventId}) => {
+        await authority.review(eventId);
         await connections.checkSessions(isAnonymous);
-        roster.markStale(
-            connections.watching(change.eventId).filter(({membership}) => hearsOfBulk(membership, change)),
-            change.eventId,
-        );
     };
 
-    return {event, member, bulk, faction: whenWatched(faction), mission: whenWatched(mission), layer: whenWatched(layer)};
+    return {records, event, member, bulk};
 };

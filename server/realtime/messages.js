@@ -43,8 +43,6 @@ export const createMessageHandler = (context, {queues, connections, positions}) 
             connections.watch(connection, membership, wantsPositions);
         };
 
-        requireAccount(connection.actor);
-
         // In the socket's queue as well, so that of two quick wishes for different events the later one holds.
         return queues.run(connection, () => queues.run(eventId, join));
     };

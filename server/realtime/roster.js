@@ -1,9 +1,9 @@
-import {viewpointOf} from '../services/idempotency.js';
+import {viewpointOf} from '../../rules/collections/audience.js';
 import {linkOf} from './link.js';
 
 const placeOf = ({membership}) => membership && `${membership.eventId} ${viewpointOf(membership)}`;
 
-/** Sends `member:update` and `member:remove` at each link's pace. Thousands join within a minute, and mission events must not queue behind them. */
+/** Sends the messages of `paced` collections, such as the members, at each link's pace. Thousands join within a minute, and mission events must not queue behind them. */
 export const createRoster = ({emitTo}) => {
     const backlogs = new Map();
 
@@ -23,30 +23,30 @@ export const createRoster = ({emitTo}) => {
         return backlogs.get(connection)?.messages;
     };
 
-    const owe = (connection, membershipId, message) => {
+    const owe = (connection, recordId, message) => {
         const messages = owedTo(connection) ?? new Map();
 
-        backlogs.set(connection, {place: placeOf(connection), messages: messages.set(membershipId, message)});
+        backlogs.set(connection, {place: placeOf(connection), messages: messages.set(recordId, message)});
     };
 
     const catchUp = (connection) => {
         const messages = owedTo(connection) ?? [];
 
-        for (const [membershipId, message] of messages) {
+        for (const [recordId, message] of messages) {
             if (!linkOf(connection.socket).hasRoom()) {
                 return;
             }
-            messages.delete(membershipId);
+            messages.delete(recordId);
             send([connection], ...message);
         }
         backlogs.delete(connection);
     };
 
     return {
-        tell: (connections, membershipId, ...message) => {
+        tell: (connections, recordId, ...message) => {
             const keepingUp = connections.filter((connection) => !owedTo(connection) && linkOf(connection.socket).hasRoom());
 
-            connections.filter((connection) => !keepingUp.includes(connection)).forEach((connection) => owe(connection, membershipId, message));
+            connections.filter((connection) => !keepingUp.includes(connection)).forEach((connection) => owe(connection, recordId, message));
             send(keepingUp, ...message);
         },
         /** Has the connections refetch everything, after which older news of members would only mislead. */

@@ -9,12 +9,12 @@ export default async (app, {context}) => {
 
     app.post('/events', route('Create a draft event', {body: NewEvent, status: 201}), ({actor, body}) => createEvent(context, actor, body));
 
-    app.get('/events/:id', route('One event'), ({actor, params}) => getEvent(context, actor, params.id));
+    app.get('/events/:id', route('One event', {access: 'player'}), ({actor, params}) => getEvent(context, actor, params.id));
 
     app.get('/events/:id/snapshot', route('An event with its factions and missions'), async ({actor, params}, reply) => {
         const {missions, ...rest} = await getSnapshot(context, actor, params.id);
 
-        return sendList(reply, missions, 'missions', rest);
+        return sendList(reply, missions, {field: 'missions', rest});
     });
 
     app.post('/events/:id/copy', route('Copy factions, layers and missions into a new draft', {body: EventCopy, status: 201}), ({actor, params, body}) =>

@@ -1,10 +1,8 @@
 import {AccountLookup, MemberChange, NewMember} from '../../rules/schemas/events.js';
 import {route} from '../http/route.js';
-import {addMember, listMembers, lookUpAccount, removeMember, updateMember} from '../services/members.js';
+import {addMember, lookUpAccount, removeMember, updateMember} from '../services/members.js';
 
 export default async (app, {context}) => {
-    app.get('/events/:id/members', route("An event's members"), ({actor, params}) => listMembers(context, actor, params.id));
-
     app.post('/events/:id/members', route('Add an account to the event', {body: NewMember, status: 201}), ({actor, params, body}) =>
         addMember(context, actor, params.id, body),
     );

@@ -1,14 +1,9 @@
 import {MissionChange, NewMission, Opening, Reason, Transition} from '../../rules/schemas/missions.js';
-import {sendList} from '../http/etags.js';
 import {route} from '../http/route.js';
-import {createMission, deleteMission, getMission, getScores, listMissions, updateMission} from '../services/missions.js';
+import {createMission, deleteMission, getMission, getScores, updateMission} from '../services/missions.js';
 import {callOffMission, markOpened, moveMission, reinstateMission} from '../services/transitions.js';
 
 export default async (app, {context}) => {
-    app.get('/events/:id/missions', route("An event's missions, by number"), async ({actor, params}, reply) =>
-        sendList(reply, await listMissions(context, actor, params.id)),
-    );
-
     app.post('/events/:id/missions', route('Plan a mission', {body: NewMission, status: 201}), ({actor, params, body}) =>
         createMission(context, actor, params.id, body),
     );

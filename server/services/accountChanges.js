@@ -2,7 +2,7 @@
 
 import {hash, verify} from '@node-rs/argon2';
 import {accountProblems as problems} from '../../rules/problems/accounts.js';
-import {deleteRows, findRow, findRows, updateRows} from '../database/queries.js';
+import {deleteRows, findRow, updateRows} from '../database/queries.js';
 import {describeUser, getAccount, requireFreeAddress} from './accounts.js';
 import {countMail, mailConfirmation} from './mailCodes.js';
 import {transactAs} from './scope.js';
@@ -49,13 +49,9 @@ export const changeAddress = async (context, actor, {email, password}) => {
         countMail(context, ['confirmationMail', user.id]);
     }
 
-    const changing = changeCheckedAccount(context, actor, user, async ({trx, publish}) => {
+    const changing = changeCheckedAccount(context, actor, user, async ({trx}) => {
         await updateRows(trx, 'users', {id: user.id}, {email, emailConfirmed: 0});
         await deleteRows(trx, 'mailCodes', {userId: user.id});
-        // Game masters see the address in their list of members.
-        for (const {id, eventId, role, factionId} of await findRows(trx, 'memberships', {userId: user.id}, 'eventId')) {
-            publish({type: 'member', eventId, membershipId: id, userId: user.id, before: {role, factionId}});
-        }
     });
 
     await changing.catch(async (error) => {

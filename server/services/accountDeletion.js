@@ -1,4 +1,4 @@
-import {OUT_OF_RANGE} from '../../rules/checks.js';
+import {COLLECTIONS} from '../../rules/collections/index.js';
 import {purgeDeletedRows} from '../database/index.js';
 import {deleteRows, findRows, updateRows} from '../database/queries.js';
 import {DELETED_USER} from './missionViews.js';
@@ -6,8 +6,6 @@ import {sweepPhotos} from './photos.js';
 import {transactAs} from './scope.js';
 import {endSessions} from './sessions.js';
 import {leaveEvents} from './soleEvents.js';
-
-const NO_PLACE = {lat: null, lng: null, accuracyM: null};
 
 const anonymiseAnswer = (answer, userId) =>
     JSON.stringify(JSON.parse(answer), (_key, value) => {
@@ -23,38 +21,25 @@ const anonymiseAnswer = (answer, userId) =>
 
 /** Answers that are kept for other people's retries name the user too. Their keys must stay, or a retry would write twice. */
 const anonymiseStoredAnswers = async (trx, userId) => {
-    const rows = await trx.selectFrom('idempotencyKeys').selectAll().where('userId', '!=', userId).where('answer', 'like', `%${userId}%`).execute();
+    const rows = await trx.selectFrom('idempotencyKeys').selectAll().where('answer', 'like', `%${userId}%`).execute();
 
-    for (const row of rows) {
-        await updateRows(trx, 'idempotencyKeys', {userId: row.userId, key: row.key}, {answer: anonymiseAnswer(row.answer, userId)});
+    for (const row of rows.filter((each) => each.userId !== userId)) {
+        const holder = row.userId ? {userId: row.userId} : {membershipId: row.membershipId};
+
+        await updateRows(trx, 'idempotencyKeys', {...holder, key: row.key}, {answer: anonymiseAnswer(row.answer, userId)});
     }
 };
 
-const anonymiseHistory = async ({trx, publish}, userId) => {
-    const touched = await trx
-        .selectFrom('missions')
-        .select(['eventId', 'factionId', 'status'])
-        .distinct()
-        .where(
-            'id',
-            'in',
-            trx
-                .selectFrom('missionLog')
-                .select('missionId')
-                .where('byUserId', '=', userId)
-                .union(trx.selectFrom('verifications').select('missionId').where('userId', '=', userId)),
-        )
-        .execute();
+/** Erases what each collection declares as `personal`. The ids that name the account go with it, by their foreign keys. */
+const anonymiseHistory = async ({trx}, userId) => {
+    for (const collection of COLLECTIONS) {
+        for (const {table = collection.table, key, erase, unless} of collection.personal ?? []) {
+            const update = trx.updateTable(table).set(erase).where(key, '=', userId);
 
-    await updateRows(trx, 'missionLog', {byUserId: userId}, {byName: null});
-    await updateRows(trx, 'verifications', {userId}, {byName: null, remark: null, ...NO_PLACE});
-    await trx.updateTable('verifications').set({note: ''}).where('userId', '=', userId).where('note', '!=', OUT_OF_RANGE).execute();
-    await anonymiseStoredAnswers(trx, userId);
-    for (const eventId of new Set(touched.map((mission) => mission.eventId))) {
-        const offered = touched.filter((mission) => mission.eventId === eventId && mission.status !== 'planned');
-
-        publish({type: 'bulk', eventId, factionIds: [...new Set(offered.map(({factionId}) => factionId))]});
+            await (unless ? update.where((eb) => eb.not(eb.and(unless))) : update).execute();
+        }
     }
+    await anonymiseStoredAnswers(trx, userId);
 };
 
 export const deleteAccount = async (context, actor, decisions) => {

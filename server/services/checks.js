@@ -1,9 +1,11 @@
 import {measureRange, OUT_OF_RANGE} from '../../rules/checks.js';
+import {missions} from '../../rules/collections/missions.js';
 import {checkProblems as problems} from '../../rules/problems/checks.js';
 import {generalProblems} from '../../rules/problems/general.js';
+import {readList} from '../collections/lists.js';
 import {countRows, findRow, updateRows} from '../database/queries.js';
 import {reviseMission} from './missions.js';
-import {DELETED_USER, missionPages, missionTarget} from './missionViews.js';
+import {DELETED_USER, missionTarget} from './missionViews.js';
 import {insertNew, readInEvent, writeInEvent} from './scope.js';
 import {requireNotCalledOff} from './transitions.js';
 
@@ -37,9 +39,9 @@ const loadChecks = async (db, where) => {
 export const listChecks = async (context, actor, missionId) =>
     loadChecks(context.db, {missionId: (await readInEvent(context, actor, missionTarget(missionId, {kind: 'checks'}))).record.id});
 
-const openCheckpointsOf = ({number, title, objectives, checkpoints}) =>
+const openCheckpointsOf = ({number, title, objectives, checkpoints, calledOff}) =>
     checkpoints
-        .filter(({state}) => state === 'open')
+        .filter(({state}) => state === 'open' && !calledOff)
         .map((checkpoint) => ({
             ...checkpoint,
             missionNumber: number,
@@ -48,16 +50,10 @@ const openCheckpointsOf = ({number, title, objectives, checkpoints}) =>
         }));
 
 export const listOpenCheckpoints = async (context, actor, eventId) => {
-    const scope = await readInEvent(context, actor, {eventId, kind: 'checks'});
+    const {membership} = await readInEvent(context, actor, {eventId, kind: 'checks'});
+    const textsOf = (mission) => openCheckpointsOf(mission).map((checkpoint) => JSON.stringify(checkpoint));
 
-    return context.lists.read('checkpoints', scope, async function* () {
-        for await (const missions of missionPages(context.db, scope.event.id, ({status}) => status === 'inVerification')) {
-            yield missions
-                .filter(({calledOff}) => !calledOff)
-                .flatMap(openCheckpointsOf)
-                .map((checkpoint) => JSON.stringify(checkpoint));
-        }
-    });
+    return readList(context, membership, missions, {name: 'checkpoints', where: {status: 'inVerification'}, textsOf});
 };
 
 /** The result as the server finds it, whatever the device said. */
@@ -76,12 +72,11 @@ const judge = (objective, {lat = null, lng = null, accuracyM = null, result, not
 };
 
 const applyCheck = async (scope, mission, check) => {
-    const {trx, now, record, publish} = scope;
+    const {trx, now, record} = scope;
 
     // A new revision would tell the faction that a check failed, and that a helper stands at its objective.
     if (check.result === 'fail') {
         await updateRows(trx, 'checkpoints', {id: record.id}, {lastFailureId: check.id});
-        publish({type: 'mission', missionId: mission.id, staffOnly: true});
 
         return;
     }

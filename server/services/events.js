@@ -1,14 +1,16 @@
+import {eventFor} from '../../rules/collections/events.js';
+import {factions} from '../../rules/collections/factions.js';
+import {missions} from '../../rules/collections/missions.js';
 import {eventProblems as problems} from '../../rules/problems/events.js';
 import {NewEvent} from '../../rules/schemas/events.js';
 import {DEFAULT_ORGA_COLOR} from '../../rules/terms.js';
 import {parse} from '../../rules/validation.js';
+import {readList} from '../collections/lists.js';
+import {viewFor} from '../collections/records.js';
 import {deleteRows, findRows, updateRows} from '../database/queries.js';
-import {factionsFor} from './factions.js';
+import {loadFactions} from './factions.js';
 import {enrol} from './members.js';
-import {missionsFor} from './missionViews.js';
 import {insertNew, readInEvent, writeInEvent, writeIntoEvent} from './scope.js';
-import {newStamps} from './sharedLists.js';
-import {eventFor} from './views.js';
 
 export const listEvents = async ({db}, {userId}) => {
     const events = await db
@@ -32,14 +34,15 @@ export const getEvent = async (context, actor, eventId) => {
 
 export const getSnapshot = async (context, actor, eventId) => {
     const {event, membership} = await readInEvent(context, actor, {eventId});
+    const views = (await loadFactions(context.db, event.id)).map((faction) => viewFor(factions, membership, faction));
 
-    return {event: eventFor(membership, event), factions: await factionsFor(context.db, membership), missions: await missionsFor(context, {event, membership})};
+    return {event: eventFor(membership, event), factions: views.filter(Boolean), missions: await readList(context, membership, missions)};
 };
 
 /** A draft with the acting user as its owner and game master. */
 export const foundEvent = async (scope, fields) => {
     const {trx, now, user} = scope;
-    const event = await insertNew(trx, 'events', {orgaColor: DEFAULT_ORGA_COLOR, ...fields, ...newStamps(), state: 'draft', ownerId: user.id, createdAt: now});
+    const event = await insertNew(trx, 'events', {orgaColor: DEFAULT_ORGA_COLOR, ...fields, state: 'draft', ownerId: user.id, createdAt: now});
 
     return eventFor(await enrol({...scope, event}, user, {role: 'gameMaster'}), event);
 };

@@ -1,9 +1,11 @@
 import pLimit from 'p-limit';
+import {pruneTombstones} from '../collections/feeds.js';
 import {sweepPhotos} from './photos.js';
 import {SESSION_LIFE_MS} from './sessions.js';
 import {DAY_MS, HOUR_MS, timestamp} from './time.js';
 
 const KEY_LIFE_MS = 30 * DAY_MS;
+const TOMBSTONE_LIFE_MS = 30 * DAY_MS;
 
 /** Deletes what has expired. */
 export const tidyUp = async (context) => {
@@ -15,6 +17,7 @@ export const tidyUp = async (context) => {
     await deleteOlder('mailCodes', 'expiresAt', 0);
     await deleteOlder('usedIdentityTokens', 'expiresAt', 0);
     await deleteOlder('invites', 'expiresAt', 0);
+    await pruneTombstones(db, timestamp(clock, -TOMBSTONE_LIFE_MS));
     await sweepPhotos(context);
 };
 

@@ -1,10 +1,10 @@
+import {eventFor} from '../../rules/collections/events.js';
 import {deleteRows, findRow, lockRow} from '../database/queries.js';
 import {refuseCode} from './attempts.js';
 import {defaultRank, enrol, factionOfRole} from './members.js';
 import {insertNew, writeInEvent, writeIntoEvent} from './scope.js';
 import {randomCode, sha256} from './secrets.js';
 import {DAY_MS, timestamp} from './time.js';
-import {eventFor} from './views.js';
 
 const INVITE_LIFE_MS = 3 * DAY_MS;
 

@@ -37,9 +37,8 @@ export const replaceJoinCode = async (context, actor, factionId) => {
 
 export const removeJoinedPlayers = (context, actor, id) =>
     writeInEvent(context, actor, {table: 'joinCodes', id, kind: 'codes', action: 'manageMembers', afterEnd: true}, async ({trx, record, publish}) => {
-        const removed = await trx.deleteFrom('memberships').where('joinCodeId', '=', record.id).returning('factionId').execute();
-
-        publish({type: 'bulk', factionIds: [...new Set(removed.map(({factionId}) => factionId))]});
+        await trx.deleteFrom('memberships').where('joinCodeId', '=', record.id).execute();
+        publish({type: 'bulk'});
     });
 
 const lockJoinCode = async (trx, code) => {

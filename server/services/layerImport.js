@@ -1,9 +1,12 @@
 import {randomUUID} from 'node:crypto';
+import {layerFeatures} from '../../rules/collections/layerFeatures.js';
 import {startingVisibility} from '../../rules/schemas/layers.js';
 import {LAYERS, LAYER_VISIBILITIES} from '../../rules/terms.js';
+import {requireRoom, requireRoomFor} from '../collections/limits.js';
+import {asColumns} from '../collections/records.js';
 import {insertRows} from '../database/queries.js';
 import {loadFactions, requireFaction} from './factions.js';
-import {asFeature, asRow, layersTarget, publishBulk, requireRoom} from './layers.js';
+import {asFeature, layersTarget} from './layers.js';
 import {readInEvent, writeInEvent} from './scope.js';
 
 const ownLayer = ({layer}) => (LAYERS.includes(layer) ? layer : null);
@@ -33,7 +36,7 @@ const planImport = async (db, event, {shapes}, choice) => {
     if (choice.factionId) {
         await requireFaction({trx: db, event}, choice.factionId);
     }
-    await requireRoom(db, event.id, shapes.length);
+    await requireRoomFor(db, layerFeatures, event.id, shapes.length);
 
     const factions = await loadFactions(db, event.id);
 
@@ -55,11 +58,14 @@ export const importLayerFeatures = async (context, actor, eventId, {preview, ...
         return answer(await planImport(context.db, event, file, choice));
     }
 
-    return writeInEvent(context, actor, layersTarget(eventId), async ({trx, publish}) => {
+    return writeInEvent(context, actor, layersTarget(eventId), async (scope) => {
+        const {trx, publish} = scope;
         const planned = (await planImport(trx, event, file, choice)).map((fields) => ({id: randomUUID(), ...fields}));
+        const rows = planned.map((fields) => asColumns(layerFeatures, fields));
 
-        await insertRows(trx, 'layerFeatures', planned.map(asRow));
-        publishBulk(publish, planned);
+        await requireRoom(scope, layerFeatures, {rows});
+        await insertRows(trx, 'layerFeatures', rows);
+        publish({type: 'bulk'});
 
         return answer(planned);
     });

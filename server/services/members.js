@@ -1,34 +1,17 @@
-import {isStaff, may, reach} from '../../rules/access.js';
+import {isStaff, may} from '../../rules/access.js';
+import {members} from '../../rules/collections/members.js';
 import {eventProblems as problems} from '../../rules/problems/events.js';
 import {generalProblems} from '../../rules/problems/general.js';
 import {Member} from '../../rules/schemas/events.js';
 import {LIMITS} from '../../rules/terms.js';
 import {parse} from '../../rules/validation.js';
+import {answerWith} from '../collections/records.js';
 import {countRows, deleteRows, findRow, findRows, updateRows} from '../database/queries.js';
 import {findAccountToAdd, findAccountToShow} from './accountLookup.js';
 import {requireFaction} from './factions.js';
 import {insertNew, readInEvent, writeInEvent} from './scope.js';
-import {memberFor, seesMember} from './views.js';
 
-const memberTarget = (id, action) => ({table: 'memberships', id, visible: seesMember, action, afterEnd: true});
-
-/** Memberships with their account's `email`. `where` names columns of the membership. */
-export const loadMembers = (db, where) =>
-    db
-        .selectFrom('memberships')
-        .selectAll()
-        .select((eb) => eb.selectFrom('users').select('email').whereRef('users.id', '=', 'memberships.userId').as('email'))
-        .where((eb) => eb.and(where))
-        .orderBy('createdAt')
-        .orderBy('id')
-        .execute();
-
-export const listMembers = async (context, actor, eventId) => {
-    const {event, membership} = await readInEvent(context, actor, {eventId, kind: 'members'});
-    const members = await loadMembers(context.db, reach(membership, 'members') === 'all' ? {eventId: event.id} : {factionId: membership.factionId});
-
-    return members.map((member) => memberFor(membership, member));
-};
+const memberTarget = (id, action) => ({collection: members, id, action, afterEnd: true});
 
 export const defaultRank = (role) => (role === 'general' ? 'general' : 'unit');
 
@@ -44,7 +27,7 @@ export const factionOfRole = async (scope, member) => {
 
 const announce = (publish, member, rest) => publish({type: 'member', eventId: member.eventId, membershipId: member.id, userId: member.userId, ...rest});
 
-const standingOf = ({role, factionId}) => ({role, factionId});
+const viewpointFields = ({role, factionId, admitted}) => ({role, factionId, admitted});
 
 /** Adds an account, or with no `user` an anonymous player, to the scope's event. */
 export const enrol = async (scope, user, fields) => {
@@ -91,11 +74,11 @@ export const addMember = (context, actor, eventId, {email, ...fields}) =>
             throw problems.emailUnconfirmed();
         }
 
-        return memberFor(scope.membership, {...(await enrol(scope, user, fields)), email});
+        return answerWith(scope, members, (await enrol(scope, user, fields)).id);
     });
 
 /** Before a game master steps down: another must remain, and the longest-serving one inherits an owner's event. */
-const relieve = async ({trx, event, publish}, member) => {
+const relieve = async ({trx, event}, member) => {
     if (member.role !== 'gameMaster') {
         return;
     }
@@ -108,7 +91,6 @@ const relieve = async ({trx, event, publish}, member) => {
     }
     if (event.ownerId === member.userId) {
         await updateRows(trx, 'events', {id: event.id}, {ownerId: heir.userId});
-        publish({type: 'event', eventId: event.id});
     }
     // An invite kept in a pocket would otherwise be a way back in.
     await deleteRows(trx, 'invites', {eventId: event.id, createdBy: member.userId});
@@ -123,7 +105,7 @@ export const changeMember = async (scope, member, change) => {
     }
 
     // Announced first, so that nothing else of this write reaches the member in their old role.
-    announce(scope.publish, member, {before: standingOf(member)});
+    announce(scope.publish, member, {before: viewpointFields(member)});
     if (fields.role !== 'gameMaster') {
         await relieve(scope, member);
     }
@@ -134,13 +116,14 @@ export const updateMember = (context, actor, id, change) =>
     writeInEvent(context, actor, memberTarget(id, 'manageMembers'), async (scope) => {
         await changeMember(scope, scope.record, change);
 
-        const [member] = await loadMembers(scope.trx, {id: scope.record.id});
+        // A game master who steps down gets the answer in their new role.
+        const membership = await findRow(scope.trx, 'memberships', {id: scope.membership.id});
 
-        return memberFor(member.id === scope.membership.id ? member : scope.membership, member);
+        return answerWith({...scope, membership}, members, scope.record.id);
     });
 
 export const expel = async (scope, member) => {
-    announce(scope.publish, member, {before: standingOf(member), removed: true});
+    announce(scope.publish, member, {before: viewpointFields(member), removed: true});
     await relieve(scope, member);
     await deleteRows(scope.trx, 'memberships', {id: member.id});
 };

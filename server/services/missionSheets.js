@@ -72,8 +72,7 @@ const storePlan = async (scope, plan, language) => {
         withEffect(plan.entries, 'created').map(({mission}) => mission),
     );
     await replacePlannedMissions(scope, withEffect(plan.entries, 'updated'));
-    // Only planned missions change, and no general may learn even that.
-    scope.publish({type: 'bulk', factionIds: []});
+    scope.publish({type: 'bulk'});
 
     const numbers = new Set(plan.entries.map(({mission}) => mission.number));
     const stored = await loadMissions(scope.trx, {eventId: scope.event.id}, ({number}) => numbers.has(number));

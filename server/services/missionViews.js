@@ -1,11 +1,12 @@
-import {sees, seesMission} from '../../rules/access.js';
+import {lineFor, pickFields} from '../../rules/collections/audience.js';
+import {missions} from '../../rules/collections/missions.js';
 import {pagesOfIds} from '../database/queries.js';
 
 const MISSIONS_PER_PAGE = 200;
 
 export const DELETED_USER = 'Deleted user';
 
-export const missionTarget = (id, rest) => ({table: 'missions', id, visible: seesMission, ...rest});
+export const missionTarget = (id, rest) => ({collection: missions, id, ...rest});
 
 const byMission = (rows) => {
     const groups = new Map();
@@ -47,18 +48,7 @@ const loadCheckpoints = async (db, missionIds) => {
 };
 
 const assemble = (row, log = [], checkpoints = []) => ({
-    id: row.id,
-    eventId: row.eventId,
-    factionId: row.factionId,
-    number: row.number,
-    title: row.title,
-    briefing: row.briefing,
-    points: row.points,
-    status: row.status,
-    declineReason: row.declineReason,
-    revision: row.revision,
-    updatedAt: row.updatedAt,
-    openedAt: row.openedAt,
+    ...row,
     calledOff: row.calledOffAt ? {reason: row.calledOffReason, at: row.calledOffAt} : null,
     objectives: JSON.parse(row.objectives).map((objective) => ({...objective, missionId: row.id})),
     statusHistory: log.filter(({kind}) => kind === 'status').map((entry) => ({status: entry.status, ...authorship(entry)})),
@@ -67,7 +57,8 @@ const assemble = (row, log = [], checkpoints = []) => ({
     checkpoints,
 });
 
-const loadByIds = async (db, ids) => {
+/** Whole missions, for no viewer yet. */
+export const loadMissionsById = async (db, ids) => {
     // The rows come first, so that a write in between can only make the rest newer than their revision.
     const rows = await db.selectFrom('missions').selectAll().where('id', 'in', ids).execute();
     const log = byMission(await db.selectFrom('missionLog').selectAll().where('missionId', 'in', ids).orderBy('revision').orderBy('step').execute());
@@ -76,36 +67,33 @@ const loadByIds = async (db, ids) => {
     return rows.sort((one, other) => one.number - other.number).map((row) => assemble(row, log.get(row.id), checkpoints.get(row.id)));
 };
 
-/** An event's whole missions as staff see them, by number and in pages. `isWanted` is asked with a mission's `number`, `factionId` and `status`. */
+/** A whole mission as the member gets it, or undefined if they do not. */
+export const missionFor = (membership, mission) => {
+    const line = lineFor(missions, membership, mission);
+
+    return line && pickFields(line, mission);
+};
+
+/** An event's missions as a game master gets them, by number and in pages. `isWanted` is asked with a mission's `number`, `factionId` and `status`. */
 export const missionPages = async function* (db, eventId, isWanted = () => true) {
     const heads = await db.selectFrom('missions').select(['id', 'number', 'factionId', 'status']).where('eventId', '=', eventId).orderBy('number').execute();
 
     for await (const ids of pagesOfIds(heads.filter(isWanted), MISSIONS_PER_PAGE)) {
-        yield (await loadByIds(db, ids)).filter(isWanted);
+        yield (await loadMissionsById(db, ids)).filter(isWanted).map((mission) => missionFor({role: 'gameMaster'}, mission));
     }
 };
 
 export const loadMissions = async (db, {eventId}, isWanted) => {
-    const missions = [];
+    const loaded = [];
 
     for await (const page of missionPages(db, eventId, isWanted)) {
-        missions.push(...page);
+        loaded.push(...page);
     }
 
-    return missions;
+    return loaded;
 };
 
-export const loadMission = async (db, missionId) => (await loadByIds(db, [missionId]))[0];
-
-export const missionFor = (membership, {checkpoints, ...mission}) => (sees(membership, 'checks') ? {...mission, checkpoints} : mission);
+export const loadMission = async (db, missionId) => (await loadMissionsById(db, [missionId]))[0];
 
 /** The mission of a service's scope, as it now stands for the acting member. */
 export const answerWithMission = async ({trx, membership}, missionId) => missionFor(membership, await loadMission(trx, missionId));
-
-/** The missions that the member of a scope sees, as shared items. */
-export const missionsFor = ({db, lists}, {event, membership}) =>
-    lists.read('missions', {event, membership}, async function* () {
-        for await (const missions of missionPages(db, event.id, (mission) => seesMission(membership, mission))) {
-            yield missions.map((mission) => JSON.stringify(missionFor(membership, mission)));
-        }
-    });

@@ -1,13 +1,14 @@
 import {randomUUID} from 'node:crypto';
-import {sees, seesMission} from '../../rules/access.js';
+import {sees} from '../../rules/access.js';
+import {missions as collection} from '../../rules/collections/missions.js';
 import {changedFields, findRefusedEdit, mergeChange} from '../../rules/editing.js';
 import {generalProblems} from '../../rules/problems/general.js';
 import {missionProblems as problems} from '../../rules/problems/missions.js';
-import {LIMITS} from '../../rules/terms.js';
 import {canDelete, computeScores} from '../../rules/workflow.js';
-import {countRows, deleteRows, findRow, insertRows, overwriteRows, updateRows} from '../database/queries.js';
+import {requireRoom} from '../collections/limits.js';
+import {deleteRows, findRow, insertRows, overwriteRows, updateRows} from '../database/queries.js';
 import {loadFactions, requireFaction} from './factions.js';
-import {answerWithMission, loadMission, missionFor, missionsFor, missionTarget} from './missionViews.js';
+import {answerWithMission, loadMission, missionFor, missionTarget} from './missionViews.js';
 import {readInEvent, writeInEvent} from './scope.js';
 
 const withIds = (objectives) =>
@@ -43,10 +44,9 @@ export const reviseMission = async (scope, {id, revision}, columns, entries) => 
         'missionLog',
         entries.map((entry, step) => logRow(scope, next, entry, step)),
     );
-    scope.publish({type: 'mission', missionId: id});
 };
 
-/** Stores planned missions. The caller has checked their numbers and factions, and publishes the change. */
+/** Stores planned missions. The caller has checked their numbers and factions. */
 export const insertMissions = async (scope, missions) => {
     const {trx, now, event} = scope;
     const rows = missions.map(({id = randomUUID(), ...fields}) => ({
@@ -58,9 +58,7 @@ export const insertMissions = async (scope, missions) => {
         updatedAt: now,
     }));
 
-    if ((await countRows(trx, 'missions', {eventId: event.id})) + rows.length > LIMITS.missions) {
-        throw problems.tooManyMissions();
-    }
+    await requireRoom(scope, collection, {rows});
     await insertRows(trx, 'missions', rows);
     await insertRows(
         trx,
@@ -82,7 +80,7 @@ const revokeTokensOfMoved = async (trx, edits) => {
     }
 };
 
-/** Gives each planned `stored` the fields of its `mission`. The caller has checked them, and publishes the change. */
+/** Gives each planned `stored` the fields of its `mission`. The caller has checked them. */
 export const replacePlannedMissions = async ({trx, now, event}, edits) => {
     await overwriteRows(
         trx,
@@ -108,17 +106,16 @@ const requireOwnPlace = async (scope, {id, number, factionId}) => {
     }
 };
 
-export const listMissions = async (context, actor, eventId) => missionsFor(context, await readInEvent(context, actor, {eventId, kind: 'missions'}));
-
 export const getMission = async (context, actor, id) => {
     const {membership, record} = await readInEvent(context, actor, missionTarget(id));
-    const mission = await loadMission(context.db, record.id);
+    const stored = await loadMission(context.db, record.id);
+    const mission = stored && missionFor(membership, stored);
 
-    if (!mission || !seesMission(membership, mission)) {
+    if (!mission) {
         throw generalProblems.notFound();
     }
 
-    return missionFor(membership, mission);
+    return mission;
 };
 
 export const createMission = (context, actor, eventId, fields) =>
@@ -129,8 +126,6 @@ export const createMission = (context, actor, eventId, fields) =>
         await requireOwnPlace(scope, fields);
 
         const [{id}] = await insertMissions(scope, [fields]);
-
-        scope.publish({type: 'mission', missionId: id});
 
         return answerWithMission(scope, id);
     });
@@ -166,12 +161,11 @@ export const updateMission = (context, actor, id, {revision, base, reason, ...se
     });
 
 export const deleteMission = (context, actor, id) =>
-    writeInEvent(context, actor, missionTarget(id, {action: 'manageMissions'}), async ({trx, record, publish}) => {
+    writeInEvent(context, actor, missionTarget(id, {action: 'manageMissions'}), async ({trx, record}) => {
         if (!canDelete(record)) {
             throw problems.cannotDelete(record);
         }
         await deleteRows(trx, 'missions', {id: record.id});
-        publish({type: 'mission', missionId: record.id, removed: true});
     });
 
 export const getScores = async (context, actor, eventId) => {

@@ -1,14 +1,16 @@
 // How every service loads, authorises and writes.
 //
-// A target is `{eventId}`, or `{table, id, visible(membership, row)}` for a record inside an event. It may also name
-// `kind`, which the member must be able to read (else 404), and `action`, which their role must allow (else 403).
+// A target is `{eventId}`, `{collection, id}` for a declared record, or `{table, id}` for another row inside an event.
+// It may also name `kind`, which the member must be able to read (else 404), and `action`, which their role must allow (else 403).
 
 import {randomUUID} from 'node:crypto';
 import {may, reach} from '../../rules/access.js';
+import {lineFor, viewpointOf} from '../../rules/collections/audience.js';
 import {generalProblems as problems} from '../../rules/problems/general.js';
+import {announcementsOf} from '../collections/announcements.js';
+import {updateFeeds} from '../collections/feeds.js';
 import {findRow, insertIfFree, lockRow} from '../database/queries.js';
-import {findFirstWrite, rememberWrite, viewpointOf} from './idempotency.js';
-import {restamp} from './sharedLists.js';
+import {findFirstWrite, rememberWrite, repeatAnswer} from './idempotency.js';
 import {timestamp} from './time.js';
 
 // An id from a path can be any text, and PostgreSQL refuses some.
@@ -16,13 +18,16 @@ const cleanId = (id) => (typeof id === 'string' && /^[\w-]+$/.test(id) ? id.toLo
 
 const findMembership = (db, actor, eventId) => findRow(db, 'memberships', actor.userId ? {eventId, userId: actor.userId} : {eventId, id: actor.membershipId});
 
-const findRecord = (db, {table, id}) => table && findRow(db, table, {id: cleanId(id)});
+const findRecord = (db, {collection, table = collection?.table, id}) => table && findRow(db, table, {id: cleanId(id)});
 
 const authorise = (target, scope) => {
     const {event, membership, record} = scope;
-    const {table, visible = () => true, kind, action} = target;
+    const {collection, table, kind, action} = target;
 
-    if (!event || !membership || (table && !(record && visible(membership, record))) || (kind && reach(membership, kind) === 'none')) {
+    if (!event || !membership || ((collection || table) && !record)) {
+        throw problems.notFound();
+    }
+    if ((collection && !lineFor(collection, membership, record)) || (kind && reach(membership, kind) === 'none')) {
         throw problems.notFound();
     }
     if (action && !may(membership, action)) {
@@ -41,15 +46,18 @@ export const readInEvent = async ({db}, actor, target) => {
 };
 
 /**
- * Runs `work({trx, now, publish})` in one transaction, and delivers what it published after the commit.
+ * Runs `work({trx, now, publish})` in one transaction, and delivers the records that it changed after the commit.
+ * Those need no `publish`. It is for what acts on open sockets: a `member`, a `session`, an `event`, or a `bulk` write,
+ * whose readers are told to catch up instead of getting each record.
  * Inside, query through `trx` only: SQLite has one connection, so `context.db` would wait for ever.
  */
 export const transact = async (context, work) => {
     const published = [];
     const answer = await context.db.transaction().execute(async (trx) => {
-        const result = await work({trx, now: timestamp(context.clock), publish: (change) => published.push(change)});
+        const now = timestamp(context.clock);
+        const result = await work({trx, now, publish: (change) => published.push(change)});
 
-        await restamp(trx, published);
+        published.push(...(await updateFeeds(trx, now)).flatMap((update) => announcementsOf(update, published)));
 
         return result;
     });
@@ -81,20 +89,24 @@ const remember = async ({trx, now}, actor, eventId, answer) => {
     return answer;
 };
 
-const isSameViewpoint = async (trx, actor, first) => first.viewpoint === viewpointOf(await findMembership(trx, actor, first.eventId));
-
 /** A write that brings the actor into an event, and answers with that event. */
 export const writeIntoEvent = (context, actor, work) =>
     transactAs(context, actor, async (scope) => {
         const first = await findFirstWrite(scope.trx, actor);
 
-        if (first && !(await findMembership(scope.trx, actor, first.eventId))) {
+        if (!first) {
+            const event = await work(scope);
+
+            return remember(scope, actor, event.id, event);
+        }
+
+        const membership = await findMembership(scope.trx, actor, first.eventId);
+
+        if (!membership || first.answer === null) {
             throw problems.notFound();
         }
 
-        const event = first?.answer ?? (await work(scope));
-
-        return first ? event : remember(scope, actor, event.id, event);
+        return repeatAnswer(scope.trx, membership, first);
     });
 
 const lockTarget = async (trx, actor, target) => {
@@ -111,20 +123,21 @@ const lockTarget = async (trx, actor, target) => {
  */
 export const writeInEvent = (context, actor, target, work) =>
     transactAs(context, actor, async (scope) => {
+        // The event comes first, since a player has no account whose lock would make two repeats wait for each other.
+        const loaded = await lockTarget(scope.trx, actor, target);
         const first = target.secret ? null : await findFirstWrite(scope.trx, actor);
+        const repeater = first && (await findMembership(scope.trx, actor, first.eventId));
 
-        if (first && (await isSameViewpoint(scope.trx, actor, first))) {
-            return first.answer;
+        if (first && first.viewpoint === viewpointOf(repeater)) {
+            return repeatAnswer(scope.trx, repeater, first);
         }
-
-        const loaded = authorise(target, await lockTarget(scope.trx, actor, target));
-
+        authorise(target, loaded);
         if (first) {
             if (!target.action && loaded.membership.role !== 'gameMaster') {
                 throw problems.notAllowed();
             }
 
-            return first.answer;
+            return repeatAnswer(scope.trx, repeater, first);
         }
         if (loaded.event.state === 'ended' && !target.afterEnd) {
             throw problems.eventEnded();

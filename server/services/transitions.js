@@ -82,11 +82,10 @@ export const moveMission = (context, actor, id, move) => {
 
 export const markOpened = (context, actor, id, {revision}) =>
     writeInEvent(context, actor, missionTarget(id, {action: 'answerMissions', afterEnd: true}), async (scope) => {
-        const {trx, now, event, record, publish} = scope;
+        const {trx, now, event, record} = scope;
 
         if (!record.openedAt && !hasChangedSince(record, revision) && event.state !== 'ended') {
             await updateRows(trx, 'missions', {id: record.id}, {openedAt: now});
-            publish({type: 'mission', missionId: record.id});
         }
 
         return answerWithMission(scope, record.id);

@@ -44,6 +44,7 @@ const READS = {
     'GET /events/:id': ({event}) => [`/events/${event}`],
     ...Object.fromEntries(
         [
+            'changes',
             'snapshot',
             'factions',
             'members',

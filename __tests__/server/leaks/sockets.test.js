@@ -63,7 +63,7 @@ test('field fault: no socket carries an id or a word of another faction or event
     const foreign = await createWorld(server);
     const clients = {...world, anonymousPlayer: await world.joinPlayer(), outsider: await server.signUp()};
     const viewers = Object.keys(MAY_SEE).filter((viewer) => viewer !== 'nobody');
-    const listenAll = () => Promise.all(viewers.map((viewer) => listen(clients[viewer], world[viewer] && world.event.id)));
+    const listenAll = () => Promise.all(viewers.map((viewer) => listen(clients[viewer], viewer !== 'outsider' && world.event.id)));
     const early = await listenAll();
     const [{red, blue}] = await Promise.all([world.plantEverything(), foreign.plantEverything()]);
     const late = await listenAll();

@@ -15,8 +15,8 @@ export const MAY_SEE = {
     helper: STAFF_SEES,
     redGeneral: ['event', 'redEntry', 'blueEntry', 'shared', 'red'],
     blueGeneral: ['event', 'redEntry', 'blueEntry', 'shared', 'blue'],
-    redPlayer: ['event', 'redEntry'],
-    anonymousPlayer: ['event', 'redEntry'],
+    redPlayer: ['event', 'redEntry', 'shared'],
+    anonymousPlayer: ['event', 'redEntry', 'shared'],
     outsider: [],
     nobody: [],
 };
