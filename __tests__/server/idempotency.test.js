@@ -1,4 +1,6 @@
 import {randomUUID} from 'node:crypto';
+import {findRow, findRows} from '../../server/database/queries.js';
+import {geoJsonOf, importFile, POINT} from '../support/mapFiles.js';
 import {eventFields, ok, seedEvent, startServer} from '../support/server.js';
 
 let server;
@@ -98,6 +100,41 @@ test('a repeat gets the same QR token or join code, though no secret is stored w
     const stored = JSON.stringify(await server.context.db.selectFrom('idempotencyKeys').selectAll().execute());
 
     expect(secrets.filter((secret) => stored.includes(secret))).toEqual([]);
+});
+
+describe('a long answer is not kept, and yet repeated', () => {
+    const storedLength = async () => (await findRow(server.context.db, 'idempotencyKeys', {key: key['idempotency-key']})).answer.length;
+
+    test('for a record', async () => {
+        const fields = game.missionFields({briefing: 'x'.repeat(20000)});
+        const create = () => game.gameMaster.post(`/events/${game.event.id}/missions`, fields, key).then(outcome);
+        const first = await create();
+
+        expect([first.status, await create()]).toEqual([201, first]);
+        expect(await storedLength()).toBeLessThan(200);
+    });
+
+    test('for an import', async () => {
+        const geometry = {type: 'LineString', coordinates: Array(2000).fill(POINT.coordinates)};
+        const send = () => ok(importFile(game.gameMaster, game.event.id, geoJsonOf([{geometry}, {geometry}, {geometry: null}]), '', key));
+        const first = await send();
+
+        expect([first.features.length, await send()]).toEqual([2, first]);
+        expect(await storedLength()).toBeLessThan(500);
+        expect(await findRows(server.context.db, 'layerFeatures', {eventId: game.event.id})).toHaveLength(2);
+    });
+});
+
+test("a player's token has keys of its own", async () => {
+    const [player, other] = [await game.joinPlayer(), await game.joinPlayer()];
+    const share = (client, on, headers) => ok(client.put(`/events/${game.event.id}/sharing`, {on}, headers));
+    const isSharing = async (client) => (await ok(client.get(`/events/${game.event.id}`))).membership.sharing;
+
+    await Promise.all([share(player, true, key), share(player, true, key)]);
+    await share(player, false);
+    await share(player, true, key);
+    await share(other, true, key);
+    expect([await isSharing(player), await isSharing(other)]).toEqual([false, true]);
 });
 
 test('an id that is taken neither overwrites nor reveals the record', async () => {

@@ -11,6 +11,7 @@ import {readHeads} from './heads.js';
 import {loadRecords, splitIntoPages, textFor} from './records.js';
 
 const CACHE_BYTES = 64 * 1024 * 1024;
+const RECORDS_PER_PAGE = 5000;
 
 export const createPageCache = () =>
     new LRUCache({
@@ -57,7 +58,9 @@ export const readList = async (context, membership, collection, variant = {}) =>
     };
 
     const pages = async function* () {
-        for await (const ids of splitIntoPages(audiences.length > 0 ? await loadSizes(db, eventId, collection, audiences, where) : [])) {
+        const sizes = audiences.length > 0 ? await loadSizes(db, eventId, collection, audiences, where) : [];
+
+        for await (const ids of splitIntoPages(sizes, RECORDS_PER_PAGE)) {
             yield await listPages.fetch(digestOf(tag + ids.join()), {context: () => loadPage(ids)});
         }
     };

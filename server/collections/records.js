@@ -72,12 +72,12 @@ export const answerWith = async ({trx, event, membership}, collection, id) =>
     viewFor(collection, membership, (await loadRecords(trx, collection, event.id, [id])).get(id));
 
 /** Splits `{id, bytes}` into pages of ids. SQLite answers at once, so other requests are let in between the pages. */
-export const splitIntoPages = async function* (items) {
+export const splitIntoPages = async function* (items, mostRecords = RECORDS_PER_PAGE) {
     let page = [];
     let bytes = 0;
 
     for (const item of items) {
-        if (page.length > 0 && (page.length >= RECORDS_PER_PAGE || bytes + item.bytes > BYTES_PER_PAGE)) {
+        if (page.length > 0 && (page.length >= mostRecords || bytes + item.bytes > BYTES_PER_PAGE)) {
             yield page;
             await setImmediate();
             page = [];
