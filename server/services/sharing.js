@@ -20,10 +20,10 @@ const newStart = (clock) => {
 
 export const isSharing = ({sharingSince}, {endsAt}, now) => sharingSince !== null && now < sharingLapsesAt(endsAt, sharingSince);
 
-const storeSharing = async ({trx, publish}, {id, eventId, userId, role, factionId}, sharingSince) => {
+const storeSharing = async ({trx, publish}, {id, eventId, userId, role, factionId, admitted}, sharingSince) => {
     await updateRows(trx, 'memberships', {id}, {sharingSince});
     await deleteRows(trx, 'positions', {membershipId: id});
-    publish({type: 'member', eventId, membershipId: id, userId, before: {role, factionId}, sharingOnly: true, sharingOn: sharingSince !== null});
+    publish({type: 'member', eventId, membershipId: id, userId, before: {role, factionId, admitted}, sharingOn: sharingSince !== null});
 };
 
 /** Switches a membership's sharing off and deletes its position, in the caller's transaction. */
