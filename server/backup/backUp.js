@@ -9,11 +9,6 @@ import {SetupError} from '../settings.js';
 import {copyContents, countContents, FILE_KINDS} from './contents.js';
 import {readPostgres, readSqlite, schemaVersionOf} from './tables.js';
 
-// These are built afresh after a restore, which resets every client's cursor.
-for (const table of ['feeds', 'feedHeads', 'feedEntries', 'touchedRecords']) {
-    KEEP[table] = () => false;
-}
-
 // Opened without migrating, since an older server may be running on it.
 const openSource = ({databaseUrl, dataDir}, log) => {
     if (!databaseUrl && !existsSync(sqliteFile(dataDir))) {

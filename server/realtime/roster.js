@@ -44,9 +44,15 @@ export const createRoster = ({emitTo}) => {
 
     return {
         tell: (connections, recordId, ...message) => {
-            const keepingUp = connections.filter((connection) => !owedTo(connection) && linkOf(connection.socket).hasRoom());
+            const keepingUp = [];
 
-            connections.filter((connection) => !keepingUp.includes(connection)).forEach((connection) => owe(connection, recordId, message));
+            for (const connection of connections) {
+                if (!owedTo(connection) && linkOf(connection.socket).hasRoom()) {
+                    keepingUp.push(connection);
+                } else {
+                    owe(connection, recordId, message);
+                }
+            }
             send(keepingUp, ...message);
         },
         /** Has the connections refetch everything, after which older news of members would only mislead. */

@@ -104,6 +104,10 @@ export const changeMember = async (scope, member, change) => {
         throw problems.needsAccount();
     }
 
+    if (fields.role !== member.role || fields.factionId !== member.factionId) {
+        fields.admitted = 0;
+    }
+
     // Announced first, so that nothing else of this write reaches the member in their old role.
     announce(scope.publish, member, {before: viewpointFields(member)});
     if (fields.role !== 'gameMaster') {
