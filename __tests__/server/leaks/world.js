@@ -27,7 +27,8 @@ let lastLatitude = 4710000;
 const nextLatitude = () => (lastLatitude += lastLatitude % 10 === 9 ? 2 : 1) / 100000;
 
 export const createWorld = async (server) => {
-    const game = await seedEvent(server);
+    // Tests put the clock forward by days, and sharing must not lapse meanwhile.
+    const game = await seedEvent(server, {endsAt: '2099-01-01T00:00:00Z'});
     const {event, gameMaster, helper} = game;
     const path = `/events/${event.id}`;
     const marks = new Map();
