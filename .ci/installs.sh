@@ -41,6 +41,9 @@ install_modules() { npm_config_ignore_scripts=true node scripts/setup.js; }
 install_sqlite() { node -e "require('better-sqlite3')(':memory:')" 2>/dev/null || JOBS=max npm rebuild better-sqlite3; }
 install_build() { node scripts/build.js; }
 
+# Loads the app and runs no test. That fills Jest's cache while SQLite compiles, or each part of `app` would compile React Native itself.
+install_babel() { node scripts/test.js app/map.test --testNamePattern='^$' --verbose=false; }
+
 # The tests that restart PostgreSQL bring their own, so this one need not survive a crash.
 install_database() {
     local cluster port

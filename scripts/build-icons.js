@@ -13,11 +13,17 @@ const OUTPUT = inProject('dist/icons');
 
 const scriptsIn = async (folder) => (await readdir(folder, {recursive: true})).filter((name) => name.endsWith('.js')).map((name) => join(folder, name));
 
-export const buildIcons = async () => {
+/** The code point of each, by name. */
+export const findIconsInUse = async () => {
     const allGlyphs = require(`${LIBRARY}/glyphmaps/MaterialDesignIcons.json`);
     const files = (await Promise.all(SOURCE_FOLDERS.map(scriptsIn))).flat();
     const names = await Promise.all(files.map(async (file) => findIconNames(file, await readFile(file, 'utf8'), allGlyphs)));
-    const glyphs = Object.fromEntries(names.flat().map((name) => [name, allGlyphs[name]]));
+
+    return Object.fromEntries(names.flat().map((name) => [name, allGlyphs[name]]));
+};
+
+export const buildIcons = async () => {
+    const glyphs = await findIconsInUse();
     const wholeFont = await readFile(require.resolve(`${LIBRARY}/fonts/MaterialDesignIcons.ttf`));
     const font = await subsetFont(wholeFont, String.fromCodePoint(...Object.values(glyphs)), {targetFormat: 'woff'});
 

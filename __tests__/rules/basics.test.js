@@ -27,6 +27,12 @@ describe('distance', () => {
 });
 
 describe('colours', () => {
+    test('contrast is what WCAG gives', () => {
+        expect(contrast('#000000', '#ffffff')).toBeCloseTo(21, 2);
+        expect(contrast('#ffffff', '#777777')).toBeCloseTo(4.48, 2);
+        expect(contrast('#0000ff', '#ffffff')).toBeCloseTo(8.59, 2);
+    });
+
     test('text on any marker colour has a contrast of 4.5', () => {
         expect(Object.values(MARKER_COLORS).filter((color) => contrast(color, inkOn(color)) < 4.5)).toEqual([]);
     });

@@ -1,3 +1,4 @@
+import {findIconsInUse} from '../../scripts/build-icons.js';
 import {findIconNames} from '../../scripts/iconNames.js';
 
 const GLYPHS = {close: 1, 'map-outline': 2, apple: 3, unused: 4};
@@ -23,4 +24,8 @@ test.each([
 
 test('a name put together at run time stops the build', () => {
     expect(() => find('<Icon name={`${kind}-outline`} />')).toThrow('there is no icon "…-outline"');
+});
+
+test('every icon that the app names exists', async () => {
+    expect(await findIconsInUse()).toMatchObject({close: 0xf0156, apple: 0xf0035, google: 0xf02ad});
 });

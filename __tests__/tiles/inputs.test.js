@@ -47,6 +47,10 @@ const negated = ({id, nodeIds, members, ...rest}) => ({
 });
 
 describe('gives the same map', () => {
+    test('which holds all that was sketched', () => {
+        expect(expected.map(({kind}) => kind)).toEqual(expect.arrayContaining(['forest', 'path', 'peak']));
+    });
+
     test.each([
         ['from XML', () => save('map', XML)],
         ['from gzipped XML', () => save('map.osm.gz', gzipSync(XML))],
