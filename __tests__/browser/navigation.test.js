@@ -94,7 +94,7 @@ describe('a reload', () => {
 
     test('leaves the map beneath the screen fitted to the field', async () => {
         const game = await seedEvent(server);
-        const mission = await game.addMission();
+        const mission = await game.addMission({status: 'offered'});
         const page = await openApp(browser, server, {as: game.gameMaster, event: game.event});
 
         await waitForDrawn(page, 'objectives');
