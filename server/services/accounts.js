@@ -86,5 +86,9 @@ export const signInWithPassword = async (context, address, {email, password, dev
         });
     });
 
-export const signOut = (context, actor, {thisDeviceOnly}) =>
-    transactAs(context, actor, (scope) => endSessions(scope, actor.userId, {only: actor.sessionId, stopAllSharing: !thisDeviceOnly}));
+/** Works on a full disk too, since it also takes a position off the map. */
+export const signOut = (context, actor, {thisDeviceOnly}) => {
+    const end = (scope) => endSessions(scope, actor.userId, {only: actor.sessionId, stopAllSharing: !thisDeviceOnly});
+
+    return context.diskReserve.spendOn(() => transactAs(context, actor, end));
+};

@@ -1,7 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import {generalProblems as problems} from '../../rules/problems/general.js';
-import {deleteRows, findRow, insertRows, updateRows} from '../database/queries.js';
+import {findRow, findRows, insertRows, updateRows} from '../database/queries.js';
 import {randomToken, sha256} from './secrets.js';
+import {stopSharing} from './sharing.js';
 import {DAY_MS, MINUTE_MS, timestamp} from './time.js';
 
 export const SESSION_LIFE_MS = 30 * DAY_MS;
@@ -44,7 +45,8 @@ export const authenticate = async (context, token) => {
  * Ends the user's sessions: all, `only` one, or all `except` one.
  * Sharing goes on only where a session that remains switched it on, and nowhere with `stopAllSharing`.
  */
-export const endSessions = async ({trx, publish}, userId, {only, except, stopAllSharing = false} = {}) => {
+export const endSessions = async (scope, userId, {only, except, stopAllSharing = false} = {}) => {
+    const {trx, publish} = scope;
     const ended = await trx
         .deleteFrom('sessions')
         .where('userId', '=', userId)
@@ -52,19 +54,12 @@ export const endSessions = async ({trx, publish}, userId, {only, except, stopAll
         .$if(Boolean(except), (query) => query.where('id', '!=', except))
         .returning('id')
         .execute();
-    const remaining = trx.selectFrom('sessions').select('id').where('userId', '=', userId);
-    const stopped = await trx
-        .updateTable('memberships')
-        .set({sharingSince: null})
-        .where('userId', '=', userId)
-        .where('sharingSince', 'is not', null)
-        .$if(!stopAllSharing, (query) => query.where((eb) => eb.not(eb.exists(remaining.whereRef('id', '=', 'memberships.sharingSessionId')))))
-        .returningAll()
-        .execute();
+    const mayShare = stopAllSharing ? [] : (await findRows(trx, 'sessions', {userId})).map(({id}) => id);
 
     publish({type: 'session', userId, sessionIds: ended.map(({id}) => id)});
-    for (const {id, eventId, role, factionId} of stopped) {
-        await deleteRows(trx, 'positions', {membershipId: id});
-        publish({type: 'member', eventId, membershipId: id, userId, before: {role, factionId}});
+    for (const membership of await findRows(trx, 'memberships', {userId}, 'eventId')) {
+        if (membership.sharingSince !== null && !mayShare.includes(membership.sharingSessionId)) {
+            await stopSharing(scope, membership);
+        }
     }
 };
