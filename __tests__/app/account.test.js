@@ -128,6 +128,7 @@ test('a refusal that comes later is listed with its message until it is discarde
     expect(await phone.screen.findByText((await gameMaster.post(`/events/${event.id}/factions`, faction)).body.message)).toBeTruthy();
 
     await press(phone, 'Discard');
+    await press(phone, 'Discard it');
     await gone(phone, 'Green');
 });
 

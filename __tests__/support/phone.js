@@ -1,7 +1,7 @@
 import {render, waitFor} from '@testing-library/react-native';
 import * as ReactNative from 'react-native';
 import {createApp} from '../../App.js';
-import {TIMEOUT_MS} from '../../src/lib/sync/api.js';
+import {TIMEOUT_MS} from '../../src/lib/scheduling.js';
 import {openEvent} from '../../src/reducers/events.js';
 import {selectLoad, selectReady} from '../../src/reducers/selectors.js';
 import {signIn} from '../../src/reducers/session.js';

@@ -1,3 +1,6 @@
+/** How long a request or a socket message may go without progress. */
+export const TIMEOUT_MS = 15000;
+
 /** One run per key at a time. Calls that come meanwhile share a single further run, since the one under way may be too early for them. */
 export const createSingleFlight = () => {
     const flights = new Map();

@@ -1,5 +1,5 @@
 import {commitChanges, readContent} from './cached';
-import {catchUp, openEvent, refreshEvents} from './events';
+import {openEvent, refreshEvent, refreshEvents} from './events';
 import {accessOf} from './records';
 
 // The server answers a check with the check alone. Until the mission follows, its row must not come back.
@@ -16,7 +16,7 @@ const changesFrom = (item, result, {events, content}) => {
         return event ? [{collection: 'events', id: eventId, record: {...event, membership: {...event.membership, sharing: item.request.data.on}}}] : [];
     }
     if (kind === 'submitCheck') {
-        const mission = content[eventId]?.missions[item.missionId];
+        const mission = content[eventId]?.tables.missions?.[item.missionId];
 
         return mission?.checkpoints && result.result === 'pass' ? [{collection: 'missions', eventId, id: mission.id, record: withPass(mission, id)}] : [];
     }
@@ -37,19 +37,19 @@ export const refetchAfter = (item) => (dispatch, getState) => {
         dispatch(refreshEvents());
     }
     if (getState().records.events[item.eventId]) {
-        dispatch(catchUp(item.eventId));
+        dispatch(refreshEvent(item.eventId));
     }
 };
+
+const heldRecord = ({events, content}, {collection, eventId, id}) => (collection === 'events' ? events[id] : content[eventId]?.tables[collection]?.[id]);
 
 /** Sends a write, and puts its answer into the store and the cache. */
 export const trackWrite = (item, deliver) => async (dispatch, getState, services) => {
     const {account, realtime} = services;
     const {eventId} = item;
-    const {changedSince} = account.freshness.mark();
-    const accessBefore = accessOf(getState().records.events[eventId]);
+    const reading = dispatch(readContent(eventId)).then(() => getState().records);
     const result = await deliver();
-
-    await dispatch(readContent(eventId));
+    const before = await reading;
 
     if (account.closed) {
         return result;
@@ -57,14 +57,19 @@ export const trackWrite = (item, deliver) => async (dispatch, getState, services
 
     const {records, loads} = getState();
     const isOpen = loads.openEventId === eventId;
-    const changes = accessOf(records.events[eventId]) === accessBefore ? changesFrom(item, result, records) : [];
+    const changes = accessOf(records.events[eventId]) === accessOf(before.events[eventId]) ? changesFrom(item, result, records) : [];
+
     // What the socket has brought meanwhile is at least as new, unless a revision says otherwise.
-    const isNews = ({collection, id, record}) =>
-        !record || !item.collection || !changedSince(id) || record.revision > records.content[eventId]?.[collection]?.[id]?.revision;
+    const news = changes.filter((change) => {
+        const held = heldRecord(records, change);
+
+        return !change.record || !item.collection || held === heldRecord(before, change) || change.record.revision > held?.revision;
+    });
     // A repeat is answered with the first reply, which may be old by now.
     const mayBeOld = item.attempts > 0 || item.restored;
+    const needsMore = item.changesMore || news.length < changes.length;
 
-    dispatch(commitChanges(changes.filter(isNews)));
+    dispatch(commitChanges(news));
     await account.cache.flush();
 
     if (account.closed) {
@@ -73,7 +78,7 @@ export const trackWrite = (item, deliver) => async (dispatch, getState, services
 
     if (item.collection === 'events' && item.effect === 'create' && isOpen) {
         dispatch(openEvent(eventId));
-    } else if (mayBeOld || (item.changesMore && !(isOpen && realtime.isConnected()))) {
+    } else if (mayBeOld || (needsMore && !(isOpen && realtime.isConnected()))) {
         dispatch(refetchAfter(item));
     } else if (item.kind === 'setSharing') {
         dispatch(refreshEvents());

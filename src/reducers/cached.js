@@ -1,3 +1,4 @@
+import {NO_CONTENT} from '../utils/eventContent';
 import {accessOf, contentRead, recordsChanged} from './records';
 
 /** Dispatches a change of the records, and has the cache follow it. */
@@ -9,8 +10,7 @@ export const commit = (action) => (dispatch, getState, services) => {
 
     const after = getState().records;
 
-    cache.mirror('events/', before.events, after.events);
-    cache.mirror('fetchedAt/', before.fetchedAt, after.fetchedAt);
+    cache.saveIndex(before, after);
 
     for (const [eventId, content] of Object.entries(after.content)) {
         const lostAccess = before.events[eventId] && accessOf(before.events[eventId]) !== accessOf(after.events[eventId]);
@@ -19,17 +19,11 @@ export const commit = (action) => (dispatch, getState, services) => {
             cache.dropContent(eventId);
         }
 
-        for (const [collection, table] of Object.entries(content)) {
-            cache.mirror(`content/${eventId}/${collection}/`, lostAccess ? undefined : before.content[eventId]?.[collection], table);
-        }
+        cache.saveContent(eventId, lostAccess ? NO_CONTENT : (before.content[eventId] ?? NO_CONTENT), content);
     }
 };
 
-/** Takes in single changes, from the socket or from the answer to a write. */
-export const commitChanges = (changes) => (dispatch, _getState, services) => {
-    changes.forEach(({id}) => services.account.freshness.touch(id));
-    dispatch(commit(recordsChanged(changes)));
-};
+export const commitChanges = (changes) => commit(recordsChanged(changes));
 
 /** Reads an event's cached content into the store, once. A cache that cannot be read counts as empty. */
 export const readContent = (eventId) => async (dispatch, getState, services) => {

@@ -1,108 +1,137 @@
-import {reach} from '../../rules/access';
+import {EVENT_COLLECTIONS} from '../../rules/collections/index';
+import {reuseIfEqual} from '../utils/eventContent';
+import {toProblem} from '../utils/toProblem';
 import {commit, commitChanges, readContent} from './cached';
-import {load} from './fetching';
-import {EVENT_LIST, eventOpened, loadEnded, loadStarted, membersKey} from './loads';
-import {accessOf, listFetched, recordsChanged} from './records';
+import {EVENT_LIST, eventOpened, loadEnded, loadStarted, membersKey, membersWanted} from './loads';
+import {accessOf, foundCurrent, pageFetched} from './records';
 
 const WATCH_WAIT_MS = 2000;
 
 const isOnlyOnDevice = (state, eventId) => state.outbox.some((item) => item.effect === 'create' && item.targetId === eventId && !state.records.events[eventId]);
 
-export const refreshEvents = () => (dispatch, getState) => {
-    const take = ({body, changedSince, took}) => {
-        [...Object.values(getState().records.events), ...body].forEach(({id}) => took(id));
-        dispatch(commit(listFetched({collection: 'events', list: body, changedSince})));
+/** One fetch per key at a time, with its loading state. The thunk `step` is repeated until it gives true. Never throws. */
+const load = (key, step) => async (dispatch, getState, services) => {
+    const {account, clock, realtime} = services;
+    const isFollowUp = Boolean(account?.fetches.underWay(key));
 
-        return true;
-    };
-
-    return dispatch(load(EVENT_LIST, (get) => get('/events', {take})));
-};
-
-/** Fetches one collection of an event. False if the user's access changed meanwhile. */
-const fetchList =
-    (get, {eventId, collection, kind, path, listOf = (body) => body}) =>
-    (dispatch, getState) => {
-        const event = getState().records.events[eventId];
-
-        const take = ({body, changedSince}) => {
-            const isCurrent = accessOf(getState().records.events[eventId]) === accessOf(event);
-
-            if (isCurrent) {
-                dispatch(commit(listFetched({collection, eventId, list: listOf(body), changedSince})));
-            }
-
-            return isCurrent;
-        };
-
-        return (
-            !event ||
-            reach(event.membership, kind) === 'none' ||
-            get(`/events/${eventId}/${path}`, {held: () => [getState().records.content[eventId]?.[collection]], take})
-        );
-    };
-
-const fetchSnapshot = (get, eventId) => (dispatch, getState, services) => {
-    const {account} = services;
-
-    const held = () => {
-        const {events, content} = getState().records;
-
-        return [events[eventId], content[eventId]?.factions, content[eventId]?.missions];
-    };
-
-    const take = ({body, changedSince, took}) => {
-        if (!changedSince(eventId)) {
-            took(eventId);
-            dispatch(commit(recordsChanged([{collection: 'events', id: eventId, record: body.event}])));
-        } else if (accessOf(getState().records.events[eventId]) !== accessOf(body.event)) {
-            return false;
+    await account?.fetches.run(key, async () => {
+        // A second silent wait straight after the first would hide the time-out and its retry action.
+        if (account.closed || (isFollowUp && getState().loads.byKey[key].problem?.kind === 'timeout' && !realtime.isConnected())) {
+            return;
         }
 
-        dispatch(commit(listFetched({collection: 'factions', eventId, list: body.factions, changedSince})));
-        dispatch(commit(listFetched({collection: 'missions', eventId, list: body.missions, changedSince})));
+        let problem;
 
-        return true;
-    };
+        dispatch(loadStarted(key));
 
-    return get(`/events/${eventId}/snapshot`, {held, take}).catch((error) => {
+        try {
+            for (let isDone = false; !isDone && !account.closed;) {
+                isDone = await dispatch(step);
+            }
+        } catch (error) {
+            problem = toProblem(error);
+        }
+
+        if (!account.closed) {
+            if (!problem) {
+                dispatch(commit(foundCurrent({key, at: clock.now()})));
+            }
+
+            dispatch(loadEnded({key, problem}));
+        }
+    });
+};
+
+/** Takes in fetched events as `{id, record}`, but none that changed while the answer was on its way. False if one of those differs from it. */
+const takeEvents = (fetched, heldWhenAsked) => (dispatch, getState) => {
+    const held = getState().records.events;
+    const differing = fetched.filter(({id, record}) => reuseIfEqual(held[id], record) !== held[id]);
+    const undisturbed = differing.filter(({id}) => held[id] === heldWhenAsked[id]);
+
+    dispatch(commitChanges(undisturbed.map((change) => ({collection: 'events', ...change}))));
+
+    return undisturbed.length === differing.length;
+};
+
+const fetchEventList = async (dispatch, getState, {account, api}) => {
+    const heldWhenAsked = getState().records.events;
+    const list = await api.request({url: '/events'});
+    const gone = Object.keys(heldWhenAsked).filter((id) => !list.some((event) => event.id === id));
+    const fetched = [...list.map((record) => ({id: record.id, record})), ...gone.map((id) => ({id}))];
+
+    return account.closed || dispatch(takeEvents(fetched, heldWhenAsked));
+};
+
+export const refreshEvents = () => load(EVENT_LIST, fetchEventList);
+
+// Members can outweigh all the rest, so they are left out until a screen has needed them.
+const wantedCollections = ({loads, records}, eventId) => {
+    const wantsMembers = loads.membersWanted[eventId] || records.fetchedAt[membersKey(eventId)];
+
+    return EVENT_COLLECTIONS.map(({name}) => name).filter((name) => name !== 'members' || wantsMembers);
+};
+
+/** Fetches one page of an event's changes. True if nothing more waits. */
+const fetchPage = (eventId) => async (dispatch, getState, services) => {
+    const {account, api, clock} = services;
+    const {events: heldWhenAsked, content} = getState().records;
+    const {cursor, unconfirmed} = content[eventId];
+    const collections = wantedCollections(getState(), eventId);
+    // With a cursor, the answer would leave the event itself out.
+    const since = heldWhenAsked[eventId] ? cursor : null;
+
+    const page = await api.request({url: `/events/${eventId}/changes`, params: {since, collections: collections.join()}}).catch((error) => {
         if (error.status === 404 && !account.closed) {
             dispatch(commitChanges([{collection: 'events', id: eventId}]));
         }
 
         throw error;
     });
+
+    if (account.closed) {
+        return true;
+    }
+
+    const fetched = (page.changed.events ?? []).map((record) => ({id: eventId, record}));
+
+    if (!dispatch(takeEvents(fetched, heldWhenAsked))) {
+        dispatch(refreshEvents());
+    }
+
+    const now = getState().records;
+    const isForOtherAccess = accessOf(now.events[eventId]) !== accessOf(fetched[0]?.record ?? heldWhenAsked[eventId]);
+    const wasDroppedMeanwhile = !page.reset && now.content[eventId].cursor !== cursor;
+
+    if (isForOtherAccess || wasDroppedMeanwhile) {
+        return false;
+    }
+
+    dispatch(commit(pageFetched({eventId, page, asked: {collections, unconfirmed}})));
+
+    if (!page.more && collections.includes('members')) {
+        dispatch(commit(foundCurrent({key: membersKey(eventId), at: clock.now()})));
+    }
+
+    return !page.more && collections.length >= wantedCollections(getState(), eventId).length;
 };
 
-/** Orders first and layers after them, so that a slow link shows what matters soonest. */
+/** Catches up with what changed in an event since its cursor. */
 export const refreshEvent = (eventId) => async (dispatch, getState) => {
     await dispatch(readContent(eventId));
 
-    if (!isOnlyOnDevice(getState(), eventId)) {
-        const layers = {eventId, collection: 'layerFeatures', kind: 'layers', path: 'layers', listOf: (body) => body.features};
-
-        await dispatch(load(eventId, async (get) => (await dispatch(fetchSnapshot(get, eventId))) && dispatch(fetchList(get, layers))));
+    if (getState().records.content[eventId] && !isOnlyOnDevice(getState(), eventId)) {
+        await dispatch(load(eventId, fetchPage(eventId)));
     }
 };
 
-export const refreshMembers = (eventId) => async (dispatch, getState) => {
-    await dispatch(readContent(eventId));
+/** From now on, catching up includes the event's members. */
+export const refreshMembers = (eventId) => (dispatch) => {
+    dispatch(membersWanted(eventId));
 
-    if (!isOnlyOnDevice(getState(), eventId)) {
-        await dispatch(load(membersKey(eventId), (get) => dispatch(fetchList(get, {eventId, collection: 'members', kind: 'members', path: 'members'}))));
-    }
+    return dispatch(refreshEvent(eventId));
 };
 
-/** Refetches an event, and its members too if a screen has asked for them. */
-export const catchUp = (eventId) => async (dispatch, getState) => {
-    await dispatch(refreshEvent(eventId));
-
-    if (getState().loads.byKey[membersKey(eventId)]) {
-        await dispatch(refreshMembers(eventId));
-    }
-};
-
-/** Shows the cached event, then follows and refetches it. */
+/** Shows the cached event, then follows it and catches up. */
 export const openEvent = (eventId) => async (dispatch, getState, services) => {
     const {account, realtime, orAfter} = services;
 
@@ -120,7 +149,7 @@ export const openEvent = (eventId) => async (dispatch, getState, services) => {
 
     const isLocal = isOnlyOnDevice(getState(), eventId);
 
-    // Joining the event's rooms starts a refetch of its own, and one made before it would have to be repeated.
+    // Joining the event's rooms starts a catching up of its own, and one made before it would have to be repeated.
     if (!isLocal && getState().loads.openEventId === eventId) {
         await orAfter(WATCH_WAIT_MS, false, realtime.watch(eventId));
     }

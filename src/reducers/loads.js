@@ -4,9 +4,12 @@ export const EVENT_LIST = 'events';
 
 export const membersKey = (eventId) => `${eventId}/members`;
 
+/** Members have their own time of fetching, but load with their event. */
+export const loadKeyOf = (key) => key?.split('/')[0];
+
 const loadsSlice = createSlice({
     name: 'loads',
-    initialState: {byKey: {}, openEventId: null, cacheHealthy: true},
+    initialState: {byKey: {}, membersWanted: {}, openEventId: null, cacheHealthy: true},
     reducers: {
         eventOpened: (state, {payload}) => {
             state.openEventId = payload;
@@ -17,12 +20,15 @@ const loadsSlice = createSlice({
         loadEnded: (state, {payload: {key, problem = null}}) => {
             state.byKey[key] = {loading: false, problem};
         },
+        membersWanted: (state, {payload: eventId}) => {
+            state.membersWanted[eventId] = true;
+        },
         cacheHealthChanged: (state, {payload}) => {
             state.cacheHealthy = payload;
         },
     },
 });
 
-export const {eventOpened, loadStarted, loadEnded, cacheHealthChanged} = loadsSlice.actions;
+export const {eventOpened, loadStarted, loadEnded, membersWanted, cacheHealthChanged} = loadsSlice.actions;
 
 export default loadsSlice.reducer;

@@ -11,7 +11,6 @@ const BLANK = {
         ...given(inherited ?? {}),
         membership: {id: null, role: 'gameMaster', factionId: null, rank: 'unit', specialRole: 'none', callsign: user?.displayName, sharing: false},
     }),
-    factions: ({eventId}) => ({eventId}),
     members: ({eventId, label}) => ({eventId, userId: null, callsign: label, factionId: null, rank: 'unit', specialRole: 'none', hasAccount: true}),
     missions: ({eventId, createdAt}) => ({
         eventId,
@@ -69,7 +68,7 @@ export const overlay = (table, writes, user) => {
                 waiting: effect === 'edit' && !to && known.waiting?.to ? known.waiting : given({kind, to}),
             };
         } else if (effect === 'create') {
-            shown[id] = {...edited({id, ...BLANK[item.collection](item, user)}, item), waiting: {kind}};
+            shown[id] = {...edited({id, ...(BLANK[item.collection]?.(item, user) ?? {eventId: item.eventId})}, item), waiting: {kind}};
         }
     }
 

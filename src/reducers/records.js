@@ -1,99 +1,66 @@
 import {createAction, SHOULD_AUTOBATCH} from '@reduxjs/toolkit';
+import {viewpointOf} from '../../rules/collections/audience';
+import {applyLiveChanges, applyPage, NO_CONTENT, reuseIfEqual} from '../utils/eventContent';
 import {membersKey} from './loads';
 
-/** A list of `{collection, eventId, id, record}`. No record means that it is gone. */
+/** A list of `{collection, eventId, id, record}` from the socket or from answers to writes. No record means that it is gone. */
 export const recordsChanged = createAction('records/changed', (changes) => ({
     payload: changes,
     // Screens redraw once a frame. An event's own change cannot wait for one: it may stop location in the background.
     meta: {[SHOULD_AUTOBATCH]: changes.every(({collection}) => collection !== 'events')},
 }));
-/** `{collection, eventId, list, changedSince(id)}`: the server's whole list. */
-export const listFetched = createAction('records/listFetched');
+/** `{eventId, page, asked}`: see `applyPage`. */
+export const pageFetched = createAction('records/pageFetched');
 export const foundCurrent = createAction('records/foundCurrent');
 export const indexRead = createAction('records/indexRead');
 export const contentRead = createAction('records/contentRead');
 
-const NO_CONTENT = {factions: {}, members: {}, missions: {}, layerFeatures: {}};
-
 /** What decides how much of an event its member sees. */
-export const accessOf = (event) => (event ? `${event.membership.id}/${event.membership.role}/${event.membership.factionId}` : null);
+export const accessOf = (event) => (event ? viewpointOf(event.membership, {self: true}) : null);
 
-const tableOf = (state, collection, eventId) => (collection === 'events' ? state.events : state.content[eventId]?.[collection]);
-
-// Keeping the object for an equal record spares its row a render and its key a write.
-const newerOf = (known, incoming) => (known && (known.revision > incoming.revision || JSON.stringify(known) === JSON.stringify(incoming)) ? known : incoming);
-
-const withEvents = (state, events) => {
-    const next = {events, content: {...state.content}, fetchedAt: {...state.fetchedAt}};
-
-    for (const id of Object.keys(state.events)) {
-        if (accessOf(events[id]) !== accessOf(state.events[id])) {
-            next.content[id] = NO_CONTENT;
-            delete next.fetchedAt[id];
-            delete next.fetchedAt[membersKey(id)];
-        }
-    }
-
-    return next;
-};
-
-const withTable = (state, collection, eventId, table) =>
-    collection === 'events' ? withEvents(state, table) : {...state, content: {...state.content, [eventId]: {...state.content[eventId], [collection]: table}}};
+const withContent = (state, eventId, content) => ({...state, content: {...state.content, [eventId]: content}});
 
 // Content is held only for events that the user still has, and only once their cache has been read.
-const holds = (state, collection, eventId) => collection === 'events' || Boolean(state.events[eventId] && state.content[eventId]);
+const changeContent = (state, eventId, change) =>
+    state.events[eventId] && state.content[eventId] ? withContent(state, eventId, change(state.content[eventId])) : state;
 
-const applyChanges = (before, changes) => {
-    const copies = new Set();
-    let state = before;
+const changeEvent = (state, {id, record}) => {
+    const {[id]: known, ...others} = state.events;
 
-    for (const {collection, eventId, id, record} of changes) {
-        const table = holds(state, collection, eventId) && tableOf(state, collection, eventId);
-        const next = table && record && newerOf(table[id], record);
-
-        if (table && (next ?? undefined) !== table[id]) {
-            // A burst copies each table once. Events are compared with their predecessors, so they are copied each time.
-            const copy = copies.has(table) && collection !== 'events' ? table : {...table};
-
-            if (next) {
-                copy[id] = next;
-            } else {
-                delete copy[id];
-            }
-
-            copies.add(copy);
-            state = copy === table ? state : withTable(state, collection, eventId, copy);
-        }
-    }
-
-    return state;
-};
-
-const applyList = (state, {collection, eventId, list, changedSince}) => {
-    if (!holds(state, collection, eventId)) {
+    if (reuseIfEqual(known, record) === known) {
         return state;
     }
 
-    const known = tableOf(state, collection, eventId);
-    const table = Object.fromEntries(Object.entries(known).filter(([id]) => changedSince(id)));
+    const events = record ? {...state.events, [id]: record} : others;
 
-    for (const record of list) {
-        if (!changedSince(record.id) || record.revision > known[record.id]?.revision) {
-            table[record.id] = newerOf(known[record.id], record);
-        }
+    if (!known || accessOf(known) === accessOf(record)) {
+        return {...state, events};
     }
 
-    const ids = Object.keys(table);
+    const {[id]: _content, [membersKey(id)]: _members, ...fetchedAt} = state.fetchedAt;
 
-    return ids.length === Object.keys(known).length && ids.every((id) => table[id] === known[id]) ? state : withTable(state, collection, eventId, table);
+    return withContent({...state, events, fetchedAt}, id, NO_CONTENT);
+};
+
+const applyChanges = (before, changes) => {
+    const ofContent = changes.filter(({collection}) => collection !== 'events');
+    let state = before;
+
+    for (const eventId of new Set(ofContent.map((change) => change.eventId))) {
+        const ofEvent = ofContent.filter((change) => change.eventId === eventId);
+
+        state = changeContent(state, eventId, (content) => applyLiveChanges(content, ofEvent));
+    }
+
+    return changes.filter(({collection}) => collection === 'events').reduce(changeEvent, state);
 };
 
 const REDUCERS = {
     [recordsChanged.type]: applyChanges,
-    [listFetched.type]: applyList,
+    [pageFetched.type]: (state, {eventId, page, asked}) => changeContent(state, eventId, (content) => applyPage(content, page, asked)),
     [foundCurrent.type]: (state, {key, at}) => ({...state, fetchedAt: {...state.fetchedAt, [key]: at}}),
     [indexRead.type]: (state, index) => ({...state, ...index}),
-    [contentRead.type]: (state, {eventId, content}) => (state.content[eventId] ? state : {...state, content: {...state.content, [eventId]: content}}),
+    [contentRead.type]: (state, {eventId, content}) => (state.content[eventId] ? state : withContent(state, eventId, content)),
 };
 
 // Plain functions and not createSlice: Immer's drafts are too slow for tables of 10,000 records.

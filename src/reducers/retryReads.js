@@ -1,4 +1,4 @@
-import {catchUp, refreshEvents} from './events';
+import {refreshEvent, refreshEvents} from './events';
 import {EVENT_LIST} from './loads';
 
 // Up to 40 s, since someone is looking at the screen.
@@ -16,7 +16,7 @@ export const retryReads = () => (dispatch, getState, services) => {
 
     const isUnwatched = (key) => key !== EVENT_LIST && realtime.isConnected() && !realtime.isWatching(key);
 
-    const refetch = (key) => (isUnwatched(key) ? realtime.watch(key) : dispatch(key === EVENT_LIST ? refreshEvents() : catchUp(key)));
+    const refetch = (key) => (isUnwatched(key) ? realtime.watch(key) : dispatch(key === EVENT_LIST ? refreshEvents() : refreshEvent(key)));
 
     const staleKeys = () => {
         const {loads, records} = getState();

@@ -1,6 +1,8 @@
 import {createSelector, lruMemoize} from '@reduxjs/toolkit';
 import {sees} from '../../rules/access';
+import {EVENT_COLLECTIONS} from '../../rules/collections/index';
 import {computeScores} from '../../rules/workflow';
+import {loadKeyOf} from './loads';
 import {overlay} from './overlay';
 
 const NOTHING = {};
@@ -50,7 +52,7 @@ export const selectEvent = (state, eventId) => selectEventTable(state)[eventId];
 const tableSelector = (collection) =>
     createSelector(
         [
-            (state, eventId) => state.records.content[eventId]?.[collection] ?? NOTHING,
+            (state, eventId) => state.records.content[eventId]?.tables[collection] ?? NOTHING,
             createSelector(
                 [selectOutbox, eventIdArgument],
                 (items, eventId) => items.filter((item) => item.collection === collection && item.eventId === eventId),
@@ -60,29 +62,39 @@ const tableSelector = (collection) =>
         (table, writes) => overlay(table, writes),
     );
 
-const listSelector = (selectTable, order) => createSelector([selectTable], (table) => (order ? Object.values(table).sort(order) : Object.values(table)));
+// The server's order, as far as a record has those fields.
+const byFields = (fields) => (a, b) => fields.reduce((order, field) => order || ascending((record) => record[field])(a, b), 0);
 
-const selectMissionTable = tableSelector('missions');
+const declaredSelectors = ({name, order = []}) => {
+    const table = tableSelector(name);
 
-export const selectMissions = listSelector(
-    selectMissionTable,
-    ascending(({number}) => number),
-);
+    return [name, {table, list: createSelector([table], (records) => Object.values(records).sort(byFields(order)))}];
+};
 
-export const selectMission = (state, eventId, missionId) => selectMissionTable(state, eventId)[missionId];
+const DECLARED = Object.fromEntries(EVENT_COLLECTIONS.map(declaredSelectors));
 
-export const selectFactions = listSelector(
-    tableSelector('factions'),
-    ascending(({name}) => name.toLowerCase()),
-);
+/** Any declared collection of an event, with the waiting writes laid over it. */
+export const selectRecords = (state, eventId, collection) => DECLARED[collection].list(state, eventId);
 
-export const selectMembers = listSelector(tableSelector('members'));
+export const selectRecord = (state, eventId, collection, id) => DECLARED[collection].table(state, eventId)[id];
 
-export const selectLayerFeatures = listSelector(tableSelector('layerFeatures'));
+export const selectMissions = DECLARED.missions.list;
+
+export const selectMission = (state, eventId, missionId) => selectRecord(state, eventId, 'missions', missionId);
+
+export const selectFactions = createSelector([DECLARED.factions.table], (factions) => Object.values(factions).sort(ascending(({name}) => name.toLowerCase())));
+
+// Unsorted, since each screen has its own order and there may be thousands.
+export const selectMembers = createSelector([DECLARED.members.table], (members) => Object.values(members));
+
+export const selectLayerFeatures = createSelector([DECLARED.layerFeatures.table], (features) => Object.values(features));
+
+/** Whether a first load has begun and not ended, so that the lists are not whole yet. */
+export const selectPartlyLoaded = (state, eventId) => Boolean(state.records.content[eventId]?.cursor) && !state.records.fetchedAt[eventId];
 
 /** From what the server has confirmed: a waiting change of points is not a score yet. */
 export const selectScores = createSelector(
-    [selectEvent, selectFactions, (state, eventId) => state.records.content[eventId]?.missions ?? NOTHING],
+    [selectEvent, selectFactions, (state, eventId) => state.records.content[eventId]?.tables.missions ?? NOTHING],
     (event, factions, missions) =>
         computeScores(
             factions.filter(({id}) => event && sees(event.membership, 'scores', id)),
@@ -108,9 +120,12 @@ export const selectOpenCheckpoints = createSelector([selectMissions, selectCheck
         .filter(({objective}) => objective),
 );
 
-export const selectLoad = createSelector([(state, key) => state.loads.byKey[key], (state, key) => state.records.fetchedAt[key]], (load, fetchedAt) => ({
-    loading: false,
-    problem: null,
-    ...load,
-    fetchedAt: fetchedAt ?? null,
-}));
+export const selectLoad = createSelector(
+    [(state, key) => state.loads.byKey[loadKeyOf(key)], (state, key) => state.records.fetchedAt[key]],
+    (load, fetchedAt) => ({
+        loading: false,
+        problem: null,
+        ...load,
+        fetchedAt: fetchedAt ?? null,
+    }),
+);

@@ -1,24 +1,13 @@
+import {COLLECTIONS} from '../../rules/collections/index';
+import {changeFromMessage} from '../utils/eventContent';
 import {commit, commitChanges} from './cached';
-import {catchUp, refreshEvents} from './events';
-import {foundCurrent} from './records';
+import {refreshEvent, refreshEvents} from './events';
+import {accessOf, foundCurrent} from './records';
 
 const BURST_MS = 50;
 
 // Players join by the hundred, and each change of a list of thousands costs a phone a noticeable moment.
-const ROSTER_BURST_MS = 1000;
-
-const AS_CHANGE = {
-    'event:update': ({event}) => ({collection: 'events', id: event.id, record: event}),
-    'event:remove': ({eventId}) => ({collection: 'events', id: eventId}),
-    'faction:update': ({faction}) => ({collection: 'factions', id: faction.id, record: faction}),
-    'faction:remove': ({factionId}) => ({collection: 'factions', id: factionId}),
-    'member:update': ({member}) => ({collection: 'members', id: member.id, record: member}),
-    'member:remove': ({membershipId}) => ({collection: 'members', id: membershipId}),
-    'mission:status': ({missionId, mission}) => ({collection: 'missions', id: missionId, record: mission}),
-    'mission:remove': ({missionId}) => ({collection: 'missions', id: missionId}),
-    'layer:update': ({feature}) => ({collection: 'layerFeatures', id: feature.id, record: feature}),
-    'layer:remove': ({featureId}) => ({collection: 'layerFeatures', id: featureId}),
-};
+const PACED_BURST_MS = 1000;
 
 /** Passes the first change on at once, and those that follow it closely together. */
 const createBurst = (windowMs, onChanges) => {
@@ -60,29 +49,40 @@ export const followSocket = () => (dispatch, getState, services) => {
         }
     };
 
-    const [quick, roster] = [BURST_MS, ROSTER_BURST_MS].map((windowMs) => createBurst(windowMs, apply));
+    const [quick, paced] = [BURST_MS, PACED_BURST_MS].map((windowMs) => createBurst(windowMs, apply));
 
     // Before the user's own access changes or a refetch begins, or older news would land on top of it.
-    const flush = () => [roster, quick].forEach((burst) => burst.flush());
-
-    const take = (change) => {
-        const own = {...change, account: services.account};
-
-        if (change.collection === 'events') {
-            flush();
-            apply([own]);
-        } else {
-            (change.collection === 'members' ? roster : quick).add(own);
-        }
-    };
+    const flush = () => [paced, quick].forEach((burst) => burst.flush());
 
     const refetch = (eventId) => {
         flush();
-        dispatch(eventId === getState().loads.openEventId ? catchUp(eventId) : refreshEvents());
+        dispatch(eventId === getState().loads.openEventId ? refreshEvent(eventId) : refreshEvents());
     };
 
+    const takeEvent = (change) => {
+        const before = getState().records.events[change.id];
+
+        flush();
+        apply([change]);
+
+        if (before && change.record && accessOf(before) !== accessOf(change.record)) {
+            refetch(change.id);
+        }
+    };
+
+    const listen = (collection, messageName) =>
+        realtime.on(messageName, (payload) => {
+            const change = {...changeFromMessage(collection, messageName, payload), eventId: payload.eventId, account: services.account};
+
+            if (collection.name === 'events') {
+                takeEvent(change);
+            } else {
+                (collection.messages.paced ? paced : quick).add(change);
+            }
+        });
+
     const stops = [
-        ...Object.entries(AS_CHANGE).map(([name, asChange]) => realtime.on(name, (payload) => take({eventId: payload.eventId, ...asChange(payload)}))),
+        ...COLLECTIONS.flatMap((collection) => [listen(collection, collection.messages.update), listen(collection, collection.messages.remove)]),
         realtime.on('event:stale', ({eventId}) => refetch(eventId)),
         realtime.on('watching', ({eventId, joined}) => joined && refetch(eventId)),
         realtime.on('watchRefused', ({eventId}) => refetch(eventId)),
@@ -94,7 +94,7 @@ export const followSocket = () => (dispatch, getState, services) => {
             }
         }),
         quick.stop,
-        roster.stop,
+        paced.stop,
     ];
 
     return () => stops.forEach((stop) => stop());

@@ -1,6 +1,6 @@
 import {toProblem} from '../utils/toProblem';
 import {connectionChanged} from './connection';
-import {refreshEvents} from './events';
+import {refreshEvent, refreshEvents} from './events';
 import {sendNow} from './outbox';
 import {outcomeOf} from './outcome';
 import {retryReads} from './retryReads';
@@ -10,7 +10,7 @@ import {restoreSettings} from './settings';
 import {followSocket} from './socketEvents';
 
 /** Connects the services to the store and opens the stored session. Returns the function that stops the app. */
-export const startApp = () => (dispatch, _getState, services) => {
+export const startApp = () => (dispatch, getState, services) => {
     const {api, connection, device, realtime} = services;
 
     let restored = true;
@@ -29,6 +29,17 @@ export const startApp = () => (dispatch, _getState, services) => {
         realtime.reconnect({force: newLink});
         dispatch(sendNow());
         dispatch(revokeRetiredTokens());
+    };
+
+    // A socket can look connected for a while after the system has frozen it.
+    const returnToForeground = () => {
+        const {loads, records} = getState();
+
+        tryAgainNow();
+
+        if (records.events[loads.openEventId]) {
+            dispatch(refreshEvent(loads.openEventId));
+        }
     };
 
     const stops = [
@@ -53,7 +64,7 @@ export const startApp = () => (dispatch, _getState, services) => {
                 services.account?.outbox.wake((item) => !item.photo || !realtime.isConnected());
             }
         }),
-        device.appState.subscribe((active) => (active ? tryAgainNow() : services.account?.cache.flush())),
+        device.appState.subscribe((active) => (active ? returnToForeground() : services.account?.cache.flush())),
     ];
 
     const started = outcomeOf(() => dispatch(restoreSettings()), services)

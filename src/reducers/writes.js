@@ -1,5 +1,5 @@
-import {selectEvent, selectFactions, selectLayerFeatures, selectMembers, selectMission, selectMissions} from './selectors';
-import {byId, contentOrder, creation, edit, eventOrder, lane, removal, words, write} from './writeParts';
+import {selectEvent, selectMembers, selectMission, selectMissions} from './selectors';
+import {byId, contentOrder, creation, edit, eventOrder, lane, plainWrites, removal, words, write} from './writeParts';
 
 export const createEvent = write('createEvent', ({eventId: _none, ...fields}, _state, {newId}) => {
     const id = fields.id ?? newId();
@@ -35,27 +35,13 @@ export const deleteEvent = write('deleteEvent', ({eventId}, state) => ({
     label: selectEvent(state, eventId)?.name,
 }));
 
-const aboutFaction = (state, eventId, factionId, name) => ({
+// Other writes may name a faction, so they wait for it. Whatever used it has to go before its deletion.
+const factionOrder = ({eventId, effect}) => ({
     ...contentOrder(eventId, lane(eventId, 'factions')),
-    label: name ?? byId(selectFactions(state, eventId), factionId)?.name,
+    ...(effect === 'remove' && {after: eventOrder(eventId).after}),
 });
 
-export const createFaction = write('createFaction', ({eventId, ...fields}, state, {newId}) => ({
-    ...creation('factions', `/events/${eventId}/factions`, {...fields, id: fields.id ?? newId()}),
-    ...aboutFaction(state, eventId, null, fields.name),
-}));
-
-export const updateFaction = write('updateFaction', ({eventId, factionId, ...fields}, state) => ({
-    ...edit('factions', 'factions', factionId, fields),
-    ...aboutFaction(state, eventId, factionId, fields.name),
-}));
-
-export const deleteFaction = write('deleteFaction', ({eventId, factionId}, state) => ({
-    ...removal('factions', 'factions', factionId),
-    ...aboutFaction(state, eventId, factionId),
-    // Whatever used the faction has to go first.
-    after: eventOrder(eventId).after,
-}));
+export const {create: createFaction, update: updateFaction, remove: deleteFaction} = plainWrites('factions', 'Faction', factionOrder);
 
 // Checks and revocations, which wait for no other write in the event.
 const staffWork = (eventId) => lane(eventId, 'staffWork');
@@ -212,26 +198,7 @@ export const setSharing = write('setSharing', ({eventId, on}, state) => ({
     label: selectEvent(state, eventId)?.name,
 }));
 
-const aboutFeature = (state, eventId, featureId, name) => ({
-    ...contentOrder(eventId, featureId),
-    label: name ?? byId(selectLayerFeatures(state, eventId), featureId)?.properties.name,
-});
-
-export const createLayerFeature = write('createLayerFeature', ({eventId, ...fields}, state, {newId}) => {
-    const id = fields.id ?? newId();
-
-    return {...creation('layerFeatures', `/events/${eventId}/layers`, {...fields, id}), ...aboutFeature(state, eventId, id, fields.name)};
-});
-
-export const updateLayerFeature = write('updateLayerFeature', ({eventId, featureId, ...fields}, state) => ({
-    ...edit('layerFeatures', 'layers', featureId, fields),
-    ...aboutFeature(state, eventId, featureId, fields.name),
-}));
-
-export const deleteLayerFeature = write('deleteLayerFeature', ({eventId, featureId}, state) => ({
-    ...removal('layerFeatures', 'layers', featureId),
-    ...aboutFeature(state, eventId, featureId),
-}));
+export const {create: createLayerFeature, update: updateLayerFeature, remove: deleteLayerFeature} = plainWrites('layerFeatures', 'LayerFeature');
 
 export const deleteLayerFeatures = write('deleteLayerFeatures', ({eventId, featureIds}) => ({
     collection: 'layerFeatures',

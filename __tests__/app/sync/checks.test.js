@@ -128,7 +128,7 @@ test('with no socket, a passed row does not come back while the mission is refet
 
     phone.link.refuseSockets();
     await eventually(() => expect(phone.services.realtime.isConnected()).toBe(false));
-    phone.link.holdReplies(({path}) => path.endsWith('/snapshot'));
+    phone.link.holdReplies(({path}) => path.includes('/changes'));
     await check(0);
     await phone.dispatch(sendNow());
     await drained(phone);

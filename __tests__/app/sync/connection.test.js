@@ -115,7 +115,7 @@ test('field fault: after 50 drops there is one socket and at most one refetch un
     await addMission();
     freezeTimers();
     phone.link.requests.length = 0;
-    phone.link.holdReplies(({path}) => path.endsWith('/snapshot'));
+    phone.link.holdReplies(({path}) => path.includes('/changes'));
 
     for (let drop = 0; drop < 50; drop++) {
         const [down, back] = [nextEvent('disconnect'), nextEvent('watching')];
@@ -127,10 +127,10 @@ test('field fault: after 50 drops there is one socket and at most one refetch un
     }
 
     await until(() => expect(phone.link.openSockets()).toBe(1));
-    expect(requestsTo(phone, /snapshot/)).toHaveLength(1);
+    expect(requestsTo(phone, /changes/)).toHaveLength(1);
 
     phone.link.restore();
-    await until(() => expect([requestsTo(phone, /snapshot/).length, phone.select(selectLoad, eventId).loading]).toEqual([2, false]));
+    await until(() => expect([requestsTo(phone, /changes/).length, phone.select(selectLoad, eventId).loading]).toEqual([2, false]));
     expect(phone.select(selectMissions, eventId)).toHaveLength(1);
 });
 

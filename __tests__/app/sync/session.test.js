@@ -27,7 +27,7 @@ test('field fault: after a game master signs out and a general signs in, nothing
     await phone.dispatch(createMission({eventId, ...missionFields({title: 'SECRET unsent'})}));
 
     // An answer for the game master is still on its way.
-    const late = phone.link.holdReplies(({path, headers}) => path.endsWith('/snapshot') && headers.authorization.endsWith(token));
+    const late = phone.link.holdReplies(({path, headers}) => path.includes('/changes') && headers.authorization.endsWith(token));
     const reopening = phone.dispatch(openEvent(eventId));
 
     await late.held;

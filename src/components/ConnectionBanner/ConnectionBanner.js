@@ -15,11 +15,13 @@ export const ConnectionBanner = ({eventId}) => {
     const navigation = useNavigation();
     const format = useFormat();
     const styles = useThemedSheet(describeStyles);
-    const {online, fetchedAt, waiting, refused} = useConnection(eventId);
+    const {online, fetchedAt, partlyLoaded, waiting, refused} = useConnection(eventId);
     const stuck = useSlow(waiting > 0);
+    const loadsSlowly = useSlow(partlyLoaded);
 
     const text = [
         !online && (fetchedAt ? t('offlineSince', {time: format.time(fetchedAt)}) : t('offline')),
+        loadsSlowly && t('sync:partlyLoaded'),
         waiting > 0 && (stuck || !online) && t('waitingCount', {count: waiting}),
         refused > 0 && t('refusedCount', {count: refused}),
     ]

@@ -57,7 +57,7 @@ export const OutboxCard = ({item, onReopen, onSendAgain, onDropPhoto, onTakeBack
                     danger
                     title={t(`item.${question}Title`)}
                     text={t(`item.${question}Text`)}
-                    confirmLabel={dropLabel}
+                    confirmLabel={t(`item.${question}Confirm`)}
                     cancelLabel={refused ? undefined : t('item.keep')}
                     onConfirm={drop}
                     onCancel={() => setAsking(false)}

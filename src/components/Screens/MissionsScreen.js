@@ -163,8 +163,8 @@ const MissionList = ({event, factionsById, missions, reload}) => {
 
 export const MissionsScreen = ({eventId}) => {
     const {load, ...data} = useEventMissions(eventId);
-    // The time of the last fetch is known before the cached records are read.
-    const stored = Boolean(load.fetchedAt) && (data.factions.length > 0 || !load.loading);
+    // Factions come with the first page of missions. The time of the last fetch is known before the cached records are read.
+    const stored = data.factions.length > 0 || (Boolean(load.fetchedAt) && !load.loading);
 
     return (
         <LoadState load={load} ready={Boolean(data.event && (stored || data.event.waiting))} onRetry={data.reload}>

@@ -1,5 +1,5 @@
 import {SEND_AT_MOST_EVERY_MS, sendIntervalMs} from '../../../rules/positions';
-import {TIMEOUT_MS} from '../sync/api';
+import {TIMEOUT_MS} from '../scheduling';
 
 const LONGEST_GAP_MS = 60000;
 

@@ -2,7 +2,6 @@ import {createOutboxRecords} from '../../database/outboxRecords';
 import {createCache} from './cache';
 import {createDelivery} from './delivery';
 import {createEmitter} from '../emitter';
-import {createFreshness} from './freshness';
 import {createOutbox} from './outbox';
 import {createSingleFlight} from '../scheduling';
 
@@ -26,8 +25,6 @@ export const openAccount = ({serverUrl, userId, track, callerWaitsMs}, {device, 
         closed: false,
         store: records.within('own/'),
         drafts: records.within('cache/content/'),
-        freshness: createFreshness(),
-        etags: new Map(),
         fetches: createSingleFlight(),
         cache: createCache({records: records.within('cache/'), onHealth: (healthy) => fire('cacheHealth', healthy)}),
         outbox: createOutbox({
@@ -47,8 +44,8 @@ export const openAccount = ({serverUrl, userId, track, callerWaitsMs}, {device, 
             return Promise.all([account.outbox.close(), account.cache.close()]);
         },
 
-        wipeCache: () => records.removeAll('cache/'),
-        wipe: () => Promise.all([records.removeAll(), device.files.remove(folder)]),
+        wipeCache: () => account.cache.wipe(),
+        wipe: () => Promise.all([account.cache.wipe().finally(() => records.removeAll()), device.files.remove(folder)]),
     };
 
     return account;

@@ -1,8 +1,7 @@
 import axios from 'axios';
 import {strFromU8} from 'fflate';
 import {createEmitter} from '../emitter';
-
-export const TIMEOUT_MS = 15000;
+import {TIMEOUT_MS} from '../scheduling';
 
 // An upload's progress counts what the system has taken into its buffer, which a weak link then needs time to empty.
 const SEND_BUFFER_BYTES = 512 * 1024;

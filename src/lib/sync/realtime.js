@@ -1,7 +1,6 @@
 import {io} from 'socket.io-client';
-import {TIMEOUT_MS} from './api';
 import {createEmitter} from '../emitter';
-import {retryDelayMs} from '../scheduling';
+import {retryDelayMs, TIMEOUT_MS} from '../scheduling';
 
 const openSocketIo = ({serverUrl, token, language}) => {
     const [, origin, folder] = serverUrl.match(/^(\w+:\/\/[^/]+)(.*)$/);
