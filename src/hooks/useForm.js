@@ -1,23 +1,29 @@
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useDispatch} from 'react-redux';
 import {validate} from '../../rules/validation';
+import {dismissRefusal} from '../reducers/outbox';
 
 const same = (one, other) => JSON.stringify(one) === JSON.stringify(other);
+
+const enteredIn = (write, initial) => Object.fromEntries(Object.entries(write?.request.data ?? {}).filter(([name]) => name in initial));
 
 /**
  * A form checked by a schema from rules/. `toInput` turns what was typed into the schema's input, and `field(name)` gives a control its props.
  * A form that edits a shared record sets `onlyChanges`, so that it cannot undo what a colleague changed while it was open.
+ * `reopened` is a refused write: the form starts with what was entered and why it was refused, and saving takes it off the list.
  *
  * `submit(send, prepare?)` calls `send(cleanValue)`, which gives a write's outcome. It answers null while the form is invalid or refused.
  * `prepare(cleanValue)` is a step before that which changes nothing, such as a look-up. Closing the form during it sends nothing.
  * Once `sending` is set, it is too late to cancel.
  */
-export const useForm = ({schema, initial, toInput = (typed) => typed, onlyChanges = false}) => {
+export const useForm = ({schema, initial, toInput = (typed) => typed, onlyChanges = false, reopened}) => {
     const {i18n} = useTranslation();
+    const dispatch = useDispatch();
     const [saved, setSaved] = useState(initial);
-    const [values, setValues] = useState(saved);
+    const [values, setValues] = useState(() => ({...saved, ...enteredIn(reopened, saved)}));
     const [showErrors, setShowErrors] = useState(false);
-    const [problem, setProblem] = useState(null);
+    const [problem, setProblem] = useState(reopened?.problem ?? null);
     const [stage, setStage] = useState(null);
     // State alone would let a second submit through before the next render.
     const underWay = useRef(false);
@@ -94,6 +100,10 @@ export const useForm = ({schema, initial, toInput = (typed) => typed, onlyChange
             }
 
             setSaved(values);
+
+            if (reopened) {
+                dispatch(dismissRefusal(reopened.id));
+            }
 
             return outcome;
         } finally {

@@ -6,9 +6,9 @@ import {LayerFields} from './LayerFields';
 import {TextField} from '../TextField/TextField';
 
 /** Names a feature and sets who sees it. `onSave` gets all fields of one that `isNew`, else those that the user changed. */
-export const FeatureDialog = ({title, isNew = false, properties: {name, layer, visibility, factionId}, factions, onSave, onClose}) => {
+export const FeatureDialog = ({title, isNew = false, properties: {name, layer, visibility, factionId}, factions, reopened, onSave, onClose}) => {
     const {t} = useTranslation();
-    const form = useForm({schema: LayerFeatureChange, initial: {name, layer, visibility, factionId}, onlyChanges: !isNew});
+    const form = useForm({schema: LayerFeatureChange, initial: {name, layer, visibility, factionId}, onlyChanges: !isNew, reopened});
 
     // It opens to the faction that the user saw, even if a colleague has picked another since.
     const save = (fields) => onSave(fields.visibility === 'faction' ? {...fields, factionId: form.values.factionId} : fields);

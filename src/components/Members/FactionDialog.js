@@ -8,10 +8,11 @@ import {FormDialog} from '../FormDialog/FormDialog';
 import {TextField} from '../TextField/TextField';
 
 /** Adds or edits a faction. The organisers (`faction.organisers`) have a colour but no name to change. */
-export const FactionDialog = ({faction, others, onSave, onDelete, onClose}) => {
+export const FactionDialog = ({faction, others, reopened, onSave, onDelete, onClose}) => {
     const {t} = useTranslation('events');
     const form = useForm({
         schema: faction ? FactionChange : NewFaction,
+        reopened,
         onlyChanges: Boolean(faction),
         initial: {name: faction?.name ?? '', color: faction?.color ?? suggestColor(others.map(({color}) => color))},
     });

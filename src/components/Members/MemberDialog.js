@@ -15,13 +15,14 @@ import {TextField} from '../TextField/TextField';
 const NEW_MEMBER = {email: '', callsign: '', role: 'general', factionId: null, rank: 'general', specialRole: 'none'};
 
 /** Adds a member by e-mail, or changes one. `onLookUp(email)` finds the account, so that an unconfirmed address can be checked with its owner first. */
-export const MemberDialog = ({member, factions, onLookUp, onSave, onRemove, onClose}) => {
+export const MemberDialog = ({member, factions, reopened, onLookUp, onSave, onRemove, onClose}) => {
     const {t} = useTranslation('events');
     const choices = useChoices();
     const [comparison, setComparison] = useState(null);
     const form = useForm({
         schema: member ? Member : NewMember,
         initial: member ?? {...NEW_MEMBER, factionId: factions.length === 1 ? factions[0].id : null},
+        reopened,
         onlyChanges: Boolean(member),
         toInput: (typed) => ({...withoutStaffFaction(typed), callsign: member ? typed.callsign : typed.callsign.trim() || undefined}),
     });

@@ -8,10 +8,9 @@ import {Button} from '../Button/Button';
 import {Card} from '../Card/Card';
 import {Confirm} from '../Confirm/Confirm';
 import {Text} from '../Text/Text';
-import {placeToReopen} from './reopening';
 
-/** A waiting or refused write, and what can be done about it. `onReopen` is left out where its event is gone. */
-export const OutboxCard = ({item, onReopen, onSendAgain, onDropPhoto, onTakeBack, onDismiss}) => {
+/** A waiting or refused write, and what can be done about it. `place` is where a refused one can be taken up again, if anywhere. */
+export const OutboxCard = ({item, place, onReopen, onSendAgain, onDropPhoto, onTakeBack, onDismiss}) => {
     const {t} = useTranslation('sync');
     const {sheet} = useTheme();
     const format = useFormat();
@@ -20,10 +19,9 @@ export const OutboxCard = ({item, onReopen, onSendAgain, onDropPhoto, onTakeBack
 
     const {kind, effect, to, refused, problem, typed, hasPhoto} = item;
     const title = t([`kind.${kind}`, `effect.${effect}`], {context: to});
-    const place = refused && onReopen && placeToReopen(item);
     // Sharing has its own switch, which also stops the device from collecting.
     const isSharing = kind === 'setSharing';
-    const canSendAgain = refused && !place && !isSharing && kind !== 'damaged';
+    const canSendAgain = refused && !place && !isSharing && kind !== 'damaged' && kind !== 'moveMission';
     const holdsEntries = Boolean(typed || hasPhoto || effect === 'create' || effect === 'edit');
     const question = refused ? 'discard' : 'takeBack';
     const dropLabel = t(refused ? 'account:outbox.dismiss' : 'item.takeBack');

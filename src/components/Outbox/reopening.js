@@ -1,15 +1,31 @@
+const onScreen = (screen) => (item) => [screen, {eventId: item.eventId}];
+
 const missionForm = ({eventId, effect, targetId}) => ['MissionForm', {eventId, missionId: effect === 'edit' ? targetId : undefined}];
 
-// The screen and its parameters for each kind of write that comes from a form. The screen also gets `refusedId`.
+// The screen, and its parameters, for each kind of write that comes from a form. The screen also gets `refusedId`.
 const FORMS = {
+    createEvent: () => ['EventForm', {}],
+    // A copy is ordered under its original first.
+    copyEvent: ({marks}) => ['EventForm', {mode: 'copy', eventId: marks[0]}],
+    updateEvent: ({eventId, request: {data}}) => (data.state || data.orgaColor ? null : ['EventForm', {mode: 'edit', eventId}]),
+    createFaction: onScreen('Members'),
+    updateFaction: onScreen('Members'),
+    addMember: onScreen('Members'),
+    updateMember: onScreen('Members'),
+    createLayerFeature: onScreen('Layers'),
+    updateLayerFeature: onScreen('Layers'),
     createMission: missionForm,
     updateMission: missionForm,
 };
 
 /** Where a refused write can be taken up again, as `{labelKey, screen, params}`, or null. */
 export const placeToReopen = (item) => {
+    const isTargetGone = item.problem.status === 404 && item.effect !== 'create';
     const [screen, params] = FORMS[item.kind]?.(item) ?? [];
 
+    if (isTargetGone) {
+        return null;
+    }
     if (screen) {
         return {labelKey: 'edit', screen, params: {...params, refusedId: item.id}};
     }

@@ -7,6 +7,7 @@ import {GAME_TYPES} from '../../../rules/terms';
 import {useChoices} from '../../hooks/useChoices';
 import {useForm} from '../../hooks/useForm';
 import {useLeaveGuard} from '../../hooks/useLeaveGuard';
+import {useRefusedWrite} from '../../hooks/useRefusedWrite';
 import {useServices} from '../../hooks/useServices';
 import {selectEvent} from '../../reducers/selectors';
 import {copyEvent, createEvent, updateEvent} from '../../reducers/writes';
@@ -40,13 +41,14 @@ const firstValues = (mode, event, now) => {
 };
 
 export const EventFormScreen = ({navigation, route}) => {
-    const {eventId, mode = 'create'} = route.params ?? {};
+    const {eventId, mode = 'create', refusedId} = route.params ?? {};
     const {t} = useTranslation('events');
     const {clock} = useServices();
     const dispatch = useDispatch();
     const choices = useChoices();
     const event = useSelector((state) => eventId && selectEvent(state, eventId));
-    const form = useForm({schema: NewEvent, initial: firstValues(event ? mode : 'create', event, clock.now()), onlyChanges: mode === 'edit'});
+    const reopened = useRefusedWrite(refusedId);
+    const form = useForm({schema: NewEvent, initial: firstValues(event ? mode : 'create', event, clock.now()), onlyChanges: mode === 'edit', reopened});
     const guard = useLeaveGuard(form.dirty, form.sending);
 
     // The end follows the start, as in a calendar.

@@ -9,6 +9,7 @@ import {shapeOf, useFeatureList, useFeatureName} from '../Layers/useFeatureList'
 import {useLayerExport, useLayerImport} from '../Layers/useLayerFiles';
 import {useLeaveGuard} from '../../hooks/useLeaveGuard';
 import {useMapFocus} from '../../hooks/useMapFocus';
+import {useRefusedWrite} from '../../hooks/useRefusedWrite';
 import {useTheme} from '../../hooks/useTheme';
 import {useToast} from '../../hooks/useToast';
 import {useWrite} from '../../hooks/useWrite';
@@ -34,8 +35,19 @@ import {Text} from '../Text/Text';
 // Each point gets a handle. Beyond this many, a finger cannot hit one and the map stutters.
 const MOST_POINTS_TO_RESHAPE = 1000;
 
+const stateToReopen = (reopened, features) => {
+    const {geometry} = reopened.request.data;
+    const original = features.find(({id}) => id === reopened.targetId);
+
+    if (reopened.effect === 'create') {
+        return {sketch: {mode: shapeOf(geometry), geometry}, dialog: {kind: 'create', reopened}};
+    }
+
+    return original && {selectedId: original.id, ...(geometry ? {sketch: {mode: 'reshape', geometry, original}} : {dialog: {kind: 'edit', reopened}})};
+};
+
 export const LayersScreen = ({route}) => {
-    const {eventId} = route.params;
+    const {eventId, refusedId} = route.params;
     const {t} = useTranslation('layers');
     const {sheet} = useTheme();
     const dispatch = useDispatch();
@@ -47,10 +59,12 @@ export const LayersScreen = ({route}) => {
     const {features, factions} = useEventMap(eventId);
     const [query, setQuery] = useState('');
     const [expanded, setExpanded] = useState(false);
-    const [selectedId, setSelectedId] = useState(null);
-    const [sketch, setSketch] = useState(null);
+    const refused = useRefusedWrite(refusedId);
+    const start = refused && stateToReopen(refused, features);
+    const [selectedId, setSelectedId] = useState(start?.selectedId ?? null);
+    const [sketch, setSketch] = useState(start?.sketch ?? null);
     const [saving, setSaving] = useState(false);
-    const [dialog, setDialog] = useState(null);
+    const [dialog, setDialog] = useState(start?.dialog ?? null);
     const [focus, show] = useMapFocus('event');
     const shown = useFeatureList(features, factions, query);
     const importer = useLayerImport(eventId, (previewed) => show(boundsOfFeatures(previewed) ?? 'event'));
@@ -192,6 +206,7 @@ export const LayersScreen = ({route}) => {
             {dialog?.kind === 'create' && (
                 <FeatureDialog
                     isNew
+                    reopened={dialog.reopened}
                     title={t(`new.${sketch.mode}`)}
                     properties={{name: '', layer: sketch.mode === 'area' && lacksField ? 'field' : 'terrain', visibility: 'everyone', factionId: null}}
                     factions={factions}
@@ -206,6 +221,7 @@ export const LayersScreen = ({route}) => {
                 <FeatureDialog
                     title={nameOf(selected)}
                     properties={selected.properties}
+                    reopened={dialog.reopened}
                     factions={factions}
                     onSave={(changes) => dispatch(updateLayerFeature({eventId, featureId: selected.id, ...changes}))}
                     onClose={close}

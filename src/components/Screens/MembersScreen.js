@@ -6,6 +6,7 @@ import {useFocusEffect} from '@react-navigation/native';
 import {may} from '../../../rules/access';
 import {useFormat} from '../../hooks/useFormat';
 import {sideIdOf, useRoster} from '../Members/useRoster';
+import {useRefusedWrite} from '../../hooks/useRefusedWrite';
 import {useServerCall} from '../../hooks/useServerCall';
 import {useTheme} from '../../hooks/useTheme';
 import {useWrite} from '../../hooks/useWrite';
@@ -28,8 +29,19 @@ import {Screen} from '../Screen/Screen';
 const NO_FILTER = {query: '', sideId: '', role: ''};
 const FILTERS_FROM = 9;
 
+const dialogToReopen = (reopened, sides, members) => {
+    const isFaction = reopened.collection === 'factions';
+    const record = (isFaction ? sides : members).find(({id}) => id === reopened.targetId);
+
+    if (reopened.effect === 'edit' && !record) {
+        return null;
+    }
+
+    return isFaction ? {kind: 'faction', side: record, reopened} : {kind: 'member', member: record, reopened};
+};
+
 export const MembersScreen = ({navigation, route}) => {
-    const {eventId} = route.params;
+    const {eventId, refusedId} = route.params;
     const {t} = useTranslation('events');
     const {sheet} = useTheme();
     const dispatch = useDispatch();
@@ -37,8 +49,9 @@ export const MembersScreen = ({navigation, route}) => {
     const format = useFormat();
     const {call} = useServerCall();
     const [filter, setFilter] = useState(NO_FILTER);
-    const [dialog, setDialog] = useState(null);
     const {event, factions, sides, headcounts, total, shown} = useRoster(eventId, filter);
+    const refused = useRefusedWrite(refusedId);
+    const [dialog, setDialog] = useState(() => refused && dialogToReopen(refused, sides, shown));
     const load = useSelector((state) => selectLoad(state, `${eventId}/members`));
     const manages = may(event.membership, 'manageMembers');
     const running = event.state !== 'ended';
@@ -50,7 +63,7 @@ export const MembersScreen = ({navigation, route}) => {
     useFocusEffect(refresh);
 
     const close = () => setDialog(null);
-    const {kind, side, member} = dialog ?? {};
+    const {kind, side, member, reopened} = dialog ?? {};
 
     const saveSide = (fields) => {
         if (side?.organisers) {
@@ -126,6 +139,7 @@ export const MembersScreen = ({navigation, route}) => {
             {kind === 'faction' && (
                 <FactionDialog
                     faction={side}
+                    reopened={reopened}
                     others={sides.filter(({id}) => id !== side?.id)}
                     onSave={saveSide}
                     onDelete={() => setDialog({kind: 'remove', side})}
@@ -135,6 +149,7 @@ export const MembersScreen = ({navigation, route}) => {
             {kind === 'member' && (
                 <MemberDialog
                     member={member}
+                    reopened={reopened}
                     factions={factions}
                     onLookUp={(email) => call({method: 'POST', url: `/events/${eventId}/members/lookup`, data: {email}})}
                     onSave={(fields) => dispatch(member ? updateMember({eventId, membershipId: member.id, ...fields}) : addMember({eventId, ...fields}))}

@@ -11,6 +11,7 @@ import {EmptyState} from '../EmptyState/EmptyState';
 import {Heading} from '../Heading/Heading';
 import {Notice} from '../Notice/Notice';
 import {OutboxCard} from '../Outbox/OutboxCard';
+import {placeToReopen} from '../Outbox/reopening';
 import {Screen} from '../Screen/Screen';
 
 export const OutboxScreen = ({navigation}) => {
@@ -30,7 +31,12 @@ export const OutboxScreen = ({navigation}) => {
         navigation.navigate(screen, params);
     };
 
-    const canReopen = ({kind, eventId}) => kind === 'createEvent' || events.some(({id}) => id === eventId);
+    const placeFor = (item) => {
+        const place = item.refused ? placeToReopen(item) : null;
+        const eventId = place?.params.eventId;
+
+        return !eventId || events.some(({id}) => id === eventId) ? place : null;
+    };
 
     const sections = [
         {title: t('outbox.refused'), data: refused},
@@ -60,7 +66,8 @@ export const OutboxScreen = ({navigation}) => {
                 renderItem={({item}) => (
                     <OutboxCard
                         item={item}
-                        onReopen={canReopen(item) ? reopen : undefined}
+                        place={placeFor(item)}
+                        onReopen={reopen}
                         onSendAgain={() => write(sendAgain(item.id))}
                         onDropPhoto={() => write(sendWithoutPhoto(item.id))}
                         onTakeBack={() => write(takeBack(item.id))}
