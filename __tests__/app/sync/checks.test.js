@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {sendNow, sendWithoutPhoto} from '../../../src/reducers/outbox.js';
 import {selectOpenCheckpoints, selectOutbox, selectRefusedWrites, selectScores} from '../../../src/reducers/selectors.js';
-import {moveMission, removeMember, revokeToken, submitCheck, updateMember} from '../../../src/reducers/writes.js';
+import {moveMission, removeMember, revokeToken, setSharing, submitCheck, updateMember} from '../../../src/reducers/writes.js';
 import {eventually, FIELD, ok} from '../../support/phone.js';
 import {drained, noisePhoto, requestsTo, withScenes} from '../../support/syncScene.js';
 
@@ -101,6 +101,19 @@ test('a stuck photo holds up no offer, and its check can be sent without it', as
 
     expect(await storedChecks()).toMatchObject([{photoUrl: null}, {photoUrl: null}]);
     expect(photosOn(phone)).toEqual([]);
+});
+
+test('an urgent write interrupts a photo, which starts again after it', async () => {
+    const {eventId, phone, check, storedChecks} = await onTheField();
+    const upload = phone.link.holdReplies(() => requestsTo(phone, /^PUT/).length === 1);
+
+    check(0, {photo: await noisePhoto()});
+    await upload.held;
+    await phone.dispatch(setSharing({eventId, on: false}));
+    await drained(phone);
+
+    expect(requestsTo(phone, /^PUT/).map(({path}) => path.match(/photo|sharing/)?.[0] ?? 'check')).toEqual(['photo', 'sharing', 'photo', 'check']);
+    expect(await storedChecks()).toMatchObject([{photoUrl: expect.any(String)}]);
 });
 
 test.each([

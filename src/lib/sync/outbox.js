@@ -28,7 +28,7 @@ export const createOutbox = ({records, files, clock, connection, exclusively, se
     let items = [];
     let closed = false;
     let draining = false;
-    let nudge = () => {};
+    let sendNext = () => {};
 
     const find = (id) => items.find((item) => item.id === id);
     const waiting = () => items.filter((item) => !item.refused);
@@ -142,7 +142,8 @@ export const createOutbox = ({records, files, clock, connection, exclusively, se
         for (const item of due()) {
             const urgentUnderWay = [...sending.keys()].some((id) => find(id)?.urgent);
 
-            if (item.urgent) {
+            // Not for a write that the server keeps failing on, or no photo would ever finish.
+            if (item.urgent && item.problem?.kind !== 'refused') {
                 interruptPhotos();
             }
 
@@ -154,7 +155,7 @@ export const createOutbox = ({records, files, clock, connection, exclusively, se
                     enqueue(async () => {
                         sending.delete(item.id);
                         await (closed || dropReplaced());
-                        nudge();
+                        sendNext();
                     });
                 });
             }
@@ -163,21 +164,21 @@ export const createOutbox = ({records, files, clock, connection, exclusively, se
 
     const sendWhileDue = () =>
         new Promise((finish) => {
-            nudge = () => {
+            sendNext = () => {
                 startDue();
 
                 if (sending.size === 0) {
                     draining = false;
-                    nudge = () => {};
+                    sendNext = () => {};
                     finish();
                 }
             };
-            nudge();
+            sendNext();
         });
 
     const drain = () => {
         if (draining) {
-            nudge();
+            sendNext();
         } else if (due().length > 0) {
             draining = true;
             exclusively(sendWhileDue);
