@@ -42,8 +42,8 @@ const isUnderWay = (mission) => !mission.calledOff && ['offered', 'accepted', 'i
 /** No general has opened the current offer, or its latest edit. */
 export const isUnread = (mission) => isUnderWay(mission) && !mission.openedAt && (mission.status === 'offered' || changeSinceOffer(mission) !== null);
 
-/** False while a step, a call-off or a deletion is waiting to be sent, since the mission is then no longer what it shows. */
-export const isSettled = ({waiting}) => !waiting || (!waiting.to && ['createMission', 'updateMission'].includes(waiting.kind));
+/** Whether a step, a call-off or a deletion is waiting to be sent. The mission is then no longer what it shows. */
+export const hasWaitingStep = ({waiting}) => Boolean(waiting && (waiting.to || !['createMission', 'updateMission'].includes(waiting.kind)));
 
 /** The steps that a member can take, less any while one of theirs is waiting to be sent. */
 export const openSteps = (mission, event) => (mission.waiting?.to ? [] : nextSteps(mission, event.membership, event));
@@ -55,8 +55,9 @@ export const batchActionsOf = (mission, event) => {
     const steps = openSteps(mission, event).map(({to}) => to);
     const manages = may(event.membership, 'manageMissions') && event.state !== 'ended';
     const allowed = manages && canCallOff(mission) ? [...steps, 'callOff'] : steps;
+    const suitsBatch = (action) => BATCH_ACTIONS.includes(action) && !(action === 'accepted' && isUnread(mission));
 
-    return isSettled(mission) ? allowed.filter((action) => BATCH_ACTIONS.includes(action) && !(action === 'accepted' && isUnread(mission))) : [];
+    return hasWaitingStep(mission) ? [] : allowed.filter(suitsBatch);
 };
 
 /** What the list's filter counts a mission as. */

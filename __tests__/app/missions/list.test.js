@@ -92,6 +92,7 @@ test('a long script mounts only the rows near the screen', async () => {
     const phone = await scene.openMissions(scene.game.helper);
 
     await phone.screen.findByRole('radio', {name: 'Planned 150'});
+    expect(listedNumbers(phone)[0]).toBe(1001);
     expect(listedNumbers(phone).length).toBeLessThan(40);
 
     await enter(phone, 'Search missions', '1150');

@@ -87,3 +87,27 @@ test('an edit from the outbox that needs a choice opens in the form again', asyn
     await expectStored({points: 350, objectives: [{label: 'North'}, {label: 'East'}, {label: 'Ford'}]});
     await gone(phone, 'Open my edit');
 });
+
+test('the rest of an edit can be saved when verification has begun under a new objective', async () => {
+    const {gameMaster, redGeneral} = scene.game;
+
+    await enter(phone, 'Briefing', 'My briefing');
+    await press(phone, 'Add objective');
+    await enter(phone, 'Position', '47.1, 9.5');
+
+    for (const [client, to] of [
+        [gameMaster, 'offered'],
+        [redGeneral, 'accepted'],
+        [gameMaster, 'inVerification'],
+    ]) {
+        await ok(client.post(`/missions/${mission.id}/transitions`, {to}));
+    }
+
+    await gone(phone, 'Add objective');
+    await enter(phone, 'Reason', 'One more');
+    await press(phone, 'Save');
+    await press(phone, 'Undo my changes to the objectives');
+    await press(phone, 'Save');
+
+    await expectStored({briefing: 'My briefing', objectives: [{label: 'North'}, {label: 'South'}]});
+});

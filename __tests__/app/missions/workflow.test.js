@@ -50,10 +50,10 @@ test('acceptance check 5: declining needs a reason', async () => {
     await general.screen.findByText('Decline mission 1001');
     await press(general, 'Decline');
     await general.screen.findByText('Reason is required.');
+    await enter(general, 'Reason', 'No');
+    await gone(general, 'Reason is required.');
     await enter(general, 'Reason', '  \n ');
-    await press(general, 'Decline');
-
-    expect(general.screen.getByText('Reason is required.')).toBeTruthy();
+    await general.screen.findByText('Reason is required.');
     expect((await onServer(mission)).status).toBe('offered');
 
     await enter(general, 'Reason', 'No medics left');
@@ -86,6 +86,7 @@ test('a game master takes a mission from planned to released, and sees when the 
     const gameMaster = await openMission(scene.game.gameMaster, mission);
 
     await gameMaster.screen.findByText('Red does not see this mission until it is offered.');
+    Vibration.vibrate.mockClear();
     await press(gameMaster, 'Offer to Red');
     await press(general, 'New offer: 1001 Hold the bridge');
     expect(Vibration.vibrate).toHaveBeenCalled();

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import {useNavigation} from '@react-navigation/native';
 import {may} from '../../../rules/access';
-import {isSettled, openSteps} from '../../../rules/missionList';
+import {hasWaitingStep, openSteps} from '../../../rules/missionList';
 import {canCallOff, canDelete, needsNoCheck} from '../../../rules/workflow';
 import {callOffMission, deleteMission, moveMission, reinstateMission} from '../../reducers/writes';
 import {useFormat} from '../../hooks/useFormat';
@@ -27,7 +27,7 @@ export const useMissionActions = (mission, event, faction) => {
     const ids = {eventId: event.id, missionId};
     const named = {number, faction: faction?.name, points: t('points', {count: mission.points, amount: format.number(mission.points)})};
     const manages = may(event.membership, 'manageMissions') && event.state !== 'ended';
-    const settled = isSettled(mission);
+    const stepWaits = hasWaitingStep(mission);
 
     // A gloved tap often lands twice, and sooner than the first write shows as waiting.
     const writeOnce = async (thunk) => {
@@ -68,7 +68,7 @@ export const useMissionActions = (mission, event, faction) => {
     const labelOf = ({from, to}) => (to === 'offered' ? t(from === 'declined' ? 'step.offeredAgain' : 'step.offerTo', named) : t(`step.${to}`));
 
     const findSteps = () => {
-        if (!settled) {
+        if (stepWaits) {
             return [];
         }
         if (manages && mission.calledOff) {
@@ -79,10 +79,10 @@ export const useMissionActions = (mission, event, faction) => {
     };
 
     const menu = [
-        mission.status !== 'released' && settled && {key: 'edit', icon: 'pencil-outline', onPress: () => navigation.navigate('MissionForm', ids)},
+        mission.status !== 'released' && !stepWaits && {key: 'edit', icon: 'pencil-outline', onPress: () => navigation.navigate('MissionForm', ids)},
         {key: 'duplicate', icon: 'content-copy', onPress: () => navigation.navigate('MissionForm', {eventId: event.id, duplicateOf: missionId})},
-        canCallOff(mission) && settled && {key: 'callOff', icon: 'cancel', tone: 'danger', onPress: () => ask('callOff')},
-        canDelete(mission) && settled && {key: 'delete', icon: 'delete-outline', tone: 'danger', onPress: () => ask('delete')},
+        canCallOff(mission) && !stepWaits && {key: 'callOff', icon: 'cancel', tone: 'danger', onPress: () => ask('callOff')},
+        canDelete(mission) && !stepWaits && {key: 'delete', icon: 'delete-outline', tone: 'danger', onPress: () => ask('delete')},
     ];
 
     const wording = asking && {
@@ -97,7 +97,7 @@ export const useMissionActions = (mission, event, faction) => {
     };
 
     return {
-        settled,
+        stepWaits,
         steps: findSteps(),
         issueQr: may(event.membership, 'issueCodes') ? () => navigation.navigate('QrIssue', ids) : null,
         menu: manages ? menu.filter(Boolean).map((entry) => ({...entry, label: t(`menu.${entry.key}`)})) : [],

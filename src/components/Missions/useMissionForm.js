@@ -105,6 +105,12 @@ export const useMissionForm = ({eventId, mission, original, refused, likelyFacti
             suggestion.current = factionId === values.factionId ? suggestion.current : numbered.number;
         },
 
+        /** Objectives that verification has fixed meanwhile can no longer be put back by hand. */
+        resetObjectives: () => {
+            form.change({objectives: base.objectives});
+            form.clearErrors();
+        },
+
         startOver: () => {
             const fresh = freshDraft();
 

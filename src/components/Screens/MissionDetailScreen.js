@@ -30,7 +30,7 @@ import {Section} from '../Section/Section';
 import {STATUS_LOOKS, StatusChip} from '../Missions/StatusChip';
 import {Text} from '../Text/Text';
 
-const NextActions = ({settled, steps, issueQr}) => {
+const NextActions = ({stepWaits, steps, issueQr}) => {
     const {t} = useTranslation('missions');
     const {sheet} = useTheme();
 
@@ -38,7 +38,7 @@ const NextActions = ({settled, steps, issueQr}) => {
     return (
         <View style={sheet.wrapping}>
             {issueQr && <Button grow variant="quiet" icon="qrcode" label={t('detail.issueQr')} onPress={issueQr} />}
-            {!settled && (
+            {stepWaits && (
                 <View style={[sheet.inline, styles.waiting]}>
                     <Icon name="cloud-upload-outline" tone="warning" />
                     <Text variant="strong" tone="warning">
@@ -65,7 +65,7 @@ const MissionDetail = ({mission, event, faction, navigation}) => {
     const format = useFormat();
     const {pageRef, scrollTo} = usePageScroll();
     const checkpoints = useSelector((state) => selectCheckpoints(state, event.id));
-    const {settled, steps, issueQr, menu, question, reasonQuestion} = useMissionActions(mission, event, faction);
+    const {stepWaits, steps, issueQr, menu, question, reasonQuestion} = useMissionActions(mission, event, faction);
     const reading = useOrderReading(mission, event);
     const [menuOpen, setMenuOpen] = useState(false);
     const {number, title, status, points, briefing, progress} = mission;
@@ -83,7 +83,7 @@ const MissionDetail = ({mission, event, faction, navigation}) => {
     const footer = reading.outdated ? (
         <Button icon="file-edit-outline" label={t('detail.readAgain')} onPress={readAgain} />
     ) : (
-        (!settled || steps.length > 0 || issueQr) && <NextActions settled={settled} steps={steps} issueQr={issueQr} />
+        (stepWaits || steps.length > 0 || issueQr) && <NextActions stepWaits={stepWaits} steps={steps} issueQr={issueQr} />
     );
 
     return (

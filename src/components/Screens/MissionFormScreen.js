@@ -43,6 +43,7 @@ const MissionForm = ({navigation, factionsById, ...subject}) => {
     const offered = Boolean(mission) && mission.status !== 'planned';
     const faction = factionsById.get(form.values.factionId);
     const movableIds = movableObjectiveIds(mission);
+    const remedy = form.problem?.code === 'objectivesFixed' && {label: t('form.resetObjectives'), onPress: editing.resetObjectives};
     const text = (field) => ({label: t(`field.${field}`), ...form.field(field)});
 
     const leave = (navigate) => {
@@ -102,7 +103,7 @@ const MissionForm = ({navigation, factionsById, ...subject}) => {
             <Section>
                 {editing.restored && <Notice icon="history" text={t('form.restored')} action={{label: t('form.startOver'), onPress: editing.startOver}} />}
                 {draft.failed && <Notice tone="warning" text={t('form.draftNotKept')} />}
-                {otherEdits.conflicts.length === 0 && <Notice tone="danger" text={form.problem?.message} />}
+                {otherEdits.conflicts.length === 0 && <Notice tone="danger" text={form.problem?.message} action={remedy} />}
                 <EditConflicts otherEdits={otherEdits} factionsById={factionsById} failedSaves={failedSaves} />
                 {offered && <Notice text={t('form.alreadyOffered', {faction: factionsById.get(mission.factionId)?.name})} />}
                 <TextField autoFocus={!mission && form.values.title === ''} {...text('title')} />
