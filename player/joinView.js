@@ -5,6 +5,13 @@ import {ask} from './server.js';
 import {stopSharing} from './sharing.js';
 import {t} from './words.js';
 
+// Kept until the join is answered, so that another try, also after a reload, makes no second player.
+const joinKey = () => {
+    remember({joinKey: recall().joinKey ?? crypto.getRandomValues(new Uint32Array(4)).join('-')});
+
+    return recall().joinKey;
+};
+
 export const joinView = (go, scanned) => {
     const earlier = recall().membership;
     const code = element('input', {value: scanned, required: true, autocapitalize: 'characters', spellcheck: false});
@@ -17,7 +24,7 @@ export const joinView = (go, scanned) => {
 
     const join = async () => {
         const details = {callsign: callsign.value.trim(), specialRole: specialRole.value};
-        const joined = await ask('POST', '/player/join', {code: code.value, ...details}, earlier?.token);
+        const joined = await ask('POST', '/player/join', {code: code.value, ...details}, earlier?.token, {'idempotency-key': joinKey()});
         const same = joined.membershipId === earlier?.membershipId;
 
         // Consent was given for one event, and does not carry over to another.
@@ -30,7 +37,7 @@ export const joinView = (go, scanned) => {
             }
         }
 
-        remember({membership: {...(same && earlier), ...joined, ...details}});
+        remember({membership: {...(same && earlier), ...joined, ...details}, joinKey: undefined});
         go.home();
     };
 

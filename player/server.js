@@ -17,10 +17,10 @@ const abortAfter = (delayMs) => {
 };
 
 /** Gives the answer's body. A refusal throws with the server's message and `status`; no connection throws without a status. */
-export const ask = async (method, path, body, token) => {
+export const ask = async (method, path, body, token, headers) => {
     const response = await fetch(`/api/v1${path}`, {
         method,
-        headers: {'content-type': 'application/json', 'accept-language': language, ...(token && {authorization: `Bearer ${token}`})},
+        headers: {'content-type': 'application/json', 'accept-language': language, ...(token && {authorization: `Bearer ${token}`}), ...headers},
         body: JSON.stringify(body),
         signal: abortAfter(TIMEOUT_MS),
     }).catch(() => null);

@@ -42,6 +42,7 @@ const Environment = v.object({
     SIGN_UPS_PER_MINUTE: whole(1, 1000000, '600'),
     JOINS_PER_MINUTE: whole(1, 1000000, '6000'),
     PRIVACY_POLICY_URL: webAddress(),
+    PLAYERS_PER_JOIN_CODE: whole(1, 1000000, '3000'),
     SMTP_URL: address(['smtp', 'smtps']),
     MAIL_FROM: word(),
     S3_BUCKET_URL: webAddress(),
@@ -107,6 +108,7 @@ export const readSettings = (environment = {}, flags = {}) => {
         signUpsPerMinute: env.SIGN_UPS_PER_MINUTE,
         joinsPerMinute: env.JOINS_PER_MINUTE,
         privacyPolicyUrl: env.PRIVACY_POLICY_URL,
+        playersPerJoinCode: env.PLAYERS_PER_JOIN_CODE,
         mail: env.SMTP_URL ? {url: env.SMTP_URL, from: env.MAIL_FROM} : null,
         s3: env.S3_BUCKET_URL
             ? {bucketUrl: env.S3_BUCKET_URL, region: env.S3_REGION, accessKeyId: env.S3_ACCESS_KEY_ID, secretAccessKey: env.S3_SECRET_ACCESS_KEY}

@@ -71,7 +71,7 @@ test('a game master is reminded at the start time, then starts, ends, reopens an
     ]) {
         await press(phone, 'Event menu');
         await press(phone, entry);
-        await press(phone, entry);
+        await (entry === 'Start event' || press(phone, entry));
         await phone.screen.findByText(`Game master · ${state}`);
         await eventually(async () => expect((await ok(owner.get(`/events/${event.id}`))).state).toBe(state.toLowerCase()));
     }

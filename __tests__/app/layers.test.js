@@ -85,6 +85,20 @@ test('a feature that becomes a headquarters is no longer for everyone, and the e
     await eventually(async () => expect(await stored()).toMatchObject([{name: 'Red HQ', layer: 'hq', visibility: 'faction', factionId: game.red.id}]));
 });
 
+test('picking a faction for a staff-only feature does not open it to that faction', async () => {
+    await add({name: 'Ambush', visibility: 'staff'});
+
+    const phone = await openLayers();
+
+    await press(phone, /^Ambush,/);
+    await press(phone, 'Edit');
+    await press(phone, 'Red', 'radio');
+    await press(phone, 'Save');
+    await eventually(async () => expect((await stored())[0].factionId).toBe(game.red.id));
+
+    expect(await stored()).toMatchObject([{visibility: 'staff'}]);
+});
+
 test("renaming a feature keeps a colleague's change of who sees it", async () => {
     const {id} = await add({name: 'Cache'});
     const phone = await openLayers();

@@ -1,5 +1,6 @@
 import {copyFile, mkdir, rename} from 'node:fs/promises';
 import {join} from 'node:path';
+import {act, fireEvent} from '@testing-library/react-native';
 import {LIMITS} from '../../rules/terms.js';
 import {signOut} from '../../src/reducers/session.js';
 import {buildFieldMap, FIELD_BBOX, tileAt} from '../support/fieldMap.js';
@@ -34,7 +35,16 @@ beforeEach(() => serve(maps[0]));
 afterAll(() => Promise.all([server.close(), ...maps.map((map) => map.remove())]));
 
 const hexOf = (bytes) => bytes && Buffer.from(bytes).toString('hex');
-const servedTile = async ({z, x, y}) => hexOf(await ok(game.helper.get(`/tiles/${z}/${x}/${y}.mvt`)));
+
+// An empty tile would equal one that the phone does not have.
+const servedTile = async ({z, x, y}) => {
+    const tile = hexOf(await ok(game.helper.get(`/tiles/${z}/${x}/${y}.mvt`)));
+
+    expect(tile).toMatch(/^[\da-f]+$/);
+
+    return tile;
+};
+
 const servedArchive = async () => hexOf(await ok(game.helper.get(`/regions/archive?bbox=${FIELD_BBOX}&minZoom=8&maxZoom=17`)));
 const tileOn = async (phone, tile) => hexOf(await phone.services.tiles.getTile(tile));
 const regionFiles = (phone) => [...phone.device.disk.files].filter(([path]) => path.includes('/regions/')).map(([, bytes]) => hexOf(bytes));
@@ -169,6 +179,20 @@ test('cancelling a download, or signing out during one, leaves no file', async (
     await hasRegions(phone, []);
 });
 
+test('a double tap that is quicker than the screen makes one region', async () => {
+    const phone = await startPhone(server, {as: game.redGeneral});
+    const download = jest.spyOn(phone.services.regions, 'download');
+
+    await openRegions(phone);
+
+    const button = await phone.screen.findByRole('button', {name: 'Download event area', disabled: false});
+
+    act(() => [0, 80].forEach((timestamp) => fireEvent.press(button, {nativeEvent: {pageX: 200, pageY: 700, timestamp}})));
+    await Promise.all(download.mock.results.map(({value}) => value));
+
+    await hasRegions(phone, [{state: 'ready'}]);
+});
+
 test('a sixth region and a box without map data are refused', async () => {
     const phone = await startBarePhone();
     const {regions} = phone.services;
@@ -260,7 +284,7 @@ test('an open map hears of a lost and a regained server, and of a new map, whose
     tiles.subscribe(heard);
     phone.goOffline();
     await eventually(() => expect(heard).toHaveBeenCalled());
-    expect(await tileOn(phone, tileAt({lat: 46.4985, lng: -27.4988}, 14))).not.toBeNull();
+    expect(await tileOn(phone, tileAt({lat: 46.4985, lng: -27.4988}, 14))).toMatch(/^[\da-f]+$/);
 
     await serve(maps[1]);
     heard.mockClear();

@@ -1,5 +1,6 @@
 import {act} from '@testing-library/react-native';
-import {selectOutbox} from '../../src/reducers/selectors.js';
+import {selectOutbox, selectUser} from '../../src/reducers/selectors.js';
+import {deleteAccount} from '../../src/reducers/session.js';
 import {eventually, ok, seedEvent, startPhone, startServer} from '../support/phone.js';
 import {doubleTap, enter, gone, openFromMenu, press} from '../support/touch.js';
 
@@ -90,6 +91,15 @@ describe('Cancel', () => {
         adding.release();
         await gone(phone, 'Special role');
     });
+});
+
+test('deleting an account shows no error when only the reply is lost', async () => {
+    const phone = await startPhone(server, {as: await server.signUp(), rendered: false});
+
+    phone.link.loseReplies();
+
+    expect(await phone.dispatch(deleteAccount())).toMatchObject({state: 'sent'});
+    expect(phone.select(selectUser)).toBeFalsy();
 });
 
 describe('a form that was open during a colleague’s change', () => {

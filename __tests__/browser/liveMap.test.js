@@ -73,7 +73,7 @@ test('a game master sees each side in its colour, finds people and filters them'
 
     await tap(page, 'Find people, 1 live, Filtered');
     await type(page, 'Search by callsign', 'los');
-    await tap(page, new RegExp(`^${AWKWARD}, Red · Player · Squad · Medic, `));
+    await tap(page, new RegExp(`^${AWKWARD}, Red · Squad · Medic, `));
     await page.getByRole('region', {name: AWKWARD}).getByText(AWKWARD).waitFor();
     await seeOnly([AWKWARD], 'selection');
     await see(page, '4 live');
@@ -138,7 +138,7 @@ test('a tap on a spot with two people asks which, and the card then follows that
     await tapMap(page, at(0, 0));
     await see(page, 'Owl');
     await tap(page, /^Fox, /);
-    await see(page, 'Player · Unit · Machine gunner');
+    await see(page, 'Machine gunner');
     await see(page, '± 12 m');
     await see(page, /^\d+ (s|min) ago$/);
     await waitForDrawn(page, 'people-areas', ([circle]) => circle?.accuracyM === 12);

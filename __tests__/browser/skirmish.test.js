@@ -114,7 +114,6 @@ test('a Sunday skirmish goes from sign-up to an accepted mission, with players o
 
     await marshal.tap('Back');
     await marshal.tap('Start');
-    await marshal.tap('Start event');
     await marshal.tap('Missions', 'tab');
     await marshal.tap('New mission');
     await marshal.type('Title', 'Hold the hill');

@@ -13,7 +13,7 @@ let server;
 let seeded;
 
 beforeAll(async () => {
-    server = await startServerProcess({nodeOptions: [`--max-old-space-size=${HEAP_MB}`], env: {JOINS_PER_MINUTE: '100000'}});
+    server = await startServerProcess({nodeOptions: [`--max-old-space-size=${HEAP_MB}`], env: {JOINS_PER_MINUTE: '100000', PLAYERS_PER_JOIN_CODE: '10000'}});
 });
 
 beforeEach(async () => {

@@ -1,3 +1,5 @@
+import {randomUUID} from 'node:crypto';
+import {findRow, insertRows} from '../../server/database/queries.js';
 import {createClock, ok, seedEvent, startServer} from '../support/server.js';
 
 const clock = createClock();
@@ -98,6 +100,45 @@ describe('a join code', () => {
         expect(await players()).toMatchObject([{callsign: 'Wolf', factionId: game.blue.id}]);
     });
 
+    test('retried with the same key makes one player, whose every token works', async () => {
+        const {code} = await replace();
+        const key = {'idempotency-key': randomUUID()};
+        const tryJoin = (headers) => ok(server.anonymous.post('/player/join', {code, callsign: 'Fox'}, headers));
+        const tries = await Promise.all([tryJoin(key), tryJoin(key)]);
+
+        await ok(game.gameMaster.patch(`/members/${tries[0].membershipId}`, {factionId: game.blue.id}));
+        tries.push(await tryJoin(key));
+
+        expect(await players()).toMatchObject([{id: tries[0].membershipId, factionId: game.blue.id}]);
+        expect(tries[2].faction.name).toBe('Blue');
+        for (const {token, membershipId} of tries) {
+            expect(membershipId).toBe(tries[0].membershipId);
+            expect((await server.withToken(token).put(`/events/${game.event.id}/sharing`, {on: true})).status).toBe(200);
+        }
+
+        await tryJoin({'idempotency-key': randomUUID()});
+        expect(await players()).toHaveLength(2);
+    });
+
+    test('lets in 3,000 players, and then leaves room for the other side', async () => {
+        const [red, blue] = [await replace(), await replace(game.blue)];
+        const first = await ok(join(red.code));
+        const row = await findRow(server.context.db, 'memberships', {id: first.membershipId});
+
+        await insertRows(
+            server.context.db,
+            'memberships',
+            Array.from({length: 2997}, () => ({...row, id: randomUUID()})),
+        );
+
+        const rush = await Promise.all([1, 2, 3, 4].map(() => join(red.code)));
+        const blueToken = (await ok(join(blue.code))).token;
+
+        expect(rush.map(({status, body}) => body.code ?? status).sort()).toEqual([201, 201, 'joinCodeFull', 'joinCodeFull']);
+        expect((await join(red.code, {token: blueToken})).body.code).toBe('joinCodeFull');
+        expect((await join(red.code, {token: first.token})).status).toBe(201);
+    });
+
     test('is replaced, and those who joined with the old one can be removed', async () => {
         const old = await replace();
         const {token} = await ok(join(old.code));
@@ -139,10 +180,37 @@ describe('an invite code', () => {
         expect((await invite({role: 'general'})).body.field).toBe('factionId');
     });
 
+    test('is listed while it is open, and can be revoked', async () => {
+        const list = (client = game.gameMaster) => client.get(`/events/${game.event.id}/invites`);
+        const [used, spare] = [await ok(invite()), await ok(invite({role: 'general', factionId: game.blue.id}))];
+
+        await ok(redeem(used.code));
+        expect(await ok(list())).toEqual([{id: spare.id, role: 'general', factionId: game.blue.id, expiresAt: spare.expiresAt}]);
+        expect([(await list(game.helper)).status, (await game.blueGeneral.delete(`/invites/${spare.id}`)).status]).toEqual([404, 404]);
+
+        await setState('ended');
+        await ok(game.gameMaster.delete(`/invites/${spare.id}`));
+        expect(await ok(list())).toEqual([]);
+        expect((await redeem(spare.code)).status).toBe(404);
+    });
+
+    test('is the same when its request is repeated, and a repeat does not undo a revocation', async () => {
+        const key = {'idempotency-key': randomUUID()};
+        const send = () => game.gameMaster.post(`/events/${game.event.id}/invites`, {role: 'orga'}, key);
+        const first = await ok(send());
+
+        expect(await ok(send())).toEqual(first);
+
+        await ok(game.gameMaster.delete(`/invites/${first.id}`));
+        expect((await send()).status).toBe(404);
+        expect((await redeem(first.code)).status).toBe(404);
+    });
+
     test('expires', async () => {
         const {code, expiresAt} = await ok(invite());
 
         clock.advance(Date.parse(expiresAt) - clock.now());
+        expect(await ok(game.gameMaster.get(`/events/${game.event.id}/invites`))).toEqual([]);
         expect((await redeem(code)).status).toBe(404);
     });
 

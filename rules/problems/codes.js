@@ -13,6 +13,11 @@ export const codeProblems = defineProblems({
         en: () => 'This code is unknown or no longer valid. Many wrong codes have come from this network, but a right one works at once.',
         de: () => 'Dieser Code ist unbekannt oder nicht mehr gültig. Aus diesem Netz kamen viele falsche Codes, ein richtiger funktioniert aber sofort.',
     },
+    joinCodeFull: {
+        status: 409,
+        en: ({most}) => `This code has let in its ${most} players. Ask your game master for a new one.`,
+        de: ({most}) => `Mit diesem Code sind schon ${most} Spieler beigetreten. Bitte die Spielleitung um einen neuen.`,
+    },
     tooManyTokens: {
         status: 409,
         en: () => `A mission can have at most ${LIMITS.tokens} QR tokens. One token serves any number of players.`,

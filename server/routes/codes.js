@@ -1,7 +1,8 @@
 import {Join, NewInvite, NewToken, Redemption, TypedCode} from '../../rules/schemas/codes.js';
 import {bearerToken} from '../http/api.js';
 import {perMinute, route} from '../http/route.js';
-import {createInvite, redeemInvite} from '../services/invites.js';
+import {withIdempotencyKey} from '../services/idempotency.js';
+import {createInvite, listInvites, redeemInvite, revokeInvite} from '../services/invites.js';
 import {joinFaction, listJoinCodes, removeJoinedPlayers, replaceJoinCode} from '../services/joinCodes.js';
 import {issueToken, listTokens, redeemToken, revokeToken} from '../services/qrTokens.js';
 
@@ -30,13 +31,19 @@ export default async (app, {context}) => {
         removeJoinedPlayers(context, actor, params.id),
     );
 
-    app.post('/player/join', route('Join a faction without an account', {...forPlayers, body: Join, status: 201}), ({ip, headers, body}) =>
-        joinFaction(context, ip, {...body, token: body.token ?? bearerToken(headers)}),
+    app.post('/player/join', route('Join a faction without an account', {...forPlayers, body: Join, status: 201}), ({ip, headers, body}) => {
+        const {key} = withIdempotencyKey({}, headers['idempotency-key']);
+
+        return joinFaction(context, ip, {...body, key, token: body.token ?? bearerToken(headers)});
+    });
+
+    app.get('/events/:id/invites', route("An event's open invites"), ({actor, params}) => listInvites(context, actor, params.id));
+
+    app.post('/events/:id/invites', route('Make a single-use invite code', {body: NewInvite, status: 201}), ({actor, headers, params, body}) =>
+        createInvite(context, {actor, sessionToken: bearerToken(headers)}, params.id, body),
     );
 
-    app.post('/events/:id/invites', route('Make a single-use invite code', {body: NewInvite, status: 201}), ({actor, params, body}) =>
-        createInvite(context, actor, params.id, body),
-    );
+    app.delete('/invites/:id', route('Revoke an invite', {status: 204}), ({actor, params}) => revokeInvite(context, actor, params.id));
 
     app.post('/invites/redeem', route('Enter an event with an invite code', {body: TypedCode}), ({actor, body}) => redeemInvite(context, actor, body));
 };

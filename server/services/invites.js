@@ -1,19 +1,42 @@
+import {randomUUID} from 'node:crypto';
 import {eventFor} from '../../rules/collections/events.js';
+import {generalProblems} from '../../rules/problems/general.js';
 import {deleteRows, findRow, lockRow} from '../database/queries.js';
 import {refuseCode} from './attempts.js';
 import {defaultRank, enrol, factionOfRole} from './members.js';
-import {insertNew, writeInEvent, writeIntoEvent} from './scope.js';
-import {randomCode, sha256} from './secrets.js';
+import {insertNew, readInEvent, writeInEvent, writeIntoEvent} from './scope.js';
+import {derivedCode, sha256} from './secrets.js';
 import {DAY_MS, timestamp} from './time.js';
 
 const INVITE_LIFE_MS = 3 * DAY_MS;
 
-export const createInvite = (context, actor, eventId, fields) =>
-    writeInEvent(context, actor, {eventId, action: 'manageMembers', afterEnd: true, secret: true}, async (scope) => {
-        const code = randomCode();
-        const {expiresAt} = await insertNew(scope.trx, 'invites', {
+const openInvites = ({db, clock}, where) =>
+    db
+        .selectFrom('invites')
+        .select(['id', 'role', 'factionId', 'expiresAt'])
+        .where((eb) => eb.and(where))
+        .where('expiresAt', '>', timestamp(clock))
+        .orderBy('expiresAt')
+        .orderBy('id')
+        .execute();
+
+export const listInvites = async (context, actor, eventId) => {
+    const {event} = await readInEvent(context, actor, {eventId, kind: 'codes'});
+
+    return openInvites(context, {eventId: event.id});
+};
+
+/** The code follows from the caller's session token, so that a repeat after a lost reply gets it again while the invite is open. */
+export const createInvite = async (context, {actor, sessionToken}, eventId, fields) => {
+    const codeOf = (id) => derivedCode(sessionToken, `invite ${id}`);
+
+    const id = await writeInEvent(context, actor, {eventId, action: 'manageMembers', afterEnd: true}, async (scope) => {
+        const newId = randomUUID();
+
+        await insertNew(scope.trx, 'invites', {
+            id: newId,
             eventId: scope.event.id,
-            codeHash: sha256(code),
+            codeHash: sha256(codeOf(newId)),
             role: fields.role,
             factionId: await factionOfRole(scope, fields),
             rank: fields.rank ?? defaultRank(fields.role),
@@ -21,7 +44,21 @@ export const createInvite = (context, actor, eventId, fields) =>
             expiresAt: timestamp(context.clock, INVITE_LIFE_MS),
         });
 
-        return {code, expiresAt};
+        return newId;
+    });
+    const code = codeOf(id);
+    const [invite] = await openInvites(context, {id, codeHash: sha256(code)});
+
+    if (!invite) {
+        throw generalProblems.notFound();
+    }
+
+    return {...invite, code};
+};
+
+export const revokeInvite = (context, actor, id) =>
+    writeInEvent(context, actor, {table: 'invites', id, kind: 'codes', action: 'manageMembers', afterEnd: true}, async ({trx, record}) => {
+        await deleteRows(trx, 'invites', {id: record.id});
     });
 
 export const redeemInvite = (context, actor, {code}) =>

@@ -1,10 +1,11 @@
+import {codeProblems} from '../../rules/problems/codes.js';
 import {Problem} from '../../rules/problems/problem.js';
-import {findRow, lockRow, updateRows} from '../database/queries.js';
+import {countRows, findRow, lockRow, updateRows} from '../database/queries.js';
 import {refuseCode} from './attempts.js';
 import {factionTarget} from './factions.js';
 import {changeMember, enrol} from './members.js';
 import {insertNew, readInEvent, transact, writeInEvent} from './scope.js';
-import {randomCode} from './secrets.js';
+import {derivedToken, randomCode, sha256} from './secrets.js';
 import {findSession, startSession} from './sessions.js';
 
 const loadJoinCodes = async (db, where) => {
@@ -48,38 +49,58 @@ const lockJoinCode = async (trx, code) => {
     return event && event.state !== 'ended' && (await findRow(trx, 'joinCodes', {code, active: 1})) ? {event, joinCode: seen} : null;
 };
 
-const admitPlayer = async (scope, clock, {token, session, details}) => {
-    const {trx, event, joinCode, faction} = scope;
-    const fields = {...details, role: 'player', factionId: faction.id};
-    const known = session?.membershipId && (await findRow(trx, 'memberships', {id: session.membershipId, eventId: event.id}));
-    const welcome = {eventId: event.id, eventName: event.name, callsign: details.callsign, faction: {name: faction.name, color: faction.color}};
+const welcome = async ({trx, event}, token, {id, callsign, factionId}) => {
+    const {name, color} = await findRow(trx, 'factions', {id: factionId});
+
+    return {token, membershipId: id, eventId: event.id, eventName: event.name, callsign, faction: {name, color}};
+};
+
+const findPlayer = ({trx, event}, session) => session?.membershipId && findRow(trx, 'memberships', {id: session.membershipId, eventId: event.id});
+
+/** A repeat changes nothing, so that it cannot undo what a game master did since the first try. */
+const repeatJoin = async (scope, keyToken) => {
+    const session = keyToken && (await findRow(scope.trx, 'sessions', {tokenHash: sha256(keyToken)}));
+    const player = await findPlayer(scope, session);
+
+    return player && welcome(scope, keyToken, player);
+};
+
+const addPlayer = async (scope, {clock, settings}, {token, keyToken, session, details}) => {
+    const {trx, joinCode} = scope;
+    const fields = {...details, role: 'player', factionId: joinCode.factionId};
+    const known = await findPlayer(scope, session);
+    const takesPlace = known?.joinCodeId !== joinCode.id;
+
+    if (takesPlace && joinCode.joinedCount >= settings.playersPerJoinCode) {
+        throw codeProblems.joinCodeFull({most: settings.playersPerJoinCode});
+    }
+
+    const {id} = known || (await enrol(scope, null, {...fields, joinCodeId: joinCode.id}));
 
     if (known) {
         await changeMember(scope, known, fields);
-        await updateRows(trx, 'memberships', {id: known.id}, {joinCodeId: joinCode.id});
-
-        return {token, membershipId: known.id, ...welcome};
+        await updateRows(trx, 'memberships', {id}, {joinCodeId: joinCode.id});
     }
+    joinCode.joinedCount += Number(takesPlace);
 
-    const {id: membershipId} = await enrol(scope, null, {...fields, joinCodeId: joinCode.id});
-
-    return {token: await startSession(trx, clock, {membershipId}), membershipId, ...welcome};
+    return welcome(scope, known ? token : await startSession(trx, clock, {membershipId: id}, keyToken), {id, ...fields});
 };
 
 // A refusal, such as a full event, comes before anything of that player is written, and so need not undo the others.
 const keepRefusal = (error) => (error instanceof Problem ? error : Promise.reject(error));
 
 /** Each player's answer or refusal, after one commit for all. Nothing if the code is wrong. */
-const admitPlayers = (context, code, players) =>
+const addPlayers = (context, code, players) =>
     transact(context, async (transaction) => {
         const found = await lockJoinCode(transaction.trx, code);
         const outcomes = [];
 
         if (found) {
-            const scope = {...transaction, ...found, faction: await findRow(transaction.trx, 'factions', {id: found.joinCode.factionId})};
+            const joinedCount = await countRows(transaction.trx, 'memberships', {eventId: found.event.id, joinCodeId: found.joinCode.id});
+            const scope = {...transaction, event: found.event, joinCode: {...found.joinCode, joinedCount}};
 
             for (const player of players) {
-                outcomes.push(await admitPlayer(scope, context.clock, player).catch(keepRefusal));
+                outcomes.push((await repeatJoin(scope, player.keyToken)) || (await addPlayer(scope, context, player).catch(keepRefusal)));
             }
         }
 
@@ -88,11 +109,13 @@ const admitPlayers = (context, code, players) =>
 
 /**
  * Makes an anonymous player. With the token of an earlier join to this event, it keeps that membership.
+ * With an idempotency `key`, the player's token follows from key, code and callsign, and so a repeat finds its session.
  * A crowd queues here and not on the event's lock, where it would hold every database connection and stall all other requests.
  */
-export const joinFaction = async (context, address, {code, token, ...details}) => {
-    const player = {token, details, session: await findSession(context, token)};
-    const outcome = await context.crowdQueues.runGrouped(`join ${code}`, player, (players) => admitPlayers(context, code, players));
+export const joinFaction = async (context, address, {code, token, key, ...details}) => {
+    const keyToken = key && derivedToken(key, `join ${code} ${details.callsign}`);
+    const player = {token, keyToken, details, session: await findSession(context, token)};
+    const outcome = await context.crowdQueues.runGrouped(`join ${code}`, player, (players) => addPlayers(context, code, players));
 
     if (!outcome || outcome instanceof Problem) {
         throw outcome ?? refuseCode(context, address);

@@ -11,9 +11,7 @@ export const SESSION_LIFE_MS = 30 * DAY_MS;
 const NOTE_USE_AFTER_MS = 30 * MINUTE_MS;
 
 /** Starts a session for `{userId}` or an anonymous player's `{membershipId}`, and gives its token. */
-export const startSession = async (db, clock, holder) => {
-    const token = randomToken(32);
-
+export const startSession = async (db, clock, holder, token = randomToken(32)) => {
     await insertRows(db, 'sessions', [{id: randomUUID(), tokenHash: sha256(token), ...holder, lastUsedAt: timestamp(clock)}]);
 
     return token;

@@ -3,8 +3,8 @@ import {useSelector} from 'react-redux';
 import {selectOnline, selectServerUrl} from '../reducers/selectors';
 import {useServerCall} from './useServerCall';
 
-/** Reads something that is not cached, such as issued tokens, and again when the connection returns. `load` fits LoadState. */
-export const useServerData = (url) => {
+/** Reads something that is not cached, such as issued tokens, and again when the connection returns or `dependsOn` changes. `load` fits LoadState. */
+export const useServerData = (url, dependsOn) => {
     const {call, busy, problem} = useServerCall();
     const online = useSelector(selectOnline);
     const source = `${useSelector(selectServerUrl)}${url}`;
@@ -23,7 +23,7 @@ export const useServerData = (url) => {
 
     useEffect(() => {
         reload();
-    }, [reload, online]);
+    }, [reload, online, dependsOn]);
 
     return {data: loaded?.source === source ? loaded.data : undefined, load: {loading: busy, problem}, reload};
 };

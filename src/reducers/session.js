@@ -156,7 +156,11 @@ export const signOut = () =>
 
 export const deleteAccount = (body) =>
     inSessionQueue(async (dispatch, getState, {api, sessions}) => {
-        await api.request({method: 'DELETE', url: '/me', data: body ?? {}});
+        const send = () => api.request({method: 'DELETE', url: '/me', data: body ?? {}});
+        // If only the reply was lost, the session has gone with the account.
+        const sendAgain = () => send().catch((error) => error.status === 401 || Promise.reject(error));
+
+        await send().catch((error) => (['offline', 'timeout'].includes(error.code) ? sendAgain() : Promise.reject(error)));
 
         const account = await dispatch(leave());
 

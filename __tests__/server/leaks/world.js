@@ -96,9 +96,10 @@ export const createWorld = async (server) => {
         const checking = (await plantMission(side, faction, 'inVerification')).mission;
         const player = await game.joinPlayer(faction, word(side));
         const [joinCode] = await ok(gameMaster.get(`/factions/${faction.id}/join-codes`));
+        const invite = await ok(gameMaster.post(`${path}/invites`, {role: 'general', factionId: faction.id}));
 
         mark(side, player.membership.id);
-        mark('gameMasters', joinCode.id, joinCode.code);
+        mark('gameMasters', joinCode.id, joinCode.code, invite.id, invite.code);
         await ok(gameMaster.post(`/missions/${checking.id}/call-off`, {reason: word(side)}));
         await ok(gameMaster.delete(`/missions/${checking.id}/call-off`));
 
@@ -108,6 +109,7 @@ export const createWorld = async (server) => {
             mission: mission.id,
             token: token.id,
             joinCode: joinCode.id,
+            invite: invite.id,
             member: player.membership.id,
             feature: await plantFeature(side, 'faction', faction),
             ...(await plantCheck(checking)),

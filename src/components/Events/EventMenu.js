@@ -23,6 +23,10 @@ export const EventMenu = ({event, isOwner, onChoose, onClose}) => {
         manages && isOwner && ['delete', 'delete-outline', 'danger'],
     ].filter(Boolean);
 
+    const {kind, to} = event.waiting ?? {};
+    const waitingKey = (to && STATE_STEPS[event.state][0]) || (kind === 'deleteEvent' && 'delete');
+    const waiting = {disabled: true, detail: t('common:waiting')};
+
     return (
         <Dialog flush title={event.name} onClose={onClose}>
             <Row
@@ -31,7 +35,7 @@ export const EventMenu = ({event, isOwner, onChoose, onClose}) => {
                 right={<EventBadge state={event.state} />}
             />
             {entries.map(([key, icon, tone]) => (
-                <Row key={key} icon={icon} tone={tone} title={t(`menu.${key}`)} onPress={() => onChoose(key)} />
+                <Row key={key} icon={icon} tone={tone} title={t(`menu.${key}`)} onPress={() => onChoose(key)} {...(key === waitingKey && waiting)} />
             ))}
         </Dialog>
     );

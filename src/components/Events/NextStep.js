@@ -1,13 +1,9 @@
 import {useState} from 'react';
-import {View} from 'react-native';
 import {useTranslation} from 'react-i18next';
-import {TextLimitContext} from '../../contexts/TextLimitContext';
 import {useNow} from '../../hooks/useNow';
-import {useTextRoom} from '../../hooks/useTextRoom';
-import {useThemedSheet} from '../../hooks/useThemedSheet';
 import {Button} from '../Button/Button';
 import {IconAction} from '../IconAction/IconAction';
-import {Text} from '../Text/Text';
+import {HomeBar} from './HomeBar';
 
 const dueStep = ({state, startsAt, endsAt}, hasFactions, now) => {
     if (state === 'active' && now >= Date.parse(endsAt)) {
@@ -23,34 +19,13 @@ const dueStep = ({state, startsAt, endsAt}, hasFactions, now) => {
 /** Reminds a game master of what is due, since nothing starts or ends by itself. `onChoose` gets the key of the event menu's entry. */
 export const NextStep = ({event, hasFactions, onChoose}) => {
     const {t} = useTranslation('events');
-    const styles = useThemedSheet(describeStyles);
-    const {lineLimit} = useTextRoom();
     const [dismissed, setDismissed] = useState(null);
     const step = dueStep(event, hasFactions, useNow());
 
     return step && step !== dismissed && !event.waiting ? (
-        <View style={styles.bar}>
-            <TextLimitContext value={lineLimit}>
-                <Text variant="caption" tone="text" style={styles.text}>
-                    {t(`due.${step}`)}
-                </Text>
-                <Button label={t(`due.${step}Action`)} onPress={() => onChoose(step)} />
-                <IconAction icon="close" label={t('due.later')} onPress={() => setDismissed(step)} />
-            </TextLimitContext>
-        </View>
+        <HomeBar text={t(`due.${step}`)}>
+            <Button label={t(`due.${step}Action`)} onPress={() => onChoose(step)} />
+            <IconAction icon="close" label={t('due.later')} onPress={() => setDismissed(step)} />
+        </HomeBar>
     ) : null;
 };
-
-const describeStyles = (palette) => ({
-    bar: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: 4,
-        paddingLeft: 16,
-        paddingRight: 4,
-        paddingVertical: 6,
-        borderBottomWidth: 0.5,
-        borderColor: palette.outline,
-    },
-    text: {flex: 1},
-});

@@ -2,20 +2,30 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useNavigation} from '@react-navigation/native';
 import {deleteEvent, removeMember, updateEvent} from '../../reducers/writes';
+import {useLastGameMaster} from '../../hooks/useLastGameMaster';
+import {useToast} from '../../hooks/useToast';
 import {useWrite} from '../../hooks/useWrite';
 
-const STATE_AFTER = {start: 'active', end: 'ended', reopen: 'active'};
+const STATE_AFTER = {end: 'ended', reopen: 'active'};
 
-/** Carries out the event menu's entries. Those with consequences first give a `question` for Confirm. */
+/** Carries out the event menu's entries. Those that cannot be wholly undone first give a `question` for Confirm. */
 export const useEventActions = (event) => {
     const {t} = useTranslation('events');
     const navigation = useNavigation();
     const write = useWrite();
     const [asked, setAsked] = useState(null);
+    const toast = useToast();
     const eventId = event?.id;
+    const refusalFor = useLastGameMaster(eventId);
 
     const choose = (key) => {
-        if (key === 'members') {
+        const refusal = key === 'leave' && refusalFor(event.membership.id);
+
+        if (refusal) {
+            toast(refusal.problem.message, {tone: 'danger'});
+        } else if (key === 'start') {
+            write(updateEvent({eventId, state: 'active'}));
+        } else if (key === 'members') {
             navigation.navigate('Members', {eventId});
         } else if (key === 'settings') {
             navigation.navigate('Settings');
@@ -47,7 +57,7 @@ export const useEventActions = (event) => {
             title: t(`ask.${asked}Title`),
             text: t(`ask.${asked}`, {name: event.name}),
             confirmLabel: t(`menu.${asked}`),
-            danger: asked !== 'start' && asked !== 'reopen',
+            danger: asked !== 'reopen',
             onConfirm: confirm,
             onCancel: () => setAsked(null),
         };

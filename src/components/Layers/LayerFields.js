@@ -1,11 +1,13 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {startingVisibility} from '../../../rules/schemas/layers';
 import {LAYERS} from '../../../rules/terms';
 import {Choice} from '../Choice/Choice';
 
-/** A feature's layer, its faction, and who sees it. A change of the first two may narrow the third, but never opens it to everyone. */
+/** A feature's layer, its faction, and who sees it. A change of the first two may narrow the third, but never widens it beyond what was stored or picked. */
 export const LayerFields = ({values: {layer, factionId, visibility}, factions, onChange}) => {
     const {t} = useTranslation('layers');
+    const [widest, setWidest] = useState(visibility);
     const faction = factions.find(({id}) => id === factionId);
 
     const chooseLayer = (chosen) =>
@@ -13,10 +15,15 @@ export const LayerFields = ({values: {layer, factionId, visibility}, factions, o
 
     const chooseFaction = (chosen) => {
         if (chosen) {
-            onChange({factionId: chosen, visibility: factionId ? visibility : 'faction'});
+            onChange({factionId: chosen, visibility: factionId || widest === 'staff' ? visibility : 'faction'});
         } else {
             onChange({factionId: null, visibility: visibility === 'faction' ? 'staff' : visibility});
         }
+    };
+
+    const chooseVisibility = (chosen) => {
+        setWidest(chosen);
+        onChange({visibility: chosen});
     };
 
     const audiences = ['everyone', ...(faction ? ['faction'] : []), 'staff'];
@@ -37,7 +44,7 @@ export const LayerFields = ({values: {layer, factionId, visibility}, factions, o
                 hint={t(`audienceHint.${visibility}`, {faction: faction?.name})}
                 options={audiences.map((value) => ({value, label: t(`audience.${value}`, {faction: faction?.name})}))}
                 value={visibility}
-                onChange={(chosen) => onChange({visibility: chosen})}
+                onChange={chooseVisibility}
             />
         </>
     );

@@ -7,11 +7,12 @@ import {useFormat} from '../../hooks/useFormat';
 import {usePeople} from './usePeople';
 import {useTheme} from '../../hooks/useTheme';
 import {RADIUS, TOUCH} from '../../Styles';
+import {describePerson} from '../../utils/people';
 import {Card} from '../Card/Card';
 import {FactionTag} from '../FactionTag/FactionTag';
 import {Icon} from '../Icon/Icon';
 import {IconAction} from '../IconAction/IconAction';
-import {PersonMarker, describePerson, findSide} from './PersonRow';
+import {PersonMarker, findSide} from './PersonRow';
 import {Tappable} from '../Tappable/Tappable';
 import {Text} from '../Text/Text';
 

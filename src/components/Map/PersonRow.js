@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {sideOf} from '../../utils/people';
+import {describePerson, sideOf} from '../../utils/people';
 import {STALE_COLOR, personSymbol} from '../../../rules/map/symbols';
 import {useFormat} from '../../hooks/useFormat';
 import {MapSymbol} from './MapSymbol';
@@ -7,12 +7,6 @@ import {Row} from '../Row/Row';
 import {Text} from '../Text/Text';
 
 export const findSide = (sides, person) => sides.find(({id}) => id === sideOf(person));
-
-/** "Player · Squad · Medic". A general of the rank general is not called so twice. */
-export const describePerson = (t, {role, rank, specialRole}) =>
-    [...new Set([t(`common:role.${role}`), t(`common:rank.${rank}`), specialRole !== 'none' && t(`common:specialRole.${specialRole}`)])]
-        .filter(Boolean)
-        .join(' · ');
 
 export const PersonMarker = ({person, sides, scale}) => (
     <MapSymbol scale={scale} parts={personSymbol({...person, color: (person.freshness === 'live' && findSide(sides, person)?.color) || STALE_COLOR})} />

@@ -1,17 +1,12 @@
 import {useTranslation} from 'react-i18next';
+import {describePerson} from '../../utils/people';
 import {Row} from '../Row/Row';
 import {Swatch} from '../Swatch/Swatch';
 
 export const MemberRow = ({member, side, onPress}) => {
     const {t} = useTranslation();
 
-    const facts = [
-        t(`role.${member.role}`),
-        member.factionId && side?.name,
-        member.rank !== 'unit' && member.rank !== member.role && t(`rank.${member.rank}`),
-        member.specialRole !== 'none' && t(`specialRole.${member.specialRole}`),
-        member.email,
-    ];
+    const facts = [describePerson(t, member), member.factionId && side?.name, member.email];
 
     return (
         <Row

@@ -1,6 +1,7 @@
 import {useDeferredValue, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
+import {useIsFocused} from '@react-navigation/native';
 import {sees} from '../../../rules/access';
 import {searchFor} from '../../utils/search';
 import {ROLES} from '../../../rules/terms';
@@ -11,6 +12,13 @@ const ORGANISERS = 'organisers';
 export const sideIdOf = (member) => member.factionId ?? ORGANISERS;
 
 const collator = new Intl.Collator(undefined, {numeric: true});
+
+/** A value that changes when the screen comes to the front, and when the members change while it is there. For useServerData. */
+export const useRosterInView = (eventId) => {
+    const focused = useIsFocused();
+
+    return useSelector((state) => focused && selectMembers(state, eventId));
+};
 
 /** An event's sides (the factions, then the organisers) and its members, sorted and narrowed by `{query, sideId, role}`. */
 export const useRoster = (eventId, filter) => {

@@ -22,7 +22,7 @@ const SCALES = [
 ];
 
 /** The name and zooms of a new region, with the estimate of its size. */
-export const RegionForm = ({area: {bbox, name, minZoom, maxZoom}, standInName, estimate, onChange}) => {
+export const RegionForm = ({area: {bbox, name, minZoom, maxZoom}, defaultName, estimate, onChange}) => {
     const {t} = useTranslation('regions');
     const format = useFormat();
     const word = useRegionProblem();
@@ -55,7 +55,7 @@ export const RegionForm = ({area: {bbox, name, minZoom, maxZoom}, standInName, e
             </Pair>
             <TextField
                 label={t('common:name')}
-                placeholder={standInName}
+                placeholder={defaultName}
                 maxLength={LIMITS.nameLength}
                 value={name}
                 onChange={(typed) => onChange({name: typed})}

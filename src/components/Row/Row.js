@@ -12,6 +12,7 @@ const BADGE_BESIDE_FROM = 360;
 export const Row = ({title, detail, icon, tone = 'text', left, right, aside, badge, action, onPress, children, ...rest}) => {
     const styles = useThemedSheet(describeStyles);
     const {room} = useTextRoom();
+    const badgeBelow = room < BADGE_BESIDE_FROM || Boolean(action);
     const Frame = onPress ? Tappable : View;
     const tap = onPress && {label: [title, detail, badge?.label, aside].filter(Boolean).join(', '), onPress: () => onPress()};
 
@@ -25,13 +26,13 @@ export const Row = ({title, detail, icon, tone = 'text', left, right, aside, bad
                     </Text>
                     {detail ? <Text variant="caption">{detail}</Text> : null}
                     {children}
-                    {badge && room < BADGE_BESIDE_FROM ? (
+                    {badge && badgeBelow ? (
                         <View style={styles.below}>
                             <Badge {...badge} />
                         </View>
                     ) : null}
                 </View>
-                {badge && room >= BADGE_BESIDE_FROM ? <Badge {...badge} /> : null}
+                {badge && !badgeBelow ? <Badge {...badge} /> : null}
                 {right}
             </Frame>
             {action ? <View style={styles.action}>{action}</View> : null}

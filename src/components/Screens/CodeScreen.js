@@ -7,6 +7,8 @@ import {usePlayerPage} from '../../hooks/usePlayerPage';
 import {useTextRoom} from '../../hooks/useTextRoom';
 import {useTheme} from '../../hooks/useTheme';
 import {Button} from '../Button/Button';
+import {useWhyStopped} from '../Codes/useWhyStopped';
+import {EmptyState} from '../EmptyState/EmptyState';
 import {Screen} from '../Screen/Screen';
 import {Text} from '../Text/Text';
 
@@ -14,16 +16,25 @@ const ROOM_FOR_TEXT = 300;
 
 /** A code as large as the screen allows, black on white in both themes so that every camera reads it. */
 export const CodeScreen = ({route}) => {
-    const {code, title, caption, forPlayers = false} = route.params;
+    const {eventId, missionId, code, title, caption, forPlayers = false} = route.params;
     const {t} = useTranslation('codes');
     const {sheet} = useTheme();
     const copy = useCopy();
     const playerPage = usePlayerPage();
     const {width, height} = useWindowDimensions();
     const {lineLimit} = useTextRoom();
+    const whyStopped = useWhyStopped(eventId, missionId);
     const [showsAddress, setShowsAddress] = useState(false);
     const shown = showsAddress ? playerPage : code;
     const size = Math.max(200, Math.min(width, height - ROOM_FOR_TEXT));
+
+    if (forPlayers && whyStopped) {
+        return (
+            <Screen title={title}>
+                <EmptyState icon="qrcode-remove" text={whyStopped} />
+            </Screen>
+        );
+    }
 
     const footer = (
         <View style={sheet.wrapping}>

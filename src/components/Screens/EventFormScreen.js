@@ -1,9 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
 import {addHours} from 'date-fns/addHours';
+import {addWeeks} from 'date-fns/addWeeks';
+import {differenceInWeeks} from 'date-fns/differenceInWeeks';
 import {startOfHour} from 'date-fns/startOfHour';
 import {NewEvent} from '../../../rules/schemas/events';
-import {GAME_TYPES} from '../../../rules/terms';
+import {GAME_TYPES, LIMITS} from '../../../rules/terms';
 import {useChoices} from '../../hooks/useChoices';
 import {useForm} from '../../hooks/useForm';
 import {useLeaveGuard} from '../../hooks/useLeaveGuard';
@@ -27,17 +29,26 @@ const lengthOf = ({startsAt, endsAt}) => Date.parse(endsAt) - Date.parse(startsA
 
 const startingAt = (startsAt, event) => ({startsAt, endsAt: new Date(Date.parse(startsAt) + lengthOf(event)).toISOString()});
 
-const firstValues = (mode, event, now) => {
+const blankEvent = (now) => {
     // An event made on the day is then due at once, and Event home offers to start it.
     const thisHour = startOfHour(now);
-    const {name, gameType, startsAt, endsAt} = event ?? {
-        name: '',
-        gameType: 'airsoft',
-        startsAt: thisHour.toISOString(),
-        endsAt: addHours(thisHour, USUAL_HOURS).toISOString(),
-    };
 
-    return {name, gameType, startsAt, endsAt, ...(mode === 'copy' && startingAt(addHours(thisHour, 1).toISOString(), event))};
+    return {name: '', gameType: 'airsoft', startsAt: thisHour.toISOString(), endsAt: addHours(thisHour, USUAL_HOURS).toISOString()};
+};
+
+// The same weekday and time of day, in the first week that is still to come and after the original.
+const suggestCopy = (event, now, t) => {
+    const weeks = differenceInWeeks(Math.max(now, Date.parse(event.endsAt)), event.startsAt) + 1;
+    const later = (time) => addWeeks(time, weeks).toISOString();
+    const name = t('form.copyName', {name: event.name});
+
+    return {...event, name: name.length > LIMITS.nameLength ? event.name : name, startsAt: later(event.startsAt), endsAt: later(event.endsAt)};
+};
+
+const firstValues = (mode, event, now, t) => {
+    const {name, gameType, startsAt, endsAt} = event && mode === 'copy' ? suggestCopy(event, now, t) : (event ?? blankEvent(now));
+
+    return {name, gameType, startsAt, endsAt};
 };
 
 export const EventFormScreen = ({navigation, route}) => {
@@ -48,7 +59,7 @@ export const EventFormScreen = ({navigation, route}) => {
     const choices = useChoices();
     const event = useSelector((state) => eventId && selectEvent(state, eventId));
     const reopened = useRefusedWrite(refusedId);
-    const form = useForm({schema: NewEvent, initial: firstValues(event ? mode : 'create', event, clock.now()), onlyChanges: mode === 'edit', reopened});
+    const form = useForm({schema: NewEvent, initial: firstValues(mode, event, clock.now(), t), onlyChanges: mode === 'edit', reopened});
     const guard = useLeaveGuard(form.dirty, form.sending);
 
     // The end follows the start, as in a calendar.

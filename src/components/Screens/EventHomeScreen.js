@@ -8,6 +8,7 @@ import {useEventActions} from '../Events/useEventActions';
 import {usePlayerPage} from '../../hooks/usePlayerPage';
 import {openEvent} from '../../reducers/events';
 import {selectEvent, selectFactions, selectLoad, selectMissions, selectOpenCheckpoints, selectUser} from '../../reducers/selectors';
+import {describeRole} from '../../utils/people';
 import {Confirm} from '../Confirm/Confirm';
 import {EmptyState} from '../EmptyState/EmptyState';
 import {EventGone} from '../EventAccess/EventAccess';
@@ -15,6 +16,7 @@ import {EventMenu} from '../Events/EventMenu';
 import {IconAction} from '../IconAction/IconAction';
 import {LoadState} from '../LoadState/LoadState';
 import {NextStep} from '../Events/NextStep';
+import {RoleChange} from '../Events/RoleChange';
 import {Screen} from '../Screen/Screen';
 import {SharingToggle} from '../Location/SharingToggle';
 import {TopTabs} from '../TopTabs/TopTabs';
@@ -30,7 +32,7 @@ export const EventHomeScreen = ({navigation, route}) => {
     const userId = useSelector((state) => selectUser(state)?.id);
     const event = useSelector((state) => selectEvent(state, eventId));
     const load = useSelector((state) => selectLoad(state, eventId));
-    const hasFactions = useSelector((state) => selectFactions(state, eventId).length > 0);
+    const factions = useSelector((state) => selectFactions(state, eventId));
     const offers = useSelector(
         (state) => selectMissions(state, eventId).filter(({status, calledOff, waiting}) => status === 'offered' && !calledOff && !waiting).length,
     );
@@ -81,7 +83,7 @@ export const EventHomeScreen = ({navigation, route}) => {
     return (
         <Screen
             title={event.name}
-            subtitle={`${t(`common:role.${membership.role}`)} · ${t(`common:eventState.${event.state}`)}`}
+            subtitle={`${describeRole(t, membership, factions)} · ${t(`common:eventState.${event.state}`)}`}
             eventId={eventId}
             scroll={false}
             action={
@@ -91,7 +93,8 @@ export const EventHomeScreen = ({navigation, route}) => {
                 </>
             }
         >
-            {may(membership, 'manageEvent') && <NextStep event={event} hasFactions={hasFactions || !load.fetchedAt} onChoose={choose} />}
+            <RoleChange key={eventId} membership={membership} factions={factions} />
+            {may(membership, 'manageEvent') && <NextStep event={event} hasFactions={factions.length > 0 || !load.fetchedAt} onChoose={choose} />}
             {playsOnly ? (
                 <EmptyState
                     icon="qrcode-scan"

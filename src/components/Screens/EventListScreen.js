@@ -27,7 +27,7 @@ export const EventListScreen = ({navigation}) => {
     const {t} = useTranslation('events');
     const {sheet} = useTheme();
     const dispatch = useDispatch();
-    const {call} = useServerCall();
+    const {callWithKey} = useServerCall();
     const user = useSelector(selectUser);
     const events = useSelector(selectEvents);
     const load = useSelector((state) => selectLoad(state, 'events'));
@@ -80,7 +80,7 @@ export const EventListScreen = ({navigation}) => {
                     title={t('codes:invite.enter')}
                     label={t('codes:invite.title')}
                     confirmLabel={t('codes:invite.join')}
-                    onSubmit={(data) => call({method: 'POST', url: '/invites/redeem', data})}
+                    onSubmit={(data) => callWithKey({method: 'POST', url: '/invites/redeem', data})}
                     onClose={closeInvite}
                 />
             )}

@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import {View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
@@ -9,10 +9,12 @@ import {useWrite} from '../../hooks/useWrite';
 import {selectFactions} from '../../reducers/selectors';
 import {removeJoinedPlayers} from '../../reducers/writes';
 import {Button} from '../Button/Button';
+import {useWhyStopped} from '../Codes/useWhyStopped';
 import {Confirm} from '../Confirm/Confirm';
 import {EmptyState} from '../EmptyState/EmptyState';
 import {Heading} from '../Heading/Heading';
 import {LoadState} from '../LoadState/LoadState';
+import {useRosterInView} from '../Members/useRoster';
 import {Notice} from '../Notice/Notice';
 import {Row} from '../Row/Row';
 import {Screen} from '../Screen/Screen';
@@ -26,20 +28,19 @@ export const JoinCodesScreen = ({navigation, route}) => {
     const {sheet} = useTheme();
     const write = useWrite();
     const making = useServerCall();
-    const {data: codes, load, reload} = useServerData(url);
+    const {data: codes, load, reload} = useServerData(url, useRosterInView(eventId));
+    const whyStopped = useWhyStopped(eventId);
     const name = useSelector((state) => selectFactions(state, eventId).find(({id}) => id === factionId)?.name);
     const [replacing, setReplacing] = useState(false);
     const [emptying, setEmptying] = useState(null);
     const current = codes?.find(({active}) => active);
-
-    useEffect(() => navigation.addListener('focus', reload), [navigation, reload]);
 
     const show = ({code}) => navigation.navigate('Code', {eventId, code, title: t('join.codeTitle', {name}), forPlayers: true});
 
     const make = async () => {
         setReplacing(false);
 
-        const {result} = await making.call({method: 'POST', url});
+        const {result} = await making.callWithKey({method: 'POST', url});
 
         if (result) {
             show(result);
@@ -62,9 +63,10 @@ export const JoinCodesScreen = ({navigation, route}) => {
     );
 
     return (
-        <Screen title={t('join.title')} subtitle={name} eventId={eventId} footer={footer}>
+        <Screen title={t('join.title')} subtitle={name} eventId={eventId} footer={!whyStopped && footer}>
             <Section>
                 <Notice tone="danger" text={making.problem?.message} />
+                <Notice tone="warning" text={whyStopped} />
                 <Text tone="secondary">{t('join.explain')}</Text>
             </Section>
             <Heading text={t('join.codes')} />
@@ -76,11 +78,12 @@ export const JoinCodesScreen = ({navigation, route}) => {
                         icon={entry.active ? 'qrcode' : 'qrcode-remove'}
                         title={entry.active ? entry.code : t('join.replaced')}
                         detail={t('join.joined', {count: entry.joinedCount})}
+                        badge={entry.active && whyStopped && {icon: 'cancel', tone: 'warning', label: t('stopped.badge')}}
                         action={
                             !entry.active &&
                             entry.joinedCount > 0 && <Button variant="danger" label={t('join.removePlayers')} onPress={() => setEmptying(entry)} />
                         }
-                        onPress={entry.active ? () => show(entry) : undefined}
+                        onPress={entry.active && !whyStopped ? () => show(entry) : undefined}
                     />
                 ))}
             </LoadState>

@@ -111,7 +111,7 @@ export const LayersScreen = ({route}) => {
         write(ids.length === 1 ? deleteLayerFeature({eventId, featureId: ids[0]}) : deleteLayerFeatures({eventId, featureIds: ids}));
     };
 
-    const askToDelete = (doomed) => setDialog({kind: 'delete', ids: doomed.map(({id}) => id), name: nameOf(doomed[0])});
+    const askToDelete = (toDelete) => setDialog({kind: 'delete', ids: toDelete.map(({id}) => id), name: nameOf(toDelete[0])});
 
     const describeMode = () => {
         if (upload) {

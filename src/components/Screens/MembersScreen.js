@@ -7,12 +7,15 @@ import {may} from '../../../rules/access';
 import {useFormat} from '../../hooks/useFormat';
 import {sideIdOf, useRoster} from '../Members/useRoster';
 import {useRefusedWrite} from '../../hooks/useRefusedWrite';
+import {useLastGameMaster} from '../../hooks/useLastGameMaster';
 import {useServerCall} from '../../hooks/useServerCall';
 import {useTheme} from '../../hooks/useTheme';
+import {useToast} from '../../hooks/useToast';
 import {useWrite} from '../../hooks/useWrite';
 import {refreshMembers} from '../../reducers/events';
 import {selectLoad} from '../../reducers/selectors';
 import {addMember, createFaction, deleteFaction, removeMember, updateEvent, updateFaction, updateMember} from '../../reducers/writes';
+import {describeRole} from '../../utils/people';
 import {Button} from '../Button/Button';
 import {Confirm} from '../Confirm/Confirm';
 import {EmptyState} from '../EmptyState/EmptyState';
@@ -24,6 +27,7 @@ import {LoadState} from '../LoadState/LoadState';
 import {MemberDialog} from '../Members/MemberDialog';
 import {MemberFilters} from '../Members/MemberFilters';
 import {MemberRow} from '../Members/MemberRow';
+import {OpenInvites} from '../Members/OpenInvites';
 import {Screen} from '../Screen/Screen';
 
 const NO_FILTER = {query: '', sideId: '', role: ''};
@@ -47,7 +51,9 @@ export const MembersScreen = ({navigation, route}) => {
     const dispatch = useDispatch();
     const write = useWrite();
     const format = useFormat();
-    const {call} = useServerCall();
+    const toast = useToast();
+    const {call, callWithKey} = useServerCall();
+    const refusalFor = useLastGameMaster(eventId);
     const [filter, setFilter] = useState(NO_FILTER);
     const {event, factions, sides, headcounts, total, shown} = useRoster(eventId, filter);
     const refused = useRefusedWrite(refusedId);
@@ -73,6 +79,22 @@ export const MembersScreen = ({navigation, route}) => {
         return dispatch(side ? updateFaction({eventId, factionId: side.id, ...fields}) : createFaction({eventId, ...fields}));
     };
 
+    const saveMember = (fields) => {
+        if (!member) {
+            return dispatch(addMember({eventId, ...fields}));
+        }
+
+        const stepsDown = fields.role && fields.role !== 'gameMaster';
+
+        return (stepsDown && refusalFor(member.id)) || dispatch(updateMember({eventId, membershipId: member.id, ...fields}));
+    };
+
+    const askToRemoveMember = () => {
+        const refusal = refusalFor(member.id);
+
+        return refusal ? toast(refusal.problem.message, {tone: 'danger'}) : setDialog({kind: 'remove', member});
+    };
+
     const remove = () => {
         close();
         write(member ? removeMember({eventId, membershipId: member.id}) : deleteFaction({eventId, factionId: side.id}));
@@ -82,9 +104,11 @@ export const MembersScreen = ({navigation, route}) => {
         close();
 
         if (outcome) {
-            const {code, expiresAt} = outcome.result;
+            const invite = outcome.result;
+            const title = t('codes:invite.for', {role: describeRole(t, invite, factions)});
+            const caption = t('codes:invite.caption', {time: format.time(invite.expiresAt)});
 
-            navigation.navigate('Code', {eventId, code, title: t('codes:invite.title'), caption: t('codes:invite.caption', {time: format.time(expiresAt)})});
+            navigation.navigate('Code', {eventId, code: invite.code, title, caption});
         }
     };
 
@@ -97,6 +121,7 @@ export const MembersScreen = ({navigation, route}) => {
                 onEdit={(chosen) => setDialog({kind: 'faction', side: chosen})}
                 onJoinCode={({id}) => navigation.navigate('JoinCodes', {eventId, factionId: id})}
             />
+            {manages && <OpenInvites eventId={eventId} factions={factions} />}
             <Heading text={t('members.title')} />
             {(total >= FILTERS_FROM || filter !== NO_FILTER) && (
                 <MemberFilters filter={filter} sides={sides.filter(({id}) => headcounts.has(id))} onChange={setFilter} />
@@ -152,13 +177,17 @@ export const MembersScreen = ({navigation, route}) => {
                     reopened={reopened}
                     factions={factions}
                     onLookUp={(email) => call({method: 'POST', url: `/events/${eventId}/members/lookup`, data: {email}})}
-                    onSave={(fields) => dispatch(member ? updateMember({eventId, membershipId: member.id, ...fields}) : addMember({eventId, ...fields}))}
-                    onRemove={() => setDialog({kind: 'remove', member})}
+                    onSave={saveMember}
+                    onRemove={askToRemoveMember}
                     onClose={close}
                 />
             )}
             {kind === 'invite' && (
-                <InviteDialog factions={factions} onCreate={(data) => call({method: 'POST', url: `/events/${eventId}/invites`, data})} onClose={showInvite} />
+                <InviteDialog
+                    factions={factions}
+                    onCreate={(data) => callWithKey({method: 'POST', url: `/events/${eventId}/invites`, data})}
+                    onClose={showInvite}
+                />
             )}
             {kind === 'remove' && (
                 <Confirm

@@ -44,13 +44,13 @@ export const OfflineRegionsScreen = ({route}) => {
     const [draft, setDraft] = useState(null);
     const [starting, setStarting] = useState(false);
     const [problem, setProblem] = useState(null);
-    const [doomed, setDoomed] = useState(null);
+    const [toDelete, setToDelete] = useState(null);
     const estimate = useRegionEstimate(draft ?? {});
 
     const full = regions.length >= LIMITS.regions;
     const eventRegion = eventBox && {name: event.name, bbox: eventBox, ...USUAL_ZOOMS};
     const hasEventArea = Boolean(eventRegion) && regions.some((region) => includesRegion(region, eventRegion));
-    const standInName = Array.from({length: LIMITS.regions + 1}, (_, index) => t('standInName', {number: index + 1})).find((name) =>
+    const defaultName = Array.from({length: LIMITS.regions + 1}, (_, index) => t('defaultName', {number: index + 1})).find((name) =>
         regions.every((region) => region.name !== name),
     );
 
@@ -84,7 +84,7 @@ export const OfflineRegionsScreen = ({route}) => {
     };
 
     const remove = (id) => {
-        setDoomed(null);
+        setToDelete(null);
         setProblem(null);
         dispatch(removeRegion(id)).catch(() => toast(t('notDeleted'), {tone: 'danger'}));
     };
@@ -99,7 +99,7 @@ export const OfflineRegionsScreen = ({route}) => {
                     label={t('download')}
                     busy={starting}
                     disabled={estimate.sizeBytes === undefined || Boolean(estimate.problem)}
-                    onPress={() => download({...draft, name: draft.name.trim() || standInName})}
+                    onPress={() => download({...draft, name: draft.name.trim() || defaultName})}
                 />
             ) : (
                 <Button grow icon="fit-to-screen-outline" label={t('useView')} onPress={() => view.current && setBox(view.current)} />
@@ -141,7 +141,7 @@ export const OfflineRegionsScreen = ({route}) => {
                 <Notice tone="danger" text={word(problem)} style={styles.problem} />
                 <PageScroll contentContainerStyle={sheet.padded}>
                     {draft && !draft.bbox && <Text>{t('drawHint')}</Text>}
-                    {draft?.bbox && <RegionForm area={draft} standInName={standInName} estimate={estimate} onChange={changeDraft} />}
+                    {draft?.bbox && <RegionForm area={draft} defaultName={defaultName} estimate={estimate} onChange={changeDraft} />}
                     {!draft && full && <Notice text={word({code: 'tooMany'})} />}
                     {!draft && stored?.length === 0 && <Text>{t(eventRegion ? 'empty' : 'emptyWithoutArea')}</Text>}
                     {!draft &&
@@ -153,20 +153,20 @@ export const OfflineRegionsScreen = ({route}) => {
                                     onShow={() => show(region.bbox)}
                                     onResume={() => dispatch(resumeRegion(region.id))}
                                     onCancel={() => remove(region.id)}
-                                    onDelete={() => setDoomed(region)}
+                                    onDelete={() => setToDelete(region)}
                                 />
                             ))
                             .reverse()}
                 </PageScroll>
             </MapWithPanel>
-            {doomed && (
+            {toDelete && (
                 <Confirm
                     danger
                     title={t('deleteTitle')}
-                    text={t('deleteAsk', {name: doomed.name})}
+                    text={t('deleteAsk', {name: toDelete.name})}
                     confirmLabel={t('common:delete')}
-                    onConfirm={() => remove(doomed.id)}
-                    onCancel={() => setDoomed(null)}
+                    onConfirm={() => remove(toDelete.id)}
+                    onCancel={() => setToDelete(null)}
                 />
             )}
         </Screen>

@@ -8,6 +8,7 @@ import {useWrite} from '../../hooks/useWrite';
 import {selectMission, selectOutbox} from '../../reducers/selectors';
 import {revokeToken} from '../../reducers/writes';
 import {Button} from '../Button/Button';
+import {useWhyStopped} from '../Codes/useWhyStopped';
 import {Confirm} from '../Confirm/Confirm';
 import {EmptyState} from '../EmptyState/EmptyState';
 import {Heading} from '../Heading/Heading';
@@ -33,6 +34,7 @@ export const QrIssueScreen = ({navigation, route}) => {
     const {data: tokens, load, reload} = useServerData(url);
     const mission = useSelector((state) => selectMission(state, eventId, missionId));
     const revoking = useSelector(selectRevoking, shallowEqual);
+    const whyStopped = useWhyStopped(eventId, missionId);
     const [asked, setAsked] = useState(null);
     const name = mission && `${mission.number} ${mission.title}`;
 
@@ -40,10 +42,10 @@ export const QrIssueScreen = ({navigation, route}) => {
     useEffect(() => (revoking.length > 0 ? () => reload() : undefined), [revoking, reload]);
     useEffect(() => navigation.addListener('focus', reload), [navigation, reload]);
 
-    const show = ({token}) => navigation.navigate('Code', {eventId, code: token, title: name, forPlayers: true});
+    const show = ({token}) => navigation.navigate('Code', {eventId, missionId, code: token, title: name, forPlayers: true});
 
     const issue = async () => {
-        const {result} = await issuing.call({method: 'POST', url});
+        const {result} = await issuing.callWithKey({method: 'POST', url});
 
         if (result) {
             show(result);
@@ -57,8 +59,14 @@ export const QrIssueScreen = ({navigation, route}) => {
 
     const renderToken = (token) => {
         const waiting = revoking.includes(token.id) && !token.revoked;
-        const facts = [format.time(token.createdAt), t('token.redeemed', {count: token.redeemedCount}), waiting && t('token.stillValid')];
-        const usable = !token.revoked && !waiting;
+        const facts = [
+            format.time(token.createdAt),
+            t('token.redeemed', {count: token.redeemedCount}),
+            waiting && t(whyStopped ? 'common:waiting' : 'token.stillValid'),
+        ];
+        const revocable = !token.revoked && !waiting;
+        const revoked = token.revoked && {icon: 'cancel', tone: 'danger', label: t('token.revoked')};
+        const stopped = whyStopped && {icon: 'cancel', tone: 'warning', label: t('stopped.badge')};
 
         return (
             <Row
@@ -66,9 +74,9 @@ export const QrIssueScreen = ({navigation, route}) => {
                 icon={token.revoked ? 'qrcode-remove' : 'qrcode'}
                 title={`${token.token.slice(0, 8)}…`}
                 detail={facts.filter(Boolean).join(' · ')}
-                badge={token.revoked && {icon: 'cancel', tone: 'danger', label: t('token.revoked')}}
-                action={usable && <Button variant="danger" label={t('token.revoke')} onPress={() => setAsked(token)} />}
-                onPress={usable ? () => show(token) : undefined}
+                badge={revoked || stopped}
+                action={revocable && <Button variant="danger" label={t('token.revoke')} onPress={() => setAsked(token)} />}
+                onPress={revocable && !stopped ? () => show(token) : undefined}
             />
         );
     };
@@ -78,12 +86,13 @@ export const QrIssueScreen = ({navigation, route}) => {
             title={t('token.title')}
             subtitle={name}
             eventId={eventId}
-            footer={<Button icon="qrcode-plus" label={t('token.make')} busy={issuing.busy} onPress={issue} />}
+            footer={!whyStopped && <Button icon="qrcode-plus" label={t('token.make')} busy={issuing.busy} onPress={issue} />}
         >
             <Section>
                 <Notice tone="danger" text={issuing.problem?.message} />
+                <Notice tone="warning" text={whyStopped} />
                 <Text tone="secondary">{t('token.explain')}</Text>
-                {mission?.status === 'planned' && <Notice tone="warning" text={t('token.stillPlanned')} />}
+                {mission?.status === 'planned' && !whyStopped && <Notice tone="warning" text={t('token.stillPlanned')} />}
             </Section>
             <Heading text={t('token.issued')} />
             <LoadState load={load} ready={Boolean(tokens)} onRetry={reload}>

@@ -1,7 +1,7 @@
 import {overlaps} from '../../../rules/boxes';
 import {createEmitter} from '../emitter';
 import {checkRoom, problemOf, regionProblem, regionQuery} from './regionDownload';
-import {openShelf} from './regionShelf';
+import {openRegionStore} from './regionStore';
 
 const rejectAsProblem = (error) => Promise.reject(problemOf(error));
 
@@ -11,12 +11,12 @@ export const createRegions = (services) => {
     const {on, fire} = createEmitter();
     let opened = null;
 
-    const shelf = () => {
+    const store = () => {
         const {account} = services;
         const listeners = {onChange: (list) => fire('change', list), onReadyChange: () => fire('ready')};
 
         // Storage that cannot be read must not blank an online map. The next call tries again.
-        opened ??= account && openShelf({api, device, clock, account, ...listeners}).catch(() => (opened = null));
+        opened ??= account && openRegionStore({api, device, clock, account, ...listeners}).catch(() => (opened = null));
 
         return opened;
     };
@@ -35,7 +35,7 @@ export const createRegions = (services) => {
     };
 
     const download = async ({name, bbox, minZoom, maxZoom}) => {
-        const regions = await shelf();
+        const regions = await store();
         const [sizeBytes, coverage] = await Promise.all([estimate({bbox, minZoom, maxZoom}), api.request({url: '/tiles/coverage'})]);
         const sources = coverage.archives.filter((archive) => overlaps(archive.bbox, bbox));
 
@@ -50,7 +50,7 @@ export const createRegions = (services) => {
         return regions.add({name, bbox, minZoom, maxZoom, sizeBytes, attribution, fictional: sources.every(({fictional}) => fictional)});
     };
 
-    const resumeInterrupted = async () => (await shelf())?.resumeInterrupted();
+    const resumeInterrupted = async () => (await store())?.resumeInterrupted();
 
     const unsubscribes = [realtime.on('connect', resumeInterrupted), device.appState.subscribe((active) => active && resumeInterrupted())];
 
@@ -58,11 +58,11 @@ export const createRegions = (services) => {
         /** This and `download` reject with `{code, message?}`. */
         estimate: (area, signal) => estimate(area, signal).catch(rejectAsProblem),
         download: (area) => download(area).catch(rejectAsProblem),
-        resume: async (id) => (await shelf())?.resume(id),
-        remove: async (id) => (await shelf())?.remove(id),
-        list: async () => (await shelf())?.list() ?? [],
-        getTile: async (tile) => (await shelf())?.getTile(tile) ?? null,
-        coverage: async () => (await shelf())?.coverage() ?? [],
+        resume: async (id) => (await store())?.resume(id),
+        remove: async (id) => (await store())?.remove(id),
+        list: async () => (await store())?.list() ?? [],
+        getTile: async (tile) => (await store())?.getTile(tile) ?? null,
+        coverage: async () => (await store())?.coverage() ?? [],
         subscribe: (listener) => on('change', listener),
         onReadyChange: (listener) => on('ready', listener),
         close,

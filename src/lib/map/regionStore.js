@@ -11,7 +11,7 @@ const PROGRESS_MS = 200;
 const isInterrupted = ({state, problem}) => state === 'downloading' || problem?.passes;
 
 /** The regions of one user on one server. */
-export const openShelf = async ({api, device: {files, tabLock}, clock, account: {store, folder}, onChange, onReadyChange}) => {
+export const openRegionStore = async ({api, device: {files, tabLock}, clock, account: {store, folder}, onChange, onReadyChange}) => {
     const downloads = new Map();
     const archives = new Map();
     const received = new Map();
