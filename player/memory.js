@@ -1,4 +1,4 @@
-// What the page keeps on the device: `{orders, membership}`. Every tab reads it afresh, so "stop" in one stops all.
+// What the page keeps on the device: `{orders, membership, joinKey}`. Every tab reads it afresh, so "stop" in one stops all.
 const KEY = 'player/v1';
 
 let unstored = null;

@@ -51,6 +51,21 @@ const seedJoin = async () => {
     return {gameMaster, event, code, positions: () => ok(gameMaster.get(`/events/${event.id}/positions`))};
 };
 
+test('a join whose reply is lost makes no second player when it is tried again after a reload', async () => {
+    const {gameMaster, event, code} = await seedJoin();
+    const page = await openPage(browser, `${server.url}/play`);
+    const wolves = async () => (await ok(gameMaster.get(`/events/${event.id}/members`))).filter(({callsign}) => callsign === 'Wolf');
+
+    await page.route('**/player/join', (route) => route.fetch().then(() => route.abort()), {times: 1});
+    await typeCode(page, code);
+    await type(page, 'Callsign', 'Wolf');
+    await Promise.all([page.waitForEvent('requestfailed'), tap(page, 'Join')]);
+    await page.goto(`${server.url}/play`);
+    await joinAs(page, code, 'Wolf');
+
+    expect(await wolves()).toHaveLength(1);
+});
+
 test('a typed token shows the order as text, and again when the server is away', async () => {
     const away = await startServer();
     const briefing = '<img src=x onerror=alert(1)> "Łoś" & co';

@@ -119,13 +119,13 @@ const lockTarget = async (trx, actor, target) => {
 
 /**
  * Runs `work({trx, now, publish, event, membership, record})` with the event to itself, once per idempotency key.
- * An ended event refuses it unless the target says `afterEnd`. A `secret` answer is never stored.
+ * An ended event refuses it unless the target says `afterEnd`.
  */
 export const writeInEvent = (context, actor, target, work) =>
     transactAs(context, actor, async (scope) => {
         // The event comes first, since a player has no account whose lock would make two repeats wait for each other.
         const loaded = await lockTarget(scope.trx, actor, target);
-        const first = target.secret ? null : await findFirstWrite(scope.trx, actor);
+        const first = await findFirstWrite(scope.trx, actor);
         const repeater = first && (await findMembership(scope.trx, actor, first.eventId));
 
         if (first && first.viewpoint === viewpointOf(repeater)) {
@@ -145,7 +145,7 @@ export const writeInEvent = (context, actor, target, work) =>
 
         const answer = await work({...scope, ...loaded, publish: (change) => scope.publish({eventId: loaded.event.id, ...change})});
 
-        return target.secret ? answer : remember(scope, actor, loaded.event.id, answer);
+        return remember(scope, actor, loaded.event.id, answer);
     });
 
 /** Stores a new row under the id that the device chose, or a fresh one, and gives it back. */
