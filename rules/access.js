@@ -1,18 +1,19 @@
-// Who sees and does what. Every query and every broadcast of the server goes through this table, and the app mirrors it.
+// What each role does, and how much it sees of what is no declared collection. The server enforces this table, and the app mirrors it.
+// `members` and `missions` only decide which screens the app offers: rules/collections says who gets the records.
 
-const STAFF_SEES = {event: 'all', factions: 'all', members: 'all', missions: 'all', checks: 'all', scores: 'all', positions: 'all', layers: 'all'};
+const STAFF_SEES = {members: 'all', missions: 'all', checks: 'all', scores: 'all', positions: 'all'};
 
 const ACCESS = {
     gameMaster: {
-        sees: {...STAFF_SEES, emails: 'all', codes: 'all'},
+        sees: {...STAFF_SEES, codes: 'all'},
         does: ['manageEvent', 'manageMembers', 'manageMissions', 'manageLayers', 'issueCodes', 'check', 'sharePosition'],
     },
     orga: {sees: STAFF_SEES, does: ['check', 'sharePosition']},
     general: {
-        sees: {event: 'all', factions: 'all', members: 'own', missions: 'own', scores: 'own', positions: 'own', layers: 'own'},
+        sees: {members: 'own', missions: 'own', scores: 'own', positions: 'own'},
         does: ['answerMissions', 'sharePosition'],
     },
-    player: {sees: {event: 'all', factions: 'own'}, does: ['sharePosition']},
+    player: {sees: {}, does: ['sharePosition']},
 };
 
 export const isStaff = ({role}) => role === 'gameMaster' || role === 'orga';

@@ -116,17 +116,14 @@ export const readChanges = async (context, actor, eventId, query) => {
     const {changed, removed} = await loadPage(context.db, membership, idsByCollection);
     const answer = {cursor: writeCursor({owner, eventVersion, places}), reset, more, changed, removed};
 
-    if (answer.cursor === query.since) {
-        return writeAnswer(answer);
-    }
-
-    // Meanwhile the caller's role may have changed, or tombstones that this page needed may have been pruned.
-    const latest = await readInEvent(context, actor, {eventId});
-
-    if (!canContinue(start, await readViewerFeeds(context, latest.membership), isWanted)) {
+    // Tombstones that this page needed may have been pruned meanwhile, or the feeds built afresh.
+    if (answer.cursor !== query.since && !canContinue(start, await readViewerFeeds(context, membership), isWanted)) {
         return readChanges(context, actor, eventId, query);
     }
     if (start.eventVersion !== eventVersion) {
+        // Read again, so that it is no older than its version.
+        const latest = await readInEvent(context, actor, {eventId});
+
         answer.changed = {[events.name]: [JSON.stringify(eventFor(latest.membership, latest.event))], ...changed};
     }
 
