@@ -6,7 +6,7 @@ import {useTheme} from '../../hooks/useTheme';
 import {Heading} from '../Heading/Heading';
 import {MapSymbol} from './MapSymbol';
 import {Text} from '../Text/Text';
-import {legendEntries} from './legendEntries';
+import {legendEntries} from '../../utils/legendEntries';
 
 const TWO_COLUMNS_FROM = 360;
 

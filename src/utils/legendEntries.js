@@ -1,7 +1,7 @@
-import {inkOn} from '../../../rules/color';
-import {LINE_LOOKS} from '../../../rules/map/palette';
-import * as symbols from '../../../rules/map/symbols';
-import {MISSION_STATUSES, RANKS, SPECIAL_ROLES} from '../../../rules/terms';
+import {inkOn} from '../../rules/color';
+import {LINE_LOOKS} from '../../rules/map/palette';
+import * as symbols from '../../rules/map/symbols';
+import {MISSION_STATUSES, RANKS, SPECIAL_ROLES} from '../../rules/terms';
 
 const PATCH = 'M-22 -13H22V13H-22Z';
 
