@@ -7,7 +7,7 @@ const MAY_IMPORT = {
     tiles: ['rules'],
     server: ['rules', 'tiles'],
     map: ['rules', 'public'],
-    player: ['rules', 'public', 'src/lib', 'src/utils'],
+    player: ['rules', 'public', 'src/lib', 'src/utils', 'src/device'],
     web: ['App.js', 'app.json'],
     'src/Styles.js': [],
     'src/device': [],

@@ -1,6 +1,6 @@
 import Supercluster from 'supercluster';
 import {inkOn} from '../rules/color.js';
-import {SELECTED_REACH, STALE_COLOR, clusterWidth, colorOfPerson, personReach} from '../rules/map/symbols.js';
+import {SELECTED_REACH, SQUADMATE_REACH, STALE_COLOR, clusterWidth, colorOfPerson, personReach} from '../rules/map/symbols.js';
 import {isStaff} from '../rules/access.js';
 import {RANKS} from '../rules/terms.js';
 import {point} from './geojson.js';
@@ -28,20 +28,24 @@ const SIDESTEPS = [
 
 const standsOut = (person) => isStaff(person) || person.role === 'general';
 
+const isSquadmate = ({membershipId}, {squadmateIds}) => Boolean(squadmateIds?.includes(membershipId));
+
 const importanceOf = (person) => (person.stale ? 0 : 10) + (standsOut(person) ? 5 : 0) + RANKS.indexOf(person.rank);
 
 const drawPerson = (person, scene, isSmallGame) => {
     const look = [person.stale ? STALE_COLOR : colorOfPerson(person, scene), person.rank, person.specialRole];
     const isSelected = person.membershipId === scene.selectedId;
+    const squadmate = isSquadmate(person, scene);
+    const reach = squadmate ? SQUADMATE_REACH : personReach(person);
 
     return point(person, {
         id: person.membershipId,
         callsign: person.callsign,
-        named: isSmallGame || isSelected,
+        named: isSmallGame || isSelected || squadmate,
         stale: person.stale,
-        reach: isSelected ? SELECTED_REACH : personReach(person),
-        leader: standsOut(person),
-        icon: imageId('person', ...look),
+        reach: isSelected ? SELECTED_REACH : reach,
+        leader: standsOut(person) || squadmate,
+        icon: imageId(squadmate ? 'squadmate' : 'person', ...look),
         ...(isSelected && {selected: imageId('selected', ...look)}),
     });
 };
@@ -95,10 +99,10 @@ const gather = (people, exactZoom, radiusPx) => {
     };
 };
 
-/** The people as markers and clusters at a zoom. Generals, staff and the selected person never join a cluster. */
+/** The people as markers and clusters at a zoom. Generals, staff, the viewer's squad and the selected person never join a cluster. */
 export const drawCrowd = (everyone, scene, zoom, room) => {
     const isSmallGame = everyone.length < CROWD_SIZE;
-    const isApart = (person) => zoom >= SINGLY_FROM_ZOOM || standsOut(person) || person.membershipId === scene.selectedId;
+    const isApart = (person) => zoom >= SINGLY_FROM_ZOOM || standsOut(person) || isSquadmate(person, scene) || person.membershipId === scene.selectedId;
     const {singles, groups} = gather(
         everyone.filter((person) => !isApart(person)),
         zoom,

@@ -4,6 +4,7 @@ import * as symbols from '../rules/map/symbols.js';
 const KINDS = {
     person: (color, rank, specialRole) => [symbols.personSymbol({color, rank, specialRole}), ...Array(2).fill(symbols.personReach({rank, specialRole}))],
     selected: (color, rank, specialRole) => [symbols.selectedSymbol({color, rank, specialRole}), symbols.SELECTED_REACH, symbols.SELECTED_REACH],
+    squadmate: (color, rank, specialRole) => [symbols.squadmateSymbol({color, rank, specialRole}), symbols.SQUADMATE_REACH, symbols.SQUADMATE_REACH],
     cluster: (color, digits) => [symbols.clusterSymbol({color, digits}), symbols.clusterWidth(digits) / 2, 12],
     objective: (color, number, status) => [symbols.objectiveSymbol({color, number, status}), symbols.objectiveWidth({number, status}) / 2 + 3, 17],
     pin: (color) => [symbols.pinSymbol({color}), 6, 5],

@@ -57,6 +57,11 @@ const ring = (radius, color) => [
 
 export const selectedSymbol = (person) => [...ring(19, OUTLINE), ...personSymbol(person)];
 
+export const SQUADMATE_REACH = 17;
+
+/** One of the viewer's own squad, on a bright disc. */
+export const squadmateSymbol = (person) => [{path: disc(15), fill: '#ffe45c', stroke: OUTLINE, width: 1.5}, ...personSymbol(person)];
+
 export const meSymbol = ({color}) => [...ring(14, color), {path: disc(5.5), fill: color, stroke: WHITE, width: 2}];
 
 export const clusterWidth = (digits) => 16 + 7 * Math.max(digits, 1.5);
