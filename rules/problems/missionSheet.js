@@ -1,4 +1,5 @@
 import {LIMITS} from '../terms.js';
+import {PLACE_FAULTS} from './places.js';
 import {defineProblems} from './problem.js';
 
 const quoted = (names) => names.map((name) => `"${name}"`).join(', ');
@@ -24,13 +25,16 @@ export const fileProblems = refusals({
         de: () => 'Ein Blatt reicht zu weit nach unten oder rechts. Kopiere die Missionen in eine neue Arbeitsmappe.',
     },
     noHeader: {
-        en: () => 'No header row was found. One row must name the columns number, title, faction and points, as in the template.',
-        de: () => 'Keine Kopfzeile gefunden. Eine Zeile muss die Spalten Nummer, Titel, Fraktion und Punkte nennen, wie in der Vorlage.',
+        en: () => 'No header row was found. One row must name the columns, such as title, faction and points, as in the template.',
+        de: () => 'Keine Kopfzeile gefunden. Eine Zeile muss die Spalten nennen, etwa Titel, Fraktion und Punkte, wie in der Vorlage.',
     },
 });
 
+const aboutCell = ({en, de}) => ({en: ({value}) => `"${value}" ${en}.`, de: ({value}) => `"${value}" ${de}.`});
+
 /** What is wrong at one place in a sheet. A preview lists them all. */
 export const sheetProblems = refusals({
+    ...Object.fromEntries(Object.entries(PLACE_FAULTS).map(([code, wordings]) => [code, aboutCell(wordings)])),
     severalSheets: {
         en: ({names}) => `Several sheets hold missions: ${quoted(names)}. Choose one.`,
         de: ({names}) => `Mehrere Blätter enthalten Missionen: ${quoted(names)}. Wähle eines.`,
@@ -39,7 +43,10 @@ export const sheetProblems = refusals({
         en: ({name, names}) => `No sheet "${name}" holds missions. Choose from ${quoted(names)}.`,
         de: ({name, names}) => `Kein Blatt "${name}" enthält Missionen. Wähle aus ${quoted(names)}.`,
     },
-    missingColumn: {en: () => 'The header lacks this column.', de: () => 'Diese Spalte fehlt in der Kopfzeile.'},
+    missingColumn: {
+        en: () => 'No heading names this column. Say which one it is, or add it.',
+        de: () => 'Keine Überschrift nennt diese Spalte. Ordne sie zu oder ergänze sie.',
+    },
     repeatedColumn: {en: () => 'The header names this column twice. Remove one.', de: () => 'Die Kopfzeile nennt diese Spalte zweimal. Entferne eine.'},
     otherHeader: {
         en: ({row}) => `This header has its columns in another order than the one in row ${row}. Use one order, or a sheet for each table.`,
@@ -91,6 +98,23 @@ export const sheetProblems = refusals({
         en: ({value}) => `Several factions are called "${value}". Rename one.`,
         de: ({value}) => `Mehrere Fraktionen heißen "${value}". Benenne eine um.`,
     },
+    notTwoFactions: {
+        en: ({value, names}) => `"${value}" needs two factions, and this event has ${quoted(names)}. Name them, or write "All".`,
+        de: ({value, names}) => `"${value}" setzt zwei Fraktionen voraus, und dieses Event hat ${quoted(names)}. Nenne sie oder schreibe "Alle".`,
+    },
+    farPlace: {
+        en: ({label, km}) => `"${label}" lies ${km} km from the rest. Check its coordinates.`,
+        de: ({label, km}) => `"${label}" liegt ${km} km vom Rest entfernt. Prüfe die Koordinaten.`,
+    },
+    swappedPlace: {
+        en: ({label, km}) => `"${label}" lies ${km} km from the rest. Its latitude and longitude seem to be swapped.`,
+        de: ({label, km}) => `"${label}" liegt ${km} km vom Rest entfernt. Breite und Länge scheinen vertauscht zu sein.`,
+    },
+    previewOutdated: {
+        status: 409,
+        en: () => 'The missions have changed since the preview, so nothing was imported. Check the new preview.',
+        de: () => 'Die Missionen haben sich seit der Vorschau geändert, deshalb wurde nichts importiert. Prüfe die neue Vorschau.',
+    },
     invalidCell: {en: ({en}) => `The value ${en}.`, de: ({de}) => `Der Wert ${de}.`},
     contradictsRow: {
         en: ({number, row}) => `Mission ${number} has another value in row ${row}. Leave this cell empty to add an objective, or use a new number.`,
@@ -98,8 +122,8 @@ export const sheetProblems = refusals({
             `Mission ${number} hat in Zeile ${row} einen anderen Wert. Lass die Zelle für ein weiteres Ziel leer oder nimm eine neue Nummer.`,
     },
     tooManyObjectives: {
-        en: ({number}) => `Mission ${number} has more than ${LIMITS.objectives} objectives.`,
-        de: ({number}) => `Mission ${number} hat mehr als ${LIMITS.objectives} Ziele.`,
+        en: () => `The mission has more than ${LIMITS.objectives} objectives.`,
+        de: () => `Die Mission hat mehr als ${LIMITS.objectives} Ziele.`,
     },
     tooManyMissions: {
         en: () => `With this row the event would have more than ${LIMITS.missions} missions.`,

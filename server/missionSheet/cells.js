@@ -1,6 +1,8 @@
 // One cell to one value, and back. A reader throws a Problem that quotes the cell.
 import {parseMarkedAngle} from '../../rules/places/degrees.js';
+import {readPlace} from '../../rules/places/readPlace.js';
 import {sheetProblems} from '../../rules/problems/missionSheet.js';
+import {LIMITS} from '../../rules/terms.js';
 
 export const UNCOMPUTED_FORMULA = '#UNCOMPUTED!';
 
@@ -14,6 +16,13 @@ const NOT_KEPT_AS_TEXT = new RegExp(String.raw`^'*([=+\-@#\t\r]|(${LIKE_A_VALUE}
 
 const YES = ['yes', 'y', 'true', 't', 'ja', 'j', 'wahr', 'x', '1', '✓', '✔'];
 const NO = ['no', 'n', 'false', 'f', 'nein', 'falsch', '0', '-', '–'];
+
+const EVERY_FACTION = /^(all|any|each|every|everyone|everybody|alle|jede[r]?)( (factions?|teams?|sides?|fraktion(en)?|seiten?|partei(en)?))?$/i;
+const BOTH_FACTIONS = /^(both|beide)( (factions|teams|sides|fraktionen|seiten|parteien))?$/i;
+const BETWEEN_FACTIONS = /[,;/&+\n]| and | und | vs\.? /i;
+
+// Normalising sorts each run of accents in quadratic time, and no language stacks this many.
+const STACKED_ACCENTS = /\p{M}{31}/u;
 
 const QUOTED_LENGTH = 40;
 
@@ -44,7 +53,8 @@ export const refuseFaultyCell = (cell) => {
 };
 
 export const readText = (cell) => {
-    const text = String(cell).replace(/\r\n?/g, '\n').normalize('NFC').trim();
+    const typed = String(cell).replace(/\r\n?/g, '\n').trim();
+    const text = STACKED_ACCENTS.test(typed) ? typed : typed.normalize('NFC');
 
     return text.startsWith("'") && NOT_KEPT_AS_TEXT.test(text) ? text.slice(1) : text;
 };
@@ -113,16 +123,48 @@ export const readYesOrNo = (cell) => {
     return YES.includes(word);
 };
 
-const LOOSELY = new Intl.Collator('en', {sensitivity: 'accent', ignorePunctuation: true});
+export const readPlaceCell = (cell, {near}) => {
+    const {place, fault} = readPlace(readText(cell), near);
 
-export const readFaction = (cell, {factions}) => {
-    const wanted = readText(cell);
-    const exact = factions.filter(({name}) => name === wanted);
-    const matches = exact.length > 0 ? exact : factions.filter(({name}) => LOOSELY.compare(name, wanted) === 0);
-
-    if (matches.length !== 1) {
-        throw sheetProblems[matches.length === 0 ? 'unknownFaction' : 'ambiguousFaction']({...quote(wanted), names: factions.map(({name}) => name)});
+    if (fault) {
+        throw sheetProblems[fault](quote(cell));
     }
 
-    return matches[0].id;
+    return place;
+};
+
+const LOOSELY = new Intl.Collator('en', {sensitivity: 'accent', ignorePunctuation: true});
+
+const factionsCalled = (wanted, factions) => {
+    const exact = factions.filter(({name}) => name === wanted);
+
+    return exact.length > 0 || wanted.length > 2 * LIMITS.nameLength ? exact : factions.filter(({name}) => LOOSELY.compare(name, wanted) === 0);
+};
+
+/** The ids of the factions that a cell names: one, a list, "Both" or "All". A faction's own name goes first. */
+export const readFactions = (cell, {factions}) => {
+    const text = readText(cell);
+    const isOneName = factionsCalled(text, factions).length > 0;
+    const details = (name) => ({...quote(name), names: factions.map((faction) => faction.name)});
+
+    if (!isOneName && factions.length > 0 && (EVERY_FACTION.test(text) || BOTH_FACTIONS.test(text))) {
+        if (BOTH_FACTIONS.test(text) && factions.length !== 2) {
+            throw sheetProblems.notTwoFactions(details(text));
+        }
+
+        return factions.map(({id}) => id);
+    }
+
+    const names = isOneName ? [text] : text.split(BETWEEN_FACTIONS, LIMITS.factions + 1).map((name) => name.trim());
+    const named = names.map((name) => {
+        const matches = factionsCalled(name, factions);
+
+        if (matches.length !== 1) {
+            throw sheetProblems[matches.length === 0 ? 'unknownFaction' : 'ambiguousFaction'](details(name || text));
+        }
+
+        return matches[0];
+    });
+
+    return factions.filter((faction) => named.includes(faction)).map(({id}) => id);
 };

@@ -1,9 +1,10 @@
 import Papa from 'papaparse';
 import {statusSince, suggestNumber} from '../../rules/missionList.js';
+import {MISSION_COLUMNS, OBJECTIVE_COLUMNS} from '../../rules/sheetColumns.js';
 import {DEFAULT_RADIUS_M, MISSION_STATUSES} from '../../rules/terms.js';
 import {isScored} from '../../rules/workflow.js';
 import {protectText} from './cells.js';
-import {COLUMNS, HEADINGS} from './columns.js';
+import {HEADINGS} from './headings.js';
 
 // Without it Excel reads UTF-8 as the system's own encoding.
 const BYTE_ORDER_MARK = '\ufeff';
@@ -53,7 +54,7 @@ export const missionsCsv = ({missions, factions}, language) => {
         ]),
     );
 
-    return toCsv([COLUMNS.map((column) => HEADINGS[column][language]), ...rows], language);
+    return toCsv([[...MISSION_COLUMNS, ...OBJECTIVE_COLUMNS].map((column) => HEADINGS[column][language]), ...rows], language);
 };
 
 /** One mission with two objectives, for the event's first faction, so that the file imports as it is. */

@@ -1,8 +1,13 @@
 import {sheetProblems} from '../../rules/problems/missionSheet.js';
-import {LIMITS} from '../../rules/terms.js';
+import {MISSION_COLUMNS} from '../../rules/sheetColumns.js';
+import {DEFAULT_RADIUS_M, LIMITS} from '../../rules/terms.js';
 import {protectText, readLine, readText} from './cells.js';
-import {ignoredColumnsOf, MISSION_COLUMNS} from './columns.js';
-import {FIELDS, readRows} from './rows.js';
+import {describeColumns} from './columns.js';
+import {readDrafts} from './drafts.js';
+import {FIELDS} from './fields.js';
+import {numberMissions} from './numbering.js';
+import {dataRows} from './rows.js';
+import {checkStrays} from './strays.js';
 
 const LISTED_PROBLEMS = 200;
 
@@ -21,6 +26,22 @@ const changedColumn = (stored, read) => {
 
     return MISSION_COLUMNS.find((column) => !sameValue(stored[FIELDS[column].field], read[FIELDS[column].field])) ?? (sameObjectives ? null : 'objective');
 };
+
+// An objective without a label goes by its mission's title.
+const completeObjective = ({row: _row, ...read}, index, title, stored) => {
+    const before = read.label === undefined ? stored[index] : stored.find(({label}) => sameValue(label, read.label));
+    const numberedTitle = index === 0 ? title : `${title.slice(0, LIMITS.nameLength - 3)} ${index + 1}`;
+    const {label = numberedTitle, radiusM = DEFAULT_RADIUS_M, requiresCheck = false} = before ?? {};
+
+    return {label, radiusM, requiresCheck, ...read};
+};
+
+/** A sheet without a column leaves that part of a mission as it is. */
+const completeMission = (read, {briefing = '', objectives = []} = {}) => ({
+    briefing,
+    ...read,
+    objectives: read.objectives?.map((objective, index) => completeObjective(objective, index, read.title, objectives)) ?? objectives,
+});
 
 const chooseTable = (tables, wanted, report) => {
     const names = tables.map(({name}) => name);
@@ -41,7 +62,7 @@ const collectProblems = () => {
 
     return {
         isFull,
-        report: (row, column, problem) => found.push({row, column, problem}),
+        report: (row, column, problem) => isFull() || found.push({row, column, problem}),
         list: () => [
             ...found.sort((one, other) => one.row - other.row).slice(0, LISTED_PROBLEMS),
             ...(isFull() ? [{row: null, column: null, problem: sheetProblems.moreProblems()}] : []),
@@ -51,20 +72,25 @@ const collectProblems = () => {
 
 /**
  * What importing would do to an event's missions. Each of `entries` is `{effect: 'created' | 'updated' | 'unchanged', mission, stored?}`,
- * and each of `problems` is `{row, column, problem}`. `loadStored(missions)` gives the event's missions that have their numbers, by number.
+ * and each of `problems` and `warnings` is `{row, column, problem}`. The `event` has its `factions`, its missions' `heads` and perhaps a place `near` it.
+ * `loadStored(missions)` gives the event's missions that have their numbers, by number.
  */
-export const planImport = async (tables, {sheet, factions, storedCount, loadStored}) => {
-    const problems = collectProblems();
+export const planImport = async (tables, {sheet, swap, event, loadStored}) => {
+    const [problems, warnings] = [collectProblems(), collectProblems()];
     const {report} = problems;
     const table = chooseTable(tables, sheet, report);
-    const found = table ? readRows(table, factions, problems) : [];
+    const drafts = table ? readDrafts(dataRows(table, problems), table.header.columns, event, problems) : [];
+
+    checkStrays(drafts, {near: event.near, swap}, warnings.report);
+
+    const found = numberMissions(drafts, event);
+    const columns = table ? describeColumns(table) : [];
     const storedByNumber = await loadStored(found.map(({mission}) => mission));
-    let total = storedCount;
+    let total = event.heads.length;
 
     const entries = found.map(({row, mission: read}) => {
         const stored = storedByNumber.get(read.number);
-        // A sheet without a column leaves that part of a mission as it is.
-        const mission = {...read, briefing: read.briefing ?? stored?.briefing ?? '', objectives: read.objectives ?? stored?.objectives ?? []};
+        const mission = completeMission(read, stored);
 
         if (!stored) {
             if (++total === LIMITS.missions + 1) {
@@ -86,7 +112,9 @@ export const planImport = async (tables, {sheet, factions, storedCount, loadStor
     return {
         entries,
         problems: problems.list(),
+        warnings: warnings.list(),
         sheets: tables.map(({name}) => name).filter((name) => name !== null),
-        ignoredColumns: table ? ignoredColumnsOf(table) : [],
+        columns,
+        ignoredColumns: columns.filter(({column}) => !column).map(({heading}) => heading),
     };
 };

@@ -5,7 +5,7 @@ import {fileProblems} from '../../rules/problems/missionSheet.js';
 import {decodeText} from '../files/text.js';
 import {isZip, unzipBounded} from '../files/unzip.js';
 import {UNCOMPUTED_FORMULA} from './cells.js';
-import {findHeader, ROWS_ABOVE_HEADER} from './columns.js';
+import {findHeaderRow, guessHeaderRow, headerAt, headerWidthOf, ROWS_ABOVE_HEADER} from './columns.js';
 
 const OLD_WORKBOOK_SIGNATURE = 'd0cf11e0';
 const SEPARATORS = [',', ';', '\t', '|'];
@@ -22,13 +22,21 @@ const readText = (bytes, encoding) => {
     }
 };
 
+// A title or decimal commas mislead a count of separators. The right one is the one that reveals the header.
+const separatorOf = (topRowsBy) => {
+    const tops = SEPARATORS.map(topRowsBy);
+    const widths = tops.map((rows) => (findHeaderRow(rows) >= 0 ? Infinity : Math.max(0, ...rows.map(headerWidthOf))));
+    const widest = Math.max(...widths);
+
+    return widest > 0 && SEPARATORS[widths.indexOf(widest)];
+};
+
 const readCsv = (bytes, encoding) => {
     const whole = readText(bytes, encoding).replace(/\r\n?/g, '\n');
     // Excel shows no row for a "sep=" line, so it is not counted here either.
     const text = whole.replace(SEPARATOR_LINE, '');
     const parse = (delimiter, preview) => Papa.parse(text, {delimiter, newline: '\n', preview});
-    // A title or decimal commas mislead a count of separators. The right one is the one that reveals the header.
-    const separator = SEPARATOR_LINE.exec(whole)?.[1] ?? SEPARATORS.find((candidate) => findHeader(parse(candidate, ROWS_ABOVE_HEADER).data));
+    const separator = SEPARATOR_LINE.exec(whole)?.[1] ?? separatorOf((candidate) => parse(candidate, ROWS_ABOVE_HEADER).data);
 
     if (!separator) {
         throw fileProblems.noHeader();
@@ -88,15 +96,18 @@ const readXlsx = async (bytes) => {
     }
 };
 
-/** The tables of a CSV file or a workbook that have a missions header, each as `{name, rows, header, brokenRow?}`. */
-export const readTables = async (bytes, encoding) => {
+/**
+ * The tables of a CSV file or a workbook that have a missions header, each as `{name, rows, header, brokenRow?}`.
+ * If none has, those with any header, so that the user can say which of its `columns` is which.
+ */
+export const readTables = async (bytes, {encoding, columns}) => {
     if (Buffer.from(bytes.subarray(0, 4)).toString('hex') === OLD_WORKBOOK_SIGNATURE) {
         throw fileProblems.oldWorkbook();
     }
 
-    const tables = (isZip(bytes) ? await readXlsx(bytes) : [readCsv(bytes, encoding)])
-        .map((table) => ({...table, header: findHeader(table.rows)}))
-        .filter(({header}) => header);
+    const all = isZip(bytes) ? await readXlsx(bytes) : [readCsv(bytes, encoding)];
+    const findRow = all.some(({rows}) => findHeaderRow(rows) >= 0) ? findHeaderRow : guessHeaderRow;
+    const tables = all.filter(({rows}) => findRow(rows) >= 0).map((table) => ({...table, header: headerAt(table.rows, findRow(table.rows), columns)}));
 
     if (tables.length === 0) {
         throw fileProblems.noHeader();

@@ -1,12 +1,21 @@
 import * as v from 'valibot';
+import {SHEET_COLUMNS} from '../../rules/sheetColumns.js';
+import {says} from '../../rules/validation.js';
 import {readUpload, registerUploads} from '../files/upload.js';
 import {route} from '../http/route.js';
 import {exportMissions, exportResults, exportTemplate, importMissions} from '../services/missionSheets.js';
+
+const NOT_COLUMNS = says({en: `must be a list of ${SHEET_COLUMNS.join(', ')}`, de: `muss eine Liste aus ${SHEET_COLUMNS.join(', ')} sein`});
+
+const namesColumns = (list) => list.split(',').every((name) => name === '' || SHEET_COLUMNS.includes(name));
 
 const ImportOptions = v.object({
     preview: v.optional(v.picklist(['true', 'false'])),
     sheet: v.optional(v.pipe(v.string(), v.maxLength(200))),
     encoding: v.optional(v.picklist(['utf-8', 'windows-1252', 'utf-16'])),
+    columns: v.optional(v.pipe(v.string(), v.maxLength(2000), v.check(namesColumns, NOT_COLUMNS))),
+    swap: v.optional(v.picklist(['true', 'false'])),
+    fingerprint: v.optional(v.pipe(v.string(), v.maxLength(64))),
 });
 
 const DOWNLOADS = {
@@ -23,8 +32,9 @@ export default async (app, {context}) => {
         route('Import missions from CSV or .xlsx, all or nothing', {query: ImportOptions, consumes: 'multipart/form-data'}),
         (request) => {
             const {actor, params, query} = request;
+            const options = {...query, preview: query.preview === 'true', swap: query.swap === 'true', columns: query.columns?.split(',')};
 
-            return importMissions(context, actor, params.id, {...query, preview: query.preview === 'true'}, () => readUpload(request));
+            return importMissions(context, actor, params.id, options, () => readUpload(request));
         },
     );
 

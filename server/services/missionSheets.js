@@ -4,14 +4,15 @@
 import {generalProblems} from '../../rules/problems/general.js';
 import {missionProblems} from '../../rules/problems/missions.js';
 import {sheetProblems} from '../../rules/problems/missionSheet.js';
-import {countRows} from '../database/queries.js';
-import {HEADINGS} from '../missionSheet/columns.js';
+import {HEADINGS} from '../missionSheet/headings.js';
 import {templateCsv} from '../missionSheet/exports.js';
 import {servePages} from '../workers/pages.js';
+import {loadEventPlace} from './eventPlace.js';
 import {loadFactions} from './factions.js';
 import {insertMissions, replacePlannedMissions} from './missions.js';
 import {loadMissions, missionPages} from './missionViews.js';
 import {readInEvent, writeInEvent} from './scope.js';
+import {sha256} from './secrets.js';
 
 const MOST_PLANS = 3;
 
@@ -19,17 +20,30 @@ class OutdatedPlan extends Error {}
 
 const targetOf = (eventId) => ({eventId, action: 'manageMissions'});
 
-const loadHeads = (db, eventId) => db.selectFrom('missions').select(['id', 'number', 'revision']).where('eventId', '=', eventId).execute();
+const loadHeads = (db, eventId) =>
+    db.selectFrom('missions').select(['id', 'number', 'revision', 'factionId', 'title']).where('eventId', '=', eventId).execute();
 
 const planSheet = async ({db, workers}, eventId, input) => {
-    const factions = await loadFactions(db, eventId);
-    const storedCount = await countRows(db, 'missions', {eventId});
+    const event = {factions: await loadFactions(db, eventId), heads: await loadHeads(db, eventId), near: await loadEventPlace(db, eventId)};
     const missions = servePages((numbers) => missionPages(db, eventId, ({number}) => numbers.has(number)));
 
-    return workers.run('planMissionImport', {...input, factions, storedCount}, {calls: {missions}});
+    return workers.run('planMissionImport', {...input, event}, {calls: {missions}});
 };
 
 const withEffect = (entries, wanted) => entries.filter(({effect}) => effect === wanted);
+
+/** Names what a plan would do to which missions, so that an import can do what its preview showed or nothing. */
+const fingerprintOf = (entries) => {
+    const effects = entries.map(({effect, mission, stored}) => [
+        effect,
+        mission.number,
+        mission.factionId,
+        stored?.id,
+        effect === 'updated' && stored.revision,
+    ]);
+
+    return sha256(JSON.stringify(effects)).slice(0, 32);
+};
 
 const describePlan = ({entries, ...rest}) => {
     const numbersOf = (effect) => withEffect(entries, effect).map(({mission}) => mission.number);
@@ -39,6 +53,7 @@ const describePlan = ({entries, ...rest}) => {
         created: numbersOf('created'),
         updated: numbersOf('updated'),
         unchanged: numbersOf('unchanged'),
+        fingerprint: fingerprintOf(entries),
         ...rest,
     };
 };
@@ -60,9 +75,12 @@ const isUpToDate = async ({trx, event}, {entries}) => {
     });
 };
 
-const storePlan = async (scope, plan, language) => {
+const storePlan = async (scope, plan, {language, fingerprint}) => {
     if (plan.problems.length > 0) {
         throw refusalOf(plan, language);
+    }
+    if (fingerprint && fingerprint !== fingerprintOf(plan.entries)) {
+        throw sheetProblems.previewOutdated();
     }
     if (!(await isUpToDate(scope, plan))) {
         throw new OutdatedPlan();
@@ -98,7 +116,7 @@ export const importMissions = async (context, actor, eventId, {preview, ...optio
         const plan = await planSheet(context, event.id, input);
 
         try {
-            return await writeInEvent(context, actor, targetOf(eventId), (scope) => storePlan(scope, plan, actor.language));
+            return await writeInEvent(context, actor, targetOf(eventId), (scope) => storePlan(scope, plan, input));
         } catch (error) {
             if (!(error instanceof OutdatedPlan)) {
                 throw error;

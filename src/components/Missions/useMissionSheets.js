@@ -9,7 +9,10 @@ import {useToast} from '../../hooks/useToast';
 // Excel needs it to read UTF-8, and the HTTP client drops it from the answer.
 const BYTE_ORDER_MARK = '\ufeff';
 
-/** Picks a spreadsheet, previews it and imports it. `options` are the import's `sheet` and `encoding`. */
+// The event has changed since the preview.
+const OUTDATED = ['sheetHasProblems', 'previewOutdated'];
+
+/** Picks a spreadsheet, previews it and imports it. `options` are the import's `sheet`, `encoding`, `columns` and `swap`. */
 export const useSheetImport = (eventId) => {
     const {t, i18n} = useTranslation('missions');
     const {device} = useServices();
@@ -24,13 +27,13 @@ export const useSheetImport = (eventId) => {
         return call({method: 'POST', url: `/events/${eventId}/missions/import`, data, params});
     };
 
-    const check = async (chosen, chosenOptions) => {
-        setState({file: chosen, options: chosenOptions});
+    const check = async (chosen, chosenOptions, cause) => {
+        setState({file: chosen, options: chosenOptions, preview: chosen === file ? preview : undefined});
 
         const outcome =
             chosen.size > LIMITS.importBytes ? {problem: fileTooLarge().toBody(i18n.language)} : await upload(chosen, {...chosenOptions, preview: true});
 
-        setState({file: chosen, options: chosenOptions, preview: outcome.result, problem: outcome.problem});
+        setState({file: chosen, options: chosenOptions, preview: outcome.result, problem: outcome.problem ?? cause});
     };
 
     const pick = () =>
@@ -40,11 +43,10 @@ export const useSheetImport = (eventId) => {
         );
 
     const confirm = async () => {
-        const outcome = await upload(file, options);
+        const outcome = await upload(file, {...options, fingerprint: preview.fingerprint});
 
-        if (outcome.problem?.code === 'sheetHasProblems') {
-            // The event has changed since the preview.
-            await check(file, options);
+        if (OUTDATED.includes(outcome.problem?.code)) {
+            await check(file, options, outcome.problem);
         } else {
             setState({file, options, preview, problem: outcome.problem});
         }

@@ -7,19 +7,16 @@ import {useSheetExport, useSheetImport} from '../Missions/useMissionSheets';
 import {useTheme} from '../../hooks/useTheme';
 import {useToast} from '../../hooks/useToast';
 import {Button} from '../Button/Button';
-import {Choice} from '../Choice/Choice';
 import {Heading} from '../Heading/Heading';
 import {Icon} from '../Icon/Icon';
-import {Notice} from '../Notice/Notice';
+import {EFFECTS, SheetVerdict} from '../Missions/SheetVerdict';
 import {Row} from '../Row/Row';
 import {Screen} from '../Screen/Screen';
 import {Section} from '../Section/Section';
 import {Swatch} from '../Swatch/Swatch';
 import {Text} from '../Text/Text';
 
-const EFFECTS = {created: {icon: 'plus', tone: 'success'}, updated: {icon: 'pencil-outline', tone: 'warning'}, unchanged: {icon: 'equal', tone: 'secondary'}};
 const DOWNLOADS = {template: 'file-table-outline', export: 'table-arrow-down', results: 'trophy-outline'};
-const OTHER_ENCODINGS = ['windows-1252', 'utf-16'];
 
 const Downloads = ({event}) => {
     const {t} = useTranslation('missions');
@@ -39,63 +36,6 @@ const Downloads = ({event}) => {
                     onPress={() => save(kind)}
                 />
             ))}
-        </>
-    );
-};
-
-const Verdict = ({sheet: {file, options, preview, problem, busy, recheck}}) => {
-    const {t} = useTranslation('missions');
-    const {sheet} = useTheme();
-
-    return (
-        <>
-            {file && (
-                <View style={sheet.inline}>
-                    <Icon name="file-table-outline" />
-                    <Text variant="strong" style={sheet.grow}>
-                        {file.name}
-                    </Text>
-                </View>
-            )}
-            {busy && !preview && <Text tone="secondary">{t('sheet.reading')}</Text>}
-            <Notice
-                tone="danger"
-                text={problem?.message}
-                action={['offline', 'timeout'].includes(problem?.kind) && {label: t('common:retry'), onPress: recheck}}
-            />
-            {(problem?.code === 'sheetEncoding' || options?.encoding) && (
-                <Choice
-                    label={t('sheet.encoding')}
-                    hint={t('sheet.encodingHint')}
-                    options={OTHER_ENCODINGS.map((value) => ({value, label: t(`sheet.encodings.${value}`)}))}
-                    value={options.encoding}
-                    disabled={busy}
-                    onChange={(encoding) => recheck({encoding})}
-                />
-            )}
-            {preview?.sheets.length > 1 && (
-                <Choice
-                    label={t('sheet.sheet')}
-                    options={preview.sheets.map((name) => ({value: name, label: name}))}
-                    value={options.sheet}
-                    disabled={busy}
-                    onChange={(name) => recheck({sheet: name})}
-                />
-            )}
-            {preview?.ignoredColumns.length > 0 && <Notice tone="warning" text={t('sheet.ignored', {columns: preview.ignoredColumns.join(', ')})} />}
-            {preview?.problems.length > 0 && (
-                <Notice tone="danger" title={t('sheet.problems', {count: preview.problems.length})} text={t('sheet.allOrNothing')} />
-            )}
-            {preview?.problems.length === 0 && (
-                <Notice
-                    tone="success"
-                    title={t(preview.unchanged.length < preview.missions.length ? 'sheet.ready' : 'sheet.nothingNew')}
-                    text={Object.keys(EFFECTS)
-                        .filter((effect) => preview[effect].length > 0)
-                        .map((effect) => t(`sheet.count.${effect}`, {count: preview[effect].length}))
-                        .join(' · ')}
-                />
-            )}
         </>
     );
 };
@@ -162,7 +102,7 @@ export const MissionImportScreen = ({navigation, route}) => {
         <Section title={t('sheet.importTitle')}>
             {!file && <Text>{t(ended ? 'sheet.ended' : 'sheet.intro')}</Text>}
             {!file && !ended && <Text variant="caption">{t('sheet.columnsHint')}</Text>}
-            <Verdict sheet={sheet} />
+            <SheetVerdict sheet={sheet} />
         </Section>
     );
 

@@ -1,0 +1,6 @@
+// The columns of a mission sheet, in the order of an export.
+export const MISSION_COLUMNS = ['number', 'title', 'faction', 'points', 'briefing'];
+export const OBJECTIVE_COLUMNS = ['objective', 'lat', 'lng', 'radius', 'check'];
+
+/** What an import reads. `place` holds in one cell what `lat` and `lng` hold in two. */
+export const SHEET_COLUMNS = [...MISSION_COLUMNS, ...OBJECTIVE_COLUMNS, 'place'];

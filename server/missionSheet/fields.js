@@ -1,0 +1,42 @@
+// Each column's field of a mission or an objective, and how its cells are read and checked.
+import {sheetProblems} from '../../rules/problems/missionSheet.js';
+import {NewMission, Objective} from '../../rules/schemas/missions.js';
+import {validate} from '../../rules/validation.js';
+import {readDegrees, readFactions, readLine, readMetres, readPlaceCell, readText, readWholeNumber, readYesOrNo, refuseFaultyCell} from './cells.js';
+
+export const FIELDS = {
+    number: {field: 'number', read: readWholeNumber},
+    title: {field: 'title', read: readLine},
+    faction: {field: 'factionId', read: readFactions, checksItself: true},
+    points: {field: 'points', read: readWholeNumber},
+    briefing: {field: 'briefing', read: readText},
+    objective: {field: 'label', read: readLine},
+    lat: {field: 'lat', read: (cell) => readDegrees(cell, 'NS')},
+    lng: {field: 'lng', read: (cell) => readDegrees(cell, 'EW')},
+    place: {field: 'lat', read: readPlaceCell, checksItself: true},
+    radius: {field: 'radiusM', read: readMetres},
+    check: {field: 'requiresCheck', read: readYesOrNo},
+};
+
+const checkValue = (field, value) => {
+    const schema = NewMission.entries[field] ?? Objective.entries[field];
+    const {value: clean, errors} = validate(schema, value);
+
+    if (errors) {
+        throw sheetProblems.invalidCell({en: errors.body, de: validate(schema, value, 'de').errors.body});
+    }
+
+    return clean;
+};
+
+/** The value of a cell, or the field's default for an empty one, which is `undefined`. Throws a Problem. */
+export const readField = (column, cell, sheet) => {
+    const {field, read, checksItself} = FIELDS[column];
+
+    if (cell === undefined) {
+        return checkValue(field, undefined);
+    }
+    refuseFaultyCell(cell);
+
+    return checksItself ? read(cell, sheet) : checkValue(field, read(cell, sheet));
+};
