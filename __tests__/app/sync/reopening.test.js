@@ -69,6 +69,22 @@ test('a refused change to a member reopens with its reason, and can be put right
     expect(await ok(gameMaster.get(`/events/${eventId}/members`))).toContainEqual(expect.objectContaining({callsign: 'Typed', role: 'general'}));
 });
 
+test('a refused decline leads to its mission, where the reason is still there', async () => {
+    const {eventId, gameMaster, redGeneral, addMission, phoneOf} = await newScene();
+    const mission = await addMission({status: 'offered'});
+    const phone = await phoneOf(redGeneral, {rendered: true});
+
+    phone.goOffline();
+    await phone.dispatch(writes.moveMission({eventId, missionId: mission.id, to: 'declined', reason: 'Too far'}));
+    await ok(gameMaster.patch(`/missions/${mission.id}`, {revision: mission.revision, title: 'New'}));
+    phone.goOnline();
+    await press(phone, /1 refused/);
+    await press(phone, 'Open mission');
+    await press(phone, 'Decline');
+
+    expect(await phone.screen.findByDisplayValue('Too far')).toBeTruthy();
+});
+
 test('the Outbox names an accept, and takes it back after a question', async () => {
     const {eventId, redGeneral, addMission, phoneOf} = await newScene();
     const mission = await addMission({status: 'offered'});

@@ -1,10 +1,11 @@
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useDispatch} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
 import {useNavigation} from '@react-navigation/native';
 import {may} from '../../../rules/access';
 import {hasWaitingStep, openSteps} from '../../../rules/missionList';
 import {canCallOff, canDelete, needsNoCheck} from '../../../rules/workflow';
+import {selectRefusedWrites} from '../../reducers/selectors';
 import {callOffMission, deleteMission, moveMission, reinstateMission} from '../../reducers/writes';
 import {useFormat} from '../../hooks/useFormat';
 import {useWrite} from '../../hooks/useWrite';
@@ -24,6 +25,7 @@ export const useMissionActions = (mission, event, faction) => {
     const writing = useRef(false);
 
     const {id: missionId, number, revision} = mission;
+    const refusedDecline = useSelector(selectRefusedWrites).find(({targetId, to}) => targetId === missionId && to === 'declined');
     const ids = {eventId: event.id, missionId};
     const named = {number, faction: faction?.name, points: t('points', {count: mission.points, amount: format.number(mission.points)})};
     const manages = may(event.membership, 'manageMissions') && event.state !== 'ended';
@@ -112,7 +114,7 @@ export const useMissionActions = (mission, event, faction) => {
         },
         reasonQuestion: reasonQuestions[asking?.key] && {
             ...wording,
-            initial: unsentReasons[asking.key],
+            initial: {declined: refusedDecline?.request.data.reason, ...unsentReasons}[asking.key],
             send: reasonQuestions[asking.key],
             onDone: () => closeKeeping(''),
             onCancel: closeKeeping,
