@@ -11,7 +11,7 @@ export const LANGUAGES = ['en', 'de'];
 export const DEFAULT_RADIUS_M = 25;
 export const DEFAULT_ORGA_COLOR = '#ff9800';
 
-const MEGABYTE = 1024 * 1024;
+export const MEGABYTE = 1024 * 1024;
 
 export const LIMITS = {
     members: 10000,

@@ -4,6 +4,7 @@ import swagger from '@fastify/swagger';
 import Fastify, {LogController} from 'fastify';
 import {COLLECTIONS} from '../rules/collections/index.js';
 import {generalProblems} from '../rules/problems/general.js';
+import {createBusyEvents} from './busyEvents.js';
 import {createChanges} from './changes.js';
 import {runCleanups} from './cleanups.js';
 import {createDiskReserve} from './database/diskReserve.js';
@@ -25,6 +26,8 @@ import health from './routes/health.js';
 import {createAttemptLimiter} from './services/attempts.js';
 import {createHealth} from './services/health.js';
 import {startHousekeeping} from './services/housekeeping.js';
+import {createSizes} from './services/storage.js';
+import {undoWrites} from './services/undo.js';
 import {SetupError} from './settings.js';
 import {createCrowdQueues} from './queues.js';
 import {createWorkerPool, LONG_TASKS, SHORT_TASKS} from './workers/pool.js';
@@ -130,6 +133,8 @@ export const buildServer = async ({settings, clock = {now: () => Date.now()}}) =
             attempts: createAttemptLimiter(clock),
             crowdQueues: createCrowdQueues(),
             listPages: createPageCache(),
+            busyEvents: createBusyEvents(),
+            sizes: createSizes(db, log),
             health: createHealth({db, clock, settings}),
             photos: createPhotoStore(settings, db),
             workers: createWorkerPool(SHORT_TASKS, log),
@@ -141,6 +146,7 @@ export const buildServer = async ({settings, clock = {now: () => Date.now()}}) =
         cleanups.push(context.workers.close, context.longWorkers.close);
         context.diskReserve = createDiskReserve(context);
         await context.diskReserve.fill();
+        await undoWrites(context);
         cleanups.push(startHousekeeping(context));
 
         const app = await buildApp(context);

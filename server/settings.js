@@ -2,6 +2,7 @@ import {join, resolve} from 'node:path';
 import {fileURLToPath} from 'node:url';
 import * as v from 'valibot';
 import {wholeBetween} from '../rules/schemas/fields.js';
+import {MEGABYTE} from '../rules/terms.js';
 import {says, validate} from '../rules/validation.js';
 
 /** A mistake of the operator's, which the command line prints without a stack. */
@@ -43,6 +44,9 @@ const Environment = v.object({
     JOINS_PER_MINUTE: whole(1, 1000000, '6000'),
     PRIVACY_POLICY_URL: webAddress(),
     PLAYERS_PER_JOIN_CODE: whole(1, 1000000, '3000'),
+    EVENT_LAYERS_MB: whole(1, 1000000, '25'),
+    EVENTS_PER_ACCOUNT: whole(1, 1000000, '200'),
+    ACCOUNT_STORAGE_MB: whole(1, 1000000000, '2048'),
     SMTP_URL: address(['smtp', 'smtps']),
     MAIL_FROM: word(),
     S3_BUCKET_URL: webAddress(),
@@ -109,6 +113,7 @@ export const readSettings = (environment = {}, flags = {}) => {
         joinsPerMinute: env.JOINS_PER_MINUTE,
         privacyPolicyUrl: env.PRIVACY_POLICY_URL,
         playersPerJoinCode: env.PLAYERS_PER_JOIN_CODE,
+        limits: {layerBytes: env.EVENT_LAYERS_MB * MEGABYTE, eventsPerAccount: env.EVENTS_PER_ACCOUNT, accountBytes: env.ACCOUNT_STORAGE_MB * MEGABYTE},
         mail: env.SMTP_URL ? {url: env.SMTP_URL, from: env.MAIL_FROM} : null,
         s3: env.S3_BUCKET_URL
             ? {bucketUrl: env.S3_BUCKET_URL, region: env.S3_REGION, accessKeyId: env.S3_ACCESS_KEY_ID, secretAccessKey: env.S3_SECRET_ACCESS_KEY}

@@ -55,6 +55,7 @@ export const startServerProcess = async ({env, nodeOptions = []} = {}) => {
 
     return {
         url,
+        dataDir,
         ...clients,
         get pid() {
             return running.pid;

@@ -1,4 +1,5 @@
 import {tooManyLayerFeatures} from '../problems/layers.js';
+import {storageProblems} from '../problems/storage.js';
 import {LayerFeatureChange, NewLayerFeature} from '../schemas/layers.js';
 import {LIMITS} from '../terms.js';
 
@@ -23,6 +24,6 @@ export const layerFeatures = {
     listedIn: {field: 'features', rest: {type: 'FeatureCollection'}},
     messages: {update: 'layer:update', field: 'feature', remove: 'layer:remove', idField: 'featureId'},
     plainWrites: {action: 'manageLayers', create: NewLayerFeature, change: LayerFeatureChange, bodyLimit: LIMITS.importBytes},
-    limit: {count: LIMITS.layerFeatures, problem: tooManyLayerFeatures},
+    limit: {count: LIMITS.layerFeatures, problem: tooManyLayerFeatures, size: {setting: 'layerBytes', problem: storageProblems.layersTooLarge}},
     copied: true,
 };

@@ -2,8 +2,9 @@
 // The same rules run at the restore, so that they hold for the backups of earlier releases too.
 
 import {countRows} from '../database/queries.js';
+import {describeTables} from '../database/schema.js';
 import {createPhotoStore} from '../photoStore.js';
-import {copyTables, describeTables} from './tables.js';
+import {copyTables} from './tables.js';
 
 /** Each kind of file that events keep outside their rows. The backup has it in `table`, with the columns `id` and `bytes`. */
 export const FILE_KINDS = [
@@ -41,9 +42,7 @@ export const copyContents = async ({backup, read, target, signal}) => {
         {read, target, adapt, signal},
     );
     // Triggers have noted each copied row.
-    if (tables.some(({name}) => name === 'touchedRecords')) {
-        await target.deleteFrom('touchedRecords').execute();
-    }
+    await target.deleteFrom('touchedRecords').execute();
 };
 
 export const countContents = async (backup) => ({

@@ -10,38 +10,6 @@ const SIZES_AT_ONCE = 2000;
 
 export const schemaVersionOf = async (db) => (await db.selectFrom('kysely_migration').select(db.fn.max('name').as('name')).executeTakeFirst()).name;
 
-const linksOf = async (sqlite, table) => (await sql`select "table" as parent, "from" as "column" from pragma_foreign_key_list(${table})`.execute(sqlite)).rows;
-
-/**
- * The tables of a SQLite database as `{name, columns, lateLinks}`, each after those that it refers to.
- * Where no order can do that, as with a table that refers to itself, `lateLinks` names the columns to fill in last.
- */
-export const describeTables = async (sqlite) => {
-    const tables = await sqlite.introspection.getTables();
-    const ordered = new Map();
-
-    const visit = async ({name, columns}, path) => {
-        const links = await linksOf(sqlite, name);
-
-        for (const parent of tables.filter((table) => links.some((link) => link.parent === table.name))) {
-            if (!ordered.has(parent.name) && !path.includes(parent.name)) {
-                await visit(parent, [...path, parent.name]);
-            }
-        }
-        if (!ordered.has(name)) {
-            const lateLinks = links.filter(({parent}) => !ordered.has(parent)).map(({column}) => column);
-
-            ordered.set(name, {name, columns: columns.map((column) => column.name), lateLinks});
-        }
-    };
-
-    for (const table of tables.filter(({isView}) => !isView)) {
-        await visit(table, [table.name]);
-    }
-
-    return [...ordered.values()];
-};
-
 /** Gives the rows of a table in pages. */
 export const readSqlite = async function* (db, {name, columns}) {
     const table = db.selectFrom(name).orderBy('rowid');

@@ -4,11 +4,12 @@
 import {LRUCache} from 'lru-cache';
 import {readsCollection} from '../../rules/collections/audience.js';
 import {generalProblems} from '../../rules/problems/general.js';
+import {splitIntoPages} from '../database/pages.js';
 import {readInEvent} from '../services/scope.js';
 import {MINUTE_MS} from '../services/time.js';
 import {digestOf} from './feeds.js';
 import {readHeads} from './heads.js';
-import {loadRecords, splitIntoPages, textFor} from './records.js';
+import {loadRecords, textFor} from './records.js';
 
 const CACHE_BYTES = 64 * 1024 * 1024;
 const RECORDS_PER_PAGE = 5000;
@@ -60,7 +61,7 @@ export const readList = async (context, membership, collection, variant = {}) =>
     const pages = async function* () {
         const sizes = audiences.length > 0 ? await loadSizes(db, eventId, collection, audiences, where) : [];
 
-        for await (const ids of splitIntoPages(sizes, RECORDS_PER_PAGE)) {
+        for await (const ids of splitIntoPages(sizes, {rows: RECORDS_PER_PAGE})) {
             yield await listPages.fetch(digestOf(tag + ids.join()), {context: () => loadPage(ids)});
         }
     };

@@ -1,12 +1,8 @@
 // Reads the records of a declared collection, and writes them out as one viewer gets them.
 
-import {setImmediate} from 'node:timers/promises';
-import {sql} from 'kysely';
 import {lineFor, pickFields} from '../../rules/collections/audience.js';
+import {splitIntoPages, textBytes} from '../database/pages.js';
 import {loadMissionsById} from '../services/missionViews.js';
-
-const RECORDS_PER_PAGE = 500;
-const BYTES_PER_PAGE = 1024 * 1024;
 
 // A collection whose records have `parts` puts them together itself.
 const LOADERS = {missions: loadMissionsById};
@@ -71,37 +67,18 @@ export const viewFor = (collection, membership, record) => {
 export const answerWith = async ({trx, event, membership}, collection, id) =>
     viewFor(collection, membership, (await loadRecords(trx, collection, event.id, [id])).get(id));
 
-/** Splits `{id, bytes}` into pages of ids. SQLite answers at once, so other requests are let in between the pages. */
-export const splitIntoPages = async function* (items, mostRecords = RECORDS_PER_PAGE) {
-    let page = [];
-    let bytes = 0;
+const selectSizes = (db, {table, longColumns = []}) => db.selectFrom(table).select(['id', textBytes(longColumns).as('bytes')]);
 
-    for (const item of items) {
-        if (page.length > 0 && (page.length >= mostRecords || bytes + item.bytes > BYTES_PER_PAGE)) {
-            yield page;
-            await setImmediate();
-            page = [];
-            bytes = 0;
-        }
-        page.push(item.id);
-        bytes += item.bytes;
-    }
-    if (page.length > 0) {
-        yield page;
-    }
-};
-
-const selectSizes = (db, {table, longColumns = []}) => {
-    const lengths = longColumns.map((column) => sql`coalesce(octet_length(${sql.ref(column)}), 0)`);
-
-    return db.selectFrom(table).select(['id', sql.join([sql`0`, ...lengths], sql` + `).as('bytes')]);
-};
-
-/** The ids of all that an event holds of a collection, in pages that fit in memory. */
-export const pagesOfEvent = async function* (db, collection, eventId) {
+/** `{id, bytes}` for all that an event holds of a collection, in the collection's order. */
+export const sizesOfEvent = (db, collection, eventId) => {
     const ofEvent = selectSizes(db, collection).where(collection.table === 'events' ? 'id' : 'eventId', '=', eventId);
 
-    yield* splitIntoPages(await (collection.order ?? []).reduce((query, column) => query.orderBy(column), ofEvent).execute());
+    return (collection.order ?? []).reduce((query, column) => query.orderBy(column), ofEvent).execute();
+};
+
+/** Their ids, in pages that fit in memory. */
+export const pagesOfEvent = async function* (db, collection, eventId) {
+    yield* splitIntoPages(await sizesOfEvent(db, collection, eventId));
 };
 
 /** These ids in such pages, whether or not their records exist. */
@@ -111,5 +88,15 @@ export const pagesOfRecords = async function* (db, collection, ids) {
         const bytesById = new Map(sizes.map(({id, bytes}) => [id, bytes]));
 
         yield* splitIntoPages(some.map((id) => ({id, bytes: bytesById.get(id) ?? 0})));
+    }
+};
+
+/** The records among `ids` as the member gets them, in buffers of JSON items with commas between them. */
+export const textPages = async function* (db, collection, membership, ids) {
+    for await (const page of pagesOfRecords(db, collection, ids)) {
+        const records = await loadRecords(db, collection, membership.eventId, page);
+        const texts = page.map((id) => textFor(collection, membership, records.get(id)));
+
+        yield Buffer.from(texts.filter(Boolean).join(','));
     }
 };

@@ -1,32 +1,53 @@
 import {setImmediate} from 'node:timers/promises';
 import {sql} from 'kysely';
 
-const ROWS_PER_PAGE = 500;
-const BYTES_PER_PAGE = 1024 * 1024;
+const PAGE_SIZE = {rows: 500, bytes: 1024 * 1024};
 
-/** The size of these columns of a row, as an SQL expression. */
-export const rowBytes = (columns) => {
-    const lengths = columns.map((column) => sql`coalesce(octet_length(cast(${sql.ref(column)} as text)), 0)`);
+/** What one step of a large write takes, so that it is over in a few tens of milliseconds. */
+export const STEP_SIZE = {rows: 250, bytes: 256 * 1024};
 
-    return sql.join([sql`0`, ...lengths], sql` + `);
-};
+const sumOfLengths = (texts) => sql.join([sql`0`, ...texts.map((text) => sql`coalesce(octet_length(${text}), 0)`)], sql` + `);
 
-/** Splits `{id, bytes}` into pages of ids. SQLite answers at once, so other requests are let in between the pages. */
-export const splitIntoPages = async function* (items) {
-    let page = [];
+/** The size of these text columns of a row, as an SQL expression. Neither engine reads a long text to tell it. */
+export const textBytes = (columns) => sumOfLengths(columns.map((column) => sql.ref(column)));
+
+/** The same for columns of any type. */
+export const rowBytes = (columns) => sumOfLengths(columns.map((column) => sql`cast(${sql.ref(column)} as text)`));
+
+/** Groups items that have `bytes` into pages. An item that is larger than a page gets one to itself. */
+export const groupIntoPages = (items, size) => {
+    const most = {...PAGE_SIZE, ...size};
+    const pages = [];
     let bytes = 0;
 
     for (const item of items) {
-        if (page.length > 0 && (page.length >= ROWS_PER_PAGE || bytes + item.bytes > BYTES_PER_PAGE)) {
-            yield page;
-            await setImmediate();
-            page = [];
+        if (pages.length === 0 || pages.at(-1).length >= most.rows || bytes + item.bytes > most.bytes) {
+            pages.push([]);
             bytes = 0;
         }
-        page.push(item.id);
+        pages.at(-1).push(item);
         bytes += item.bytes;
     }
-    if (page.length > 0) {
-        yield page;
+
+    return pages;
+};
+
+export const idsOf = (items) => items.map(({id}) => id);
+
+/** Splits `{id, bytes}` into pages of ids. SQLite answers at once, so other requests are let in between the pages. */
+export const splitIntoPages = async function* (items, size) {
+    for (const [index, page] of groupIntoPages(items, size).entries()) {
+        if (index > 0) {
+            await setImmediate();
+        }
+        yield idsOf(page);
+    }
+};
+
+/** Items that have `bytes` as buffers of their JSON texts, with commas between them, and other requests let in between the buffers. */
+export const writePages = async function* (items, textOf) {
+    for (const page of groupIntoPages(items)) {
+        yield Buffer.from(page.map(textOf).join(','));
+        await setImmediate();
     }
 };

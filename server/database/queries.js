@@ -1,5 +1,3 @@
-import {setImmediate} from 'node:timers/promises';
-
 // Both engines limit the parameters of one statement.
 const VALUES_PER_INSERT = 24000;
 
@@ -16,16 +14,6 @@ export const countRows = async (db, table, where) =>
 export const updateRows = (db, table, where, values) => matching(db.updateTable(table).set(values), where).execute();
 
 export const deleteRows = (db, table, where) => matching(db.deleteFrom(table), where).execute();
-
-/** The ids of the rows, so many at a time. SQLite answers at once, so other requests are let in between the pages. */
-export const pagesOfIds = async function* (rows, size) {
-    for (let start = 0; start < rows.length; start += size) {
-        if (start > 0) {
-            await setImmediate();
-        }
-        yield rows.slice(start, start + size).map(({id}) => id);
-    }
-};
 
 const inBatches = async (rows, queryFor) => {
     const rowsPerInsert = Math.floor(VALUES_PER_INSERT / new Set(rows.flatMap(Object.keys)).size);

@@ -22,14 +22,9 @@ export const skipUnchanged = async (request, reply, payload) => {
     return isUntagged && isKnown(reply, payload) ? null : payload;
 };
 
-/** Sends a list's `pages` as an array, or with `field` as that field of an object that also has the `rest`. */
-export const sendList = async (reply, {tag, pages}, {field, rest} = {}) => {
+/** Sends `pages`, buffers of JSON items with commas between them, as an array, or with `field` as that field of an object that also has the `rest`. */
+export const sendPages = async (reply, {pages, field, rest}) => {
     const [opening, closing] = field ? [JSON.stringify({...rest, [field]: []}).slice(0, -']}'.length), ']}'] : ['[', ']'];
-
-    if (isKnown(reply, opening + tag)) {
-        return reply.send();
-    }
-
     const [first, second] = [await pages.next(), await pages.next()];
 
     const parts = async function* () {
@@ -50,3 +45,6 @@ export const sendList = async (reply, {tag, pages}, {field, rest} = {}) => {
     // A stream holds one page at a time, but is compressed however short it is.
     return reply.send(second.done ? `${opening}${first.value ?? ''}${closing}` : Readable.from(parts()));
 };
+
+export const sendList = async (reply, {tag, pages}, wrapping = {}) =>
+    isKnown(reply, JSON.stringify(wrapping) + tag) ? reply.send() : sendPages(reply, {pages, ...wrapping});

@@ -1,5 +1,6 @@
 import {LayerFeatureIds, LayerImportQuery} from '../../rules/schemas/layers.js';
 import {readUpload, registerUploads} from '../files/upload.js';
+import {sendPages} from '../http/etags.js';
 import {route} from '../http/route.js';
 import {importLayerFeatures} from '../services/layerImport.js';
 import {deleteLayerFeatures} from '../services/layers.js';
@@ -14,6 +15,10 @@ export default async (app, {context}) => {
     app.post(
         '/events/:id/layers/import',
         route('Import GeoJSON, KML, KMZ, GPX or a TAK data package', {query: LayerImportQuery, consumes: 'multipart/form-data'}),
-        (request) => importLayerFeatures(context, request.actor, request.params.id, request.query, async () => (await readUpload(request)).bytes),
+        async (request, reply) => {
+            const {actor, params, query} = request;
+
+            return sendPages(reply, await importLayerFeatures(context, actor, params.id, query, async () => (await readUpload(request)).bytes));
+        },
     );
 };

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import {SHEET_COLUMNS} from '../../rules/sheetColumns.js';
 import {says} from '../../rules/validation.js';
 import {readUpload, registerUploads} from '../files/upload.js';
+import {sendPages} from '../http/etags.js';
 import {route} from '../http/route.js';
 import {exportMissions, exportResults, exportTemplate, importMissions} from '../services/missionSheets.js';
 
@@ -30,11 +31,11 @@ export default async (app, {context}) => {
     app.post(
         '/events/:id/missions/import',
         route('Import missions from CSV or .xlsx, all or nothing', {query: ImportOptions, consumes: 'multipart/form-data'}),
-        (request) => {
+        async (request, reply) => {
             const {actor, params, query} = request;
             const options = {...query, preview: query.preview === 'true', swap: query.swap === 'true', columns: query.columns?.split(',')};
 
-            return importMissions(context, actor, params.id, options, () => readUpload(request));
+            return sendPages(reply, await importMissions(context, actor, params.id, options, () => readUpload(request)));
         },
     );
 

@@ -1,17 +1,19 @@
 import {randomUUID} from 'node:crypto';
 import {factions} from '../../rules/collections/factions.js';
 import {EVENT_COLLECTIONS} from '../../rules/collections/index.js';
-import {requireRoom} from '../collections/limits.js';
-import {pagesOfEvent} from '../collections/records.js';
+import {requireRoomFor} from '../collections/limits.js';
+import {sizesOfEvent} from '../collections/records.js';
+import {groupIntoPages, idsOf, STEP_SIZE} from '../database/pages.js';
 import {insertRows} from '../database/queries.js';
-import {foundEvent} from './events.js';
+import {enterAsGameMaster, insertEvent} from './events.js';
 import {insertMissions} from './missions.js';
-import {writeInEvent} from './scope.js';
+import {writeInSteps} from './steps.js';
+import {chargeStorage, requireStorage, sizeOfRows} from './storage.js';
 
 const withoutId = ({id, ...fields}) => fields;
 
 const insertPlainCopies = async (scope, rows, collection) => {
-    await requireRoom(scope, collection, {rows});
+    await chargeStorage(scope, sizeOfRows(rows));
     await insertRows(scope.trx, collection.table, rows);
 };
 
@@ -24,12 +26,32 @@ const INSERTERS = {
         ),
 };
 
+const startCopy = async (scope, fields) => {
+    const {event: original, noteUndo} = scope;
+    const event = await insertEvent(scope, {gameType: original.gameType, orgaColor: original.orgaColor, ...fields});
+
+    await noteUndo({table: 'events', ids: [event.id]});
+
+    return event;
+};
+
+/** Refuses a collection that would not fit, before any page is written. */
+const planPages = async (scope, copy, collection) => {
+    const sizes = await sizesOfEvent(scope.trx, collection, scope.event.id);
+    const bytes = sizes.reduce((sum, size) => sum + size.bytes, 0);
+
+    await requireRoomFor({...scope, event: copy}, collection, {count: sizes.length, bytes});
+    await requireStorage({...scope, event: copy}, bytes);
+
+    return groupIntoPages(sizes, STEP_SIZE).map((page) => ({collection, ids: idsOf(page)}));
+};
+
 /** A new draft with each collection of another event that is declared as `copied`, and none of its people or history. */
 export const copyEvent = (context, actor, eventId, fields) =>
-    writeInEvent(context, actor, {eventId, action: 'manageEvent', afterEnd: true}, async (scope) => {
-        const {trx, event: original} = scope;
-        const event = await foundEvent(scope, {gameType: original.gameType, orgaColor: original.orgaColor, ...fields});
+    writeInSteps(context, actor, {eventId, action: 'manageEvent', afterEnd: true}, async (step) => {
+        const event = await step((scope) => startCopy(scope, fields));
         const factionIds = new Map();
+        const pages = [];
 
         const copyOf = (row, collection) => {
             const id = randomUUID();
@@ -41,14 +63,20 @@ export const copyEvent = (context, actor, eventId, fields) =>
             return {...row, id, eventId: event.id, ...(row.factionId && {factionId: factionIds.get(row.factionId)})};
         };
 
-        for (const collection of EVENT_COLLECTIONS.filter(({copied}) => copied)) {
-            for await (const ids of pagesOfEvent(trx, collection, original.id)) {
-                const rows = await trx.selectFrom(collection.table).selectAll().where('id', 'in', ids).execute();
-                const copies = rows.map((row) => copyOf(row, collection));
+        const copyPage = async (scope, {collection, ids}) => {
+            const rows = await scope.trx.selectFrom(collection.table).selectAll().where('id', 'in', ids).execute();
+            const copies = rows.map((row) => copyOf(row, collection));
 
-                await (INSERTERS[collection.name] ?? insertPlainCopies)({...scope, event}, copies, collection);
-            }
+            scope.publish({type: 'bulk', eventId: event.id});
+            await (INSERTERS[collection.name] ?? insertPlainCopies)({...scope, event}, copies, collection);
+        };
+
+        for (const collection of EVENT_COLLECTIONS.filter(({copied}) => copied)) {
+            pages.push(...(await step((scope) => planPages(scope, event, collection))));
+        }
+        for (const page of pages) {
+            await step((scope) => copyPage(scope, page));
         }
 
-        return event;
+        return (scope) => enterAsGameMaster(scope, event);
     });

@@ -8,9 +8,12 @@ import {parse} from '../../rules/validation.js';
 import {readList} from '../collections/lists.js';
 import {viewFor} from '../collections/records.js';
 import {deleteRows, findRows, updateRows} from '../database/queries.js';
+import {eraseEventInSteps} from './eventRemoval.js';
 import {loadFactions} from './factions.js';
 import {enrol} from './members.js';
 import {insertNew, readInEvent, writeInEvent, writeIntoEvent} from './scope.js';
+import {writeInSteps} from './steps.js';
+import {chargeEvent} from './storage.js';
 
 export const listEvents = async ({db}, {userId}) => {
     const events = await db
@@ -39,15 +42,20 @@ export const getSnapshot = async (context, actor, eventId) => {
     return {event: eventFor(membership, event), factions: views.filter(Boolean), missions: await readList(context, membership, missions)};
 };
 
-/** A draft with the acting user as its owner and game master. */
-export const foundEvent = async (scope, fields) => {
+/** A draft that the acting user owns. Nobody sees it before `enterAsGameMaster`. */
+export const insertEvent = async (scope, fields) => {
     const {trx, now, user} = scope;
     const event = await insertNew(trx, 'events', {orgaColor: DEFAULT_ORGA_COLOR, ...fields, state: 'draft', ownerId: user.id, createdAt: now});
 
-    return eventFor(await enrol({...scope, event}, user, {role: 'gameMaster'}), event);
+    await chargeEvent(scope, event.id);
+
+    return event;
 };
 
-export const createEvent = (context, actor, fields) => writeIntoEvent(context, actor, (scope) => foundEvent(scope, fields));
+export const enterAsGameMaster = async (scope, event) => eventFor(await enrol({...scope, event}, scope.user, {role: 'gameMaster'}), event);
+
+export const createEvent = (context, actor, fields) =>
+    writeIntoEvent(context, actor, async (scope) => enterAsGameMaster(scope, await insertEvent(scope, fields)));
 
 export const updateEvent = (context, actor, eventId, change) => {
     const onlyState = Object.keys(change).every((field) => field === 'state');
@@ -72,20 +80,17 @@ export const updateEvent = (context, actor, eventId, change) => {
     });
 };
 
-export const eraseEvent = async ({trx, publish}, eventId) => {
-    const members = await trx.selectFrom('memberships').select('userId').where('eventId', '=', eventId).where('userId', 'is not', null).execute();
-
-    await deleteRows(trx, 'events', {id: eventId});
-    // The keys stay, or a late retry of the create would bring the event back.
-    await updateRows(trx, 'idempotencyKeys', {eventId}, {answer: null});
-    publish({type: 'event', eventId, removed: true, userIds: members.map(({userId}) => userId)});
-};
-
 export const deleteEvent = (context, actor, eventId) =>
-    writeInEvent(context, actor, {eventId, action: 'manageEvent', afterEnd: true}, (scope) => {
-        if (scope.event.ownerId !== actor.userId) {
-            throw problems.ownerOnly();
-        }
+    writeInSteps(context, actor, {eventId, action: 'manageEvent', afterEnd: true}, async (step) => {
+        const id = await step(async ({event, noteUndo}) => {
+            if (event.ownerId !== actor.userId) {
+                throw problems.ownerOnly();
+            }
+            // What is deleted cannot be put back, so a deletion that breaks off is finished instead.
+            await noteUndo({table: 'events', ids: [event.id]});
 
-        return eraseEvent(scope, scope.event.id);
+            return event.id;
+        });
+
+        return eraseEventInSteps(context, step, id);
     });

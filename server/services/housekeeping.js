@@ -7,8 +7,8 @@ import {DAY_MS, HOUR_MS, timestamp} from './time.js';
 const KEY_LIFE_MS = 30 * DAY_MS;
 const TOMBSTONE_LIFE_MS = 30 * DAY_MS;
 
-/** Deletes what has expired. */
-export const tidyUp = async (context) => {
+/** Deletes what has expired, and measures what events store. */
+export const tidyUp = async (context, isCancelled = () => false) => {
     const {db, clock} = context;
     const deleteOlder = (table, column, ageMs) => db.deleteFrom(table).where(column, '<', timestamp(clock, -ageMs)).execute();
 
@@ -19,14 +19,16 @@ export const tidyUp = async (context) => {
     await deleteOlder('invites', 'expiresAt', 0);
     await pruneTombstones(db, timestamp(clock, -TOMBSTONE_LIFE_MS));
     await sweepPhotos(context);
+    await context.sizes.measureActive(isCancelled);
 };
 
 /** Tidies up at the start, every hour and after an event is deleted. Gives the function that stops it. */
 export const startHousekeeping = (context) => {
     const queue = pLimit(1);
+    let isStopped = false;
 
     const run = () => {
-        queue(() => tidyUp(context)).catch((err) => context.log.warn({err}, 'Expired data could not be deleted'));
+        queue(() => tidyUp(context, () => isStopped)).catch((err) => context.log.warn({err}, 'Expired data could not be deleted'));
     };
 
     const timer = setInterval(run, HOUR_MS).unref();
@@ -35,6 +37,7 @@ export const startHousekeeping = (context) => {
     run();
 
     return () => {
+        isStopped = true;
         clearInterval(timer);
         unsubscribe();
 

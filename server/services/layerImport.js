@@ -2,12 +2,15 @@ import {randomUUID} from 'node:crypto';
 import {layerFeatures} from '../../rules/collections/layerFeatures.js';
 import {startingVisibility} from '../../rules/schemas/layers.js';
 import {LAYERS, LAYER_VISIBILITIES} from '../../rules/terms.js';
-import {requireRoom, requireRoomFor} from '../collections/limits.js';
-import {asColumns} from '../collections/records.js';
+import {requireRoomFor} from '../collections/limits.js';
+import {textFor, textPages} from '../collections/records.js';
+import {groupIntoPages, idsOf, STEP_SIZE, writePages} from '../database/pages.js';
 import {insertRows} from '../database/queries.js';
 import {loadFactions, requireFaction} from './factions.js';
-import {asFeature, layersTarget} from './layers.js';
-import {readInEvent, writeInEvent} from './scope.js';
+import {layersTarget} from './layers.js';
+import {readInEvent} from './scope.js';
+import {writeInSteps} from './steps.js';
+import {chargeStorage, requireStorage, sizeOfRows} from './storage.js';
 
 const ownLayer = ({layer}) => (LAYERS.includes(layer) ? layer : null);
 
@@ -32,41 +35,62 @@ const place = ({name, geometry, properties}, choice, factions) => {
     return {layer, name, geometry, ...((!chosen && ownAudience(properties, factions)) || {visibility, factionId})};
 };
 
-const planImport = async (db, event, {shapes}, choice) => {
+/** `{row, bytes}` for each shape, if all of them fit. */
+const planImport = async (scope, shapes, choice) => {
+    const {trx, event} = scope;
+    const bytes = shapes.reduce((sum, {geometry}) => sum + geometry.length, 0);
+
     if (choice.factionId) {
-        await requireFaction({trx: db, event}, choice.factionId);
+        await requireFaction(scope, choice.factionId);
     }
-    await requireRoomFor(db, layerFeatures, event.id, shapes.length);
+    await requireRoomFor(scope, layerFeatures, {count: shapes.length, bytes});
+    await requireStorage(scope, bytes);
 
-    const factions = await loadFactions(db, event.id);
+    const factions = await loadFactions(trx, event.id);
 
-    return shapes.map((shape) => ({eventId: event.id, ...place(shape, choice, factions)}));
+    return shapes.map((shape) => ({row: {eventId: event.id, ...place(shape, choice, factions)}, bytes: shape.geometry.length}));
 };
 
-/** `readBytes` is called only once the actor may import. The file is read outside the transaction, so that it holds up no other write. */
-export const importLayerFeatures = async (context, actor, eventId, {preview, ...choice}, readBytes) => {
-    const {event} = await readInEvent(context, actor, layersTarget(eventId));
-    const file = await context.workers.run('readMapFile', {bytes: await readBytes(), language: actor.language});
+const storePage = async (scope, page) => {
+    const rows = page.map(({row}) => ({id: randomUUID(), ...row}));
+    const ids = idsOf(rows);
 
-    const answer = (planned) => ({
-        features: planned.map(asFeature),
-        skipped: file.skipped,
-        hasOwnSettings: file.shapes.some(({properties}) => ownLayer(properties) || LAYER_VISIBILITIES.includes(properties.visibility)),
-    });
+    await chargeStorage(scope, sizeOfRows(rows));
+    await insertRows(scope.trx, layerFeatures.table, rows);
+    await scope.noteUndo({table: layerFeatures.table, ids});
+    scope.publish({type: 'bulk'});
+
+    return ids;
+};
+
+/**
+ * Gives the answer for `sendPages`. `readBytes` is called only once the actor may import.
+ * The file is read before the write begins, so that it holds up no other.
+ */
+export const importLayerFeatures = async (context, actor, eventId, {preview, ...choice}, readBytes) => {
+    const {db, settings, workers} = context;
+    const {event, membership} = await readInEvent(context, actor, layersTarget(eventId));
+    const {shapes, skipped} = await workers.run('readMapFile', {bytes: await readBytes(), language: actor.language});
+    const hasOwnSettings = shapes.some(({properties}) => ownLayer(properties) || LAYER_VISIBILITIES.includes(properties.visibility));
+    const answerWith = (pages) => ({field: 'features', pages, rest: {skipped, hasOwnSettings}});
 
     if (preview === 'true') {
-        return answer(await planImport(context.db, event, file, choice));
+        const planned = await planImport({trx: db, event, limits: settings.limits}, shapes, choice);
+
+        return answerWith(writePages(planned, ({row}) => textFor(layerFeatures, membership, row)));
     }
 
-    return writeInEvent(context, actor, layersTarget(eventId), async (scope) => {
-        const {trx, publish} = scope;
-        const planned = (await planImport(trx, event, file, choice)).map((fields) => ({id: randomUUID(), ...fields}));
-        const rows = planned.map((fields) => asColumns(layerFeatures, fields));
+    const written = await writeInSteps(context, actor, layersTarget(eventId), async (step) => {
+        const planned = await step((scope) => planImport(scope, shapes, choice));
+        const storedIds = [];
 
-        await requireRoom(scope, layerFeatures, {rows});
-        await insertRows(trx, 'layerFeatures', rows);
-        publish({type: 'bulk'});
+        for (const page of groupIntoPages(planned, STEP_SIZE)) {
+            storedIds.push(...(await step((scope) => storePage(scope, page))));
+        }
 
-        return answer(planned);
+        return () => ({ids: storedIds});
     });
+
+    // The repeat of an import from release 0.1.0 finds whole features.
+    return answerWith(textPages(db, layerFeatures, membership, written.ids ?? idsOf(written.features)));
 };

@@ -1,4 +1,3 @@
-import {pickFields} from '../../rules/collections/audience.js';
 import {layerFeatures} from '../../rules/collections/layerFeatures.js';
 import {Audience, startingVisibility} from '../../rules/schemas/layers.js';
 import {parse} from '../../rules/validation.js';
@@ -8,9 +7,6 @@ import {writeInEvent} from './scope.js';
 const IDS_PER_DELETE = 5000;
 
 export const layersTarget = (eventId) => ({eventId, action: layerFeatures.plainWrites.action});
-
-/** A feature that need not be stored yet, as a game master gets it. */
-export const asFeature = (fields) => layerFeatures.shape(pickFields(layerFeatures.audience[0], fields));
 
 export const layerFeatureRules = {
     onCreate: (_scope, fields) => ({visibility: fields.visibility ?? startingVisibility(fields)}),

@@ -1,18 +1,22 @@
 // A sheet is read and compared in a worker thread, outside any transaction, so that it holds up no other write.
 // The transaction then checks that the plan still fits the event, and the sheet is planned again if it does not.
 
+import {missions as collection} from '../../rules/collections/missions.js';
 import {generalProblems} from '../../rules/problems/general.js';
 import {missionProblems} from '../../rules/problems/missions.js';
 import {sheetProblems} from '../../rules/problems/missionSheet.js';
+import {textPages} from '../collections/records.js';
+import {groupIntoPages, idsOf, STEP_SIZE, writePages} from '../database/pages.js';
 import {HEADINGS} from '../missionSheet/headings.js';
 import {templateCsv} from '../missionSheet/exports.js';
 import {servePages} from '../workers/pages.js';
 import {loadEventPlace} from './eventPlace.js';
 import {loadFactions} from './factions.js';
 import {insertMissions, replacePlannedMissions} from './missions.js';
-import {loadMissions, missionPages} from './missionViews.js';
-import {readInEvent, writeInEvent} from './scope.js';
+import {missionPages} from './missionViews.js';
+import {readInEvent} from './scope.js';
 import {sha256} from './secrets.js';
+import {writeInSteps} from './steps.js';
 
 const MOST_PLANS = 3;
 
@@ -49,7 +53,6 @@ const describePlan = ({entries, ...rest}) => {
     const numbersOf = (effect) => withEffect(entries, effect).map(({mission}) => mission.number);
 
     return {
-        missions: entries.map(({mission}) => mission),
         created: numbersOf('created'),
         updated: numbersOf('updated'),
         unchanged: numbersOf('unchanged'),
@@ -75,7 +78,7 @@ const isUpToDate = async ({trx, event}, {entries}) => {
     });
 };
 
-const storePlan = async (scope, plan, {language, fingerprint}) => {
+const checkPlan = async (scope, plan, {language, fingerprint}) => {
     if (plan.problems.length > 0) {
         throw refusalOf(plan, language);
     }
@@ -85,23 +88,40 @@ const storePlan = async (scope, plan, {language, fingerprint}) => {
     if (!(await isUpToDate(scope, plan))) {
         throw new OutdatedPlan();
     }
-    await insertMissions(
-        scope,
-        withEffect(plan.entries, 'created').map(({mission}) => mission),
-    );
-    await replacePlannedMissions(scope, withEffect(plan.entries, 'updated'));
-    scope.publish({type: 'bulk'});
-
-    const numbers = new Set(plan.entries.map(({mission}) => mission.number));
-    const stored = await loadMissions(scope.trx, {eventId: scope.event.id}, ({number}) => numbers.has(number));
-    const storedByNumber = new Map(stored.map((mission) => [mission.number, mission]));
-
-    return {...describePlan(plan), missions: [...numbers].map((number) => storedByNumber.get(number))};
 };
 
-/** `readFile` is called only for a game master. */
+const storePage = async (scope, entries) => {
+    const read = entries.map((entry) => ({...entry, mission: JSON.parse(entry.text)}));
+
+    await replacePlannedMissions(scope, withEffect(read, 'updated'));
+
+    const created = await insertMissions(
+        scope,
+        withEffect(read, 'created').map(({mission}) => mission),
+    );
+
+    await scope.noteUndo({table: 'missions', ids: idsOf(created)});
+    scope.publish({type: 'bulk'});
+};
+
+const storePlan = async (step, plan, options) => {
+    const changed = plan.entries.filter(({effect}) => effect !== 'unchanged');
+
+    await step((scope) => checkPlan(scope, plan, options));
+    for (const page of groupIntoPages(changed, STEP_SIZE)) {
+        await step((scope) => storePage(scope, page));
+    }
+
+    return async ({trx, event}) => {
+        const idsByNumber = new Map((await loadHeads(trx, event.id)).map(({id, number}) => [number, id]));
+
+        return {...describePlan(plan), ids: plan.entries.map(({mission}) => idsByNumber.get(mission.number))};
+    };
+};
+
+/** Gives the answer for `sendPages`. `readFile` is called only for a game master. */
 export const importMissions = async (context, actor, eventId, {preview, ...options}, readFile) => {
-    const {event} = await readInEvent(context, actor, targetOf(eventId));
+    const {event, membership} = await readInEvent(context, actor, targetOf(eventId));
     const input = {...options, bytes: (await readFile()).bytes, language: actor.language};
 
     if (preview) {
@@ -109,14 +129,20 @@ export const importMissions = async (context, actor, eventId, {preview, ...optio
             throw generalProblems.eventEnded();
         }
 
-        return describePlan(await planSheet(context, event.id, input));
+        const plan = await planSheet(context, event.id, input);
+
+        return {field: 'missions', pages: writePages(plan.entries, ({text}) => text), rest: describePlan(plan)};
     }
 
     for (let attempt = 0; attempt < MOST_PLANS; attempt++) {
         const plan = await planSheet(context, event.id, input);
 
         try {
-            return await writeInEvent(context, actor, targetOf(eventId), (scope) => storePlan(scope, plan, input));
+            const written = await writeInSteps(context, actor, targetOf(eventId), (step) => storePlan(step, plan, input));
+            // The repeat of an import from release 0.1.0 finds whole missions.
+            const {missions, ids = idsOf(missions), ...rest} = written;
+
+            return {field: 'missions', pages: textPages(context.db, collection, membership, ids), rest};
         } catch (error) {
             if (!(error instanceof OutdatedPlan)) {
                 throw error;

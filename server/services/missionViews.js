@@ -1,8 +1,6 @@
 import {lineFor, pickFields} from '../../rules/collections/audience.js';
 import {missions} from '../../rules/collections/missions.js';
-import {pagesOfIds} from '../database/queries.js';
-
-const MISSIONS_PER_PAGE = 200;
+import {splitIntoPages, STEP_SIZE, textBytes} from '../database/pages.js';
 
 export const DELETED_USER = 'Deleted user';
 
@@ -76,21 +74,12 @@ export const missionFor = (membership, mission) => {
 
 /** An event's missions as a game master gets them, by number and in pages. `isWanted` is asked with a mission's `number`, `factionId` and `status`. */
 export const missionPages = async function* (db, eventId, isWanted = () => true) {
-    const heads = await db.selectFrom('missions').select(['id', 'number', 'factionId', 'status']).where('eventId', '=', eventId).orderBy('number').execute();
+    const columns = ['id', 'number', 'factionId', 'status', textBytes(missions.longColumns).as('bytes')];
+    const heads = await db.selectFrom('missions').select(columns).where('eventId', '=', eventId).orderBy('number').execute();
 
-    for await (const ids of pagesOfIds(heads.filter(isWanted), MISSIONS_PER_PAGE)) {
+    for await (const ids of splitIntoPages(heads.filter(isWanted), STEP_SIZE)) {
         yield (await loadMissionsById(db, ids)).filter(isWanted).map((mission) => missionFor({role: 'gameMaster'}, mission));
     }
-};
-
-export const loadMissions = async (db, {eventId}, isWanted) => {
-    const loaded = [];
-
-    for await (const page of missionPages(db, eventId, isWanted)) {
-        loaded.push(...page);
-    }
-
-    return loaded;
 };
 
 export const loadMission = async (db, missionId) => (await loadMissionsById(db, [missionId]))[0];

@@ -80,20 +80,29 @@ const revokeTokensOfMoved = async (trx, edits) => {
     }
 };
 
-/** Gives each planned `stored` the fields of its `mission`. The caller has checked them. */
-export const replacePlannedMissions = async ({trx, now, event}, edits) => {
-    await overwriteRows(
-        trx,
-        'missions',
-        edits.map(({stored, mission}) => ({
-            id: stored.id,
-            eventId: event.id,
-            ...editedColumns(stored, mission),
-            status: stored.status,
-            revision: stored.revision + 1,
-            updatedAt: now,
-        })),
-    );
+/** Gives each planned `stored` the fields of its `mission`, as a step of a large write. The caller has checked them. */
+export const replacePlannedMissions = async (scope, edits) => {
+    const {trx, now, event, noteUndo} = scope;
+    const ids = edits.map(({stored}) => stored.id);
+
+    if (ids.length === 0) {
+        return;
+    }
+
+    const replacing = await trx.selectFrom('missions').selectAll().where('id', 'in', ids).execute();
+    const rows = edits.map(({stored, mission}) => ({
+        id: stored.id,
+        eventId: event.id,
+        ...editedColumns(stored, mission),
+        status: stored.status,
+        revision: stored.revision + 1,
+        updatedAt: now,
+    }));
+
+    await requireRoom(scope, collection, {rows, replacing});
+    await noteUndo({table: 'missions', rows: replacing});
+    await noteUndo({table: 'qrTokens', rows: await trx.selectFrom('qrTokens').selectAll().where('missionId', 'in', ids).execute()});
+    await overwriteRows(trx, 'missions', rows);
     await revokeTokensOfMoved(trx, edits);
 };
 
@@ -151,9 +160,11 @@ export const updateMission = (context, actor, id, {revision, base, reason, ...se
         if (fields.length > 0) {
             // The faction will read the history, so work on the script before the offer leaves no trace.
             const entries = record.status === 'planned' ? [] : [{kind: 'edited', fields: JSON.stringify(fields), reason: reason || null}];
+            const columns = editedColumns(record, after);
 
             await requireOwnPlace(scope, after);
-            await reviseMission(scope, record, editedColumns(record, after), entries);
+            await requireRoom(scope, collection, {rows: [columns], replacing: [record]});
+            await reviseMission(scope, record, columns, entries);
             await revokeTokensOfMoved(trx, [{stored: record, mission: after}]);
         }
 

@@ -5,6 +5,7 @@ import {deleteRows, findRow, updateRows} from '../database/queries.js';
 import {checkpointTarget, isOwnAttempt} from './checks.js';
 import {insertNew, readInEvent, writeInEvent} from './scope.js';
 import {sha256} from './secrets.js';
+import {chargeStorage} from './storage.js';
 import {DAY_MS, timestamp} from './time.js';
 
 const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
@@ -52,12 +53,13 @@ const assignPhoto = async (scope, photo, verificationId) => {
 };
 
 export const uploadPhoto = async (context, actor, verificationId, checkpointId, bytes) => {
-    const {db, clock, photos} = context;
+    const {db, clock, photos, settings} = context;
     const target = checkpointTarget(checkpointId);
-
-    await readInEvent(context, actor, target);
-
+    const {event} = await readInEvent(context, actor, target);
     const jpeg = await cleanJpeg(bytes);
+
+    await db.transaction().execute((trx) => chargeStorage({trx, event, limits: settings.limits}, jpeg.length));
+
     // The row comes before the file, so that a crash in between leaves nothing that the sweep cannot find.
     const photo = await insertNew(db, 'photos', {
         checkpointId,

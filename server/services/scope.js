@@ -6,6 +6,7 @@
 import {randomUUID} from 'node:crypto';
 import {may, reach} from '../../rules/access.js';
 import {lineFor, viewpointOf} from '../../rules/collections/audience.js';
+import {collectionNamed} from '../../rules/collections/index.js';
 import {generalProblems as problems} from '../../rules/problems/general.js';
 import {announcementsOf} from '../collections/announcements.js';
 import {updateFeeds} from '../collections/feeds.js';
@@ -38,32 +39,46 @@ const authorise = (target, scope) => {
 };
 
 /** `{event, membership, record}`, if the actor may have them. */
-export const readInEvent = async ({db}, actor, target) => {
+export const readInEvent = async (context, actor, target) => {
+    const {db, busyEvents} = context;
     const record = await findRecord(db, target);
     const eventId = record?.eventId ?? cleanId(target.eventId);
+
+    if (busyEvents.has(eventId)) {
+        await busyEvents.whenFree(eventId);
+
+        return readInEvent(context, actor, target);
+    }
 
     return authorise(target, {record, event: await findRow(db, 'events', {id: eventId}), membership: await findMembership(db, actor, eventId)});
 };
 
+const freesStorage = ({entries}) => entries.some(({collection, digest}) => digest === null && collectionNamed(collection).longColumns);
+
 /**
- * Runs `work({trx, now, publish})` in one transaction, and delivers the records that it changed after the commit.
+ * Runs `work({trx, now, limits, publish})` in one transaction, and delivers the records that it changed after the commit.
  * Those need no `publish`. It is for what acts on open sockets: a `member`, a `session`, an `event`, or a `bulk` write,
  * whose readers are told to catch up instead of getting each record.
  * Inside, query through `trx` only: SQLite has one connection, so `context.db` would wait for ever.
  */
 export const transact = async (context, work) => {
     const published = [];
+    const updates = [];
     const answer = await context.db.transaction().execute(async (trx) => {
         const now = timestamp(context.clock);
-        const result = await work({trx, now, publish: (change) => published.push(change)});
+        const result = await work({trx, now, limits: context.settings.limits, publish: (change) => published.push(change)});
 
-        published.push(...(await updateFeeds(trx, now)).flatMap((update) => announcementsOf(update, published)));
+        updates.push(...(await updateFeeds(trx, now)));
+        published.push(...updates.flatMap((update) => announcementsOf(update, published)));
 
         return result;
     });
 
     for (const change of published) {
         await context.changes.publish(change);
+    }
+    for (const {eventId} of updates.filter(freesStorage)) {
+        await context.sizes.measure(eventId);
     }
 
     return answer;
@@ -81,7 +96,7 @@ export const transactAs = (context, actor, work) =>
         return work({...scope, user});
     });
 
-const remember = async ({trx, now}, actor, eventId, answer) => {
+export const remember = async ({trx, now}, actor, eventId, answer) => {
     if (actor.key) {
         await rememberWrite(trx, actor, {eventId, membership: await findMembership(trx, actor, eventId), answer, now});
     }
@@ -117,36 +132,63 @@ const lockTarget = async (trx, actor, target) => {
     return {event, record: await findRecord(trx, target), membership: await findMembership(trx, actor, eventId)};
 };
 
+/** Locks and authorises a write. Gives `{loaded}`, with `event`, `membership` and `record`, or `{isRepeat, answer}` if its key has been seen. */
+export const openWrite = async ({trx}, actor, target) => {
+    // The event comes first, since a player has no account whose lock would make two repeats wait for each other.
+    const loaded = await lockTarget(trx, actor, target);
+    const first = await findFirstWrite(trx, actor);
+    const repeater = first && (await findMembership(trx, actor, first.eventId));
+    const repeat = async () => ({isRepeat: true, answer: await repeatAnswer(trx, repeater, first)});
+
+    if (first && first.viewpoint === viewpointOf(repeater)) {
+        return repeat();
+    }
+    authorise(target, loaded);
+    if (first) {
+        if (!target.action && loaded.membership.role !== 'gameMaster') {
+            throw problems.notAllowed();
+        }
+
+        return repeat();
+    }
+    if (loaded.event.state === 'ended' && !target.afterEnd) {
+        throw problems.eventEnded();
+    }
+
+    return {loaded};
+};
+
 /**
- * Runs `work({trx, now, publish, event, membership, record})` with the event to itself, once per idempotency key.
+ * Runs `work({trx, now, limits, publish, event, membership, record})` with the event to itself, once per idempotency key.
  * An ended event refuses it unless the target says `afterEnd`.
  */
-export const writeInEvent = (context, actor, target, work) =>
-    transactAs(context, actor, async (scope) => {
-        // The event comes first, since a player has no account whose lock would make two repeats wait for each other.
-        const loaded = await lockTarget(scope.trx, actor, target);
-        const first = await findFirstWrite(scope.trx, actor);
-        const repeater = first && (await findMembership(scope.trx, actor, first.eventId));
+export const writeInEvent = async (context, actor, target, work) => {
+    const outcome = await transactAs(context, actor, async (scope) => {
+        const {isRepeat, answer: firstAnswer, loaded} = await openWrite(scope, actor, target);
 
-        if (first && first.viewpoint === viewpointOf(repeater)) {
-            return repeatAnswer(scope.trx, repeater, first);
-        }
-        authorise(target, loaded);
-        if (first) {
-            if (!target.action && loaded.membership.role !== 'gameMaster') {
-                throw problems.notAllowed();
-            }
-
-            return repeatAnswer(scope.trx, repeater, first);
-        }
-        if (loaded.event.state === 'ended' && !target.afterEnd) {
-            throw problems.eventEnded();
+        if (isRepeat) {
+            return {answer: firstAnswer};
         }
 
-        const answer = await work({...scope, ...loaded, publish: (change) => scope.publish({eventId: loaded.event.id, ...change})});
+        const eventId = loaded.event.id;
 
-        return remember(scope, actor, loaded.event.id, answer);
+        if (context.busyEvents.has(eventId)) {
+            return {busyEventId: eventId};
+        }
+
+        const answer = await work({...scope, ...loaded, publish: (change) => scope.publish({eventId, ...change})});
+
+        return {answer: await remember(scope, actor, eventId, answer)};
     });
+
+    if (outcome.busyEventId) {
+        await context.busyEvents.whenFree(outcome.busyEventId);
+
+        return writeInEvent(context, actor, target, work);
+    }
+
+    return outcome.answer;
+};
 
 /** Stores a new row under the id that the device chose, or a fresh one, and gives it back. */
 export const insertNew = async (trx, table, {id = randomUUID(), ...fields}) => {

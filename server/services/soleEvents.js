@@ -2,7 +2,7 @@
 
 import {accountProblems as problems} from '../../rules/problems/accounts.js';
 import {countRows, findRow, findRows, lockRow} from '../database/queries.js';
-import {eraseEvent} from './events.js';
+import {eraseEvent} from './eventRemoval.js';
 import {changeMember, expel} from './members.js';
 import {transactAs} from './scope.js';
 

@@ -1,4 +1,5 @@
-// What each event stores and whose allowance that counts against, and photos for nodes that share nothing but the database.
+// What each event stores and whose allowance that counts against, photos for nodes that share nothing but the database,
+// and how to undo a write that commits in steps.
 
 import {sql} from 'kysely';
 
@@ -25,5 +26,12 @@ export const up = async (db) => {
         .createTable('photoFiles')
         .addColumn('id', 'text', (column) => column.notNull().primaryKey())
         .addColumn('bytes', 'bytea', (column) => column.notNull())
+        .execute();
+
+    await schema
+        .createTable('undoSteps')
+        .addColumn('place', 'integer', (column) => column.notNull().primaryKey())
+        .addColumn('writeId', 'text', (column) => column.notNull())
+        .addColumn('undo', 'text', (column) => column.notNull())
         .execute();
 };

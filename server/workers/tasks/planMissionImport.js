@@ -2,6 +2,14 @@ import {planImport} from '../../missionSheet/plan.js';
 import {readTables} from '../../missionSheet/tables.js';
 import {collectPages} from '../pages.js';
 
+// Whole missions cross as text, which the main thread reads a page at a time.
+const packEntry = ({mission, stored, ...entry}) => {
+    const text = JSON.stringify(mission);
+    const head = stored && {id: stored.id, revision: stored.revision, status: stored.status, factionId: stored.factionId};
+
+    return {...entry, mission: {number: mission.number, factionId: mission.factionId}, stored: head, text, bytes: text.length};
+};
+
 export default async ({bytes, encoding, columns, language, ...options}, call) => {
     const loadStored = async (missions) => {
         const stored = await collectPages(call, 'missions', new Set(missions.map(({number}) => number)));
@@ -13,5 +21,5 @@ export default async ({bytes, encoding, columns, language, ...options}, call) =>
 
     const worded = (list) => list.map(({row, column, problem}) => ({row, column, ...problem.toBody(language)}));
 
-    return {...plan, problems: worded(plan.problems), warnings: worded(plan.warnings)};
+    return {...plan, entries: plan.entries.map(packEntry), problems: worded(plan.problems), warnings: worded(plan.warnings)};
 };

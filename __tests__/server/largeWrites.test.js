@@ -1,0 +1,122 @@
+// An import, a copy or a deletion that spans many pages of rows lets other events go on, and is still all or nothing.
+import {randomUUID} from 'node:crypto';
+import {cp} from 'node:fs/promises';
+import {countRows} from '../../server/database/queries.js';
+import {geoJsonOf, importFile, POINT} from '../support/mapFiles.js';
+import {eventFields, ok, seedEvent, startServer} from '../support/server.js';
+
+const FEATURES = 1200;
+const MISSIONS = 600;
+const MAP_FILE = geoJsonOf(Array(FEATURES).fill({geometry: POINT}));
+
+let server;
+let game;
+let path;
+let onQuery;
+
+const startWatched = (options) => startServer({...options, settings: {onQuery: (event) => onQuery?.(event)}});
+
+beforeAll(async () => {
+    server = await startWatched();
+});
+
+beforeEach(async () => {
+    onQuery = null;
+    game = await seedEvent(server);
+    path = `/events/${game.event.id}`;
+});
+
+afterAll(() => server.close());
+
+/** Runs `act` right after the second statement that starts so, which is in the middle of the write. */
+const midway = (statement, act) => {
+    let seen = 0;
+
+    onQuery = ({query}) => (query.sql.startsWith(statement) && ++seen === 2 ? act() : undefined);
+};
+
+const fail = () => Promise.reject(new Error('A fault that this test makes'));
+const importMap = (headers) => importFile(game.gameMaster, game.event.id, MAP_FILE, '', headers);
+const countFeatures = async (client = game.gameMaster) => (await ok(client.get(`${path}/layers`))).features.length;
+
+const importSheet = (title, count) => {
+    const form = new FormData();
+    const rows = Array.from({length: count}, (_, index) => `${index + 1},${title},Red,10`);
+
+    form.append('file', new Blob([['number,title,faction,points', ...rows].join('\n')]), 'missions.csv');
+
+    return game.gameMaster.post(`${path}/missions/import`, form);
+};
+
+test('another event writes in the middle of an import, and its own event never sees a part of it', async () => {
+    const other = await seedEvent(server);
+    const key = {'idempotency-key': randomUUID()};
+    const order = [];
+    let meanwhile;
+
+    midway('insert into "layerFeatures"', () => {
+        meanwhile = Promise.all([ok(other.gameMaster.patch(`/events/${other.event.id}`, {name: 'Meanwhile'})), countFeatures(), ok(importMap(key))]);
+        onQuery = ({query}) => order.push(/^(update "events" set "(state|name)"|insert into "layerFeatures")/.exec(query.sql)?.[0].split(' ')[0]);
+    });
+
+    const first = await ok(importMap(key));
+    const [, seen, repeated] = await meanwhile;
+
+    expect(order.indexOf('update')).toBeLessThan(order.lastIndexOf('insert'));
+    expect([0, FEATURES]).toContain(seen);
+    expect(repeated).toEqual(first);
+    expect(await countFeatures()).toBe(FEATURES);
+});
+
+test('a fault in the middle leaves nothing of an import or a copy', async () => {
+    const readMissions = () => ok(game.gameMaster.get(`${path}/missions`));
+
+    midway('insert into "layerFeatures"', fail);
+    expect((await importMap()).status).toBe(500);
+    expect(await countFeatures()).toBe(0);
+
+    await ok(importSheet('First', MISSIONS / 2));
+
+    const before = await readMissions();
+
+    midway('insert into "missionLog"', fail);
+    expect((await importSheet('Second', MISSIONS * 2)).status).toBe(500);
+    expect(await readMissions()).toEqual(before);
+
+    const fields = eventFields({id: randomUUID()});
+
+    await ok(importMap());
+    midway('insert into "layerFeatures"', fail);
+    expect((await game.gameMaster.post(`${path}/copy`, fields)).status).toBe(500);
+    expect(await countRows(server.context.db, 'layerFeatures', {eventId: fields.id})).toBe(0);
+    expect(await ok(game.gameMaster.post(`${path}/copy`, fields))).toMatchObject({id: fields.id});
+});
+
+test('on SQLite, a server that died in the middle starts without the import, and finishes the deletion', async () => {
+    const source = await startWatched({env: {DATABASE_URL: ''}});
+    const {event, gameMaster} = await seedEvent(source);
+    const survivors = [];
+
+    // What is on the disk at that moment is what a power cut would leave.
+    const dieMidway = (statement) =>
+        midway(statement, async () => {
+            const prepare = ({dataDir}) => cp(source.settings.dataDir, dataDir, {recursive: true, filter: (file) => !/lock$|shm$/.test(file)});
+
+            survivors.push(await startServer({env: {DATABASE_URL: ''}, prepare}));
+        });
+
+    try {
+        dieMidway('insert into "layerFeatures"');
+        await ok(importFile(gameMaster, event.id, MAP_FILE));
+        dieMidway('delete from "layerFeatures"');
+        await ok(gameMaster.delete(`/events/${event.id}`));
+
+        const [afterImport, afterDeletion] = survivors;
+
+        expect((await ok(afterImport.withToken(gameMaster.token).get(`/events/${event.id}/layers`))).features).toEqual([]);
+        expect(await ok(afterDeletion.withToken(gameMaster.token).get('/events'))).toEqual([]);
+        expect(await countRows(afterDeletion.context.db, 'layerFeatures', {})).toBe(0);
+    } finally {
+        await Promise.all([source, ...survivors].map((each) => each.close()));
+    }
+});

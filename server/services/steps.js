@@ -1,0 +1,99 @@
+// A write that is too large for one short transaction, such as an import, a copy or deleting an event.
+//
+// SQLite has one writer, on the main thread, so a transaction of seconds would stop every event on the server. There the write
+// commits step by step and others go in between. It is still all or nothing: its own event's requests wait until it has ended,
+// sockets hear of it only then, and each step notes how to undo it (undo.js). PostgreSQL runs all steps in one transaction.
+
+import {randomUUID} from 'node:crypto';
+import {statfs} from 'node:fs/promises';
+import {setTimeout} from 'node:timers/promises';
+import {deleteRows} from '../database/queries.js';
+import {openWrite, readInEvent, remember, transactAs, writeInEvent} from './scope.js';
+import {noteUndo, undoWrites} from './undo.js';
+
+// Long enough for a waiting request to get through all its turns of the event loop.
+const PAUSE_MS = 4;
+
+// Undoing needs room too, while a single transaction rolls back on a full disk by itself.
+const LEAST_FREE_BYTES = 512 * 1024 * 1024;
+
+const canTakeSteps = async ({databaseUrl, dataDir}) => {
+    const disk = databaseUrl ? null : await statfs(dataDir);
+
+    return disk !== null && disk.bavail * disk.bsize > LEAST_FREE_BYTES;
+};
+
+const writeAtOnce = (context, actor, target, work) =>
+    writeInEvent(context, actor, target, async (scope) => {
+        const step = (stepWork) => stepWork({...scope, noteUndo: async () => {}});
+
+        return step(await work(step));
+    });
+
+const takeSteps = async (context, actor, target, work) => {
+    const opened = await transactAs(context, actor, (scope) => openWrite(scope, actor, target));
+
+    if (opened.isRepeat) {
+        return opened.answer;
+    }
+
+    const writeId = randomUUID();
+    const eventId = opened.loaded.event.id;
+
+    const step = async (stepWork) => {
+        await setTimeout(PAUSE_MS);
+
+        return transactAs(context, actor, (scope) => {
+            const publish = (change) => scope.publish({eventId, ...change});
+
+            return stepWork({...scope, ...opened.loaded, publish, noteUndo: (undo) => noteUndo(scope.trx, writeId, undo)});
+        });
+    };
+
+    try {
+        const lastStep = await work(step);
+
+        return await step(async (scope) => {
+            await deleteRows(scope.trx, 'undoSteps', {writeId});
+
+            return remember(scope, actor, eventId, await lastStep(scope));
+        });
+    } catch (error) {
+        await undoWrites(context, {writeId}).catch((err) => context.log.error({err}, 'A failed write will be undone at the next start'));
+        throw error;
+    }
+};
+
+/**
+ * Like `writeInEvent`, for `work(step)`. It calls `step((scope) => …)` for each page of rows, and gives the function for the
+ * last step, whose result is the answer. Any step but the last calls `scope.noteUndo(…)` for what it writes.
+ */
+export const writeInSteps = async (context, actor, target, work) => {
+    const passOverMissing = (error) => (error.status === 404 ? {} : Promise.reject(error));
+    const {event} = await readInEvent(context, actor, {eventId: target.eventId}).catch(passOverMissing);
+
+    // Without the event there is only a refusal to give, or the first answer to a repeated deletion.
+    if (!event || !(await canTakeSteps(context.settings))) {
+        return writeAtOnce(context, actor, target, work);
+    }
+
+    const changes = new Map();
+    const shrunkIds = new Set();
+    // Announcing and measuring wait for the end, and then happen once.
+    const stepContext = {
+        ...context,
+        changes: {publish: (change) => changes.set(JSON.stringify(change), change)},
+        sizes: {measure: (eventId) => shrunkIds.add(eventId)},
+    };
+
+    try {
+        return await context.busyEvents.run(event.id, () => takeSteps(stepContext, actor, target, work));
+    } finally {
+        for (const change of changes.values()) {
+            await context.changes.publish(change);
+        }
+        for (const eventId of shrunkIds) {
+            await context.sizes.measure(eventId);
+        }
+    }
+};
