@@ -18,10 +18,11 @@ const PAGE_BYTES = 128 * 1024;
 const PAGE_ENTRIES = 1000;
 
 const readViewerFeeds = async (context, membership) => {
-    const {epoch, headsOf} = await readHeads(context, membership);
+    const {epoch, headsOf, tagOf} = await readHeads(context, membership);
     const ownMembership = headsOf(members).filter(({audience}) => audience === `self:${membership.id}`);
 
     return {
+        tagOf,
         owner: digestOf(`${epoch} ${viewpointOf(membership, {self: true})}`),
         eventVersion: [...headsOf(events), ...ownMembership].reduce((sum, {version}) => sum + version, 0),
         feeds: EVENT_COLLECTIONS.flatMap((collection) => headsOf(collection).map((head) => ({collection, ...head}))),
@@ -79,18 +80,25 @@ const choosePage = async (db, eventId, feeds, startingPlaces, isWanted) => {
     return {idsByCollection, places, more: false};
 };
 
-const loadPage = async (db, membership, idsByCollection) => {
+/** Each record's JSON, or an empty text where it is gone for the member. A crowd that comes back together shares one load. */
+const loadTexts = async ({db, listPages}, membership, collection, tag, ids) => {
+    const load = async () => {
+        const records = await loadRecords(db, collection, membership.eventId, ids);
+
+        return Buffer.from(ids.map((id) => textFor(collection, membership, records.get(id)) ?? '').join('\0'));
+    };
+
+    return (await listPages.fetch(digestOf(`changes ${tag} ${ids}`), {context: load})).toString().split('\0');
+};
+
+const loadPage = async (context, membership, tagOf, idsByCollection) => {
     const changed = {};
     const removed = {};
 
     for (const [collection, ids] of idsByCollection) {
-        const records = await loadRecords(db, collection, membership.eventId, [...ids]);
+        const texts = await loadTexts(context, membership, collection, tagOf(collection), [...ids]);
 
-        for (const id of ids) {
-            const text = textFor(collection, membership, records.get(id));
-
-            ((text ? changed : removed)[collection.name] ??= []).push(text ?? id);
-        }
+        [...ids].forEach((id, index) => ((texts[index] ? changed : removed)[collection.name] ??= []).push(texts[index] || id));
     }
 
     return {changed, removed};
@@ -108,12 +116,12 @@ export const readChanges = async (context, actor, eventId, query) => {
     const isWanted = ({name}) => query.collections?.includes(name) ?? true;
     const {membership} = await readInEvent(context, actor, {eventId});
     const current = await readViewerFeeds(context, membership);
-    const {owner, eventVersion, feeds} = current;
+    const {owner, eventVersion, feeds, tagOf} = current;
     const since = readCursor(query.since);
     const reset = !canContinue(since, current, isWanted);
     const start = reset ? {owner, places: feeds.map(({version}) => ({read: 0, skipped: version}))} : since;
     const {idsByCollection, places, more} = await choosePage(context.db, membership.eventId, feeds, start.places, isWanted);
-    const {changed, removed} = await loadPage(context.db, membership, idsByCollection);
+    const {changed, removed} = await loadPage(context, membership, tagOf, idsByCollection);
     const answer = {cursor: writeCursor({owner, eventVersion, places}), reset, more, changed, removed};
 
     // Tombstones that this page needed may have been pruned meanwhile, or the feeds built afresh.

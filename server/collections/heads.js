@@ -4,44 +4,42 @@ import {insertRows} from '../database/queries.js';
 import {transact} from '../services/scope.js';
 import {isCurrent} from './feeds.js';
 
-const findFeeds = (db, eventId) =>
+// Every member is in `everyone`, which has a head for the event itself, so feeds that exist give at least one row.
+const loadHeads = (db, membership) =>
     db
         .selectFrom('feeds')
-        .selectAll()
-        .select((eb) => eb.selectFrom('touchedRecords').select('recordId').where('eventId', '=', eventId).limit(1).as('unnoticedId'))
-        .where('id', '=', eventId)
-        .executeTakeFirst();
+        .innerJoin('feedHeads', 'feedHeads.eventId', 'feeds.id')
+        .select(['epoch', 'declarations', 'collection', 'audience', 'version', 'prunedVersion'])
+        .select((eb) => eb.selectFrom('touchedRecords').select('recordId').where('eventId', '=', membership.eventId).limit(1).as('unnoticedId'))
+        .where('feeds.id', '=', membership.eventId)
+        .where('audience', 'in', audiencesOf(membership))
+        .execute();
 
-const findCurrentFeeds = async (context, eventId) => {
-    const feeds = await findFeeds(context.db, eventId);
+const loadCurrentHeads = async (context, membership) => {
+    const {eventId} = membership;
+    const heads = await loadHeads(context.db, membership);
 
-    if (isCurrent(feeds) && !feeds.unnoticedId) {
-        return feeds;
+    if (isCurrent(heads[0]) && !heads[0].unnoticedId) {
+        return heads;
     }
     // Any write brings the feeds up to date: after a restore or an upgrade, and after a statement from outside the server.
     await transact(context, ({trx}) => insertRows(trx, 'touchedRecords', [{eventId, collection: 'events', recordId: eventId}]));
 
-    return findFeeds(context.db, eventId);
+    return loadHeads(context.db, membership);
 };
 
 /**
- * How far the feeds that a member reads have come: `{epoch, headsOf(collection)}`, with `{audience, version, prunedVersion}` for each.
- * Read this before the records, which can then only be newer than it says.
+ * How far the feeds that a member reads have come. Read this before the records, which can then only be newer than it says.
+ * `headsOf(collection)` gives `{audience, version, prunedVersion}` for each feed. Members with the same `tagOf(collection)` get the same records.
  */
 export const readHeads = async (context, membership) => {
-    const {eventId} = membership;
-    const feeds = await findCurrentFeeds(context, eventId);
+    const stored = await loadCurrentHeads(context, membership);
 
-    if (!feeds) {
+    if (stored.length === 0) {
         throw generalProblems.notFound();
     }
 
-    const stored = await context.db
-        .selectFrom('feedHeads')
-        .selectAll()
-        .where('eventId', '=', eventId)
-        .where('audience', 'in', audiencesOf(membership))
-        .execute();
+    const [{epoch}] = stored;
 
     const headsOf = (collection) =>
         audiencesOf(membership, collection).map((audience) => {
@@ -50,5 +48,7 @@ export const readHeads = async (context, membership) => {
             return {audience, version, prunedVersion};
         });
 
-    return {epoch: feeds.epoch, headsOf};
+    const tagOf = (collection) => [epoch, collection.name, ...headsOf(collection).map(({audience, version}) => `${audience}=${version}`)].join(' ');
+
+    return {epoch, headsOf, tagOf};
 };

@@ -45,11 +45,10 @@ const loadSizes = async (db, eventId, {name, table, order = ['id']}, audiences, 
 export const readList = async (context, membership, collection, variant = {}) => {
     const {db, listPages} = context;
     const {eventId} = membership;
-    const {name = collection.name, where, textsOf = (record) => [textFor(collection, membership, record)]} = variant;
-    const {epoch, headsOf} = await readHeads(context, membership);
-    const heads = headsOf(collection);
-    const audiences = heads.map(({audience}) => audience);
-    const tag = [epoch, name, ...heads.map(({audience, version}) => `${audience}=${version}`)].join(' ');
+    const {name = 'list', where, textsOf = (record) => [textFor(collection, membership, record)]} = variant;
+    const {headsOf, tagOf} = await readHeads(context, membership);
+    const audiences = headsOf(collection).map(({audience}) => audience);
+    const tag = `${name} ${tagOf(collection)}`;
 
     const loadPage = async (ids) => {
         const records = await loadRecords(db, collection, eventId, ids);
