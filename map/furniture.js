@@ -1,6 +1,6 @@
-import {ScaleControl} from 'maplibre-gl';
 import {overlaps} from '../rules/boxes.js';
 import {viewOf} from './geojson.js';
+import {showScale} from './scaleBar.js';
 
 const NEEDLE = `<svg viewBox="-24 -24 48 48" aria-hidden="true">
 <path class="north" d="M0 -9L5 4H-5Z"/><path class="south" d="M0 17L5 4H-5Z"/><path class="letter" d="M-3 -12V-19L3 -12V-19"/></svg>`;
@@ -14,7 +14,7 @@ export const createFurniture = (map, scene) => {
     const foot = element('div', 'foot', container);
     const notice = element('div', 'plate notice', foot);
 
-    foot.append(new ScaleControl({maxWidth: 96}).onAdd(map));
+    showScale(map, element('div', 'scale', foot));
 
     const attribution = element('div', 'attribution', foot);
 

@@ -17,7 +17,7 @@ body { font: 12px/1.25 system-ui, sans-serif; color: var(--ink); background: var
 .letter { fill: none; stroke: var(--ink); stroke-width: 1.7; stroke-linejoin: round; }
 
 .foot { position: absolute; display: flex; flex-direction: column; align-items: flex-start; left: 0; bottom: var(--covered, 0); max-width: calc(100% - 64px); pointer-events: none; }
-.maplibregl-ctrl-scale { box-sizing: border-box; margin: 0 0 5px 10px; padding: 0 5px 1px; border: 2px solid var(--ink); border-top: 0; background: var(--softHalo); font-weight: bold; white-space: nowrap; }
+.scale { box-sizing: border-box; margin: 0 0 5px 10px; padding: 0 5px 1px; border: 2px solid var(--ink); border-top: 0; background: var(--softHalo); font-weight: bold; white-space: nowrap; }
 .attribution { padding: 2px 8px 2px 10px; border-top-right-radius: 6px; background: var(--halo); color: var(--softInk); font-size: 11px; opacity: 0.9; }
 
 .grid { position: absolute; inset: 0; pointer-events: none; color: var(--grid); }

@@ -258,6 +258,17 @@ test('with the whole field in view, a tag does not cover the people near its obj
     expect(topFirst).toEqual(['people', 'objectives']);
 });
 
+test('the scale bar is as long as the distance that it names', async () => {
+    await open();
+    await lookAt(page, {...at(0, 0), zoom: 15});
+
+    const bar = page.locator('.scale');
+    const metres = Number(/^(\d+) m$/.exec(await bar.textContent())[1]);
+    const [start, end] = [await pixelOf(page, at(0, 0)), await pixelOf(page, at(metres, 0))];
+
+    expect((await bar.boundingBox()).width).toBeCloseTo(end.x - start.x, 0);
+});
+
 test('noise on the bridge leaves the map working, and names stay text', async () => {
     const markup = '</script><img src=x onerror="document.title=1">"Łoś"';
     const stray = fc.record({
