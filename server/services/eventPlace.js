@@ -7,7 +7,7 @@ const LONGEST_GEOMETRY = 100000;
 /** Roughly where an event is played, or undefined while it has neither features nor objectives. */
 export const loadEventPlace = async (db, eventId) => {
     const sampleOf = (table, columns) => db.selectFrom(table).select(columns).where('eventId', '=', eventId).limit(SAMPLE_ROWS);
-    const anyFeatures = sampleOf('layerFeatures', ['layer', 'geometry']).where((eb) => eb(eb.fn('length', ['geometry']), '<', LONGEST_GEOMETRY));
+    const anyFeatures = sampleOf('layerFeatures', ['layer', 'geometry']).where((eb) => eb(eb.fn('octet_length', ['geometry']), '<', LONGEST_GEOMETRY));
     const features = [...(await anyFeatures.where('layer', '=', 'field').execute()), ...(await anyFeatures.execute())];
     const missions = await sampleOf('missions', ['objectives']).where('objectives', '!=', '[]').orderBy('number').execute();
 

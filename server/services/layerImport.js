@@ -6,6 +6,7 @@ import {requireRoomFor} from '../collections/limits.js';
 import {textFor, textPages} from '../collections/records.js';
 import {groupIntoPages, idsOf, STEP_SIZE, writePages} from '../database/pages.js';
 import {insertRows} from '../database/queries.js';
+import {receivePages} from '../workers/pages.js';
 import {loadFactions, requireFaction} from './factions.js';
 import {layersTarget} from './layers.js';
 import {readInEvent} from './scope.js';
@@ -35,10 +36,10 @@ const place = ({name, geometry, properties}, choice, factions) => {
     return {layer, name, geometry, ...((!chosen && ownAudience(properties, factions)) || {visibility, factionId})};
 };
 
-/** `{row, bytes}` for each shape, if all of them fit. */
+/** Refuses shapes that do not fit, and gives the function that makes a row of one. */
 const planImport = async (scope, shapes, choice) => {
     const {trx, event} = scope;
-    const bytes = shapes.reduce((sum, {geometry}) => sum + geometry.length, 0);
+    const bytes = shapes.reduce((sum, shape) => sum + shape.bytes, 0);
 
     if (choice.factionId) {
         await requireFaction(scope, choice.factionId);
@@ -48,11 +49,11 @@ const planImport = async (scope, shapes, choice) => {
 
     const factions = await loadFactions(trx, event.id);
 
-    return shapes.map((shape) => ({row: {eventId: event.id, ...place(shape, choice, factions)}, bytes: shape.geometry.length}));
+    return (shape) => ({eventId: event.id, ...place(shape, choice, factions)});
 };
 
-const storePage = async (scope, page) => {
-    const rows = page.map(({row}) => ({id: randomUUID(), ...row}));
+const storePage = async (scope, newRows) => {
+    const rows = newRows.map((row) => ({id: randomUUID(), ...row}));
     const ids = idsOf(rows);
 
     await chargeStorage(scope, sizeOfRows(rows));
@@ -70,22 +71,24 @@ const storePage = async (scope, page) => {
 export const importLayerFeatures = async (context, actor, eventId, {preview, ...choice}, readBytes) => {
     const {db, settings, workers} = context;
     const {event, membership} = await readInEvent(context, actor, layersTarget(eventId));
-    const {shapes, skipped} = await workers.run('readMapFile', {bytes: await readBytes(), language: actor.language});
+    const shapes = [];
+    const input = {bytes: await readBytes(), language: actor.language};
+    const {skipped} = await workers.run('readMapFile', input, {calls: {shapes: receivePages(shapes)}});
     const hasOwnSettings = shapes.some(({properties}) => ownLayer(properties) || LAYER_VISIBILITIES.includes(properties.visibility));
     const answerWith = (pages) => ({field: 'features', pages, rest: {skipped, hasOwnSettings}});
 
     if (preview === 'true') {
-        const planned = await planImport({trx: db, event, limits: settings.limits}, shapes, choice);
+        const rowOf = await planImport({trx: db, event, limits: settings.limits}, shapes, choice);
 
-        return answerWith(writePages(planned, ({row}) => textFor(layerFeatures, membership, row)));
+        return answerWith(writePages(shapes, (shape) => textFor(layerFeatures, membership, rowOf(shape))));
     }
 
     const written = await writeInSteps(context, actor, layersTarget(eventId), async (step) => {
-        const planned = await step((scope) => planImport(scope, shapes, choice));
+        const rowOf = await step((scope) => planImport(scope, shapes, choice));
         const storedIds = [];
 
-        for (const page of groupIntoPages(planned, STEP_SIZE)) {
-            storedIds.push(...(await step((scope) => storePage(scope, page))));
+        for (const page of groupIntoPages(shapes, STEP_SIZE)) {
+            storedIds.push(...(await step((scope) => storePage(scope, page.map(rowOf)))));
         }
 
         return () => ({ids: storedIds});

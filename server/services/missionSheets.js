@@ -9,7 +9,7 @@ import {textPages} from '../collections/records.js';
 import {groupIntoPages, idsOf, STEP_SIZE, writePages} from '../database/pages.js';
 import {HEADINGS} from '../missionSheet/headings.js';
 import {templateCsv} from '../missionSheet/exports.js';
-import {servePages} from '../workers/pages.js';
+import {receivePages, servePages} from '../workers/pages.js';
 import {loadEventPlace} from './eventPlace.js';
 import {loadFactions} from './factions.js';
 import {insertMissions, replacePlannedMissions} from './missions.js';
@@ -30,8 +30,10 @@ const loadHeads = (db, eventId) =>
 const planSheet = async ({db, workers}, eventId, input) => {
     const event = {factions: await loadFactions(db, eventId), heads: await loadHeads(db, eventId), near: await loadEventPlace(db, eventId)};
     const missions = servePages((numbers) => missionPages(db, eventId, ({number}) => numbers.has(number)));
+    const entries = [];
+    const plan = await workers.run('planMissionImport', {...input, event}, {calls: {missions, entries: receivePages(entries)}});
 
-    return workers.run('planMissionImport', {...input, event}, {calls: {missions}});
+    return {...plan, entries};
 };
 
 const withEffect = (entries, wanted) => entries.filter(({effect}) => effect === wanted);

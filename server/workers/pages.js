@@ -1,4 +1,6 @@
-// Many rows reach a task in pages, since reading and copying them all at once would stall the main thread.
+// Many rows reach and leave a task in pages, since copying them all at once would stall the main thread.
+
+import {groupIntoPages} from '../database/pages.js';
 
 /** A function for a task's `calls`. `openPages(argument)` is an async generator, started by the first call. */
 export const servePages = (openPages) => {
@@ -20,4 +22,14 @@ export const collectPages = async (call, name, argument) => {
     }
 
     return rows;
+};
+
+/** A function for a task's `calls`, which adds to `items` what the task hands over. */
+export const receivePages = (items) => (page) => items.push(...page);
+
+/** Inside a task: hands items that have `bytes` over to `calls[name]`. */
+export const handOverPages = async (call, name, items) => {
+    for (const page of groupIntoPages(items)) {
+        await call(name, page);
+    }
 };

@@ -1,6 +1,6 @@
 import {planImport} from '../../missionSheet/plan.js';
 import {readTables} from '../../missionSheet/tables.js';
-import {collectPages} from '../pages.js';
+import {collectPages, handOverPages} from '../pages.js';
 
 // Whole missions cross as text, which the main thread reads a page at a time.
 const packEntry = ({mission, stored, ...entry}) => {
@@ -17,9 +17,11 @@ export default async ({bytes, encoding, columns, language, ...options}, call) =>
         return new Map(stored.map((mission) => [mission.number, mission]));
     };
 
-    const plan = await planImport(await readTables(bytes, {encoding, columns}), {...options, loadStored});
+    const {entries, ...plan} = await planImport(await readTables(bytes, {encoding, columns}), {...options, loadStored});
 
     const worded = (list) => list.map(({row, column, problem}) => ({row, column, ...problem.toBody(language)}));
 
-    return {...plan, entries: plan.entries.map(packEntry), problems: worded(plan.problems), warnings: worded(plan.warnings)};
+    await handOverPages(call, 'entries', entries.map(packEntry));
+
+    return {...plan, problems: worded(plan.problems), warnings: worded(plan.warnings)};
 };
