@@ -6,6 +6,7 @@ export const SPECIAL_ROLES = ['none', 'medic', 'shield', 'mg', 'engineer'];
 export const MISSION_STATUSES = ['planned', 'offered', 'accepted', 'declined', 'inVerification', 'verified', 'released'];
 export const LAYERS = ['terrain', 'field', 'hq'];
 export const LAYER_VISIBILITIES = ['everyone', 'faction', 'staff'];
+export const ZONE_KINDS = ['safe', 'noGo', 'respawn', 'firstAid', 'parking'];
 export const LANGUAGES = ['en', 'de'];
 
 export const DEFAULT_RADIUS_M = 25;
@@ -31,6 +32,9 @@ export const LIMITS = {
     unpackedBytes: 50 * MEGABYTE,
     photoBytes: 2 * MEGABYTE,
     photoEdge: 1600,
+    picturePixels: 100000000,
+    pictureEdge: 4096,
+    pictures: 20,
     regionBytes: 200 * MEGABYTE,
     regions: 5,
     regionZoom: 17,

@@ -3,7 +3,8 @@ import {storageProblems} from '../problems/storage.js';
 import {LayerFeatureChange, NewLayerFeature} from '../schemas/layers.js';
 import {LIMITS} from '../terms.js';
 
-const FIELDS = ['id', 'eventId', 'layer', 'name', 'geometry', 'visibility', 'factionId'];
+const DETAILS = ['kind', 'color', 'description', 'folder', 'pictureId', 'opacityPercent'];
+const FIELDS = ['id', 'eventId', 'layer', 'name', 'geometry', 'visibility', 'factionId', ...DETAILS];
 
 const isFor = (wanted) => (feature) => feature.visibility === wanted;
 
@@ -13,7 +14,7 @@ export const layerFeatures = {
     path: 'layers',
     order: ['id'],
     jsonColumns: ['geometry'],
-    longColumns: ['geometry'],
+    longColumns: ['geometry', 'description'],
     audience: [
         {group: 'everyone', when: isFor('everyone'), fields: FIELDS},
         {group: 'staff', when: ({visibility}) => visibility !== 'everyone', fields: FIELDS},

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 import {positionsOf} from '../geo.js';
-import {LAYERS, LAYER_VISIBILITIES, LIMITS} from '../terms.js';
+import {LAYERS, LAYER_VISIBILITIES, LIMITS, ZONE_KINDS} from '../terms.js';
 import {says} from '../validation.js';
-import {id, lat, lng, text} from './fields.js';
+import {color, id, lat, lng, text, wholeBetween} from './fields.js';
 
 export const MOST_POINTS_IN_A_SHAPE = 200000;
 
@@ -46,6 +46,22 @@ const visibility = v.optional(v.picklist(LAYER_VISIBILITIES));
 const factionId = v.nullish(id);
 const name = text(LIMITS.nameLength);
 
+// An emptied field is stored as null, like one that was never filled.
+const textOrNull = (maxLength) =>
+    v.nullish(
+        v.pipe(
+            text(maxLength),
+            v.transform((value) => value || null),
+        ),
+    );
+
+const details = {
+    kind: v.nullish(v.picklist(ZONE_KINDS)),
+    color: v.nullish(color),
+    description: textOrNull(LIMITS.noteLength),
+    folder: textOrNull(LIMITS.nameLength),
+};
+
 const withFactionWhereNeeded = (entries) =>
     v.pipe(
         v.object(entries),
@@ -55,11 +71,11 @@ const withFactionWhereNeeded = (entries) =>
         ),
     );
 
-export const NewLayerFeature = withFactionWhereNeeded({id: v.optional(id), layer, name: v.optional(name, ''), geometry, visibility, factionId});
+export const NewLayerFeature = withFactionWhereNeeded({id: v.optional(id), layer, name: v.optional(name, ''), geometry, visibility, factionId, ...details});
 
 export const Audience = withFactionWhereNeeded({visibility, factionId});
 
-export const LayerFeatureChange = v.partial(v.object({layer, name, geometry, visibility, factionId}));
+export const LayerFeatureChange = v.partial(v.object({layer, name, geometry, visibility, factionId, ...details, opacityPercent: wholeBetween(10, 100)}));
 
 export const LayerFeatureIds = v.object({featureIds: v.pipe(v.array(id), v.maxLength(LIMITS.layerFeatures))});
 

@@ -19,7 +19,7 @@ const ORDER = 'id eventId factionId number title briefing status calledOff objec
 const MISSION = `${ORDER} points declineReason revision updatedAt openedAt statusHistory changes progress`;
 const TEAMMATE = 'id eventId role factionId rank specialRole callsign';
 const MEMBER = `${TEAMMATE} userId hasAccount`;
-const FEATURE = 'type id geometry eventId layer name visibility factionId';
+const FEATURE = 'type id geometry eventId layer name visibility factionId kind color description folder pictureId opacityPercent';
 
 const faction = (side, players) => ({
     write: (scene) => rename(scene.gameMaster, `/factions/${scene[side].id}`),
