@@ -3,15 +3,17 @@
 
 const STAFF_SEES = {members: 'all', missions: 'all', checks: 'all', scores: 'all', positions: 'all'};
 
+const STAFF_NOTICES = ['sendNotices', 'callCeaseFire'];
+
 const ACCESS = {
     gameMaster: {
         sees: {...STAFF_SEES, codes: 'all'},
-        does: ['manageEvent', 'manageMembers', 'manageMissions', 'manageLayers', 'issueCodes', 'check', 'sharePosition'],
+        does: ['manageEvent', 'manageMembers', 'manageMissions', 'manageLayers', 'issueCodes', ...STAFF_NOTICES, 'endCeaseFire', 'check', 'sharePosition'],
     },
-    orga: {sees: STAFF_SEES, does: ['check', 'sharePosition']},
+    orga: {sees: STAFF_SEES, does: [...STAFF_NOTICES, 'check', 'sharePosition']},
     general: {
         sees: {members: 'own', missions: 'own', scores: 'own', positions: 'own'},
-        does: ['answerMissions', 'sharePosition'],
+        does: ['answerMissions', 'sendNotices', 'sharePosition'],
     },
     player: {sees: {}, does: ['sharePosition']},
 };

@@ -49,8 +49,8 @@ export const createCrowdQueues = () => {
     };
 
     /** One job for several items that wait under a key. `job(items)` may give a list, of which each caller gets its own entry. */
-    const runGrouped = async (key, item, job) => {
-        const group = openGroups.get(key)?.items.length < GROUP_SIZE ? openGroups.get(key) : openGroup(key, job);
+    const runGrouped = async (key, item, job, size = GROUP_SIZE) => {
+        const group = openGroups.get(key)?.items.length < size ? openGroups.get(key) : openGroup(key, job);
         const place = group.items.push(item) - 1;
 
         return (await group.results)?.[place];

@@ -1,6 +1,11 @@
 import {lineFor, pickFields} from './audience.js';
 
-const FIELDS = ['id', 'name', 'gameType', 'startsAt', 'endsAt', 'state', 'orgaColor', 'membership'];
+const FIELDS = ['id', 'name', 'gameType', 'startsAt', 'endsAt', 'state', 'orgaColor', 'membership', 'ceaseFire', 'ceaseFireChangedAt'];
+
+const ceaseFireOf = ({ceaseFireId, ceaseFireChangedAt = null}) => ({
+    ceaseFire: ceaseFireId ? {noticeId: ceaseFireId, since: ceaseFireChangedAt} : null,
+    ceaseFireChangedAt,
+});
 
 /** The event itself. Its messages need no watch, and `event:remove` also tells a member that they are out of it. */
 export const events = {
@@ -26,4 +31,5 @@ const ownMembership = ({id, role, factionId, rank, specialRole, callsign, sharin
 });
 
 /** A stored event as one member gets it, with their own membership. */
-export const eventFor = (membership, event) => pickFields(lineFor(events, membership, event), {...event, membership: ownMembership(membership)});
+export const eventFor = (membership, event) =>
+    pickFields(lineFor(events, membership, event), {...event, ...ceaseFireOf(event), membership: ownMembership(membership)});

@@ -4,7 +4,8 @@
 //   path            it is listed and created at /events/:id/<path>, and changed and deleted at /<path>/:id
 //   audience        who gets a record, and which fields: see audience.js
 //   messages        its socket messages: `update` has the record in `field` (with no `field`, as the payload) and whatever
-//                   `alongside` gives; `remove` has the id in `idField`; `paced` ones wait for room on a slow link
+//                   `alongside` gives; `remove` has the id in `idField`; `paced` ones wait for room on a slow link;
+//                   a record for which `sentApart` holds is sent by its service instead
 // Optional:
 //   order           the columns that sort its list
 //   plainWrites     `{action, create, change}`: who may write, and the schemas; without it, a service has its own routes
@@ -23,9 +24,10 @@ import {factions} from './factions.js';
 import {layerFeatures} from './layerFeatures.js';
 import {members} from './members.js';
 import {missions} from './missions.js';
+import {notices} from './notices.js';
 
 /** What an event holds, in the order of a first load. Factions lead, since they are few and the rest refers to them. */
-export const EVENT_COLLECTIONS = [factions, missions, layerFeatures, members];
+export const EVENT_COLLECTIONS = [factions, missions, notices, layerFeatures, members];
 
 export const COLLECTIONS = [events, ...EVENT_COLLECTIONS].map(requireAudience);
 

@@ -4,6 +4,7 @@ import * as tables from './migrations/001-tables.js';
 import * as feeds from './migrations/002-feeds.js';
 import * as accounts from './migrations/003-accounts.js';
 import * as storage from './migrations/005-storage.js';
+import * as notices from './migrations/007-notices.js';
 import * as layers from './migrations/011-layers.js';
 import {postgresDialect} from './postgres.js';
 import {sqliteDialect} from './sqlite.js';
@@ -13,6 +14,7 @@ const MIGRATIONS = {
     '002-feeds': feeds,
     '003-accounts': accounts,
     '005-storage': storage,
+    '007-notices': notices,
     '011-layers': layers,
 };
 

@@ -38,6 +38,10 @@ export const createDelivery = ({db}, {connections, authority, positions, roster,
     const audiencesOfWatcher = ({membership}) => knownAudiences.get(membership) ?? knownAudiences.set(membership, audiencesOf(membership)).get(membership);
 
     const tell = (eventId, collection, {id, recipients}, record) => {
+        if (record && collection.messages.sentApart?.(record)) {
+            return;
+        }
+
         const watching = recipients.filter(({membership}) => membership?.eventId === eventId);
 
         for (const [line, group] of groupBy(watching, ({membership}) => [record && lineFor(collection, membership, record)])) {

@@ -4,6 +4,7 @@ import {bearerToken} from '../http/api.js';
 import {authenticate} from '../services/sessions.js';
 import {createQueues} from '../queues.js';
 import {createAuthority} from './authority.js';
+import {createCeaseFireDelivery} from './ceaseFire.js';
 import {createConnections} from './connections.js';
 import {createDelivery} from './delivery.js';
 import {createMessageHandler, refusalOf} from './messages.js';
@@ -57,6 +58,7 @@ export const attachRealtime = async (app, context) => {
     const parts = {queues, roster, emitTo, positions, connections, authority};
     const recovery = createRecovery(context, parts);
     const delivery = createDelivery(context, parts);
+    const deliverCeaseFire = createCeaseFireDelivery(context, parts);
     const answerMessages = createMessageHandler(context, parts);
 
     const recheckAfter = (err) => {
@@ -67,6 +69,9 @@ export const attachRealtime = async (app, context) => {
     const apply = async (change) => {
         if (change.type === 'session') {
             return connections.endSessions(change.userId, change.sessionIds);
+        }
+        if (change.type === 'ceaseFire') {
+            return deliverCeaseFire(change).catch(recheckAfter);
         }
 
         return queues

@@ -3,10 +3,12 @@ import {generalProblems} from '../../rules/problems/general.js';
 import {positionProblems as problems} from '../../rules/problems/positions.js';
 import {id} from '../../rules/schemas/fields.js';
 import {Transition} from '../../rules/schemas/missions.js';
+import {Receipt} from '../../rules/schemas/notices.js';
 import {PositionMessage, Watch} from '../../rules/schemas/positions.js';
 import {parse} from '../../rules/validation.js';
 import {asProblem} from '../http/errors.js';
 import {withIdempotencyKey} from '../services/idempotency.js';
+import {reportReceipt} from '../services/noticeReceipts.js';
 import {reportPosition} from '../services/positions.js';
 import {readInEvent} from '../services/scope.js';
 import {moveMission} from '../services/transitions.js';
@@ -61,10 +63,17 @@ export const createMessageHandler = (context, {queues, connections, positions}) 
         return {mission: await moveMission(context, withIdempotencyKey(actor, payload.idempotencyKey), missionId, transition)};
     };
 
+    const receipt =
+        (state) =>
+        ({actor}, payload) =>
+            reportReceipt(context, actor, parse(Receipt, payload).noticeId, state);
+
     const handlers = new Map([
         ['event:watch', watch],
         ['position:update', report],
         ['mission:respond', respond],
+        ['notice:delivered', receipt('delivered')],
+        ['notice:acknowledge', receipt('acknowledged')],
     ]);
 
     return (connection) => {

@@ -13,7 +13,7 @@ const GENERALS = ['redGeneral', 'blueGeneral'];
 
 const rename = (client, path, field = 'name') => ok(client.patch(path, {[field]: randomUUID()}));
 
-const EVENT = 'id name gameType startsAt endsAt state orgaColor membership';
+const EVENT = 'id name gameType startsAt endsAt state orgaColor membership ceaseFire ceaseFireChangedAt';
 const FACTION = 'id eventId name color';
 const ORDER = 'id eventId factionId number title briefing status calledOff objectives';
 const MISSION = `${ORDER} points declineReason revision updatedAt openedAt statusHistory changes progress`;
@@ -39,6 +39,13 @@ const member = (who, gets) => ({
 const feature = (visibility, side, viewers) => ({
     write: (scene) => ok(scene.gameMaster.post(`/events/${scene.event.id}/layers`, {layer: 'hq', geometry: POINT, visibility, factionId: scene[side]?.id})),
     gets: to(viewers, FEATURE),
+});
+
+const NOTICE = 'id eventId kind text visibility factionId ends byName byRole writtenAt createdAt';
+
+const notice = (sender, visibility, side, viewers) => ({
+    write: (scene) => ok(scene[sender].post(`/events/${scene.event.id}/notices`, {kind: 'message', text: 'Lunch', visibility, factionId: scene[side]?.id})),
+    gets: to(viewers, NOTICE),
 });
 
 export const EXPECTED = {
@@ -67,6 +74,12 @@ export const EXPECTED = {
             ...to(['redWaiting'], `${MEMBER} sharing`),
         }),
         'an admitted blue player': member('blueAdmitted', {...to(['blueGeneral'], MEMBER), ...to(['blueAdmitted'], `${MEMBER} sharing`)}),
+    },
+    notices: {
+        'to everyone': notice('helper', 'everyone', null, VIEWERS),
+        'to red': notice('gameMaster', 'faction', 'red', [...STAFF, 'redGeneral', 'redAdmitted']),
+        "from blue's general": notice('blueGeneral', 'faction', 'blue', [...STAFF, 'blueGeneral', 'blueAdmitted']),
+        'to staff': notice('gameMaster', 'staff', 'red', STAFF),
     },
     layerFeatures: {
         'for everyone': feature('everyone', null, VIEWERS),

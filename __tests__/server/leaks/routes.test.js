@@ -18,7 +18,7 @@ beforeAll(async () => {
 
 afterAll(() => server.close());
 
-const TABLES = ['factions', 'memberships', 'missions', 'checkpoints', 'verifications', 'qrTokens', 'joinCodes', 'invites', 'layerFeatures'];
+const TABLES = ['factions', 'memberships', 'missions', 'checkpoints', 'verifications', 'qrTokens', 'joinCodes', 'invites', 'layerFeatures', 'notices'];
 
 const storedOf = ({event}) => Promise.all(TABLES.map((table) => findRows(server.context.db, table, {eventId: event.id}, 'id')));
 
@@ -100,12 +100,14 @@ describe('who may write', () => {
     // DELETE /me is refused here, because by then each account is the last game master of the event that it made.
     const OWN_ACCOUNT = ['POST /events', 'PATCH /me', 'POST /auth/sign-out'];
     const OWN_POSITION = ['PUT /events/:id/sharing', 'PUT /events/:id/position'];
+    const RECEIPTS = ['POST /notices/:id/delivered', 'POST /notices/:id/acknowledge'];
+    const NOTICES = ['POST /events/:id/notices', ...RECEIPTS];
     const ALLOWED = {
-        helper: [...OWN_ACCOUNT, ...OWN_POSITION, 'PUT /verifications/:id/photo', 'PUT /verifications/:id'],
-        redGeneral: [...OWN_ACCOUNT, ...OWN_POSITION, 'POST /missions/:id/opened', 'POST /missions/:id/transitions'],
+        helper: [...OWN_ACCOUNT, ...NOTICES, ...OWN_POSITION, 'PUT /verifications/:id/photo', 'PUT /verifications/:id'],
+        redGeneral: [...OWN_ACCOUNT, ...NOTICES, ...OWN_POSITION, 'POST /missions/:id/opened', 'POST /missions/:id/transitions'],
         blueGeneral: [...OWN_ACCOUNT, ...OWN_POSITION],
         redPlayer: [...OWN_ACCOUNT, ...OWN_POSITION],
-        anonymousPlayer: [...OWN_POSITION, ...['', '/changes', '/factions', '/members', '/layers'].map((part) => `GET /events/:id${part}`)],
+        anonymousPlayer: [...OWN_POSITION, ...['', '/changes', '/factions', '/members', '/notices', '/layers'].map((part) => `GET /events/:id${part}`)],
         outsider: OWN_ACCOUNT,
     };
 

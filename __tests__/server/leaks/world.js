@@ -81,6 +81,14 @@ export const createWorld = async (server) => {
         return id;
     };
 
+    const plantNotice = async (owner, visibility, faction) => {
+        const {id} = await ok(gameMaster.post(`${path}/notices`, {kind: 'message', text: word(owner), visibility, factionId: faction?.id}));
+
+        mark(owner, id);
+
+        return id;
+    };
+
     const plantPosition = async (owner, client) => {
         const lat = latitude(owner);
 
@@ -112,6 +120,7 @@ export const createWorld = async (server) => {
             invite: invite.id,
             member: player.membership.id,
             feature: await plantFeature(side, 'faction', faction),
+            notice: await plantNotice(side, 'faction', faction),
             ...(await plantCheck(checking)),
             lat: await plantPosition(side, player),
         };
@@ -122,12 +131,20 @@ export const createWorld = async (server) => {
         const {mission, token} = await plantMission('planned', game.red, 'planned');
 
         await plantFeature('shared', 'everyone');
+        await plantNotice('staff', 'staff');
         await plantPosition('staff', helper);
 
         return {
             red,
             blue,
-            planned: {...red, mission: mission.id, token: token.id, member: helper.membership.id, feature: await plantFeature('staff', 'staff')},
+            planned: {
+                ...red,
+                notice: await plantNotice('shared', 'everyone'),
+                mission: mission.id,
+                token: token.id,
+                member: helper.membership.id,
+                feature: await plantFeature('staff', 'staff'),
+            },
         };
     };
 
