@@ -72,7 +72,8 @@ export const backUp = async (settings, file, {log, signal}) => {
     try {
         copy = await openDatabase({dataDir}, log);
         await sql`pragma journal_mode = memory`.execute(copy);
-        await sql`pragma synchronous = off`.execute(copy);
+        // Each page is synced as it is written. One large sync at the end would hold up the running server's own.
+        await sql`pragma synchronous = full`.execute(copy);
         await copySnapshot(source, copy, {onPostgres: Boolean(settings.databaseUrl), signal});
 
         const missingFiles = await copyFiles(settings, source, copy, signal);
