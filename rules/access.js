@@ -8,22 +8,40 @@ const STAFF_NOTICES = ['sendNotices', 'callCeaseFire'];
 const ACCESS = {
     gameMaster: {
         sees: {...STAFF_SEES, codes: 'all'},
-        does: ['manageEvent', 'manageMembers', 'manageMissions', 'manageLayers', 'issueCodes', ...STAFF_NOTICES, 'endCeaseFire', 'check', 'sharePosition'],
+        does: [
+            'manageEvent',
+            'manageMembers',
+            'managePlayers',
+            'manageMissions',
+            'manageLayers',
+            'issueCodes',
+            ...STAFF_NOTICES,
+            'endCeaseFire',
+            'check',
+            'sharePosition',
+        ],
     },
     orga: {sees: STAFF_SEES, does: [...STAFF_NOTICES, 'check', 'sharePosition']},
     general: {
         sees: {members: 'own', missions: 'own', scores: 'own', positions: 'own'},
-        does: ['answerMissions', 'sendNotices', 'sharePosition'],
+        does: ['answerMissions', 'managePlayers', 'sendNotices', 'sharePosition'],
     },
     player: {sees: {}, does: ['sharePosition']},
 };
 
 export const isStaff = ({role}) => role === 'gameMaster' || role === 'orga';
 
+export const isAdmitted = ({role, admitted}) => role === 'player' && Boolean(admitted);
+
+/** A stored membership with `seesTeam`: whether it is a player's whom the event lets see their faction's positions. */
+export const viewerIn = (event, membership) => ({...membership, seesTeam: isAdmitted(membership) && Boolean(event.playersSeeTeam)});
+
+const playerSeesOwn = (membership, kind) => (kind === 'scores' && isAdmitted(membership)) || (kind === 'positions' && membership.seesTeam);
+
 export const may = (membership, action) => ACCESS[membership.role].does.includes(action);
 
 /** How much of one kind of thing a member reads: 'all', 'own' (their faction's) or 'none'. */
-export const reach = (membership, kind) => ACCESS[membership.role].sees[kind] ?? 'none';
+export const reach = (membership, kind) => ACCESS[membership.role].sees[kind] ?? (playerSeesOwn(membership, kind) ? 'own' : 'none');
 
 /** Whether a member reads a thing of this kind that belongs to the faction. The organisers' things have no faction. */
 export const sees = (membership, kind, factionId = null) => {

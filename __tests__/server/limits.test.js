@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {countRows, findRow, insertRows} from '../../server/database/queries.js';
 import {joinFaction} from '../../server/services/joinCodes.js';
-import {redeemToken} from '../../server/services/qrTokens.js';
+import {redeemToken} from '../../server/services/scannedOrders.js';
 import {eventFields, FIELD, ok, PASSWORD, seedEvent, startServer} from '../support/server.js';
 
 let server;

@@ -95,6 +95,14 @@ export const seedEvent = async (server, {state = 'active', ...fields} = {}) => {
         return {...server.withToken(token), membership: {id: membershipId}};
     };
 
+    const joinAdmitted = async (faction, callsign) => {
+        const player = await joinPlayer(faction, callsign);
+
+        await ok(gameMaster.patch(`/members/${player.membership.id}`, {admitted: true}));
+
+        return player;
+    };
+
     return {
         event,
         red,
@@ -110,5 +118,6 @@ export const seedEvent = async (server, {state = 'active', ...fields} = {}) => {
         checkFields,
         addMission,
         joinPlayer,
+        joinAdmitted,
     };
 };

@@ -7,10 +7,9 @@
 //   when   narrows the line to some records; like `key`, it may read stored columns only
 //   trim   functions that cut a field down, by the field's name
 
-import {isStaff} from '../access.js';
+import {isAdmitted, isStaff} from '../access.js';
 
 const isGeneral = ({role}) => role === 'general';
-const isAdmitted = ({role, admitted}) => role === 'player' && Boolean(admitted);
 
 /** `by` names the part of the viewer's membership that must equal the record's `key`. */
 export const GROUPS = {

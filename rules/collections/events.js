@@ -1,6 +1,20 @@
+import {viewerIn} from '../access.js';
 import {lineFor, pickFields} from './audience.js';
 
-const FIELDS = ['id', 'name', 'gameType', 'startsAt', 'endsAt', 'state', 'orgaColor', 'membership', 'ceaseFire', 'ceaseFireChangedAt'];
+const FIELDS = [
+    'id',
+    'name',
+    'gameType',
+    'startsAt',
+    'endsAt',
+    'state',
+    'orgaColor',
+    'rules',
+    'playersSeeTeam',
+    'membership',
+    'ceaseFire',
+    'ceaseFireChangedAt',
+];
 
 const ceaseFireOf = ({ceaseFireId, ceaseFireChangedAt = null}) => ({
     ceaseFire: ceaseFireId ? {noticeId: ceaseFireId, since: ceaseFireChangedAt} : null,
@@ -12,6 +26,7 @@ export const events = {
     name: 'events',
     table: 'events',
     path: 'events',
+    flagColumns: ['playersSeeTeam'],
     audience: [
         {group: 'staff', fields: [...FIELDS, 'ownerId']},
         {group: 'generals', fields: [...FIELDS, 'ownerId']},
@@ -20,16 +35,24 @@ export const events = {
     messages: {update: 'event:update', field: 'event', remove: 'event:remove', idField: 'eventId'},
 };
 
-const ownMembership = ({id, role, factionId, rank, specialRole, callsign, sharingSince}) => ({
+const ownMembership = ({id, role, factionId, rank, specialRole, callsign, admitted, squad = null, seesTeam, sharingSince}) => ({
     id,
     role,
     factionId,
     rank,
     specialRole,
     callsign,
+    admitted: Boolean(admitted),
+    squad,
+    seesTeam,
     sharing: sharingSince !== null,
 });
 
 /** A stored event as one member gets it, with their own membership. */
-export const eventFor = (membership, event) =>
-    pickFields(lineFor(events, membership, event), {...event, ...ceaseFireOf(event), membership: ownMembership(membership)});
+export const eventFor = (membership, event) => {
+    const record = {...event, ...ceaseFireOf(event), membership: ownMembership(viewerIn(event, membership))};
+
+    events.flagColumns.forEach((column) => (record[column] = Boolean(event[column])));
+
+    return pickFields(lineFor(events, membership, event), record);
+};

@@ -1,5 +1,5 @@
-const TEAM_FIELDS = ['id', 'eventId', 'role', 'factionId', 'rank', 'specialRole', 'callsign'];
-const FIELDS = [...TEAM_FIELDS, 'userId', 'hasAccount'];
+const TEAM_FIELDS = ['id', 'eventId', 'role', 'factionId', 'rank', 'specialRole', 'callsign', 'squad'];
+const FIELDS = [...TEAM_FIELDS, 'userId', 'hasAccount', 'admitted'];
 
 export const members = {
     name: 'members',
@@ -7,6 +7,7 @@ export const members = {
     path: 'members',
     order: ['createdAt', 'id'],
     accountColumns: ['email'],
+    flagColumns: ['admitted'],
     computed: {hasAccount: ({userId}) => userId !== null, sharing: ({sharingSince}) => sharingSince !== null},
     audience: [
         {group: 'gameMasters', fields: [...FIELDS, 'email']},

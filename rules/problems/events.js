@@ -57,6 +57,7 @@ export const eventProblems = defineProblems({
         en: () => 'Someone who joined without an account can only be a player. Give them an invite code for another role.',
         de: () => 'Wer ohne Konto beigetreten ist, kann nur Spieler sein. Gib der Person einen Einladungscode für eine andere Rolle.',
     },
+    notAPlayer: {status: 409, field: 'admitted', en: () => 'Only players are admitted.', de: () => 'Nur Spieler werden zugelassen.'},
     lastGameMaster: {
         status: 409,
         en: () => 'An event needs at least one game master. Make someone else a game master first.',

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import {RANKS, SPECIAL_ROLES} from '../terms.js';
+import {LIMITS, RANKS, SPECIAL_ROLES} from '../terms.js';
 import {factionWhereNeeded} from './events.js';
 import {callsign, id, requiredText, typedCode} from './fields.js';
 
@@ -8,6 +8,10 @@ const token = requiredText(200);
 export const NewToken = v.object({id: v.optional(id)});
 
 export const Redemption = v.object({token});
+
+const HeldOrder = v.object({token, version: v.nullish(requiredText(100)), scanned: v.optional(v.boolean())});
+
+export const HeldOrders = v.object({orders: v.pipe(v.array(HeldOrder), v.maxLength(LIMITS.ordersAtOnce))});
 
 export const TypedCode = v.object({code: typedCode});
 

@@ -1,10 +1,19 @@
 import * as v from 'valibot';
 import {isStaff} from '../access.js';
-import {EVENT_STATES, GAME_TYPES, RANKS, ROLES, SPECIAL_ROLES} from '../terms.js';
+import {EVENT_STATES, GAME_TYPES, LIMITS, RANKS, ROLES, SPECIAL_ROLES} from '../terms.js';
 import {says} from '../validation.js';
-import {callsign, color, email, id, name, time} from './fields.js';
+import {callsign, color, email, id, name, text, time} from './fields.js';
 
 const eventFields = {name, gameType: v.picklist(GAME_TYPES), startsAt: time, endsAt: time};
+
+/** What an event need not have. "Copy event" keeps these. */
+export const EventOptions = v.partial(
+    v.object({
+        orgaColor: color,
+        rules: text(LIMITS.rulesLength),
+        playersSeeTeam: v.boolean(),
+    }),
+);
 
 const endsAfterStart = v.forward(
     v.partialCheck(
@@ -15,11 +24,11 @@ const endsAfterStart = v.forward(
     ['endsAt'],
 );
 
-export const NewEvent = v.pipe(v.object({id: v.optional(id), ...eventFields, orgaColor: v.optional(color)}), endsAfterStart);
+export const NewEvent = v.pipe(v.object({id: v.optional(id), ...eventFields, ...EventOptions.entries}), endsAfterStart);
 
 export const EventCopy = v.pipe(v.object({id: v.optional(id), name, startsAt: time, endsAt: time}), endsAfterStart);
 
-export const EventChange = v.partial(v.object({...eventFields, state: v.picklist(EVENT_STATES), orgaColor: color}));
+export const EventChange = v.partial(v.object({...eventFields, state: v.picklist(EVENT_STATES), ...EventOptions.entries}));
 
 export const NewFaction = v.object({id: v.optional(id), name, color});
 
@@ -46,6 +55,18 @@ export const Member = v.pipe(v.object(memberFields), factionWhereNeeded);
 
 export const NewMember = v.pipe(v.object({id: v.optional(id), email, ...memberFields}), factionWhereNeeded);
 
-export const MemberChange = v.partial(v.object(memberFields));
+const squad = v.nullable(
+    v.pipe(
+        text(LIMITS.squadLength),
+        v.transform((label) => label || null),
+    ),
+);
+
+/** What a general may change of their faction's players. */
+export const TeamChange = v.partial(v.object({admitted: v.boolean(), squad}));
+
+export const MemberChange = v.partial(v.object({...memberFields, ...TeamChange.entries}));
+
+export const PlayersChange = v.object({membershipIds: v.pipe(v.array(id), v.maxLength(LIMITS.members)), ...TeamChange.entries});
 
 export const AccountLookup = v.object({email});

@@ -1,8 +1,11 @@
+import {viewerIn} from '../../rules/access.js';
 import {viewpointOf} from '../../rules/collections/audience.js';
 import {eventFor} from '../../rules/collections/events.js';
 import {findRow, findRows} from '../database/queries.js';
 
 const holderIdOf = (membership) => membership.userId ?? membership.id;
+
+const seesTheSame = (viewer, other) => viewpointOf(viewer, {self: true}) === viewpointOf(other, {self: true}) && viewer.seesTeam === other.seesTeam;
 
 export const isAnonymous = (actor) => !actor.userId;
 
@@ -21,14 +24,15 @@ export const createAuthority = ({db}, {connections, positions}) => {
             await positions.open(event.id);
         }
         for (const connection of connections.heldBy(holderId)) {
+            const viewer = viewerIn(event, membership);
             const watched = connection.membership?.eventId === event.id ? connection.membership : null;
             const hasMoved = Boolean(watched ?? before) && viewpointOf(watched ?? before) !== viewpointOf(membership);
 
             connection.socket.emit('event:update', {eventId: event.id, event: eventFor(membership, event)});
-            if (watched && hasMoved) {
-                connections.watch(connection, membership, connection.wantsPositions);
+            if (watched && (hasMoved || watched.seesTeam !== viewer.seesTeam)) {
+                connections.watch(connection, viewer, connection.wantsPositions);
             } else if (watched) {
-                connection.membership = membership;
+                connection.membership = viewer;
             }
             if (hasMoved) {
                 connection.socket.emit('event:stale', {eventId: event.id});
@@ -62,13 +66,14 @@ export const createAuthority = ({db}, {connections, positions}) => {
         const watchers = connections.watching(eventId);
 
         if (watchers.length > 0) {
+            const event = await findRow(db, 'events', {id: eventId});
             const memberships = new Map((await loadMemberships(eventId)).map((membership) => [holderIdOf(membership), membership]));
 
             for (const {actor, membership} of watchers) {
                 const holderId = actor.userId ?? actor.membershipId;
-                const current = memberships.get(holderId);
+                const current = event && memberships.has(holderId) ? viewerIn(event, memberships.get(holderId)) : undefined;
 
-                if (membership?.eventId === eventId && viewpointOf(membership, {self: true}) !== viewpointOf(current, {self: true})) {
+                if (membership?.eventId === eventId && !seesTheSame(membership, current)) {
                     await applyMembership({eventId, holderId}, current);
                 }
             }
@@ -76,11 +81,11 @@ export const createAuthority = ({db}, {connections, positions}) => {
         await positions.refresh(eventId);
     };
 
-    /** Tells every member with a socket, watching or not, the event as it is now. */
-    const announceEvent = async (eventId) => {
+    /** Tells every member with a socket, watching or not, the event as it is now. `isAffected` narrows that to some. */
+    const announceEvent = async (eventId, isAffected = () => true) => {
         const event = await findRow(db, 'events', {id: eventId});
 
-        for (const membership of event ? await loadMemberships(eventId) : []) {
+        for (const membership of event ? (await loadMemberships(eventId)).filter(isAffected) : []) {
             await inform(holderIdOf(membership), event, membership);
         }
     };

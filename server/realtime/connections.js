@@ -1,5 +1,6 @@
 import {LRUCache} from 'lru-cache';
 import {reach} from '../../rules/access.js';
+import {audiencesOf} from '../../rules/collections/audience.js';
 import {SESSION_LIFE_MS} from '../services/sessions.js';
 import {timestamp} from '../services/time.js';
 
@@ -17,21 +18,25 @@ const createIndex = () => {
     };
 };
 
+const audienceKeys = (membership) => (membership ? audiencesOf(membership).map((audience) => `${membership.eventId} ${audience}`) : []);
+
 const holderOf = ({userId, membershipId}) => userId ?? membershipId;
 
 /**
- * This node's sockets, each as `{socket, actor, membership, wantsPositions}`. `membership` is that of the one event it watches, or null.
+ * This node's sockets, each as `{socket, actor, membership, wantsPositions}`. `membership` is its `viewerIn` the one event it watches, or null.
  * They are looked up here and not in Socket.IO's rooms, so that whatever is sent has just been checked against the access table.
  */
 export const createConnections = ({db, clock}, positions) => {
     const all = new Set();
     const byHolder = createIndex();
     const byEvent = createIndex();
+    const byAudience = createIndex();
     // A session can end between the check of its token and the socket's arrival here.
     const justEnded = new LRUCache({max: 10000});
 
     const unwatch = (connection) => {
         byEvent.delete(connection.membership?.eventId, connection);
+        audienceKeys(connection.membership).forEach((key) => byAudience.delete(key, connection));
         positions.removeViewer(connection.socket);
         connection.membership = null;
     };
@@ -41,11 +46,17 @@ export const createConnections = ({db, clock}, positions) => {
         if (!connection.socket.connected) {
             return;
         }
+
+        const hadMap = positions.hasViewer(connection.socket);
+
         unwatch(connection);
         Object.assign(connection, {membership, wantsPositions});
         byEvent.add(membership.eventId, connection);
+        audienceKeys(membership).forEach((key) => byAudience.add(key, connection));
         if (wantsPositions && reach(membership, 'positions') !== 'none') {
             positions.addViewer(connection.socket, membership);
+        } else if (wantsPositions && hadMap) {
+            positions.emptyMap(connection.socket, membership);
         }
     };
 
@@ -98,5 +109,7 @@ export const createConnections = ({db, clock}, positions) => {
         }
     };
 
-    return {add, watch, unwatch, revoke, endSessions, checkSessions, heldBy: byHolder.get, watching: byEvent.get, eventIds: byEvent.keys};
+    const watchersIn = (eventId, audience) => byAudience.get(`${eventId} ${audience}`);
+
+    return {add, watch, watchersIn, unwatch, revoke, endSessions, checkSessions, heldBy: byHolder.get, watching: byEvent.get, eventIds: byEvent.keys};
 };

@@ -1,5 +1,6 @@
-import {audiencesOf, lineFor} from '../../rules/collections/audience.js';
+import {lineFor} from '../../rules/collections/audience.js';
 import {collectionNamed} from '../../rules/collections/index.js';
+import {members} from '../../rules/collections/members.js';
 import {loadRecords, pagesOfRecords, textOfLine} from '../collections/records.js';
 import {findRow} from '../database/queries.js';
 import {isAnonymous} from './authority.js';
@@ -13,6 +14,10 @@ const groupBy = (items, keysOf) => {
 
     return groups;
 };
+
+// A player needs to know of teammates only for the map, and hundreds of them would be most of a closed map's traffic.
+const needsNow = ({membership, wantsPositions}, {collection, id}) =>
+    collection !== members.name || membership.role !== 'player' || wantsPositions || id === membership.id;
 
 /** `[name, payload]` for those who get the record by this line, or with no line for those who no longer get it. */
 const messageOf = (collection, line, record, id) => {
@@ -32,11 +37,6 @@ const messageOf = (collection, line, record, id) => {
  * the node that delivers reads the records itself, and shapes them for each of its own sockets by their declaration.
  */
 export const createDelivery = ({db}, {connections, authority, positions, roster, emitTo}) => {
-    // Worked out once for each membership, since a crowd watches and every join is a change.
-    const knownAudiences = new WeakMap();
-
-    const audiencesOfWatcher = ({membership}) => knownAudiences.get(membership) ?? knownAudiences.set(membership, audiencesOf(membership)).get(membership);
-
     const tell = (eventId, collection, {id, recipients}, record) => {
         if (record && collection.messages.sentApart?.(record)) {
             return;
@@ -57,9 +57,9 @@ export const createDelivery = ({db}, {connections, authority, positions, roster,
 
     /** Each record goes to the audiences whose view of it changed, and to no one else. */
     const records = async ({eventId, records: changed, staleAudiences}) => {
-        const watchers = groupBy(connections.watching(eventId), audiencesOfWatcher);
-        const watchersIn = (audiences) => [...new Set(audiences.flatMap((audience) => watchers.get(audience) ?? []))];
-        const heard = changed.map((change) => ({...change, recipients: watchersIn(change.audiences)})).filter(({recipients}) => recipients.length > 0);
+        const watchersIn = (audiences) => [...new Set(audiences.flatMap((audience) => connections.watchersIn(eventId, audience)))];
+        const recipientsOf = (change) => watchersIn(change.audiences).filter((connection) => needsNow(connection, change));
+        const heard = changed.map((change) => ({...change, recipients: recipientsOf(change)})).filter(({recipients}) => recipients.length > 0);
 
         roster.markStale(watchersIn(staleAudiences), eventId);
         for (const [name, changes] of groupBy(heard, ({collection}) => [collection])) {
@@ -98,10 +98,17 @@ export const createDelivery = ({db}, {connections, authority, positions, roster,
         }
     };
 
+    /** Admission and squads, which change what these players see and nothing of how they are seen. */
+    const team = ({eventId, membershipIds}) => {
+        const affected = new Set(membershipIds);
+
+        return authority.announceEvent(eventId, ({id}) => affected.has(id));
+    };
+
     const bulk = async ({eventId}) => {
         await authority.review(eventId);
         await connections.checkSessions(isAnonymous);
     };
 
-    return {records, event, member, bulk};
+    return {records, event, member, team, bulk};
 };

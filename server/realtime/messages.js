@@ -1,6 +1,8 @@
 import * as v from 'valibot';
+import {viewerIn} from '../../rules/access.js';
 import {generalProblems} from '../../rules/problems/general.js';
 import {positionProblems as problems} from '../../rules/problems/positions.js';
+import {HeldOrders} from '../../rules/schemas/codes.js';
 import {id} from '../../rules/schemas/fields.js';
 import {Transition} from '../../rules/schemas/missions.js';
 import {Receipt} from '../../rules/schemas/notices.js';
@@ -10,6 +12,7 @@ import {asProblem} from '../http/errors.js';
 import {withIdempotencyKey} from '../services/idempotency.js';
 import {reportReceipt} from '../services/noticeReceipts.js';
 import {reportPosition} from '../services/positions.js';
+import {readHeldOrders} from '../services/scannedOrders.js';
 import {readInEvent} from '../services/scope.js';
 import {moveMission} from '../services/transitions.js';
 import {Allowance} from './allowance.js';
@@ -37,12 +40,12 @@ export const createMessageHandler = (context, {queues, connections, positions}) 
         const {eventId, positions: wantsPositions} = parse(Watch, payload);
 
         const join = async () => {
-            const {membership} = await readInEvent(context, connection.actor, {eventId});
+            const {event, membership} = await readInEvent(context, connection.actor, {eventId});
 
             if (wantsPositions) {
                 await positions.open(eventId);
             }
-            connections.watch(connection, membership, wantsPositions);
+            connections.watch(connection, viewerIn(event, membership), wantsPositions);
         };
 
         // In the socket's queue as well, so that of two quick wishes for different events the later one holds.
@@ -74,6 +77,7 @@ export const createMessageHandler = (context, {queues, connections, positions}) 
         ['mission:respond', respond],
         ['notice:delivered', receipt('delivered')],
         ['notice:acknowledge', receipt('acknowledged')],
+        ['orders:read', (_connection, payload) => readHeldOrders(context, parse(HeldOrders, payload))],
     ]);
 
     return (connection) => {

@@ -1,6 +1,7 @@
-import {AccountLookup, MemberChange, NewMember} from '../../rules/schemas/events.js';
+import {AccountLookup, MemberChange, NewMember, PlayersChange} from '../../rules/schemas/events.js';
 import {route} from '../http/route.js';
 import {addMember, lookUpAccount, removeMember, updateMember} from '../services/members.js';
+import {changePlayers} from '../services/team.js';
 
 export default async (app, {context}) => {
     app.post('/events/:id/members', route('Add an account to the event', {body: NewMember, status: 201}), ({actor, params, body}) =>
@@ -12,6 +13,10 @@ export default async (app, {context}) => {
     );
 
     app.patch('/members/:id', route('Change a member', {body: MemberChange}), ({actor, params, body}) => updateMember(context, actor, params.id, body));
+
+    app.patch('/factions/:id/players', route('Admit players, take that back, or set their squad', {body: PlayersChange}), ({actor, params, body}) =>
+        changePlayers(context, actor, params.id, body),
+    );
 
     app.delete('/members/:id', route('Remove a member, or leave', {status: 204}), ({actor, params}) => removeMember(context, actor, params.id));
 };

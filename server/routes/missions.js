@@ -8,7 +8,7 @@ export default async (app, {context}) => {
         createMission(context, actor, params.id, body),
     );
 
-    app.get('/events/:id/scores', route("The factions' scores"), ({actor, params}) => getScores(context, actor, params.id));
+    app.get('/events/:id/scores', route("The factions' scores", {access: 'player'}), ({actor, params}) => getScores(context, actor, params.id));
 
     app.get('/missions/:id', route('One mission'), ({actor, params}) => getMission(context, actor, params.id));
 

@@ -12,5 +12,7 @@ export default async (app, {context}) => {
         reportPosition(context, actor, params.id, body),
     );
 
-    app.get('/events/:id/positions', route('The latest positions that the caller may see'), ({actor, params}) => listPositions(context, actor, params.id));
+    app.get('/events/:id/positions', route('The latest positions that the caller may see', {access: 'player'}), ({actor, params}) =>
+        listPositions(context, actor, params.id),
+    );
 };

@@ -35,11 +35,11 @@ export default async (app, {context: {settings, log}}) => {
     app.addHook('onClose', library.close);
     await library.coverage().catch((error) => Promise.reject(new SetupError(`The tiles folder cannot be read. ${error.message}`)));
 
-    app.get('/tiles/coverage', route('The areas that the map covers, most detailed first'), library.coverage);
+    app.get('/tiles/coverage', route('The areas that the map covers, most detailed first', {access: 'player'}), library.coverage);
 
     app.get(
         '/tiles/:z/:x/:y.mvt',
-        route('A vector tile; 204 where there is no data', {params: TileAddress, produces: TILE_TYPE, compress: false}),
+        route('A vector tile; 204 where there is no data', {access: 'player', params: TileAddress, produces: TILE_TYPE, compress: false}),
         async ({params, headers}, reply) => {
             const {bytes, version} = await library.tile(params);
 
@@ -58,13 +58,13 @@ export default async (app, {context: {settings, log}}) => {
         },
     );
 
-    app.get('/regions/estimate', route('The size of an offline region', {query: RegionQuery}), async ({query}) => ({
+    app.get('/regions/estimate', route('The size of an offline region', {access: 'player', query: RegionQuery}), async ({query}) => ({
         sizeBytes: (await library.region(query)).sizeBytes,
     }));
 
     app.get(
         '/regions/archive',
-        route('An offline region as one PMTiles file, with range requests', {query: RegionQuery, produces: ARCHIVE_TYPE, compress: false}),
+        route('An offline region as one PMTiles file, with range requests', {access: 'player', query: RegionQuery, produces: ARCHIVE_TYPE, compress: false}),
         async ({query, headers}, reply) => {
             const {sizeBytes, version, read} = await library.region(query);
             const etag = `"${version}"`;

@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {factions} from '../../rules/collections/factions.js';
 import {EVENT_COLLECTIONS} from '../../rules/collections/index.js';
+import {EventOptions} from '../../rules/schemas/events.js';
 import {requireRoomFor} from '../collections/limits.js';
 import {sizesOfEvent} from '../collections/records.js';
 import {groupIntoPages, idsOf, STEP_SIZE} from '../database/pages.js';
@@ -9,6 +10,8 @@ import {enterAsGameMaster, insertEvent} from './events.js';
 import {insertMissions} from './missions.js';
 import {writeInSteps} from './steps.js';
 import {chargeStorage, requireStorage, sizeOfRows} from './storage.js';
+
+const optionsOf = (event) => Object.fromEntries(Object.keys(EventOptions.entries).map((field) => [field, event[field]]));
 
 const withoutId = ({id, ...fields}) => fields;
 
@@ -28,7 +31,7 @@ const INSERTERS = {
 
 const startCopy = async (scope, fields) => {
     const {event: original, noteUndo} = scope;
-    const event = await insertEvent(scope, {gameType: original.gameType, orgaColor: original.orgaColor, ...fields});
+    const event = await insertEvent(scope, {gameType: original.gameType, ...optionsOf(original), ...fields});
 
     await noteUndo({table: 'events', ids: [event.id]});
 

@@ -1,4 +1,4 @@
-import {eventFor} from '../../rules/collections/events.js';
+import {eventFor, events} from '../../rules/collections/events.js';
 import {factions} from '../../rules/collections/factions.js';
 import {missions} from '../../rules/collections/missions.js';
 import {eventProblems as problems} from '../../rules/problems/events.js';
@@ -6,7 +6,7 @@ import {NewEvent} from '../../rules/schemas/events.js';
 import {DEFAULT_ORGA_COLOR} from '../../rules/terms.js';
 import {parse} from '../../rules/validation.js';
 import {readList} from '../collections/lists.js';
-import {viewFor} from '../collections/records.js';
+import {asColumns, asRecord, viewFor} from '../collections/records.js';
 import {deleteRows, findRows, updateRows} from '../database/queries.js';
 import {eraseEventInSteps} from './eventRemoval.js';
 import {loadFactions} from './factions.js';
@@ -15,8 +15,10 @@ import {insertNew, readInEvent, writeInEvent, writeIntoEvent} from './scope.js';
 import {writeInSteps} from './steps.js';
 import {chargeEvent} from './storage.js';
 
+const DEFAULTS = {orgaColor: DEFAULT_ORGA_COLOR, rules: '', playersSeeTeam: true};
+
 export const listEvents = async ({db}, {userId}) => {
-    const events = await db
+    const rows = await db
         .selectFrom('events')
         .innerJoin('memberships', 'memberships.eventId', 'events.id')
         .selectAll('events')
@@ -26,7 +28,7 @@ export const listEvents = async ({db}, {userId}) => {
         .execute();
     const memberships = new Map((await findRows(db, 'memberships', {userId})).map((membership) => [membership.eventId, membership]));
 
-    return events.filter(({id}) => memberships.has(id)).map((event) => eventFor(memberships.get(event.id), event));
+    return rows.filter(({id}) => memberships.has(id)).map((event) => eventFor(memberships.get(event.id), event));
 };
 
 export const getEvent = async (context, actor, eventId) => {
@@ -45,7 +47,7 @@ export const getSnapshot = async (context, actor, eventId) => {
 /** A draft that the acting user owns. Nobody sees it before `enterAsGameMaster`. */
 export const insertEvent = async (scope, fields) => {
     const {trx, now, user} = scope;
-    const event = await insertNew(trx, 'events', {orgaColor: DEFAULT_ORGA_COLOR, ...fields, state: 'draft', ownerId: user.id, createdAt: now});
+    const event = await insertNew(trx, 'events', {...asColumns(events, {...DEFAULTS, ...fields}), state: 'draft', ownerId: user.id, createdAt: now});
 
     await chargeEvent(scope, event.id);
 
@@ -62,14 +64,14 @@ export const updateEvent = (context, actor, eventId, change) => {
     const target = {eventId, action: 'manageEvent', afterEnd: onlyState || change.state === 'active'};
 
     return writeInEvent(context, actor, target, async ({trx, event, membership, publish}) => {
-        const changed = {...event, ...change};
+        const changed = asRecord(events, {...event, ...change});
         const ends = changed.state === 'ended';
 
         parse(NewEvent, changed);
         if (changed.state === 'draft' && event.state !== 'draft') {
             throw problems.invalidEventState();
         }
-        await updateRows(trx, 'events', {id: event.id}, {state: event.state, ...change});
+        await updateRows(trx, 'events', {id: event.id}, asColumns(events, {state: event.state, ...change}));
         if (ends) {
             await updateRows(trx, 'memberships', {eventId: event.id}, {sharingSince: null});
             await deleteRows(trx, 'positions', {eventId: event.id});

@@ -42,6 +42,26 @@ export const removeJoinedPlayers = (context, actor, id) =>
         publish({type: 'bulk'});
     });
 
+/** What a join code is for. It tells no more than joining with it would. */
+export const lookUpJoinCode = async (context, address, {code}) => {
+    const found = await context.db
+        .selectFrom('joinCodes')
+        .innerJoin('events', 'events.id', 'joinCodes.eventId')
+        .innerJoin('factions', 'factions.id', 'joinCodes.factionId')
+        .select(['events.id as eventId', 'events.name as eventName', 'factions.id', 'factions.name', 'factions.color'])
+        .where((eb) => eb.and({code, active: 1}))
+        .where('events.state', '!=', 'ended')
+        .executeTakeFirst();
+
+    if (!found) {
+        throw refuseCode(context, address);
+    }
+
+    const {eventId, eventName, ...faction} = found;
+
+    return {eventId, eventName, faction};
+};
+
 const lockJoinCode = async (trx, code) => {
     const seen = await findRow(trx, 'joinCodes', {code, active: 1});
     const event = seen && (await lockRow(trx, 'events', seen.eventId));

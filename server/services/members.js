@@ -2,7 +2,7 @@ import {isStaff, may} from '../../rules/access.js';
 import {members} from '../../rules/collections/members.js';
 import {eventProblems as problems} from '../../rules/problems/events.js';
 import {generalProblems} from '../../rules/problems/general.js';
-import {Member} from '../../rules/schemas/events.js';
+import {Member, TeamChange} from '../../rules/schemas/events.js';
 import {LIMITS} from '../../rules/terms.js';
 import {parse} from '../../rules/validation.js';
 import {answerWith} from '../collections/records.js';
@@ -96,6 +96,20 @@ const relieve = async ({trx, event}, member) => {
     await deleteRows(trx, 'invites', {eventId: event.id, createdBy: member.userId});
 };
 
+// A change of side takes admission back even if the request says otherwise: a script may send back the whole record that it read.
+const teamColumns = (member, fields, {admitted = member.admitted, squad = member.squad}) => {
+    if (fields.role !== member.role || fields.factionId !== member.factionId) {
+        const keepsOldSquad = squad === member.squad && fields.factionId !== member.factionId;
+
+        return {admitted: 0, squad: keepsOldSquad ? null : squad};
+    }
+    if (admitted && member.role !== 'player') {
+        throw problems.notAPlayer();
+    }
+
+    return {admitted: Number(admitted), squad};
+};
+
 export const changeMember = async (scope, member, change) => {
     const fields = parse(Member, {...member, ...change});
 
@@ -103,10 +117,7 @@ export const changeMember = async (scope, member, change) => {
     if (!member.userId && fields.role !== 'player') {
         throw problems.needsAccount();
     }
-
-    if (fields.role !== member.role || fields.factionId !== member.factionId) {
-        fields.admitted = 0;
-    }
+    Object.assign(fields, teamColumns(member, fields, change));
 
     // Announced first, so that nothing else of this write reaches the member in their old role.
     announce(scope.publish, member, {before: viewpointFields(member)});
@@ -116,8 +127,13 @@ export const changeMember = async (scope, member, change) => {
     await updateRows(scope.trx, 'memberships', {id: member.id}, fields);
 };
 
+const isTeamChange = (change) => Object.keys(change).every((field) => field in TeamChange.entries);
+
 export const updateMember = (context, actor, id, change) =>
-    writeInEvent(context, actor, memberTarget(id, 'manageMembers'), async (scope) => {
+    writeInEvent(context, actor, memberTarget(id, isTeamChange(change) ? 'managePlayers' : 'manageMembers'), async (scope) => {
+        if (scope.record.role !== 'player' && !may(scope.membership, 'manageMembers')) {
+            throw generalProblems.notAllowed();
+        }
         await changeMember(scope, scope.record, change);
 
         // A game master who steps down gets the answer in their new role.

@@ -1,4 +1,4 @@
-import {sees} from '../../rules/access.js';
+import {sees, viewerIn} from '../../rules/access.js';
 import {positionProblems as problems} from '../../rules/problems/positions.js';
 import {readInEvent} from './scope.js';
 import {isSharing, stopIfLapsed} from './sharing.js';
@@ -23,10 +23,11 @@ export const reportPosition = (context, actor, eventId, position) => {
 };
 
 export const listPositions = async (context, actor, eventId) => {
-    const {event, membership} = await readInEvent(context, actor, {eventId, kind: 'positions'});
+    const {event, membership} = await readInEvent(context, actor, {eventId});
+    const viewer = viewerIn(event, membership);
 
     return (await context.positions.list(event.id))
-        .filter(({member}) => sees(membership, 'positions', member.factionId))
+        .filter(({member}) => member.membershipId === viewer.id || sees(viewer, 'positions', member.factionId))
         .map(({member, fix: {lat, lng, accuracyM, recordedAt}}) => ({
             ...member,
             eventId: event.id,

@@ -1,7 +1,6 @@
 import {codeProblems as problems} from '../../rules/problems/codes.js';
 import {LIMITS} from '../../rules/terms.js';
 import {countRows, findRows, updateRows} from '../database/queries.js';
-import {refuseCode} from './attempts.js';
 import {missionTarget} from './missionViews.js';
 import {insertNew, readInEvent, writeInEvent} from './scope.js';
 import {randomToken} from './secrets.js';
@@ -37,34 +36,3 @@ export const revokeToken = (context, actor, id) =>
     writeInEvent(context, actor, {table: 'qrTokens', id, kind: 'codes', action: 'issueCodes', afterEnd: true}, async ({trx, record}) => {
         await updateRows(trx, 'qrTokens', {id: record.id}, {revoked: 1});
     });
-
-const countScans = async ({db, log}, token, count) => {
-    try {
-        await updateRows(db, 'qrTokens', {token}, (eb) => ({redeemedCount: eb('redeemedCount', '+', count)}));
-    } catch (err) {
-        // A full disk must not stop players from reading their order.
-        log.warn({err}, 'A redeemed token could not be counted');
-    }
-};
-
-export const redeemToken = async (context, address, {token}) => {
-    const mission = await context.db
-        .selectFrom('qrTokens')
-        .innerJoin('missions', 'missions.id', 'qrTokens.missionId')
-        .innerJoin('factions', 'factions.id', 'missions.factionId')
-        .innerJoin('events', 'events.id', 'missions.eventId')
-        .select(['number', 'title', 'briefing', 'objectives', 'factions.name', 'color'])
-        .where((eb) => eb.and({token, revoked: 0, calledOffAt: null}))
-        .where('events.state', '!=', 'ended')
-        .executeTakeFirst();
-
-    if (!mission) {
-        throw refuseCode(context, address);
-    }
-
-    const {name, color, objectives, ...order} = mission;
-
-    await context.crowdQueues.runGrouped(`redeem ${token}`, address, (scans) => countScans(context, token, scans.length));
-
-    return {...order, objectives: JSON.parse(objectives).map(({label, lat, lng, radiusM}) => ({label, lat, lng, radiusM})), faction: {name, color}};
-};

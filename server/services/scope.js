@@ -57,7 +57,7 @@ const freesStorage = ({entries}) => entries.some(({collection, digest}) => diges
 
 /**
  * Runs `work({trx, now, limits, publish})` in one transaction, and delivers the records that it changed after the commit.
- * Those need no `publish`. It is for what acts on open sockets: a `member`, a `session`, an `event`, or a `bulk` write,
+ * Those need no `publish`. It is for what acts on open sockets: a `member`, a `team`, a `session`, an `event`, or a `bulk` write,
  * whose readers are told to catch up instead of getting each record.
  * Inside, query through `trx` only: SQLite has one connection, so `context.db` would wait for ever.
  */

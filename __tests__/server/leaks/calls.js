@@ -32,6 +32,8 @@ export const PUBLIC_CALLS = {
     'POST /auth/forgot': () => ['/auth/forgot', STRANGER],
     'POST /auth/reset': () => ['/auth/reset', {...STRANGER, code: 'WRONG'}],
     'POST /player/redeem': ({token}) => ['/player/redeem', {token}],
+    'POST /player/orders': ({token}) => ['/player/orders', {orders: [{token}]}],
+    'POST /player/look-up': ({joinCode}) => ['/player/look-up', {code: joinCode}],
     'POST /player/join': ({joinCode}) => ['/player/join', {code: joinCode, callsign: 'Stranger'}],
 };
 
@@ -88,6 +90,7 @@ const WRITES = {
     'POST /events/:id/members': ({event, faction}) => [`/events/${event}/members`, {...STRANGER, role: 'general', factionId: faction}],
     'POST /events/:id/members/lookup': ({event}) => [`/events/${event}/members/lookup`, STRANGER],
     'PATCH /members/:id': ({member}) => [`/members/${member}`, {rank: 'squad'}],
+    'PATCH /factions/:id/players': ({faction, member}) => [`/factions/${faction}/players`, {membershipIds: [member], squad: 'Alpha'}],
     'POST /events/:id/missions': ({event, faction}) => [`/events/${event}/missions`, {number: ++lastNumber, title: 'New', factionId: faction, points: 1}],
     'POST /events/:id/missions/import': ({event}) => [
         `/events/${event}/missions/import?preview=true`,

@@ -3,7 +3,6 @@
 import {isDeepStrictEqual} from 'node:util';
 import {requireAudience} from '../../../rules/collections/audience.js';
 import {COLLECTIONS} from '../../../rules/collections/index.js';
-import {updateRows} from '../../../server/database/queries.js';
 import {catchUp} from '../../support/changes.js';
 import {listen} from '../../support/live.js';
 import {ok, seedEvent, startServer} from '../../support/server.js';
@@ -19,16 +18,8 @@ beforeAll(async () => {
 
     const game = await seedEvent(server);
 
-    const joinAdmitted = async (faction) => {
-        const player = await game.joinPlayer(faction);
-
-        await updateRows(server.context.db, 'memberships', {id: player.membership.id}, {admitted: 1});
-
-        return player;
-    };
-
-    scene = {...game, redAdmitted: await joinAdmitted(game.red), blueAdmitted: await joinAdmitted(game.blue), redWaiting: await game.joinPlayer()};
-    ears = await Promise.all(VIEWERS.map((viewer) => listen(scene[viewer], game.event.id, {positions: false})));
+    scene = {...game, redAdmitted: await game.joinAdmitted(game.red), blueAdmitted: await game.joinAdmitted(game.blue), redWaiting: await game.joinPlayer()};
+    ears = await Promise.all(VIEWERS.map((viewer) => listen(scene[viewer], game.event.id)));
 });
 
 afterAll(() => server.close());

@@ -13,12 +13,12 @@ const GENERALS = ['redGeneral', 'blueGeneral'];
 
 const rename = (client, path, field = 'name') => ok(client.patch(path, {[field]: randomUUID()}));
 
-const EVENT = 'id name gameType startsAt endsAt state orgaColor membership ceaseFire ceaseFireChangedAt';
+const EVENT = 'id name gameType startsAt endsAt state orgaColor rules playersSeeTeam membership ceaseFire ceaseFireChangedAt';
 const FACTION = 'id eventId name color';
 const ORDER = 'id eventId factionId number title briefing status calledOff objectives';
 const MISSION = `${ORDER} points declineReason revision updatedAt openedAt statusHistory changes progress`;
-const TEAMMATE = 'id eventId role factionId rank specialRole callsign';
-const MEMBER = `${TEAMMATE} userId hasAccount`;
+const TEAMMATE = 'id eventId role factionId rank specialRole callsign squad';
+const MEMBER = `${TEAMMATE} userId hasAccount admitted`;
 const FEATURE = 'type id geometry eventId layer name visibility factionId kind color description folder pictureId opacityPercent';
 
 const faction = (side, players) => ({

@@ -23,7 +23,9 @@ const TABLES = ['factions', 'memberships', 'missions', 'checkpoints', 'verificat
 const storedOf = ({event}) => Promise.all(TABLES.map((table) => findRows(server.context.db, table, {eventId: event.id}, 'id')));
 
 const clientFor = (world, viewer) =>
-    ({anonymousPlayer: () => world.joinPlayer(), outsider: () => server.signUp(), nobody: () => server.anonymous})[viewer]?.() ?? world[viewer];
+    ({anonymousPlayer: () => world.joinPlayer(), admittedPlayer: () => world.joinAdmitted(), outsider: () => server.signUp(), nobody: () => server.anonymous})[
+        viewer
+    ]?.() ?? world[viewer];
 
 // Signing out would end the session that the remaining calls need.
 const spareSession = async (client) =>
@@ -102,12 +104,17 @@ describe('who may write', () => {
     const OWN_POSITION = ['PUT /events/:id/sharing', 'PUT /events/:id/position'];
     const RECEIPTS = ['POST /notices/:id/delivered', 'POST /notices/:id/acknowledge'];
     const NOTICES = ['POST /events/:id/notices', ...RECEIPTS];
+    const PLAYER_READS = [
+        ...['', '/changes', '/factions', '/members', '/notices', '/layers', '/positions'].map((part) => `GET /events/:id${part}`),
+        ...['/tiles/coverage', '/tiles/:z/:x/:y.mvt'].map((path) => `GET ${path}`),
+    ];
     const ALLOWED = {
         helper: [...OWN_ACCOUNT, ...NOTICES, ...OWN_POSITION, 'PUT /verifications/:id/photo', 'PUT /verifications/:id'],
-        redGeneral: [...OWN_ACCOUNT, ...NOTICES, ...OWN_POSITION, 'POST /missions/:id/opened', 'POST /missions/:id/transitions'],
+        redGeneral: [...OWN_ACCOUNT, ...NOTICES, ...OWN_POSITION, 'POST /missions/:id/opened', 'POST /missions/:id/transitions', 'PATCH /factions/:id/players'],
         blueGeneral: [...OWN_ACCOUNT, ...OWN_POSITION],
         redPlayer: [...OWN_ACCOUNT, ...OWN_POSITION],
-        anonymousPlayer: [...OWN_POSITION, ...['', '/changes', '/factions', '/members', '/notices', '/layers'].map((part) => `GET /events/:id${part}`)],
+        anonymousPlayer: [...OWN_POSITION, ...PLAYER_READS],
+        admittedPlayer: [...OWN_POSITION, ...PLAYER_READS, ...RECEIPTS, 'GET /events/:id/missions', 'GET /events/:id/scores'],
         outsider: OWN_ACCOUNT,
     };
 
@@ -115,7 +122,8 @@ describe('who may write', () => {
         const world = await createWorld(server);
         const calls = await callEverything(await clientFor(world, viewer), [await world.plantFaction('red')], []);
         const done = calls.filter(
-            ({route, answer}) => answer.status < 300 && !(route in PUBLIC_CALLS) && (viewer === 'anonymousPlayer' || !route.startsWith('GET')),
+            ({route, answer}) =>
+                answer.status < 300 && !(route in PUBLIC_CALLS) && (['anonymousPlayer', 'admittedPlayer'].includes(viewer) || !route.startsWith('GET')),
         );
 
         expect(done.map(({route}) => route).sort()).toEqual([...allowed].sort());

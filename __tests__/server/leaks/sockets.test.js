@@ -42,8 +42,8 @@ const stir = async (side, ids) => {
     const {gameMaster, word, event} = world;
 
     await ok(gameMaster.patch(`/missions/${ids.mission}`, {revision: 2, briefing: word(side)}));
-    await ok(gameMaster.patch(`/members/${ids.member}`, {callsign: word(side)}));
-    await ok(gameMaster.patch(`/layers/${ids.feature}`, {name: word(side)}));
+    await ok(gameMaster.patch(`/members/${ids.member}`, {callsign: word(`${side}Team`)}));
+    await ok(gameMaster.patch(`/layers/${ids.feature}`, {name: word(`${side}Team`)}));
     await ok(importFile(gameMaster, event.id, geoJsonOf([{geometry: POINT}]), `layer=hq&visibility=faction&factionId=${ids.faction}`));
     await ok(gameMaster.delete(`/layers/${ids.feature}`));
     await ok(gameMaster.delete(`/members/${ids.member}`));
@@ -61,7 +61,7 @@ const stirPlanned = async () => {
 
 test('field fault: no socket carries an id or a word of another faction or event', async () => {
     const foreign = await createWorld(server);
-    const clients = {...world, anonymousPlayer: await world.joinPlayer(), outsider: await server.signUp()};
+    const clients = {...world, anonymousPlayer: await world.joinPlayer(), admittedPlayer: await world.joinAdmitted(), outsider: await server.signUp()};
     const viewers = Object.keys(MAY_SEE).filter((viewer) => viewer !== 'nobody');
     const listenAll = () => Promise.all(viewers.map((viewer) => listen(clients[viewer], viewer !== 'outsider' && world.event.id)));
     const early = await listenAll();
@@ -69,8 +69,16 @@ test('field fault: no socket carries an id or a word of another faction or event
     const late = await listenAll();
 
     await Promise.all([hearsPosition(late[viewers.indexOf('redGeneral')], red.lat), hearsPosition(late[viewers.indexOf('blueGeneral')], blue.lat)]);
+    await hearsPosition(late[viewers.indexOf('admittedPlayer')], red.lat);
     await Promise.all([stir('red', red), stir('blue', blue), stirPlanned()]);
-    await settle(await world.plantPosition('staff', world.helper), [...early, ...late]);
+    await world.plantPosition('staff', world.helper);
+    await world.plantPosition('blueTeam', world.blueGeneral);
+
+    // Players' batches come last, and this one would hold the two above if they leaked.
+    const lastLat = await world.plantPosition('redTeam', world.redGeneral);
+
+    await hearsPosition(early[viewers.indexOf('admittedPlayer')], lastLat);
+    await settle(lastLat, [...early, ...late]);
 
     viewers.forEach((viewer, index) => {
         const traffic = decoded([...early[index].log, ...late[index].log]);

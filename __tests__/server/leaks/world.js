@@ -7,16 +7,18 @@ import {POINT} from '../../support/mapFiles.js';
 import {picture, putPhoto} from '../../support/photos.js';
 import {ok, seedEvent} from '../../support/server.js';
 
-/** Whose marks each viewer may find, written out from the table of who sees what. No one sees `foreign`, which is another event. */
-const STAFF_SEES = ['event', 'redEntry', 'blueEntry', 'shared', 'red', 'blue', 'planned', 'staff'];
+// Whose marks each viewer may find, written out from the table of who sees what. No one sees `foreign`, which is another event.
+// `redTeam` is what red's admitted players get too, and `red` what stays with its generals.
+const STAFF_SEES = ['event', 'redEntry', 'blueEntry', 'shared', 'red', 'redTeam', 'blue', 'blueTeam', 'planned', 'staff'];
 
 export const MAY_SEE = {
     gameMaster: [...STAFF_SEES, 'gameMasters'],
     helper: STAFF_SEES,
-    redGeneral: ['event', 'redEntry', 'blueEntry', 'shared', 'red'],
-    blueGeneral: ['event', 'redEntry', 'blueEntry', 'shared', 'blue'],
+    redGeneral: ['event', 'redEntry', 'blueEntry', 'shared', 'red', 'redTeam'],
+    blueGeneral: ['event', 'redEntry', 'blueEntry', 'shared', 'blue', 'blueTeam'],
     redPlayer: ['event', 'redEntry', 'shared'],
     anonymousPlayer: ['event', 'redEntry', 'shared'],
+    admittedPlayer: ['event', 'redEntry', 'shared', 'redTeam'],
     outsider: [],
     nobody: [],
 };
@@ -100,13 +102,15 @@ export const createWorld = async (server) => {
     /** One of everything for a faction. Gives the ids, for a route's path and body. */
     const plantFaction = async (side) => {
         const faction = game[side];
+        const team = `${side}Team`;
         const {mission, token} = await plantMission(side, faction, 'offered');
-        const checking = (await plantMission(side, faction, 'inVerification')).mission;
-        const player = await game.joinPlayer(faction, word(side));
+        const checking = (await plantMission(team, faction, 'inVerification')).mission;
+        const player = await game.joinPlayer(faction, word(team));
         const [joinCode] = await ok(gameMaster.get(`/factions/${faction.id}/join-codes`));
         const invite = await ok(gameMaster.post(`${path}/invites`, {role: 'general', factionId: faction.id}));
 
-        mark(side, player.membership.id);
+        mark(team, player.membership.id);
+        await ok(gameMaster.patch(`/members/${player.membership.id}`, {squad: word(team)}));
         mark('gameMasters', joinCode.id, joinCode.code, invite.id, invite.code);
         await ok(gameMaster.post(`/missions/${checking.id}/call-off`, {reason: word(side)}));
         await ok(gameMaster.delete(`/missions/${checking.id}/call-off`));
@@ -119,10 +123,10 @@ export const createWorld = async (server) => {
             joinCode: joinCode.id,
             invite: invite.id,
             member: player.membership.id,
-            feature: await plantFeature(side, 'faction', faction),
-            notice: await plantNotice(side, 'faction', faction),
+            feature: await plantFeature(team, 'faction', faction),
+            notice: await plantNotice(team, 'faction', faction),
             ...(await plantCheck(checking)),
-            lat: await plantPosition(side, player),
+            lat: await plantPosition(team, player),
         };
     };
 
@@ -153,7 +157,8 @@ export const createWorld = async (server) => {
     mark('blueEntry', game.blue.id);
     mark('staff', gameMaster.membership.id, helper.membership.id);
     for (const [side, clients] of Object.entries({red: [game.redGeneral, game.secondRedGeneral, game.redPlayer], blue: [game.blueGeneral]})) {
-        clients.forEach(({membership, user}) => mark(side, membership.id, user.id));
+        clients.forEach(({membership}) => mark(`${side}Team`, membership.id));
+        mark(side, ...clients.map(({user}) => user.id));
         mark('gameMasters', ...clients.map(({user}) => user.email));
     }
 

@@ -61,17 +61,20 @@ class News {
 }
 
 /**
- * The open maps that see the same people: the staff's, or one faction's. Each audience numbers its own slots, so a gap counts no one else's people.
+ * The open maps that see the same people: the staff's, a faction's generals' or its players'. Each audience numbers its own slots, so a gap counts no one else's people.
  * Viewers that keep up share each batch. One that does not is owed names, and gets their newest positions when its link has room.
  */
 export class Audience {
+    static #made = 0;
     #slots = new Map();
     #nextSlot = 0;
     #news = new News();
     #viewers = new Map();
+    // Each starts on another tick, so that the factions' crowds are not all written to at once.
+    #ticks = Audience.#made++;
 
-    constructor({eventId, viewpoint, people, emitTo, isPaused}) {
-        Object.assign(this, {eventId, viewpoint, emitTo, isPaused});
+    constructor({eventId, viewpoint, people, ticksPerBatch, emitTo, isPaused}) {
+        Object.assign(this, {eventId, viewpoint, ticksPerBatch, emitTo, isPaused});
         for (const person of people) {
             if (this.#shows(person)) {
                 this.#slots.set(person, this.#nextSlot++);
@@ -139,8 +142,8 @@ export class Audience {
 
     /** For people who were cleared, or whose name, role or side changed. Whoever drops out of view is cleared at once. */
     noteChanges(people) {
-        const viewers = [...this.#viewers.values()];
         const gone = people.filter((person) => !this.#shows(person) && this.#slots.delete(person));
+        const viewers = gone.length > 0 ? [...this.#viewers.values()] : [];
 
         for (const person of people.filter((each) => this.#shows(each))) {
             this.noteMove(person);
@@ -158,7 +161,14 @@ export class Audience {
         }
     }
 
-    sendBatches() {
+    tick() {
+        this.#ticks += 1;
+        if (this.#ticks % this.ticksPerBatch === 0) {
+            this.#sendBatches();
+        }
+    }
+
+    #sendBatches() {
         while (!this.#news.isEmpty) {
             const news = this.#news.take();
             const keepingUp = [];

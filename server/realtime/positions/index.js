@@ -1,10 +1,15 @@
-import {reach} from '../../../rules/access.js';
+import {isStaff} from '../../../rules/access.js';
 import {dateFix, predatesSharing} from '../../../rules/positions.js';
 import {positionProblems as problems} from '../../../rules/problems/positions.js';
 import {loadSharers} from '../../database/positions.js';
 import {Audience} from './audience.js';
 import {Field} from './field.js';
 import {createWriteBehind, reportOf} from './writeBehind.js';
+
+// Players are many and pay for their data, so they get a batch every fifth tick.
+const PLAYER_TICKS_PER_BATCH = 5;
+
+const viewpointOf = ({role, factionId, seesTeam}) => (role === 'player' ? {role, factionId, seesTeam} : {role, factionId});
 
 /**
  * The latest position of everyone who shares, in memory, and the open maps that follow them.
@@ -102,14 +107,16 @@ export const createPositions = (context, {queues, emitTo, isPaused, sendToPeers}
     };
 
     /** Starts a snapshot, and batches after it. The event must be open. */
-    const addViewer = (socket, {eventId, role, factionId}) => {
-        const viewpoint = {role, factionId};
+    const addViewer = (socket, viewer) => {
+        const {eventId, role, factionId} = viewer;
+        const viewpoint = viewpointOf(viewer);
         const field = fields.get(eventId);
-        const room = reach(viewpoint, 'positions') === 'all' ? 'staff' : factionId;
+        const room = isStaff(viewer) ? 'staff' : `${role} ${factionId}`;
+        const ticksPerBatch = role === 'player' ? PLAYER_TICKS_PER_BATCH : 1;
 
         removeViewer(socket);
         if (!field.audiences.has(room)) {
-            field.audiences.set(room, new Audience({eventId, viewpoint, people: field.people.values(), emitTo, isPaused}));
+            field.audiences.set(room, new Audience({eventId, viewpoint, people: field.people.values(), ticksPerBatch, emitTo, isPaused}));
         }
         audienceOf.set(socket, {audience: field.audiences.get(room), leave: () => field.audiences.delete(room)});
         field.audiences.get(room).add(socket, viewpoint);
@@ -121,6 +128,12 @@ export const createPositions = (context, {queues, emitTo, isPaused, sendToPeers}
         adopt,
         addViewer,
         removeViewer,
+        hasViewer: (socket) => audienceOf.has(socket),
+        /** A snapshot of nobody, for a map that may no longer follow anyone. */
+        emptyMap: (socket, viewer) => {
+            socket.emit('position:snapshot', {eventId: viewer.eventId, viewer: viewpointOf(viewer)});
+            socket.emit('position:synced', {eventId: viewer.eventId});
+        },
         eventIds: () => [...fields.keys()],
         /** Frees an event that has nothing but what the database holds. */
         closeIfIdle: (eventId) => {
@@ -132,7 +145,7 @@ export const createPositions = (context, {queues, emitTo, isPaused, sendToPeers}
         },
         tick: () => {
             if (!isPaused()) {
-                fields.forEach((field) => field.audiences.forEach((audience) => audience.sendBatches()));
+                fields.forEach((field) => field.audiences.forEach((audience) => audience.tick()));
             }
             tellPeers();
             writeBehind.saveDue(fields);
