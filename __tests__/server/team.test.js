@@ -55,6 +55,16 @@ describe('admission and squads', () => {
         expect(places.map(({admitted, squad}) => `${admitted} ${squad}`)).toEqual(['true Bravo', 'true Bravo', 'false null']);
     });
 
+    test("a general's counts are of their own faction alone", async () => {
+        const countsOf = (client) => ok(client.get(`${path}/team`));
+        const [red, all] = [await countsOf(game.redGeneral), await countsOf(game.gameMaster)];
+
+        await ok(change(game.blueGeneral, await game.joinPlayer(game.blue), {squad: 'Alpha'}));
+        await game.joinAdmitted(game.blue);
+        expect(await countsOf(game.redGeneral)).toEqual(red);
+        expect(await countsOf(game.gameMaster)).toEqual({players: all.players + 2, waiting: all.waiting + 1, inSquads: all.inSquads + 1});
+    });
+
     test('a change of sides takes both back, and scanning the own code again does not', async () => {
         const [moved, defector] = [await game.joinAdmitted(), await game.joinAdmitted()];
         const scan = async ({id}) => ok(defector.post('/player/join', {...(await ok(game.gameMaster.post(`/factions/${id}/join-codes`))), callsign: 'Fox'}));

@@ -1,7 +1,7 @@
 import {AccountLookup, MemberChange, NewMember, PlayersChange} from '../../rules/schemas/events.js';
 import {route} from '../http/route.js';
 import {addMember, lookUpAccount, removeMember, updateMember} from '../services/members.js';
-import {changePlayers} from '../services/team.js';
+import {changePlayers, countTeam} from '../services/team.js';
 
 export default async (app, {context}) => {
     app.post('/events/:id/members', route('Add an account to the event', {body: NewMember, status: 201}), ({actor, params, body}) =>
@@ -13,6 +13,8 @@ export default async (app, {context}) => {
     );
 
     app.patch('/members/:id', route('Change a member', {body: MemberChange}), ({actor, params, body}) => updateMember(context, actor, params.id, body));
+
+    app.get('/events/:id/team', route('How many players there are, and how many wait'), ({actor, params}) => countTeam(context, actor, params.id));
 
     app.patch('/factions/:id/players', route('Admit players, take that back, or set their squad', {body: PlayersChange}), ({actor, params, body}) =>
         changePlayers(context, actor, params.id, body),

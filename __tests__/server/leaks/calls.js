@@ -50,6 +50,7 @@ const READS = {
             'snapshot',
             'factions',
             'members',
+            'team',
             'missions',
             'scores',
             'checkpoints',
