@@ -10,6 +10,7 @@ const KINDS = {
     pin: (color) => [symbols.pinSymbol({color}), 6, 5],
     headquarters: (color) => [symbols.headquartersSymbol({color}), 12, 16],
     spot: (color) => [symbols.spotSymbol({color}), 9, 9],
+    hatching: (color) => [symbols.hatchingSymbol({color}), 6, 6],
     me: (color) => [symbols.meSymbol({color}), 17, 17],
 };
 
@@ -41,7 +42,7 @@ const paintPart = (context, {path, text, size, fill, stroke, width, at = [0, 0]}
 /** Gives `provide(ids)`, which paints the images that the map lacks. Call it before handing over data that names them. */
 export const createImagePainter = (map, palette) => {
     const pixelRatio = Math.max(2, Math.ceil(window.devicePixelRatio));
-    const kinds = {...KINDS, landmark: (name) => [symbols.landmarkSymbol(name, palette), 10, 10]};
+    const kinds = {...KINDS, zone: (kind) => [symbols.zoneSymbol(kind), 13, 13], landmark: (name) => [symbols.landmarkSymbol(name, palette), 10, 10]};
     const canvas = Object.assign(document.createElement('canvas'), {width: 128 * pixelRatio, height: 64 * pixelRatio});
     const context = canvas.getContext('2d', {willReadFrequently: true});
 

@@ -23,7 +23,7 @@ const start = (state) => {
     clearInterval(announcing);
 
     try {
-        view = createView(state, channel.send, tiles);
+        view = createView(state, channel, tiles);
     } catch (error) {
         console.error(error);
         giveUp('failed');

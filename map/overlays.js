@@ -1,15 +1,12 @@
 // What the app's scene looks like as GeoJSON, one function for each source of the style.
 import {boxGeometry} from '../rules/boxes.js';
-import {contrast} from '../rules/color.js';
-import {boundsOf, positionsOf} from '../rules/geo.js';
+import {positionsOf} from '../rules/geo.js';
 import {objectiveWidth} from '../rules/map/symbols.js';
 import {circle, feature, point} from './geojson.js';
 import {imageId} from './images.js';
 import {faded} from './style/expressions.js';
 import {tagSizeAt} from './style/overlays.js';
 
-const TINTS = {terrain: 0.16, field: 0, hq: 0.12};
-const READABLE_CONTRAST = 4.5;
 const ENDINGS = ['verified', 'released', 'calledOff'];
 // The most urgent comes last.
 const UNDER_WAY = ['offered', 'accepted', 'inVerification'];
@@ -20,39 +17,15 @@ const PIN_CIRCLES_FROM_ZOOM = 15;
 const TAG_STACK = [0, -24, -48].map((lift) => [0, lift]);
 const FLAG_BOX = [-2, -26, 18, 0];
 
-const middleOf = (geometry) => {
-    const [west, south, east, north] = boundsOf(positionsOf(geometry));
-
-    return {lng: (west + east) / 2, lat: (south + north) / 2};
-};
-
-const partsOf = (geometry) => (geometry.geometries ? geometry.geometries.flatMap(partsOf) : [geometry]);
-
-const drawLayerFeature = ({id, geometry: whole, properties: {layer, name, factionId}}, {factionColors}, palette) => {
-    const color = (layer === 'hq' && factionColors[factionId]) || palette[layer];
-    const ink = contrast(color, palette.halo) >= READABLE_CONTRAST ? color : palette.ink;
-    const properties = {id, layer, name, color, ink, tint: faded(color, TINTS[layer])};
-    const marked = {...properties, icon: imageId(layer === 'hq' ? 'headquarters' : 'spot', color)};
-
-    return partsOf(whole).flatMap((geometry) => {
-        if (geometry.type.endsWith('Point')) {
-            return feature(geometry, marked);
-        }
-
-        // An area is named at one point of its own. Left to the renderer, the name would repeat in every tile.
-        const isNamedInside = geometry.type.endsWith('Polygon') && layer !== 'field';
-
-        return [feature(geometry, properties), ...(isNamedInside ? [point(middleOf(geometry), layer === 'hq' ? marked : properties)] : [])];
-    });
-};
-
-export const drawFeatures = (scene, palette) =>
-    scene.features.filter(({properties}) => scene.layers[properties.layer]).flatMap((layerFeature) => drawLayerFeature(layerFeature, scene, palette));
-
 export const drawZones = ({boxes, previewFeatures}, palette) => [
     ...boxes.map((bbox) => feature(boxGeometry(bbox), {color: palette.grid, tint: faded(palette.grid, 0.08), width: 2})),
-    ...previewFeatures.map(({geometry}) =>
-        feature(geometry, {color: palette.draft, tint: faded(palette.draft, 0.18), width: 2.5, icon: imageId('spot', palette.draft)}),
+    ...previewFeatures.map(({geometry, properties}) =>
+        feature(geometry, {
+            color: palette.draft,
+            tint: faded(palette.draft, properties?.pictureId ? 0 : 0.18),
+            width: 2.5,
+            icon: imageId('spot', palette.draft),
+        }),
     ),
 ];
 

@@ -20,6 +20,15 @@ body { font: 12px/1.25 system-ui, sans-serif; color: var(--ink); background: var
 .scale { box-sizing: border-box; margin: 0 0 5px 10px; padding: 0 5px 1px; border: 2px solid var(--ink); border-top: 0; background: var(--softHalo); font-weight: bold; white-space: nowrap; }
 .attribution { padding: 2px 8px 2px 10px; border-top-right-radius: 6px; background: var(--halo); color: var(--softInk); font-size: 11px; opacity: 0.9; }
 
+.card:not([hidden]) { display: flex; }
+.card { margin: 0 0 8px 10px; width: 420px; max-width: calc(100% - 10px); box-sizing: border-box; border: 1px solid var(--softInk); border-left-width: 6px; border-radius: 10px; background: var(--halo); font-size: 16px; pointer-events: auto; }
+.card .words { flex: 1; min-width: 0; max-height: 35vh; padding: 12px 0 12px 12px; overflow-y: auto; overflow-wrap: anywhere; white-space: pre-line; }
+.card .name { font-size: 18px; font-weight: bold; }
+.card .kind { font-weight: bold; color: var(--softInk); }
+.card .description:not(:empty) { margin-top: 4px; }
+.card .close { flex: none; width: 48px; height: 48px; padding: 0; border: 0; background: none; color: inherit; font-size: 28px; cursor: pointer; }
+.card .close:active { opacity: 0.55; }
+
 .grid { position: absolute; inset: 0; pointer-events: none; color: var(--grid); }
 .number { transform: translate(-50%, -50%); padding: 0 3px; font-variant-numeric: tabular-nums; }
 .reference { position: static; margin: 0 0 6px 10px; padding: 3px 7px; border: 1px solid var(--grid); color: var(--grid); font-size: 15px; }

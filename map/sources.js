@@ -3,13 +3,14 @@ import {BASE_SOURCE, TILE_PX} from './baseTiles.js';
 import {drawCrowd} from './crowd.js';
 import {collection} from './geojson.js';
 import {createImagePainter} from './images.js';
-import {drawFeatures, drawMe, drawObjectives, drawZones, makeRoomForFlags} from './overlays.js';
+import {drawFeatures} from './layerFeatures.js';
+import {drawMe, drawObjectives, drawZones, makeRoomForFlags} from './overlays.js';
 import {createRoom} from './room.js';
 import {buildStyle} from './style/index.js';
 import {LANDMARK_IMAGES} from './style/names.js';
 import {OVERLAY_SOURCES} from './style/overlays.js';
 
-const imagesOf = ({features}) => features.flatMap(({properties}) => [properties.icon, properties.selected]);
+const imagesOf = ({features}) => features.flatMap(({properties}) => [properties.icon, properties.selected, properties.hatching]);
 
 /** Pixels at the map's present zoom and bearing. Unlike `map.project`, they stay the same when it pans. */
 const projectorOf = (map) => {

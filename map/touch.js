@@ -3,7 +3,7 @@ import {SINGLY_FROM_ZOOM} from './crowd.js';
 // Half a gloved fingertip. A marker's own size comes on top.
 const REACH_PX = 10;
 const DRAG_AFTER_PX = 5;
-const FEATURE_LAYERS = ['headquarters', 'feature-points', 'feature-lines', 'field-lines', 'feature-areas'];
+const FEATURE_LAYERS = ['headquarters', 'zone-symbols', 'feature-points', 'feature-lines', 'field-lines', 'feature-areas'];
 
 const placeOf = (lngLat) => ({...lngLat.wrap()});
 
@@ -18,8 +18,12 @@ const under = (map, {x, y}, layers, reach = REACH_PX) =>
 
 const idsOf = (features) => [...new Set(features.map(({properties}) => properties.id))];
 
-/** Tells the app what lies under a tap. A tap on a cluster opens it instead. */
-export const watchTaps = (map, scene, send) =>
+// The playing field comes last, since it lies under or over all the rest.
+const featuresUnder = (map, point) =>
+    under(map, point, FEATURE_LAYERS).sort((one, other) => Number(one.properties.layer === 'field') - Number(other.properties.layer === 'field'));
+
+/** Reports what lies under a tap. A tap on a cluster opens it instead. */
+export const watchTaps = (map, scene, onPress) =>
     map.on('click', ({point, lngLat}) => {
         if (scene.drawing) {
             return;
@@ -30,11 +34,11 @@ export const watchTaps = (map, scene, send) =>
         if (cluster) {
             map.easeTo({center: cluster.geometry.coordinates, zoom: Math.min(SINGLY_FROM_ZOOM, map.getZoom() + 2), duration: 350});
         } else {
-            send('press', {
+            onPress({
                 place: placeOf(lngLat),
                 membershipIds: idsOf(under(map, point, ['people'])),
                 objectiveIds: idsOf(under(map, point, ['objectives', 'pins'])),
-                featureIds: idsOf(under(map, point, FEATURE_LAYERS)),
+                featureIds: idsOf(featuresUnder(map, point)),
             });
         }
     });

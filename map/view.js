@@ -3,8 +3,10 @@ import {MAP_PALETTES} from '../rules/map/palette.js';
 import {createCamera, fitOptions, homeOf} from './camera.js';
 import {SINGLY_FROM_ZOOM} from './crowd.js';
 import {createDrawing} from './drawing.js';
+import {createFeatureCard} from './featureCard.js';
 import {createFurniture} from './furniture.js';
 import {createGrid} from './grid.js';
+import {createPictures} from './pictures.js';
 import {createSources} from './sources.js';
 import {keepZoomOutOfDrawing, watchObjectiveDrags, watchTaps} from './touch.js';
 
@@ -33,7 +35,7 @@ const openMap = (scene, people, restored) => {
 };
 
 /** Shows a scene, and keeps up with changes to it. Nothing here is the only copy: the app can start another page with the same scene at any time. */
-export const createView = ({scene, people: firstPeople, camera: restored}, send, tiles) => {
+export const createView = ({scene, people: firstPeople, camera: restored}, {send, ask}, tiles) => {
     const palette = MAP_PALETTES[scene.theme];
     const people = new Map(firstPeople.map((person) => [person.membershipId, person]));
 
@@ -50,6 +52,8 @@ export const createView = ({scene, people: firstPeople, camera: restored}, send,
     const camera = createCamera(map, scene, people, {restored, send});
     const furniture = createFurniture(map, scene);
     const grid = createGrid(map, furniture.foot);
+    const featureCard = createFeatureCard(furniture.foot, scene);
+    const showPictures = createPictures(map, scene, ask);
     const drawing = createDrawing(map, palette, (geometry, finished) => send('drawing', {geometry, finished}));
 
     const follow = () => scene.follow && scene.me && camera.show(scene.me, FOLLOW_ZOOM);
@@ -64,6 +68,8 @@ export const createView = ({scene, people: firstPeople, camera: restored}, send,
     const reactions = [
         [['features', 'layers', 'factionColors'], () => redraw('features', 'objectives', 'people')],
         [['boxes', 'previewFeatures'], () => redraw('zones')],
+        [['features', 'layers', 'previewFeatures'], showPictures],
+        [['features', 'texts'], featureCard.refresh],
         [['objectives'], () => redraw('objectives', 'people')],
         [['me'], () => redraw('me')],
         [['orgaColor', 'selectedId', 'squadmateIds'], () => redraw('people')],
@@ -82,11 +88,17 @@ export const createView = ({scene, people: firstPeople, camera: restored}, send,
         redraw('objectives');
     };
 
+    const reportPress = (press) => {
+        featureCard.show(press.membershipIds.length + press.objectiveIds.length > 0 ? [] : press.featureIds);
+        send('press', press);
+    };
+
     const ready = map.once('style.load').then(() => {
         grid.show(scene.layers.grid);
         drawing.set(scene.drawing);
         keepZoomOutOfDrawing(map, scene);
-        watchTaps(map, scene, send);
+        showPictures();
+        watchTaps(map, scene, reportPress);
         watchObjectiveDrags(map, scene, {onMove: moveObjective, onDrop: (id, place) => send('objectiveMoved', {id, ...place})});
         followZoom();
     });

@@ -24,7 +24,8 @@ const namesSeenBy = async (client) => (await ok(client.get(path))).features.map(
 
 test('a game master draws, renames, reshapes and deletes a feature', async () => {
     const id = randomUUID();
-    const properties = {eventId: game.event.id, layer: 'field', name: '<b>Field</b>', visibility: 'everyone', factionId: null};
+    const details = {kind: null, color: null, description: null, folder: null, pictureId: null, opacityPercent: null};
+    const properties = {eventId: game.event.id, layer: 'field', name: '<b>Field</b>', visibility: 'everyone', factionId: null, ...details};
 
     expect(await add({id, layer: 'field', name: ' <b>Field</b> '})).toEqual({type: 'Feature', id, geometry: POINT, properties});
 

@@ -6,6 +6,7 @@ export const OVERLAY_SOURCES = ['features', 'grid', 'zones', 'objectives', 'me',
 const COLOR = ['get', 'color'];
 const ICON = ['get', 'icon'];
 const IS_FIELD = ['==', ['get', 'layer'], 'field'];
+const IS_ZONE = ['==', ['get', 'layer'], 'zone'];
 const HAS_OUTLINE = ['!', isShape('Point')];
 const IS_CLUSTER = ['has', 'count'];
 const IS_PIN = ['has', 'pin'];
@@ -33,6 +34,14 @@ const outline = (layer, id, filter, paint) => layer(id, 'line', {filter, layout:
 /** What lies on the ground, under its names: the event's layers, the grid, and the circles of objectives and accuracy. */
 export const areaLayers = (palette) => [
     tint(features, 'feature-areas'),
+    features('feature-hatching', 'fill', {
+        filter: all(isShape('Polygon'), ['has', 'hatching']),
+        paint: {'fill-pattern': ['get', 'hatching'], 'fill-antialias': false},
+    }),
+    outline(features, 'feature-casings', all(HAS_OUTLINE, ['has', 'casing']), {
+        'line-color': ['get', 'casing'],
+        'line-width': byZoom(12, 2.4, 16, LINE_LOOKS.terrain.width + 2),
+    }),
     outline(features, 'field-glow', all(HAS_OUTLINE, IS_FIELD), {'line-width': byZoom(12, 4, 16, 11), 'line-opacity': 0.16}),
     outline(features, 'field-lines', all(HAS_OUTLINE, IS_FIELD), {
         'line-width': byZoom(12, 1.4, 16, LINE_LOOKS.field.width),
@@ -63,7 +72,11 @@ export const markerLayers = (palette) => [
     features('feature-names', 'symbol', {
         minzoom: 13,
         filter: isShape('Point'),
-        layout: {...text(['get', 'name'], 12, 'bold'), 'text-anchor': ['case', ['has', 'icon'], 'top', 'center'], 'text-offset': [0, 0.8]},
+        layout: {
+            ...text(['get', 'name'], 12, 'bold'),
+            'text-anchor': ['case', ['has', 'icon'], 'top', 'center'],
+            'text-offset': ['case', IS_ZONE, ['literal', [0, 1.2]], ['literal', [0, 0.8]]],
+        },
         paint: inked(palette, ['get', 'ink']),
     }),
     people('callsigns', 'symbol', {
@@ -82,7 +95,8 @@ export const markerLayers = (palette) => [
         layout: {...text(['get', 'label'], 12.5, 'bold'), 'text-anchor': 'top', 'text-offset': [0, 0.45], 'text-max-width': 9},
         paint: inked(palette, palette.ink, 2),
     }),
-    markers(features, 'feature-points', all(['has', 'icon'], ['!=', ['get', 'layer'], 'hq']), {'icon-allow-overlap': false}),
+    markers(features, 'feature-points', all(['has', 'icon'], ['!=', ['get', 'layer'], 'hq'], ['!', IS_ZONE]), {'icon-allow-overlap': false}),
+    markers(features, 'zone-symbols', all(['has', 'icon'], IS_ZONE), {'icon-size': byZoom(12, 0.6, 15, 1)}),
     markers(zones, 'preview-points', true),
     markers(objectives, 'pins', IS_PIN, {'icon-anchor': 'bottom', 'icon-size': byZoom(13, 0.8, 16, 1.4)}),
     markers(features, 'headquarters', all(['has', 'icon'], ['==', ['get', 'layer'], 'hq']), {'icon-offset': [8, -13]}),

@@ -97,6 +97,25 @@ export const headquartersSymbol = ({color}) => rimmed('M-9 13V-13H9L4.5 -6.5L9 0
 
 export const spotSymbol = ({color}) => rimmed('M0 -6L6 0L0 6L-6 0Z', color);
 
+// Signs as people know them from roads and buildings. Their colours stay the same at night, like those of real ones.
+const ZONE_PLATE = 'M-7 -10H7Q10 -10 10 -7V7Q10 10 7 10H-7Q-10 10 -10 7V-7Q-10 -10 -7 -10Z';
+const ZONE_SIGNS = {
+    safe: {color: '#0b6e8a', solid: 'M0 -7.5L7.5 -0.5H5V6.5H1.6V1.5H-1.6V6.5H-5V-0.5H-7.5Z'},
+    noGo: {color: '#c1121f', plate: disc(10), solid: 'M-7 -2.2H7V2.2H-7Z'},
+    respawn: {color: '#6a3fb5', line: 'M5.3 1.5A5.5 5.5 0 1 1 2.8 -4.7', solid: 'M7 -1.8L6 -8L1 -2.5Z'},
+    firstAid: {color: '#0a7a3c', solid: 'M-2.3 -7h4.6v4.7H7v4.6H2.3V7h-4.6V2.3H-7v-4.6h4.7Z'},
+    parking: {color: '#1a56b0', line: 'M-3.3 6.3V-6H0.8A3.7 3.7 0 0 1 0.8 1.4H-3.3'},
+};
+
+export const zoneSymbol = (kind) => {
+    const {color, plate = ZONE_PLATE, line, solid} = ZONE_SIGNS[kind];
+
+    return [...rimmed(plate, color), line && {path: line, stroke: WHITE, width: 2.4}, solid && {path: solid, fill: WHITE}].filter(Boolean);
+};
+
+/** One tile, 12 pixels wide, of the stripes on ground that is off limits. */
+export const hatchingSymbol = ({color}) => [{path: 'M-12 0L0 -12M-12 12L12 -12M0 12L12 0', stroke: color, width: 1.6}];
+
 const LANDMARKS = {
     peak: {solid: 'M0 -5L5.5 4H-5.5Z', color: 'contourInk'},
     ruins: {line: 'M-5 -1.5V-5H-1.5M1.5 -5H5V-1.5M5 1.5V5H1.5M-1.5 5H-5V1.5', color: 'structure', width: 2.2},

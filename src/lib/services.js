@@ -12,6 +12,7 @@ import {createClock} from './sync/clock';
 import {createConnection} from './sync/connection';
 import {createMapBridge} from './map/mapBridge';
 import {createLocationSharing} from './location/locationSharing';
+import {createPictures} from './map/pictures';
 import {createPositionFeed} from './map/positionFeed';
 import {createLocalPushChannel} from './PushChannel';
 import {createRealtime} from './sync/realtime';
@@ -71,6 +72,7 @@ export const createServices = ({device, clock: timeSource, openSocket, callerWai
     services.positions = createPositionFeed(services);
     services.regions = createRegions(services);
     services.tiles = createTileSource(services);
+    services.pictures = createPictures(services);
     services.openMap = (options) => createMapBridge({...services, appState: device.appState, ...options});
 
     /** Ends what the other services hold or do for the user who is leaving. */

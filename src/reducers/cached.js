@@ -19,6 +19,10 @@ export const commit = (action) => (dispatch, getState, services) => {
             cache.dropContent(eventId);
         }
 
+        if (lostAccess || content.tables.layerFeatures !== before.content[eventId]?.tables.layerFeatures) {
+            services.pictures.keepFor(eventId, content.tables.layerFeatures);
+        }
+
         cache.saveContent(eventId, lostAccess ? NO_CONTENT : (before.content[eventId] ?? NO_CONTENT), content);
     }
 };
@@ -38,6 +42,7 @@ export const readContent = (eventId) => async (dispatch, getState, services) => 
 
                 if (!account.closed) {
                     dispatch(contentRead({eventId, content}));
+                    services.pictures.keepFor(eventId, getState().records.content[eventId]?.tables.layerFeatures);
                 }
             }));
     }

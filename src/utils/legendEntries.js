@@ -1,7 +1,7 @@
 import {inkOn} from '../../rules/color';
 import {LINE_LOOKS} from '../../rules/map/palette';
 import * as symbols from '../../rules/map/symbols';
-import {MISSION_STATUSES, RANKS, SPECIAL_ROLES} from '../../rules/terms';
+import {MISSION_STATUSES, RANKS, SPECIAL_ROLES, ZONE_KINDS} from '../../rules/terms';
 
 const PATCH = 'M-22 -13H22V13H-22Z';
 
@@ -19,10 +19,16 @@ const lineSample = (name, palette) => {
     ].filter(Boolean);
 };
 
-/** The legend's sections, each with its `[label, parts]` entries. */
-export const legendEntries = ({t, palette, sides}) => {
+const STRIPES = 'M-22 -1L-10 -13M-22 11L2 -13M-12 13L14 -13M0 13L22 -9M12 13L22 3';
+
+const zoneSample = (kind, palette) => [...(kind === 'noGo' ? [{path: PATCH + STRIPES, stroke: palette.noGo, width: 1.6}] : []), ...symbols.zoneSymbol(kind)];
+
+/** The legend's sections, each with its `[label, parts]` entries. Of the zones it has the kinds that are among `features`. */
+export const legendEntries = ({t, palette, sides, features = []}) => {
     const color = sides[0]?.color ?? palette.me;
     const named = (group, draw) => Object.entries(t(`legend.${group}`, {returnObjects: true})).map(([name, label]) => [label, draw(name)]);
+
+    const kindsInUse = ZONE_KINDS.filter((kind) => features.some(({properties}) => properties.kind === kind));
 
     return {
         sides: sides.map((side) => [side.name, symbols.personSymbol(side)]),
@@ -45,6 +51,7 @@ export const legendEntries = ({t, palette, sides}) => {
             [t('common:layer.field'), lineSample('field', palette)],
             [t('common:layer.terrain'), lineSample('terrain', palette)],
             [t('common:layer.hq'), symbols.headquartersSymbol({color})],
+            ...kindsInUse.map((kind) => [t(`page.zones.${kind}`), zoneSample(kind, palette)]),
         ],
         ways: named('lines', (name) => lineSample(name, palette)),
         landmarks: named('symbols', (name) => symbols.landmarkSymbol(name, palette)),

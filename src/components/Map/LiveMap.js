@@ -85,6 +85,7 @@ export const LiveMap = ({eventId, onScreen, objectives, sides, layers, hasPlanne
                     {...{eventId, objectives, layers, filter, selectedId, me, coveredHeight}}
                     people={onScreen}
                     follow={following}
+                    explainFeatures
                     onCounts={setCounts}
                     onFollowEnd={stopFollowing}
                     onMarkersPress={handleMarkers}
@@ -117,7 +118,9 @@ export const LiveMap = ({eventId, onScreen, objectives, sides, layers, hasPlanne
                         <PersonCard eventId={eventId} membershipId={selectedId} sides={sides} me={me} onLocate={locate} onClose={() => setSelectedId(null)} />
                     </View>
                 ) : null}
-                {panel?.name === 'options' ? <MapOptions {...{layers, hasPlanned, sides, onShowLayer, onDownload, onEditLayers}} onClose={closePanel} /> : null}
+                {panel?.name === 'options' ? (
+                    <MapOptions {...{eventId, layers, hasPlanned, sides, onShowLayer, onDownload, onEditLayers}} onClose={closePanel} />
+                ) : null}
                 {panel?.name === 'people' ? <PeopleFinder {...{eventId, sides, filter}} onFilter={setFilter} onPick={goTo} onClose={closePanel} /> : null}
                 {panel?.name === 'picker' ? (
                     <MarkerPicker {...{eventId, sides}} {...panel.hit} onPerson={select} onObjective={openMission} onClose={closePanel} />

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {MAP_PALETTES} from '../../../rules/map/palette';
+import {useEventMap} from '../../hooks/useEventMap';
 import {useTextRoom} from '../../hooks/useTextRoom';
 import {useTheme} from '../../hooks/useTheme';
 import {Heading} from '../Heading/Heading';
@@ -10,12 +11,13 @@ import {legendEntries} from '../../utils/legendEntries';
 
 const TWO_COLUMNS_FROM = 360;
 
-export const MapLegend = ({sides}) => {
+export const MapLegend = ({eventId, sides}) => {
     const {t} = useTranslation('map');
     const {name, sheet} = useTheme();
+    const {features} = useEventMap(eventId);
     const width = useTextRoom().room < TWO_COLUMNS_FROM ? '100%' : '50%';
 
-    return Object.entries(legendEntries({t, palette: MAP_PALETTES[name], sides})).map(([section, entries]) => (
+    return Object.entries(legendEntries({t, palette: MAP_PALETTES[name], sides, features})).map(([section, entries]) => (
         <View key={section}>
             <Heading text={t(`legend.${section}`)} />
             <View style={styles.entries}>

@@ -9,7 +9,7 @@ import {Row} from '../Row/Row';
 import {Toggle} from '../Toggle/Toggle';
 
 /** The layer switches, and the way to everything else about the map. `onEditLayers` is given only to those who may. */
-export const MapOptions = ({layers, hasPlanned, sides, onShowLayer, onDownload, onEditLayers, onClose}) => {
+export const MapOptions = ({eventId, layers, hasPlanned, sides, onShowLayer, onDownload, onEditLayers, onClose}) => {
     const {t} = useTranslation('map');
     const styles = useThemedSheet(describeStyles);
     const [legendOpen, setLegendOpen] = useState(false);
@@ -24,7 +24,7 @@ export const MapOptions = ({layers, hasPlanned, sides, onShowLayer, onDownload, 
     return (
         <Dialog flush title={t(legendOpen ? 'legend.title' : 'options')} onClose={onClose}>
             {legendOpen ? (
-                <MapLegend sides={sides} />
+                <MapLegend eventId={eventId} sides={sides} />
             ) : (
                 <>
                     <View style={styles.switches}>

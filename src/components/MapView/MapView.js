@@ -32,6 +32,7 @@ export const MapView = ({
     boxes = NONE,
     previewFeatures = NONE,
     hiddenFeatureId = null,
+    explainFeatures = false,
     draggableObjectives = false,
     drawing = null,
     coveredHeight = 0,
@@ -73,7 +74,7 @@ export const MapView = ({
         people,
         filter,
         scene: {
-            ...{theme, texts, layers, features, factionColors, orgaColor, coveredHeight},
+            ...{theme, texts, layers, features, explainFeatures, factionColors, orgaColor, coveredHeight},
             ...{objectives, draggableObjectives, selectedId, me, follow, fit, boxes, previewFeatures},
             drawing: drawing && {mode: drawing.mode, geometry: drawing.geometry ?? null},
         },

@@ -1,7 +1,7 @@
 import {fromByteArray} from 'base64-js';
 import {is} from 'valibot';
 import {createChannel} from '../../../rules/map/channel';
-import {PAGE_EVENTS} from './pageEvents';
+import {PAGE_EVENTS, PictureId} from './pageEvents';
 import {createSketch} from './mapSketch';
 import {createPeopleOnMap} from './peopleOnMap';
 
@@ -18,7 +18,7 @@ const isSame = (key, one, other) => one === other || (!/features$/i.test(key) &&
  * The app's side of one map. It holds everything that the page shows (scene, people, camera), so a page that dies can be replaced by an equal one.
  * `post(text)` reaches the page. `onEvent(name, data)` gets shown, restart, failed, counts, camera, press, drawing, objectiveMoved and followEnded.
  */
-export const createMapBridge = ({tiles, positions, clock, appState, eventId, post, onEvent}) => {
+export const createMapBridge = ({tiles, pictures, positions, clock, appState, eventId, post, onEvent}) => {
     const scene = {coverage: null};
     const sketch = createSketch();
     let camera = null;
@@ -110,6 +110,11 @@ export const createMapBridge = ({tiles, positions, clock, appState, eventId, pos
             tile: async (tile, signal) => {
                 const {z, x, y} = tile ?? {};
                 const bytes = [z, x, y].every(Number.isInteger) && (await tiles.getTile({z, x, y}, signal));
+
+                return bytes ? fromByteArray(bytes) : null;
+            },
+            picture: async (pictureId) => {
+                const bytes = is(PictureId, pictureId) && (await pictures.get(eventId, pictureId));
 
                 return bytes ? fromByteArray(bytes) : null;
             },

@@ -4,6 +4,9 @@ const Finite = v.pipe(v.number(), v.finite());
 const Place = v.object({lat: Finite, lng: Finite});
 const Ids = v.array(v.union([v.string(), v.number()]));
 
+// It becomes part of a path.
+export const PictureId = v.pipe(v.string(), v.hexadecimal());
+
 /** What the map page may tell the app. The page handles data from files and other people, so the app drops anything else. */
 export const PAGE_EVENTS = {
     shown: v.unknown(),
