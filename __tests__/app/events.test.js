@@ -280,7 +280,7 @@ test('an open screen is taken away when its user is demoted, and the next when t
     await openFromMenu(phone, event, 'Members & factions');
     await press(phone, 'Join code for Red');
     await press(phone, 'Make code');
-    await phone.screen.findByText(/^Players scan or type/);
+    await phone.screen.findByText(/^Players scan this with their camera/);
     await ok(gameMaster.patch(member, {role: 'general', factionId: blue.id}));
     await phone.screen.findByText('Your role has changed, and this is for game masters only.');
 

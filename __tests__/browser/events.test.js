@@ -128,3 +128,16 @@ test('the app opens from its cache when the server is away', async () => {
 
     expect(page.errors).toEqual([]);
 });
+
+test("a join code's QR holds a link to the player page, with the code in its fragment", async () => {
+    const {gameMaster, event, red} = await seedEvent(server);
+    const {code} = await ok(gameMaster.post(`/factions/${red.id}/join-codes`));
+    const page = await openApp(browser, server, {as: gameMaster, event});
+
+    await tap(page, 'Event menu');
+    await tap(page, 'Members & factions');
+    await tap(page, 'Join code for Red');
+    await tap(page, 'Show code');
+
+    expect(await until(() => scan(page))).toBe(`${server.url}/play/#join=${code}`);
+});

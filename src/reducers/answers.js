@@ -20,6 +20,12 @@ const changesFrom = (item, result, {events, content}) => {
 
         return mission?.checkpoints && result.result === 'pass' ? [{collection: 'missions', eventId, id: mission.id, record: withPass(mission, id)}] : [];
     }
+    if (kind === 'changePlayers') {
+        const {membershipIds: _asked, ...fields} = item.request.data;
+        const players = result.membershipIds.map((playerId) => content[eventId]?.tables.members?.[playerId]).filter(Boolean);
+
+        return players.map((player) => ({collection, eventId, id: player.id, record: {...player, ...fields}}));
+    }
     if (collection === 'members' && effect === 'remove' && id === event?.membership.id) {
         return [{collection: 'events', id: eventId}];
     }

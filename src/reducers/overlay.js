@@ -33,6 +33,7 @@ const BLANK = {
 // An event's state, like a mission's status, changes only when the server says so.
 const EDITED = {
     events: (event, {state: _wanted, ...fields}) => ({...event, ...fields}),
+    members: (member, {membershipIds: _ids, ...fields}) => ({...member, ...fields}),
     missions: (mission, {revision: _revision, base: _base, reason: _why, objectives = mission.objectives, ...fields}) => ({
         ...mission,
         ...fields,

@@ -78,6 +78,22 @@ export const updateMember = write('updateMember', ({eventId, membershipId, ...fi
     typed: words(fields.callsign),
 }));
 
+/** Sets `admitted` or `squad` on players of one faction. */
+export const changePlayers = write('changePlayers', ({eventId, factionId, players, ...fields}) => {
+    const membershipIds = players.map(({id}) => id);
+
+    return {
+        collection: 'members',
+        effect: 'edit',
+        targetIds: membershipIds,
+        request: {method: 'PATCH', url: `/factions/${factionId}/players`, data: {membershipIds, ...fields}},
+        ...contentOrder(eventId, lane(eventId, 'members')),
+        label: players.length === 1 ? players[0].callsign : String(players.length),
+        typed: words(fields.squad),
+        changesMore: true,
+    };
+});
+
 export const removeMember = write('removeMember', ({eventId, membershipId}, state) => ({
     ...removal('members', 'members', membershipId),
     ...aboutMember(state, eventId, membershipId, null),

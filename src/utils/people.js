@@ -1,4 +1,4 @@
-export const NO_FILTER = {sides: [], ranks: [], specialRoles: []};
+export const NO_FILTER = {sides: [], ranks: [], specialRoles: [], squads: []};
 
 export const ORGANISERS = 'organisers';
 
@@ -7,10 +7,26 @@ export const sideOf = ({factionId}) => factionId ?? ORGANISERS;
 
 const allows = (chosen, value) => chosen.length === 0 || chosen.includes(value);
 
-export const matchesFilter = (person, {sides, ranks, specialRoles}) =>
-    allows(sides, sideOf(person)) && allows(ranks, person.rank) && allows(specialRoles, person.specialRole);
+/** Positions name no squad, so a filter with `squads` also has the set `squadMemberIds`. */
+export const matchesFilter = (person, {sides, ranks, specialRoles, squadMemberIds}) =>
+    allows(sides, sideOf(person)) &&
+    allows(ranks, person.rank) &&
+    allows(specialRoles, person.specialRole) &&
+    (squadMemberIds?.has(person.membershipId) ?? true);
 
-export const isFiltering = (filter) => Object.values(filter).some((chosen) => chosen.length > 0);
+export const isFiltering = (filter) => Object.keys(NO_FILTER).some((key) => filter[key].length > 0);
+
+export const compareNames = new Intl.Collator(undefined, {numeric: true}).compare;
+
+/** Two factions may each have an "Alpha". */
+export const squadKeyOf = (member) => `${sideOf(member)} ${member.squad}`;
+
+/** The squads among these members, as `{key, name, sideId}` by name. */
+export const squadsOf = (members) => {
+    const squads = new Map(members.filter(({squad}) => squad).map((member) => [squadKeyOf(member), member]));
+
+    return [...squads].map(([key, member]) => ({key, name: member.squad, sideId: sideOf(member)})).sort((one, other) => compareNames(one.name, other.name));
+};
 
 const inOneLine = (parts) => [...new Set(parts)].filter(Boolean).join(' · ');
 

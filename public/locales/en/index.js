@@ -8,6 +8,7 @@ import map from './map.json';
 import missions from './missions.json';
 import regions from './regions.json';
 import sync from './sync.json';
+import team from './team.json';
 import verification from './verification.json';
 
-export default {account, codes, common, events, layers, location, map, missions, regions, sync, verification};
+export default {account, codes, common, events, layers, location, map, missions, regions, sync, team, verification};

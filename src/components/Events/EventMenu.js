@@ -15,6 +15,7 @@ export const EventMenu = ({event, isOwner, onChoose, onClose}) => {
 
     const entries = [
         reach(event.membership, 'members') !== 'none' && ['members', 'account-group-outline'],
+        may(event.membership, 'managePlayers') && ['team', 'account-check-outline'],
         manages && STATE_STEPS[event.state],
         manages && event.state !== 'ended' && ['edit', 'pencil-outline'],
         manages && ['copy', 'content-copy'],

@@ -27,6 +27,8 @@ export const useEventActions = (event) => {
             write(updateEvent({eventId, state: 'active'}));
         } else if (key === 'members') {
             navigation.navigate('Members', {eventId});
+        } else if (key === 'team') {
+            navigation.navigate('Team', {eventId});
         } else if (key === 'settings') {
             navigation.navigate('Settings');
         } else if (key === 'edit' || key === 'copy') {

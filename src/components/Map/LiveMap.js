@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {NO_FILTER, isFiltering, matchesFilter} from '../../utils/people';
 import {TextLimitContext} from '../../contexts/TextLimitContext';
 import {useFollowMe} from './useFollowMe';
+import {useSquadMembers} from './useSquads';
 import {TEXT_LIMITS, TOUCH} from '../../Styles';
 import {IconAction} from '../IconAction/IconAction';
 import {MapOptions} from './MapOptions';
@@ -23,7 +24,8 @@ export const LiveMap = ({eventId, onScreen, objectives, sides, layers, hasPlanne
     const map = useRef(null);
     const {me, following, locate, follow, stopFollowing} = useFollowMe(onScreen);
     const [counts, setCounts] = useState({live: 0, stale: 0, hidden: 0});
-    const [filter, setFilter] = useState(NO_FILTER);
+    const [chosenFilter, setFilter] = useState(NO_FILTER);
+    const filter = useSquadMembers(eventId, chosenFilter);
     const [selectedId, setSelectedId] = useState(null);
     const [height, setHeight] = useState(Infinity);
     const [cardHeight, setCardHeight] = useState(0);

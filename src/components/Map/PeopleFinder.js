@@ -13,6 +13,7 @@ import {Field} from '../Field/Field';
 import {PersonRow} from './PersonRow';
 import {SearchField} from '../SearchField/SearchField';
 import {Section} from '../Section/Section';
+import {SquadFilter} from './SquadFilter';
 import {Text} from '../Text/Text';
 
 const MOST_ROWS = 20;
@@ -70,6 +71,7 @@ export const PeopleFinder = ({eventId, sides, filter, onFilter, onPick, onClose}
         >
             <Section>
                 <SearchField label={t('people.search')} value={typed} onChange={setTyped} />
+                {query ? null : <SquadFilter {...{eventId, sides, filter, onFilter}} />}
                 {(query ? [] : groups).map(([key, title, options]) => (
                     <Field key={key} label={title}>
                         <View role="group" aria-label={title} style={sheet.wrapping}>

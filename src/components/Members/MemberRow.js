@@ -6,7 +6,7 @@ import {Swatch} from '../Swatch/Swatch';
 export const MemberRow = ({member, side, onPress}) => {
     const {t} = useTranslation();
 
-    const facts = [describePerson(t, member), member.factionId && side?.name, member.email];
+    const facts = [describePerson(t, member), member.factionId && side?.name, member.squad, member.email];
 
     return (
         <Row

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {useIsFocused} from '@react-navigation/native';
 import {sees} from '../../../rules/access';
+import {compareNames} from '../../utils/people';
 import {searchFor} from '../../utils/search';
 import {ROLES} from '../../../rules/terms';
 import {selectEvent, selectFactions, selectMembers} from '../../reducers/selectors';
@@ -10,8 +11,6 @@ import {selectEvent, selectFactions, selectMembers} from '../../reducers/selecto
 const ORGANISERS = 'organisers';
 
 export const sideIdOf = (member) => member.factionId ?? ORGANISERS;
-
-const collator = new Intl.Collator(undefined, {numeric: true});
 
 /** A value that changes when the screen comes to the front, and when the members change while it is there. For useServerData. */
 export const useRosterInView = (eventId) => {
@@ -42,7 +41,7 @@ export const useRoster = (eventId, filter) => {
     }, [event, sides, members]);
 
     const sorted = useMemo(
-        () => [...members].sort((one, other) => ROLES.indexOf(one.role) - ROLES.indexOf(other.role) || collator.compare(one.callsign, other.callsign)),
+        () => [...members].sort((one, other) => ROLES.indexOf(one.role) - ROLES.indexOf(other.role) || compareNames(one.callsign, other.callsign)),
         [members],
     );
 
@@ -53,7 +52,7 @@ export const useRoster = (eventId, filter) => {
             (member) =>
                 (!sideId || sideIdOf(member) === sideId) &&
                 (!role || member.role === role) &&
-                (!query || matches(member.callsign, member.email, member.specialRole === 'none' ? '' : t(`specialRole.${member.specialRole}`))),
+                (!query || matches(member.callsign, member.squad, member.email, member.specialRole === 'none' ? '' : t(`specialRole.${member.specialRole}`))),
         );
     }, [sorted, query, sideId, role, t]);
 

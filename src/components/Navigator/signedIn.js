@@ -18,6 +18,7 @@ import {OfflineRegionsScreen} from '../Screens/OfflineRegionsScreen';
 import {OutboxScreen} from '../Screens/OutboxScreen';
 import {QrIssueScreen} from '../Screens/QrIssueScreen';
 import {SettingsScreen} from '../Screens/SettingsScreen';
+import {TeamScreen} from '../Screens/TeamScreen';
 import {VerifyScreen} from '../Screens/VerifyScreen';
 
 export const SCREENS = {
@@ -25,6 +26,7 @@ export const SCREENS = {
     EventForm: EventFormScreen,
     EventHome: EventHomeScreen,
     Members: MembersScreen,
+    Team: TeamScreen,
     JoinCodes: JoinCodesScreen,
     MissionDetail: MissionDetailScreen,
     MissionForm: MissionFormScreen,
@@ -44,6 +46,7 @@ export const NEEDED_RIGHTS = {
     Members: null,
     OfflineRegions: null,
     EventForm: 'manageEvent',
+    Team: 'managePlayers',
     JoinCodes: 'issueCodes',
     QrIssue: 'issueCodes',
     Code: 'issueCodes',

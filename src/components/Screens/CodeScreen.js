@@ -14,9 +14,9 @@ import {Text} from '../Text/Text';
 
 const ROOM_FOR_TEXT = 300;
 
-/** A code as large as the screen allows, black on white in both themes so that every camera reads it. */
+/** A code as large as the screen allows, black on white in both themes so that every camera reads it. With a `link`, the QR code holds that. */
 export const CodeScreen = ({route}) => {
-    const {eventId, missionId, code, title, caption, forPlayers = false} = route.params;
+    const {eventId, missionId, code, link: givenLink, title, caption, forPlayers = false} = route.params;
     const {t} = useTranslation('codes');
     const {sheet} = useTheme();
     const copy = useCopy();
@@ -25,6 +25,9 @@ export const CodeScreen = ({route}) => {
     const {lineLimit} = useTextRoom();
     const whyStopped = useWhyStopped(eventId, missionId);
     const [showsAddress, setShowsAddress] = useState(false);
+    const isJoinCode = forPlayers && !missionId;
+    // In the fragment, which a browser sends to no server and no proxy's log.
+    const link = isJoinCode ? `${playerPage}/#join=${code}` : givenLink;
     const shown = showsAddress ? playerPage : code;
     const size = Math.max(200, Math.min(width, height - ROOM_FOR_TEXT));
 
@@ -38,8 +41,10 @@ export const CodeScreen = ({route}) => {
 
     const footer = (
         <View style={sheet.wrapping}>
-            <Button grow variant="quiet" icon="content-copy" label={t('common:copy')} onPress={() => copy(shown)} />
-            {forPlayers && <Button grow variant="quiet" label={t(showsAddress ? 'showCode' : 'showAddress')} onPress={() => setShowsAddress(!showsAddress)} />}
+            <Button grow variant="quiet" icon="content-copy" label={t('common:copy')} onPress={() => copy(link ?? shown)} />
+            {forPlayers && !isJoinCode && (
+                <Button grow variant="quiet" label={t(showsAddress ? 'showCode' : 'showAddress')} onPress={() => setShowsAddress(!showsAddress)} />
+            )}
         </View>
     );
 
@@ -47,13 +52,13 @@ export const CodeScreen = ({route}) => {
         <Screen title={title} scroll={false} banner={false} footer={footer}>
             <ScrollView style={styles.paper} contentContainerStyle={styles.content}>
                 <View accessible role="img" aria-label={t('qrLabel')}>
-                    <QRCode value={shown} size={size} quietZone={size / 7} color="#000000" backgroundColor="#ffffff" ecl="M" />
+                    <QRCode value={link ?? shown} size={size} quietZone={size / 7} color="#000000" backgroundColor="#ffffff" ecl="M" />
                 </View>
                 <Text selectable variant="title" center limit={lineLimit} style={styles.ink}>
                     {shown}
                 </Text>
                 <Text center style={styles.ink}>
-                    {showsAddress ? t('addressCaption') : (caption ?? t('playerCaption', {address: playerPage}))}
+                    {showsAddress ? t('addressCaption') : (caption ?? t(isJoinCode ? 'joinCaption' : 'playerCaption', {address: playerPage}))}
                 </Text>
             </ScrollView>
         </Screen>

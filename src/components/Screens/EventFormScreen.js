@@ -17,6 +17,7 @@ import {Button} from '../Button/Button';
 import {Choice} from '../Choice/Choice';
 import {Confirm} from '../Confirm/Confirm';
 import {DateTimeField} from '../DateTimeField/DateTimeField';
+import {EventOptionFields, optionValues} from '../Events/EventOptionFields';
 import {Notice} from '../Notice/Notice';
 import {Screen} from '../Screen/Screen';
 import {Section} from '../Section/Section';
@@ -48,7 +49,7 @@ const suggestCopy = (event, now, t) => {
 const firstValues = (mode, event, now, t) => {
     const {name, gameType, startsAt, endsAt} = event && mode === 'copy' ? suggestCopy(event, now, t) : (event ?? blankEvent(now));
 
-    return {name, gameType, startsAt, endsAt};
+    return {name, gameType, startsAt, endsAt, ...(mode !== 'copy' && optionValues(event))};
 };
 
 export const EventFormScreen = ({navigation, route}) => {
@@ -84,6 +85,7 @@ export const EventFormScreen = ({navigation, route}) => {
                 <DateTimeField label={t('form.start')} {...form.field('startsAt')} onChange={moveStart} />
                 <DateTimeField label={t('form.end')} {...form.field('endsAt')} />
                 {mode !== 'copy' && <Choice label={t('form.gameType')} options={choices('gameType', GAME_TYPES)} {...form.field('gameType')} />}
+                {mode !== 'copy' && <EventOptionFields form={form} />}
             </Section>
             <Confirm {...guard.question} />
         </Screen>

@@ -13,6 +13,7 @@ import {Confirm} from '../Confirm/Confirm';
 import {EmptyState} from '../EmptyState/EmptyState';
 import {EventGone} from '../EventAccess/EventAccess';
 import {EventMenu} from '../Events/EventMenu';
+import {WaitingPlayers} from '../Events/WaitingPlayers';
 import {IconAction} from '../IconAction/IconAction';
 import {LoadState} from '../LoadState/LoadState';
 import {NextStep} from '../Events/NextStep';
@@ -95,6 +96,9 @@ export const EventHomeScreen = ({navigation, route}) => {
         >
             <RoleChange key={eventId} membership={membership} factions={factions} />
             {may(membership, 'manageEvent') && <NextStep event={event} hasFactions={factions.length > 0 || !load.fetchedAt} onChoose={choose} />}
+            {may(membership, 'managePlayers') && membership.id && event.state !== 'ended' && (
+                <WaitingPlayers key={`${membership.role} ${membership.factionId}`} eventId={eventId} onReview={() => choose('team')} />
+            )}
             {playsOnly ? (
                 <EmptyState
                     icon="qrcode-scan"

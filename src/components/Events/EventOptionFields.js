@@ -1,0 +1,24 @@
+import {useTranslation} from 'react-i18next';
+import {Fold} from '../Fold/Fold';
+import {TextField} from '../TextField/TextField';
+import {Toggle} from '../Toggle/Toggle';
+
+const DEFAULTS = {
+    rules: '',
+    playersSeeTeam: true,
+};
+
+/** The values that these fields start with, for a stored event or none. */
+export const optionValues = (event) => Object.fromEntries(Object.entries(DEFAULTS).map(([name, value]) => [name, event?.[name] ?? value]));
+
+/** What the Event form keeps folded away. */
+export const EventOptionFields = ({form}) => {
+    const {t} = useTranslation('team');
+
+    return (
+        <Fold label={t('options.title')} forceOpen={Object.keys(DEFAULTS).some((name) => form.errors[name])}>
+            <TextField multiline label={t('options.rules')} hint={t('options.rulesHint')} {...form.field('rules')} />
+            <Toggle label={t('options.playersSeeTeam')} hint={t('options.playersSeeTeamHint')} {...form.field('playersSeeTeam')} />
+        </Fold>
+    );
+};
