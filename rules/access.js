@@ -29,7 +29,9 @@ const ACCESS = {
     player: {sees: {}, does: ['sharePosition']},
 };
 
-export const isStaff = ({role}) => role === 'gameMaster' || role === 'orga';
+export const STAFF_ROLES = ['gameMaster', 'orga'];
+
+export const isStaff = ({role}) => STAFF_ROLES.includes(role);
 
 export const isAdmitted = ({role, admitted}) => role === 'player' && Boolean(admitted);
 

@@ -48,6 +48,7 @@ const Environment = v.object({
     EVENT_LAYERS_MB: whole(1, 1000000, '25'),
     EVENTS_PER_ACCOUNT: whole(1, 1000000, '200'),
     ACCOUNT_STORAGE_MB: whole(1, 1000000000, '2048'),
+    HELP_CALLS_PER_HOUR: whole(1, 1000000, '20'),
     SMTP_URL: address(['smtp', 'smtps']),
     MAIL_FROM: word(),
     S3_BUCKET_URL: webAddress(),
@@ -115,7 +116,12 @@ export const readSettings = (environment = {}, flags = {}) => {
         joinsPerMinute: env.JOINS_PER_MINUTE,
         privacyPolicyUrl: env.PRIVACY_POLICY_URL,
         playersPerJoinCode: env.PLAYERS_PER_JOIN_CODE,
-        limits: {layerBytes: env.EVENT_LAYERS_MB * MEGABYTE, eventsPerAccount: env.EVENTS_PER_ACCOUNT, accountBytes: env.ACCOUNT_STORAGE_MB * MEGABYTE},
+        limits: {
+            helpCallsPerHour: env.HELP_CALLS_PER_HOUR,
+            layerBytes: env.EVENT_LAYERS_MB * MEGABYTE,
+            eventsPerAccount: env.EVENTS_PER_ACCOUNT,
+            accountBytes: env.ACCOUNT_STORAGE_MB * MEGABYTE,
+        },
         mail: env.SMTP_URL ? {url: env.SMTP_URL, from: env.MAIL_FROM} : null,
         s3: env.S3_BUCKET_URL
             ? {bucketUrl: env.S3_BUCKET_URL, region: env.S3_REGION, accessKeyId: env.S3_ACCESS_KEY_ID, secretAccessKey: env.S3_SECRET_ACCESS_KEY}

@@ -11,6 +11,7 @@
 //   plainWrites     `{action, create, change}`: who may write, and the schemas; without it, a service has its own routes
 //   limit           `{count, problem}`: how many an event holds
 //   copied          whether "Copy event" takes it
+//   neverCached     its records hold something that must be gone once erased, so no list page keeps a copy
 //   personal        `[{key, erase, table?, unless?}]`: what to erase where the column `key` names a deleted account
 //   parts           `[{table, key}]`: other tables whose rows are part of a record
 //   accountColumns  columns that a record takes from the account in its `userId`
@@ -21,13 +22,14 @@
 import {requireAudience} from './audience.js';
 import {events} from './events.js';
 import {factions} from './factions.js';
+import {helpCalls} from './helpCalls.js';
 import {layerFeatures} from './layerFeatures.js';
 import {members} from './members.js';
 import {missions} from './missions.js';
 import {notices} from './notices.js';
 
 /** What an event holds, in the order of a first load. Factions lead, since they are few and the rest refers to them. */
-export const EVENT_COLLECTIONS = [factions, missions, notices, layerFeatures, members];
+export const EVENT_COLLECTIONS = [factions, helpCalls, missions, notices, layerFeatures, members];
 
 export const COLLECTIONS = [events, ...EVENT_COLLECTIONS].map(requireAudience);
 

@@ -1,6 +1,7 @@
 // What a backup holds: every table and every kind of file, except for what is named here.
 // The same rules run at the restore, so that they hold for the backups of earlier releases too.
 
+import {ERASED_ON_CLOSING} from '../../rules/collections/helpCalls.js';
 import {countRows} from '../database/queries.js';
 import {describeTables} from '../database/schema.js';
 import {createPhotoStore} from '../photoStore.js';
@@ -27,6 +28,8 @@ const LEFT_OUT = [
 const ADAPTATIONS = {
     // A session may have been ended since. Players keep theirs, having no password to sign in with.
     sessions: (rows) => rows.filter(({userId}) => userId === null),
+    // A call may have been closed since.
+    helpCalls: (rows) => rows.map((row) => ({...row, ...ERASED_ON_CLOSING})),
     // Consent may have been withdrawn since.
     memberships: (rows) => rows.map((row) => ({...row, sharingSince: null})),
 };

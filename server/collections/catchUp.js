@@ -11,6 +11,7 @@ import {readInEvent} from '../services/scope.js';
 import {readCursor, writeCursor} from './cursor.js';
 import {digestOf} from './feeds.js';
 import {readHeads} from './heads.js';
+import {sharePage} from './lists.js';
 import {loadRecords, textFor} from './records.js';
 
 // Compressed, a page is a few seconds on one bar of signal. A longer record travels by itself.
@@ -81,14 +82,14 @@ const choosePage = async (db, eventId, feeds, startingPlaces, isWanted) => {
 };
 
 /** Each record's JSON, or an empty text where it is gone for the member. A crowd that comes back together shares one load. */
-const loadTexts = async ({db, listPages}, membership, collection, tag, ids) => {
+const loadTexts = async (context, membership, collection, tag, ids) => {
     const load = async () => {
-        const records = await loadRecords(db, collection, membership.eventId, ids);
+        const records = await loadRecords(context.db, collection, membership.eventId, ids);
 
         return Buffer.from(ids.map((id) => textFor(collection, membership, records.get(id)) ?? '').join('\0'));
     };
 
-    return (await listPages.fetch(digestOf(`changes ${tag} ${ids}`), {context: load})).toString().split('\0');
+    return (await sharePage(context, collection, `changes ${tag} ${ids}`, load)).toString().split('\0');
 };
 
 const loadPage = async (context, membership, tagOf, idsByCollection) => {

@@ -24,6 +24,9 @@ export const createPageCache = () =>
         fetchMethod: (_key, _stale, {context: load}) => load(),
     });
 
+/** The page under this key, which `load()` gives if nobody has asked for it lately. */
+export const sharePage = ({listPages}, collection, key, load) => (collection.neverCached ? load() : listPages.fetch(digestOf(key), {context: load}));
+
 const loadSizes = async (db, eventId, {name, table, order = ['id']}, audiences, where) => {
     const visible = db
         .selectFrom('feedEntries as entry')
@@ -43,7 +46,7 @@ const loadSizes = async (db, eventId, {name, table, order = ['id']}, audiences, 
  * commas between them. A `variant`, `{name, where, textsOf(record)}`, makes another list from the same records.
  */
 export const readList = async (context, membership, collection, variant = {}) => {
-    const {db, listPages} = context;
+    const {db} = context;
     const {eventId} = membership;
     const {name = 'list', where, textsOf = (record) => [textFor(collection, membership, record)]} = variant;
     const {headsOf, tagOf} = await readHeads(context, membership);
@@ -61,7 +64,7 @@ export const readList = async (context, membership, collection, variant = {}) =>
         const sizes = audiences.length > 0 ? await loadSizes(db, eventId, collection, audiences, where) : [];
 
         for await (const ids of splitIntoPages(sizes, {rows: RECORDS_PER_PAGE})) {
-            yield await listPages.fetch(digestOf(tag + ids.join()), {context: () => loadPage(ids)});
+            yield await sharePage(context, collection, tag + ids.join(), () => loadPage(ids));
         }
     };
 

@@ -5,6 +5,7 @@ import * as feeds from './migrations/002-feeds.js';
 import * as accounts from './migrations/003-accounts.js';
 import * as storage from './migrations/005-storage.js';
 import * as notices from './migrations/007-notices.js';
+import * as helpCalls from './migrations/008-help-calls.js';
 import * as teams from './migrations/009-teams.js';
 import * as layers from './migrations/011-layers.js';
 import {postgresDialect} from './postgres.js';
@@ -16,6 +17,7 @@ const MIGRATIONS = {
     '003-accounts': accounts,
     '005-storage': storage,
     '007-notices': notices,
+    '008-help-calls': helpCalls,
     '009-teams': teams,
     '011-layers': layers,
 };

@@ -7,6 +7,7 @@ import {createAuthority} from './authority.js';
 import {createCeaseFireDelivery} from './ceaseFire.js';
 import {createConnections} from './connections.js';
 import {createDelivery} from './delivery.js';
+import {createHelpCallDelivery} from './helpCalls.js';
 import {createMessageHandler, refusalOf} from './messages.js';
 import {connectPeers} from './peers.js';
 import {startErasing} from './positions/erasing.js';
@@ -57,7 +58,7 @@ export const attachRealtime = async (app, context) => {
     const roster = createRoster({emitTo});
     const parts = {queues, roster, emitTo, positions, connections, authority};
     const recovery = createRecovery(context, parts);
-    const delivery = createDelivery(context, parts);
+    const delivery = {...createDelivery(context, parts), helpCall: createHelpCallDelivery(context, parts)};
     const deliverCeaseFire = createCeaseFireDelivery(context, parts);
     const answerMessages = createMessageHandler(context, parts);
 

@@ -76,6 +76,18 @@ const readFix = (entry, arrivedAt) => {
         : {badField: v.getDotPath(issues[0])};
 };
 
+const readAlarmTime = ({timestamp}) => {
+    const {success, output} = v.safeParse(instant, timestamp ? asIsoTime(timestamp) : null);
+
+    return success ? output : undefined;
+};
+
+const readEntry = (entry, arrivedAt) => {
+    const isSos = entry.alarm === 'sos';
+
+    return {...readFix(entry, arrivedAt), isSos, ...(isSos && {alarmAt: readAlarmTime(entry)})};
+};
+
 const basicPassword = ({authorization = ''}) => {
     const [, credentials = ''] = /^Basic +(\S+)$/i.exec(authorization) ?? [];
 
@@ -85,8 +97,8 @@ const basicPassword = ({authorization = ''}) => {
 const idOf = (fields) => fields.id ?? fields.deviceid ?? fields.device_id;
 
 /**
- * `{token, isOwnTracks, entries}`. Each entry is `{fix?, badField?, isSos}`.
- * `isSos` is the tracker's alarm button, which may be pressed without a fix.
+ * `{token, isOwnTracks, entries}`. Each entry is `{fix?, badField?, isSos, alarmAt?}`.
+ * `isSos` is the tracker's alarm button, which may be pressed without a fix, and `alarmAt` the time that it gave.
  */
 export const readTrackerRequest = ({query, body, headers}, arrivedAt) => {
     const messages = [body ?? {}].flat().filter(isObject);
@@ -95,5 +107,5 @@ export const readTrackerRequest = ({query, body, headers}, arrivedAt) => {
     const token = idOf(isOwnTracks ? query : {...query, ...messages[0]}) ?? basicPassword(headers);
     const entries = messages.flatMap((message) => entriesOf({...query, ...message}));
 
-    return {token, isOwnTracks, entries: entries.map((entry) => ({...readFix(entry, arrivedAt), isSos: entry.alarm === 'sos'}))};
+    return {token, isOwnTracks, entries: entries.map((entry) => readEntry(entry, arrivedAt))};
 };

@@ -4,6 +4,7 @@
 import {dateFix, predatesSharing} from '../../rules/positions.js';
 import {generalProblems} from '../../rules/problems/general.js';
 import {findRow} from '../database/queries.js';
+import {raiseAlarm} from './helpCalls.js';
 import {reportPosition} from './positions.js';
 import {authenticate} from './sessions.js';
 import {readTrackerRequest} from './trackerMessages.js';
@@ -31,6 +32,16 @@ const storeFix = async (context, actor, {eventId, sharingSince}, fix, arrivedAt)
     return !predatesSharing(dateFix(fix.recordedAt, arrivedAt).recordedAt, sharingSince, arrivedAt);
 };
 
+const reportAlarm = async (context, actor, {eventId}, alarms) => {
+    const newest = alarms.reduce((latest, alarm) => (alarm.alarmAt < latest.alarmAt ? latest : alarm));
+
+    await raiseAlarm(context, actor, eventId, newest).catch((error) => {
+        if (error.code !== 'tooManyHelpCalls') {
+            throw error;
+        }
+    });
+};
+
 export const reportFromTracker = async (context, request) => {
     const arrivedAt = Math.floor(context.clock.now());
     const {token, isOwnTracks, entries} = readTrackerRequest(request, arrivedAt);
@@ -40,6 +51,12 @@ export const reportFromTracker = async (context, request) => {
 
     if (!membership) {
         throw generalProblems.signInNeeded();
+    }
+
+    const alarms = entries.filter(({isSos}) => isSos);
+
+    if (alarms.length > 0) {
+        await reportAlarm(context, actor, membership, alarms);
     }
 
     const fixes = entries.flatMap(({fix}) => fix ?? []);

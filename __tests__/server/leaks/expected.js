@@ -48,6 +48,14 @@ const notice = (sender, visibility, side, viewers) => ({
     gets: to(viewers, NOTICE),
 });
 
+const HELP_CALL = `id eventId membershipId callsign kind note byTracker calledAt lastCalledAt revision lat lng accuracyM recordedAt
+    state takenAt takenByName closedAt withdrawn`.replace(/\s+/g, ' ');
+
+const helpCall = (caller) => ({
+    write: (scene) => ok(scene[caller].post(`/events/${scene.event.id}/help-calls`, {kind: 'injury', note: randomUUID()})),
+    gets: {...to([caller], HELP_CALL), ...to(STAFF, `${HELP_CALL} takenByUserId closedByName`)},
+});
+
 export const EXPECTED = {
     events: {
         'the event': {
@@ -74,6 +82,11 @@ export const EXPECTED = {
             ...to(['redWaiting'], `${MEMBER} sharing`),
         }),
         'an admitted blue player': member('blueAdmitted', {...to(['blueGeneral'], MEMBER), ...to(['blueAdmitted'], `${MEMBER} sharing`)}),
+    },
+    helpCalls: {
+        "an admitted player's": helpCall('redAdmitted'),
+        "a waiting player's": helpCall('redWaiting'),
+        "a general's": helpCall('blueGeneral'),
     },
     notices: {
         'to everyone': notice('helper', 'everyone', null, VIEWERS),

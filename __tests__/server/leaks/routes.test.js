@@ -18,7 +18,19 @@ beforeAll(async () => {
 
 afterAll(() => server.close());
 
-const TABLES = ['factions', 'memberships', 'missions', 'checkpoints', 'verifications', 'qrTokens', 'joinCodes', 'invites', 'layerFeatures', 'notices'];
+const TABLES = [
+    'factions',
+    'memberships',
+    'missions',
+    'checkpoints',
+    'verifications',
+    'qrTokens',
+    'joinCodes',
+    'invites',
+    'layerFeatures',
+    'helpCalls',
+    'notices',
+];
 
 const storedOf = ({event}) => Promise.all(TABLES.map((table) => findRows(server.context.db, table, {eventId: event.id}, 'id')));
 
@@ -101,20 +113,20 @@ test.each(Object.keys(MAY_SEE))('field fault: no route gives %s an id or a word 
 describe('who may write', () => {
     // DELETE /me is refused here, because by then each account is the last game master of the event that it made.
     const OWN_ACCOUNT = ['POST /events', 'PATCH /me', 'POST /auth/sign-out'];
-    const OWN_POSITION = ['PUT /events/:id/sharing', 'PUT /events/:id/position'];
+    const ANY_MEMBER = ['PUT /events/:id/sharing', 'PUT /events/:id/position', 'POST /events/:id/help-calls'];
     const RECEIPTS = ['POST /notices/:id/delivered', 'POST /notices/:id/acknowledge'];
     const NOTICES = ['POST /events/:id/notices', ...RECEIPTS];
     const PLAYER_READS = [
-        ...['', '/changes', '/factions', '/members', '/notices', '/layers', '/positions'].map((part) => `GET /events/:id${part}`),
+        ...['', '/changes', '/factions', '/members', '/help-calls', '/notices', '/layers', '/positions'].map((part) => `GET /events/:id${part}`),
         ...['/tiles/coverage', '/tiles/:z/:x/:y.mvt'].map((path) => `GET ${path}`),
     ];
     const ALLOWED = {
-        helper: [...OWN_ACCOUNT, ...NOTICES, ...OWN_POSITION, 'PUT /verifications/:id/photo', 'PUT /verifications/:id'],
-        redGeneral: [...OWN_ACCOUNT, ...NOTICES, ...OWN_POSITION, 'POST /missions/:id/opened', 'POST /missions/:id/transitions', 'PATCH /factions/:id/players'],
-        blueGeneral: [...OWN_ACCOUNT, ...OWN_POSITION],
-        redPlayer: [...OWN_ACCOUNT, ...OWN_POSITION],
-        anonymousPlayer: [...OWN_POSITION, ...PLAYER_READS],
-        admittedPlayer: [...OWN_POSITION, ...PLAYER_READS, ...RECEIPTS, 'GET /events/:id/missions', 'GET /events/:id/scores'],
+        helper: [...OWN_ACCOUNT, ...NOTICES, ...ANY_MEMBER, 'PATCH /help-calls/:id', 'PUT /verifications/:id/photo', 'PUT /verifications/:id'],
+        redGeneral: [...OWN_ACCOUNT, ...NOTICES, ...ANY_MEMBER, 'POST /missions/:id/opened', 'POST /missions/:id/transitions', 'PATCH /factions/:id/players'],
+        blueGeneral: [...OWN_ACCOUNT, ...ANY_MEMBER],
+        redPlayer: [...OWN_ACCOUNT, ...ANY_MEMBER],
+        anonymousPlayer: [...ANY_MEMBER, ...PLAYER_READS],
+        admittedPlayer: [...ANY_MEMBER, ...PLAYER_READS, ...RECEIPTS, 'GET /events/:id/missions', 'GET /events/:id/scores'],
         outsider: OWN_ACCOUNT,
     };
 

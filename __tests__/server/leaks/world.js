@@ -91,6 +91,14 @@ export const createWorld = async (server) => {
         return id;
     };
 
+    const plantHelpCall = async (caller) => {
+        const {id} = await ok(caller.post(`${path}/help-calls`, {kind: 'injury', note: word('staff'), lat: latitude('staff'), lng: 9.52}));
+
+        mark('staff', id);
+
+        return id;
+    };
+
     const plantPosition = async (owner, client) => {
         const lat = latitude(owner);
 
@@ -125,6 +133,7 @@ export const createWorld = async (server) => {
             member: player.membership.id,
             feature: await plantFeature(team, 'faction', faction),
             notice: await plantNotice(team, 'faction', faction),
+            helpCall: await plantHelpCall(player),
             ...(await plantCheck(checking)),
             lat: await plantPosition(team, player),
         };

@@ -1,6 +1,7 @@
 import {isDeepStrictEqual} from 'node:util';
 import {freshnessOf, nextFix, sharingLapsesAt} from '../../../rules/positions.js';
 import {Allowance} from '../allowance.js';
+import {BoundsWatch} from './boundsWatch.js';
 
 // Clients send every 5 s at most. The burst lets through a tracker's backlog, or updates that a stalled link delivers at once.
 const POSITION_LIMIT = {burst: 30, perSecond: 2};
@@ -13,6 +14,7 @@ const storedFixOf = ({lat, lng, accuracyM, recordedAt}) => (lat === null ? null 
 export class Field {
     people = new Map();
     audiences = new Map();
+    bounds = new BoundsWatch();
     // Whose latest fix the other nodes, and the database, have yet to get.
     untold = new Set();
     unsaved = new Set();
@@ -34,6 +36,7 @@ export class Field {
         if (!kept) {
             return false;
         }
+        this.bounds.noteMove(person, kept);
         person.fix = kept;
         for (const audience of this.audiences.values()) {
             audience.noteMove(person);

@@ -75,6 +75,17 @@ export const createPositions = (context, {queues, emitTo, isPaused, sendToPeers}
         return true;
     };
 
+    const openCurrent = (eventId) =>
+        queues.run(eventId, async () => {
+            if (isPaused()) {
+                await refresh(eventId);
+            }
+
+            return open(eventId);
+        });
+
+    const shownIn = ({people}) => [...people.values()].filter(({fix, lapsesAt}) => fix !== null && clock.now() < lapsesAt);
+
     const tellPeers = () => {
         for (const field of [...fields.values()].filter(({untold}) => untold.size > 0)) {
             sendToPeers(field.eventId, [...field.untold].map(reportOf));
@@ -170,17 +181,17 @@ export const createPositions = (context, {queues, emitTo, isPaused, sendToPeers}
                     return record(actor, eventId, position, arrivedAt);
                 }),
             /** Everyone in the event who has a position, as `{member, fix}`. */
-            list: (eventId) =>
-                queues.run(eventId, async () => {
-                    if (isPaused()) {
-                        await refresh(eventId);
-                    }
+            list: async (eventId) => shownIn(await openCurrent(eventId)).map(({member, fix}) => ({member, fix})),
+            /** Those of them who are out of bounds, as `{member, fix, breach}`. See BoundsWatch for the zones. */
+            listBreaches: async (eventId, zonesTag, loadZones) => {
+                const field = await openCurrent(eventId);
 
-                    const {people} = await open(eventId);
-                    const shown = [...people.values()].filter(({fix, lapsesAt}) => fix !== null && clock.now() < lapsesAt);
+                await field.bounds.useZones(zonesTag, loadZones, field.people);
 
-                    return shown.map(({member, fix}) => ({member, fix}));
-                }),
+                return shownIn(field)
+                    .map((person) => ({member: person.member, fix: person.fix, breach: field.bounds.breachOf(person)}))
+                    .filter(({breach}) => breach);
+            },
         },
     };
 };

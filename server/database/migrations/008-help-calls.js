@@ -1,0 +1,41 @@
+const required = (column) => column.notNull();
+const partOf = (table) => (column) => column.notNull().references(`${table}.id`).onDelete('cascade');
+const linkTo = (table) => (column) => column.references(`${table}.id`).onDelete('set null');
+
+export const up = async ({schema}) => {
+    await schema
+        .createTable('helpCalls')
+        .addColumn('id', 'text', (column) => column.notNull().primaryKey())
+        .addColumn('eventId', 'text', partOf('events'))
+        .addColumn('membershipId', 'text', partOf('memberships'))
+        .addColumn('callsign', 'text', required)
+        .addColumn('kind', 'text', required)
+        .addColumn('state', 'text', required)
+        .addColumn('revision', 'integer', required)
+        .addColumn('note', 'text', required)
+        .addColumn('lat', 'double precision')
+        .addColumn('lng', 'double precision')
+        .addColumn('accuracyM', 'double precision')
+        .addColumn('recordedAt', 'text')
+        .addColumn('calledAt', 'text', required)
+        .addColumn('lastCalledAt', 'text', required)
+        .addColumn('createdAt', 'text', required)
+        // These two tell a repeat from a new call: the id that the device last sent, and the time on a tracker's last alarm.
+        .addColumn('lastSentId', 'text')
+        .addColumn('alarmAt', 'bigint')
+        .addColumn('takenAt', 'text')
+        .addColumn('takenByUserId', 'text', linkTo('users'))
+        .addColumn('takenByName', 'text')
+        .addColumn('closedAt', 'text')
+        .addColumn('closedByUserId', 'text', linkTo('users'))
+        .addColumn('closedByName', 'text')
+        .addColumn('withdrawn', 'integer', (column) => column.notNull().defaultTo(0))
+        .execute();
+    for (const column of ['eventId', 'membershipId', 'takenByUserId', 'closedByUserId']) {
+        await schema.createIndex(`helpCalls_${column}`).on('helpCalls').column(column).execute();
+    }
+    await schema
+        .alterTable('events')
+        .addColumn('controlPhone', 'text', (column) => column.notNull().defaultTo(''))
+        .execute();
+};
