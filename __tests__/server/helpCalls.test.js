@@ -145,6 +145,16 @@ test("field fault: a tracker's alarm makes one call, also with sharing off, and 
     expect(await callsOf(player)).toMatchObject([{state: 'closed'}, {state: 'open', lat: null}]);
 });
 
+test("control's number reaches every member and a copy, as it was typed", async () => {
+    const save = (controlPhone) => game.gameMaster.patch(`/events/${game.event.id}`, {controlPhone});
+    const player = await game.joinPlayer();
+
+    expect(await save('ask Morgan')).toMatchObject({status: 400, body: {field: 'controlPhone'}});
+    await ok(save('\u202a+49 (0)170 123\u20114567\u202c'));
+    expect((await ok(player.get(`/events/${game.event.id}`))).controlPhone).toBe('+49 (0)170 123-4567');
+    expect((await ok(game.gameMaster.post(`/events/${game.event.id}/copy`, eventFields()))).controlPhone).toBe('+49 (0)170 123-4567');
+});
+
 test('a call outlasts a restart, and is made and handled after the end', async () => {
     await ok(game.gameMaster.patch(`/events/${game.event.id}`, {state: 'ended'}));
 

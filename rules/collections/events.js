@@ -9,6 +9,7 @@ const FIELDS = [
     'endsAt',
     'state',
     'orgaColor',
+    'controlPhone',
     'rules',
     'playersSeeTeam',
     'membership',

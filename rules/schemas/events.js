@@ -6,10 +6,20 @@ import {callsign, color, email, id, name, text, time} from './fields.js';
 
 const eventFields = {name, gameType: v.picklist(GAME_TYPES), startsAt: time, endsAt: time};
 
+const NOT_A_NUMBER = says({en: 'must be one telephone number, such as +49 170 1234567', de: 'muss eine Telefonnummer wie +49 170 1234567 sein'});
+
+// A number that is copied from a phone's contacts brings invisible direction marks, and dashes of several kinds.
+const phoneNumber = v.pipe(
+    text(40),
+    v.transform((typed) => typed.replace(/[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g, '').replace(/[\u2010-\u2015]/g, '-')),
+    v.check((number) => number === '' || /^\(?\+?([\s()./-]*\d){3,20}\)?$/.test(number), NOT_A_NUMBER),
+);
+
 /** What an event need not have. "Copy event" keeps these. */
 export const EventOptions = v.partial(
     v.object({
         orgaColor: color,
+        controlPhone: phoneNumber,
         rules: text(LIMITS.rulesLength),
         playersSeeTeam: v.boolean(),
     }),

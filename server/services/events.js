@@ -15,7 +15,7 @@ import {insertNew, readInEvent, writeInEvent, writeIntoEvent} from './scope.js';
 import {writeInSteps} from './steps.js';
 import {chargeEvent} from './storage.js';
 
-const DEFAULTS = {orgaColor: DEFAULT_ORGA_COLOR, rules: '', playersSeeTeam: true};
+const DEFAULTS = {orgaColor: DEFAULT_ORGA_COLOR, controlPhone: '', rules: '', playersSeeTeam: true};
 
 export const listEvents = async ({db}, {userId}) => {
     const rows = await db

@@ -13,7 +13,7 @@ const GENERALS = ['redGeneral', 'blueGeneral'];
 
 const rename = (client, path, field = 'name') => ok(client.patch(path, {[field]: randomUUID()}));
 
-const EVENT = 'id name gameType startsAt endsAt state orgaColor rules playersSeeTeam membership ceaseFire ceaseFireChangedAt';
+const EVENT = 'id name gameType startsAt endsAt state orgaColor controlPhone rules playersSeeTeam membership ceaseFire ceaseFireChangedAt';
 const FACTION = 'id eventId name color';
 const ORDER = 'id eventId factionId number title briefing status calledOff objectives';
 const MISSION = `${ORDER} points declineReason revision updatedAt openedAt statusHistory changes progress`;
