@@ -1,7 +1,7 @@
 // Grid references and UTM coordinates.
 import Utm, {LatLon} from 'geodesy/utm.js';
 import {gridReferenceOf, mgrs} from '../coordinates.js';
-import {distanceM} from '../geo.js';
+import {distanceM, offsetM} from '../geo.js';
 
 const BANDS = 'CDEFGHJKLMNPQRSTUVWX';
 const ZONE_AND_BAND = String.raw`0?([1-9]|[1-5]\d|60) ?([${BANDS}])`;
@@ -13,6 +13,7 @@ const GRID_REFERENCE = new RegExp(String.raw`^${ZONE_AND_BAND} ?(${SQUARE}) ?(\d
 const SHORT_REFERENCE = new RegExp(String.raw`^(${SQUARE})? ?(\d{3,10})(?:[ /-](\d{3,5}))?$`);
 const UTM = new RegExp(String.raw`^${ZONE_AND_BAND}[ ,;]*(?:[EO]:? ?)?${METRES}(?: ?M? ?[EO]| ?M)?[ ,;/]+(?:N:? ?)?${METRES}(?: ?M? ?[NS]| ?M)?$`);
 
+const CELL_M = 100;
 const SQUARE_M = 100000;
 const EQUATOR_FROM_SOUTH_M = 10000000;
 
@@ -88,7 +89,9 @@ export const placeOfShortReference = ({letters, figures}, near) => {
     const zoneOf = (place) => parseInt(gridReferenceOf(place)?.square, 10);
     const zones = new Set([-0.5, 0, 0.5].map((step) => zoneOf({lat: near.lat, lng: near.lng + step})).filter(Boolean));
     const found = [...zones].map((zone) => ({zone, place: closestInZone(zone, figures, near)}));
-    const fitting = found.filter(({zone, place}) => place && zoneOf(place) === zone && gridReferenceOf(place).square.endsWith(letters));
+    // The edge of a zone cuts through cells, and figures beyond it name nothing.
+    const touchesZone = ({zone, place}) => [-CELL_M, CELL_M].some((east) => zoneOf(offsetM(place, east, 0)) === zone);
+    const fitting = found.filter(({zone, place}) => place && touchesZone({zone, place}) && gridReferenceOf(place).square.endsWith(letters));
 
     return nearest(
         fitting.map(({place}) => place),

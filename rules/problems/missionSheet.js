@@ -1,5 +1,5 @@
 import {LIMITS} from '../terms.js';
-import {PLACE_FAULTS} from './places.js';
+import {PLACE_FAULTS} from '../places/faults.js';
 import {defineProblems} from './problem.js';
 
 const quoted = (names) => names.map((name) => `"${name}"`).join(', ');

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {formatCoordinates, formatGridReference} from '../../../rules/coordinates';
 import {readPlace} from '../../../rules/places/readPlace';
-import {PLACE_FAULTS} from '../../../rules/problems/places';
+import {PLACE_FAULTS} from '../../../rules/places/faults';
 import {typedAs} from './missionDraft';
 import {useTheme} from '../../hooks/useTheme';
 import {Button} from '../Button/Button';

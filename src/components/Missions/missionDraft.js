@@ -5,7 +5,7 @@ import {hasFixedObjectives} from '../../../rules/editing';
 import {mergeEdits} from '../../../rules/merging';
 import {suggestNumber} from '../../../rules/missionList';
 import {readPlace} from '../../../rules/places/readPlace';
-import {PLACE_FAULTS} from '../../../rules/problems/places';
+import {PLACE_FAULTS} from '../../../rules/places/faults';
 import {NewMission, Objective, Reason} from '../../../rules/schemas/missions';
 import {DEFAULT_RADIUS_M, LIMITS} from '../../../rules/terms';
 import {says} from '../../../rules/validation';
