@@ -3,8 +3,9 @@
 import {mergeEdits} from './merging.js';
 import {missionProblems as problems} from './problems/missions.js';
 import {LIMITS} from './terms.js';
+import {findScheduleProblem, UNSCHEDULED} from './timetable.js';
 
-const EDITABLE_FIELDS = ['number', 'title', 'factionId', 'points', 'briefing', 'objectives'];
+const EDITABLE_FIELDS = ['number', 'title', 'factionId', 'points', 'briefing', 'objectives', ...Object.keys(UNSCHEDULED)];
 const PLACEMENT = ['lat', 'lng', 'radiusM'];
 const OBJECTIVE_FIELDS = ['id', 'label', 'requiresCheck', ...PLACEMENT];
 
@@ -12,6 +13,10 @@ const differIn = (fields, one, other) => fields.some((field) => one[field] !== o
 
 const objectivesDiffer = (before, after) =>
     before.length !== after.length || before.some((objective, index) => differIn(OBJECTIVE_FIELDS, objective, after[index]));
+
+/** The objectives that the other list lacks, or has differently. */
+export const changedObjectives = (objectives, others) =>
+    objectives.filter((objective) => others.every((other) => differIn(OBJECTIVE_FIELDS, objective, other)));
 
 export const changedFields = (before, after) =>
     EDITABLE_FIELDS.filter((field) => (field === 'objectives' ? objectivesDiffer(before.objectives, after.objectives) : before[field] !== after[field]));
@@ -62,5 +67,41 @@ export const findRefusedEdit = (before, after, reason) => {
         return problems.factionFixed(before);
     }
 
-    return hasFixedObjectives(before) ? findRefusedCorrection(before, after, reason)?.(before) : undefined;
+    const refusedCorrection = hasFixedObjectives(before) ? findRefusedCorrection(before, after, reason) : null;
+
+    return refusedCorrection?.(before) ?? findScheduleProblem(after);
+};
+
+/** Pairs each objective with the rival's of the same label, or else with the one in its place. Gives the rival's ids by its own. */
+const matchObjectives = (objectives, ofRival) => {
+    const unmatched = new Set(ofRival);
+    const ids = new Map();
+
+    const matchBy = (isMatch) => {
+        for (const objective of objectives.filter(({id}) => !ids.has(id))) {
+            const match = [...unmatched].find((other) => isMatch(objective, other));
+
+            if (unmatched.delete(match)) {
+                ids.set(objective.id, match.id);
+            }
+        }
+    };
+
+    matchBy((objective, other) => objective.label === other.label);
+    matchBy((objective, other) => objectives.indexOf(objective) === ofRival.indexOf(other));
+
+    return ids;
+};
+
+/** The fields that the edit from `before` to `after` gives a rival. It keeps its number, its faction and all that the edit left alone. */
+export const editForRival = (before, after, rival, newId) => {
+    const fields = changedFields(before, after).filter((field) => field !== 'number' && field !== 'factionId');
+    const ids = matchObjectives(before.objectives, rival.objectives);
+
+    [...before.objectives, ...after.objectives].forEach(({id}) => ids.set(id, ids.get(id) ?? newId()));
+
+    const inRivalsIds = (objectives) => objectives.map((objective) => ({...objective, id: ids.get(objective.id)}));
+    const edited = (mission) => Object.fromEntries(fields.map((field) => [field, field === 'objectives' ? inRivalsIds(mission.objectives) : mission[field]]));
+
+    return mergeEdits({base: edited(before), mine: edited(after), theirs: rival}).merged;
 };

@@ -27,6 +27,7 @@ import {createAttemptLimiter} from './services/attempts.js';
 import {createHealth} from './services/health.js';
 import {startHousekeeping} from './services/housekeeping.js';
 import {createSizes} from './services/storage.js';
+import {startTimetable} from './services/timetable.js';
 import {undoWrites} from './services/undo.js';
 import {SetupError} from './settings.js';
 import {createCrowdQueues} from './queues.js';
@@ -152,6 +153,8 @@ export const buildServer = async ({settings, clock = {now: () => Date.now()}}) =
         const app = await buildApp(context);
 
         cleanups.push(() => drain(app));
+        context.timetable = startTimetable(context);
+        cleanups.push(context.timetable.stop);
 
         return {app, context, listen: () => listen(app, settings), close};
     } catch (error) {

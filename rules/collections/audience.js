@@ -5,7 +5,7 @@
 //   group  one of GROUPS
 //   key    the column that names the group's faction or member
 //   when   narrows the line to some records; like `key`, it may read stored columns only
-//   trim   functions that cut a field down, by the field's name
+//   trim   functions that cut a field down, by the field's name; each gets the value and the record
 
 import {isAdmitted, isStaff} from '../access.js';
 
@@ -66,7 +66,7 @@ export const pickFields = ({fields, trim}, record) => {
     const picked = {};
 
     for (const field of fields) {
-        picked[field] = trim?.[field] ? trim[field](record[field]) : record[field];
+        picked[field] = trim?.[field] ? trim[field](record[field], record) : record[field];
     }
 
     return picked;

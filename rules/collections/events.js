@@ -7,6 +7,7 @@ const FIELDS = [
     'gameType',
     'startsAt',
     'endsAt',
+    'timeZone',
     'state',
     'orgaColor',
     'controlPhone',

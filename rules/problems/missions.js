@@ -1,3 +1,4 @@
+import {LOST} from '../contests.js';
 import {LIMITS} from '../terms.js';
 import {defineProblems} from './problem.js';
 
@@ -74,8 +75,14 @@ export const missionProblems = defineProblems({
     },
     calledOff: {
         status: 409,
-        en: ({status}) => `This mission was called off while ${STATUS[status].en}. A game master can undo that.`,
-        de: ({status}) => `Diese Mission wurde abgesagt, als sie ${STATUS[status].de} war. Die Spielleitung kann das zurücknehmen.`,
+        en: ({status, calledOffReason}) =>
+            calledOffReason === LOST
+                ? 'This mission is lost, and was called off.'
+                : `This mission was called off while ${STATUS[status].en}. A game master can undo that.`,
+        de: ({status, calledOffReason}) =>
+            calledOffReason === LOST
+                ? 'Diese Mission ist verloren und wurde abgesagt.'
+                : `Diese Mission wurde abgesagt, als sie ${STATUS[status].de} war. Die Spielleitung kann das zurücknehmen.`,
     },
     editConflict: {
         status: 409,

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import {isStaff} from '../access.js';
 import {EVENT_STATES, GAME_TYPES, LIMITS, RANKS, ROLES, SPECIAL_ROLES} from '../terms.js';
 import {says} from '../validation.js';
-import {callsign, color, email, id, name, text, time} from './fields.js';
+import {callsign, color, email, id, name, text, time, timeZone} from './fields.js';
 
 const eventFields = {name, gameType: v.picklist(GAME_TYPES), startsAt: time, endsAt: time};
 
@@ -19,6 +19,7 @@ const phoneNumber = v.pipe(
 export const EventOptions = v.partial(
     v.object({
         orgaColor: color,
+        timeZone,
         controlPhone: phoneNumber,
         rules: text(LIMITS.rulesLength),
         playersSeeTeam: v.boolean(),

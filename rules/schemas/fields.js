@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import {LIMITS} from '../terms.js';
+import {isTimeZone} from '../timeZones.js';
 import {says} from '../validation.js';
 
 const NO_NUL = says({en: 'must not contain a NUL character', de: 'darf kein NUL-Zeichen enthalten'});
@@ -53,6 +54,11 @@ export const time = v.pipe(
     v.transform((value) => new Date(value).toISOString()),
     // Times are compared as text, and an offset can carry the year past four digits.
     v.check((value) => ISO_TIME.test(value), NOT_A_TIME),
+);
+
+export const timeZone = v.pipe(
+    requiredText(64),
+    v.check(isTimeZone, says({en: 'must be a time zone such as Europe/Berlin', de: 'muss eine Zeitzone wie Europe/Berlin sein'})),
 );
 
 /** A time as milliseconds, for fixes: they come by the thousand, and one that is off by a day does no harm. */

@@ -7,6 +7,7 @@ import * as storage from './migrations/005-storage.js';
 import * as notices from './migrations/007-notices.js';
 import * as helpCalls from './migrations/008-help-calls.js';
 import * as teams from './migrations/009-teams.js';
+import * as timetable from './migrations/010-timetable.js';
 import * as layers from './migrations/011-layers.js';
 import {postgresDialect} from './postgres.js';
 import {sqliteDialect} from './sqlite.js';
@@ -19,6 +20,7 @@ const MIGRATIONS = {
     '007-notices': notices,
     '008-help-calls': helpCalls,
     '009-teams': teams,
+    '010-timetable': timetable,
     '011-layers': layers,
 };
 

@@ -14,7 +14,7 @@ export default async (app, {context}) => {
     app.put(
         '/verifications/:id/photo',
         route("Upload a check's photo, before the check", {params: idParams, query: PhotoTarget, consumes: JPEG, bodyLimit: LIMITS.photoBytes, status: 204}),
-        ({actor, params, query, body}) => uploadPhoto(context, actor, params.id, query.checkpointId, body),
+        ({actor, params, query, body}) => uploadPhoto(context, actor, params.id, query, body),
     );
 
     app.get('/verifications/:id/photo', route("A check's photo", {produces: JPEG}), async ({actor, params}, reply) => {

@@ -1,17 +1,68 @@
+import {may} from '../../rules/access.js';
 import {measureRange, OUT_OF_RANGE} from '../../rules/checks.js';
 import {missions} from '../../rules/collections/missions.js';
+import {hasFixedObjectives} from '../../rules/editing.js';
 import {checkProblems as problems} from '../../rules/problems/checks.js';
 import {generalProblems} from '../../rules/problems/general.js';
+import {ROLES} from '../../rules/terms.js';
+import {isScored} from '../../rules/workflow.js';
 import {readList} from '../collections/lists.js';
 import {countRows, findRow, updateRows} from '../database/queries.js';
-import {reviseMission} from './missions.js';
+import {reviseMission} from './missionHistory.js';
 import {DELETED_USER, missionTarget} from './missionViews.js';
 import {insertNew, readInEvent, writeInEvent} from './scope.js';
-import {requireNotCalledOff} from './transitions.js';
+import {requireNotCalledOff, takeSteps} from './transitions.js';
 
 const FIX_FIELDS = ['lat', 'lng', 'accuracyM'];
 
-export const checkpointTarget = (id) => ({table: 'checkpoints', id, kind: 'checks', action: 'check', afterEnd: true});
+const CHECKING = {kind: 'checks', action: 'check', afterEnd: true};
+
+/** Objectives have no table, so they are searched in the missions of the events where the actor may check. */
+const findMissionOfObjective = async ({db}, actor, objectiveId) => {
+    const found = await db
+        .selectFrom('memberships')
+        .innerJoin('missions', 'missions.eventId', 'memberships.eventId')
+        .select('missions.id')
+        .where('memberships.userId', '=', actor.userId ?? '')
+        .where(
+            'memberships.role',
+            'in',
+            ROLES.filter((role) => may({role}, 'check')),
+        )
+        .where('objectives', 'like', `%"id":"${objectiveId}"%`)
+        .limit(2)
+        .execute();
+
+    if (found.length > 1) {
+        throw problems.objectiveAmbiguous();
+    }
+
+    return found[0]?.id;
+};
+
+const findCheckpointOfObjective = async (context, actor, {objectiveId, missionId}) => {
+    if (!objectiveId) {
+        throw problems.checkTargetNeeded();
+    }
+
+    const target = missionTarget(missionId ?? (await findMissionOfObjective(context, actor, objectiveId)), CHECKING);
+    const {record: mission} = await readInEvent(context, actor, target);
+    const checkpoint = await findRow(context.db, 'checkpoints', {missionId: mission.id, objectiveId});
+
+    if (!checkpoint) {
+        requireNotCalledOff(mission);
+        throw hasFixedObjectives(mission) || isScored(mission) ? problems.noCheckRequired(mission) : problems.verificationNotStarted(mission);
+    }
+
+    return checkpoint.id;
+};
+
+/** The target of a check or its photo, which names a checkpoint or the objective of one. */
+export const findCheckTarget = async (context, actor, named) => ({
+    table: 'checkpoints',
+    id: named.checkpointId ?? (await findCheckpointOfObjective(context, actor, named)),
+    ...CHECKING,
+});
 
 /** Whether a stored check or photo is an earlier try of the one being sent. */
 export const isOwnAttempt = (row, {membership, record}) => row.userId === membership.userId && row.checkpointId === record.id;
@@ -39,13 +90,15 @@ const loadChecks = async (db, where) => {
 export const listChecks = async (context, actor, missionId) =>
     loadChecks(context.db, {missionId: (await readInEvent(context, actor, missionTarget(missionId, {kind: 'checks'}))).record.id});
 
-const openCheckpointsOf = ({number, title, objectives, checkpoints, calledOff}) =>
+const openCheckpointsOf = ({number, title, factionId, contest, objectives, checkpoints, calledOff}) =>
     checkpoints
         .filter(({state}) => state === 'open' && !calledOff)
         .map((checkpoint) => ({
             ...checkpoint,
             missionNumber: number,
             missionTitle: title,
+            factionId,
+            contest,
             objective: objectives.find(({id}) => id === checkpoint.objectiveId),
         }));
 
@@ -84,7 +137,7 @@ const applyCheck = async (scope, mission, check) => {
 
     const isVerified = (await countRows(trx, 'checkpoints', {missionId: mission.id, state: 'open'})) === 0;
 
-    await reviseMission(scope, mission, isVerified ? {status: 'verified'} : {}, isVerified ? [{kind: 'status', status: 'verified'}] : []);
+    await (isVerified ? takeSteps(scope, [{mission, to: 'verified'}]) : reviseMission(scope, mission, {}, []));
 };
 
 const storeCheck = async (scope, id, fields) => {
@@ -114,8 +167,8 @@ const storeCheck = async (scope, id, fields) => {
     await applyCheck(scope, mission, check);
 };
 
-export const submitCheck = (context, actor, id, fields) =>
-    writeInEvent(context, actor, checkpointTarget(fields.checkpointId), async (scope) => {
+export const submitCheck = async (context, actor, id, fields) =>
+    writeInEvent(context, actor, await findCheckTarget(context, actor, fields), async (scope) => {
         // Looked up before any other rule, so that a resend after a lost reply gets the first result.
         const earlier = await findRow(scope.trx, 'verifications', {id});
 

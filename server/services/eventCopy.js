@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {factions} from '../../rules/collections/factions.js';
 import {EVENT_COLLECTIONS} from '../../rules/collections/index.js';
 import {EventOptions} from '../../rules/schemas/events.js';
+import {addDaysInZone, daysBetween} from '../../rules/timeZones.js';
 import {requireRoomFor} from '../collections/limits.js';
 import {sizesOfEvent} from '../collections/records.js';
 import {groupIntoPages, idsOf, STEP_SIZE} from '../database/pages.js';
@@ -20,14 +21,24 @@ const insertPlainCopies = async (scope, rows, collection) => {
     await insertRows(scope.trx, collection.table, rows);
 };
 
-// A copied mission starts again as planned.
-const INSERTERS = {
-    missions: (scope, rows) =>
-        insertMissions(
-            scope,
-            rows.map((row) => ({...row, objectives: JSON.parse(row.objectives).map(withoutId)})),
-        ),
+// A copied mission starts again as planned. Its times move with the event's first day, and keep their time of day.
+const insertMissionCopies = (scope, rows) => {
+    const {event, original} = scope;
+    const days = daysBetween(original.startsAt, event.startsAt, event.timeZone);
+    const moved = (time) => time && addDaysInZone(time, days, event.timeZone);
+
+    const copyOf = (row) => {
+        const [offerAt, dueAt] = [row.offerAt, row.dueAt].map(moved);
+        const objectives = JSON.parse(row.objectives).map(withoutId);
+
+        // After its offer, a mission's due time may have been put before the time of that offer.
+        return {...row, objectives, dueAt, offerAt: dueAt && dueAt <= offerAt ? null : offerAt};
+    };
+
+    return insertMissions(scope, rows.map(copyOf));
 };
+
+const INSERTERS = {missions: insertMissionCopies};
 
 const startCopy = async (scope, fields) => {
     const {event: original, noteUndo} = scope;
@@ -71,7 +82,7 @@ export const copyEvent = (context, actor, eventId, fields) =>
             const copies = rows.map((row) => copyOf(row, collection));
 
             scope.publish({type: 'bulk', eventId: event.id});
-            await (INSERTERS[collection.name] ?? insertPlainCopies)({...scope, event}, copies, collection);
+            await (INSERTERS[collection.name] ?? insertPlainCopies)({...scope, event, original: scope.event}, copies, collection);
         };
 
         for (const collection of EVENT_COLLECTIONS.filter(({copied}) => copied)) {

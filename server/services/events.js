@@ -4,6 +4,7 @@ import {missions} from '../../rules/collections/missions.js';
 import {eventProblems as problems} from '../../rules/problems/events.js';
 import {NewEvent} from '../../rules/schemas/events.js';
 import {DEFAULT_ORGA_COLOR} from '../../rules/terms.js';
+import {localTimeZone} from '../../rules/timeZones.js';
 import {parse} from '../../rules/validation.js';
 import {readList} from '../collections/lists.js';
 import {asColumns, asRecord, viewFor} from '../collections/records.js';
@@ -15,7 +16,7 @@ import {insertNew, readInEvent, writeInEvent, writeIntoEvent} from './scope.js';
 import {writeInSteps} from './steps.js';
 import {chargeEvent} from './storage.js';
 
-const DEFAULTS = {orgaColor: DEFAULT_ORGA_COLOR, controlPhone: '', rules: '', playersSeeTeam: true};
+const DEFAULTS = {timeZone: localTimeZone(), orgaColor: DEFAULT_ORGA_COLOR, controlPhone: '', rules: '', playersSeeTeam: true};
 
 export const listEvents = async ({db}, {userId}) => {
     const rows = await db

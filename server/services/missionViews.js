@@ -1,6 +1,7 @@
 import {lineFor, pickFields} from '../../rules/collections/audience.js';
 import {missions} from '../../rules/collections/missions.js';
 import {splitIntoPages, STEP_SIZE, textBytes} from '../database/pages.js';
+import {isForFaction} from './missionHistory.js';
 
 export const DELETED_USER = 'Deleted user';
 
@@ -16,7 +17,34 @@ const byMission = (rows) => {
     return groups;
 };
 
-const authorship = ({byUserId, byName, at, reason}) => ({byUserId, byName: byName ?? DELETED_USER, at, reason});
+const authorship = ({byUserId, byName, byTimetable, at, reason}) => ({
+    byUserId,
+    byName: byName ?? DELETED_USER,
+    at,
+    reason,
+    ...(byTimetable && {byTimetable: true}),
+});
+
+const changeOf = (entry) => ({kind: entry.kind, fields: JSON.parse(entry.fields ?? '[]'), ...authorship(entry)});
+
+/** What happened after the offer, less the fields that only staff get. */
+const factionChangesOf = (log) =>
+    log
+        .filter(({kind, status}) => kind !== 'status' && status !== 'planned')
+        .map(changeOf)
+        .map((change) => ({...change, fields: change.fields.filter(isForFaction)}))
+        .filter(({kind, fields}) => kind !== 'edited' || fields.length > 0);
+
+// Edits before the offer are only in the event's log.
+const loadLog = (db, missionIds) =>
+    db
+        .selectFrom('missionLog')
+        .select(['missionId', 'kind', 'status', 'fields', 'reason', 'byUserId', 'byName', 'byTimetable', 'at'])
+        .where('missionId', 'in', missionIds)
+        .where((eb) => eb.or([eb('kind', '!=', 'edited'), eb('status', 'is', null), eb('status', '!=', 'planned')]))
+        .orderBy('revision')
+        .orderBy('step')
+        .execute();
 
 const failureOf = ({id, userId, byName, note, remark, distanceM, capturedAt}) => ({
     id,
@@ -50,7 +78,8 @@ const assemble = (row, log = [], checkpoints = []) => ({
     calledOff: row.calledOffAt ? {reason: row.calledOffReason, at: row.calledOffAt} : null,
     objectives: JSON.parse(row.objectives).map((objective) => ({...objective, missionId: row.id})),
     statusHistory: log.filter(({kind}) => kind === 'status').map((entry) => ({status: entry.status, ...authorship(entry)})),
-    changes: log.filter(({kind}) => kind !== 'status').map((entry) => ({kind: entry.kind, fields: JSON.parse(entry.fields ?? '[]'), ...authorship(entry)})),
+    changes: log.filter(({kind}) => kind !== 'status').map(changeOf),
+    factionChanges: factionChangesOf(log),
     progress: {passed: checkpoints.filter(({state}) => state === 'passed').length, total: checkpoints.length},
     checkpoints,
 });
@@ -59,7 +88,7 @@ const assemble = (row, log = [], checkpoints = []) => ({
 export const loadMissionsById = async (db, ids) => {
     // The rows come first, so that a write in between can only make the rest newer than their revision.
     const rows = await db.selectFrom('missions').selectAll().where('id', 'in', ids).execute();
-    const log = byMission(await db.selectFrom('missionLog').selectAll().where('missionId', 'in', ids).orderBy('revision').orderBy('step').execute());
+    const log = byMission(await loadLog(db, ids));
     const checkpoints = byMission(await loadCheckpoints(db, ids));
 
     return rows.sort((one, other) => one.number - other.number).map((row) => assemble(row, log.get(row.id), checkpoints.get(row.id)));

@@ -1,58 +1,41 @@
 import {randomUUID} from 'node:crypto';
 import {sees} from '../../rules/access.js';
 import {missions as collection} from '../../rules/collections/missions.js';
-import {changedFields, findRefusedEdit, mergeChange} from '../../rules/editing.js';
+import {changedFields, editForRival, findRefusedEdit, mergeChange} from '../../rules/editing.js';
 import {generalProblems} from '../../rules/problems/general.js';
 import {missionProblems as problems} from '../../rules/problems/missions.js';
+import {LIMITS} from '../../rules/terms.js';
+import {findScheduleProblem, SCHEDULE_FIELDS, UNSCHEDULED} from '../../rules/timetable.js';
 import {canDelete, computeScores} from '../../rules/workflow.js';
 import {requireRoom} from '../collections/limits.js';
-import {deleteRows, findRow, insertRows, overwriteRows, updateRows} from '../database/queries.js';
+import {deleteRows, findRow, insertRows} from '../database/queries.js';
+import {loadRivals, requireContestsInOrder} from './contests.js';
 import {loadFactions, requireFaction} from './factions.js';
-import {answerWithMission, loadMission, missionFor, missionTarget} from './missionViews.js';
+import {askToReadAgain, editEntry, historyRows, isForFaction, reviseMissions} from './missionHistory.js';
+import {answerWithMission, loadMission, loadMissionsById, missionFor, missionTarget} from './missionViews.js';
 import {readInEvent, writeInEvent} from './scope.js';
 
 const withIds = (objectives) =>
     objectives.map(({id = randomUUID(), label, lat, lng, radiusM, requiresCheck}) => ({id, label, lat, lng, radiusM, requiresCheck}));
 
-const columnsOf = ({number, title, factionId, points, briefing, objectives}) => ({
-    number,
-    title,
-    factionId,
-    points,
-    briefing,
-    objectives: JSON.stringify(withIds(objectives)),
-});
+const columnsOf = (mission) => {
+    const {number, title, factionId, points, briefing, objectives} = mission;
+    const schedule = Object.entries(UNSCHEDULED).map(([field, unset]) => [field, mission[field] ?? unset]);
 
-const logRow = ({now, event, membership}, {id, revision}, entry, step = 0) => ({
-    missionId: id,
-    eventId: event.id,
-    revision,
-    step,
-    byUserId: membership.userId,
-    byName: membership.callsign,
-    at: now,
-    ...entry,
-});
-
-/** Stores the next revision of a mission, with its entries for the history. */
-export const reviseMission = async (scope, {id, revision}, columns, entries) => {
-    const next = {id, revision: revision + 1};
-
-    await updateRows(scope.trx, 'missions', {id}, {...columns, revision: next.revision, updatedAt: scope.now});
-    await insertRows(
-        scope.trx,
-        'missionLog',
-        entries.map((entry, step) => logRow(scope, next, entry, step)),
-    );
+    return {number, title, factionId, points, briefing, objectives: JSON.stringify(withIds(objectives)), ...Object.fromEntries(schedule)};
 };
 
-/** Stores planned missions. The caller has checked their numbers and factions. */
+// The name is kept, since the timetable goes on when its game master has left the event.
+const scheduledBy = ({membership}) => ({scheduledByUserId: membership.userId, scheduledByName: membership.callsign});
+
+/** Stores planned missions. The caller has checked their numbers, factions and times. */
 export const insertMissions = async (scope, missions) => {
     const {trx, now, event} = scope;
     const rows = missions.map(({id = randomUUID(), ...fields}) => ({
         id,
         eventId: event.id,
         ...columnsOf(fields),
+        ...scheduledBy(scope),
         status: 'planned',
         revision: 1,
         updatedAt: now,
@@ -63,13 +46,12 @@ export const insertMissions = async (scope, missions) => {
     await insertRows(
         trx,
         'missionLog',
-        rows.map((row) => logRow(scope, row, {kind: 'status', status: 'planned'})),
+        rows.flatMap((row) => historyRows(scope, row, [{kind: 'status'}])),
     );
+    await requireContestsInOrder(scope, rows);
 
     return rows;
 };
-
-const editedColumns = (stored, fields) => ({...columnsOf(fields), editedInRevision: stored.revision + 1, openedAt: null});
 
 // Codes that were printed for one faction must not open another's order.
 const revokeTokensOfMoved = async (trx, edits) => {
@@ -80,30 +62,50 @@ const revokeTokensOfMoved = async (trx, edits) => {
     }
 };
 
+const fieldsOf = (row) => ({...row, objectives: JSON.parse(row.objectives)});
+
+/** The revision that gives the row `stored` the fields of `mission`, or null if it has them already. */
+const revisionOfEdit = (scope, {stored, mission}, reason) => {
+    const before = fieldsOf(stored);
+    const fields = changedFields(before, mission);
+    const changesOrder = fields.some(isForFaction);
+    const columns = {
+        ...columnsOf(mission),
+        editedInRevision: stored.revision + 1,
+        ...(changesOrder && {orderEditedInRevision: stored.revision + 1, ...askToReadAgain(stored)}),
+        ...(fields.some((field) => SCHEDULE_FIELDS.includes(field)) && scheduledBy(scope)),
+    };
+    const entry = {...editEntry(before, mission, fields), reason: reason || null};
+
+    return fields.length > 0 ? {mission: stored, columns, entries: [entry], staffOnly: !changesOrder} : null;
+};
+
+const storeEdits = async (scope, edits, reason) => {
+    const revisions = edits.map((edit) => revisionOfEdit(scope, edit, reason)).filter(Boolean);
+    const rows = revisions.map(({columns}) => columns);
+
+    await requireRoom(scope, collection, {rows, replacing: revisions.map(({mission}) => mission)});
+    await reviseMissions(scope, revisions);
+    await revokeTokensOfMoved(scope.trx, edits);
+    await requireContestsInOrder(scope, rows);
+};
+
 /** Gives each planned `stored` the fields of its `mission`, as a step of a large write. The caller has checked them. */
 export const replacePlannedMissions = async (scope, edits) => {
-    const {trx, now, event, noteUndo} = scope;
+    const {trx, noteUndo} = scope;
     const ids = edits.map(({stored}) => stored.id);
 
     if (ids.length === 0) {
         return;
     }
 
-    const replacing = await trx.selectFrom('missions').selectAll().where('id', 'in', ids).execute();
-    const rows = edits.map(({stored, mission}) => ({
-        id: stored.id,
-        eventId: event.id,
-        ...editedColumns(stored, mission),
-        status: stored.status,
-        revision: stored.revision + 1,
-        updatedAt: now,
-    }));
+    const rows = new Map((await trx.selectFrom('missions').selectAll().where('id', 'in', ids).execute()).map((row) => [row.id, row]));
 
-    await requireRoom(scope, collection, {rows, replacing});
-    await noteUndo({table: 'missions', rows: replacing});
     await noteUndo({table: 'qrTokens', rows: await trx.selectFrom('qrTokens').selectAll().where('missionId', 'in', ids).execute()});
-    await overwriteRows(trx, 'missions', rows);
-    await revokeTokensOfMoved(trx, edits);
+    await storeEdits(
+        scope,
+        edits.map(({stored, mission}) => ({stored: rows.get(stored.id), mission: {...rows.get(stored.id), ...mission}})),
+    );
 };
 
 const requireOwnPlace = async (scope, {id, number, factionId}) => {
@@ -127,46 +129,86 @@ export const getMission = async (context, actor, id) => {
     return mission;
 };
 
-export const createMission = (context, actor, eventId, fields) =>
-    writeInEvent(context, actor, {eventId, action: 'manageMissions'}, async (scope) => {
-        if (fields.id && (await findRow(scope.trx, 'missions', {id: fields.id}))) {
+const requireValidNewMissions = async (scope, missions) => {
+    for (const [index, mission] of missions.entries()) {
+        const {id, number} = mission;
+        const earlier = missions.slice(0, index);
+        const problem = findScheduleProblem(mission);
+
+        if (id && (earlier.some((other) => other.id === id) || (await findRow(scope.trx, 'missions', {id})))) {
             throw generalProblems.idTaken();
         }
-        await requireOwnPlace(scope, fields);
+        if (earlier.some((other) => other.number === number)) {
+            throw problems.duplicateNumber({number});
+        }
+        if (problem) {
+            throw problem;
+        }
+        await requireOwnPlace(scope, mission);
+    }
+};
 
-        const [{id}] = await insertMissions(scope, [fields]);
+/** Gives the missions as they are then stored, in their order. */
+const storeNewMissions = async (scope, missions) => {
+    await requireValidNewMissions(scope, missions);
 
-        return answerWithMission(scope, id);
-    });
+    const ids = (await insertMissions(scope, missions)).map(({id}) => id);
+    const stored = new Map((await loadMissionsById(scope.trx, ids)).map((mission) => [mission.id, mission]));
 
-export const updateMission = (context, actor, id, {revision, base, reason, ...sent}) =>
+    return ids.map((id) => missionFor(scope.membership, stored.get(id)));
+};
+
+export const createMission = (context, actor, eventId, fields) =>
+    writeInEvent(context, actor, {eventId, action: 'manageMissions'}, async (scope) => (await storeNewMissions(scope, [fields]))[0]);
+
+/** All of them or none, so that a contest never starts with one side missing. */
+export const createMissions = (context, actor, eventId, {missions}) =>
+    writeInEvent(context, actor, {eventId, action: 'manageMissions'}, (scope) => storeNewMissions(scope, missions));
+
+const requireAllowedEdit = (before, after, reason) => {
+    const refusal = findRefusedEdit(before, after, reason);
+
+    if (refusal) {
+        throw refusal;
+    }
+};
+
+const editsOfRivals = async (scope, {before, after, reason}) => {
+    const edits = [];
+
+    for (const stored of (await loadRivals(scope, before)).filter(({status}) => status !== 'released')) {
+        const rival = await loadMission(scope.trx, stored.id);
+        const mission = {...rival, ...editForRival(before, after, rival, randomUUID)};
+
+        if (mission.objectives.length > LIMITS.objectives) {
+            throw problems.editConflict();
+        }
+        requireAllowedEdit(rival, mission, reason);
+        edits.push({stored, mission});
+    }
+
+    return edits;
+};
+
+export const updateMission = (context, actor, id, {revision, base, reason, withRivals, ...sent}) =>
     writeInEvent(context, actor, missionTarget(id, {action: 'manageMissions'}), async (scope) => {
         const {trx, record} = scope;
         const before = await loadMission(trx, record.id);
         const change = sent.objectives ? {...sent, objectives: withIds(sent.objectives)} : sent;
-        const merged = mergeChange({...before, editedInRevision: record.editedInRevision}, {change, base, revision});
+        const merged = mergeChange(before, {change, base, revision});
 
         if (!merged) {
             throw problems.editConflict();
         }
 
         const after = {...before, ...merged};
-        const refusal = findRefusedEdit(before, after, reason);
-        const fields = changedFields(before, after);
 
-        if (refusal) {
-            throw refusal;
-        }
-        if (fields.length > 0) {
-            // The faction will read the history, so work on the script before the offer leaves no trace.
-            const entries = record.status === 'planned' ? [] : [{kind: 'edited', fields: JSON.stringify(fields), reason: reason || null}];
-            const columns = editedColumns(record, after);
+        requireAllowedEdit(before, after, reason);
+        await requireOwnPlace(scope, after);
 
-            await requireOwnPlace(scope, after);
-            await requireRoom(scope, collection, {rows: [columns], replacing: [record]});
-            await reviseMission(scope, record, columns, entries);
-            await revokeTokensOfMoved(trx, [{stored: record, mission: after}]);
-        }
+        const ofRivals = withRivals ? await editsOfRivals(scope, {before, after, reason}) : [];
+
+        await storeEdits(scope, [{stored: record, mission: after}, ...ofRivals], reason);
 
         return answerWithMission(scope, record.id);
     });

@@ -2,7 +2,7 @@ import {checkProblems as problems} from '../../rules/problems/checks.js';
 import {generalProblems} from '../../rules/problems/general.js';
 import {LIMITS} from '../../rules/terms.js';
 import {deleteRows, findRow, updateRows} from '../database/queries.js';
-import {checkpointTarget, isOwnAttempt} from './checks.js';
+import {findCheckTarget, isOwnAttempt} from './checks.js';
 import {insertNew, readInEvent, writeInEvent} from './scope.js';
 import {sha256} from './secrets.js';
 import {chargeStorage} from './storage.js';
@@ -52,9 +52,9 @@ const assignPhoto = async (scope, photo, verificationId) => {
     }
 };
 
-export const uploadPhoto = async (context, actor, verificationId, checkpointId, bytes) => {
+export const uploadPhoto = async (context, actor, verificationId, named, bytes) => {
     const {db, clock, photos, settings} = context;
-    const target = checkpointTarget(checkpointId);
+    const target = await findCheckTarget(context, actor, named);
     const {event} = await readInEvent(context, actor, target);
     const jpeg = await cleanJpeg(bytes);
 
@@ -62,7 +62,7 @@ export const uploadPhoto = async (context, actor, verificationId, checkpointId, 
 
     // The row comes before the file, so that a crash in between leaves nothing that the sweep cannot find.
     const photo = await insertNew(db, 'photos', {
-        checkpointId,
+        checkpointId: target.id,
         userId: actor.userId,
         digest: sha256(bytes),
         sizeBytes: jpeg.length,

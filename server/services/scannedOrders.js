@@ -1,5 +1,6 @@
 // The order behind a mission's QR token, for anyone who holds the token.
 
+import {timetableProblems} from '../../rules/problems/timetable.js';
 import {isScored} from '../../rules/workflow.js';
 import {digestOf} from '../collections/feeds.js';
 import {updateRows} from '../database/queries.js';
@@ -34,16 +35,21 @@ const stateOf = (row) => {
     if (row.eventState === 'ended') {
         return 'ended';
     }
+    // Also past its time, since a cease-fire or a late start holds the offer back.
+    if (row.status === 'planned' && row.offerAt) {
+        return 'notOpen';
+    }
 
     return isScored(row) ? 'finished' : 'current';
 };
 
-const orderOf = ({number, title, briefing, objectives, factionName, color}) => ({
+const orderOf = ({number, title, briefing, objectives, dueAt, factionName, color}) => ({
     number,
     title,
     briefing,
     objectives: JSON.parse(objectives).map(({label, lat, lng, radiusM}) => ({label, lat, lng, radiusM})),
     faction: {name: factionName, color},
+    ...(dueAt && {dueAt}),
 });
 
 const countScan = ({db, log, crowdQueues}, token) =>
@@ -59,6 +65,9 @@ const countScan = ({db, log, crowdQueues}, token) =>
 export const redeemToken = async (context, address, {token}) => {
     const row = (await loadByToken(context, [token])).get(token);
 
+    if (stateOf(row) === 'notOpen') {
+        throw timetableProblems.notOpenYet();
+    }
     if (!READABLE_STATES.includes(stateOf(row))) {
         throw refuseCode(context, address);
     }

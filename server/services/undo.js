@@ -5,7 +5,7 @@ import {deleteRows, findRow, insertRows, overwriteRows} from '../database/querie
 import {eraseEventInSteps} from './eventRemoval.js';
 import {transact} from './scope.js';
 
-/** An `undo` is `{table, ids}` for rows to delete, or `{table, rows}` for rows to put back as they were. */
+/** An `undo` is `{table, ids}` or `{table, matching}` for rows to delete, or `{table, rows}` for rows to put back as they were. */
 export const noteUndo = async (trx, writeId, undo) => {
     const {last} = await trx.selectFrom('undoSteps').select(trx.fn.max('place').as('last')).executeTakeFirst();
 
@@ -13,7 +13,7 @@ export const noteUndo = async (trx, writeId, undo) => {
 };
 
 const undoStep = async (context, place) => {
-    const {table, ids = [], rows = []} = JSON.parse((await findRow(context.db, 'undoSteps', {place})).undo);
+    const {table, ids = [], matching = [], rows = []} = JSON.parse((await findRow(context.db, 'undoSteps', {place})).undo);
     const step = (work) => setImmediate().then(() => transact(context, work));
 
     for (const eventId of table === 'events' ? ids : []) {
@@ -22,6 +22,9 @@ const undoStep = async (context, place) => {
     await step(async ({trx}) => {
         if (ids.length > 0) {
             await trx.deleteFrom(table).where('id', 'in', ids).execute();
+        }
+        for (const where of matching) {
+            await deleteRows(trx, table, where);
         }
         await overwriteRows(trx, table, rows);
         await deleteRows(trx, 'undoSteps', {place});

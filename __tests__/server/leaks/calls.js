@@ -96,6 +96,11 @@ const WRITES = {
     'PATCH /members/:id': ({member}) => [`/members/${member}`, {rank: 'squad'}],
     'PATCH /factions/:id/players': ({faction, member}) => [`/factions/${faction}/players`, {membershipIds: [member], squad: 'Alpha'}],
     'POST /events/:id/missions': ({event, faction}) => [`/events/${event}/missions`, {number: ++lastNumber, title: 'New', factionId: faction, points: 1}],
+    'POST /events/:id/missions/batch': ({event, faction}) => [
+        `/events/${event}/missions/batch`,
+        {missions: [{number: ++lastNumber, title: 'New', factionId: faction, points: 1, contest: 'Bridge'}]},
+    ],
+    'POST /events/:id/timetable/delay': ({event}) => [`/events/${event}/timetable/delay`, {minutes: 5}],
     'POST /events/:id/missions/import': ({event}) => [
         `/events/${event}/missions/import?preview=true`,
         upload('number,title,faction,points\n1001,New,Blue,1\n', 'script.csv'),

@@ -13,9 +13,9 @@ const GENERALS = ['redGeneral', 'blueGeneral'];
 
 const rename = (client, path, field = 'name') => ok(client.patch(path, {[field]: randomUUID()}));
 
-const EVENT = 'id name gameType startsAt endsAt state orgaColor controlPhone rules playersSeeTeam membership ceaseFire ceaseFireChangedAt';
+const EVENT = 'id name gameType startsAt endsAt timeZone state orgaColor controlPhone rules playersSeeTeam membership ceaseFire ceaseFireChangedAt';
 const FACTION = 'id eventId name color';
-const ORDER = 'id eventId factionId number title briefing status calledOff objectives';
+const ORDER = 'id eventId factionId number title briefing status calledOff objectives dueAt';
 const MISSION = `${ORDER} points declineReason revision updatedAt openedAt statusHistory changes progress`;
 const TEAMMATE = 'id eventId role factionId rank specialRole callsign squad';
 const MEMBER = `${TEAMMATE} userId hasAccount admitted`;
@@ -28,7 +28,7 @@ const faction = (side, players) => ({
 
 const mission = (side, status, gets) => ({
     write: (scene) => scene.addMission({status, factionId: scene[side].id}),
-    gets: {...to(STAFF, `${MISSION} checkpoints`), ...gets},
+    gets: {...to(STAFF, `${MISSION} checkpoints offerAt verifyWhen staffNote contest`), ...gets},
 });
 
 const member = (who, gets) => ({
