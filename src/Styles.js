@@ -11,6 +11,9 @@ export const TEXT_LIMITS = {page: 2, pinned: 1.4};
 /** Grows a size a little on large phones. It never shrinks, so the minimum sizes hold on small ones. */
 export const sized = (dp) => Math.max(dp, Math.round(moderateScale(dp, 0.25)));
 
+// The same by day and night, so that it is known at a glance.
+const ALARM = {alarm: '#931815', onAlarm: '#fdf6e3'};
+
 const PALETTES = {
     light: {
         page: '#fdf6e3',
@@ -26,6 +29,7 @@ const PALETTES = {
         hairline: '#b9b69f',
         fill: '#d8c777',
         onFill: '#002b36',
+        ...ALARM,
     },
     dark: {
         page: '#05232b',
@@ -41,6 +45,7 @@ const PALETTES = {
         hairline: '#35555f',
         fill: '#31505a',
         onFill: '#fdf6e3',
+        ...ALARM,
     },
 };
 

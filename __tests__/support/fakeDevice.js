@@ -116,6 +116,7 @@ export const createFakeDevice = ({disk = createDisk(), now = Date.now, online = 
         camera: createFakeCamera(),
         signIn: {providers: ['apple', 'google'], supports: () => true, apple: async () => null, google: async () => null},
         MapFrame: () => null,
+        Siren: () => null,
         ...replacements,
     };
 };

@@ -10,6 +10,7 @@ import {createLocation} from './location';
 import {MapFrame} from './MapFrame';
 import {createNetwork} from './network';
 import {signIn} from './signIn';
+import {Siren} from './Siren';
 import {createStorage} from './storage';
 import {createTabLock} from './tabLock';
 
@@ -25,6 +26,7 @@ export const createDevice = () => ({
     keychain,
     MapFrame,
     signIn,
+    Siren,
     location: createLocation(),
     network: createNetwork(),
     storage: createStorage(),

@@ -1,17 +1,20 @@
 import {createEmitter} from './emitter';
 
 /**
- * A PushChannel is `{register(), onMessage(cb), unregister()}`, and a message is `{title, body}`.
- * This local one needs no vendor. It delivers test messages only, and only while registered.
+ * A PushChannel is `{register(), onMessage(cb), unregister()}`, and a message is `{title, body}`, with `eventId` for a notice.
+ * This local one needs no vendor. It delivers the notices that reach the running app, and test messages, while registered.
  */
 export const createLocalPushChannel = ({translator}) => {
     const {on, fire} = createEmitter();
     const timers = new Set();
     let registered = false;
 
-    const deliver = () => fire('message', {title: translator.t('sync:push.title'), body: translator.t('sync:push.body')});
+    const deliver = (message) => registered && fire('message', message);
+    const deliverTest = () => deliver({title: translator.t('sync:push.title'), body: translator.t('sync:push.body')});
 
     return {
+        deliver,
+
         async register() {
             registered = true;
         },
@@ -27,9 +30,9 @@ export const createLocalPushChannel = ({translator}) => {
         /** At once for a button, or from a timer. */
         sendTest({delayMs = 0} = {}) {
             if (registered && delayMs > 0) {
-                timers.add(setTimeout(deliver, delayMs));
-            } else if (registered) {
-                deliver();
+                timers.add(setTimeout(deliverTest, delayMs));
+            } else {
+                deliverTest();
             }
         },
     };

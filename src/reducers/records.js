@@ -1,5 +1,6 @@
 import {createAction, SHOULD_AUTOBATCH} from '@reduxjs/toolkit';
 import {viewpointOf} from '../../rules/collections/audience';
+import {laterCeaseFireState} from '../../rules/notices';
 import {applyLiveChanges, applyPage, NO_CONTENT, reuseIfEqual} from '../utils/eventContent';
 import {membersKey} from './loads';
 
@@ -24,8 +25,15 @@ const withContent = (state, eventId, content) => ({...state, content: {...state.
 const changeContent = (state, eventId, change) =>
     state.events[eventId] && state.content[eventId] ? withContent(state, eventId, change(state.content[eventId])) : state;
 
-const changeEvent = (state, {id, record}) => {
+// A cease-fire overtakes everything, so what was sent before it may still follow.
+const withLaterCeaseFire = (known, incoming) =>
+    incoming && laterCeaseFireState(known, incoming) !== incoming
+        ? {...incoming, ceaseFire: known.ceaseFire, ceaseFireChangedAt: known.ceaseFireChangedAt}
+        : incoming;
+
+const changeEvent = (state, {id, record: incoming}) => {
     const {[id]: known, ...others} = state.events;
+    const record = withLaterCeaseFire(known, incoming);
 
     if (reuseIfEqual(known, record) === known) {
         return state;

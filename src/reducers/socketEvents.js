@@ -3,6 +3,7 @@ import {changeFromMessage} from '../utils/eventContent';
 import {commit, commitChanges} from './cached';
 import {refreshEvent, refreshEvents} from './events';
 import {accessOf, foundCurrent} from './records';
+import {takeCeaseFireNotice} from './safety';
 
 const BURST_MS = 50;
 
@@ -76,6 +77,8 @@ export const followSocket = () => (dispatch, getState, services) => {
 
             if (collection.name === 'events') {
                 takeEvent(change);
+            } else if (collection.name === 'notices' && change.record && change.record.kind !== 'message') {
+                dispatch(takeCeaseFireNotice(change.record));
             } else {
                 (collection.messages.paced ? paced : quick).add(change);
             }

@@ -5,10 +5,11 @@ import location from './location';
 import outbox from './outbox';
 import records from './records';
 import regions from './regions';
+import safety from './safety';
 import session, {accountClosed} from './sessionState';
 import settings from './settings';
 
-const combined = combineReducers({connection, loads, location, outbox, records, regions, session, settings});
+const combined = combineReducers({connection, loads, location, outbox, records, regions, safety, session, settings});
 
 // Every slice starts afresh for the next user unless it is named here.
 const deviceWide = (state) => ({connection: state.connection, session: state.session, settings: state.settings});

@@ -7,8 +7,9 @@ import location from './location.json';
 import map from './map.json';
 import missions from './missions.json';
 import regions from './regions.json';
+import safety from './safety.json';
 import sync from './sync.json';
 import team from './team.json';
 import verification from './verification.json';
 
-export default {account, codes, common, events, layers, location, map, missions, regions, sync, team, verification};
+export default {account, codes, common, events, layers, location, map, missions, regions, safety, sync, team, verification};

@@ -13,14 +13,14 @@ import {Text} from '../Text/Text';
 const LETTER_WIDTH = 10.8;
 const ZONES_WIDTH = 2 * TOUCH + 16;
 
-export const Header = ({title, subtitle, back = true, onBack, action}) => {
+export const Header = ({title, subtitle, back = true, onBack, action, control}) => {
     const {t} = useTranslation();
     const navigation = useNavigation();
     const {top} = useSafeAreaInsets();
     const styles = useThemedSheet(describeStyles);
     const {width, scale, lineLimit} = useTextRoom();
     const goBack = onBack ?? navigation.goBack;
-    const long = title.length * LETTER_WIDTH * Math.min(scale, lineLimit) > width - ZONES_WIDTH - (action ? TOUCH : 0);
+    const long = title.length * LETTER_WIDTH * Math.min(scale, lineLimit) > width - ZONES_WIDTH - (action ? TOUCH : 0) - (action && control ? TOUCH : 0);
 
     useSystemBack(back, goBack);
 
@@ -37,7 +37,7 @@ export const Header = ({title, subtitle, back = true, onBack, action}) => {
                     </Text>
                 ) : null}
             </View>
-            <View style={styles.zone}>{action}</View>
+            <View style={styles.zone}>{action}{control}</View>
         </View>
     );
 };

@@ -3,6 +3,7 @@ import {EventAccess} from '../EventAccess/EventAccess';
 import {LocationPrompts} from '../Location/LocationPrompts';
 import {MissionAlerts} from '../Missions/MissionAlerts';
 import {PushMessages} from '../PushMessages/PushMessages';
+import {SafetyAlerts} from '../Safety/SafetyAlerts';
 import {CodeScreen} from '../Screens/CodeScreen';
 import {DeleteAccountScreen} from '../Screens/DeleteAccountScreen';
 import {EventFormScreen} from '../Screens/EventFormScreen';
@@ -14,17 +15,24 @@ import {MembersScreen} from '../Screens/MembersScreen';
 import {MissionDetailScreen} from '../Screens/MissionDetailScreen';
 import {MissionFormScreen} from '../Screens/MissionFormScreen';
 import {MissionImportScreen} from '../Screens/MissionImportScreen';
+import {NoticesScreen} from '../Screens/NoticesScreen';
 import {OfflineRegionsScreen} from '../Screens/OfflineRegionsScreen';
 import {OutboxScreen} from '../Screens/OutboxScreen';
+import {PersonMapScreen} from '../Screens/PersonMapScreen';
 import {QrIssueScreen} from '../Screens/QrIssueScreen';
+import {RollCallScreen} from '../Screens/RollCallScreen';
 import {SettingsScreen} from '../Screens/SettingsScreen';
 import {TeamScreen} from '../Screens/TeamScreen';
 import {VerifyScreen} from '../Screens/VerifyScreen';
+import {EventSafety} from './EventSafety';
 
 export const SCREENS = {
     EventList: EventListScreen,
     EventForm: EventFormScreen,
     EventHome: EventHomeScreen,
+    Notices: NoticesScreen,
+    RollCall: RollCallScreen,
+    PersonMap: PersonMapScreen,
     Members: MembersScreen,
     Team: TeamScreen,
     JoinCodes: JoinCodesScreen,
@@ -43,6 +51,9 @@ export const SCREENS = {
 
 // What a screen of an event needs beyond membership. Event home, Mission detail and Verify word their own loss.
 export const NEEDED_RIGHTS = {
+    Notices: null,
+    RollCall: 'sendNotices',
+    PersonMap: 'sendNotices',
     Members: null,
     OfflineRegions: null,
     EventForm: 'manageEvent',
@@ -55,7 +66,7 @@ export const NEEDED_RIGHTS = {
     Layers: 'manageLayers',
 };
 
-export const guardScreen = ({route: {name, params}, children}) =>
+const requireAccess = ({name, params}, children) =>
     name in NEEDED_RIGHTS && params?.eventId ? (
         <EventAccess eventId={params.eventId} action={NEEDED_RIGHTS[name]}>
             {children}
@@ -64,10 +75,17 @@ export const guardScreen = ({route: {name, params}, children}) =>
         children
     );
 
+export const guardScreen = ({navigation, route, children}) => (
+    <EventSafety navigation={navigation} route={route}>
+        {requireAccess(route, children)}
+    </EventSafety>
+);
+
 export const Overlays = () => (
     <>
         <LocationPrompts />
         <MissionAlerts />
         <PushMessages />
+        <SafetyAlerts />
     </>
 );

@@ -24,13 +24,13 @@ const write = (kept) => {
     } catch {}
 };
 
-// Up to the first screen that is no longer this user's to see. A code is never stored, since it may be revoked by the next load.
+// Up to the first screen that is no longer this user's to see. A code or a position is never stored, since it may be withdrawn by the next load.
 const reopenable = (routes, state, neededRights) => {
     const end = routes.findIndex(({name, params: {eventId, missionId} = {}}) => {
         const membership = eventId && selectEvent(state, eventId)?.membership;
         const allowed = !eventId || (membership && (!neededRights[name] || may(membership, neededRights[name])));
 
-        return name === 'Code' || !allowed || (missionId && !selectMission(state, eventId, missionId));
+        return ['Code', 'PersonMap'].includes(name) || !allowed || (missionId && !selectMission(state, eventId, missionId));
     });
 
     return routes.slice(0, end < 0 ? undefined : end).map(({name, params}) => ({name, params}));

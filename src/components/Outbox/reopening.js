@@ -8,6 +8,7 @@ const FORMS = {
     // A copy is ordered under its original first.
     copyEvent: ({marks}) => ['EventForm', {mode: 'copy', eventId: marks[0]}],
     updateEvent: ({eventId, request: {data}}) => (data.state || data.orgaColor ? null : ['EventForm', {mode: 'edit', eventId}]),
+    createNotice: onScreen('Notices'),
     createFaction: onScreen('Members'),
     updateFaction: onScreen('Members'),
     addMember: onScreen('Members'),

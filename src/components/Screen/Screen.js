@@ -1,5 +1,7 @@
+import {use} from 'react';
 import {KeyboardAvoidingView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {ScreenPartsContext} from '../../contexts/ScreenPartsContext';
 import {useTheme} from '../../hooks/useTheme';
 import {ConnectionBanner} from '../ConnectionBanner/ConnectionBanner';
 import {Footer} from '../Footer/Footer';
@@ -13,10 +15,12 @@ import {PageScroll} from '../PageScroll/PageScroll';
 export const Screen = ({scroll = true, scrollRef, footer, banner = true, eventId, children, ...header}) => {
     const {sheet, palette} = useTheme();
     const {bottom, left, right} = useSafeAreaInsets();
+    const {control, bands} = use(ScreenPartsContext);
 
     return (
         <KeyboardAvoidingView behavior="padding" style={[sheet.page, {paddingLeft: left, paddingRight: right}]}>
-            <Header {...header} />
+            <Header {...header} control={control} />
+            {bands}
             {banner && <ConnectionBanner eventId={eventId} />}
             {scroll ? (
                 <PageScroll ref={scrollRef} style={sheet.grow} contentContainerStyle={sheet.column}>

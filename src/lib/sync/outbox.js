@@ -114,6 +114,8 @@ export const createOutbox = ({records, files, clock, connection, exclusively, se
         await records.write({...item, problem}).catch(() => {});
     };
 
+    const hasExpired = ({expiresAfterMs, createdAt, requeuedAt = createdAt}) => clock.now() - Date.parse(requeuedAt) > expiresAfterMs;
+
     const attempt = async (id, signal) => {
         const settle = (step, outcome) => enqueue(() => !closed && find(id) && step({...find(id), attempts: find(id).attempts + 1}, outcome));
 
@@ -123,6 +125,8 @@ export const createOutbox = ({records, files, clock, connection, exclusively, se
 
             if (!stored || stored.refused) {
                 await reload();
+            } else if (hasExpired(stored)) {
+                await settle(settleRefused, describeProblem('expired'));
             } else if (!closed) {
                 await settle(settleSent, await send({...stored, restored: !addedHere.has(id)}, signal));
             }
@@ -215,7 +219,7 @@ export const createOutbox = ({records, files, clock, connection, exclusively, se
     };
 
     const requeue = async (item) => {
-        await save({...item, refused: false, problem: undefined});
+        await save({...item, refused: false, problem: undefined, requeuedAt: new Date(clock.now()).toISOString()});
         retries.forget(item.id);
     };
 

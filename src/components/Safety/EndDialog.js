@@ -1,0 +1,27 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../hooks/useFormat';
+import {Confirm} from '../Confirm/Confirm';
+import {Notice} from '../Notice/Notice';
+import {useEndCeaseFire} from './useEndCeaseFire';
+
+/** Ends the cease-fire that stood when it opened, and never one that was called since. */
+export const EndDialog = ({eventId, ceaseFire: current, onClose}) => {
+    const {t} = useTranslation('safety');
+    const format = useFormat();
+    const [ceaseFire] = useState(current);
+    const {end, busy, problem} = useEndCeaseFire(eventId, ceaseFire);
+
+    return (
+        <Confirm
+            title={t('end.ask')}
+            text={t('end.text', {time: format.time(ceaseFire.since)})}
+            confirmLabel={t('end.confirm')}
+            busy={busy}
+            onConfirm={async () => (await end()) && onClose()}
+            onCancel={onClose}
+        >
+            <Notice tone="danger" title={problem && t('end.failed')} text={problem?.message} />
+        </Confirm>
+    );
+};

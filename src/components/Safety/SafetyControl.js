@@ -1,0 +1,104 @@
+import {useState} from 'react';
+import {View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {useNavigation} from '@react-navigation/native';
+import {may} from '../../../rules/access';
+import {useThemedSheet} from '../../hooks/useThemedSheet';
+import {RADIUS, TOUCH} from '../../Styles';
+import {Button} from '../Button/Button';
+import {Dialog} from '../Dialog/Dialog';
+import {Icon} from '../Icon/Icon';
+import {Row} from '../Row/Row';
+import {Tappable} from '../Tappable/Tappable';
+import {Text} from '../Text/Text';
+import {CallDialog} from './CallDialog';
+import {EndDialog} from './EndDialog';
+import {HoldButton} from './HoldButton';
+import {useCeaseFire} from './useCeaseFire';
+import {useUnreadCount} from './useUnreadCount';
+
+/** The one button that leads to the cease-fire, the notices and, through `renderHelp(close)`, to calling for help. */
+export const SafetyControl = ({eventId, renderHelp}) => {
+    const {t} = useTranslation('safety');
+    const navigation = useNavigation();
+    const styles = useThemedSheet(describeStyles);
+    const {event, ceaseFire, online, call} = useCeaseFire(eventId);
+    const unread = useUnreadCount(eventId);
+    const [dialog, setDialog] = useState(null);
+
+    // An event that is only on this device has no one to tell.
+    if (!event?.membership.id) {
+        return null;
+    }
+
+    const {membership} = event;
+    const unreadText = unread > 0 && t('unread', {count: unread});
+    const close = () => setDialog(null);
+
+    const open = (screen, params) => {
+        close();
+        navigation.navigate(screen, {eventId, ...params});
+    };
+
+    const callNow = (text) => {
+        close();
+        call(text);
+    };
+
+    // Offline, the cease-fire that this device knows of may be over.
+    const canCall = may(membership, 'callCeaseFire') && !(ceaseFire && online);
+    const canEnd = may(membership, 'endCeaseFire') && ceaseFire && online;
+
+    const footer = canCall ? (
+        <HoldButton icon="hand-back-right" label={t('call.label')} hint={t('call.hint')} onHold={() => callNow('')} onPress={() => setDialog('call')} />
+    ) : (
+        canEnd && <Button icon="play" label={t('end.label')} onPress={() => setDialog('end')} />
+    );
+
+    return (
+        <>
+            <Tappable label={[t('title'), unreadText].filter(Boolean).join(', ')} onPress={() => setDialog('sheet')} style={styles.control}>
+                <View style={styles.face}>
+                    <Icon name="alarm-light" size={24} tone="onAlarm" />
+                </View>
+                {unread > 0 && (
+                    <Text variant="caption" tone="page" center limit={1} style={styles.count}>
+                        {unread > 9 ? '9+' : unread}
+                    </Text>
+                )}
+            </Tappable>
+            {dialog === 'sheet' && (
+                <Dialog flush title={t('title')} footer={footer} onClose={close}>
+                    {renderHelp?.(close)}
+                    <Row
+                        icon="bullhorn-outline"
+                        title={t('notices.title')}
+                        badge={unreadText && {label: unreadText, tone: 'accent'}}
+                        onPress={() => open('Notices')}
+                    />
+                    {ceaseFire && may(membership, 'sendNotices') && (
+                        <Row icon="account-check-outline" title={t('rollCall.title')} onPress={() => open('RollCall', {noticeId: ceaseFire.noticeId})} />
+                    )}
+                </Dialog>
+            )}
+            {dialog === 'call' && <CallDialog onCall={callNow} onClose={close} />}
+            {dialog === 'end' && <EndDialog eventId={eventId} ceaseFire={ceaseFire} onClose={close} />}
+        </>
+    );
+};
+
+const describeStyles = (palette) => ({
+    control: {width: TOUCH, height: TOUCH, alignItems: 'center', justifyContent: 'center'},
+    face: {padding: 7, borderRadius: RADIUS, borderWidth: 1, borderColor: palette.danger, backgroundColor: palette.alarm},
+    count: {
+        position: 'absolute',
+        top: -2,
+        left: -2,
+        minWidth: 22,
+        paddingHorizontal: 4,
+        overflow: 'hidden',
+        fontWeight: 'bold',
+        borderRadius: 11,
+        backgroundColor: palette.text,
+    },
+});
