@@ -56,6 +56,18 @@ describe('two nodes on one PostgreSQL', () => {
         expect(blue.heard('mission:status')).toEqual([]);
     });
 
+    it('make one cease-fire of two calls at once, sound it on both, and keep one roll call', async () => {
+        const ears = await Promise.all([listen(seed.redGeneral), listen(onSecond(seed.blueGeneral))]);
+        const call = (client) => ok(client.post(`/events/${eventId}/notices`, {kind: 'ceaseFire'}));
+        const [notice, sameNotice] = await Promise.all([call(seed.gameMaster), call(onSecond(seed.helper))]);
+
+        await until(() => ears.every((ear) => ear.heard('event:update').some(({event}) => event.ceaseFire) && ear.heard('notice').length > 0));
+        await Promise.all(ears.map(({socket}) => socket.emitWithAck('notice:acknowledge', {noticeId: notice.id})));
+
+        expect([sameNotice, ...ears.map((ear) => ear.heard('notice'))]).toEqual([notice, [notice], [notice]]);
+        expect(await ok(seed.helper.get(`/events/${eventId}/notice-counts?ids=${notice.id}`))).toMatchObject([{acknowledged: 4}]);
+    });
+
     it('pass positions both ways, and a clear before its request returns', async () => {
         const [near, far] = await Promise.all([listen(seed.helper, eventId), listen(onSecond(seed.redGeneral), eventId)]);
 

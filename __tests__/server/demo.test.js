@@ -4,7 +4,7 @@ import {clientsOf, ok} from '../support/client.js';
 import {until} from '../support/live.js';
 import {startServer} from '../support/server.js';
 
-test('the demo has a sign-in per role, missions in every status, and players who report', async () => {
+test('the demo has a sign-in per role, missions in every status, and players who report and acknowledge', async () => {
     const demo = await startDemo({port: 0, players: 12});
 
     try {
@@ -16,6 +16,10 @@ test('the demo has a sign-in per role, missions in every status, and players who
         expect(new Set(roles.map(({role}) => role))).toEqual(new Set(['gameMaster', 'orga', 'general']));
         expect(new Set(missions.map(({status}) => status))).toEqual(new Set(MISSION_STATUSES));
         await until(async () => (await ok(gameMaster.get(`/events/${demo.event.id}/positions`))).filter(({role}) => role === 'player').length === 12);
+
+        const {id} = await ok(gameMaster.post(`/events/${demo.event.id}/notices`, {kind: 'ceaseFire'}));
+
+        await until(async () => (await ok(gameMaster.get(`/notices/${id}/roll-call`))).filter(({state}) => state === 'acknowledged').length > 3);
     } finally {
         await demo.close();
     }

@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {updateRows} from '../../server/database/queries.js';
+import {writeInSteps} from '../../server/services/steps.js';
 import {appear, listen, until} from '../support/live.js';
 import {FIELD, ok, seedEvent, startServer} from '../support/server.js';
 
@@ -79,6 +79,19 @@ describe('a cease-fire', () => {
         expect(await refusalOf(resume(first))).toEqual([409, 'newerCeaseFire']);
         expect(await refusalOf(resume({id: randomUUID()}))).toEqual([404, 'notFound']);
         expect((await ceaseFireOf(game.helper)).noticeId).toBe(second.id);
+    });
+
+    test('goes out while a long write holds the event', async () => {
+        const ear = await listen(game.redGeneral);
+        let calling;
+
+        await writeInSteps(server.context, {userId: game.gameMaster.user.id}, {eventId: game.event.id}, async () => {
+            calling = call();
+            await until(() => ear.heard('notice').length > 0, 15000);
+
+            return () => {};
+        });
+        expect((await calling).id).toBe((await ceaseFireOf(game.redGeneral)).noticeId);
     });
 
     test('is called by staff only, and ended by a game master only', async () => {
@@ -170,10 +183,7 @@ describe('the roll call', () => {
     });
 
     test("of a faction's notice has neither staff nor players who are not admitted", async () => {
-        const [admitted, waiting] = [await game.joinPlayer(game.blue), await game.joinPlayer(game.blue)];
-
-        await updateRows(server.context.db, 'memberships', {id: admitted.membership.id}, {admitted: 1});
-
+        const [admitted, waiting] = [await game.joinAdmitted(game.blue), await game.joinPlayer(game.blue)];
         const notice = await ok(write(game.helper, {visibility: 'faction', factionId: game.blue.id}));
 
         expect(idsOf(await rollCall(notice))).toEqual(idsOf([game.blueGeneral, admitted]));

@@ -1,3 +1,4 @@
+import {ceaseFireStateAfter} from '../../rules/notices';
 import {commitChanges, readContent} from './cached';
 import {openEvent, refreshEvent, refreshEvents} from './events';
 import {accessOf} from './records';
@@ -14,6 +15,9 @@ const changesFrom = (item, result, {events, content}) => {
 
     if (kind === 'setSharing') {
         return event ? [{collection: 'events', id: eventId, record: {...event, membership: {...event.membership, sharing: item.request.data.on}}}] : [];
+    }
+    if (kind === 'callCeaseFire') {
+        return event ? [{collection: 'events', id: eventId, record: {...event, ...ceaseFireStateAfter(result)}}] : [];
     }
     if (kind === 'submitCheck') {
         const mission = content[eventId]?.tables.missions?.[item.missionId];

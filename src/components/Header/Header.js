@@ -37,7 +37,10 @@ export const Header = ({title, subtitle, back = true, onBack, action, control}) 
                     </Text>
                 ) : null}
             </View>
-            <View style={styles.zone}>{action}{control}</View>
+            <View style={styles.zone}>
+                {action}
+                {control}
+            </View>
         </View>
     );
 };

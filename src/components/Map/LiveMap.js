@@ -1,6 +1,7 @@
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {offsetM} from '../../../rules/geo';
 import {NO_FILTER, isFiltering, matchesFilter} from '../../utils/people';
 import {TextLimitContext} from '../../contexts/TextLimitContext';
 import {useFollowMe} from './useFollowMe';
@@ -17,16 +18,20 @@ import {PersonCard} from './PersonCard';
 const MARGIN = 10;
 const TOOL_GAP = 8;
 const COMPASS_ROOM = 70;
+const START_RADIUS_M = 150;
 
-/** The map with people on it, and its controls. Positions are asked for only while it is `onScreen`. */
-export const LiveMap = ({eventId, onScreen, objectives, sides, layers, hasPlanned, onShowLayer, onOpenMission, onDownload, onEditLayers}) => {
+const boxAround = (place) => [-START_RADIUS_M, START_RADIUS_M].map((metres) => offsetM(place, metres, metres)).flatMap(({lat, lng}) => [lng, lat]);
+
+/** The map with people on it, and its controls. Positions are asked for only while it is `onScreen`. It can open on the person `startAt`. */
+export const LiveMap = ({eventId, onScreen, startAt, objectives, sides, layers, hasPlanned, onShowLayer, onOpenMission, onDownload, onEditLayers}) => {
     const {t} = useTranslation('map');
     const map = useRef(null);
     const {me, following, locate, follow, stopFollowing} = useFollowMe(onScreen);
     const [counts, setCounts] = useState({live: 0, stale: 0, hidden: 0});
     const [chosenFilter, setFilter] = useState(NO_FILTER);
     const filter = useSquadMembers(eventId, chosenFilter);
-    const [selectedId, setSelectedId] = useState(null);
+    const [selectedId, setSelectedId] = useState(startAt?.membershipId ?? null);
+    const [fit] = useState(() => startAt && boxAround(startAt));
     const [height, setHeight] = useState(Infinity);
     const [cardHeight, setCardHeight] = useState(0);
     const [panel, setPanel] = useState(null);
@@ -84,7 +89,7 @@ export const LiveMap = ({eventId, onScreen, objectives, sides, layers, hasPlanne
             <TextLimitContext value={TEXT_LIMITS.pinned}>
                 <MapView
                     ref={map}
-                    {...{eventId, objectives, layers, filter, selectedId, me, coveredHeight}}
+                    {...{eventId, objectives, layers, filter, fit, selectedId, me, coveredHeight}}
                     people={onScreen}
                     follow={following}
                     explainFeatures

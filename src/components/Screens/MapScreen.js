@@ -15,7 +15,7 @@ const objectivesOf = ({id: missionId, number, title, status, calledOff, factionI
 
 const isPlanned = ({status}) => status === 'planned';
 
-export const MapScreen = ({eventId, active}) => {
+export const MapScreen = ({eventId, active, startAt}) => {
     const {t} = useTranslation();
     const navigation = useNavigation();
     const focused = useIsFocused();
@@ -43,6 +43,7 @@ export const MapScreen = ({eventId, active}) => {
         <LiveMap
             eventId={eventId}
             onScreen={active && focused}
+            startAt={startAt}
             objectives={objectives}
             sides={sides}
             layers={layers}
