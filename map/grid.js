@@ -2,7 +2,7 @@ import {formatGridReference} from '../rules/coordinates.js';
 import {distanceM} from '../rules/geo.js';
 import {element} from './furniture.js';
 import {collection, feature, viewOf} from './geojson.js';
-import {gridDigitsAt, gridEdges} from './gridLines.js';
+import {gridDigitsAt, gridEdges} from '../rules/map/gridLines.js';
 
 const LABEL_INSET_PX = {x: 16, y: 10};
 

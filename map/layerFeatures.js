@@ -1,35 +1,17 @@
 // The event's layer features as GeoJSON for the style. Pictures have sources of their own: see pictures.js.
-import {contrast} from '../rules/color.js';
-import {boundsOf, positionsOf} from '../rules/geo.js';
+import {looksOf, middleOf, partsOf} from '../rules/map/featureLooks.js';
 import {feature, point} from './geojson.js';
 import {imageId} from './images.js';
 import {faded} from './style/expressions.js';
 
-const TINTS = {terrain: 0.16, field: 0, hq: 0.12, zone: 0.16};
-const READABLE_CONTRAST = 4.5;
-const VISIBLE_CONTRAST = 2.5;
-
-const middleOf = (geometry) => {
-    const positions = positionsOf(geometry);
-    const [west, south, east, north] = boundsOf(geometry.type.endsWith('LineString') ? [positions[positions.length >> 1]] : positions);
-
-    return {lng: (west + east) / 2, lat: (south + north) / 2};
-};
-
-const partsOf = (geometry) => (geometry.geometries ? geometry.geometries.flatMap(partsOf) : [geometry]);
-
 const iconOf = (look, kind, color) => (look === 'zone' ? imageId('zone', kind) : imageId(look === 'hq' ? 'headquarters' : 'spot', color));
 
-const drawLayerFeature = ({id, geometry: whole, properties: {layer, name, factionId, kind, color: ownColor}}, {factionColors}, palette) => {
-    // A zone looks the same on every layer.
-    const look = kind ? 'zone' : layer;
-    const factionColor = (layer === 'hq' || kind === 'respawn') && factionColors[factionId];
-    const color = ownColor || factionColor || palette[kind ?? layer];
-    const standsOut = contrast(color, palette.halo);
+const drawLayerFeature = ({id, geometry: whole, properties: details}, {factionColors}, palette) => {
+    const {name, kind} = details;
+    const {look, color, tintOpacity, ink, casing} = looksOf(details, factionColors, palette);
     const properties = {
-        ...{id, layer: look, name, color, tint: faded(color, TINTS[look])},
-        ink: standsOut >= READABLE_CONTRAST ? color : palette.ink,
-        ...(standsOut < VISIBLE_CONTRAST && {casing: palette.softInk}),
+        ...{id, layer: look, name, color, ink, tint: faded(color, tintOpacity)},
+        ...(casing && {casing}),
         ...(kind === 'noGo' && {hatching: imageId('hatching', palette.noGo)}),
     };
     const marked = {...properties, icon: iconOf(look, kind, color)};

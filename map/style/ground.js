@@ -1,16 +1,6 @@
+import {COVERS} from '../../rules/map/kinds.js';
 import {LINE_LOOKS} from '../../rules/map/palette.js';
 import {DETAIL, KIND, all, byZoom, choose, faded, fromTiles, isKind, isShape, lineLook, oneOf, scaled} from './expressions.js';
-
-const COVERS = {
-    forest: ['forest', 'wood'],
-    scrub: ['scrub', 'heath', 'orchard', 'vineyard'],
-    grass: ['grass', 'grassland', 'meadow', 'park', 'garden', 'pitch', 'playground', 'camp_site', 'golf_course', 'cemetery', 'allotments', 'village_green'],
-    farmland: ['farmland'],
-    wetland: ['wetland', 'glacier'],
-    rock: ['bare_rock', 'scree', 'quarry', 'barren', 'parking', 'pedestrian', 'pier'],
-    sand: ['sand', 'beach'],
-    built: ['residential', 'commercial', 'industrial', 'railway', 'farmyard', 'school', 'hospital', 'urban_area'],
-};
 
 const [earth, landcover, landuse, relief, contours, water] = ['earth', 'landcover', 'landuse', 'relief', 'contours', 'water'].map(fromTiles);
 

@@ -1,24 +1,8 @@
+import {LANDMARK_KINDS} from '../../rules/map/kinds.js';
 import {imageId} from '../images.js';
 import {DETAIL, KIND, all, byZoom, choose, fromTiles, fontOf, inked, isKind, isShape, text} from './expressions.js';
 
 const [contours, water, roads, pois, fieldDetail, places] = ['contours', 'water', 'roads', 'pois', 'field_detail', 'places'].map(fromTiles);
-
-// Kinds in the tiles by the symbol they get, the most useful in a game first.
-const LANDMARK_KINDS = {
-    peak: ['peak', 'volcano'],
-    bunker: ['bunker'],
-    ruins: ['ruins', 'fort', 'castle'],
-    tower: ['tower', 'hunting_stand'],
-    water: ['spring', 'drinking_water'],
-    cave: ['cave_entrance'],
-    shelter: ['shelter', 'picnic_site', 'alpine_hut'],
-    aid: ['hospital'],
-    camp: ['camp_site'],
-    church: ['place_of_worship'],
-    gate: ['gate'],
-    viewpoint: ['viewpoint'],
-    parking: ['parking'],
-};
 
 export const LANDMARK_IMAGES = Object.keys(LANDMARK_KINDS).map((name) => imageId('landmark', name));
 

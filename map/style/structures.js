@@ -1,3 +1,4 @@
+import {OBSTACLES} from '../../rules/map/kinds.js';
 import {LINE_LOOKS} from '../../rules/map/palette.js';
 import {DETAIL, KIND, all, choose, faded, fromTiles, isKind, isShape, lineLook, oneOf, scaled} from './expressions.js';
 
@@ -20,15 +21,6 @@ const ROAD_WIDTH = choose(
 );
 
 const IS_OUTLINE = ['!', isShape('Point')];
-
-// The kinds of field_detail that each look of line stands for.
-const OBSTACLES = {
-    hedge: ['hedge', 'tree_row'],
-    earthwork: ['embankment', 'trench'],
-    wall: ['wall', 'retaining_wall'],
-    fence: ['fence'],
-    powerLine: ['power_line'],
-};
 
 const byObstacle = (valueOf, fallback) =>
     choose(

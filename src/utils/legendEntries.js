@@ -1,27 +1,7 @@
 import {inkOn} from '../../rules/color';
-import {LINE_LOOKS} from '../../rules/map/palette';
+import {areaSample, lineSample, zoneSample} from '../../rules/map/samples';
 import * as symbols from '../../rules/map/symbols';
 import {MISSION_STATUSES, RANKS, SPECIAL_ROLES, ZONE_KINDS} from '../../rules/terms';
-
-const PATCH = 'M-22 -13H22V13H-22Z';
-
-const across = (y = 0) => `M-19 ${y}H19`;
-
-const lineSample = (name, palette) => {
-    const {color, width, dash, bed, bedWidth, ticks} = LINE_LOOKS[name];
-    const stroke = (look) => ({path: across(look.offset), stroke: palette[color], width: look.width, dash: look.dash?.map((part) => part * look.width)});
-
-    return [
-        {path: PATCH, fill: palette.forest},
-        bed && {path: across(), stroke: palette[bed], width: bedWidth},
-        stroke({width, dash}),
-        ticks && stroke(ticks),
-    ].filter(Boolean);
-};
-
-const STRIPES = 'M-22 -1L-10 -13M-22 11L2 -13M-12 13L14 -13M0 13L22 -9M12 13L22 3';
-
-const zoneSample = (kind, palette) => [...(kind === 'noGo' ? [{path: PATCH + STRIPES, stroke: palette.noGo, width: 1.6}] : []), ...symbols.zoneSymbol(kind)];
 
 /** The legend's sections, each with its `[label, parts]` entries. Of the zones it has the kinds that are among `features`. */
 export const legendEntries = ({t, palette, sides, features = []}) => {
@@ -55,6 +35,6 @@ export const legendEntries = ({t, palette, sides, features = []}) => {
         ],
         ways: named('lines', (name) => lineSample(name, palette)),
         landmarks: named('symbols', (name) => symbols.landmarkSymbol(name, palette)),
-        ground: named('areas', (name) => [{path: PATCH, fill: palette[name], stroke: palette.power, width: 0.5}]),
+        ground: named('areas', (name) => areaSample(name, palette)),
     };
 };

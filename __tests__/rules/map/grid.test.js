@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {gridDigitsAt, gridEdges} from '../../../map/gridLines.js';
+import {gridDigitsAt, gridEdges} from '../../../rules/map/gridLines.js';
 import {gridReferenceOf} from '../../../rules/coordinates.js';
 import {offsetM} from '../../../rules/geo.js';
 

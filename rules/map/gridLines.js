@@ -1,4 +1,4 @@
-import {gridReferenceOf, mgrs} from '../rules/coordinates.js';
+import {gridReferenceOf, mgrs} from '../coordinates.js';
 
 const SMALLEST_CELL_PX = 52;
 const SQUARE_DIGITS = 5;
