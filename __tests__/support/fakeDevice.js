@@ -73,11 +73,12 @@ const createSwitch = (on) => {
 
 /**
  * A phone in memory, shaped like `createDevice()`. Tests work it through `disk`, `network.setOnline`, `appState.setActive`,
- * `documents.next` and `documents.saved`, `clipboard.text`, and the controls in fakeSensors.js. Any other option replaces that part.
+ * `documents.next` and `documents.saved`, `clipboard.text`, `links.open`, and the controls in fakeSensors.js. Any other option replaces that part.
  */
 export const createFakeDevice = ({disk = createDisk(), now = Date.now, online = true, ...replacements} = {}) => {
     const link = createSwitch(online);
     const screen = createSwitch(true);
+    const opener = createSwitch(null);
     const secrets = storageOn(disk.secrets);
     const clipboard = {
         text: null,
@@ -110,6 +111,7 @@ export const createFakeDevice = ({disk = createDisk(), now = Date.now, online = 
             },
         },
         appState: {current: screen.current, subscribe: screen.subscribe, setActive: screen.set},
+        links: {subscribe: opener.subscribe, open: opener.set, forget: () => {}, openInPhoneApp: null},
         tabLock: createLocalLock(),
         bundled: {read: async (name) => new Uint8Array(await readFile(resolve('public/tiles', name)))},
         location: createFakeLocation(now),

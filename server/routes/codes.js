@@ -1,6 +1,7 @@
 import {HeldOrders, Join, NewInvite, NewToken, Redemption, TypedCode} from '../../rules/schemas/codes.js';
 import {bearerToken} from '../http/api.js';
 import {perMinute, route} from '../http/route.js';
+import {provideFactionCodes} from '../services/factionCodes.js';
 import {withIdempotencyKey} from '../services/idempotency.js';
 import {createInvite, listInvites, redeemInvite, revokeInvite} from '../services/invites.js';
 import {joinFaction, listJoinCodes, lookUpJoinCode, removeJoinedPlayers, replaceJoinCode} from '../services/joinCodes.js';
@@ -46,6 +47,10 @@ export default async (app, {context}) => {
 
     app.post('/events/:id/invites', route('Make a single-use invite code', {body: NewInvite, status: 201}), ({actor, headers, params, body}) =>
         createInvite(context, {actor, sessionToken: bearerToken(headers)}, params.id, body),
+    );
+
+    app.post('/events/:id/codes', route("Each faction's join code and general's invite, made where missing"), ({actor, headers, params}) =>
+        provideFactionCodes(context, {actor, sessionToken: bearerToken(headers)}, params.id),
     );
 
     app.delete('/invites/:id', route('Revoke an invite', {status: 204}), ({actor, params}) => revokeInvite(context, actor, params.id));

@@ -10,10 +10,10 @@ import {DAY_MS, timestamp} from './time.js';
 
 const INVITE_LIFE_MS = 3 * DAY_MS;
 
-const openInvites = ({db, clock}, where) =>
+const openInvites = ({db, clock}, where, moreColumns = []) =>
     db
         .selectFrom('invites')
-        .select(['id', 'role', 'factionId', 'expiresAt'])
+        .select(['id', 'role', 'factionId', 'expiresAt', ...moreColumns])
         .where((eb) => eb.and(where))
         .where('expiresAt', '>', timestamp(clock))
         .orderBy('expiresAt')
@@ -26,34 +26,48 @@ export const listInvites = async (context, actor, eventId) => {
     return openInvites(context, {eventId: event.id});
 };
 
-/** The code follows from the caller's session token, so that a repeat after a lost reply gets it again while the invite is open. */
-export const createInvite = async (context, {actor, sessionToken}, eventId, fields) => {
-    const codeOf = (id) => derivedCode(sessionToken, `invite ${id}`);
+// The code follows from its maker's session token, so that they can be shown it again although only its hash is stored.
+const codeOf = (sessionToken, id) => derivedCode(sessionToken, `invite ${id}`);
 
-    const id = await writeInEvent(context, actor, {eventId, action: 'manageMembers', afterEnd: true}, async (scope) => {
-        const newId = randomUUID();
+/** The open invites that this session has made, with their codes. */
+export const invitesOfSession = async (context, sessionToken, where) => {
+    const invites = await openInvites(context, where, ['codeHash']);
 
-        await insertNew(scope.trx, 'invites', {
-            id: newId,
-            eventId: scope.event.id,
-            codeHash: sha256(codeOf(newId)),
-            role: fields.role,
-            factionId: await factionOfRole(scope, fields),
-            rank: fields.rank ?? defaultRank(fields.role),
-            createdBy: actor.userId,
-            expiresAt: timestamp(context.clock, INVITE_LIFE_MS),
-        });
+    return invites
+        .filter(({id, codeHash}) => codeHash === sha256(codeOf(sessionToken, id)))
+        .map(({codeHash: _hash, ...invite}) => ({...invite, code: codeOf(sessionToken, invite.id)}));
+};
 
-        return newId;
+/** Gives the new invite's id. */
+export const addInvite = async (scope, {clock, actor, sessionToken}, fields) => {
+    const id = randomUUID();
+
+    await insertNew(scope.trx, 'invites', {
+        id,
+        eventId: scope.event.id,
+        codeHash: sha256(codeOf(sessionToken, id)),
+        role: fields.role,
+        factionId: await factionOfRole(scope, fields),
+        rank: fields.rank ?? defaultRank(fields.role),
+        createdBy: actor.userId,
+        expiresAt: timestamp(clock, INVITE_LIFE_MS),
     });
-    const code = codeOf(id);
-    const [invite] = await openInvites(context, {id, codeHash: sha256(code)});
+
+    return id;
+};
+
+/** A repeat after a lost reply gets the same code, while the invite is open. */
+export const createInvite = async (context, {actor, sessionToken}, eventId, fields) => {
+    const id = await writeInEvent(context, actor, {eventId, action: 'manageMembers', afterEnd: true}, (scope) =>
+        addInvite(scope, {clock: context.clock, actor, sessionToken}, fields),
+    );
+    const [invite] = await invitesOfSession(context, sessionToken, {id});
 
     if (!invite) {
         throw generalProblems.notFound();
     }
 
-    return {...invite, code};
+    return invite;
 };
 
 export const revokeInvite = (context, actor, id) =>

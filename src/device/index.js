@@ -6,6 +6,7 @@ import {documents} from './documents';
 import {files} from './files';
 import {host} from './host';
 import {keychain} from './keychain';
+import {links} from './links';
 import {createLocation} from './location';
 import {MapFrame} from './MapFrame';
 import {createNetwork} from './network';
@@ -24,6 +25,7 @@ export const createDevice = () => ({
     documents,
     files,
     keychain,
+    links,
     MapFrame,
     signIn,
     Siren,

@@ -4,7 +4,7 @@ import {selectOnline, selectServerUrl} from '../reducers/selectors';
 import {useServerCall} from './useServerCall';
 
 /** Reads something that is not cached, such as issued tokens, and again when the connection returns or `dependsOn` changes. `load` fits LoadState. */
-export const useServerData = (url, dependsOn) => {
+export const useServerData = (url, dependsOn, method = 'GET') => {
     const {call, busy, problem} = useServerCall();
     const online = useSelector(selectOnline);
     const source = `${useSelector(selectServerUrl)}${url}`;
@@ -13,13 +13,13 @@ export const useServerData = (url, dependsOn) => {
 
     const reload = useCallback(async () => {
         const asked = ++requests.current;
-        const outcome = await call({method: 'GET', url});
+        const outcome = await call({method, url});
 
         if (outcome.state === 'sent') {
             // Answers can overtake each other.
             setLoaded((shown) => (shown?.asked > asked ? shown : {asked, source, data: outcome.result}));
         }
-    }, [call, url, source]);
+    }, [call, method, url, source]);
 
     useEffect(() => {
         reload();

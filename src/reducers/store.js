@@ -1,5 +1,6 @@
 import {combineReducers, configureStore} from '@reduxjs/toolkit';
 import connection from './connection';
+import invite from './invite';
 import loads from './loads';
 import location from './location';
 import outbox from './outbox';
@@ -9,10 +10,10 @@ import safety from './safety';
 import session, {accountClosed} from './sessionState';
 import settings from './settings';
 
-const combined = combineReducers({connection, loads, location, outbox, records, regions, safety, session, settings});
+const combined = combineReducers({connection, invite, loads, location, outbox, records, regions, safety, session, settings});
 
 // Every slice starts afresh for the next user unless it is named here.
-const deviceWide = (state) => ({connection: state.connection, session: state.session, settings: state.settings});
+const deviceWide = (state) => ({connection: state.connection, invite: state.invite, session: state.session, settings: state.settings});
 
 export const createStore = (services) =>
     configureStore({

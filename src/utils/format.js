@@ -26,6 +26,7 @@ export const createFormat = ({t, locale, clock}) => {
 
     return {
         number,
+        day: (when) => date(when, WEEKDAY, DAY),
         dateTime: (when) => date(when, WEEKDAY, DAY, YEAR, HOUR_AND_MINUTE),
 
         /** "14:05" today; with the day on other days, and with the weekday in an event longer than a day. */

@@ -90,6 +90,7 @@ const WRITES = {
     'POST /events/:id/factions': ({event}) => [`/events/${event}/factions`, {name: randomUUID(), color: '#00aa00'}],
     'PATCH /factions/:id': ({faction}) => [`/factions/${faction}`, {color: '#00aa00'}],
     'POST /factions/:id/join-codes': ({faction}) => [`/factions/${faction}/join-codes`],
+    'POST /events/:id/codes': ({event}) => [`/events/${event}/codes`],
     'POST /events/:id/invites': ({event, faction}) => [`/events/${event}/invites`, {role: 'general', factionId: faction}],
     'POST /events/:id/members': ({event, faction}) => [`/events/${event}/members`, {...STRANGER, role: 'general', factionId: faction}],
     'POST /events/:id/members/lookup': ({event}) => [`/events/${event}/members/lookup`, STRANGER],

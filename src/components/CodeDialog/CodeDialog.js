@@ -4,7 +4,8 @@ import {useForm} from '../../hooks/useForm';
 import {FormDialog} from '../FormDialog/FormDialog';
 import {TextField} from '../TextField/TextField';
 
-const TypedCode = v.object({code: requiredText(64)});
+// Long enough for a pasted link that holds the code.
+const TypedCode = v.object({code: requiredText(2000)});
 
 /** Asks for one code that the user was given. */
 export const CodeDialog = ({label, children, ...dialog}) => {

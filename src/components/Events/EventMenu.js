@@ -16,6 +16,7 @@ export const EventMenu = ({event, isOwner, onChoose, onClose}) => {
     const entries = [
         reach(event.membership, 'members') !== 'none' && ['members', 'account-group-outline'],
         may(event.membership, 'managePlayers') && ['team', 'account-check-outline'],
+        may(event.membership, 'issueCodes') && event.state !== 'ended' && ['codes', 'qrcode'],
         manages && STATE_STEPS[event.state],
         manages && event.state !== 'ended' && ['edit', 'pencil-outline'],
         manages && ['copy', 'content-copy'],

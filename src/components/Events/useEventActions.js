@@ -29,6 +29,8 @@ export const useEventActions = (event) => {
             navigation.navigate('Members', {eventId});
         } else if (key === 'team') {
             navigation.navigate('Team', {eventId});
+        } else if (key === 'codes') {
+            navigation.navigate('EventCodes', {eventId});
         } else if (key === 'settings') {
             navigation.navigate('Settings');
         } else if (key === 'edit' || key === 'copy') {

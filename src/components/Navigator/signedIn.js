@@ -1,11 +1,13 @@
 // Everything that only a signed-in user sees. A browser loads it after Sign-in, so import it through useSignedIn alone.
 import {EventAccess} from '../EventAccess/EventAccess';
+import {InviteArrival} from '../Events/InviteArrival';
 import {LocationPrompts} from '../Location/LocationPrompts';
 import {MissionAlerts} from '../Missions/MissionAlerts';
 import {PushMessages} from '../PushMessages/PushMessages';
 import {SafetyAlerts} from '../Safety/SafetyAlerts';
 import {CodeScreen} from '../Screens/CodeScreen';
 import {DeleteAccountScreen} from '../Screens/DeleteAccountScreen';
+import {EventCodesScreen} from '../Screens/EventCodesScreen';
 import {EventFormScreen} from '../Screens/EventFormScreen';
 import {EventHomeScreen} from '../Screens/EventHomeScreen';
 import {EventListScreen} from '../Screens/EventListScreen';
@@ -35,6 +37,7 @@ export const SCREENS = {
     PersonMap: PersonMapScreen,
     Members: MembersScreen,
     Team: TeamScreen,
+    EventCodes: EventCodesScreen,
     JoinCodes: JoinCodesScreen,
     MissionDetail: MissionDetailScreen,
     MissionForm: MissionFormScreen,
@@ -58,6 +61,7 @@ export const NEEDED_RIGHTS = {
     OfflineRegions: null,
     EventForm: 'manageEvent',
     Team: 'managePlayers',
+    EventCodes: 'issueCodes',
     JoinCodes: 'issueCodes',
     QrIssue: 'issueCodes',
     Code: 'issueCodes',
@@ -83,6 +87,7 @@ export const guardScreen = ({navigation, route, children}) => (
 
 export const Overlays = () => (
     <>
+        <InviteArrival />
         <LocationPrompts />
         <MissionAlerts />
         <PushMessages />

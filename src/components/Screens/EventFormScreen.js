@@ -1,9 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
-import {addHours} from 'date-fns/addHours';
 import {addWeeks} from 'date-fns/addWeeks';
 import {differenceInWeeks} from 'date-fns/differenceInWeeks';
-import {startOfHour} from 'date-fns/startOfHour';
 import {NewEvent} from '../../../rules/schemas/events';
 import {GAME_TYPES, LIMITS} from '../../../rules/terms';
 import {useChoices} from '../../hooks/useChoices';
@@ -18,24 +16,19 @@ import {Choice} from '../Choice/Choice';
 import {Confirm} from '../Confirm/Confirm';
 import {DateTimeField} from '../DateTimeField/DateTimeField';
 import {EventOptionFields, optionValues} from '../Events/EventOptionFields';
+import {timesForToday} from '../Events/useQuickSkirmish';
 import {Notice} from '../Notice/Notice';
 import {Screen} from '../Screen/Screen';
 import {Section} from '../Section/Section';
 import {TextField} from '../TextField/TextField';
 
-const USUAL_HOURS = 8;
 const WRITES = {create: createEvent, edit: updateEvent, copy: copyEvent};
 
 const lengthOf = ({startsAt, endsAt}) => Date.parse(endsAt) - Date.parse(startsAt);
 
 const startingAt = (startsAt, event) => ({startsAt, endsAt: new Date(Date.parse(startsAt) + lengthOf(event)).toISOString()});
 
-const blankEvent = (now) => {
-    // An event made on the day is then due at once, and Event home offers to start it.
-    const thisHour = startOfHour(now);
-
-    return {name: '', gameType: 'airsoft', startsAt: thisHour.toISOString(), endsAt: addHours(thisHour, USUAL_HOURS).toISOString()};
-};
+const blankEvent = (now) => ({name: '', gameType: 'airsoft', ...timesForToday(now)});
 
 // The same weekday and time of day, in the first week that is still to come and after the original.
 const suggestCopy = (event, now, t) => {

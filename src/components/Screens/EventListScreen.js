@@ -7,11 +7,13 @@ import {useServerCall} from '../../hooks/useServerCall';
 import {useTheme} from '../../hooks/useTheme';
 import {refreshEvents} from '../../reducers/events';
 import {selectEvents, selectLoad, selectUser} from '../../reducers/selectors';
+import {readInviteLink} from '../../utils/codeLinks';
 import {AccountNotice} from '../Account/AccountNotice';
 import {Button} from '../Button/Button';
 import {CodeDialog} from '../CodeDialog/CodeDialog';
 import {EmptyState} from '../EmptyState/EmptyState';
 import {EventCard} from '../Events/EventCard';
+import {useQuickSkirmish} from '../Events/useQuickSkirmish';
 import {IconAction} from '../IconAction/IconAction';
 import {LoadState} from '../LoadState/LoadState';
 import {Screen} from '../Screen/Screen';
@@ -28,6 +30,7 @@ export const EventListScreen = ({navigation}) => {
     const {sheet} = useTheme();
     const dispatch = useDispatch();
     const {callWithKey} = useServerCall();
+    const skirmish = useQuickSkirmish();
     const user = useSelector(selectUser);
     const events = useSelector(selectEvents);
     const load = useSelector((state) => selectLoad(state, 'events'));
@@ -50,13 +53,22 @@ export const EventListScreen = ({navigation}) => {
         }
     };
 
+    const redeem = ({code}) => callWithKey({method: 'POST', url: '/invites/redeem', data: {code: readInviteLink(code)?.code ?? code}});
+
+    const footer = (
+        <View style={sheet.wrapping}>
+            <Button grow variant="quiet" icon="flash-outline" label={t('skirmish.start')} busy={skirmish.busy} onPress={skirmish.start} />
+            <Button grow icon="plus" label={t('list.create')} onPress={() => navigation.navigate('EventForm')} />
+        </View>
+    );
+
     return (
         <Screen
             title={t('list.title')}
             back={false}
             scroll={false}
             action={<IconAction icon="cog-outline" label={t('account:settings.title')} onPress={() => navigation.navigate('Settings')} />}
-            footer={<Button icon="plus" label={t('list.create')} onPress={() => navigation.navigate('EventForm')} />}
+            footer={footer}
         >
             <FlatList
                 data={sorted}
@@ -80,7 +92,7 @@ export const EventListScreen = ({navigation}) => {
                     title={t('codes:invite.enter')}
                     label={t('codes:invite.title')}
                     confirmLabel={t('codes:invite.join')}
-                    onSubmit={(data) => callWithKey({method: 'POST', url: '/invites/redeem', data})}
+                    onSubmit={redeem}
                     onClose={closeInvite}
                 />
             )}

@@ -13,8 +13,9 @@ import {useTheme} from '../../hooks/useTheme';
 import {useToast} from '../../hooks/useToast';
 import {useWrite} from '../../hooks/useWrite';
 import {refreshMembers} from '../../reducers/events';
-import {selectLoad} from '../../reducers/selectors';
+import {selectLoad, selectServerUrl} from '../../reducers/selectors';
 import {addMember, createFaction, deleteFaction, removeMember, updateEvent, updateFaction, updateMember} from '../../reducers/writes';
+import {inviteLink} from '../../utils/codeLinks';
 import {describeRole} from '../../utils/people';
 import {Button} from '../Button/Button';
 import {Confirm} from '../Confirm/Confirm';
@@ -51,6 +52,7 @@ export const MembersScreen = ({navigation, route}) => {
     const dispatch = useDispatch();
     const write = useWrite();
     const format = useFormat();
+    const serverUrl = useSelector(selectServerUrl);
     const toast = useToast();
     const {call, callWithKey} = useServerCall();
     const refusalFor = useLastGameMaster(eventId);
@@ -108,7 +110,7 @@ export const MembersScreen = ({navigation, route}) => {
             const title = t('codes:invite.for', {role: describeRole(t, invite, factions)});
             const caption = t('codes:invite.caption', {time: format.time(invite.expiresAt)});
 
-            navigation.navigate('Code', {eventId, code: invite.code, title, caption});
+            navigation.navigate('Code', {eventId, code: invite.code, link: inviteLink(serverUrl, invite.code), title, caption});
         }
     };
 

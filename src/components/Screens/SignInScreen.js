@@ -12,6 +12,7 @@ import {Button} from '../Button/Button';
 import {CredentialsForm} from '../Account/CredentialsForm';
 import {DemoRoles} from '../Account/DemoRoles';
 import {Icon} from '../Icon/Icon';
+import {InviteNotice} from '../Account/InviteNotice';
 import {Notice} from '../Notice/Notice';
 import {PrivacyPolicyRow} from '../Account/PrivacyPolicyRow';
 import {Row} from '../Row/Row';
@@ -73,6 +74,7 @@ export const SignInScreen = () => {
                         {t('tagline')}
                     </Text>
                 </View>
+                <InviteNotice />
                 <Notice tone="warning" text={sessionProblem?.message} />
                 <Notice tone="danger" text={demoProblem?.message} />
                 {serverHint && <Notice text={serverHint} action={{label: t('server.choose'), onPress: () => setChoosingServer(true)}} />}
