@@ -4,8 +4,8 @@ import {clientsOf, ok} from '../support/client.js';
 import {until} from '../support/live.js';
 import {startServer} from '../support/server.js';
 
-test('the demo has a sign-in per role, missions in every status, and players who report and acknowledge', async () => {
-    const demo = await startDemo({port: 0, players: 12});
+test('the demo has a sign-in per role, missions in every status, players who report and acknowledge, and a link to play', async () => {
+    const demo = await startDemo({port: 0, players: 15});
 
     try {
         const {anonymous, withToken} = clientsOf(demo.url);
@@ -15,7 +15,14 @@ test('the demo has a sign-in per role, missions in every status, and players who
 
         expect(new Set(roles.map(({role}) => role))).toEqual(new Set(['gameMaster', 'orga', 'general']));
         expect(new Set(missions.map(({status}) => status))).toEqual(new Set(MISSION_STATUSES));
-        await until(async () => (await ok(gameMaster.get(`/events/${demo.event.id}/positions`))).filter(({role}) => role === 'player').length === 12);
+        await until(async () => (await ok(gameMaster.get(`/events/${demo.event.id}/positions`))).filter(({role}) => role === 'player').length === 15);
+        expect(await ok(gameMaster.get(`/events/${demo.event.id}/team`))).toEqual({players: 15, waiting: 1, inSquads: 14});
+
+        const link = new URL((await fetch(`${demo.url}/api/v1/demo/player`, {redirect: 'manual'})).headers.get('location'), demo.url);
+        const fields = new URLSearchParams(link.hash.slice(1));
+        const {membership} = await ok(withToken(fields.get('token')).get(`/events/${fields.get('event')}`));
+
+        expect([link.pathname, membership]).toMatchObject(['/play/', {admitted: true, squad: 'Alder 1'}]);
 
         const {id} = await ok(gameMaster.post(`/events/${demo.event.id}/notices`, {kind: 'ceaseFire'}));
 

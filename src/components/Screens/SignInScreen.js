@@ -82,7 +82,7 @@ export const SignInScreen = () => {
                     <Notice tone="warning" icon="cloud-off-outline" text={t('offline')} action={{label: t('common:retry'), onPress: reload}} />
                 ) : null}
             </Section>
-            {server?.demo && <DemoRoles onChoose={async (key) => setDemoProblem(worded(await dispatch(signInAsDemo(key))).problem)} />}
+            {server?.demo && <DemoRoles serverUrl={serverUrl} onChoose={async (key) => setDemoProblem(worded(await dispatch(signInAsDemo(key))).problem)} />}
             <CredentialsForm canMail={server?.signIn.mail} onSubmit={async (step, fields) => worded(await dispatch(STEPS[step](fields)))} />
             {device.signIn.providers.length > 0 && (
                 <Section>
