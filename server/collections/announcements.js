@@ -4,6 +4,8 @@ import {events} from '../../rules/collections/events.js';
 
 // Beyond this an audience is told to catch up, which costs it less than a message for each record.
 const MOST_MESSAGES = 500;
+// Admitting a whole faction reaches all staff and generals at once, and each message is a write of its own to each of them.
+const MOST_TEAM_MESSAGES = 100;
 
 const describeRecords = (entries, mostMessages) => {
     const counts = new Map();
@@ -33,7 +35,9 @@ export const announcementsOf = ({eventId, isNew, entries}, published) => {
         changes.push({type: 'event', eventId});
     }
     if (ofRecords.length > 0) {
-        changes.push({type: 'records', eventId, ...describeRecords(ofRecords, wasPublished('bulk') ? 0 : MOST_MESSAGES)});
+        const mostMessages = wasPublished('team') ? MOST_TEAM_MESSAGES : MOST_MESSAGES;
+
+        changes.push({type: 'records', eventId, ...describeRecords(ofRecords, wasPublished('bulk') ? 0 : mostMessages)});
     }
 
     return changes;
