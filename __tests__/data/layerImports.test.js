@@ -11,14 +11,14 @@ const CONTENTS = {
     'COMilePosts.zip': {Point: 9005},
     'addresses.kml': {Point: 5, LineString: 2, noGeometry: 8},
     'blue_hills.gpx': {Point: 46, MultiLineString: 3},
-    'google_sample.kml': {Point: 4, LineString: 6, Polygon: 9, noGeometry: 1, picture: 8},
-    'ground_overlay.kml': {picture: 1},
+    'google_sample.kml': {Point: 4, LineString: 6, Polygon: 9, noGeometry: 1, picture: 7, pictureMissing: 1},
+    'ground_overlay.kml': {pictureMissing: 1},
     'inline_style.kml': {LineString: 3},
     'linear_ring.kml': {LineString: 1},
     'missing_hr.gpx': {MultiLineString: 1},
     'multigeometry.kml': {GeometryCollection: 1},
     'null_geom.geojson': {LineString: 1, noGeometry: 1},
-    'small_world.kmz': {picture: 1},
+    'small_world.kmz': {Polygon: 1},
     'unicode_with_bom.gpx': {Point: 1},
     'unique_trkpt.gpx': {tooFewPoints: 1},
 };
@@ -57,4 +57,12 @@ test.each(readdirSync(join(folder, 'expected')))("the coordinates agree with the
     const {features} = await importReal(name.replace(/\.geojson$/, ''));
 
     expect(drawnPositions(features)).toEqual(drawnPositions(JSON.parse(readFileSync(join(folder, 'expected', name))).features));
+});
+
+test("Google's sample keeps its folders, colours and descriptions, and what it hides is for staff", async () => {
+    const {features} = await importReal('google_sample.kml');
+    const named = (wanted) => features.find(({properties}) => properties.name === wanted).properties;
+
+    expect(named('Simple placemark')).toMatchObject({folder: 'Placemarks', visibility: 'everyone', description: expect.stringMatching(/^Attached to/)});
+    expect(named('Building 40')).toMatchObject({folder: 'Polygons / Google Campus', color: '#ff0000', visibility: 'staff'});
 });

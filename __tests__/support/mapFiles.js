@@ -19,15 +19,20 @@ export const kmlOf = (content) => `<?xml version="1.0" encoding="UTF-8"?>\n<kml 
 export const placemarkAt = (name, coordinates = '9.52,47.1') =>
     `<Placemark><name>${name}</name><Point><coordinates>${coordinates}</coordinates></Point></Placemark>`;
 
+export const overlayOf = (href, place = '<LatLonBox><north>47.11</north><south>47.1</south><east>9.53</east><west>9.52</west></LatLonBox>') =>
+    `<GroundOverlay><name>Site map</name><Icon><href>${href}</href></Icon>${place}</GroundOverlay>`;
+
 export const geoJsonOf = (features, rest) =>
     JSON.stringify({type: 'FeatureCollection', features: features.map((each) => ({type: 'Feature', ...each})), ...rest});
 
 export const zipOf = (files) => Buffer.from(zipSync(Object.fromEntries(Object.entries(files).map(([name, content]) => [name, Buffer.from(content)]))));
 
-export const importFile = (client, eventId, content, query = '', headers = {}) => {
+/** `file` is its content, or `{name, content}`. */
+export const importFile = (client, eventId, file, query = '', headers = {}) => {
+    const {name = 'upload', content = file} = file;
     const form = new FormData();
 
-    form.append('file', new Blob([content]), 'upload');
+    form.append('file', new Blob([content]), name);
 
     return client.post(`/events/${eventId}/layers/import?${query}`, form, headers);
 };

@@ -24,16 +24,16 @@ export const {tooManyLayerFeatures, tooManyItemsInFile, tooManyPointsInFile, not
             de: ({limit}) => `Die Datei enthält mehr als ${limit} Punkte. Vereinfache die Formen oder exportiere nur das Spielgebiet.`,
         },
         notAMapFile: aboutFile({
-            en: () => 'This is not a GeoJSON, KML, KMZ or GPX file, or a TAK data package. Export it again in one of these formats.',
-            de: () => 'Das ist keine GeoJSON-, KML-, KMZ- oder GPX-Datei und kein TAK-Datenpaket. Exportiere sie noch einmal in einem dieser Formate.',
+            en: () => 'This is not a GeoJSON, KML, KMZ or GPX file, a TAK data package, a PNG or JPEG picture, or a table whose header names lat and lng, coordinates or WKT. Export it again in one of these formats.',
+            de: () => 'Das ist keine GeoJSON-, KML-, KMZ- oder GPX-Datei, kein TAK-Datenpaket, kein PNG- oder JPEG-Bild und keine Tabelle mit den Spalten Breite und Länge, Koordinaten oder WKT. Exportiere sie noch einmal in einem dieser Formate.',
         }),
         brokenJson: aboutFile({
             en: ({detail}) => `The file is cut off or not valid JSON (${detail}). Export it again.`,
             de: ({detail}) => `Die Datei ist unvollständig oder kein gültiges JSON (${detail}). Exportiere sie noch einmal.`,
         }),
         brokenXml: aboutFile({
-            en: ({line, detail}) => `The file is cut off or not valid XML (line ${line}: ${detail}). Export it again.`,
-            de: ({line, detail}) => `Die Datei ist unvollständig oder kein gültiges XML (Zeile ${line}: ${detail}). Exportiere sie noch einmal.`,
+            en: ({line, tag}) => `The file is cut off or not valid XML: <${tag}> is still open at line ${line}. Export it again.`,
+            de: ({line, tag}) => `Die Datei ist unvollständig oder kein gültiges XML: <${tag}> ist in Zeile ${line} noch offen. Exportiere sie noch einmal.`,
         }),
         foreignProjection: aboutFile({
             en: ({system}) => `The file uses the coordinate system ${system}. Export it again with WGS 84 (EPSG:4326).`,
@@ -45,6 +45,63 @@ export const {tooManyLayerFeatures, tooManyItemsInFile, tooManyPointsInFile, not
         }),
     });
 
+const megapixels = (pixels) => Math.ceil(pixels / 1000000);
+
+export const {unclosedQuote, brokenPicture, pictureTooLarge, tooManyPictures, pictureNeedsPlace, notForAPicture} = defineProblems({
+    unclosedQuote: aboutFile({
+        en: ({row}) => `The file is cut off, or a quotation mark in row ${row} is not closed. Save it again.`,
+        de: ({row}) => `Die Datei ist unvollständig, oder ein Anführungszeichen in Zeile ${row} wird nicht geschlossen. Speichere sie noch einmal.`,
+    }),
+    brokenPicture: aboutFile({
+        en: () => 'The picture is cut off, or of a kind that cannot be read. Save it again as PNG or JPEG.',
+        de: () => 'Das Bild ist unvollständig oder nicht lesbar. Speichere es noch einmal als PNG oder JPEG.',
+    }),
+    pictureTooLarge: {
+        status: 413,
+        field: 'file',
+        en: ({pixels}) => `The file holds ${megapixels(pixels)} megapixels, and ${megapixels(LIMITS.picturePixels)} is the most. Save the picture smaller.`,
+        de: ({pixels}) => `Die Datei enthält ${megapixels(pixels)} Megapixel, erlaubt sind ${megapixels(LIMITS.picturePixels)}. Speichere das Bild kleiner.`,
+    },
+    tooManyPictures: {
+        status: 413,
+        field: 'file',
+        en: () => `An event holds at most ${LIMITS.pictures} pictures. Delete some, or export the map as one picture.`,
+        de: () => `Ein Event fasst höchstens ${LIMITS.pictures} Bilder. Lösche einige oder exportiere die Karte als ein Bild.`,
+    },
+    pictureNeedsPlace: {
+        status: 400,
+        field: 'corners',
+        en: () => 'A plain picture needs its four corners on the map.',
+        de: () => 'Ein einfaches Bild braucht seine vier Ecken auf der Karte.',
+    },
+    notForAPicture: {
+        status: 400,
+        en: () => 'A picture has four corners, stays on the terrain layer, and is no zone.',
+        de: () => 'Ein Bild hat vier Ecken, bleibt auf der Ebene Gelände und ist keine Zone.',
+    },
+});
+
+const NAMES_SHOWN = 3;
+
+// The count, and the first few names.
+const some = (names) => {
+    const shown = names.filter(Boolean).slice(0, NAMES_SHOWN);
+
+    return shown.length === names.length ? shown.join(', ') : `${[...shown, '…'].join(', ')} (${names.length})`;
+};
+
+/** What an import does that its user may not expect. */
+export const importWarnings = defineProblems({
+    hiddenInFile: {
+        en: ({names}) => `Hidden in the file, so only staff will see: ${some(names)}`,
+        de: ({names}) => `In der Datei ausgeblendet, deshalb nur für die Orga sichtbar: ${some(names)}`,
+    },
+    descriptionShortened: {
+        en: ({names}) => `Description cut to ${LIMITS.noteLength} characters: ${some(names)}`,
+        de: ({names}) => `Beschreibung auf ${LIMITS.noteLength} Zeichen gekürzt: ${some(names)}`,
+    },
+});
+
 /** Why an import leaves one item of a file out. */
 export const skipReasons = defineProblems({
     link: {
@@ -54,8 +111,16 @@ export const skipReasons = defineProblems({
             'Das ist nur ein Link auf eine andere Karte, und Links werden nie abgerufen. Exportiere die Karte noch einmal mit ihren Daten: Wähle in Google My Maps die Option mit dem Netzwerklink ab, oder speichere in Google Earth die Orte innerhalb des Links.',
     },
     picture: {
-        en: () => 'This is a picture overlay. Only points, lines and areas are imported.',
-        de: () => 'Das ist ein Bild-Overlay. Importiert werden nur Punkte, Linien und Flächen.',
+        en: () => 'This picture is fixed to the screen or a camera. Only pictures that lie on the ground are imported.',
+        de: () => 'Dieses Bild hängt am Bildschirm oder an einer Kamera. Importiert werden nur Bilder, die am Boden liegen.',
+    },
+    pictureMissing: {
+        en: () => 'Its picture is not inside the file, and links are never fetched. Save the map as KMZ, or import the PNG or JPEG by itself.',
+        de: () => 'Das Bild steckt nicht in der Datei, und Links werden nie abgerufen. Speichere die Karte als KMZ oder importiere das PNG oder JPEG einzeln.',
+    },
+    notWkt: {
+        en: () => 'Its shape is not WKT, such as POINT (1.49126 42.53591).',
+        de: () => 'Die Form ist kein WKT wie POINT (1.49126 42.53591).',
     },
     otherShape: {
         en: () => 'This kind of shape is not supported. Only points, lines and areas are imported.',

@@ -6,6 +6,8 @@ import {color, id, lat, lng, text, wholeBetween} from './fields.js';
 
 export const MOST_POINTS_IN_A_SHAPE = 200000;
 
+export const LEAST_OPACITY_PERCENT = 10;
+
 export const TOO_MANY_POINTS = says({
     en: `must have at most ${MOST_POINTS_IN_A_SHAPE} points`,
     de: `darf höchstens ${MOST_POINTS_IN_A_SHAPE} Punkte haben`,
@@ -75,11 +77,46 @@ export const NewLayerFeature = withFactionWhereNeeded({id: v.optional(id), layer
 
 export const Audience = withFactionWhereNeeded({visibility, factionId});
 
-export const LayerFeatureChange = v.partial(v.object({layer, name, geometry, visibility, factionId, ...details, opacityPercent: wholeBetween(10, 100)}));
+export const LayerFeatureChange = v.partial(v.object({layer, name, geometry, visibility, factionId, ...details, opacityPercent: wholeBetween(LEAST_OPACITY_PERCENT, 100)}));
 
 export const LayerFeatureIds = v.object({featureIds: v.pipe(v.array(id), v.maxLength(LIMITS.layerFeatures))});
 
-export const LayerImportQuery = withFactionWhereNeeded({layer: v.optional(layer), visibility, factionId, preview: v.optional(v.picklist(['true', 'false']))});
+const FOLDER_CHOICE = new RegExp(`^\\d{1,5}:(${[...LAYERS, 'none'].join('|')})$`);
+const NOT_FOLDERS = says({en: 'must be a list such as 0:field,2:none', de: 'muss eine Liste wie 0:field,2:none sein'});
+const NOT_CORNERS = says({en: 'must be four corners, each as longitude,latitude', de: 'muss vier Ecken haben, jede als Länge,Breite'});
+
+const listOf = (item) =>
+    v.pipe(
+        v.string(),
+        v.transform((list) => list.split(',')),
+        v.array(item),
+    );
+
+/** By the index of a folder in the preview, its layer, or 'none' to leave it out. */
+const folders = v.pipe(
+    listOf(v.pipe(v.string(), v.regex(FOLDER_CHOICE, NOT_FOLDERS))),
+    v.transform((choices) => Object.fromEntries(choices.map((choice) => choice.split(':')))),
+);
+
+const corners = v.pipe(
+    listOf(v.pipe(v.string(), v.nonEmpty(NOT_CORNERS), v.transform(Number))),
+    v.length(8, NOT_CORNERS),
+    v.transform((numbers) => [0, 2, 4, 6].map((at) => numbers.slice(at, at + 2))),
+    v.array(v.tuple([lng, lat])),
+);
+
+const trueOrFalse = v.picklist(['true', 'false']);
+
+export const LayerImportQuery = withFactionWhereNeeded({
+    ...{layer: v.optional(layer), visibility, factionId, folders: v.optional(folders), corners: v.optional(corners)},
+    replace: v.optional(
+        v.pipe(
+            trueOrFalse,
+            v.transform((word) => word === 'true'),
+        ),
+    ),
+    preview: v.optional(trueOrFalse),
+});
 
 /** Who sees a feature when nobody has said. A headquarters is a secret, so it never starts as visible to everyone. */
 export const startingVisibility = (fields) => {

@@ -56,13 +56,24 @@ const reasonFor = (issue) => {
     return skipReasons[byType[issue.type] ?? 'badCoordinates']();
 };
 
-const tidyName = (name = '') =>
-    String(name)
-        .replace(/[\s\0]+/g, ' ')
-        .trim()
-        .slice(0, LIMITS.nameLength)
+// The cut comes before normalising, which is slow on endless text, and may split a character in two.
+const cut = (text, length) =>
+    text
+        .slice(0, 2 * length)
+        .normalize('NFC')
+        .slice(0, length)
         .replace(/\p{Surrogate}/gu, '')
         .trimEnd();
+
+export const tidyName = (name = '') => cut(name.replace(/[\s\p{Cc}]+/gu, ' ').trim(), LIMITS.nameLength);
+
+const tidyDescription = (description = '') => {
+    const lines = description.split(/\r\n|[\r\n]/).map((line) => line.replace(/[\s\p{Cc}]+/gu, ' ').trim());
+    const text = lines.join('\n').replace(/\n{3,}/g, '\n\n').trim();
+    const isShortened = text.length > LIMITS.noteLength;
+
+    return {description: isShortened ? `${cut(text, LIMITS.noteLength - 1)}…` : cut(text, LIMITS.noteLength), isShortened};
+};
 
 /** An item of a file with a clean name, and either a valid geometry or the reason to skip it. */
 export const checkItem = (item) => {
@@ -75,5 +86,9 @@ export const checkItem = (item) => {
 
     const {success, issues} = v.safeParse(geometrySchema, shape, {abortEarly: true});
 
-    return success ? {name, geometry: shape, properties: item.properties ?? {}} : {name, reason: reasonFor(issues[0])};
+    if (!success) {
+        return {name, reason: reasonFor(issues[0])};
+    }
+
+    return {name, geometry: shape, properties: {...item.properties, ...tidyDescription(item.properties?.description)}};
 };

@@ -1,7 +1,8 @@
 // The markers, routes and drawings of a TAK data package: one Cursor on Target event a file.
 import {skipReasons} from '../../rules/problems/layers.js';
 import {isClosed} from '../../rules/schemas/layers.js';
-import {childNamed, childrenNamed} from './xmlRecords.js';
+import {takColor} from './colors.js';
+import {childNamed, childrenNamed, textAt} from './xmlRecords.js';
 
 const RECTANGLE = 'u-d-r';
 const ROUTE = 'b-m-r';
@@ -26,14 +27,27 @@ const shapeOf = (event, detail) => {
     return {geometry: point && {type: 'Point', coordinates: [point.lon, point.lat]}};
 };
 
+const COLOR_TAGS = ['strokeColor', 'link_attr', 'color', 'fillColor'];
+
+// White is what TAK writes when nobody chose.
+const colorOf = (detail) =>
+    COLOR_TAGS.map((tag) => childNamed(detail, tag)?.attributes ?? {})
+        .map(({value, argb, color}) => takColor(value ?? argb ?? color))
+        .find((color) => color && color !== '#ffffff');
+
 export const cursorOnTarget = {
     records: new Set(['event']),
-    parts: new Set(['point', 'detail', 'contact', 'link']),
-    read: (event, spendPoints) => {
+    parts: new Set(['point', 'detail', 'contact', 'link', ...COLOR_TAGS]),
+    texts: new Set(['remarks']),
+    read: (event, {spendPoints}) => {
         const detail = childNamed(event, 'detail');
 
         spendPoints(childrenNamed(detail, 'link').length);
 
-        return {name: childNamed(detail, 'contact')?.attributes.callsign, ...shapeOf(event, detail)};
+        return {
+            name: childNamed(detail, 'contact')?.attributes.callsign,
+            properties: {description: textAt(detail, 'remarks'), color: colorOf(detail)},
+            ...shapeOf(event, detail),
+        };
     },
 };

@@ -1,79 +1,101 @@
+import {geometryOfCorners, turnedBox} from '../../rules/pictureCorners.js';
 import {skipReasons} from '../../rules/problems/layers.js';
-import {MOST_POINTS_IN_A_SHAPE} from '../../rules/schemas/layers.js';
-import {childNamed, childrenNamed} from './xmlRecords.js';
+import {LEAST_OPACITY_PERCENT} from '../../rules/schemas/layers.js';
+import {colorOfShape, kmlChannels} from './colors.js';
+import {textOfHtml} from './htmlText.js';
+import {coordinatesOf, SHAPE_PARTS, shapesIn} from './kmlShapes.js';
+import {resolveColors, shareStyle, STYLE_PARTS, STYLE_RECORDS, STYLE_TEXTS, styleOf} from './kmlStyles.js';
+import {describeItem, readValues} from './properties.js';
+import {childNamed, childrenNamed, textAt} from './xmlRecords.js';
 
-// More than three numbers means decimal commas, which must not pass for a longitude and a latitude.
-const toPosition = (numbers) => (numbers.length > 3 ? [NaN, NaN] : numbers);
+const SIDES = ['west', 'south', 'east', 'north'];
 
-// Google Earth allows spaces beside the commas of one position, so files have them.
-const coordinatesOf = (element, spendPoints) => {
-    const tuples = (childNamed(element, 'coordinates')?.text ?? '')
-        .split(/(?<![\s,])\s+(?![\s,])/, MOST_POINTS_IN_A_SHAPE + 2)
-        .map((tuple) => tuple.trim())
-        .filter(Boolean);
+// Google Earth calls a table's columns Data, and QGIS SimpleData.
+const extendedValues = (placemark) => {
+    const extended = childNamed(placemark, 'ExtendedData');
+    const typed = childrenNamed(childNamed(extended, 'SchemaData'), 'SimpleData').map(({attributes, text}) => [attributes.name, text]);
+    const untyped = childrenNamed(extended, 'Data').map((data) => [data.attributes.name, textAt(data, 'value')]);
 
-    spendPoints(tuples.length);
-
-    return tuples.map((tuple) => toPosition(tuple.split(',', 4)));
+    return readValues(Object.fromEntries([...typed, ...untyped]));
 };
 
-const ringsOf = (polygon, boundary, spendPoints) =>
-    childrenNamed(polygon, boundary)
-        .flatMap((element) => childrenNamed(element, 'LinearRing'))
-        .map((ring) => coordinatesOf(ring, spendPoints));
+const readPlacemark = (placemark, {spendPoints}) => {
+    const geometry = {type: 'GeometryCollection', geometries: shapesIn(placemark, spendPoints)};
 
-const pointsOf = (positions) => positions.map((coordinates) => ({type: 'Point', coordinates}));
-
-const lineOf = (element, spendPoints) => [{type: 'LineString', coordinates: coordinatesOf(element, spendPoints)}];
-
-const polygonsOf = (element, spendPoints) => {
-    const [outline = [], ...moreOutlines] = ringsOf(element, 'outerBoundaryIs', spendPoints);
-    const polygons = [[outline, ...ringsOf(element, 'innerBoundaryIs', spendPoints)], ...moreOutlines.map((ring) => [ring])];
-
-    return polygons.map((coordinates) => ({type: 'Polygon', coordinates}));
-};
-
-const trackOf = (element, spendPoints) => {
-    const coordinates = childrenNamed(element, 'coord')
-        .map(({text}) => text.trim())
-        .filter(Boolean)
-        .map((text) => toPosition(text.split(/\s+/, 4)));
-
-    spendPoints(coordinates.length);
-
-    return coordinates.length > 1 ? [{type: 'LineString', coordinates}] : pointsOf(coordinates);
-};
-
-const shapesIn = (element, spendPoints) => element.children.flatMap((child) => SHAPES[child.tag]?.(child, spendPoints) ?? []);
-
-const SHAPES = {
-    Point: (element, spendPoints) => pointsOf(coordinatesOf(element, spendPoints)),
-    LineString: lineOf,
-    LinearRing: lineOf,
-    Polygon: polygonsOf,
-    Track: trackOf,
-    MultiGeometry: shapesIn,
-    MultiTrack: shapesIn,
-};
-
-const readPlacemark = (placemark, spendPoints) => {
-    const geometries = shapesIn(placemark, spendPoints);
-
-    if (geometries.length === 0 && childNamed(placemark, 'Model')) {
+    if (geometry.geometries.length === 0 && childNamed(placemark, 'Model')) {
         return {reason: skipReasons.otherShape()};
     }
 
-    return {geometry: {type: 'GeometryCollection', geometries}};
+    return {geometry, ...describeItem(extendedValues(placemark), geometry)};
 };
 
-const readLink = (link) => ({reason: skipReasons.link(), href: childNamed(childNamed(link, 'Link') ?? childNamed(link, 'Url'), 'href')?.text.trim()});
+const readLink = (link, file) => {
+    const href = textAt(link, 'Link', 'href') ?? textAt(link, 'Url', 'href');
 
-const readPicture = () => ({reason: skipReasons.picture()});
+    return {reason: skipReasons.link(), linksTo: href && file.resolve(href)};
+};
 
-const READERS = {Placemark: readPlacemark, NetworkLink: readLink, GroundOverlay: readPicture, ScreenOverlay: readPicture, PhotoOverlay: readPicture};
+const readGroundOverlay = (overlay, file) => {
+    const bytes = file.bytesAt(textAt(overlay, 'Icon', 'href') ?? '');
+    const [box, quad] = [childNamed(overlay, 'LatLonBox'), childNamed(overlay, 'LatLonQuad')];
+    const opacityPercent = Math.max(LEAST_OPACITY_PERCENT, Math.round(100 * kmlChannels(textAt(overlay, 'color')).opacity));
+    const sides = SIDES.map((side) => Number(textAt(box, side) || NaN));
+    const corners = quad ? coordinatesOf(quad, file.spendPoints).slice(0, 4) : turnedBox(sides, Number(textAt(box, 'rotation') || 0));
+
+    if (!bytes) {
+        return {reason: skipReasons.pictureMissing()};
+    }
+
+    return corners.length === 4 && (box || quad) ? {geometry: geometryOfCorners(corners), picture: bytes, properties: {opacityPercent}} : {};
+};
+
+const skipPicture = () => ({reason: skipReasons.picture()});
+
+const READERS = {Placemark: readPlacemark, NetworkLink: readLink, GroundOverlay: readGroundOverlay, ScreenOverlay: skipPicture, PhotoOverlay: skipPicture};
+
+const isSwitchedOff = (element) => ['0', 'false'].includes(textAt(element, 'visibility')?.toLowerCase());
+
+const groupsAround = (group) => (group ? [...groupsAround(group.group), group] : []);
+
+// A folder may say that it is hidden after its content, and a style may follow its use. So both are looked up at the end.
+const lookUpLater = (group, style, styles) => (own, geometry) => {
+    const groups = groupsAround(group);
+    // The outermost document is the file itself.
+    const folders = groups.filter(({tag}, depth) => tag === 'Folder' || depth > 0).map((folder) => textAt(folder, 'name'));
+
+    return {
+        folder: folders.filter(Boolean).join(' / ') || own.folder,
+        hidden: own.hidden || groups.some(isSwitchedOff),
+        color: colorOfShape(geometry, resolveColors(style, styles)) ?? own.color,
+    };
+};
+
+const readRecord = (record, file) => {
+    const {name, properties, ...item} = READERS[record.tag](record, file);
+
+    return {
+        ...item,
+        name: textAt(record, 'name') || name,
+        properties: {
+            ...properties,
+            description: textOfHtml(textAt(record, 'description')) || properties?.description,
+            hidden: isSwitchedOff(record) || properties?.hidden,
+        },
+        complete: lookUpLater(record.group, styleOf(record, file), file.styles),
+    };
+};
 
 export const kml = {
-    records: new Set(Object.keys(READERS)),
-    parts: new Set([...Object.keys(SHAPES), 'name', 'coordinates', 'coord', 'outerBoundaryIs', 'innerBoundaryIs', 'Model', 'Link', 'Url', 'href']),
-    read: (record, spendPoints) => ({name: childNamed(record, 'name')?.text, ...READERS[record.tag](record, spendPoints)}),
+    records: new Set([...Object.keys(READERS), ...STYLE_RECORDS]),
+    groups: new Set(['Document', 'Folder']),
+    parts: new Set([...SHAPE_PARTS, ...STYLE_PARTS, 'Model', 'Link', 'Url', 'Icon', 'LatLonBox', 'LatLonQuad', 'ExtendedData', 'SchemaData', 'Data']),
+    texts: new Set([...STYLE_TEXTS, ...SIDES, 'rotation', 'name', 'description', 'visibility', 'coordinates', 'coord', 'href', 'value', 'SimpleData']),
+    read: (record, file) => {
+        if (!STYLE_RECORDS.includes(record.tag)) {
+            return readRecord(record, file);
+        }
+        shareStyle(record, file);
+
+        return null;
+    },
 };

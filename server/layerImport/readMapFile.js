@@ -1,10 +1,18 @@
+// A reader turns a file into items: `{name, properties}` with a `geometry`, or with the `reason` to skip it. An item may also have
+//   complete(properties, geometry)  gives the properties that are known only once the whole upload is read
+//   picture                         the bytes of a picture, whose corners the geometry is
+//   linksTo                         the path of another file
+//   row                             its row in a table
+
 import {posix} from 'node:path';
+import {unescape} from 'node:querystring';
+import {getEncoding} from 'encoding-sniffer';
 import {notAMapFile, nothingToImport, skipReasons, tooManyItemsInFile, tooManyPointsInFile} from '../../rules/problems/layers.js';
 import {Problem} from '../../rules/problems/problem.js';
 import {LIMITS} from '../../rules/terms.js';
 import {decodeText} from '../files/text.js';
 import {isZip, unzipBounded, unzipBudget} from '../files/unzip.js';
-import {checkItem} from './checkItem.js';
+import {checkItem, tidyName} from './checkItem.js';
 import {cursorOnTarget} from './cursorOnTarget.js';
 import {readGeoJson} from './geoJson.js';
 import {gpx} from './gpx.js';
@@ -13,43 +21,75 @@ import {readXmlRecords} from './xmlRecords.js';
 
 const XML_FORMATS = new Map(Object.entries({kml, Document: kml, Folder: kml, Placemark: kml, gpx, event: cursorOnTarget}));
 
-const MAP_FILE = /\.(kml|kmz|gpx|geojson|json|cot|zip)$/i;
+const MAP_FILE = /\.(kml|kmz|gpx|geojson|json|umap|cot|csv|tsv|xlsx|zip)$/i;
+const PICTURE_FILE = /\.(png|jpe?g|gif|webp|tiff?)$/i;
 
 // What archivers and TAK add, a KMZ's icons, and a shapefile's side files. Listing them as skipped would bury what matters.
-const PACKAGING = /(^|\/)(__MACOSX\/|\.|manifest\.xml$|Thumbs\.db$)|\.(png|jpe?g|gif|bmp|svg|ico|dae|xsl|shx|dbf|prj|cpg)$/i;
+const PACKAGING = /(^|\/)(__MACOSX\/|\.|manifest\.xml$|Thumbs\.db$)|\.(bmp|svg|ico|dae|xsl|shx|dbf|prj|cpg)$/i;
 
 // A TAK package holds a KMZ, and someone zips that for an e-mail.
 const DEEPEST_ZIP = 3;
 
 const MOST_POINTS_IN_A_FILE = 1000000;
 
-const readText = (bytes, onItem, {spendPoints}) => {
-    const text = decodeText(bytes).trimStart();
+// The libraries for tables take longer to load than most map files take to read.
+const loadTableReaders = () => import('./table.js');
 
-    if (text.startsWith('<')) {
-        return readXmlRecords(text, XML_FORMATS, (format, record) =>
-            onItem({...format.read(record, spendPoints), ...(record.oversized && {reason: skipReasons.tooManyPoints()})}),
-        );
+const readText = async (bytes, onItem, file) => {
+    const text = decodeText(bytes, getEncoding(bytes, {defaultEncoding: 'utf-8'}));
+    const [first] = text.trimStart();
+
+    if (first === '<') {
+        return readXmlRecords(text, XML_FORMATS, (format, record) => {
+            const item = format.read(record, file);
+
+            return item && onItem({...item, ...(record.oversized && {reason: skipReasons.tooManyPoints()})});
+        });
     }
-    if (text.startsWith('{') || text.startsWith('[')) {
-        return readGeoJson(text, onItem, spendPoints);
+    if (first === '{' || first === '[') {
+        return readGeoJson(text, onItem, file.spendPoints);
     }
-    throw text === '' ? nothingToImport() : notAMapFile();
+    if (!first) {
+        throw nothingToImport();
+    }
+
+    return (await loadTableReaders()).readCsvTable(text, onItem, file);
 };
 
-const readZip = async (bytes, onItem, budget, depth) => {
-    const wanted = (name) => !PACKAGING.test(name);
-    const files = await unzipBounded(bytes, {wanted, budget: budget.unzip});
+// Files come from Windows too, which ignores letter case and writes backslashes.
+const comparable = (path) => posix.normalize(path.replaceAll('\\', '/')).normalize('NFC').toLowerCase();
 
-    for (const [name, content] of files) {
+/** What a reader knows of its file. `siblings` has the files of the same zip, by comparable path. */
+const describeFile = (upload, path, siblings = new Map()) => {
+    const resolve = (href) => {
+        const [plain, unescaped] = [href, unescape(href)].map((each) => comparable(posix.join(posix.dirname(path), each)));
+
+        return siblings.has(plain) ? plain : unescaped;
+    };
+
+    const bytesAt = (href) => (/^data:[^,]*;base64,/.test(href) ? Buffer.from(href.slice(href.indexOf(',') + 1), 'base64') : siblings.get(resolve(href)));
+
+    return {...upload, path, resolve, bytesAt};
+};
+
+const readZip = async (bytes, onItem, zip, depth) => {
+    const files = await unzipBounded(bytes, {wanted: (name) => !PACKAGING.test(name), budget: zip.unzipBudget});
+    const pathOf = (name) => comparable(`${zip.path}/${name}`);
+    const siblings = new Map([...files].map(([name, content]) => [pathOf(name), content]));
+
+    if (files.has('xl/workbook.xml')) {
+        return (await loadTableReaders()).readWorkbookTables(bytes, onItem, zip);
+    }
+    for (const [name, content] of [...files].filter(([each]) => !PICTURE_FILE.test(each))) {
+        const path = pathOf(name);
         // A link to another file of the same zip loses nothing, since that file is read too.
-        const onOwnItem = (item) => (item.href && files.has(posix.join(posix.dirname(name), item.href))) || onItem(item);
+        const onOwnItem = (item) => onItem({isFollowed: siblings.has(item.linksTo), ...item, paths: [...(item.paths ?? []), path]});
 
         try {
             if (!MAP_FILE.test(name)) {
                 throw /\.shp$/i.test(name) ? skipReasons.shapefile() : notAMapFile();
             }
-            await readAny(content, onOwnItem, budget, depth + 1);
+            await readAny(content, onOwnItem, describeFile(zip, path, siblings), depth + 1);
         } catch (error) {
             if (!(error instanceof Problem) || error.status === 413) {
                 throw error;
@@ -59,24 +99,48 @@ const readZip = async (bytes, onItem, budget, depth) => {
     }
 };
 
-const readAny = (bytes, onItem, budget, depth) => {
+const readAny = (bytes, onItem, file, depth) => {
     if (!isZip(bytes)) {
-        return readText(bytes, onItem, budget);
+        return readText(bytes, onItem, file);
     }
     if (depth >= DEEPEST_ZIP) {
         throw skipReasons.nestedTooDeep();
     }
 
-    return readZip(bytes, onItem, budget, depth);
+    return readZip(bytes, onItem, file, depth);
+};
+
+const completed = ({properties, geometry, complete}) => ({...properties, ...complete?.(properties, geometry)});
+
+/** The files that a hidden link leads to, however many links lie between. */
+const findHiddenPaths = (links) => {
+    const targetsByPath = new Map();
+    const hidden = new Set(links.filter((link) => completed(link).hidden).map(({linksTo}) => linksTo));
+
+    for (const {paths, linksTo} of links) {
+        paths.forEach((path) => targetsByPath.set(path, (targetsByPath.get(path) ?? new Set()).add(linksTo)));
+    }
+    // A set's loop also visits what is added during it.
+    hidden.forEach((path) => targetsByPath.get(path)?.forEach((target) => hidden.add(target)));
+
+    return hidden;
+};
+
+const finishShape = (shape, hiddenPaths) => {
+    const {name, geometry, picture, paths = []} = shape;
+    const {folder, hidden, ...properties} = completed(shape);
+    const isHidden = Boolean(hidden) || paths.some((path) => hiddenPaths.has(path));
+
+    return {name, geometry, picture, properties: {...properties, folder: tidyName(folder), hidden: isHidden}};
 };
 
 /**
- * Reads GeoJSON, KML, KMZ, GPX or a TAK data package, told apart by content since phones often lose a file's ending.
- * Gives `{shapes: [{name, geometry, properties}], skipped: [{name, reason}]}`, where a reason is a Problem.
+ * Reads GeoJSON, KML, KMZ, GPX, a table or a TAK data package, told apart by content since phones often lose a file's ending.
+ * Gives `{shapes: [{name, geometry, properties, picture?}], skipped: [{name, reason, row?}]}`, where a reason is a Problem.
+ * `near` is a place in the event, which a short grid reference needs.
  */
-export const readMapFile = async (bytes) => {
-    const shapes = [];
-    const skipped = [];
+export const readMapFile = async (bytes, {near} = {}) => {
+    const [shapes, skipped, links] = [[], [], []];
     let points = 0;
 
     // A small zip can unpack to more points than memory holds, so each reader reports them as it goes.
@@ -88,17 +152,21 @@ export const readMapFile = async (bytes) => {
     };
 
     const onItem = (item) => {
-        const checked = checkItem(item);
+        const checked = {...item, ...checkItem(item)};
+        const {name, reason, row} = checked;
+        const count = reason && !item.isFollowed ? skipped.push({name, reason, row}) : (reason ? links : shapes).push(checked);
 
-        if ((checked.reason ? skipped : shapes).push(checked) > LIMITS.layerFeatures) {
+        if (count > LIMITS.layerFeatures) {
             throw tooManyItemsInFile();
         }
     };
 
-    await readAny(bytes, onItem, {unzip: unzipBudget(), spendPoints}, 0);
+    await readAny(bytes, onItem, describeFile({unzipBudget: unzipBudget(), styles: new Map(), spendPoints, near}, 'upload'), 0);
     if (shapes.length + skipped.length === 0) {
         throw nothingToImport();
     }
 
-    return {shapes, skipped};
+    const hiddenPaths = findHiddenPaths(links);
+
+    return {shapes: shapes.map((shape) => finishShape(shape, hiddenPaths)), skipped};
 };

@@ -1,90 +1,163 @@
-import {setImmediate as letOthersRun} from 'node:timers/promises';
-import {SaxesParser} from 'saxes';
+// Reads XML as exporters write it, one record at a time, since a whole DOM would take many times the file's size.
+//
+// The tokenizer runs by HTML's rules, for which "&" and "<50 m" are plain text. Slips inside text are taken, but the structure
+// must be whole: a file that is cut short, or leaves open an element that we read, is refused. No entity or DTD is ever loaded.
+
+import {decodeHTMLStrict} from 'entities';
+import {Tokenizer} from 'htmlparser2';
 import {brokenXml, notAMapFile} from '../../rules/problems/layers.js';
 import {MOST_POINTS_IN_A_SHAPE} from '../../rules/schemas/layers.js';
 
-const SLICE_LENGTH = 128 * 1024;
 const DEEPEST = 200;
-
-// A point takes at most two elements: itself and its height.
-const MOST_ELEMENTS = 2 * MOST_POINTS_IN_A_SHAPE + 1000;
+const MOST_PARTS_OF_A_GROUP = 20;
+const MOST_ELEMENTS = MOST_POINTS_IN_A_SHAPE + 1000;
 
 export const childrenNamed = (element, tag) => element?.children.filter((child) => child.tag === tag) ?? [];
 
 export const childNamed = (element, tag) => element?.children.find((child) => child.tag === tag);
 
+/** The trimmed text at the end of a path of tags. */
+export const textAt = (element, ...path) => path.reduce(childNamed, element)?.text.trim();
+
+const withoutPrefix = (name) => name.slice(name.indexOf(':') + 1);
+
+const tokenize = (text, {onOpen, onClose, onText}) => {
+    const ignore = () => {};
+    let tag = null;
+    let attribute = null;
+
+    const endTag = (isEmpty) => (end) => onOpen({...tag, isEmpty, end});
+
+    const tokenizer = new Tokenizer(
+        {decodeEntities: false, recognizeSelfClosing: true, recognizeCDATA: true},
+        {
+            // As inside SVG, no element is special. In HTML, the content of <Style> would be raw text.
+            isInForeignContext: () => true,
+            onopentagname: (start, end) => (tag = {name: text.slice(start, end), attributes: {}, start: start - 1}),
+            onattribname: (start, end) => (attribute = {name: withoutPrefix(text.slice(start, end)), value: ''}),
+            onattribdata: (start, end) => (attribute.value += text.slice(start, end)),
+            onattribend: () => (tag.attributes[attribute.name] = decodeHTMLStrict(attribute.value)),
+            onopentagend: endTag(false),
+            onselfclosingtag: endTag(true),
+            onclosetag: (start, end) => onClose(text.slice(start, end), start),
+            ontext: (start, end) => onText(() => decodeHTMLStrict(text.slice(start, end))),
+            oncdata: (start, end, offset) => onText(() => text.slice(start, end - offset)),
+            ...{oncomment: ignore, ondeclaration: ignore, onprocessinginstruction: ignore, onend: ignore},
+        },
+    );
+
+    tokenizer.write(text);
+    tokenizer.end();
+};
+
 /**
- * Streams an XML file, and calls `onRecord(format, element)` for each element that its format lists in `records`.
- * `formats` is keyed by root tag. An element is `{tag, attributes, children, text, oversized}`, and holds only the tags in `parts`.
- * A format's `condense(part)` may give something smaller to keep in a finished part's place.
- * A whole DOM would take many times the file's size and stall a live event while it is built. No entity or DTD is ever loaded.
+ * Calls `onRecord(format, element)` for each element that its format lists in `records`. `formats` is keyed by root tag.
+ * An element is `{tag, attributes, children, text}`. It holds only the tags in `parts`, and those in `texts`, whose content
+ * is text even if it has markup. A record also has `oversized`, and `group`: the nearest element around it that is in `groups`,
+ * which has a `group` in turn. A format's `condense(part)` may give something smaller to keep in a finished part's place.
  */
-export const readXmlRecords = async (text, formats, onRecord) => {
-    const parser = new SaxesParser();
+export const readXmlRecords = (text, formats, onRecord) => {
+    // Each is `{name, element, countBefore}`, with no element where the format has no use for it.
     const open = [];
     let format = null;
+    let group = null;
     let record = null;
     let elementCount = 0;
 
+    const refuse = (index, tag) => {
+        throw brokenXml({line: text.slice(0, index).match(/\n/g)?.length + 1 || 1, tag: tag.slice(0, 40)});
+    };
+
+    const openText = () => (format?.texts.has(open.at(-1)?.element?.tag) ? open.at(-1).element : null);
+
+    const hasRoomIn = (parent) => {
+        if (!record) {
+            return parent.children.length < MOST_PARTS_OF_A_GROUP;
+        }
+        record.oversized ||= ++elementCount > MOST_ELEMENTS;
+
+        return !record.oversized;
+    };
+
     const startElement = (tag, attributes) => {
-        const parent = open.at(-1);
+        const element = {tag, attributes, children: [], text: ''};
+        const parent = open.at(-1)?.element;
 
         if (!record && format.records.has(tag)) {
             elementCount = 0;
-            record = {tag, attributes, children: [], text: '', oversized: false};
 
-            return record;
+            return (record = {...element, group, oversized: false});
         }
-        if (!parent || !format.parts.has(tag)) {
+        if (!record && format.groups?.has(tag)) {
+            return (group = {...element, group});
+        }
+        if (!parent || !(format.parts.has(tag) || format.texts.has(tag)) || !hasRoomIn(parent)) {
             return null;
         }
-        if (++elementCount > MOST_ELEMENTS) {
-            record.oversized = true;
+        parent.children.push(element);
 
-            return null;
-        }
-        parent.children.push({tag, attributes, children: [], text: ''});
-
-        return parent.children.at(-1);
+        return element;
     };
 
-    const addText = (piece) => {
-        if (open.at(-1)?.children.length === 0) {
-            open.at(-1).text += piece;
+    const endElement = () => {
+        const {element, countBefore} = open.pop();
+
+        if (!element) {
+            return;
+        }
+        if (element === record) {
+            onRecord(format, record);
+            record = null;
+        } else if (element === group) {
+            group = group.group;
+        } else {
+            const condensed = format.condense?.(element);
+
+            if (condensed) {
+                open.at(-1).element.children.splice(-1, 1, condensed);
+                elementCount = countBefore + 1;
+            }
         }
     };
 
-    parser.on('opentag', ({name, attributes}) => {
-        const tag = name.slice(name.indexOf(':') + 1);
+    const onText = (readPiece) => {
+        if (openText()) {
+            openText().text += readPiece();
+        }
+    };
 
-        format ??= formats.get(tag);
+    const onOpen = ({name, attributes, isEmpty, start, end}) => {
+        if (openText()) {
+            return onText(() => text.slice(start, end + 1));
+        }
+
+        format ??= formats.get(withoutPrefix(name));
         if (!format) {
             throw notAMapFile();
         }
         if (open.length >= DEEPEST) {
-            parser.fail('nested too deeply.');
+            refuse(start, name);
         }
-        open.push(startElement(tag, attributes));
-    });
-    parser.on('closetag', () => {
-        const element = open.pop();
+        open.push({name, countBefore: elementCount, element: startElement(withoutPrefix(name), attributes)});
 
-        if (element && element === record) {
-            onRecord(format, record);
-            record = null;
-        } else if (element && format.condense) {
-            open.at(-1).children.push(format.condense(open.at(-1).children.pop()));
+        return isEmpty && endElement();
+    };
+
+    const onClose = (name, start) => {
+        const depth = open.findLastIndex((each) => each.name === name);
+
+        if (depth < 0) {
+            return onText(() => `</${name}>`);
         }
-    });
-    parser.on('text', addText);
-    parser.on('cdata', addText);
-    parser.on('error', (error) => {
-        throw brokenXml({line: parser.line, detail: error.message.replace(/^\d+:\d+: |\.$/g, '').slice(0, 100)});
-    });
 
-    for (let start = 0; start < text.length; start += SLICE_LENGTH) {
-        parser.write(text.slice(start, start + SLICE_LENGTH));
-        await letOthersRun();
+        // Markup such as <br> may stay open, but only where nothing is read.
+        const unclosed = open.splice(depth + 1).findLast(({element}) => element);
+
+        return unclosed ? refuse(start, unclosed.name) : endElement();
+    };
+
+    tokenize(text, {onOpen, onClose, onText});
+    if (!format || open.length > 0) {
+        refuse(text.length, open.at(-1)?.name ?? 'xml');
     }
-    parser.close();
 };

@@ -11,7 +11,7 @@ const LISTED_COLUMNS = 50;
 const SAMPLE_ROWS = 200;
 
 // Letter case, spaces, punctuation and a unit in brackets do not matter.
-const simplify = (heading) =>
+export const simplify = (heading) =>
     typeof heading === 'string' && heading.length <= LONGEST_HEADING
         ? heading
               .normalize('NFC')

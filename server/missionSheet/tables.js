@@ -23,23 +23,23 @@ const readText = (bytes, encoding) => {
 };
 
 // A title or decimal commas mislead a count of separators. The right one is the one that reveals the header.
-const separatorOf = (topRowsBy) => {
-    const tops = SEPARATORS.map(topRowsBy);
-    const widths = tops.map((rows) => (findHeaderRow(rows) >= 0 ? Infinity : Math.max(0, ...rows.map(headerWidthOf))));
+const separatorOf = (headerWidthBy) => {
+    const widths = SEPARATORS.map(headerWidthBy);
     const widest = Math.max(...widths);
 
     return widest > 0 && SEPARATORS[widths.indexOf(widest)];
 };
 
-const readCsv = (bytes, encoding) => {
-    const whole = readText(bytes, encoding).replace(/\r\n?/g, '\n');
+/** `{name, rows, brokenRow}`, or null if no separator reveals a header. `headerWidthIn(topRows)` tells how much of one there is. */
+export const splitCsv = (csv, headerWidthIn) => {
+    const whole = csv.replace(/\r\n?/g, '\n');
     // Excel shows no row for a "sep=" line, so it is not counted here either.
     const text = whole.replace(SEPARATOR_LINE, '');
     const parse = (delimiter, preview) => Papa.parse(text, {delimiter, newline: '\n', preview});
-    const separator = SEPARATOR_LINE.exec(whole)?.[1] ?? separatorOf((candidate) => parse(candidate, ROWS_ABOVE_HEADER).data);
+    const separator = SEPARATOR_LINE.exec(whole)?.[1] ?? separatorOf((candidate) => headerWidthIn(parse(candidate, ROWS_ABOVE_HEADER).data));
 
     if (!separator) {
-        throw fileProblems.noHeader();
+        return null;
     }
 
     const {data, errors} = parse(separator, MAX_LINES);
@@ -50,6 +50,10 @@ const readCsv = (bytes, encoding) => {
 
     return {name: null, rows: data, brokenRow: errors.length > 0 ? errors[0].row + 1 : null};
 };
+
+const missionHeaderWidth = (rows) => (findHeaderRow(rows) >= 0 ? Infinity : Math.max(0, ...rows.map(headerWidthOf)));
+
+const readCsv = (bytes, encoding) => [splitCsv(readText(bytes, encoding), missionHeaderWidth)].filter(Boolean);
 
 const columnNumber = (letters) => [...letters].reduce((number, letter) => number * 26 + parseInt(letter, 36) - 9, 0);
 
@@ -75,7 +79,7 @@ const revealFormulaFaults = (xml) =>
             emptyValue && attributes.includes('t="str"') ? cell : `<c ${attributes.replace(/\bt="\w+"/, '')} t="str"><v>${UNCOMPUTED_FORMULA}</v></c>`,
         );
 
-const readXlsx = async (bytes) => {
+export const readXlsx = async (bytes) => {
     // The reader unpacks without a limit, so it gets only what has passed ours.
     const unpacked = await unzipBounded(bytes, {wanted: (path) => /\.(xml|rels)$/.test(path)});
     const parts = [...unpacked].map(([path, part]) => ({path, xml: revealFormulaFaults(dropEmptyCells(strFromU8(part)))}));
@@ -105,7 +109,7 @@ export const readTables = async (bytes, {encoding, columns}) => {
         throw fileProblems.oldWorkbook();
     }
 
-    const all = isZip(bytes) ? await readXlsx(bytes) : [readCsv(bytes, encoding)];
+    const all = isZip(bytes) ? await readXlsx(bytes) : readCsv(bytes, encoding);
     const findRow = all.some(({rows}) => findHeaderRow(rows) >= 0) ? findHeaderRow : guessHeaderRow;
     const tables = all.filter(({rows}) => findRow(rows) >= 0).map((table) => ({...table, header: headerAt(table.rows, findRow(table.rows), columns)}));
 

@@ -9,6 +9,7 @@ import {groupIntoPages, idsOf, STEP_SIZE} from '../database/pages.js';
 import {insertRows} from '../database/queries.js';
 import {enterAsGameMaster, insertEvent} from './events.js';
 import {insertMissions} from './missions.js';
+import {chargePictures} from './pictures.js';
 import {writeInSteps} from './steps.js';
 import {chargeStorage, requireStorage, sizeOfRows} from './storage.js';
 
@@ -18,6 +19,7 @@ const withoutId = ({id, ...fields}) => fields;
 
 const insertPlainCopies = async (scope, rows, collection) => {
     await chargeStorage(scope, sizeOfRows(rows));
+    await chargePictures(scope, rows);
     await insertRows(scope.trx, collection.table, rows);
 };
 

@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import {pruneTombstones} from '../collections/feeds.js';
 import {sweepPhotos} from './photos.js';
+import {sweepPictures} from './pictures.js';
 import {SESSION_LIFE_MS} from './sessions.js';
 import {DAY_MS, HOUR_MS, timestamp} from './time.js';
 
@@ -19,6 +20,7 @@ export const tidyUp = async (context, isCancelled = () => false) => {
     await deleteOlder('invites', 'expiresAt', 0);
     await pruneTombstones(db, timestamp(clock, -TOMBSTONE_LIFE_MS));
     await sweepPhotos(context);
+    await sweepPictures(context);
     await context.sizes.measureActive(isCancelled);
 };
 

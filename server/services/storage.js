@@ -61,10 +61,12 @@ const findEventTables = async (db) =>
         }));
 
 // Files count by the size that their rows note. A new kind of file adds its sum here.
-const measureFiles = (db, eventId) => {
+const measureFiles = async (db, eventId) => {
     const photos = db.selectFrom('photos').innerJoin('checkpoints', 'checkpoints.id', 'photos.checkpointId');
+    const pictures = db.selectFrom('pictures').innerJoin('layerFeatures', 'layerFeatures.pictureId', 'pictures.id');
+    const sizeOf = (files) => sumOf(files.where('eventId', '=', eventId), sql.ref('sizeBytes'));
 
-    return sumOf(photos.where('checkpoints.eventId', '=', eventId), sql.ref('sizeBytes'));
+    return (await sizeOf(photos)) + (await sizeOf(pictures));
 };
 
 export const createSizes = (db, log) => {

@@ -64,6 +64,7 @@ const READS = {
             'missions/results.csv',
         ].map((part) => [`GET /events/:id/${part}`, ({event}) => [`/events/${event}/${part}`]]),
     ),
+    'GET /events/:id/pictures/:pictureId': ({event, feature}) => [`/events/${event}/pictures/${feature}`],
     'GET /events/:id/invites': ({event}) => [`/events/${event}/invites`],
     'GET /factions/:id/join-codes': ({faction}) => [`/factions/${faction}/join-codes`],
     'GET /events/:id/notices': ({event}) => [`/events/${event}/notices`],

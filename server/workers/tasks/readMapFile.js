@@ -1,20 +1,20 @@
+import {tooManyPictures} from '../../../rules/problems/layers.js';
+import {LIMITS} from '../../../rules/terms.js';
 import {readMapFile} from '../../layerImport/readMapFile.js';
-import {handOverPages} from '../pages.js';
+import {describeSkipped} from '../../layerImport/readUploadedMap.js';
 
-// Only these of a feature's properties are used, and a file may hold any amount of others.
-const ownProperties = ({layer, visibility, factionId, factionName}) => ({layer, visibility, factionId, factionName});
+export default async ({bytes, near, language}) => {
+    const {shapes, skipped} = await readMapFile(bytes, {near});
+    const overlays = shapes.filter(({picture}) => picture);
 
-// Text crosses between threads much faster than a million small arrays.
-const packShape = (shape) => {
-    const geometry = JSON.stringify(shape.geometry);
+    if (overlays.length > LIMITS.pictures) {
+        throw tooManyPictures();
+    }
 
-    return {...shape, geometry, bytes: geometry.length, properties: ownProperties(shape.properties)};
-};
-
-export default async ({bytes, language}, call) => {
-    const {shapes, skipped} = await readMapFile(bytes);
-
-    await handOverPages(call, 'shapes', shapes.map(packShape));
-
-    return {skipped: skipped.map(({name, reason}) => ({name, code: reason.code, reason: reason.describe(language)}))};
+    return {
+        // As text, a million points reach the main thread at once.
+        shapes: shapes.filter(({picture}) => !picture).map(({name, geometry, properties}) => ({name, geometry: JSON.stringify(geometry), properties})),
+        overlays,
+        skipped: skipped.map((item) => describeSkipped(item, language)),
+    };
 };

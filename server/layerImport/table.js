@@ -1,0 +1,123 @@
+// A table with one point or one WKT shape in each row, from a CSV file or a workbook.
+import {wktToGeoJSON} from '@terraformer/wkt';
+import {notAMapFile, skipReasons, unclosedQuote} from '../../rules/problems/layers.js';
+import {Problem} from '../../rules/problems/problem.js';
+import {MOST_POINTS_IN_A_SHAPE} from '../../rules/schemas/layers.js';
+import {isEmpty, readDegrees, readPlaceCell, readText, refuseFaultyCell} from '../missionSheet/cells.js';
+import {ROWS_ABOVE_HEADER, simplify} from '../missionSheet/columns.js';
+import {HEADINGS} from '../missionSheet/headings.js';
+import {readXlsx, splitCsv} from '../missionSheet/tables.js';
+import {describeItem, readValues} from './properties.js';
+
+const words = (text) => text.split(', ');
+
+const ofMissionSheets = ({en, de, also}) => [en, de, ...also];
+
+// Each column's headings, the best first.
+const COLUMNS = Object.entries({
+    shape: words('WKT, geometry, geom, the_geom, wkt_geom, shape, Geometrie'),
+    lat: [...ofMissionSheets(HEADINGS.lat), 'y'],
+    lng: [...ofMissionSheets(HEADINGS.lng), 'x'],
+    place: HEADINGS.place.guesses,
+    name: [...words('name, title, label, callsign, Titel'), ...HEADINGS.objective.guesses, ...HEADINGS.title.guesses],
+    description: words('description, desc, notes, note, remarks, comment, Beschreibung, Notiz, Bemerkung, Kommentar'),
+    color: words('color, colour, marker-color, fill, stroke, Farbe'),
+    folder: words('folder, category, group, Ordner, Kategorie, Gruppe'),
+    kind: words('kind, zone, Art'),
+    layer: words('layer, Ebene'),
+    visibility: words('visibility, visible, Sichtbarkeit, sichtbar'),
+    hidden: words('hidden, secret, versteckt, geheim'),
+    factionName: words('factionName, faction, Fraktion'),
+}).map(([column, headings]) => [column, headings.map(simplify)]);
+
+/** By column, its position in the row. */
+const columnsOf = (cells) => {
+    const headings = cells.map(simplify);
+    const found = COLUMNS.map(([column, wanted]) => [column, wanted.map((heading) => headings.indexOf(heading)).find((at) => at >= 0)]);
+
+    return Object.fromEntries(found.filter(([, at]) => at !== undefined));
+};
+
+// A title such as "Map" is a heading too, so the header is the row that names the most columns.
+const findHeader = (rows) =>
+    rows
+        .slice(0, ROWS_ABOVE_HEADER)
+        .map((cells, index) => ({index, columns: columnsOf(cells)}))
+        .filter(({columns}) => 'shape' in columns || 'place' in columns || ('lat' in columns && 'lng' in columns))
+        .map((header) => ({...header, width: Object.keys(header.columns).length}))
+        .sort((one, other) => other.width - one.width)[0];
+
+const readWkt = (cell, spendPoints) => {
+    const text = String(cell).trim().toUpperCase().replace(/^SRID=4326;/, '');
+    const points = text.split(',', MOST_POINTS_IN_A_SHAPE + 2).length;
+
+    spendPoints(points);
+    if (points > MOST_POINTS_IN_A_SHAPE) {
+        throw skipReasons.tooManyPoints();
+    }
+    try {
+        return wktToGeoJSON(text);
+    } catch {
+        throw skipReasons.notWkt();
+    }
+};
+
+const geometryOf = ({shape, lat, lng, place}, {spendPoints, near}) => {
+    const pointAt = (at) => ({type: 'Point', coordinates: [at.lng, at.lat]});
+
+    if (!isEmpty(shape)) {
+        return readWkt(shape, spendPoints);
+    }
+    if (!isEmpty(lat) && !isEmpty(lng)) {
+        [lat, lng].forEach(refuseFaultyCell);
+
+        return pointAt({lat: readDegrees(lat, 'NS'), lng: readDegrees(lng, 'EW')});
+    }
+
+    return isEmpty(place) ? null : pointAt(readPlaceCell(place, {near}));
+};
+
+const readRow = (cells, file) => {
+    const valueAt = readValues(Object.fromEntries(Object.entries(cells).map(([column, cell]) => [column, readText(cell ?? '')])));
+
+    try {
+        const geometry = geometryOf(cells, file);
+
+        return {geometry, ...describeItem(valueAt, geometry, {isPlainText: true})};
+    } catch (error) {
+        if (!(error instanceof Problem) || error.status === 413) {
+            throw error;
+        }
+
+        return {name: valueAt('name'), reason: error};
+    }
+};
+
+const readSheets = (sheets, onItem, file) => {
+    const tables = sheets.map((sheet) => ({...sheet, header: findHeader(sheet.rows)})).filter(({header}) => header);
+
+    if (tables.length === 0) {
+        throw notAMapFile();
+    }
+    for (const {name, rows, header, brokenRow} of tables) {
+        if (brokenRow) {
+            throw unclosedQuote({row: brokenRow});
+        }
+        rows.forEach((row, index) => {
+            const cells = Object.fromEntries(Object.entries(header.columns).map(([column, at]) => [column, row[at]]));
+            const repeatsHeader = Object.values(header.columns).every((at) => row[at] === rows[header.index][at]);
+
+            if (index > header.index && !repeatsHeader && !row.every(isEmpty)) {
+                onItem({...readRow({folder: tables.length > 1 ? name : '', ...cells}, file), row: index + 1});
+            }
+        });
+    }
+};
+
+export const readCsvTable = (text, onItem, file) => {
+    const sheet = splitCsv(text, (topRows) => findHeader(topRows)?.width ?? 0);
+
+    readSheets(sheet ? [sheet] : [], onItem, file);
+};
+
+export const readWorkbookTables = async (bytes, onItem, file) => readSheets(await readXlsx(bytes), onItem, file);
