@@ -1,7 +1,9 @@
 // A picture lies on the map by four corners, each `[lng, lat]`: lower left, lower right, upper right, upper left.
 import {applyToPoint, compose, rotate, scale, translate} from 'transformation-matrix';
+import {offsetM} from './geo.js';
 
 const RADIANS = Math.PI / 180;
+const USUAL_SITE_M = 1000;
 
 export const geometryOfCorners = (corners) => ({type: 'Polygon', coordinates: [[...corners, corners[0]]]});
 
@@ -16,7 +18,7 @@ export const fromPlane = ([x, y]) => [x / RADIANS, Math.atan(Math.sinh(y)) / RAD
 
 const transformed = (corners, ...steps) => corners.map((corner) => fromPlane(applyToPoint(compose(steps), toPlane(corner))));
 
-export const cornersOfBox = ([west, south, east, north]) => [
+const cornersOfBox = ([west, south, east, north]) => [
     [west, south],
     [east, south],
     [east, north],
@@ -30,13 +32,12 @@ export const turnedBox = (box, degrees) => {
     return degrees === 0 ? cornersOfBox(box) : transformed(cornersOfBox(box), rotate(degrees * RADIANS, ...middle));
 };
 
-/** The corners of a picture of this size, upright and as large as fits into the box. */
-export const fittedInto = ([west, south, east, north], {width, height}) => {
-    const [[left, bottom], [right, top]] = [toPlane([west, south]), toPlane([east, north])];
-    const half = Math.min((right - left) / width, (top - bottom) / height) / 2;
-    const [x, y] = [(left + right) / 2, (bottom + top) / 2];
+/** Where a picture that has no place yet starts: upright around `center`, and about as large as a site. */
+export const startingCorners = (center, {width, height}) => {
+    const halfPixelM = USUAL_SITE_M / Math.max(width, height) / 2;
+    const [lowerLeft, upperRight] = [-halfPixelM, halfPixelM].map((step) => offsetM(center, width * step, height * step));
 
-    return cornersOfBox([x - width * half, y - height * half, x + width * half, y + height * half]).map(fromPlane);
+    return cornersOfBox([lowerLeft.lng, lowerLeft.lat, upperRight.lng, upperRight.lat]);
 };
 
 /** Slides a picture so that its spot at `from` lies at `to`. */

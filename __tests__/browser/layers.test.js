@@ -1,10 +1,12 @@
 import {readFile} from 'node:fs/promises';
 import {LANDMARKS} from '../../tiles/trainingGround/landmarks.js';
 import {offsetM} from '../../rules/geo.js';
+import {cornersOf} from '../../rules/pictureCorners.js';
 import {launchBrowser, openApp, see, tap, type} from '../support/browser.js';
 import {until} from '../support/live.js';
-import {dragOnMap, lookAt, pixelOf, waitForDrawn} from '../support/map.js';
+import {dragOnMap, inMap, lookAt, pixelOf, seeOnMap, tapMap, waitForDrawn} from '../support/map.js';
 import {kmlOf, placemarkAt} from '../support/mapFiles.js';
+import {picture} from '../support/photos.js';
 import {ok, seedEvent, startServer} from '../support/server.js';
 
 let server;
@@ -127,4 +129,58 @@ test("an imported file is previewed on the map, appears live on its faction's ma
     await tap(page, 'Staff only', 'radio');
     await tap(page, 'Save');
     await waitForDrawn(general, 'feature-points', (features) => features.length === 0);
+});
+
+// The colour on screen at a place, read in the frame that draws it.
+const colorAt = (page, {lat, lng}) =>
+    inMap(
+        page,
+        (map, place) =>
+            new Promise((resolve) => {
+                map.once('render', () => {
+                    const context = new OffscreenCanvas(1, 1).getContext('2d');
+                    const {x, y} = map.project(place).mult(map.getPixelRatio());
+
+                    context.drawImage(map.getCanvas(), x, y, 1, 1, 0, 0, 1, 1);
+                    resolve([...context.getImageData(0, 0, 1, 1).data]);
+                });
+                map.triggerRepaint();
+            }),
+        [lng, lat],
+    );
+
+test("a picture is placed by two spots and drawn on a general's map, where a tap on a zone tells what it is", async () => {
+    const page = await openLayers();
+    const chooser = page.waitForEvent('filechooser');
+    const redCorner = {input: await picture(200, 200, '#ff0000').png().toBuffer(), gravity: 'northwest'};
+    const {lat, lng} = at(200, -200);
+
+    await tap(page, 'Import a file');
+    await (await chooser).setFiles({name: 'site.png', mimeType: 'image/png', buffer: await picture(400, 400, '#0000ff').composite([redCorner]).png().toBuffer()});
+
+    // It starts 1,000 m wide around the view. Its middle stays, and the spot 400 m east of that goes 200 m north.
+    for (const [step, place] of [at(0, 0), at(0, 0), at(400, 0), at(0, 200)].entries()) {
+        await see(page, new RegExp(`^${step + 1} of 4`));
+        await tapMap(page, place);
+    }
+    await tap(page, 'Done');
+    await tap(page, 'Import 1');
+    await see(page, '1 feature');
+    expect(cornersOf((await stored())[0].geometry)).toEqual([at(250, -250), at(250, 250), at(-250, 250), at(-250, -250)].map(near));
+
+    const zone = {layer: 'terrain', kind: 'firstAid', name: 'Barn', description: '<b>Ring</b> twice', geometry: {type: 'Point', coordinates: [lng, lat]}};
+
+    await ok(game.gameMaster.post(`/events/${game.event.id}/layers`, zone));
+
+    const general = await openApp(browser, server, {as: game.redGeneral, event: game.event});
+    const isMostly = async (channel, place) => (await colorAt(general, place)).every((value, index) => index === 3 || value > 128 === (index === channel));
+
+    await tap(general, 'Map', 'tab');
+    await lookAt(general, {...at(0, 0), zoom: 14.5});
+    await until(async () => (await isMostly(0, at(-120, -120))) && isMostly(2, at(120, 120)), 45000);
+    await waitForDrawn(general, 'zone-symbols');
+    await tapMap(general, {lat, lng});
+    await seeOnMap(general, '<b>Ring</b> twice');
+    await seeOnMap(general, 'First aid');
+    expect([...page.errors, ...general.errors]).toEqual([]);
 });

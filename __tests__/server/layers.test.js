@@ -101,9 +101,10 @@ test('a full event refuses one more feature, and a bulk delete empties it and no
     const other = await ok(game.gameMaster.post('/events', {...game.event, id: undefined}));
     const foreign = await ok(game.gameMaster.post(`/events/${other.id}/layers`, {layer: 'hq', geometry: POINT}));
     const {features} = await ok(importFile(game.gameMaster, game.event.id, geoJsonOf(Array(LIMITS.layerFeatures).fill({geometry: POINT}))));
+    const oneMore = {name: 'more.geojson', content: geoJsonOf([{geometry: POINT}])};
 
     expect((await game.gameMaster.post(path, {layer: 'hq', geometry: POINT})).body.code).toBe('tooManyLayerFeatures');
-    expect((await importFile(game.gameMaster, game.event.id, geoJsonOf([{geometry: POINT}]), 'preview=true')).body.code).toBe('tooManyLayerFeatures');
+    expect((await importFile(game.gameMaster, game.event.id, oneMore, 'preview=true')).body.code).toBe('tooManyLayerFeatures');
 
     await ok(game.gameMaster.post(`${path}/delete`, {featureIds: [foreign.id, ...features.slice(1).map(({id}) => id)]}));
     expect((await ok(game.gameMaster.get(path))).features).toEqual([features[0]]);

@@ -55,7 +55,8 @@ describe('KML', () => {
     });
 
     test('a colour comes from an inline style, a shared one or a style map, wherever that stands', async () => {
-        const style = '<IconStyle><color>ff00ff00</color></IconStyle><LineStyle><color>ffff0000</color></LineStyle><PolyStyle><color>4d0000ff</color></PolyStyle>';
+        const style =
+            '<IconStyle><color>ff00ff00</color></IconStyle><LineStyle><color>ffff0000</color></LineStyle><PolyStyle><color>4d0000ff</color></PolyStyle>';
         const pair = (key, id) => `<Pair><key>${key}</key><styleUrl>#${id}</styleUrl></Pair>`;
         const content = [
             ...[KML_POINT, KML_LINE, KML_AREA].map((shape) => placemark('<styleUrl>#map</styleUrl>', shape)),

@@ -1,7 +1,13 @@
+import {mkdtemp, rm} from 'node:fs/promises';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
 import {crc32} from 'node:zlib';
 import sharp from 'sharp';
 import {bearing, distanceM} from '../../rules/geo.js';
 import {cornersOf} from '../../rules/pictureCorners.js';
+import {backUp} from '../../server/backup/backUp.js';
+import {restore} from '../../server/backup/restore.js';
+import {openDatabase} from '../../server/database/index.js';
 import {countRows, findRow} from '../../server/database/queries.js';
 import {tidyUp} from '../../server/services/housekeeping.js';
 import {AREA, importFile, kmlOf, overlayOf, zipOf} from '../support/mapFiles.js';
@@ -109,4 +115,20 @@ test('too many pixels are refused by the header alone, and a broken picture or a
     }
     expect((await send(PNG.subarray(0, PNG.length - 40), 'preview=true')).body.code).toBe('brokenPicture');
     expect(await ok(send(kmzOf(overlayOf('files/Site Map.png'), svg)))).toMatchObject({features: [], skipped: [{code: 'brokenPicture'}]});
+});
+
+test('a picture comes back from a backup', async () => {
+    const feature = await importOverlay();
+    const dataDir = await mkdtemp(join(tmpdir(), 'picture-backup-'));
+    const options = {log: server.context.log, signal: new AbortController().signal};
+
+    await backUp(server.context.settings, join(dataDir, 'backup'), options);
+    await restore({dataDir}, join(dataDir, 'backup'), options);
+
+    const restored = await openDatabase({dataDir});
+    const {bytes} = await findRow(restored, 'pictures', {id: feature.properties.pictureId});
+
+    await restored.destroy();
+    await rm(dataDir, {recursive: true});
+    expect(bytes.equals((await fetchAs(game.helper, feature)).body)).toBe(true);
 });

@@ -24,8 +24,10 @@ export const {tooManyLayerFeatures, tooManyItemsInFile, tooManyPointsInFile, not
             de: ({limit}) => `Die Datei enthält mehr als ${limit} Punkte. Vereinfache die Formen oder exportiere nur das Spielgebiet.`,
         },
         notAMapFile: aboutFile({
-            en: () => 'This is not a GeoJSON, KML, KMZ or GPX file, a TAK data package, a PNG or JPEG picture, or a table whose header names lat and lng, coordinates or WKT. Export it again in one of these formats.',
-            de: () => 'Das ist keine GeoJSON-, KML-, KMZ- oder GPX-Datei, kein TAK-Datenpaket, kein PNG- oder JPEG-Bild und keine Tabelle mit den Spalten Breite und Länge, Koordinaten oder WKT. Exportiere sie noch einmal in einem dieser Formate.',
+            en: () =>
+                'This is not a GeoJSON, KML, KMZ or GPX file, a TAK data package, a PNG or JPEG picture, or a table whose header names lat and lng, coordinates or WKT. Export it again in one of these formats.',
+            de: () =>
+                'Das ist keine GeoJSON-, KML-, KMZ- oder GPX-Datei, kein TAK-Datenpaket, kein PNG- oder JPEG-Bild und keine Tabelle mit den Spalten Breite und Länge, Koordinaten oder WKT. Exportiere sie noch einmal in einem dieser Formate.',
         }),
         brokenJson: aboutFile({
             en: ({detail}) => `The file is cut off or not valid JSON (${detail}). Export it again.`,

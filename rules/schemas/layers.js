@@ -77,7 +77,9 @@ export const NewLayerFeature = withFactionWhereNeeded({id: v.optional(id), layer
 
 export const Audience = withFactionWhereNeeded({visibility, factionId});
 
-export const LayerFeatureChange = v.partial(v.object({layer, name, geometry, visibility, factionId, ...details, opacityPercent: wholeBetween(LEAST_OPACITY_PERCENT, 100)}));
+export const LayerFeatureChange = v.partial(
+    v.object({layer, name, geometry, visibility, factionId, ...details, opacityPercent: wholeBetween(LEAST_OPACITY_PERCENT, 100)}),
+);
 
 export const LayerFeatureIds = v.object({featureIds: v.pipe(v.array(id), v.maxLength(LIMITS.layerFeatures))});
 

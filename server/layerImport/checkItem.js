@@ -69,7 +69,10 @@ export const tidyName = (name = '') => cut(name.replace(/[\s\p{Cc}]+/gu, ' ').tr
 
 const tidyDescription = (description = '') => {
     const lines = description.split(/\r\n|[\r\n]/).map((line) => line.replace(/[\s\p{Cc}]+/gu, ' ').trim());
-    const text = lines.join('\n').replace(/\n{3,}/g, '\n\n').trim();
+    const text = lines
+        .join('\n')
+        .replace(/\n{3,}/g, '\n\n')
+        .trim();
     const isShortened = text.length > LIMITS.noteLength;
 
     return {description: isShortened ? `${cut(text, LIMITS.noteLength - 1)}…` : cut(text, LIMITS.noteLength), isShortened};

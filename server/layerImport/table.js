@@ -48,7 +48,10 @@ const findHeader = (rows) =>
         .sort((one, other) => other.width - one.width)[0];
 
 const readWkt = (cell, spendPoints) => {
-    const text = String(cell).trim().toUpperCase().replace(/^SRID=4326;/, '');
+    const text = String(cell)
+        .trim()
+        .toUpperCase()
+        .replace(/^SRID=4326;/, '');
     const points = text.split(',', MOST_POINTS_IN_A_SHAPE + 2).length;
 
     spendPoints(points);

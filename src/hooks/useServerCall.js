@@ -4,7 +4,7 @@ import {useServices} from './useServices';
 
 /**
  * For the few requests that need a connection. Both functions give the same outcomes as a queued write, but never wait.
- * `call(request)` sends once. `callWithKey(request)` is for a JSON write that must happen once although its reply may get lost:
+ * `call(request)` sends once. `callWithKey(request)` is for a write that must happen once although its reply may get lost:
  * it tries again when the connection breaks, and so does its user's next tap, under the same idempotency key.
  */
 export const useServerCall = () => {
@@ -39,7 +39,7 @@ export const useServerCall = () => {
     const callWithKey = async (request) => {
         const name = JSON.stringify(request);
         const key = unansweredKeys.current.get(name) ?? newId();
-        const send = () => api.request({...request, headers: {'Idempotency-Key': key}});
+        const send = () => api.request({...request, headers: {...request.headers, 'Idempotency-Key': key}});
 
         unansweredKeys.current.set(name, key);
 

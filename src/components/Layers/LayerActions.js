@@ -28,38 +28,38 @@ export const DrawActions = ({onDraw}) => {
     );
 };
 
-export const FeatureActions = ({onEdit, onReshape, onDelete}) => {
+export const FeatureActions = ({isPicture, onEdit, onReshape, onDelete}) => {
     const {t} = useTranslation('layers');
 
     return (
         <Bar>
             <IconAction raised icon="delete-outline" tone="danger" label={t('common:delete')} onPress={onDelete} />
-            <Button grow variant="quiet" label={t('reshape')} onPress={onReshape} />
+            <Button grow variant="quiet" label={t(isPicture ? 'placing.again' : 'reshape')} onPress={onReshape} />
             <Button grow label={t('common:edit')} onPress={onEdit} />
         </Bar>
     );
 };
 
-export const SketchActions = ({doneLabel, ready, busy, onDone, onRestart, onCancel}) => {
+export const SketchActions = ({doneLabel, ready, started = ready, busy, onDone, onRestart, onCancel}) => {
     const {t} = useTranslation('layers');
 
     return (
         <Bar>
-            <IconAction raised icon="restore" label={t('startOver')} disabled={!ready} onPress={onRestart} />
+            <IconAction raised icon="restore" label={t('startOver')} disabled={!started} onPress={onRestart} />
             <Button grow variant="quiet" label={t('common:cancel')} disabled={busy} onPress={onCancel} />
             <Button grow label={doneLabel} busy={busy} disabled={!ready} onPress={onDone} />
         </Bar>
     );
 };
 
-export const ImportActions = ({count, busy, onImport, onPick, onCancel}) => {
+export const ImportActions = ({count, replaces, busy, onImport, onPick, onCancel}) => {
     const {t} = useTranslation('layers');
 
     return (
         <Bar>
             <Button grow variant="quiet" label={t('common:cancel')} disabled={busy && count > 0} onPress={onCancel} />
             {count > 0 ? (
-                <Button grow label={t('import.confirm', {count})} busy={busy} onPress={onImport} />
+                <Button grow label={t(replaces ? 'import.confirmReplace' : 'import.confirm', {count})} busy={busy} onPress={onImport} />
             ) : (
                 <Button grow label={t('import.another')} disabled={busy} onPress={onPick} />
             )}

@@ -5,7 +5,7 @@ import {LAYERS} from '../../../rules/terms';
 import {Choice} from '../Choice/Choice';
 
 /** A feature's layer, its faction, and who sees it. A change of the first two may narrow the third, but never widens it beyond what was stored or picked. */
-export const LayerFields = ({values: {layer, factionId, visibility}, factions, onChange}) => {
+export const LayerFields = ({values: {layer, factionId, visibility}, factions, hasLayer = true, onChange}) => {
     const {t} = useTranslation('layers');
     const [widest, setWidest] = useState(visibility);
     const faction = factions.find(({id}) => id === factionId);
@@ -30,7 +30,7 @@ export const LayerFields = ({values: {layer, factionId, visibility}, factions, o
 
     return (
         <>
-            <Choice label={t('layer')} options={LAYERS.map((value) => ({value, label: t(`common:layer.${value}`)}))} value={layer} onChange={chooseLayer} />
+            {hasLayer && <Choice label={t('layer')} options={LAYERS.map((value) => ({value, label: t(`common:layer.${value}`)}))} value={layer} onChange={chooseLayer} />}
             {factions.length > 0 && (
                 <Choice
                     label={t('common:faction')}

@@ -1,12 +1,16 @@
-import {useMemo, useState} from 'react';
+import {useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {boundsOfFeatures} from '../../../rules/boxes';
 import {positionsOf} from '../../../rules/geo';
+import {isExportable} from '../../../rules/layerExport';
+import {geometryOfCorners, startingCorners} from '../../../rules/pictureCorners';
 import {useEventMap} from '../../hooks/useEventMap';
 import {shapeOf, useFeatureList, useFeatureName} from '../Layers/useFeatureList';
-import {useLayerExport, useLayerImport} from '../Layers/useLayerFiles';
+import {useLayerExport} from '../Layers/useLayerExport';
+import {pictureFeature, useLayerImport} from '../Layers/useLayerImport';
+import {previewOfPlacing, usePicturePlacing} from '../Layers/usePicturePlacing';
 import {useLeaveGuard} from '../../hooks/useLeaveGuard';
 import {useMapFocus} from '../../hooks/useMapFocus';
 import {useRefusedWrite} from '../../hooks/useRefusedWrite';
@@ -25,6 +29,7 @@ import {IconAction} from '../IconAction/IconAction';
 import {DrawActions, FeatureActions, ImportActions, SketchActions} from '../Layers/LayerActions';
 import {LayerImportPanel} from '../Layers/LayerImportPanel';
 import {LayersMenu} from '../Layers/LayersMenu';
+import {PlacingPanel} from '../Layers/PlacingPanel';
 import {LoadState} from '../LoadState/LoadState';
 import {MapView} from '../MapView/MapView';
 import {MapWithPanel} from '../MapWithPanel/MapWithPanel';
@@ -41,6 +46,11 @@ const stateToReopen = (reopened, features) => {
 
     if (reopened.effect === 'create') {
         return {sketch: {mode: shapeOf(geometry), geometry}, dialog: {kind: 'create', reopened}};
+    }
+
+    // A picture is placed by matching spots, and has no handles to drag.
+    if (geometry && original?.properties.pictureId) {
+        return {selectedId: original.id};
     }
 
     return original && {selectedId: original.id, ...(geometry ? {sketch: {mode: 'reshape', geometry, original}} : {dialog: {kind: 'edit', reopened}})};
@@ -67,15 +77,21 @@ export const LayersScreen = ({route}) => {
     const [dialog, setDialog] = useState(start?.dialog ?? null);
     const [focus, show] = useMapFocus('event');
     const shown = useFeatureList(features, factions, query);
-    const importer = useLayerImport(eventId, (previewed) => show(boundsOfFeatures(previewed) ?? 'event'));
+    const center = useRef({lat: 0, lng: 0});
+    const placer = usePicturePlacing(show);
+    const importer = useLayerImport(eventId, ({features: previewed, unplacedPicture: picture}) =>
+        picture ? placer.start(pictureFeature(picture, startingCorners(center.current, picture))) : show(boundsOfFeatures(previewed) ?? 'event'),
+    );
     const exportFeatures = useLayerExport(event, factions);
 
     const {upload} = importer;
+    const {placing} = placer;
     const editable = event.state !== 'ended';
     const selected = useMemo(() => features.find(({id}) => id === selectedId), [features, selectedId]);
     const highlighted = useMemo(() => (selected && !sketch ? [selected] : undefined), [selected, sketch]);
-    const guard = useLeaveGuard(Boolean(sketch?.geometry) && sketch.geometry !== sketch.original?.geometry);
-    const browsing = !sketch && !upload;
+    const beingPlaced = useMemo(() => placing && previewOfPlacing(placing), [placing]);
+    const guard = useLeaveGuard(Boolean(placing?.pin) || (Boolean(sketch?.geometry) && sketch.geometry !== sketch.original?.geometry));
+    const browsing = !sketch && !upload && !placing;
     // The map reports a tap a moment later, which must not take the feature from under an open dialog.
     const pickable = browsing && !dialog;
 
@@ -96,13 +112,27 @@ export const LayersScreen = ({route}) => {
             ? toast(t('tooDetailed', {most: MOST_POINTS_TO_RESHAPE}), {tone: 'info'})
             : setSketch({mode: 'reshape', geometry: selected.geometry, original: selected});
 
-    const saveShape = async () => {
+    const saveGeometry = async (featureId, geometry) => {
         setSaving(true);
 
-        const {state} = await write(updateLayerFeature({eventId, featureId: sketch.original.id, geometry: sketch.geometry}));
+        const {state} = await write(updateLayerFeature({eventId, featureId, geometry}));
 
         setSaving(false);
-        setSketch((current) => (state === 'refused' ? current : null));
+        if (state !== 'refused') {
+            setSketch(null);
+            placer.stop();
+        }
+    };
+
+    const placeUpload = () => {
+        importer.change({corners: placing.corners});
+        placer.stop();
+    };
+
+    const cancelImport = () => {
+        importer.cancel();
+        placer.stop();
+        show('event');
     };
 
     const remove = ({ids}) => {
@@ -114,13 +144,30 @@ export const LayersScreen = ({route}) => {
     const askToDelete = (toDelete) => setDialog({kind: 'delete', ids: toDelete.map(({id}) => id), name: nameOf(toDelete[0])});
 
     const describeMode = () => {
+        if (placing) {
+            return {
+                size: 'content',
+                panel: <PlacingPanel eventId={eventId} placing={placing} onPlace={placer.tap} />,
+                footer: (
+                    <SketchActions
+                        doneLabel={t(upload ? 'common:done' : 'common:save')}
+                        ready={placing.step === 'check'}
+                        started={placing.step !== 'firstOnPicture'}
+                        busy={saving}
+                        onDone={upload ? placeUpload : () => saveGeometry(placing.feature.id, geometryOfCorners(placing.corners))}
+                        onRestart={placer.restart}
+                        onCancel={upload ? cancelImport : placer.stop}
+                    />
+                ),
+            };
+        }
         if (upload) {
-            const count = upload.preview?.features.length;
+            const {features: toImport, busy, change, retry, confirm, pick} = importer;
 
             return {
                 size: 'content',
-                panel: <LayerImportPanel upload={upload} factions={factions} onChange={importer.change} onRetry={importer.retry} />,
-                footer: <ImportActions count={count} busy={importer.busy} onImport={importer.confirm} onPick={importer.pick} onCancel={importer.cancel} />,
+                panel: <LayerImportPanel upload={upload} features={toImport} factions={factions} onChange={change} onRetry={retry} />,
+                footer: <ImportActions count={toImport?.length} replaces={upload.replace} busy={busy} onImport={confirm} onPick={pick} onCancel={cancelImport} />,
             };
         }
         if (sketch) {
@@ -135,7 +182,7 @@ export const LayersScreen = ({route}) => {
                         doneLabel={t(original ? 'common:save' : 'common:done')}
                         ready={Boolean(geometry)}
                         busy={saving}
-                        onDone={original ? saveShape : () => setDialog({kind: 'create'})}
+                        onDone={original ? () => saveGeometry(original.id, geometry) : () => setDialog({kind: 'create'})}
                         onRestart={() => setSketch({...sketch, geometry: original?.geometry})}
                         onCancel={() => setSketch(null)}
                     />
@@ -143,12 +190,13 @@ export const LayersScreen = ({route}) => {
             };
         }
         if (selected) {
+            const isPicture = Boolean(selected.properties.pictureId);
             const deselect = <IconAction icon="close" label={t('deselect')} onPress={() => setSelectedId(null)} />;
 
             return {
                 size: 'content',
                 panel: <FeatureRow feature={selected} factions={factions} action={deselect} />,
-                footer: editable && <FeatureActions onEdit={() => setDialog({kind: 'edit'})} onReshape={reshape} onDelete={() => askToDelete([selected])} />,
+                footer: editable && <FeatureActions isPicture={isPicture} onEdit={() => setDialog({kind: 'edit'})} onReshape={isPicture ? () => placer.start(selected) : reshape} onDelete={() => askToDelete([selected])} />,
             };
         }
 
@@ -170,18 +218,20 @@ export const LayersScreen = ({route}) => {
     };
 
     const {size, panel, footer} = describeMode();
-    const lacksField = !features.some(({properties}) => properties.layer === 'field');
+    const lacksField = !features.some(({properties}) => properties.layer === 'field' && !properties.kind);
+    const exportable = dialog?.kind === 'menu' && shown.filter(isExportable);
 
     const map = (
         <MapView
             eventId={eventId}
             {...focus}
-            previewFeatures={upload ? upload.preview?.features : highlighted}
+            previewFeatures={beingPlaced ?? (upload ? importer.features : highlighted)}
             hiddenFeatureId={sketch?.original?.id}
             drawing={sketch && {mode: sketch.mode, geometry: sketch.geometry}}
             onDrawingChange={(geometry) => setSketch((current) => current && {...current, geometry})}
             onFeaturePress={pickable ? setSelectedId : undefined}
-            onMapPress={pickable ? () => setSelectedId(null) : undefined}
+            onMapPress={placing ? placer.tap : () => pickable && setSelectedId(null)}
+            onCameraChange={(camera) => (center.current = camera.center)}
             style={sheet.grow}
         />
     );
@@ -196,9 +246,10 @@ export const LayersScreen = ({route}) => {
             {dialog?.kind === 'menu' && (
                 <LayersMenu
                     count={shown.length}
+                    exportCount={exportable.length}
                     editable={editable}
                     onImport={thenClose(importer.pick)}
-                    onExport={thenClose(() => exportFeatures(shown))}
+                    onExport={thenClose(() => exportFeatures(exportable))}
                     onDelete={() => askToDelete(shown)}
                     onClose={close}
                 />
