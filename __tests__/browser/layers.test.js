@@ -156,7 +156,9 @@ test("a picture is placed by two spots and drawn on a general's map, where a tap
     const {lat, lng} = at(200, -200);
 
     await tap(page, 'Import a file');
-    await (await chooser).setFiles({name: 'site.png', mimeType: 'image/png', buffer: await picture(400, 400, '#0000ff').composite([redCorner]).png().toBuffer()});
+    await (
+        await chooser
+    ).setFiles({name: 'site.png', mimeType: 'image/png', buffer: await picture(400, 400, '#0000ff').composite([redCorner]).png().toBuffer()});
 
     // It starts 1,000 m wide around the view. Its middle stays, and the spot 400 m east of that goes 200 m north.
     for (const [step, place] of [at(0, 0), at(0, 0), at(400, 0), at(0, 200)].entries()) {

@@ -30,7 +30,9 @@ export const LayerFields = ({values: {layer, factionId, visibility}, factions, h
 
     return (
         <>
-            {hasLayer && <Choice label={t('layer')} options={LAYERS.map((value) => ({value, label: t(`common:layer.${value}`)}))} value={layer} onChange={chooseLayer} />}
+            {hasLayer && (
+                <Choice label={t('layer')} options={LAYERS.map((value) => ({value, label: t(`common:layer.${value}`)}))} value={layer} onChange={chooseLayer} />
+            )}
             {factions.length > 0 && (
                 <Choice
                     label={t('common:faction')}

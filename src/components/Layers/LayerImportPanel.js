@@ -76,7 +76,9 @@ export const LayerImportPanel = ({upload, features, factions, onChange, onRetry}
             return <Heading text={heading} />;
         }
         if (folder) {
-            return <FolderChoice folder={folder} layer={folderLayers[index]} onChange={(layer) => onChange({folderLayers: {...folderLayers, [index]: layer}})} />;
+            return (
+                <FolderChoice folder={folder} layer={folderLayers[index]} onChange={(layer) => onChange({folderLayers: {...folderLayers, [index]: layer}})} />
+            );
         }
 
         const title = [row && t('import.row', {row}), name].filter(Boolean).join(': ');

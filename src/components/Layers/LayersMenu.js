@@ -9,7 +9,13 @@ export const LayersMenu = ({count, exportCount, editable, onImport, onExport, on
     return (
         <Dialog flush title={t('title')} onClose={onClose}>
             {editable && <Row icon="import" title={t('import.title')} detail={t('import.formats')} onPress={onImport} />}
-            <Row icon="export" title={t('export.title')} detail={exportCount > 0 && t('export.detail', {count: exportCount})} disabled={exportCount === 0} onPress={onExport} />
+            <Row
+                icon="export"
+                title={t('export.title')}
+                detail={exportCount > 0 && t('export.detail', {count: exportCount})}
+                disabled={exportCount === 0}
+                onPress={onExport}
+            />
             {editable && count > 0 && (
                 <Row icon="delete-outline" tone="danger" title={t('deleteListed', {count})} detail={t('deleteListedHint')} onPress={onDelete} />
             )}

@@ -45,6 +45,8 @@ export const useFeatureList = (features, factions, query) => {
             ...factions.map(({id, name}) => [id, name]),
         ]);
 
-        return sorted.filter(({properties: {name, folder, layer, kind, factionId}}) => matches(name, folder, ...[layer, kind, factionId].map((key) => names.get(key))));
+        return sorted.filter(({properties: {name, folder, layer, kind, factionId}}) =>
+            matches(name, folder, ...[layer, kind, factionId].map((key) => names.get(key))),
+        );
     }, [sorted, settledQuery, factions, t]);
 };

@@ -102,5 +102,14 @@ export const useLayerImport = (eventId, onPreview) => {
         }
     };
 
-    return {upload, features, busy, pick, confirm, retry: () => read(upload.file), cancel: () => setUpload(null), change: (changes) => change(upload.file, changes)};
+    return {
+        upload,
+        features,
+        busy,
+        pick,
+        confirm,
+        retry: () => read(upload.file),
+        cancel: () => setUpload(null),
+        change: (changes) => change(upload.file, changes),
+    };
 };

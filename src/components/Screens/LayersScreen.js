@@ -167,7 +167,9 @@ export const LayersScreen = ({route}) => {
             return {
                 size: 'content',
                 panel: <LayerImportPanel upload={upload} features={toImport} factions={factions} onChange={change} onRetry={retry} />,
-                footer: <ImportActions count={toImport?.length} replaces={upload.replace} busy={busy} onImport={confirm} onPick={pick} onCancel={cancelImport} />,
+                footer: (
+                    <ImportActions count={toImport?.length} replaces={upload.replace} busy={busy} onImport={confirm} onPick={pick} onCancel={cancelImport} />
+                ),
             };
         }
         if (sketch) {
@@ -196,7 +198,14 @@ export const LayersScreen = ({route}) => {
             return {
                 size: 'content',
                 panel: <FeatureRow feature={selected} factions={factions} action={deselect} />,
-                footer: editable && <FeatureActions isPicture={isPicture} onEdit={() => setDialog({kind: 'edit'})} onReshape={isPicture ? () => placer.start(selected) : reshape} onDelete={() => askToDelete([selected])} />,
+                footer: editable && (
+                    <FeatureActions
+                        isPicture={isPicture}
+                        onEdit={() => setDialog({kind: 'edit'})}
+                        onReshape={isPicture ? () => placer.start(selected) : reshape}
+                        onDelete={() => askToDelete([selected])}
+                    />
+                ),
             };
         }
 
