@@ -2,6 +2,7 @@ import {Vibration} from 'react-native';
 import {ceaseFireStateAfter} from '../../rules/notices.js';
 import {commitChanges} from '../../src/reducers/cached.js';
 import {sendNow} from '../../src/reducers/outbox.js';
+import {callCeaseFire} from '../../src/reducers/safety.js';
 import {selectEvent, selectOutbox} from '../../src/reducers/selectors.js';
 import {eventually, ok, seedEvent, startPhone, startServer} from '../support/phone.js';
 import {enter, gone, press} from '../support/touch.js';
@@ -170,4 +171,14 @@ test('what the server said before a cease-fire does not lift it when it arrives 
     await eventually(() => expect(phone.select(selectEvent, game.event.id)).toMatchObject(state));
     phone.dispatch(commitChanges([{collection: 'events', id: before.id, record: {...before, name: 'Renamed'}}]));
     expect(phone.select(selectEvent, game.event.id)).toMatchObject({...state, name: 'Renamed'});
+});
+
+test('a call does not wait for another tab that is sending, and needs no socket to show', async () => {
+    const tabLock = {run: () => new Promise(() => {})};
+    const phone = await startPhone(server, {as: game.helper, rendered: false, device: {tabLock}});
+
+    phone.link.refuseSockets();
+    await phone.dispatch(callCeaseFire({eventId: game.event.id, text: ''}));
+    await eventually(() => expect(phone.select(selectEvent, game.event.id).ceaseFire).not.toBeNull());
+    expect(await onServer()).toMatchObject([{kind: 'ceaseFire'}]);
 });

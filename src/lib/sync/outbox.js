@@ -28,7 +28,7 @@ export const createOutbox = ({records, files, clock, connection, exclusively, se
     let items = [];
     let closed = false;
     let draining = false;
-    let sendNext = () => {};
+    let sendNext = () => startWithoutLock();
 
     const find = (id) => items.find((item) => item.id === id);
     const waiting = () => items.filter((item) => !item.refused);
@@ -142,8 +142,8 @@ export const createOutbox = ({records, files, clock, connection, exclusively, se
     // A photo can fill a weak link for minutes. It starts again once the urgent write is through.
     const interruptPhotos = () => sending.forEach((controller, id) => find(id)?.photo && controller.abort());
 
-    const startDue = () => {
-        for (const item of due()) {
+    const startDue = (candidates = due()) => {
+        for (const item of candidates) {
             const urgentUnderWay = [...sending.keys()].some((id) => find(id)?.urgent);
 
             // Not for a write that the server keeps failing on, or no photo would ever finish.
@@ -166,6 +166,9 @@ export const createOutbox = ({records, files, clock, connection, exclusively, se
         }
     };
 
+    // Another tab may hold the lock for a whole photo. An urgent write that follows no other is safe without it, by its key.
+    const startWithoutLock = () => startDue(due().filter(({urgent, after}) => urgent && after.length === 0));
+
     const sendWhileDue = () =>
         new Promise((finish) => {
             sendNext = () => {
@@ -173,7 +176,7 @@ export const createOutbox = ({records, files, clock, connection, exclusively, se
 
                 if (sending.size === 0) {
                     draining = false;
-                    sendNext = () => {};
+                    sendNext = startWithoutLock;
                     finish();
                 }
             };
@@ -185,6 +188,7 @@ export const createOutbox = ({records, files, clock, connection, exclusively, se
             sendNext();
         } else if (due().length > 0) {
             draining = true;
+            startWithoutLock();
             exclusively(sendWhileDue);
         }
     };
