@@ -37,7 +37,7 @@ export const changeSinceOffer = (mission) => {
     return edits.length > 0 ? {fields: [...new Set(edits.flatMap(({fields}) => fields))], at: edits.at(-1).at} : null;
 };
 
-const isUnderWay = (mission) => !mission.calledOff && ['offered', 'accepted', 'inVerification'].includes(mission.status);
+export const isUnderWay = (mission) => !mission.calledOff && ['offered', 'accepted', 'inVerification'].includes(mission.status);
 
 /** No general has opened the current offer, or its latest edit. */
 export const isUnread = (mission) => isUnderWay(mission) && !mission.openedAt && (mission.status === 'offered' || changeSinceOffer(mission) !== null);

@@ -1,3 +1,4 @@
+import {selectOpenCheckpoints} from '../../src/reducers/checks.js';
 import {openEvent} from '../../src/reducers/events.js';
 import * as selectors from '../../src/reducers/selectors.js';
 import {createDisk} from '../support/fakeDevice.js';
@@ -74,7 +75,7 @@ test("a game master's phone keeps its settings, cache and refused write, and eve
     expect(select(selectors.selectSettings)).toMatchObject({theme: 'dark', language: 'de'});
     expect(select(selectors.selectEvent)).toMatchObject({membership: {role: 'gameMaster'}});
     expect(select(selectors.selectLayerFeatures).map(({properties}) => properties.name)).toEqual(expect.arrayContaining(['Red HQ', 'Blue HQ']));
-    expect(select(selectors.selectOpenCheckpoints)).toMatchObject([{objective: {label: 'Tower'}}]);
+    expect(select(selectOpenCheckpoints)).toMatchObject([{objective: {label: 'Tower'}}]);
     expect(select(selectors.selectRefusedWrites)).toMatchObject(refused);
     expect(select(selectors.selectOutbox)).toHaveLength(phones.gameMaster.waiting.length);
 

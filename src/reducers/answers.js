@@ -22,7 +22,9 @@ const changesFrom = (item, result, {events, content}) => {
     if (kind === 'submitCheck') {
         const mission = content[eventId]?.tables.missions?.[item.missionId];
 
-        return mission?.checkpoints && result.result === 'pass' ? [{collection: 'missions', eventId, id: mission.id, record: withPass(mission, id)}] : [];
+        return mission?.checkpoints && result.result === 'pass'
+            ? [{collection: 'missions', eventId, id: mission.id, record: withPass(mission, result.checkpointId)}]
+            : [];
     }
     if (kind === 'changePlayers') {
         const {membershipIds: _asked, ...fields} = item.request.data;
@@ -36,6 +38,10 @@ const changesFrom = (item, result, {events, content}) => {
 
     if (collection && effect === 'remove') {
         return (item.targetIds ?? [id]).map((removedId) => ({collection, eventId, id: removedId}));
+    }
+
+    if (item.targetIds && effect === 'create') {
+        return result.map((record) => ({collection, eventId, id: record.id, record}));
     }
 
     return collection && result?.id === id ? [{collection, eventId, id, record: result}] : [];

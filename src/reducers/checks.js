@@ -1,9 +1,10 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {isFreshFix, measureRange} from '../../rules/checks';
+import {groupByPlace} from '../utils/contestedPlaces';
 import {allowLocation} from './location';
 import {outcomeOf} from './outcome';
-import {selectMissions, selectOutbox, selectRefusedWrites} from './selectors';
-import {submitCheck} from './writes';
+import {selectMissions, selectOnline, selectOutbox, selectRefusedWrites} from './selectors';
+import {objectiveKey, submitCheck} from './writes';
 
 // How long to wait for a fix that the check can do without.
 const SHORT_WAIT_MS = 3000;
@@ -21,26 +22,51 @@ const verdictOf = ({request: {data}}, objective) =>
 
 const describeCheckpoint = (mission, {id, objectiveId, state: storedState, lastFailure}, writes) => {
     const objective = mission.objectives.find((each) => each.id === objectiveId);
-    const passWaits = writes.some((write) => write.targetId === id && verdictOf(write, objective) === 'pass');
+    const key = objectiveKey(mission.id, objectiveId);
+    const queued = writes.filter(({targetId}) => targetId === id || targetId === key);
+    const passWaits = queued.some((write) => verdictOf(write, objective) === 'pass');
     const state = (storedState === 'passed' && 'passed') || (mission.calledOff && 'calledOff') || (passWaits && 'passQueued') || 'open';
 
-    return {id, mission, objective, lastFailure, state};
+    return {id: id ?? key, key, early: !id, mission, objective, lastFailure, state, lastQueued: queued.at(-1)};
 };
 
-/** Every checkpoint by its id, with the `state` 'open', 'passed', 'calledOff' or 'passQueued'. A queued fail leaves it open. */
-export const selectCheckpoints = createSelector([selectMissions, selectCheckWrites], (missions, writes) => {
-    const checkpoints = missions.flatMap((mission) => (mission.checkpoints ?? []).map((checkpoint) => describeCheckpoint(mission, checkpoint, writes)));
+// With no connection, a helper cannot know whether verification has started since.
+const checkpointsOf = ({status, objectives, checkpoints}) =>
+    status === 'accepted' && checkpoints ? objectives.filter(({requiresCheck}) => requiresCheck).map(({id}) => ({objectiveId: id})) : (checkpoints ?? []);
 
-    return new Map(checkpoints.filter(({objective}) => objective).map((checkpoint) => [checkpoint.id, checkpoint]));
-});
+const selectCheckpointList = createSelector([selectMissions, selectCheckWrites], (missions, writes) =>
+    missions
+        .flatMap((mission) => checkpointsOf(mission).map((checkpoint) => describeCheckpoint(mission, checkpoint, writes)))
+        .filter(({objective}) => objective),
+);
+
+/**
+ * Every checkpoint by its id and by its objectiveKey, with the `state` 'open', 'passed', 'calledOff' or 'passQueued'. A queued fail leaves it open.
+ * An `early` one is an accepted mission's objective, whose checkpoint the server has yet to make.
+ */
+export const selectCheckpoints = createSelector(
+    [selectCheckpointList],
+    (checkpoints) => new Map(checkpoints.flatMap((checkpoint) => [checkpoint.id, checkpoint.key].map((id) => [id, checkpoint]))),
+);
+
+const isUndecided = ({state}) => state === 'open' || state === 'passQueued';
+
+/** The undecided checkpoints, as a list of them for each place. Early ones count only while the device is offline. */
+export const selectPlacesToCheck = createSelector([selectCheckpointList, selectOnline], (checkpoints, online) =>
+    groupByPlace(checkpoints.filter((checkpoint) => isUndecided(checkpoint) && !(checkpoint.early && online))),
+);
+
+/** The rows of the Verification list: each place's first checkpoint, with all of them as `sides`. A queued check hides its place. */
+export const selectOpenCheckpoints = createSelector([selectPlacesToCheck], (places) =>
+    places.filter((sides) => !sides.some(({lastQueued}) => lastQueued)).map((sides) => ({...sides[0], sides})),
+);
 
 /** The waiting checks, each with its `verdict`. The last one of a checkpoint that is still open has `canRepeat`. */
 export const selectQueuedChecks = createSelector([selectCheckWrites, selectCheckpoints], (writes, checkpoints) =>
     writes.map((write) => {
         const checkpoint = checkpoints.get(write.targetId);
-        const isLast = write === writes.findLast(({targetId}) => targetId === write.targetId);
 
-        return {...write, verdict: verdictOf(write, checkpoint?.objective), canRepeat: isLast && checkpoint?.state === 'open'};
+        return {...write, verdict: verdictOf(write, checkpoint?.objective), canRepeat: checkpoint?.lastQueued === write && checkpoint.state === 'open'};
     }),
 );
 
@@ -60,6 +86,9 @@ export const fixForCheck =
 
         return {fix: soon ?? (result === 'pass' ? ifFresh(await reading) : null)};
     };
+
+/** The fields with which a check names a checkpoint from selectCheckpoints. */
+export const targetOf = ({id, early, mission, objective}) => (early ? {missionId: mission.id, objectiveId: objective.id} : {checkpointId: id});
 
 /** Stores the photo's bytes and queues the check. A problem of the kind 'device' means that nothing was stored. */
 export const recordCheck =

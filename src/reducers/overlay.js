@@ -34,7 +34,7 @@ const BLANK = {
 const EDITED = {
     events: (event, {state: _wanted, ...fields}) => ({...event, ...fields}),
     members: (member, {membershipIds: _ids, ...fields}) => ({...member, ...fields}),
-    missions: (mission, {revision: _revision, base: _base, reason: _why, objectives = mission.objectives, ...fields}) => ({
+    missions: (mission, {revision: _revision, base: _base, reason: _why, withRivals: _all, objectives = mission.objectives, ...fields}) => ({
         ...mission,
         ...fields,
         objectives: objectives.map((objective) => ({missionId: mission.id, radiusM: DEFAULT_RADIUS_M, requiresCheck: false, ...given(objective)})),
@@ -48,6 +48,12 @@ const EDITED = {
 
 const edited = (record, {collection, request}) => (EDITED[collection] ?? ((known, fields) => ({...known, ...fields})))(record, given(request.data));
 
+// `[write, id]` for each record that a write touches. Missions that are made together show as if made one by one.
+const byRecord = (write) =>
+    write.kind === 'createMissions'
+        ? write.request.data.missions.map((data) => [{...write, kind: 'createMission', request: {data}}, data.id])
+        : (write.targetIds ?? [write.targetId]).map((id) => [write, id]);
+
 /** A table of records as it will be once the waiting writes have arrived, each touched record marked as `waiting`. */
 export const overlay = (table, writes, user) => {
     if (writes.length === 0) {
@@ -56,7 +62,7 @@ export const overlay = (table, writes, user) => {
 
     const shown = {...table};
 
-    for (const [item, id] of writes.flatMap((write) => (write.targetIds ?? [write.targetId]).map((targetId) => [write, targetId]))) {
+    for (const [item, id] of writes.flatMap(byRecord)) {
         const {kind, effect, to} = item;
         const known = shown[id];
 

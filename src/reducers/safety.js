@@ -16,7 +16,8 @@ const ASK_AGAIN_AFTER_MS = 2 * 60 * 1000;
 const safetySlice = createSlice({
     name: 'safety',
     // `seenIds` are the notices that the user wrote or acknowledged here, and `readUntil` is each event's last notice that was read.
-    initialState: {restored: false, seenIds: [], readUntil: {}, endedHere: null},
+    // `delayedMinutes` is how far the user has delayed the timetable for a cease-fire, should ending it take several tries.
+    initialState: {restored: false, seenIds: [], readUntil: {}, delayedMinutes: {}},
     reducers: {
         safetyRestored: (state, {payload}) => {
             state.restored = true;
@@ -29,15 +30,15 @@ const safetySlice = createSlice({
         noticesRead: (state, {payload: {eventId, until}}) => {
             state.readUntil[eventId] = until;
         },
-        ceaseFireEndedHere: (state, {payload}) => {
-            state.endedHere = payload;
+        timetableDelayed: (state, {payload: {noticeId, minutes}}) => {
+            state.delayedMinutes[noticeId] = (state.delayedMinutes[noticeId] ?? 0) + minutes;
         },
     },
 });
 
 const {safetyRestored, noticeSeen, noticesRead} = safetySlice.actions;
 
-export const {ceaseFireEndedHere} = safetySlice.actions;
+export const {timetableDelayed} = safetySlice.actions;
 
 export const restoreSafety = () => async (dispatch, _getState, services) => {
     const {account} = services;

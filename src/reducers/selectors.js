@@ -102,24 +102,6 @@ export const selectScores = createSelector(
         ),
 );
 
-const selectCheckedIds = createSelector([selectOutbox], (items) => items.filter(({kind}) => kind === 'submitCheck').map(({targetId}) => targetId), stableList);
-
-export const selectOpenCheckpoints = createSelector([selectMissions, selectCheckedIds], (missions, checkedIds) =>
-    missions
-        .filter(({status, calledOff}) => status === 'inVerification' && !calledOff)
-        .flatMap((mission) =>
-            (mission.checkpoints ?? [])
-                .filter(({id, state}) => state !== 'passed' && !checkedIds.includes(id))
-                .map(({id, objectiveId, lastFailure}) => ({
-                    id,
-                    mission,
-                    objective: mission.objectives.find((objective) => objective.id === objectiveId),
-                    lastFailure,
-                })),
-        )
-        .filter(({objective}) => objective),
-);
-
 export const selectLoad = createSelector(
     [(state, key) => state.loads.byKey[loadKeyOf(key)], (state, key) => state.records.fetchedAt[key]],
     (load, fetchedAt) => ({

@@ -1,10 +1,12 @@
+import {rivalsOf} from '../../rules/contests';
+import {localTimeZone} from '../../rules/timeZones';
 import {selectEvent, selectMembers, selectMission, selectMissions} from './selectors';
 import {byId, contentOrder, creation, edit, eventOrder, lane, plainWrites, removal, words, write} from './writeParts';
 
 export const createEvent = write('createEvent', ({eventId: _none, ...fields}, _state, {newId}) => {
     const id = fields.id ?? newId();
 
-    return {...creation('events', '/events', {...fields, id}), ...eventOrder(id), eventId: id, label: fields.name};
+    return {...creation('events', '/events', {timeZone: localTimeZone(), ...fields, id}), ...eventOrder(id), eventId: id, label: fields.name};
 });
 
 export const copyEvent = write('copyEvent', ({eventId, ...fields}, state, {newId}) => {
@@ -117,15 +119,17 @@ export const revokeToken = write('revokeToken', ({eventId, tokenId, label = ''})
 const aboutMission = (state, eventId, missionId, fields = {}) => {
     const known = selectMission(state, eventId, missionId);
     const {number, title} = {...known, ...fields};
+    const rivalIds = fields.withRivals && known ? rivalsOf(known, selectMissions(state, eventId)).map(({id}) => id) : [];
     // A number that one mission gives up may be the next one's.
     const numbers = [known?.number, number].filter((value) => value !== undefined).map((value) => lane(eventId, `number/${value}`));
 
     return {
-        ...contentOrder(eventId, missionId, ...numbers),
+        ...contentOrder(eventId, missionId, ...rivalIds, ...numbers),
+        ...(fields.withRivals && {changesMore: true}),
         collection: 'missions',
         targetId: missionId,
         label: [number, title].filter((part) => part !== undefined).join(' '),
-        typed: words(fields.briefing, fields.objectives?.map(({label, lat, lng}) => `${label}: ${lat}, ${lng}`).join('\n'), fields.reason),
+        typed: words(fields.briefing, fields.objectives?.map(({label, lat, lng}) => `${label}: ${lat}, ${lng}`).join('\n'), fields.staffNote, fields.reason),
     };
 };
 
@@ -179,18 +183,24 @@ export const markMissionOpened = write('markMissionOpened', ({eventId, missionId
     quiet: true,
 }));
 
+/** Stands for the id of a checkpoint that does not exist yet. */
+export const objectiveKey = (missionId, objectiveId) => `${missionId}/${objectiveId}`;
+
+/** A check names a `checkpointId`, or before verification has started a `missionId` and an `objectiveId`. */
 export const submitCheck = write('submitCheck', ({eventId, photoPath, ...fields}, state, {newId, clock}) => {
     const id = newId();
-    const isTarget = (checkpoint) => checkpoint.id === fields.checkpointId;
-    const mission = selectMissions(state, eventId).find(({checkpoints}) => checkpoints?.some(isTarget));
-    const objective = mission && byId(mission.objectives, mission.checkpoints.find(isTarget).objectiveId);
+    const {checkpointId, missionId, objectiveId} = fields;
+    const checkpointIn = ({checkpoints = []}) => byId(checkpoints, checkpointId);
+    const mission = checkpointId ? selectMissions(state, eventId).find(checkpointIn) : selectMission(state, eventId, missionId);
+    const objective = mission && byId(mission.objectives, objectiveId ?? checkpointIn(mission).objectiveId);
+    const target = checkpointId ? `checkpointId=${checkpointId}` : `missionId=${missionId}&objectiveId=${objectiveId}`;
 
     return {
-        targetId: fields.checkpointId,
+        targetId: checkpointId ?? objectiveKey(missionId, objectiveId),
         createdId: id,
         missionId: mission?.id,
         request: {method: 'PUT', url: `/verifications/${id}`, data: {capturedAt: new Date(clock.serverNow()).toISOString(), ...fields}},
-        photo: photoPath ? {path: photoPath, url: `/verifications/${id}/photo?checkpointId=${fields.checkpointId}`} : undefined,
+        photo: photoPath ? {path: photoPath, url: `/verifications/${id}/photo?${target}`} : undefined,
         // Only other checks and stepping down wait for a check, so a stuck photo holds up no offer.
         marks: ['checks', staffWork(eventId)],
         after: ['checks', mission?.id],

@@ -1,4 +1,5 @@
 import {createMemoryRealtime} from '../../../src/lib/sync/memoryRealtime.js';
+import {selectOpenCheckpoints} from '../../../src/reducers/checks.js';
 import {openEvent, refreshEvent, refreshMembers} from '../../../src/reducers/events.js';
 import * as selectors from '../../../src/reducers/selectors.js';
 import {createFaction, createMission, setSharing} from '../../../src/reducers/writes.js';
@@ -28,8 +29,7 @@ test('an opened event opens again with no network, and says how old it is', asyn
     await ok(gameMaster.post(`/events/${eventId}/layers`, flag()));
 
     const phone = await phoneOf(helper);
-    const shown = () =>
-        [selectEvents, selectFactions, selectMissions, selectLayerFeatures, selectors.selectOpenCheckpoints].map((list) => phone.select(list, eventId));
+    const shown = () => [selectEvents, selectFactions, selectMissions, selectLayerFeatures, selectOpenCheckpoints].map((list) => phone.select(list, eventId));
     const before = shown();
 
     phone.goOffline();

@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
+import {selectOpenCheckpoints} from '../../../src/reducers/checks.js';
 import {sendNow, sendWithoutPhoto} from '../../../src/reducers/outbox.js';
-import {selectOpenCheckpoints, selectOutbox, selectRefusedWrites, selectScores} from '../../../src/reducers/selectors.js';
+import {selectOutbox, selectRefusedWrites, selectScores} from '../../../src/reducers/selectors.js';
 import {moveMission, removeMember, revokeToken, setSharing, submitCheck, updateMember} from '../../../src/reducers/writes.js';
 import {eventually, FIELD, ok} from '../../support/phone.js';
 import {drained, noisePhoto, requestsTo, withScenes} from '../../support/syncScene.js';

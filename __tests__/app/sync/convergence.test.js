@@ -2,6 +2,7 @@ import {join} from 'node:path';
 import {setTimeout as sleep} from 'node:timers/promises';
 import fc from 'fast-check';
 import {canCallOff, nextSteps} from '../../../rules/workflow.js';
+import {selectOpenCheckpoints} from '../../../src/reducers/checks.js';
 import {openEvent, refreshMembers} from '../../../src/reducers/events.js';
 import * as selectors from '../../../src/reducers/selectors.js';
 import {signIn} from '../../../src/reducers/session.js';
@@ -48,7 +49,7 @@ const MARKED_WRITES = {
     },
 
     check: ({scene, phone, eventId, mark, pick}) => {
-        const checkpoint = choose(phone.select(selectors.selectOpenCheckpoints, eventId), pick);
+        const checkpoint = choose(phone.select(selectOpenCheckpoints, eventId), pick);
 
         return checkpoint && writes.submitCheck({eventId, ...scene.checkFields(checkpoint, {note: mark, result: pick % 4 ? 'pass' : 'fail'})});
     },

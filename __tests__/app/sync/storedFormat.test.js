@@ -1,4 +1,5 @@
 import {createRecords} from '../../../src/database/records.js';
+import {selectOpenCheckpoints} from '../../../src/reducers/checks.js';
 import {openEvent} from '../../../src/reducers/events.js';
 import * as selectors from '../../../src/reducers/selectors.js';
 import stored from '../../fixtures/device-storage-1.json';
@@ -45,7 +46,7 @@ test('what the first release stored still opens, and its waiting writes still ar
         expect(select(selectors.selectLoad).fetchedAt).toEqual(expect.any(Number));
         expect(select(selectors.selectMembers)).toHaveLength(6);
         expect(select(selectors.selectLayerFeatures)).toMatchObject([{properties: {name: 'Flag'}}]);
-        expect(select(selectors.selectOpenCheckpoints)).toMatchObject([{objective: {label: 'Mill'}}]);
+        expect(select(selectOpenCheckpoints)).toMatchObject([{objective: {label: 'Mill'}}]);
         expect(select(selectors.selectRefusedWrites)).toMatchObject([{label: '1001 Taken number', problem: {code: 'duplicateNumber'}}]);
         expect(select(selectors.selectOutbox)).toMatchObject([{kind: 'updateMission'}, {kind: 'moveMission'}, {typed: 'Flag is up', hasPhoto: true}]);
 

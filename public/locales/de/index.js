@@ -10,6 +10,7 @@ import regions from './regions.json';
 import safety from './safety.json';
 import sync from './sync.json';
 import team from './team.json';
+import timetable from './timetable.json';
 import verification from './verification.json';
 
-export default {account, codes, common, events, layers, location, map, missions, regions, safety, sync, team, verification};
+export default {account, codes, common, events, layers, location, map, missions, regions, safety, sync, team, timetable, verification};

@@ -8,12 +8,13 @@ import {Icon} from '../Icon/Icon';
 import {Tappable} from '../Tappable/Tappable';
 import {Text} from '../Text/Text';
 
-/** `value` is ISO text. */
-export const DateTimeField = ({label, error, value, onChange}) => {
+/** `value` is ISO text. Without one, the picker opens at `suggested`. */
+export const DateTimeField = ({label, hint, error, value, suggested, onChange}) => {
     const {t} = useTranslation();
     const {sheet, dark, name} = useTheme();
     const format = useFormat();
     const [open, setOpen] = useState(false);
+    const shown = value ? format.dateTime(value) : t('timetable:form.notSet');
 
     const choose = (date) => {
         setOpen(false);
@@ -21,15 +22,17 @@ export const DateTimeField = ({label, error, value, onChange}) => {
     };
 
     return (
-        <Field label={label} error={error}>
-            <Tappable label={label} aria-valuetext={format.dateTime(value)} onPress={() => setOpen(true)} style={[sheet.field, sheet.inline]}>
-                <Text style={sheet.grow}>{format.dateTime(value)}</Text>
+        <Field label={label} hint={hint} error={error}>
+            <Tappable label={label} aria-valuetext={shown} onPress={() => setOpen(true)} style={[sheet.field, sheet.inline]}>
+                <Text tone={value ? 'text' : 'secondary'} style={sheet.grow}>
+                    {shown}
+                </Text>
                 <Icon name="calendar-clock-outline" />
             </Tappable>
             <DateTimePickerModal
                 isVisible={open}
                 mode="datetime"
-                date={new Date(value)}
+                date={new Date(value || suggested)}
                 isDarkModeEnabled={dark}
                 themeVariant={name}
                 confirmTextIOS={t('done')}

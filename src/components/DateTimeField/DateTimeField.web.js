@@ -4,11 +4,11 @@ import {useTheme} from '../../hooks/useTheme';
 import {Field} from '../Field/Field';
 
 // The phones' picker draws nothing in a browser, which has one of its own.
-export const DateTimeField = ({label, error, value, onChange}) => {
+export const DateTimeField = ({label, hint, error, value, onChange}) => {
     const {sheet, name} = useTheme();
 
     return (
-        <Field label={label} error={error}>
+        <Field label={label} hint={hint} error={error}>
             {createElement('input', {
                 type: 'datetime-local',
                 max: '9999-12-31T23:59',

@@ -1,9 +1,11 @@
 import {useTranslation} from 'react-i18next';
+import {localTimeZone} from '../../../rules/timeZones';
 import {Fold} from '../Fold/Fold';
 import {TextField} from '../TextField/TextField';
 import {Toggle} from '../Toggle/Toggle';
 
 const DEFAULTS = {
+    timeZone: localTimeZone(),
     rules: '',
     playersSeeTeam: true,
 };
@@ -19,6 +21,13 @@ export const EventOptionFields = ({form}) => {
         <Fold label={t('options.title')} forceOpen={Object.keys(DEFAULTS).some((name) => form.errors[name])}>
             <TextField multiline label={t('options.rules')} hint={t('options.rulesHint')} {...form.field('rules')} />
             <Toggle label={t('options.playersSeeTeam')} hint={t('options.playersSeeTeamHint')} {...form.field('playersSeeTeam')} />
+            <TextField
+                label={t('timetable:zone.label')}
+                hint={t('timetable:zone.hint')}
+                autoCapitalize="none"
+                autoCorrect={false}
+                {...form.field('timeZone')}
+            />
         </Fold>
     );
 };

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useFieldNames} from './useFieldNames';
+import {useFormat} from '../../hooks/useFormat';
 import {useTheme} from '../../hooks/useTheme';
 import {Button} from '../Button/Button';
 import {Card} from '../Card/Card';
@@ -11,6 +12,7 @@ import {Text} from '../Text/Text';
 const Conflict = ({conflict, factionsById, onChoose}) => {
     const {t} = useTranslation('missions');
     const {sheet} = useTheme();
+    const format = useFormat();
     const {field, objectiveId, mine, theirs} = conflict;
     const objectiveLabel = objectiveId && (mine ?? theirs).label;
 
@@ -27,6 +29,12 @@ const Conflict = ({conflict, factionsById, onChoose}) => {
 
         if (field === 'order') {
             return value.map(({label}) => label).join(', ');
+        }
+        if (field === 'verifyWhen') {
+            return t(`timetable:verifyWhen.${value}`);
+        }
+        if (value && (field === 'offerAt' || field === 'dueAt')) {
+            return format.dateTime(value);
         }
         if (typeof value === 'boolean') {
             return t(value ? 'conflict.yes' : 'conflict.no');

@@ -2,11 +2,14 @@ import {useCallback, useContext} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Vibration} from 'react-native';
 import {NavigationContainerRefContext} from '@react-navigation/native';
+import {callOffKind} from './useMissionMarks';
 import {useMissionNews} from './useMissionNews';
 import {useToast} from '../../hooks/useToast';
 
-const TONES = {offered: 'info', changed: 'warning', calledOff: 'danger', reinstated: 'info', accepted: 'info', declined: 'danger'};
+const TONES = {offered: 'info', changed: 'warning', calledOff: 'danger', lost: 'danger', reinstated: 'info', accepted: 'info', declined: 'danger'};
 const LISTED_NUMBERS = 8;
+
+const kindOf = ({kind, mission}) => (kind === 'calledOff' ? callOffKind(mission.calledOff) : kind);
 
 /** Tells a general of a new, changed or called-off order, and the game master of an answer, on whichever screen they are. */
 export const MissionAlerts = () => {
@@ -16,9 +19,10 @@ export const MissionAlerts = () => {
 
     const alert = useCallback(
         (news, isUpdate) => {
-            const {kind, mission} = news[0];
+            const {mission} = news[0];
+            const kind = kindOf(news[0]);
             const {id: missionId, eventId, number, title} = mission;
-            const alike = news.every((item) => item.kind === kind);
+            const alike = news.every((item) => kindOf(item) === kind);
             const numbers = news.map((item, index) => (index < LISTED_NUMBERS ? item.mission.number : '…')).slice(0, LISTED_NUMBERS + 1);
 
             const open = () =>

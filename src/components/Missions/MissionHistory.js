@@ -4,6 +4,7 @@ import {historyOf} from '../../../rules/missionList';
 import {useFieldNames} from './useFieldNames';
 import {useFormat} from '../../hooks/useFormat';
 import {useTheme} from '../../hooks/useTheme';
+import {callOffKind} from './useMissionMarks';
 import {Icon} from '../Icon/Icon';
 import {STATUS_LOOKS} from './StatusChip';
 import {Text} from '../Text/Text';
@@ -11,7 +12,17 @@ import {Text} from '../Text/Text';
 const CHANGE_LOOKS = {
     edited: {icon: 'file-edit-outline', tone: 'secondary'},
     calledOff: {icon: 'cancel', tone: 'danger'},
+    lost: {icon: 'cancel', tone: 'danger'},
+    delayed: {icon: 'clock-plus-outline', tone: 'secondary'},
     reinstated: {icon: 'restore', tone: 'info'},
+};
+
+const kindOf = (entry) => {
+    if (entry.kind === 'calledOff') {
+        return callOffKind(entry);
+    }
+
+    return entry.kind === 'edited' && entry.byTimetable ? 'delayed' : entry.kind;
 };
 
 export const MissionHistory = ({mission, event}) => {
@@ -21,13 +32,22 @@ export const MissionHistory = ({mission, event}) => {
     const namesOf = useFieldNames();
     const entries = historyOf(mission);
 
-    // Only the server takes a mission to "verified".
-    const authorOf = ({status, byName}) => (status === 'verified' ? t('history.automatic') : (byName ?? t('common:deletedUser')));
+    const authorOf = (entry) => {
+        const name = entry.byName ?? t('common:deletedUser');
+
+        // Only the server takes a mission to "verified", or calls it off as lost.
+        if (entry.status === 'verified' || kindOf(entry) === 'lost') {
+            return t('history.automatic');
+        }
+
+        return entry.status && entry.byTimetable ? t('history.byTimetable', {name}) : name;
+    };
 
     return (
         <View role="list">
             {entries.map((entry, index) => {
-                const {status, kind, fields, at, reason} = entry;
+                const {status, fields, at, reason} = entry;
+                const kind = kindOf(entry);
                 const {icon, tone} = STATUS_LOOKS[status] ?? CHANGE_LOOKS[kind];
 
                 return (
@@ -39,7 +59,7 @@ export const MissionHistory = ({mission, event}) => {
                         <View style={[sheet.grow, styles.texts]}>
                             <Text variant="strong">{status ? t(`common:status.${status}`) : t(`history.${kind}`, {fields: namesOf(fields ?? [])})}</Text>
                             <Text variant="caption">{`${authorOf(entry)} · ${format.time(at, event)}`}</Text>
-                            {reason ? <Text>{t('quoted', {text: reason})}</Text> : null}
+                            {reason && kind !== 'lost' ? <Text>{t('quoted', {text: reason})}</Text> : null}
                         </View>
                     </View>
                 );

@@ -2,11 +2,14 @@ import {useTranslation} from 'react-i18next';
 import {useNavigation} from '@react-navigation/native';
 import {isStaff} from '../../../rules/access';
 import {changeSinceOffer, isUnread} from '../../../rules/missionList';
+import {isMissedOffer} from '../../../rules/timetable';
 import {isScored} from '../../../rules/workflow';
 import {useConnection} from '../../hooks/useConnection';
 import {useFieldNames} from './useFieldNames';
 import {useFormat} from '../../hooks/useFormat';
+import {callOffKind} from './useMissionMarks';
 import {useRefusedWrites} from './useRefusedWrites';
+import {useNow} from '../../hooks/useNow';
 import {useSlow} from '../../hooks/useSlow';
 import {Notice} from '../Notice/Notice';
 
@@ -23,6 +26,8 @@ export const MissionNotices = ({mission, event, faction}) => {
     const slow = useSlow(Boolean(waiting));
     const staff = isStaff(event.membership);
     const change = !calledOff && !isScored(mission) && changeSinceOffer(mission);
+    const isLost = calledOff && callOffKind(calledOff) === 'lost';
+    const missed = isMissedOffer(mission, new Date(useNow()).toISOString());
     const time = (at) => format.time(at, event);
 
     const reopen = () => navigation.navigate('MissionForm', {eventId: event.id, missionId: mission.id, refusedId: refused.id});
@@ -36,7 +41,9 @@ export const MissionNotices = ({mission, event, faction}) => {
                 title: t('common:waiting'),
                 text: t(waiting.to ? 'notice.waitingStep' : `notice.waiting.${waiting.kind}`, {status: t(`common:status.${waiting.to}`)}),
             },
-        calledOff: calledOff && {tone: 'danger', icon: 'cancel', title: t('notice.calledOff', {time: time(calledOff.at)}), text: calledOff.reason},
+        lost: isLost && {tone: 'danger', icon: 'cancel', title: t('notice.lost', {time: time(calledOff.at)})},
+        missed: missed && event.state === 'active' && {tone: 'warning', icon: 'clock-alert-outline', text: t('timetable:offer.missed')},
+        calledOff: calledOff && !isLost && {tone: 'danger', icon: 'cancel', title: t('notice.calledOff', {time: time(calledOff.at)}), text: calledOff.reason},
         declined: status === 'declined' && {tone: 'danger', icon: 'close-octagon-outline', title: t('notice.declined'), text: declineReason},
         planned: status === 'planned' && {icon: 'eye-off-outline', text: t('notice.planned', {faction: faction?.name})},
         changed: change &&

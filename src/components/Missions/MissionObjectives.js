@@ -9,8 +9,8 @@ import {ObjectiveCard} from './ObjectiveCard';
 import {Section} from '../Section/Section';
 import {Text} from '../Text/Text';
 
-/** The map and a card for each objective. `canCheck(checkpointId)` says whether this user can check one now. */
-export const MissionObjectives = ({mission, event, faction, canCheck, onVerify, onScrollTo}) => {
+/** The map and a card for each objective. `checkpointToCheck(objective)` gives the id to verify, if this user can do so now. */
+export const MissionObjectives = ({mission, event, faction, checkpointToCheck, onVerify, onScrollTo}) => {
     const {t} = useTranslation('missions');
     const {attempts, problem, reload} = useAttempts(mission);
     const map = useRef(null);
@@ -33,6 +33,7 @@ export const MissionObjectives = ({mission, event, faction, canCheck, onVerify, 
                 )}
                 {objectives.map((objective) => {
                     const checkpoint = checkpoints.find(({objectiveId}) => objectiveId === objective.id);
+                    const idToCheck = checkpointToCheck(objective);
 
                     return (
                         <ObjectiveCard
@@ -42,7 +43,7 @@ export const MissionObjectives = ({mission, event, faction, canCheck, onVerify, 
                             attempts={attempts.filter(({checkpointId}) => checkpointId === checkpoint?.id)}
                             event={event}
                             onShow={() => show(objective)}
-                            onVerify={canCheck(checkpoint?.id) ? () => onVerify(checkpoint.id) : undefined}
+                            onVerify={idToCheck ? () => onVerify(idToCheck) : undefined}
                         />
                     );
                 })}

@@ -6,29 +6,22 @@ import {useFormat} from '../../hooks/useFormat';
 import {useTextRoom} from '../../hooks/useTextRoom';
 import {useTheme} from '../../hooks/useTheme';
 import {Card} from '../Card/Card';
+import {Countdown} from '../Countdown/Countdown';
 import {FactionTag} from '../FactionTag/FactionTag';
 import {Icon} from '../Icon/Icon';
+import {Mark} from '../Mark/Mark';
 import {StatusChip} from './StatusChip';
 import {Text} from '../Text/Text';
 
 const ROOM_PER_LETTER = 9;
-
-const Mark = ({label, icon, tone}) => (
-    <View style={styles.mark}>
-        <Icon name={icon} size={16} tone={tone} />
-        <Text variant="caption" tone={tone} numberOfLines={2} style={styles.markText}>
-            {label}
-        </Text>
-    </View>
-);
 
 // The store makes a new object for every waiting mission whenever one of them is sent, as it is 150 times in a large batch.
 const flatten = ({mission: {waiting, ...mission}, ...props}) => ({...mission, ...waiting, ...props});
 
 const looksTheSame = (before, after) => shallowEqual(flatten(before), flatten(after));
 
-/** `selected` is undefined unless missions are being selected and this one can be. */
-export const MissionRow = memo(({mission, faction, age, marksOf, selected, disabled, onPress, onLongPress}) => {
+/** `selected` is undefined unless missions are being selected and this one can be. `due` is the spoken form of its countdown, if it has one. */
+export const MissionRow = memo(({mission, faction, age, due, marksOf, selected, disabled, onPress, onLongPress}) => {
     const {t} = useTranslation('missions');
     const {sheet, palette} = useTheme();
     const format = useFormat();
@@ -38,7 +31,15 @@ export const MissionRow = memo(({mission, faction, age, marksOf, selected, disab
     const marks = marksOf(mission);
     const selecting = selected !== undefined;
     const points = `${format.number(mission.points)} ${t('pointsShort')}`;
-    const spoken = [`${mission.number} ${mission.title}`, points, t(`common:status.${mission.status}`), faction?.name, age, ...marks.map(({label}) => label)];
+    const spoken = [
+        `${mission.number} ${mission.title}`,
+        points,
+        t(`common:status.${mission.status}`),
+        faction?.name,
+        age,
+        ...marks.map(({label}) => label),
+        due,
+    ];
 
     return (
         <Card
@@ -73,11 +74,12 @@ export const MissionRow = memo(({mission, faction, age, marksOf, selected, disab
                         {age}
                     </Text>
                 </View>
-                {marks.length > 0 && (
+                {(marks.length > 0 || due) && (
                     <View style={styles.marks}>
                         {marks.map((mark) => (
                             <Mark key={mark.icon} {...mark} />
                         ))}
+                        {due && <Countdown time={mission.dueAt} />}
                     </View>
                 )}
             </View>
@@ -94,6 +96,4 @@ const styles = StyleSheet.create({
     struck: {textDecorationLine: 'line-through'},
     age: {marginLeft: 'auto', flexShrink: 0},
     marks: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, rowGap: 2},
-    mark: {flexDirection: 'row', alignItems: 'center', gap: 4, maxWidth: '100%'},
-    markText: {fontWeight: 'bold', flexShrink: 1},
 });

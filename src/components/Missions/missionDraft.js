@@ -6,17 +6,34 @@ import {mergeEdits} from '../../../rules/merging';
 import {suggestNumber} from '../../../rules/missionList';
 import {readPlace} from '../../../rules/places/readPlace';
 import {PLACE_FAULTS} from '../../../rules/places/faults';
-import {NewMission, Objective, Reason} from '../../../rules/schemas/missions';
+import {MOST_MISSIONS_AT_ONCE, NewMission, Objective, Reason} from '../../../rules/schemas/missions';
 import {DEFAULT_RADIUS_M, LIMITS} from '../../../rules/terms';
+import {findScheduleProblem, UNSCHEDULED} from '../../../rules/timetable';
 import {says} from '../../../rules/validation';
 
 const NOT_A_PLACE = says(PLACE_FAULTS.notAPlace);
 const NUMBER_TAKEN = says({en: 'is already used by another mission', de: 'gehört schon zu einer anderen Mission'});
 const NOT_WHOLE = says({en: 'must be a whole number', de: 'muss eine ganze Zahl sein'});
 
-const EDITED_FIELDS = ['title', 'number', 'factionId', 'points', 'briefing', 'objectives'];
+const SCHEDULE_FAULTS = {
+    dueBeforeOffer: says({en: 'must be after the offer', de: 'muss nach dem Angebot liegen'}),
+    dueTimeNeeded: says({en: 'is required for verification to start then', de: 'wird benötigt, damit die Prüfung dann startet'}),
+    contestNeedsCheck: says({
+        en: 'must be by hand in a contest with no objective to check',
+        de: 'muss in einem Wettstreit ohne Ziel mit Prüfung von Hand erfolgen',
+    }),
+};
 
-const NO_FIELDS = {title: '', number: '', factionId: null, points: '', briefing: '', objectives: []};
+const EDITED_FIELDS = ['title', 'number', 'factionId', 'points', 'briefing', 'objectives', ...Object.keys(UNSCHEDULED)];
+
+const NO_FIELDS = {title: '', number: '', factionId: null, points: '', briefing: '', objectives: [], ...UNSCHEDULED};
+
+/** In place of a faction's id: the mission is made for each, as a contest. */
+export const EVERY_FACTION = 'every';
+
+export const NO_REPEAT = {moreRounds: '0', everyMinutes: '30'};
+
+const DAY_MINUTES = 24 * 60;
 
 const DEFAULT_POINTS = 100;
 
@@ -34,7 +51,16 @@ export const typedAs = (position, near) => {
 
 export const blankObjective = (id, label) => ({id, label, position: '', place: null, radiusM: String(DEFAULT_RADIUS_M), requiresCheck: true});
 
-export const draftOf = ({title, number, factionId, points, briefing, objectives}) => ({
+const scheduleDraftOf = (mission) => {
+    const {offerAt, dueAt, verifyWhen, staffNote, contest} = {...UNSCHEDULED, ...mission};
+
+    return {offerAt, dueAt, verifyWhen, staffNote: staffNote ?? '', contest: contest ?? '', ...NO_REPEAT, withRivals: true};
+};
+
+/** A stored draft may come from a release that had fewer fields. */
+export const completeDraft = (draft) => ({...scheduleDraftOf(), ...draft});
+
+export const draftOf = ({title, number, factionId, points, briefing, objectives, ...schedule}) => ({
     title,
     number: String(number),
     factionId,
@@ -48,6 +74,7 @@ export const draftOf = ({title, number, factionId, points, briefing, objectives}
         radiusM: String(radiusM),
         requiresCheck,
     })),
+    ...scheduleDraftOf(schedule),
     reason: '',
 });
 
@@ -56,14 +83,15 @@ export const fieldsOf = (draft) => ({
     ...draft,
     number: Number(draft.number),
     points: Number(draft.points),
+    contest: draft.contest || null,
     objectives: draft.objectives.map(({id, label, place, radiusM, requiresCheck}) => ({id, label, ...place, radiusM: Number(radiusM), requiresCheck})),
 });
 
 /** `{base, values}` for the body of a refused write. Where it has no base, both versions count as changed, so that neither is dropped unasked. */
-export const reopenedDrafts = ({base, reason = '', ...sent}, mission = NO_FIELDS) => {
+export const reopenedDrafts = ({base, reason = '', withRivals = false, ...sent}, mission = NO_FIELDS) => {
     const unknown = Object.fromEntries(Object.keys(sent).map((field) => [field, NO_FIELDS[field]]));
 
-    return {base: draftOf({...mission, ...unknown, ...base}), values: {...draftOf({...mission, ...sent}), reason}};
+    return {base: draftOf({...mission, ...unknown, ...base}), values: {...draftOf({...mission, ...sent}), reason, withRivals}};
 };
 
 /** Merges three drafts as rules/merging.js does. */
@@ -80,8 +108,9 @@ export const blankDraft = (faction, missions) => ({
     ...numberedFor(faction, missions),
 });
 
+/** It has no times, which might fire at once, and no contest, which might be decided. */
 export const duplicateDraft = (mission, faction, missions, newId) => ({
-    ...draftOf({...mission, objectives: mission.objectives.map((objective) => ({...objective, id: newId()}))}),
+    ...draftOf({...mission, ...UNSCHEDULED, staffNote: mission.staffNote, objectives: mission.objectives.map((objective) => ({...objective, id: newId()}))}),
     ...numberedFor(faction, missions),
 });
 
@@ -92,7 +121,7 @@ export const differingFields = (one, other) => EDITED_FIELDS.filter((field) => J
 export const movableObjectiveIds = (mission) =>
     mission && hasFixedObjectives(mission) ? mission.checkpoints.filter(({state}) => state === 'open').map(({objectiveId}) => objectiveId) : null;
 
-const typedNumber = (schema) => v.pipe(v.string(), v.trim(), v.nonEmpty(), v.regex(/^-?\d+$/, NOT_WHOLE), v.transform(Number), schema);
+export const typedNumber = (schema) => v.pipe(v.string(), v.trim(), v.nonEmpty(), v.regex(/^-?\d+$/, NOT_WHOLE), v.transform(Number), schema);
 
 const DraftObjective = v.lazy((typed) =>
     v.pipe(
@@ -111,18 +140,41 @@ const DraftObjective = v.lazy((typed) =>
     ),
 );
 
+const typedBetween = (least, most) => typedNumber(v.pipe(v.number(), v.minValue(least), v.maxValue(most)));
+
+/** The schema's entries for later rounds of so many sides, which have to fit into one write. */
+export const repeatEntries = ({least, sideCount}) => ({
+    moreRounds: typedBetween(least, Math.max(least, Math.floor(MOST_MISSIONS_AT_ONCE / sideCount) - 1)),
+    everyMinutes: typedBetween(1, DAY_MINUTES),
+});
+
+const scheduleField = (field, draft, status) => {
+    const problem = findScheduleProblem({...draft, status, contest: draft.contest.trim() || draft.factionId === EVERY_FACTION});
+
+    return v.pipe(
+        NewMission.entries[field],
+        v.check(() => problem?.field !== field, SCHEDULE_FAULTS[problem?.code]),
+    );
+};
+
 const isCorrection = (mission, draft) =>
     mission && hasFixedObjectives(mission) && differingFields(draftOf(mission), draft).some((field) => field === 'points' || field === 'objectives');
 
 /** Checks a draft by the server's own rules, and gives the fields to send. `mission` is the one being edited, if any. */
-export const draftSchema = ({mission, takenNumbers}) =>
+export const draftSchema = ({mission, takenNumbers, factionCount}) =>
     v.lazy((draft) =>
         v.object({
-            ...v.pick(NewMission, ['title', 'factionId', 'briefing']).entries,
-            number: v.pipe(
-                typedNumber(NewMission.entries.number),
-                v.check((number) => !takenNumbers.includes(number), NUMBER_TAKEN),
-            ),
+            ...v.pick(NewMission, ['title', 'briefing', 'offerAt', 'staffNote', 'contest']).entries,
+            ...(draft.factionId !== EVERY_FACTION && {
+                factionId: NewMission.entries.factionId,
+                number: v.pipe(
+                    typedNumber(NewMission.entries.number),
+                    v.check((number) => !takenNumbers.includes(number), NUMBER_TAKEN),
+                ),
+            }),
+            dueAt: scheduleField('dueAt', draft, mission?.status),
+            verifyWhen: scheduleField('verifyWhen', draft, mission?.status),
+            ...(!mission && repeatEntries({least: 0, sideCount: draft.factionId === EVERY_FACTION ? factionCount : 1})),
             points: typedNumber(NewMission.entries.points),
             objectives: v.pipe(v.array(DraftObjective), v.maxLength(LIMITS.objectives)),
             reason: isCorrection(mission, draft) ? Reason.entries.reason : v.pipe(v.string(), v.trim(), v.maxLength(LIMITS.noteLength)),

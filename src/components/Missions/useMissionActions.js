@@ -3,16 +3,19 @@ import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
 import {useNavigation} from '@react-navigation/native';
 import {may} from '../../../rules/access';
+import {winnerOver} from '../../../rules/contests';
 import {hasWaitingStep, openSteps} from '../../../rules/missionList';
 import {canCallOff, canDelete, needsNoCheck} from '../../../rules/workflow';
-import {selectRefusedWrites} from '../../reducers/selectors';
+import {selectMissions, selectRefusedWrites} from '../../reducers/selectors';
 import {callOffMission, deleteMission, moveMission, reinstateMission} from '../../reducers/writes';
 import {useFormat} from '../../hooks/useFormat';
 import {useWrite} from '../../hooks/useWrite';
+import {isOver} from '../../utils/rounds';
+import {useRounds} from './useRounds';
 
 /**
  * What this member can do with a mission: `steps` of the workflow, `issueQr` and the `menu`, each entry as `{key, label, onPress}`.
- * While one of them asks first, `question` holds the props of a Confirm, or `reasonQuestion` those of a ReasonDialog.
+ * While one of them asks first, `question` holds the props of a Confirm, `reasonQuestion` those of a ReasonDialog, or `repeatQuestion` those of a RepeatDialog.
  */
 export const useMissionActions = (mission, event, faction) => {
     const {t} = useTranslation('missions');
@@ -26,6 +29,8 @@ export const useMissionActions = (mission, event, faction) => {
 
     const {id: missionId, number, revision} = mission;
     const refusedDecline = useSelector(selectRefusedWrites).find(({targetId, to}) => targetId === missionId && to === 'declined');
+    const hasLost = useSelector((state) => Boolean(mission.contest && winnerOver(mission, selectMissions(state, event.id))));
+    const {playAgain} = useRounds(event.id);
     const ids = {eventId: event.id, missionId};
     const named = {number, faction: faction?.name, points: t('points', {count: mission.points, amount: format.number(mission.points)})};
     const manages = may(event.membership, 'manageMissions') && event.state !== 'ended';
@@ -73,7 +78,7 @@ export const useMissionActions = (mission, event, faction) => {
         if (stepWaits) {
             return [];
         }
-        if (manages && mission.calledOff) {
+        if (manages && mission.calledOff && !hasLost) {
             return [{key: 'reinstate', label: t('step.reinstate'), icon: 'restore', onPress: () => writeOnce(reinstateMission(ids))}];
         }
 
@@ -83,6 +88,8 @@ export const useMissionActions = (mission, event, faction) => {
     const menu = [
         mission.status !== 'released' && !stepWaits && {key: 'edit', icon: 'pencil-outline', onPress: () => navigation.navigate('MissionForm', ids)},
         {key: 'duplicate', icon: 'content-copy', onPress: () => navigation.navigate('MissionForm', {eventId: event.id, duplicateOf: missionId})},
+        {key: 'repeat', icon: 'repeat', onPress: () => ask('repeat')},
+        isOver(mission) && {key: 'playAgain', icon: 'replay', onPress: async () => (await playAgain(mission)) && navigation.goBack()},
         canCallOff(mission) && !stepWaits && {key: 'callOff', icon: 'cancel', tone: 'danger', onPress: () => ask('callOff')},
         canDelete(mission) && !stepWaits && {key: 'delete', icon: 'delete-outline', tone: 'danger', onPress: () => ask('delete')},
     ];
@@ -112,6 +119,7 @@ export const useMissionActions = (mission, event, faction) => {
                 questions[asking.key]();
             },
         },
+        repeatQuestion: asking?.key === 'repeat' && {mission, onClose: () => setAsking(null)},
         reasonQuestion: reasonQuestions[asking?.key] && {
             ...wording,
             initial: {declined: refusedDecline?.request.data.reason, ...unsentReasons}[asking.key],

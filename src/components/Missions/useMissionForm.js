@@ -1,12 +1,28 @@
 import {useEffect, useRef, useState} from 'react';
 import {useDispatch} from 'react-redux';
-import {blankDraft, differingFields, draftOf, draftSchema, duplicateDraft, fieldsOf, numberedFor, reopenedDrafts} from './missionDraft';
+import {rivalsOf, winnerOver} from '../../../rules/contests';
+import {isScored} from '../../../rules/workflow';
+import {
+    blankDraft,
+    completeDraft,
+    differingFields,
+    draftOf,
+    draftSchema,
+    duplicateDraft,
+    EVERY_FACTION,
+    fieldsOf,
+    numberedFor,
+    reopenedDrafts,
+} from './missionDraft';
 import {refreshEvent} from '../../reducers/events';
+import {createMissions} from '../../reducers/missionWrites';
 import {dismissRefusal} from '../../reducers/outbox';
 import {createMission, updateMission} from '../../reducers/writes';
 import {useForm} from '../../hooks/useForm';
 import {useOtherEdits} from './useOtherEdits';
 import {useServices} from '../../hooks/useServices';
+import {forEveryFaction, laterRounds, startsOfRounds} from '../../utils/rounds';
+import {earliestStart} from '../../utils/timetableRows';
 
 const KEEP_AFTER_MS = 400;
 
@@ -16,9 +32,9 @@ const pick = (values, fields) => Object.fromEntries(fields.map((field) => [field
  * The state of the mission form. `mission` is the one being edited, `original` the one being duplicated,
  * `refused` an outbox item to take up again, and `draft` comes from useStoredDraft.
  */
-export const useMissionForm = ({eventId, mission, original, refused, likelyFactionId, factions, missions, draft}) => {
+export const useMissionForm = ({event, eventId, mission, original, refused, likelyFactionId, factions, missions, draft}) => {
     const dispatch = useDispatch();
-    const {newId} = useServices();
+    const {clock, newId} = useServices();
     const factionOf = (factionId) => factions.find(({id}) => id === factionId);
 
     const freshDraft = () => {
@@ -33,7 +49,10 @@ export const useMissionForm = ({eventId, mission, original, refused, likelyFacti
 
     const [start] = useState(() => {
         if (draft.stored) {
-            return {base: draft.stored.base.values, values: draft.stored.values};
+            return {base: completeDraft(draft.stored.base.values), values: completeDraft(draft.stored.values)};
+        }
+        if (refused?.entered) {
+            return {base: freshDraft(), values: refused.entered};
         }
 
         return refused ? reopenedDrafts(refused.request.data, mission) : {base: freshDraft()};
@@ -46,7 +65,7 @@ export const useMissionForm = ({eventId, mission, original, refused, likelyFacti
     const finished = useRef(false);
 
     const takenNumbers = missions.filter(({id}) => id !== (mission?.id ?? createdId)).map(({number}) => number);
-    const form = useForm({schema: draftSchema({mission, takenNumbers}), initial: start.values ?? base});
+    const form = useForm({schema: draftSchema({mission, takenNumbers, factionCount: factions.length}), initial: start.values ?? base});
     const {values} = form;
 
     // A mission with a waiting write shows this user's own edit, which the server may yet refuse.
@@ -72,13 +91,29 @@ export const useMissionForm = ({eventId, mission, original, refused, likelyFacti
         }
     };
 
+    const isUndecided = mission?.contest && !isScored(mission) && !winnerOver(mission, missions);
+    const rivals = isUndecided ? rivalsOf(mission, missions) : [];
+
+    // The outcome names the missions of the first round, and says whether several were made.
+    const create = async ({moreRounds, everyMinutes, ...fields}) => {
+        const now = earliestStart(event, clock.serverNow());
+        const sides = values.factionId === EVERY_FACTION ? forEveryFaction(fields, {factions, missions, newId}) : [{...fields, id: createdId}];
+        const starts = startsOfRounds(sides, {count: moreRounds, everyMinutes, now}, []);
+        const all = [...sides, ...laterRounds(sides, {starts, now}, {factions, missions: [...missions, ...sides], newId})];
+        const several = all.length > 1;
+        const outcome = await dispatch(several ? createMissions({eventId, missions: all, entered: values}) : createMission({eventId, ...all[0]}));
+
+        return {...outcome, firstRoundIds: sides.map(({id}) => id), several};
+    };
+
     const send = async ({reason, ...fields}) => {
         if (!mission) {
-            return dispatch(createMission({eventId, id: createdId, ...fields}));
+            return create(fields);
         }
 
         const change = {...pick(fields, changedFields), base: pick(fieldsOf(base), changedFields), ...(reason && {reason})};
-        const outcome = await dispatch(updateMission({eventId, missionId: mission.id, ...change}));
+        const forRivals = rivals.length > 0 && values.withRivals && {withRivals: true};
+        const outcome = await dispatch(updateMission({eventId, missionId: mission.id, ...change, ...forRivals}));
 
         if (outcome.problem?.code === 'editConflict') {
             // The other version has not arrived if the socket is down.
@@ -93,6 +128,7 @@ export const useMissionForm = ({eventId, mission, original, refused, likelyFacti
         dirty,
         changed: changedFields.length > 0,
         restored,
+        rivals,
         otherEdits,
         finish,
         save: () => (otherEdits.conflicts.length > 0 ? null : form.submit(send)),
@@ -101,7 +137,7 @@ export const useMissionForm = ({eventId, mission, original, refused, likelyFacti
         chooseFaction: (factionId) => {
             const numbered = numberedFor(factionOf(factionId), missions);
 
-            form.change(factionId !== values.factionId && ['', suggestion.current].includes(values.number) ? numbered : {factionId});
+            form.change(factionId !== values.factionId && ['', suggestion.current].includes(values.number) ? {...numbered, factionId} : {factionId});
             suggestion.current = factionId === values.factionId ? suggestion.current : numbered.number;
         },
 

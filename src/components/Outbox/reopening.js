@@ -16,6 +16,7 @@ const FORMS = {
     createLayerFeature: onScreen('Layers'),
     updateLayerFeature: onScreen('Layers'),
     createMission: missionForm,
+    createMissions: (item) => item.entered && missionForm(item),
     updateMission: missionForm,
 };
 

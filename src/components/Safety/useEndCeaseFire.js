@@ -1,10 +1,10 @@
 import {useDispatch} from 'react-redux';
 import {useServerCall} from '../../hooks/useServerCall';
 import {refreshEvents} from '../../reducers/events';
-import {ceaseFireEndedHere, takeCeaseFireNotice} from '../../reducers/safety';
+import {takeCeaseFireNotice} from '../../reducers/safety';
 
 /** Ending is never queued: "game on" must not go out long after the game master last looked at the field. */
-export const useEndCeaseFire = (eventId, {noticeId, since}) => {
+export const useEndCeaseFire = (eventId, {noticeId}) => {
     const dispatch = useDispatch();
     const {callWithKey, busy, problem} = useServerCall();
 
@@ -13,7 +13,6 @@ export const useEndCeaseFire = (eventId, {noticeId, since}) => {
 
         if (state === 'sent') {
             dispatch(takeCeaseFireNotice(result));
-            dispatch(ceaseFireEndedHere({eventId, lengthMs: Date.parse(result.createdAt) - Date.parse(since)}));
         } else {
             dispatch(refreshEvents());
         }

@@ -6,8 +6,9 @@ import {useFocusEffect} from '@react-navigation/native';
 import {may, reach} from '../../../rules/access';
 import {useEventActions} from '../Events/useEventActions';
 import {usePlayerPage} from '../../hooks/usePlayerPage';
+import {selectOpenCheckpoints} from '../../reducers/checks';
 import {openEvent} from '../../reducers/events';
-import {selectEvent, selectFactions, selectLoad, selectMissions, selectOpenCheckpoints, selectUser} from '../../reducers/selectors';
+import {selectEvent, selectFactions, selectLoad, selectMissions, selectUser} from '../../reducers/selectors';
 import {describeRole} from '../../utils/people';
 import {Confirm} from '../Confirm/Confirm';
 import {EmptyState} from '../EmptyState/EmptyState';
@@ -37,7 +38,7 @@ export const EventHomeScreen = ({navigation, route}) => {
     const offers = useSelector(
         (state) => selectMissions(state, eventId).filter(({status, calledOff, waiting}) => status === 'offered' && !calledOff && !waiting).length,
     );
-    const openChecks = useSelector((state) => selectOpenCheckpoints(state, eventId).length);
+    const openChecks = useSelector((state) => selectOpenCheckpoints(state, eventId).filter(({early}) => !early).length);
     const {choose, question} = useEventActions(event);
     const [menuOpen, setMenuOpen] = useState(false);
 

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
+import {may} from '../../../rules/access';
 import {useEventMissions} from '../Missions/useEventMissions';
 import {useFormat} from '../../hooks/useFormat';
 import {useMissionActions} from '../Missions/useMissionActions';
@@ -9,7 +10,8 @@ import {useOrderReading} from '../Missions/useOrderReading';
 import {usePageScroll} from '../../hooks/usePageScroll';
 import {useTheme} from '../../hooks/useTheme';
 import {selectCheckpoints} from '../../reducers/checks';
-import {selectMission} from '../../reducers/selectors';
+import {selectMission, selectOnline} from '../../reducers/selectors';
+import {objectiveKey} from '../../reducers/writes';
 import {TOUCH} from '../../Styles';
 import {Badge} from '../Badge/Badge';
 import {Button} from '../Button/Button';
@@ -22,8 +24,10 @@ import {MissionGone} from '../Missions/MissionGone';
 import {MissionHistory} from '../Missions/MissionHistory';
 import {MissionNotices} from '../Missions/MissionNotices';
 import {MissionObjectives} from '../Missions/MissionObjectives';
+import {MissionRivals, MissionTimes} from '../Missions/MissionSchedule';
 import {MissionSteps} from '../Missions/MissionSteps';
 import {ReasonDialog} from '../Missions/ReasonDialog';
+import {RepeatDialog} from '../Missions/RepeatDialog';
 import {Row} from '../Row/Row';
 import {Screen} from '../Screen/Screen';
 import {Section} from '../Section/Section';
@@ -65,10 +69,17 @@ const MissionDetail = ({mission, event, faction, navigation}) => {
     const format = useFormat();
     const {pageRef, scrollTo} = usePageScroll();
     const checkpoints = useSelector((state) => selectCheckpoints(state, event.id));
-    const {stepWaits, steps, issueQr, menu, question, reasonQuestion} = useMissionActions(mission, event, faction);
+    const {stepWaits, steps, issueQr, menu, question, reasonQuestion, repeatQuestion} = useMissionActions(mission, event, faction);
+    const online = useSelector(selectOnline);
     const reading = useOrderReading(mission, event);
     const [menuOpen, setMenuOpen] = useState(false);
-    const {number, title, status, points, briefing, progress} = mission;
+    const {number, title, status, points, briefing, staffNote, progress} = mission;
+
+    const checkpointToCheck = (objective) => {
+        const {id, state, early} = checkpoints.get(objectiveKey(mission.id, objective.id)) ?? {};
+
+        return may(event.membership, 'check') && state === 'open' && !(early && online) ? id : null;
+    };
 
     const choose = (onPress) => {
         setMenuOpen(false);
@@ -111,6 +122,7 @@ const MissionDetail = ({mission, event, faction, navigation}) => {
                         {progress.total > 0 && <Badge icon="checkbox-marked-circle-outline" label={t('progress', progress)} />}
                     </View>
                     <MissionSteps status={status} />
+                    <MissionTimes mission={mission} event={event} />
                     <MissionNotices mission={mission} event={event} faction={faction} />
                 </Section>
                 <Section title={t('field.briefing')}>
@@ -118,11 +130,17 @@ const MissionDetail = ({mission, event, faction, navigation}) => {
                         {briefing || t('detail.noBriefing')}
                     </Text>
                 </Section>
+                {staffNote ? (
+                    <Section title={t('field.staffNote')}>
+                        <Text selectable>{staffNote}</Text>
+                    </Section>
+                ) : null}
+                {mission.contest ? <MissionRivals mission={mission} /> : null}
                 <MissionObjectives
                     mission={mission}
                     event={event}
                     faction={faction}
-                    canCheck={(checkpointId) => checkpoints.get(checkpointId)?.state === 'open'}
+                    checkpointToCheck={checkpointToCheck}
                     onVerify={(checkpointId) => navigation.navigate('Verify', {eventId: event.id, checkpointId})}
                     onScrollTo={scrollTo}
                 />
@@ -138,6 +156,7 @@ const MissionDetail = ({mission, event, faction, navigation}) => {
                 ))}
             </Dialog>
             {question && <Confirm {...question} />}
+            {repeatQuestion && <RepeatDialog {...repeatQuestion} />}
             {reasonQuestion && <ReasonDialog {...reasonQuestion} />}
         </>
     );

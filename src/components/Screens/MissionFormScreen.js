@@ -1,7 +1,7 @@
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {movableObjectiveIds} from '../Missions/missionDraft';
+import {EVERY_FACTION, movableObjectiveIds} from '../Missions/missionDraft';
 import {LIMITS} from '../../../rules/terms';
 import {useEventMissions} from '../Missions/useEventMissions';
 import {useFieldNames} from '../Missions/useFieldNames';
@@ -12,7 +12,7 @@ import {useStoredDraft} from '../Missions/useStoredDraft';
 import {useTheme} from '../../hooks/useTheme';
 import {useToast} from '../../hooks/useToast';
 import {useWrite} from '../../hooks/useWrite';
-import {moveMission} from '../../reducers/writes';
+import {offerNewMissions} from '../../reducers/missionWrites';
 import {Button} from '../Button/Button';
 import {Choice} from '../Choice/Choice';
 import {Confirm} from '../Confirm/Confirm';
@@ -22,13 +22,15 @@ import {MissionGone} from '../Missions/MissionGone';
 import {Notice} from '../Notice/Notice';
 import {ObjectivesEditor} from '../Missions/ObjectivesEditor';
 import {Pair} from '../Pair/Pair';
+import {ScheduleFields} from '../Missions/ScheduleFields';
 import {Screen} from '../Screen/Screen';
 import {Section} from '../Section/Section';
 import {Text} from '../Text/Text';
 import {TextField} from '../TextField/TextField';
+import {Toggle} from '../Toggle/Toggle';
 
 const MissionForm = ({navigation, factionsById, ...subject}) => {
-    const {eventId, mission, original, factions, draft} = subject;
+    const {event, eventId, mission, original, factions, draft} = subject;
     const {t} = useTranslation('missions');
     const {sheet} = useTheme();
     const toast = useToast();
@@ -36,12 +38,18 @@ const MissionForm = ({navigation, factionsById, ...subject}) => {
     const namesOf = useFieldNames();
     const [failedSaves, setFailedSaves] = useState(0);
     const editing = useMissionForm(subject);
-    const {form, otherEdits} = editing;
+    const {form, otherEdits, rivals} = editing;
     const guard = useLeaveGuard(editing.dirty, form.sending);
 
     const faulty = [...new Set(Object.keys(form.errors).map((path) => path.split('.')[0]))].reverse();
     const offered = Boolean(mission) && mission.status !== 'planned';
     const faction = factionsById.get(form.values.factionId);
+    const forEveryFaction = form.values.factionId === EVERY_FACTION;
+    const factionOptions = [
+        ...factions.filter(({id}) => !offered || id === form.values.factionId).map(({id, name, color}) => ({value: id, label: name, color})),
+        ...(!mission && factions.length > 1 ? [{value: EVERY_FACTION, label: t('timetable:form.everyFaction'), icon: 'sword-cross'}] : []),
+    ];
+    const factionHint = (offered && t('form.factionFixed')) || (forEveryFaction && t('timetable:form.everyFactionHint')) || undefined;
     const movableIds = movableObjectiveIds(mission);
     const remedy = form.problem?.code === 'objectivesFixed' && {label: t('form.resetObjectives'), onPress: editing.resetObjectives};
     const text = (field) => ({label: t(`field.${field}`), ...form.field(field)});
@@ -62,13 +70,12 @@ const MissionForm = ({navigation, factionsById, ...subject}) => {
             return setFailedSaves((count) => count + 1);
         }
         if (offer) {
-            // A mission that is still waiting to be sent has revision 0.
-            write(moveMission({eventId, missionId: outcome.id, to: 'offered', revision: outcome.result?.revision ?? 0}), t('form.offered'));
+            write(offerNewMissions(eventId, outcome.firstRoundIds, outcome), t('form.offered'));
         } else {
             toast(outcome.state === 'sent' ? t('form.saved') : t('common:savedWaiting'), {tone: outcome.state === 'sent' ? 'success' : 'info'});
         }
 
-        return leave(mission ? undefined : () => navigation.replace('MissionDetail', {eventId, missionId: outcome.id}));
+        return leave(mission || outcome.several ? undefined : () => navigation.replace('MissionDetail', {eventId, missionId: outcome.id}));
     };
 
     const discard = () => {
@@ -84,11 +91,11 @@ const MissionForm = ({navigation, factionsById, ...subject}) => {
                 </Text>
             )}
             <View style={sheet.wrapping}>
-                {!mission && faction && (
+                {!mission && (faction || forEveryFaction) && !form.values.offerAt && (
                     <Button
                         grow
                         variant="quiet"
-                        label={t('form.saveAndOffer', {faction: faction.name})}
+                        label={faction ? t('form.saveAndOffer', {faction: faction.name}) : t('timetable:form.saveAndOfferAll')}
                         disabled={form.busy}
                         onPress={() => save({offer: true})}
                     />
@@ -106,18 +113,21 @@ const MissionForm = ({navigation, factionsById, ...subject}) => {
                 {otherEdits.conflicts.length === 0 && <Notice tone="danger" text={form.problem?.message} action={remedy} />}
                 <EditConflicts otherEdits={otherEdits} factionsById={factionsById} failedSaves={failedSaves} />
                 {offered && <Notice text={t('form.alreadyOffered', {faction: factionsById.get(mission.factionId)?.name})} />}
+                {rivals.length > 0 && (
+                    <Toggle
+                        label={t('timetable:form.withRivals')}
+                        hint={rivals.map(({number, factionId}) => `${number} ${factionsById.get(factionId)?.name}`).join(', ')}
+                        {...form.field('withRivals')}
+                    />
+                )}
                 <TextField autoFocus={!mission && form.values.title === ''} {...text('title')} />
-                <Choice
-                    {...text('factionId')}
-                    options={factions.filter(({id}) => !offered || id === form.values.factionId).map(({id, name, color}) => ({value: id, label: name, color}))}
-                    hint={offered ? t('form.factionFixed') : undefined}
-                    onChange={editing.chooseFaction}
-                />
+                <Choice {...text('factionId')} options={factionOptions} hint={factionHint} onChange={editing.chooseFaction} />
                 <Pair>
-                    <TextField inputMode="numeric" {...text('number')} />
+                    {!forEveryFaction && <TextField inputMode="numeric" {...text('number')} />}
                     <TextField selectTextOnFocus inputMode="numeric" subject={t('form.pointsSubject')} hint={`0–${LIMITS.points}`} {...text('points')} />
                 </Pair>
                 <TextField multiline inputStyle={styles.briefing} {...text('briefing')} />
+                <ScheduleFields form={form} event={event} mission={mission} />
                 {offered && (
                     <TextField label={t('field.reason')} hint={t(movableIds ? 'form.reasonNeeded' : 'form.reasonOptional')} {...form.field('reason')} />
                 )}
@@ -131,7 +141,7 @@ const MissionForm = ({navigation, factionsById, ...subject}) => {
 export const MissionFormScreen = ({navigation, route}) => {
     const {eventId, missionId, duplicateOf, refusedId, factionId: likelyFactionId} = route.params;
     const {t} = useTranslation('missions');
-    const {missions, load, reload, factions, factionsById} = useEventMissions(eventId);
+    const {event, missions, load, reload, factions, factionsById} = useEventMissions(eventId);
     const refused = useRefusedWrites().find(({id}) => id === refusedId);
     const draft = useStoredDraft(eventId, refusedId ?? missionId ?? `new-${duplicateOf ?? 'mission'}`);
     // The mission as last seen, so that the typed text outlives its deletion by someone else.
@@ -156,7 +166,7 @@ export const MissionFormScreen = ({navigation, route}) => {
 
     return draft.stored === undefined ? null : (
         <MissionForm
-            {...{navigation, eventId, missions, draft, refused, likelyFactionId, factions, factionsById}}
+            {...{navigation, event, eventId, missions, draft, refused, likelyFactionId, factions, factionsById}}
             {...{[missionId ? 'mission' : 'original']: source.current}}
         />
     );

@@ -1,180 +1,42 @@
-import {useCallback, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, StyleSheet, View} from 'react-native';
-import {useSelector} from 'react-redux';
-import {useNavigation} from '@react-navigation/native';
-import {isStaff, may} from '../../../rules/access';
-import {batchActionsOf, statusSince} from '../../../rules/missionList';
-import {useEventMissions} from '../Missions/useEventMissions';
-import {useFormat} from '../../hooks/useFormat';
-import {useMissionBatch} from '../Missions/useMissionBatch';
-import {useMissionFilters} from '../Missions/useMissionFilters';
-import {useMissionMarks} from '../Missions/useMissionMarks';
-import {useNow} from '../../hooks/useNow';
-import {useTextRoom} from '../../hooks/useTextRoom';
+import {StyleSheet, View} from 'react-native';
+import {isStaff} from '../../../rules/access';
 import {useTheme} from '../../hooks/useTheme';
-import {selectScores} from '../../reducers/selectors';
-import {COLUMN_WIDTH} from '../../Styles';
-import {Button} from '../Button/Button';
-import {Dialog} from '../Dialog/Dialog';
-import {EmptyState} from '../EmptyState/EmptyState';
-import {Footer} from '../Footer/Footer';
-import {Heading} from '../Heading/Heading';
-import {IconAction} from '../IconAction/IconAction';
+import {hasTimes} from '../../utils/timetableRows';
+import {Chip} from '../Chip/Chip';
 import {LoadState} from '../LoadState/LoadState';
-import {MissionBatchBar} from '../Missions/MissionBatchBar';
-import {MissionRow} from '../Missions/MissionRow';
-import {Row} from '../Row/Row';
-import {Scoreboard} from '../Missions/Scoreboard';
-import {SearchField} from '../SearchField/SearchField';
-import {StatusFilter} from '../Missions/StatusFilter';
+import {MissionList} from '../Missions/MissionList';
+import {Timetable} from '../Missions/Timetable';
+import {useEventMissions} from '../Missions/useEventMissions';
 
-const MINUTE_MS = 60000;
-
-// Fewer missions than this fit on a screen or two, where a search box is only in the way.
-const SEARCH_FROM = 6;
-
-const SELECT_ICON = 'checkbox-multiple-marked-outline';
-
-const keyOf = (item) => item.id ?? item.group;
-
-// An icon, with its words where there is room.
-const Tool = (props) => (useTextRoom().room >= COLUMN_WIDTH ? <Button variant="quiet" {...props} /> : <IconAction raised {...props} />);
-
-const MissionList = ({event, factionsById, missions, reload}) => {
-    const {t} = useTranslation('missions');
-    const {sheet} = useTheme();
-    const navigation = useNavigation();
-    const format = useFormat();
-    const now = useNow();
-    const scores = useSelector((state) => selectScores(state, event.id));
-    const {filters, matching, shown, items, change, clear} = useMissionFilters(missions, event, factionsById);
-    const batch = useMissionBatch(shown, event);
-    const marksOf = useMissionMarks(event);
-    const [refreshing, setRefreshing] = useState(false);
-
-    const eventId = event.id;
-    const manages = may(event.membership, 'manageMissions');
-    const isSelectable = (mission) => batchActionsOf(mission, event).length > 0;
-    const open = useCallback(({id}) => navigation.navigate('MissionDetail', {eventId, missionId: id}), [navigation, eventId]);
-    const openSheets = () => navigation.navigate('MissionImport', {eventId});
-
-    const refresh = async () => {
-        setRefreshing(true);
-        await reload();
-        setRefreshing(false);
-    };
-
-    const ageOf = (mission) => {
-        const ms = now - Date.parse(statusSince(mission));
-
-        return ms >= MINUTE_MS ? format.duration(ms) : t('list.justNow');
-    };
-
-    const renderItem = ({item}) => {
-        if (item.group) {
-            return (
-                <View style={styles.heading}>
-                    <Heading text={`${t(`group.${item.group}`)} · ${item.count}`} />
-                </View>
-            );
-        }
-
-        const selectable = isSelectable(item);
-
-        return (
-            <MissionRow
-                mission={item}
-                faction={factionsById.get(item.factionId)}
-                age={ageOf(item)}
-                marksOf={marksOf}
-                selected={selectable ? batch.ids?.has(item.id) : undefined}
-                disabled={Boolean(batch.ids) && !selectable}
-                onPress={batch.ids ? batch.toggle : open}
-                onLongPress={selectable ? batch.toggle : undefined}
-            />
-        );
-    };
-
-    const header = (
-        <View style={styles.header}>
-            <Scoreboard scores={scores} factionsById={factionsById} chosenId={filters.factionId} onChoose={(factionId) => change({factionId})} />
-            {(missions.length >= SEARCH_FROM || filters.query !== '') && (
-                <SearchField label={t('list.search')} value={filters.query} onChange={(query) => change({query})} style={styles.search} />
-            )}
-            {missions.length > 0 && <StatusFilter missions={matching} value={filters.status} onChange={(status) => change({status})} />}
-        </View>
-    );
-
-    const empty =
-        missions.length > 0 ? (
-            <EmptyState icon="filter-off-outline" text={t('list.noMatch')} action={{label: t('list.clearFilters'), onPress: clear}} />
-        ) : (
-            <EmptyState
-                icon="flag-outline"
-                text={t('list.empty')}
-                detail={t(manages ? 'list.emptyForGameMaster' : isStaff(event.membership) ? 'list.emptyForHelper' : 'list.emptyForGeneral')}
-                action={manages && event.state !== 'ended' ? {label: t('list.import'), icon: 'file-table-outline', onPress: openSheets} : undefined}
-            />
-        );
-
-    const tools = manages ? (
-        <View style={sheet.inline}>
-            <Tool icon="file-table-outline" label={t('sheet.title')} onPress={openSheets} />
-            <Tool icon={SELECT_ICON} label={t('batch.start')} disabled={missions.length === 0} onPress={batch.start} />
-            <Button
-                grow
-                icon="plus"
-                label={t('list.new')}
-                disabled={event.state === 'ended'}
-                onPress={() => navigation.navigate('MissionForm', {eventId, factionId: filters.factionId})}
-            />
-        </View>
-    ) : (
-        shown.filter(isSelectable).length > 1 && <Button variant="quiet" icon={SELECT_ICON} label={t('batch.start')} onPress={batch.start} />
-    );
-
-    const footer = batch.ids ? <MissionBatchBar batch={batch} factionsById={factionsById} hint={t(manages ? 'batch.hint' : 'batch.hintForGeneral')} /> : tools;
-
-    return (
-        <View style={sheet.page}>
-            <FlatList
-                data={items}
-                keyExtractor={keyOf}
-                renderItem={renderItem}
-                ListHeaderComponent={header}
-                ListEmptyComponent={empty}
-                contentContainerStyle={sheet.column}
-                keyboardShouldPersistTaps="handled"
-                keyboardDismissMode="on-drag"
-                windowSize={7}
-                refreshing={refreshing}
-                onRefresh={refresh}
-            />
-            {footer && <Footer>{footer}</Footer>}
-            <Dialog flush visible={batch.refusals.length > 0} title={t('batch.refused', {count: batch.refusals.length})} onClose={batch.dismissRefusals}>
-                {batch.refusals.map(({mission, problem}) => (
-                    <Row key={mission.id} icon="alert-circle-outline" title={`${mission.number} ${mission.title}`} detail={problem.message} />
-                ))}
-            </Dialog>
-        </View>
-    );
-};
+const VIEW_ICONS = {list: 'format-list-bulleted', timetable: 'timetable'};
 
 export const MissionsScreen = ({eventId}) => {
-    const {load, ...data} = useEventMissions(eventId);
+    const {t} = useTranslation('timetable');
+    const {sheet} = useTheme();
+    const {event, factions, missions, load, reload} = useEventMissions(eventId);
+    const [view, setView] = useState('list');
     // Factions come with the first page of missions. The time of the last fetch is known before the cached records are read.
-    const stored = data.factions.length > 0 || (Boolean(load.fetchedAt) && !load.loading);
+    const stored = factions.length > 0 || (Boolean(load.fetchedAt) && !load.loading);
+    const hasTimetable = Boolean(event) && isStaff(event.membership) && missions.some(hasTimes);
 
     return (
-        <LoadState load={load} ready={Boolean(data.event && (stored || data.event.waiting))} onRetry={data.reload}>
-            <MissionList {...data} />
+        <LoadState load={load} ready={Boolean(event && (stored || event.waiting))} onRetry={reload}>
+            {hasTimetable && (
+                <View role="radiogroup" aria-label={t('view.title')} style={[sheet.column, sheet.inline, styles.views]}>
+                    {Object.entries(VIEW_ICONS).map(([key, icon]) => (
+                        <View key={key} style={sheet.grow}>
+                            <Chip role="radio" icon={icon} label={t(`view.${key}`)} selected={key === view} onPress={() => setView(key)} />
+                        </View>
+                    ))}
+                </View>
+            )}
+            {hasTimetable && view === 'timetable' ? <Timetable eventId={eventId} /> : <MissionList eventId={eventId} />}
         </LoadState>
     );
 };
 
 const styles = StyleSheet.create({
-    header: {gap: 8, paddingVertical: 10},
-    search: {marginHorizontal: 12},
-    heading: {marginBottom: 8},
+    views: {paddingHorizontal: 12, paddingTop: 8},
 });

@@ -7,15 +7,16 @@ import {distanceM} from '../../../rules/geo';
 import {useMyLocation} from '../../hooks/useMyLocation';
 import {useSteadyOrder} from '../Verification/useSteadyOrder';
 import {useTheme} from '../../hooks/useTheme';
-import {selectQueuedChecks, selectRejectedChecks} from '../../reducers/checks';
+import {selectOpenCheckpoints, selectQueuedChecks, selectRejectedChecks} from '../../reducers/checks';
 import {refreshEvent} from '../../reducers/events';
-import {dismissRefusal} from '../../reducers/outbox';
-import {selectFactions, selectLoad, selectOnline, selectOpenCheckpoints} from '../../reducers/selectors';
+import {dismissRefusal, sendAgain} from '../../reducers/outbox';
+import {selectFactions, selectLoad, selectOnline} from '../../reducers/selectors';
 import {CheckBanner} from '../Verification/CheckBanner';
 import {CheckpointRow} from '../Verification/CheckpointRow';
 import {EmptyState} from '../EmptyState/EmptyState';
 import {LoadState} from '../LoadState/LoadState';
 import {LocationNotice} from '../LocationNotice/LocationNotice';
+import {PlayAgain} from '../Missions/PlayAgain';
 import {QueuedChecks} from '../Verification/QueuedChecks';
 
 // The checkpoints come by mission number, which is the order without a fix.
@@ -46,15 +47,7 @@ export const VerificationScreen = ({eventId, active}) => {
         navigation.navigate('Verify', {eventId, checkpointId});
     };
 
-    const renderRow = ({item}) => (
-        <CheckpointRow
-            checkpoint={item}
-            faction={factions.find(({id}) => id === item.mission.factionId)}
-            onPressIn={hold}
-            onPressOut={release}
-            onPress={() => verify(item.id)}
-        />
-    );
+    const renderRow = ({item}) => <CheckpointRow checkpoint={item} factions={factions} onPressIn={hold} onPressOut={release} onPress={() => verify(item.id)} />;
 
     // While another tab is in front, location is off by design and not worth a notice.
     const lacksLocation = active && locationState !== 'on';
@@ -67,6 +60,7 @@ export const VerificationScreen = ({eventId, active}) => {
                 online={online}
                 onShowQueued={() => setQueueOpen(true)}
                 onOpenOutbox={() => navigation.navigate('Outbox')}
+                onSendAgain={(id) => dispatch(sendAgain(id))}
                 onDismiss={(id) => dispatch(dismissRefusal(id))}
             />
             {lacksLocation && <LocationNotice state={locationState} />}
@@ -82,6 +76,7 @@ export const VerificationScreen = ({eventId, active}) => {
                 contentContainerStyle={sheet.column}
                 ListHeaderComponent={notices || null}
                 ListEmptyComponent={<EmptyState icon="clipboard-check-outline" text={t('empty')} detail={t('emptyDetail')} />}
+                ListFooterComponent={<PlayAgain eventId={eventId} />}
                 onScrollBeginDrag={hold}
                 onScrollEndDrag={release}
             />

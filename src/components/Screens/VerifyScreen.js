@@ -7,12 +7,14 @@ import {LIMITS} from '../../../rules/terms';
 import {useCheckpoint} from '../Verification/useCheckpoint';
 import {useLeaveGuard} from '../../hooks/useLeaveGuard';
 import {useRangeWords} from '../Verification/useRangeWords';
+import {useSides} from '../Verification/useSides';
 import {useTheme} from '../../hooks/useTheme';
 import {useToast} from '../../hooks/useToast';
-import {fixForCheck, recordCheck} from '../../reducers/checks';
+import {fixForCheck, recordCheck, targetOf} from '../../reducers/checks';
 import {selectFactions} from '../../reducers/selectors';
 import {Button} from '../Button/Button';
 import {CheckTarget} from '../Verification/CheckTarget';
+import {Choice} from '../Choice/Choice';
 import {Confirm} from '../Confirm/Confirm';
 import {EmptyState} from '../EmptyState/EmptyState';
 import {Notice} from '../Notice/Notice';
@@ -21,6 +23,8 @@ import {Screen} from '../Screen/Screen';
 import {Section} from '../Section/Section';
 import {Text} from '../Text/Text';
 import {TextField} from '../TextField/TextField';
+
+const NOBODY = 'nobody';
 
 export const VerifyScreen = ({route, navigation}) => {
     const {eventId, checkpointId} = route.params;
@@ -38,6 +42,12 @@ export const VerifyScreen = ({route, navigation}) => {
     const [sending, setSending] = useState(false);
     const [farFix, setFarFix] = useState(null);
     const [problem, setProblem] = useState(null);
+    const sides = useSides(eventId, checkpoint, attempt !== null);
+    const [holderId, setHolderId] = useState(null);
+    const contested = sides.length > 1;
+    const holder = sides.find(({mission}) => mission.factionId === holderId);
+    // The checkpoint that a pass is for.
+    const target = contested ? holder : checkpoint;
     const hasEvidence = Boolean(note.trim() || photo);
     const guard = useLeaveGuard(hasEvidence, sending);
     // State alone would let a double tap through before the next render.
@@ -55,7 +65,10 @@ export const VerifyScreen = ({route, navigation}) => {
         setFarFix(null);
         setSending(true);
 
-        const outcome = await dispatch(recordCheck({eventId, checkpointId, result, note: note.trim(), fix, photo}));
+        // "Nobody" is a fail for every side. The photo goes once, since the signal is poor.
+        const checked = result === 'pass' ? [target] : sides;
+        const send = (side, index) => dispatch(recordCheck({eventId, ...targetOf(side), result, note: note.trim(), fix, photo: index === 0 ? photo : null}));
+        const [outcome] = await Promise.all(checked.map(send));
 
         if (outcome.problem?.kind === 'device') {
             giveUp(outcome.problem.message);
@@ -87,7 +100,7 @@ export const VerifyScreen = ({route, navigation}) => {
             giveUp();
         } else if (result === 'pass' && !fix) {
             giveUp(t(declined ? 'needsLocation' : 'needsFreshFix'));
-        } else if (result === 'pass' && !measureRange(checkpoint.objective, fix).inRange) {
+        } else if (result === 'pass' && !measureRange(target.objective, fix).inRange) {
             setFarFix(fix);
         } else {
             await record(result, fix);
@@ -102,11 +115,28 @@ export const VerifyScreen = ({route, navigation}) => {
         );
     }
 
-    const {mission, objective} = checkpoint;
-    const far = farFix && measureRange(objective, farFix);
+    const {mission} = checkpoint;
+    const far = farFix && measureRange(target.objective, farFix);
+    const factionOf = (side) => factions.find(({id}) => id === side.mission.factionId);
+    const textsOf = (field) => [...new Set(sides.map((side) => side.mission[field]).filter(Boolean))];
+    const holderOptions = [
+        ...sides.map((side) => ({value: side.mission.factionId, label: factionOf(side)?.name, color: factionOf(side)?.color})),
+        {value: NOBODY, label: t('holder.nobody')},
+    ];
 
     const verdict = (result, variant) => (
         <Button grow label={t(result)} busy={attempt === result} disabled={attempt !== null} onPress={() => submit(result)} variant={variant} />
+    );
+
+    // A win cannot be undone, so the holder is chosen first and sent with a second tap.
+    const holderVerdict = (
+        <Button
+            label={holder ? t('holder.holds', {name: factionOf(holder)?.name}) : t(holderId === NOBODY ? 'holder.nobodyHolds' : 'holder.choose')}
+            variant={holderId === NOBODY ? 'danger' : 'primary'}
+            busy={attempt !== null}
+            disabled={!holder && holderId !== NOBODY}
+            onPress={() => submit(holder ? 'pass' : 'fail')}
+        />
     );
 
     // The user's own check closes the checkpoint too, a moment before the screen is left.
@@ -122,21 +152,33 @@ export const VerifyScreen = ({route, navigation}) => {
     ) : (
         <>
             <Notice tone="danger" text={problem} />
-            <View style={sheet.wrapping}>
-                {verdict('fail', 'danger')}
-                {verdict('pass', 'primary')}
-            </View>
+            {contested ? (
+                holderVerdict
+            ) : (
+                <View style={sheet.wrapping}>
+                    {verdict('fail', 'danger')}
+                    {verdict('pass', 'primary')}
+                </View>
+            )}
         </>
     );
 
     return (
-        <Screen title={t('title')} subtitle={`${mission.number} ${mission.title}`} eventId={eventId} footer={footer}>
-            <CheckTarget checkpoint={checkpoint} faction={factions.find(({id}) => id === mission.factionId)} />
-            {mission.briefing ? (
-                <Section title={t('missions:field.briefing')}>
-                    <Text selectable>{mission.briefing}</Text>
+        <Screen title={t('title')} subtitle={contested ? mission.title : `${mission.number} ${mission.title}`} eventId={eventId} footer={footer}>
+            <CheckTarget checkpoint={checkpoint} faction={contested ? undefined : factionOf(checkpoint)} contested={contested} />
+            {contested && !isClosed && (
+                <Section>
+                    <Choice label={t('holder.question')} options={holderOptions} value={holderId} disabled={attempt !== null} onChange={setHolderId} />
                 </Section>
-            ) : null}
+            )}
+            {['staffNote', 'briefing'].map(
+                (field) =>
+                    textsOf(field).length > 0 && (
+                        <Section key={field} title={t(`missions:field.${field}`)}>
+                            <Text selectable>{textsOf(field).join('\n\n')}</Text>
+                        </Section>
+                    ),
+            )}
             <Section title={t('evidence')}>
                 <TextField multiline label={t('note')} maxLength={LIMITS.noteLength} value={note} onChange={setNote} />
                 <PhotoField value={photo} onChange={setPhoto} />

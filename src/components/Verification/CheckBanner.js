@@ -2,12 +2,20 @@ import {useTranslation} from 'react-i18next';
 import {Notice} from '../Notice/Notice';
 
 /** The checks that have not arrived: how many wait, and why each rejected one was rejected. */
-export const CheckBanner = ({queued, rejected, online, onShowQueued, onOpenOutbox, onDismiss}) => {
+export const CheckBanner = ({queued, rejected, online, onShowQueued, onOpenOutbox, onSendAgain, onDismiss}) => {
     const {t} = useTranslation('verification');
     // With no connection at all, dropping the photo would not help.
     const stuck = queued.some(({hasPhoto, problem}) => hasPhoto && problem && (online || problem.kind === 'timeout'));
 
     const openOutbox = {label: t('openOutbox'), onPress: onOpenOutbox};
+
+    const remedyFor = ({id, problem, hasPhoto}) => {
+        if (problem.code === 'verificationNotStarted') {
+            return {label: t('sync:item.sendAgain'), onPress: () => onSendAgain(id)};
+        }
+
+        return hasPhoto ? openOutbox : {label: t('dismiss'), onPress: () => onDismiss(id)};
+    };
 
     return (
         <>
@@ -20,14 +28,8 @@ export const CheckBanner = ({queued, rejected, online, onShowQueued, onOpenOutbo
                 />
             )}
             {stuck && <Notice tone="warning" text={t('photoStuck')} action={openOutbox} />}
-            {rejected.map(({id, label, problem, hasPhoto}) => (
-                <Notice
-                    key={id}
-                    tone="danger"
-                    title={t('rejected', {label})}
-                    text={problem.message}
-                    action={hasPhoto ? openOutbox : {label: t('dismiss'), onPress: () => onDismiss(id)}}
-                />
+            {rejected.map((check) => (
+                <Notice key={check.id} tone="danger" title={t('rejected', {label: check.label})} text={check.problem.message} action={remedyFor(check)} />
             ))}
         </>
     );

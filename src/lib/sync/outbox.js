@@ -72,7 +72,7 @@ export const createOutbox = ({records, files, clock, connection, exclusively, se
         ownRevisions.note(item, result);
 
         for (const later of waiting()) {
-            if (later.targetId === item.targetId && later.id !== item.id && ownRevisions.rebase(later) !== later) {
+            if (later.id !== item.id && ownRevisions.rebase(later) !== later) {
                 await save(ownRevisions.rebase(later));
             }
         }

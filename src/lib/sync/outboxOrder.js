@@ -24,9 +24,11 @@ export const replaced = (items) => {
 
 const isMissionEdit = ({collection, effect}) => collection === 'missions' && (effect === 'create' || effect === 'edit');
 
+const targetsOf = ({targetId, targetIds = [targetId]}) => targetIds;
+
 /** The waiting steps that were taken on a mission as this edit showed it. Without the edit they would offer or award something else. */
 export const stepsBehind = (edit, items) =>
-    isMissionEdit(edit) ? items.filter((item) => !item.refused && item.to && item.targetId === edit.targetId && item.order > edit.order) : [];
+    isMissionEdit(edit) ? items.filter((item) => !item.refused && item.to && targetsOf(edit).includes(item.targetId) && item.order > edit.order) : [];
 
 /** The refusals that say nothing more, now that the server has taken `sent`: the same write, with nothing entered that it lacks. */
 export const refusalsSettledBy = (sent, items) =>
@@ -47,11 +49,13 @@ export const createOwnRevisions = () => {
 
     return {
         /** Notes an edit that the server took, unless it may have been merged with someone else's. */
-        note(item, mission) {
+        note(item, answer) {
             const {revision: from = 0, base} = item.request.data ?? {};
 
-            if (isMissionEdit(item) && !(base && mission.revision > from + 1)) {
-                stepsByMission.set(item.targetId, [...(stepsByMission.get(item.targetId) ?? []), {from, to: mission.revision}]);
+            for (const mission of isMissionEdit(item) ? [answer].flat() : []) {
+                if (!(base && mission.revision > from + 1)) {
+                    stepsByMission.set(mission.id, [...(stepsByMission.get(mission.id) ?? []), {from, to: mission.revision}]);
+                }
             }
         },
 
