@@ -1,33 +1,27 @@
-import {homeView, sharingStatus} from './homeView.js';
-import {joinView} from './joinView.js';
-import {orderView} from './orderView.js';
-import {stopScanning} from './scanner.js';
-import {keepSharing} from './sharing.js';
-import {language} from './words.js';
+// The player app loads in three steps, for a weak signal: this part up to the join form, then `game/`, then the map page.
+import {render} from 'preact';
+import {createClock} from '../src/lib/sync/clock.js';
+import {createConnection} from '../src/lib/sync/connection.js';
+import {App} from './App.js';
+import {createApi} from './lib/api.js';
+import {createCodes} from './lib/codes.js';
+import {createJoining} from './lib/joining.js';
+import {followLinks} from './lib/links.js';
+import {createNavigation} from './lib/navigation.js';
+import {createOfflineCopy} from './lib/offlineCopy.js';
+import {createScannedOrders} from './lib/scannedOrders.js';
+import {createStore} from './lib/store.js';
+import {language} from './lib/words.js';
 
-const main = document.querySelector('main');
+const services = {store: createStore(), clock: createClock(), connection: createConnection()};
 
-let shown;
-
-const show = (view, subject) => {
-    shown = view;
-    stopScanning();
-    main.replaceChildren(...view(go, subject).flat(Infinity).filter(Boolean));
-};
-
-const go = {
-    home: () => show(homeView),
-    order: (order) => show(orderView, order),
-    join: (code) => show(joinView, code),
-};
-
-const redrawHome = () => shown === homeView && go.home();
+services.api = createApi(services);
+services.navigation = createNavigation(services);
+services.offlineCopy = createOfflineCopy(services);
+services.scannedOrders = createScannedOrders(services);
+services.joining = createJoining(services);
+services.codes = createCodes(services);
+followLinks(services);
 
 document.documentElement.lang = language;
-go.home();
-keepSharing({onStatus: (text) => (sharingStatus.textContent = text), onEnded: redrawHome});
-window.addEventListener('storage', redrawHome);
-
-// Without it (on plain HTTP, or in a private window) the page still runs, and only a reload needs the server.
-// The worker lies beside the folder, so that its scope takes in the address without a slash.
-navigator.serviceWorker?.register('/play-sw.js', {scope: '/play'}).catch(() => {});
+render(<App services={services} />, document.getElementById('app'));

@@ -1,0 +1,34 @@
+import {bearing, distanceM} from '../../../rules/geo.js';
+import {t} from '../../lib/words.js';
+import {useApp} from '../../parts/AppContext.js';
+import {Icon} from '../../parts/Icon.js';
+import {useFreshFix} from './useFreshFix.js';
+
+/** Distance and bearing to the nearest of some places, or nothing without a position. The arrow points as on a map with north at the top. */
+export const Direction = ({to}) => {
+    const {format} = useApp();
+    const fix = useFreshFix();
+
+    if (!fix || to.length === 0) {
+        return null;
+    }
+
+    const place = to.reduce((nearest, other) => (distanceM(fix, other) < distanceM(fix, nearest) ? other : nearest));
+    const metres = distanceM(fix, place);
+    const degrees = Math.round(bearing(fix, place)) % 360;
+    const point = t('map:compassPoints', {returnObjects: true})[Math.round(degrees / 45) % 8];
+
+    return metres <= place.radiusM ? (
+        <span className="fact success">
+            <Icon name="map-marker-check" />
+            {t('order.there')}
+        </span>
+    ) : (
+        <span className="fact">
+            <span className="arrow" style={{transform: `rotate(${degrees}deg)`}}>
+                <Icon name="navigation" />
+            </span>
+            {`${format.distance(metres)} · ${degrees}° ${point}`}
+        </span>
+    );
+};
