@@ -8,26 +8,25 @@ import {findIconNames} from './iconNames.js';
 
 const require = createRequire(import.meta.url);
 const LIBRARY = '@react-native-vector-icons/material-design-icons';
-const SOURCE_FOLDERS = ['src', 'rules'].map(inProject);
-const OUTPUT = inProject('dist/icons');
+const APP_SOURCES = ['src', 'rules'];
 
 const scriptsIn = async (folder) => (await readdir(folder, {recursive: true})).filter((name) => name.endsWith('.js')).map((name) => join(folder, name));
 
 /** The code point of each, by name. */
-export const findIconsInUse = async () => {
+export const findIconsInUse = async (sources = APP_SOURCES) => {
     const allGlyphs = require(`${LIBRARY}/glyphmaps/MaterialDesignIcons.json`);
-    const files = (await Promise.all(SOURCE_FOLDERS.map(scriptsIn))).flat();
+    const files = (await Promise.all(sources.map(inProject).map(scriptsIn))).flat();
     const names = await Promise.all(files.map(async (file) => findIconNames(file, await readFile(file, 'utf8'), allGlyphs)));
 
     return Object.fromEntries(names.flat().map((name) => [name, allGlyphs[name]]));
 };
 
-export const buildIcons = async () => {
-    const glyphs = await findIconsInUse();
+export const buildIcons = async (output = inProject('dist/icons'), sources = APP_SOURCES) => {
+    const glyphs = await findIconsInUse(sources);
     const wholeFont = await readFile(require.resolve(`${LIBRARY}/fonts/MaterialDesignIcons.ttf`));
     const font = await subsetFont(wholeFont, String.fromCodePoint(...Object.values(glyphs)), {targetFormat: 'woff'});
 
-    await mkdir(OUTPUT, {recursive: true});
-    await writeFile(join(OUTPUT, 'glyphs.json'), JSON.stringify(glyphs));
-    await writeFile(join(OUTPUT, 'icons.woff'), font);
+    await mkdir(output, {recursive: true});
+    await writeFile(join(output, 'glyphs.json'), JSON.stringify(glyphs));
+    await writeFile(join(output, 'icons.woff'), font);
 };

@@ -1,4 +1,4 @@
-// Builds what the server serves: the app for browsers, the map page and the player page.
+// Builds what the server serves: the app for browsers, the map page and the player app.
 import {cp, readdir, readFile, writeFile} from 'node:fs/promises';
 import {join, relative} from 'node:path';
 import {promisify} from 'node:util';
@@ -6,6 +6,7 @@ import {brotliCompress, constants, gzip} from 'node:zlib';
 import {build} from 'vite';
 import {buildIcons} from './build-icons.js';
 import {buildMap, MAP_PAGE} from './build-map.js';
+import {buildPlayer} from './build-player.js';
 import {inProject} from './inProject.js';
 import {INSTALL_FOLDER, installable} from './installable.js';
 
@@ -24,13 +25,18 @@ const filesIn = async (folder) => {
     return entries.filter((entry) => entry.isFile()).map((entry) => join(entry.parentPath, entry.name));
 };
 
-// Each page gets a service worker that knows its files, so that it opens again with no connection.
-const writeServiceWorker = async (folder, name) => {
+const servedFilesIn = async (folder) => {
     const paths = (await filesIn(folder)).map((file) => relative(WEB, file).replaceAll('\\', '/'));
-    const files = paths.filter((path) => !path.split('/').includes(INSTALL_FOLDER));
-    const code = await readFile(inProject('web/serviceWorker.js'), 'utf8');
 
-    await writeFile(join(WEB, name), `self.BUILD = ${JSON.stringify({at: Date.now(), files})};\n${code}`);
+    return paths.filter((path) => !path.split('/').includes(INSTALL_FOLDER));
+};
+
+// Each page gets a service worker that knows its files, so that it opens again with no connection.
+const writeServiceWorker = async (name, files, parts = {}) => {
+    const code = await readFile(inProject('web/serviceWorker.js'), 'utf8');
+    const atOnce = files.filter((file) => !Object.values(parts).flat().includes(file));
+
+    await writeFile(join(WEB, name), `self.BUILD = ${JSON.stringify({at: Date.now(), files: atOnce, parts})};\n${code}`);
 };
 
 const compress = async (file) => {
@@ -44,23 +50,13 @@ const buildApp = async () => {
     await build({configFile: inProject('vite.config.js'), plugins: [installable({name: 'Field Control'})]});
 };
 
-const buildPlayerPage = () =>
-    build({
-        configFile: false,
-        root: inProject('player'),
-        base: '/play/',
-        publicDir: false,
-        logLevel: 'warn',
-        plugins: [installable({name: 'Field Control Player', shortName: 'Field Player'})],
-        build: {outDir: join(WEB, 'play'), emptyOutDir: true},
-    });
-
 await Promise.all([buildMap(), buildApp()]);
 await cp(MAP_PAGE, join(WEB, 'map.html'));
 await cp(inProject('public/tiles'), join(WEB, 'bundled-tiles'), {recursive: true});
-await writeServiceWorker(WEB, 'sw.js');
+await writeServiceWorker('sw.js', await servedFilesIn(WEB));
 
-await buildPlayerPage();
-await writeServiceWorker(join(WEB, 'play'), 'play-sw.js');
+const laterFiles = await buildPlayer(join(WEB, 'play'));
+
+await writeServiceWorker('play-sw.js', await servedFilesIn(join(WEB, 'play')), {game: laterFiles, map: ['map.html']});
 
 await Promise.all((await filesIn(WEB)).filter((file) => TEXT_FILE.test(file)).map(compress));

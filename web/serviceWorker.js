@@ -1,7 +1,11 @@
 // Keeps the files of one page (`self.BUILD`, put in front by scripts/build.js), and never an answer of the API.
+// `files` are kept at once. Each of the `parts` is kept once the page has asked for it, and from then on in every later build too.
 const {scope} = self.registration;
 const CACHE = `${scope} ${self.BUILD.at}`;
-const KEPT = self.BUILD.files.map((file) => new URL(`/${file}`, scope).href);
+const WISHES = `${scope}:parts`;
+const {files, parts} = self.BUILD;
+const addressOf = (file) => new URL(`/${file}`, scope).href;
+const KEPT = [files, ...Object.values(parts)].flat().map(addressOf);
 const SLOW_MS = 3000;
 
 const dropOlderBuilds = async () =>
@@ -20,16 +24,42 @@ const answer = async (request, file) => {
     return Promise.race([fresh.catch(() => kept), new Promise((resolve) => setTimeout(resolve, SLOW_MS, kept))]);
 };
 
-self.addEventListener('install', (event) =>
-    event.waitUntil(
-        caches
-            .open(CACHE)
-            .then((cache) => cache.addAll(KEPT))
-            .then(() => self.skipWaiting()),
-    ),
-);
+const keepFiles = async (wanted) => {
+    const cache = await caches.open(CACHE);
+    const held = (await cache.keys()).map(({url}) => url);
 
-self.addEventListener('activate', (event) => event.waitUntil(dropOlderBuilds().then(() => self.clients.claim())));
+    await cache.addAll(wanted.map(addressOf).filter((address) => !held.includes(address)));
+};
+
+const keepPart = async (name) => {
+    await (await caches.open(WISHES)).put(addressOf(name), new Response());
+    await keepFiles(parts[name]);
+};
+
+const install = async () => {
+    const wished = await Promise.all(Object.keys(parts).map(async (name) => ((await caches.match(addressOf(name), {cacheName: WISHES})) ? parts[name] : [])));
+
+    await keepFiles([files, ...wished].flat());
+    await self.skipWaiting();
+};
+
+const activate = async () => {
+    await dropOlderBuilds();
+    await self.clients.claim();
+    (await self.clients.matchAll()).forEach((page) => page.postMessage('activated'));
+};
+
+self.addEventListener('install', (event) => event.waitUntil(install()));
+
+self.addEventListener('activate', (event) => event.waitUntil(activate()));
+
+// One after the other, so that asking again on a slow link downloads nothing twice. The page asks again after a failure.
+let keeping = Promise.resolve();
+
+self.addEventListener('message', (event) => {
+    keeping = keeping.then(() => keepPart(event.data.keep)).catch(() => {});
+    event.waitUntil(keeping);
+});
 
 self.addEventListener('fetch', (event) => {
     const address = event.request.url.split(/[?#]/)[0];

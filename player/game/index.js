@@ -1,4 +1,5 @@
 // What a player needs once they have joined or hold an order.
+import {MapFrame} from '../../src/device/MapFrame.web.js';
 import {createFormat} from '../../src/utils/format.js';
 import {appState, keepTrying} from '../lib/page.js';
 import {locale, translator} from '../lib/words.js';
@@ -24,8 +25,15 @@ export const startGame = (services) => {
             database.clear();
         }
         store.set({session: token ? openSession({...services, database, locating}) : null});
+    };
 
-        return token && offlineCopy.keep('map');
+    // It is most of the download, so it waits until the event and any cease-fire have come.
+    const loadMapPage = async (hasEvent) => {
+        if (hasEvent) {
+            await MapFrame.preload();
+            store.set({hasMapPage: true});
+            offlineCopy.keep('map');
+        }
     };
 
     const refreshOrders = () => {
@@ -40,6 +48,7 @@ export const startGame = (services) => {
     followKeepAwake(services);
     offlineCopy.keep('game');
     store.watch(({membership}) => membership?.token, followMembership);
+    store.watch(({event}) => Boolean(event), loadMapPage);
     keepTrying(REFRESH_ORDERS_MS, refreshOrders);
 
     return {View: Game, services: {locating, refreshOrders, format: createFormat({t: translator.t, locale, clock})}};

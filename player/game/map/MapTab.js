@@ -15,6 +15,13 @@ import {PersonCard} from './PersonCard.js';
 import {useMapPage} from './useMapPage.js';
 import {useScene} from './useScene.js';
 
+const Loading = () => (
+    <div className="map-cover" role="status">
+        <div className="spinner" />
+        {t('loadingMap')}
+    </div>
+);
+
 const SharingChip = () => {
     const {navigation} = useApp();
     const {icon, tone, word} = useSharingStatus();
@@ -95,24 +102,13 @@ const MapWithControls = ({shown}) => {
     );
 };
 
-const Loading = () => (
-    <div className="map-cover" role="status">
-        <div className="spinner" />
-        {t('loadingMap')}
-    </div>
-);
-
 export const MapTab = ({shown}) => {
-    const [hasPage, setHasPage] = useState(false);
-
     // The bridge gives a page 30 s to start, and on a weak signal the download alone takes longer.
-    useEffect(() => {
-        MapFrame.preload().then(() => setHasPage(true));
-    }, []);
+    const {hasMapPage} = useApp().state;
 
     return (
         <main className="map-tab" hidden={!shown}>
-            {hasPage ? (
+            {hasMapPage ? (
                 <MapWithControls shown={shown} />
             ) : (
                 <>

@@ -7,7 +7,7 @@ const LONGEST_GAP_MS = 60000;
  * Sends the newest fix every 15 s or after 20 m, and at most every 5 s. It keeps no backlog.
  * Android pauses timers in the background, so each call to `offer` also does whatever is due.
  */
-export const createPositionSender = ({realtime, api, clock, onRefused}) => {
+export const createPositionSender = ({realtime, api, clock, onRefused, onSent}) => {
     let wish = {eventId: null, fix: null, onScreen: true};
     let sent = null;
     let sentAt = -Infinity;
@@ -22,6 +22,7 @@ export const createPositionSender = ({realtime, api, clock, onRefused}) => {
 
         try {
             await api.request({method: 'PUT', url: `/events/${eventId}/position`, data, signal: mine.controller.signal});
+            onSent?.();
         } catch (error) {
             // Anything else is a bad link, and the next fix takes this one's place.
             if ([403, 404, 409].includes(error.status)) {
@@ -45,6 +46,8 @@ export const createPositionSender = ({realtime, api, clock, onRefused}) => {
         // In the background a socket can look connected long after it has died.
         if (clockJumped || !(onScreen && realtime.emit('position:update', {eventId, ...data}))) {
             overRest(eventId, data);
+        } else {
+            onSent?.();
         }
     };
 
