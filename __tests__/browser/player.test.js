@@ -1,3 +1,4 @@
+// The player app's codes, joining and sharing. playerGame.test.js has the map, the faction's orders and safety.
 import {mkdtemp, rm, writeFile} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
@@ -5,10 +6,11 @@ import QRCode from 'qrcode';
 import sharp from 'sharp';
 import {launchBrowser, openPage, see, tap, type} from '../support/browser.js';
 import {until} from '../support/live.js';
+import {AT_THE_FIELD, fillJoinForm, returnToScreen, seedPlayerEvent, typeCode} from '../support/playerApp.js';
 import {FIELD, ok, seedEvent, startServer} from '../support/server.js';
 
-const AT_THE_FIELD = {geolocation: {latitude: FIELD.lat, longitude: FIELD.lng, accuracy: 7}, permissions: ['geolocation']};
 const PLAIN_HOST = 'field.test';
+const HOUR_MS = 3600000;
 
 let server;
 let browser;
@@ -25,77 +27,86 @@ afterAll(async () => {
     await server.close();
 });
 
-const issueOrder = async (onServer, fields) => {
-    const {gameMaster, addMission} = await seedEvent(onServer);
+const issueOrder = async ({gameMaster, addMission}, fields) => {
     const mission = await addMission({status: 'accepted', ...fields});
 
-    return {gameMaster, mission, ...(await ok(gameMaster.post(`/missions/${mission.id}/tokens`)))};
+    return {mission, ...(await ok(gameMaster.post(`/missions/${mission.id}/tokens`)))};
 };
 
-const typeCode = async (page, code) => {
-    await type(page, 'Or type the code', code);
-    await tap(page, 'Open');
+const moveClock = (page, byMs) =>
+    page.evaluate((ms) => {
+        const {now} = Date;
+
+        Date.now = () => now() + ms;
+    }, byMs);
+
+const joinSharing = async () => {
+    const game = await seedPlayerEvent(server, browser, {endsAt: new Date(Date.now() + HOUR_MS).toISOString()});
+    const page = await game.join('Fox', {share: true});
+
+    await tap(page, 'Me', 'tab');
+    await see(page, /Last sent at/);
+    await until(async () => (await game.positions()).length === 1);
+
+    return {...game, page};
 };
 
-const joinAs = async (page, code, callsign) => {
-    await typeCode(page, code);
-    await type(page, 'Callsign', callsign);
-    await tap(page, 'Join');
-    await see(page, callsign);
-};
+test('a scanned order is text, counts as one scan, and says by itself what became of it', async () => {
+    const game = await seedEvent(server);
+    const briefing = `<img src=x onerror=alert(1)> "Łoś" & co${'\nMore'.repeat(80)}`;
+    const [first, second] = [await issueOrder(game, {briefing}), await issueOrder(game, {title: 'Take the mill', briefing})];
+    const page = await openPage(browser, `${server.url}/play`, AT_THE_FIELD);
 
-const seedJoin = async () => {
-    const {gameMaster, event, red} = await seedEvent(server);
-    const {code} = await ok(gameMaster.post(`/factions/${red.id}/join-codes`));
-
-    return {gameMaster, event, code, positions: () => ok(gameMaster.get(`/events/${event.id}/positions`))};
-};
-
-test('a join whose reply is lost makes no second player when it is tried again after a reload', async () => {
-    const {gameMaster, event, code} = await seedJoin();
-    const page = await openPage(browser, `${server.url}/play`);
-    const wolves = async () => (await ok(gameMaster.get(`/events/${event.id}/members`))).filter(({callsign}) => callsign === 'Wolf');
-
-    await page.route('**/player/join', (route) => route.fetch().then(() => route.abort()), {times: 1});
-    await typeCode(page, code);
-    await type(page, 'Callsign', 'Wolf');
-    await Promise.all([page.waitForEvent('requestfailed'), tap(page, 'Join')]);
-    await page.goto(`${server.url}/play`);
-    await joinAs(page, code, 'Wolf');
-
-    expect(await wolves()).toHaveLength(1);
-});
-
-test('a typed token shows the order as text, and again when the server is away', async () => {
-    const away = await startServer();
-    const briefing = '<img src=x onerror=alert(1)> "Łoś" & co';
-    const {mission, token} = await issueOrder(away, {briefing});
-    const page = await openPage(browser, `${away.url}/play`, {serviceWorkers: 'allow'});
-
-    await typeCode(page, ` ${token} `);
+    // As in Safari 15.
+    await page.evaluate(() => delete AbortSignal.timeout);
+    await typeCode(page, first.token.slice(1));
+    await see(page, /not a valid code/);
+    await typeCode(page, ` ${first.token} `);
     await see(page, briefing);
-    await page.waitForFunction(() => navigator.serviceWorker.controller);
-    await away.close();
-    await page.goto(`${away.url}/play`);
-    await tap(page, `${mission.number} ${mission.title}`);
-    await see(page, briefing);
+    await tap(page, 'Show distance and bearing');
+    await see(page, 'You are there');
+    await page.goBack();
 
+    await tap(page, 'Enter a code');
+    await typeCode(page, second.token);
+    await see(page, 'Take the mill');
+    expect(await page.locator('main').evaluate(({scrollTop}) => scrollTop)).toBe(0);
+
+    await ok(game.gameMaster.patch(`/missions/${second.mission.id}`, {briefing: 'From the north.'}));
+    await ok(game.gameMaster.delete(`/tokens/${first.id}`));
+    await returnToScreen(page);
+    await see(page, 'From the north.');
+    await see(page, /has changed since you last read it/);
+    await page.reload();
+    await tap(page, 'Back');
+    await see(page, 'Revoked');
+
+    expect(await ok(game.gameMaster.get(`/missions/${second.mission.id}/tokens`))).toMatchObject([{redeemedCount: 1}]);
     expect(page.errors).toEqual([]);
 });
 
-test("a revoked token gets the server's message and stays in the field", async () => {
-    const {gameMaster, id, token} = await issueOrder(server);
+test('a revoked token stays in its field, and a code entered with no signal opens once there is', async () => {
+    const game = await seedPlayerEvent(server, browser);
+    const {id, token} = await issueOrder(game);
     const page = await openPage(browser, `${server.url}/play`);
 
-    await ok(gameMaster.delete(`/tokens/${id}`));
+    await ok(game.gameMaster.delete(`/tokens/${id}`));
     await typeCode(page, token);
-    await see(page, (await server.anonymous.post('/player/redeem', {token})).body.message);
-
+    await see(page, /has been revoked/);
     expect(await page.getByLabel('Or type the code').inputValue()).toBe(token);
+
+    await page.context().setOffline(true);
+    await typeCode(page, game.code.toLowerCase());
+    await see(page, /Your code is kept/);
+    await page.context().setOffline(false);
+    await see(page, game.event.name);
+    await type(page, 'Callsign', '  ');
+    await tap(page, 'Join without sharing');
+    await see(page, 'Enter a callsign of up to 40 characters.');
 });
 
 test('the camera reads a code', async () => {
-    const {mission, token} = await issueOrder(server);
+    const {mission, token} = await issueOrder(await seedEvent(server));
     const folder = await mkdtemp(join(tmpdir(), 'camera-'));
     const picture = join(folder, 'code.mjpeg');
 
@@ -124,31 +135,45 @@ test('the camera reads a code', async () => {
     }
 });
 
-test('a player joins, shares only after consent, stops, and keeps the membership on a second scan', async () => {
-    const {gameMaster, event, code, positions} = await seedJoin();
-    const page = await openPage(browser, `${server.url}/play`, AT_THE_FIELD);
+test('one membership lasts through a lost reply, a new callsign and a change of sides, which asks first', async () => {
+    const {gameMaster, red, blue, code, players, positions} = await seedPlayerEvent(server, browser);
+    const blueCode = (await ok(gameMaster.post(`/factions/${blue.id}/join-codes`))).code;
+    const page = await openPage(browser, `${server.url}/play/#join=${code}`, AT_THE_FIELD);
+    const seeInHeader = (text) => page.locator('header').getByText(text, {exact: true}).waitFor();
 
-    await joinAs(page, code.toLowerCase(), 'Jäger');
+    await page.route('**/player/join', (route) => route.fetch().then(() => route.abort()), {times: 1});
+    await type(page, 'Callsign', 'Wolf');
+    await Promise.all([page.waitForEvent('requestfailed'), tap(page, 'Join without sharing')]);
+    await page.reload();
+    await fillJoinForm(page, 'Wolf');
+    await see(page, 'Not sharing');
+
+    await page.goto(`${server.url}/play/#join=${blueCode}`);
+    await see(page, /You play for Red. Change sides to Blue\?/);
+    await tap(page, 'Stay where I am');
+    await seeInHeader('Red');
+    await tap(page, 'Enter a code');
+    await typeCode(page, blueCode);
+    await tap(page, 'Change sides');
+    await fillJoinForm(page, 'Wolf 2');
+    await seeInHeader('Blue');
+
+    const members = await players();
+
+    expect(members).toMatchObject([{callsign: 'Wolf 2', factionId: blue.id}]);
     expect(await positions()).toEqual([]);
 
-    await tap(page, 'Agree and share');
-    await see(page, /Last sent at/);
-    expect(await positions()).toMatchObject([{callsign: 'Jäger', ...FIELD}]);
+    await ok(gameMaster.patch(`/members/${members[0].id}`, {callsign: 'Jäger', factionId: red.id}));
+    await Promise.all([seeInHeader('Jäger'), seeInHeader('Red')]);
 
-    await tap(page, 'Stop sharing');
-    await until(async () => (await positions()).length === 0);
-    await joinAs(page, code, 'Jäger 2');
-
-    expect((await ok(gameMaster.get(`/events/${event.id}/members`))).filter(({hasAccount}) => !hasAccount)).toMatchObject([{callsign: 'Jäger 2'}]);
+    await ok(gameMaster.delete(`/members/${members[0].id}`));
+    await see(page, 'You are no longer a member of this event.');
+    expect(page.errors).toEqual([]);
 });
 
 test('stopping on a link that answers nothing does not look done, and clears the position once the link is back', async () => {
-    const {code, positions} = await seedJoin();
-    const page = await openPage(browser, `${server.url}/play`, AT_THE_FIELD);
+    const {page, positions} = await joinSharing();
 
-    await joinAs(page, code, 'Fox');
-    await tap(page, 'Agree and share');
-    await see(page, /Last sent at/);
     await page.route('**/sharing', () => {});
     await tap(page, 'Stop sharing');
     await see(page, /Not stopped yet.*tracker app/);
@@ -161,44 +186,33 @@ test('stopping on a link that answers nothing does not look done, and clears the
     expect(await positions()).toEqual([]);
 });
 
-test('sharing goes on after the clock is put back', async () => {
-    const {code, positions} = await seedJoin();
-    const page = await openPage(browser, `${server.url}/play`, AT_THE_FIELD);
+test('sharing goes on after the clock is put back, and lapses with no signal two hours after the end', async () => {
+    const {page, positions} = await joinSharing();
 
-    await joinAs(page, code, 'Fox');
-    await tap(page, 'Agree and share');
-    await see(page, /Last sent at/);
-    await page.evaluate(() => {
-        const {now} = Date;
-
-        Date.now = () => now() - 3600000;
-    });
+    await moveClock(page, -HOUR_MS);
     await page.context().setGeolocation({latitude: 48, longitude: FIELD.lng});
+    await until(async () => (await positions())[0].lat === 48, 45000);
 
-    await until(async () => (await positions())[0].lat === 48);
+    await page.context().setOffline(true);
+    await moveClock(page, 3 * HOUR_MS + 1000);
+    await see(page, /Sharing has stopped by itself/);
+    await see(page, 'Agree and share');
 });
 
-test('the page works without AbortSignal.timeout, as in Safari 15', async () => {
-    const {mission, token} = await issueOrder(server);
-    const page = await openPage(browser, `${server.url}/play`);
+test("without HTTPS the page says what it lacks, and a tracker works with Traccar's link", async () => {
+    const game = await seedPlayerEvent(server, browser);
+    const page = await game.join('Fox', {url: server.url.replace('127.0.0.1', PLAIN_HOST), permissions: []});
 
-    await page.evaluate(() => delete AbortSignal.timeout);
-    await typeCode(page, token);
-    await see(page, mission.briefing);
-});
-
-test('without HTTPS the page says what it lacks, and a tracker works with what it shows', async () => {
-    const {code, positions} = await seedJoin();
-    const page = await openPage(browser, `${server.url.replace('127.0.0.1', PLAIN_HOST)}/play`);
-
+    await tap(page, 'Me', 'tab');
     await see(page, /without HTTPS/);
-    await joinAs(page, code, 'Fox');
-    await tap(page, 'Agree and share');
+    await Promise.all([page.waitForResponse('**/sharing'), tap(page, 'Agree and share')]);
+    await tap(page, /Phone in your pocket/);
 
-    const address = (await page.getByLabel('Server URL').inputValue()).replace(PLAIN_HOST, '127.0.0.1');
-    const id = await page.getByLabel('Device identifier').inputValue();
+    const link = await page.getByRole('link', {name: /Set up Traccar Client/}).getAttribute('href');
+    const {url, id} = Object.fromEntries(new URL(link).searchParams);
 
-    await fetch(`${address}?${new URLSearchParams({id, lat: FIELD.lat, lon: FIELD.lng})}`);
+    await fetch(`${url.replace(PLAIN_HOST, '127.0.0.1')}?${new URLSearchParams({id, lat: FIELD.lat, lon: FIELD.lng})}`);
 
-    expect(await positions()).toMatchObject([{callsign: 'Fox', ...FIELD}]);
+    expect(link).toMatch(/^org\.traccar\.client:\/\/config\?/);
+    expect(await game.positions()).toMatchObject([{callsign: 'Fox', ...FIELD}]);
 });

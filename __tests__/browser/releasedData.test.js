@@ -14,11 +14,13 @@ test("what release 0.1.0 kept in a player's browser opens, and the player can st
 
         await see(page, 'Jäger');
         expect(await isOnMap()).toBe(true);
+        await tap(page, 'Me', 'tab');
         await tap(page, 'Stop sharing');
         await until(async () => !(await isOnMap()));
 
         await page.context().setOffline(true);
-        await tap(page, '1003 Brücke accepted');
+        await tap(page, 'Orders', 'tab');
+        await tap(page, /^1003 Brücke accepted/);
         await see(page, 'Changed after the offer');
         expect(page.errors).toEqual([]);
     } finally {

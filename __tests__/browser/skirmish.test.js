@@ -87,9 +87,8 @@ const joinAsPlayer = async (code, callsign, east) => {
     await player.type('Or type the code', code);
     await player.tap('Open');
     await player.type('Callsign', callsign);
-    await player.tap('Join');
-    await player.tap('Agree and share');
-    await see(player.page, /Last sent/);
+    await player.tap('Join and share my position');
+    await see(player.page, 'Sharing');
 };
 
 const callsignsOn = async ({page}, count) => {

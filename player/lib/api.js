@@ -48,7 +48,11 @@ export const createApi = ({store, clock, connection}) => {
     };
 
     const refusal = async (status, body, token) => {
-        const {code, field, message = t('failed')} = await body
+        const {
+            code,
+            field,
+            message = t('failed'),
+        } = await body
             .text()
             .then(JSON.parse)
             .catch(() => ({}));

@@ -64,9 +64,11 @@ export const createStore = () => {
         /** Calls the listener now, and whenever `select` gives something else. */
         watch(select, listener) {
             let selected = select(state);
+            // The emitter still calls a listener that was removed during the same change.
+            let isWatching = true;
 
             const unsubscribe = subscribe(() => {
-                if (select(state) !== selected) {
+                if (isWatching && select(state) !== selected) {
                     selected = select(state);
                     listener(selected);
                 }
@@ -74,7 +76,10 @@ export const createStore = () => {
 
             listener(selected);
 
-            return unsubscribe;
+            return () => {
+                isWatching = false;
+                unsubscribe();
+            };
         },
     };
 };

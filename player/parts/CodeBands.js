@@ -9,7 +9,9 @@ export const CodeBands = () => {
 
     return (
         <>
-            {problem && <Band tone="danger" icon="alert-circle-outline" text={problem} action={{label: t('close'), onClick: () => store.set({problem: null})}} />}
+            {problem && (
+                <Band tone="danger" icon="alert-circle-outline" text={problem} action={{label: t('close'), onClick: () => store.set({problem: null})}} />
+            )}
             {pendingCodes.length > 0 && (
                 <Band
                     tone="warning"

@@ -1,5 +1,4 @@
 import {useEffect, useRef, useState} from 'preact/hooks';
-import QrScanner from 'qr-scanner';
 import {t} from '../lib/words.js';
 import {useApp} from './AppContext.js';
 import {Button} from './Button.js';
@@ -14,11 +13,13 @@ const Viewfinder = ({onEnd}) => {
     latest.current = onEnd;
 
     useEffect(() => {
-        const scanner = new QrScanner(video.current, ({data}) => latest.current(data), {returnDetailedScanResult: true, maxScansPerSecond: 8});
+        const options = {returnDetailedScanResult: true, maxScansPerSecond: 8};
+        // Most players come by a link, and never need this.
+        const opening = import('qr-scanner').then(({default: QrScanner}) => new QrScanner(video.current, ({data}) => latest.current(data), options));
 
-        scanner.start().catch(() => latest.current(null));
+        opening.then((scanner) => scanner.start()).catch(() => latest.current(null));
 
-        return () => scanner.destroy();
+        return () => opening.then((scanner) => scanner.destroy()).catch(() => {});
     }, []);
 
     return (
@@ -54,7 +55,12 @@ export const CodeEntry = ({scanAtOnce = false}) => {
         <section>
             {scanning && <Viewfinder onEnd={handleScanEnd} />}
             {window.isSecureContext ? (
-                <Button primary={!scanning} icon="qrcode-scan" label={t(scanning ? 'code.stopScanning' : 'code.scan')} onClick={() => setCamera(scanning ? 'off' : 'on')} />
+                <Button
+                    primary={!scanning}
+                    icon="qrcode-scan"
+                    label={t(scanning ? 'code.stopScanning' : 'code.scan')}
+                    onClick={() => setCamera(scanning ? 'off' : 'on')}
+                />
             ) : (
                 <Note tone="warning" text={t('insecure')} />
             )}

@@ -16,7 +16,10 @@ export const followBounds = ({store, onClose}) => {
     };
 
     onClose(
-        store.watch(({tables}) => tables.layerFeatures, () => (reasonAt = null)),
+        store.watch(
+            ({tables}) => tables.layerFeatures,
+            () => (reasonAt = null),
+        ),
         store.watch(({fix}) => fix, judge),
     );
 };

@@ -105,8 +105,14 @@ export const createHelp = ({store, api, clock, realtime, locating, eventId, onCl
     };
 
     onClose(
-        store.watch(({tables}) => tables.helpCalls, (records = {}) => Object.values(records).forEach(takeRecord)),
-        store.watch(({helpCall}) => isUnderWay(helpCall), (underWay) => locating.want('call', underWay)),
+        store.watch(
+            ({tables}) => tables.helpCalls,
+            (records = {}) => Object.values(records).forEach(takeRecord),
+        ),
+        store.watch(
+            ({helpCall}) => isUnderWay(helpCall),
+            (underWay) => locating.want('call', underWay),
+        ),
         store.watch(({fix}) => fix, handleFix),
         realtime.on('connect', settle),
         keepTrying(RETRY_MS, () => flights.underWay('call') ?? settle()),

@@ -8,7 +8,8 @@ const RETRY_MS = 5000;
 
 export const newestFirst = (notices = {}) => Object.values(notices).sort((one, other) => other.createdAt.localeCompare(one.createdAt));
 
-export const unreadMessages = ({tables, readNoticeIds}) => newestFirst(tables.notices).filter(({id, kind}) => kind === 'message' && !readNoticeIds.includes(id));
+export const unreadMessages = ({tables, readNoticeIds}) =>
+    newestFirst(tables.notices).filter(({id, kind}) => kind === 'message' && !readNoticeIds.includes(id));
 
 export const createNotices = ({store, api, realtime, onClose}) => {
     const flights = createSingleFlight();
@@ -57,7 +58,10 @@ export const createNotices = ({store, api, realtime, onClose}) => {
     };
 
     onClose(
-        store.watch(({event}) => event, (event) => event?.ceaseFireChangedAt && takeState(event)),
+        store.watch(
+            ({event}) => event,
+            (event) => event?.ceaseFireChangedAt && takeState(event),
+        ),
         store.watch(({tables}) => tables.notices, handleNotices),
         store.watch(({readNoticeIds}) => readNoticeIds, report),
         realtime.on('connect', report),

@@ -91,7 +91,10 @@ export const createTiles = ({store, api, database, realtime, eventId, onClose}) 
     const refresh = () => flights.run('field', keepField).catch(() => {});
 
     onClose(
-        store.watch(({tables}) => tables.layerFeatures, (features) => features && refresh()),
+        store.watch(
+            ({tables}) => tables.layerFeatures,
+            (features) => features && refresh(),
+        ),
         realtime.on('connect', refresh),
         () => store.set({isMapKept: false}),
     );

@@ -11,7 +11,15 @@ const mapWords = translator.getFixedT(language, 'map');
 
 const Part = ({path, text, size, fill = 'none', stroke, width, dash, at: [x, y] = [0, 0]}) =>
     path ? (
-        <path d={path} transform={`translate(${x} ${y})`} fill={fill} stroke={stroke} stroke-width={width} stroke-dasharray={dash} stroke-linecap={dash ? 'butt' : 'round'} />
+        <path
+            d={path}
+            transform={`translate(${x} ${y})`}
+            fill={fill}
+            stroke={stroke}
+            stroke-width={width}
+            stroke-dasharray={dash}
+            stroke-linecap={dash ? 'butt' : 'round'}
+        />
     ) : (
         <text x={x} y={y} fill={fill} font-size={size}>
             {text}

@@ -39,7 +39,9 @@ export const SafetyBands = () => {
                     action={{label: t('close'), onClick: () => session.notices.markRead([resume.id])}}
                 />
             )}
-            {helpCall && openHelp && <Band tone={helpCall.tone} icon="medical-bag" text={helpCall.headline} action={helpCall.step === 'closed' ? dismiss : openHelp} />}
+            {helpCall && openHelp && (
+                <Band tone={helpCall.tone} icon="medical-bag" text={helpCall.headline} action={helpCall.step === 'closed' ? dismiss : openHelp} />
+            )}
             {outOfBounds && <Band tone="danger" icon="map-marker-alert-outline" text={t(`bounds.${outOfBounds}`)} />}
             {membership.sharing === 'stopping' && openMe && <Band tone="warning" icon="map-marker-off" text={t('sharing.notStopped')} action={openMe} />}
         </>

@@ -1,5 +1,6 @@
 import {useEffect, useState} from 'preact/hooks';
 import {formatCoordinates, formatGridReference} from '../../../rules/coordinates.js';
+import {dialAddressOf} from '../../../rules/helpCalls.js';
 import {HELP_KINDS, HELP_NOTE_LENGTH} from '../../../rules/schemas/helpCalls.js';
 import {t} from '../../lib/words.js';
 import {useApp} from '../../parts/AppContext.js';
@@ -17,7 +18,7 @@ const Phone = () => {
     const phone = useApp().state.event?.controlPhone;
 
     return phone ? (
-        <a className="card readout" href={`tel:${phone.replace(/[^+\d]/g, '')}`}>
+        <a className="card readout" href={dialAddressOf(phone)}>
             <span className="secondary">{t('help.phone')}</span>
             <strong>
                 <Icon name="phone" /> {phone}
@@ -34,7 +35,11 @@ const OwnPlace = () => {
         <div className="card readout">
             <span className="secondary">{t('help.place')}</span>
             {place && <strong>{formatGridReference(place)}</strong>}
-            <span>{place ? `${formatCoordinates(place)} · ±${format.distance(place.accuracyM)}` : t(state.fixFailure === 'denied' ? 'sharing.denied' : 'map:noFix')}</span>
+            <span>
+                {place
+                    ? `${formatCoordinates(place)} · ±${format.distance(place.accuracyM)}`
+                    : t(state.fixFailure === 'denied' ? 'sharing.denied' : 'map:noFix')}
+            </span>
         </div>
     );
 };
@@ -59,7 +64,10 @@ const NoteForm = ({sent}) => {
 const Call = ({step, tone, headline}) => {
     const {session, helpCall} = useApp().state;
     const {fields, received, refusal, withPosition, isPositionSent} = helpCall;
-    const details = [t(`help.kinds.${(fields ?? received).kind}`), withPosition && step !== 'unsent' && t(isPositionSent ? 'help.withPosition' : 'help.positionFollows')];
+    const details = [
+        t(`help.kinds.${(fields ?? received).kind}`),
+        withPosition && step !== 'unsent' && t(isPositionSent ? 'help.withPosition' : 'help.positionFollows'),
+    ];
 
     return (
         <main className="settling">

@@ -27,7 +27,9 @@ const Sharing = () => {
                     <span className="secondary">{t('pocket.hint')}</span>
                 </Row>
             )}
-            {navigator.wakeLock && <Toggle label={t('keepAwake')} hint={t('keepAwakeHint')} on={Boolean(keepAwake)} onChange={(on) => store.set({keepAwake: on})} />}
+            {navigator.wakeLock && (
+                <Toggle label={t('keepAwake')} hint={t('keepAwakeHint')} on={Boolean(keepAwake)} onChange={(on) => store.set({keepAwake: on})} />
+            )}
         </section>
     );
 };

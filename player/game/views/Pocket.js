@@ -22,7 +22,12 @@ export const Pocket = () => {
             <h2>Traccar Client</h2>
             <section>
                 <p>{t('pocket.install')}</p>
-                <Button primary icon="cellphone-cog" label={t('pocket.setUp')} href={`org.traccar.client://config?${new URLSearchParams({url, id: token, ...TRACCAR_SETTINGS})}`} />
+                <Button
+                    primary
+                    icon="cellphone-cog"
+                    label={t('pocket.setUp')}
+                    href={`org.traccar.client://config?${new URLSearchParams({url, id: token, ...TRACCAR_SETTINGS})}`}
+                />
                 <p>{t('pocket.switchOn')}</p>
             </section>
             <h2>{t('pocket.others')}</h2>
