@@ -6,7 +6,7 @@ import QRCode from 'qrcode';
 import sharp from 'sharp';
 import {launchBrowser, openPage, see, tap, type} from '../support/browser.js';
 import {until} from '../support/live.js';
-import {AT_THE_FIELD, fillJoinForm, returnToScreen, seedPlayerEvent, typeCode} from '../support/playerApp.js';
+import {AT_THE_FIELD, fillJoinForm, holdMapBack, returnToScreen, seedPlayerEvent, typeCode} from '../support/playerApp.js';
 import {FIELD, ok, seedEvent, startServer} from '../support/server.js';
 
 const PLAIN_HOST = 'field.test';
@@ -72,7 +72,7 @@ test('a scanned order is text, counts as one scan, and says by itself what becam
     await see(page, 'Take the mill');
     expect(await page.locator('main').evaluate(({scrollTop}) => scrollTop)).toBe(0);
 
-    await ok(game.gameMaster.patch(`/missions/${second.mission.id}`, {briefing: 'From the north.'}));
+    await ok(game.gameMaster.patch(`/missions/${second.mission.id}`, {briefing: 'From the north.', revision: second.mission.revision}));
     await ok(game.gameMaster.delete(`/tokens/${first.id}`));
     await returnToScreen(page);
     await see(page, 'From the north.');
@@ -141,6 +141,7 @@ test('one membership lasts through a lost reply, a new callsign and a change of 
     const page = await openPage(browser, `${server.url}/play/#join=${code}`, AT_THE_FIELD);
     const seeInHeader = (text) => page.locator('header').getByText(text, {exact: true}).waitFor();
 
+    await holdMapBack(page);
     await page.route('**/player/join', (route) => route.fetch().then(() => route.abort()), {times: 1});
     await type(page, 'Callsign', 'Wolf');
     await Promise.all([page.waitForEvent('requestfailed'), tap(page, 'Join without sharing')]);
@@ -180,7 +181,7 @@ test('stopping on a link that answers nothing does not look done, and clears the
     expect(await page.getByRole('button', {name: 'Agree and share'}).count()).toBe(0);
     expect(await positions()).toHaveLength(1);
 
-    await page.unrouteAll();
+    await page.unroute('**/sharing');
     await page.reload();
     await see(page, 'Sharing is off, and your position is deleted.');
     expect(await positions()).toEqual([]);

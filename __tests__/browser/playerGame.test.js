@@ -62,7 +62,7 @@ test('from the link to the map, through a reload with no network, to a new relea
     await ok(gameMaster.post(`/events/${event.id}/layers`, {layer: 'field', name: 'Field', visibility: 'everyone', geometry: boxGeometry(FIELD_BOX)}));
     await addMission({status: 'accepted', objectives: [{label: 'Bridge', ...offsetM(MIDDLE, 300, 0)}]});
 
-    const page = await game.join('Fox', {...IN_THE_FOREST, share: true, admitted: true});
+    const page = await game.join('Fox', {...IN_THE_FOREST, share: true, admitted: true, withMap: true});
     const restCalls = [];
 
     page.on('request', (request) => request.url().endsWith('/position') && restCalls.push(request));
@@ -107,7 +107,7 @@ test('admission brings the orders, the score and the team, and taking it back em
     const game = await seedPlayerEvent(server, browser);
     const {gameMaster, event, red, addMission, joinAdmitted} = game;
     const mission = await addMission({status: 'accepted', briefing: 'Password: heron', dueAt: new Date(Date.now() + 1800000).toISOString()});
-    const page = await game.join('Fox');
+    const page = await game.join('Fox', {withMap: true});
     const change = (member, fields) => ok(gameMaster.patch(`/members/${member.id}`, fields));
     const [mate, other] = [await joinAdmitted(red, 'Mate'), await joinAdmitted(red, 'Other')];
     const looksOf = (people) => Object.fromEntries(people.map(({callsign, icon}) => [callsign, JSON.parse(icon)[0]]));
@@ -155,7 +155,7 @@ test('a cease-fire and a call for help both outlast a dead link and a reload', a
 
     await ok(gameMaster.patch(inEvent, {controlPhone: '+423 555 0100', rules: 'Goggles stay on.'}));
 
-    const page = await game.join('Fox', IN_THE_FOREST);
+    const page = await game.join('Fox', {...IN_THE_FOREST, withMap: true});
     const answerTo = async ({id}) => (await ok(gameMaster.get(`/notices/${id}/roll-call`))).find(({membershipId}) => membershipId === page.member.id).state;
     const calls = () => ok(helper.get(`${inEvent}/help-calls`));
     const message = await ok(gameMaster.post(`${inEvent}/notices`, {kind: 'message', visibility: 'everyone', text: '<b>Lunch</b>'}));

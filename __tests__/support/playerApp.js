@@ -16,6 +16,9 @@ export const fillJoinForm = async (page, callsign, {share = false} = {}) => {
     await page.getByRole('tab', {name: 'Map'}).waitFor();
 };
 
+/** The map is drawn in software here, which is slow, and the rest must work while it is still loading. */
+export const holdMapBack = (page) => page.route('**/map.html', () => {});
+
 /** An event with a join code for Red. `join` opens the code's link in a new browser and joins, and gives the page with its `member`. */
 export const seedPlayerEvent = async (server, browser, eventFields) => {
     const game = await seedEvent(server, eventFields);
@@ -23,9 +26,10 @@ export const seedPlayerEvent = async (server, browser, eventFields) => {
     const {code} = await ok(gameMaster.post(`/factions/${red.id}/join-codes`));
     const players = async () => (await ok(gameMaster.get(`/events/${event.id}/members`))).filter(({hasAccount}) => !hasAccount);
 
-    const join = async (callsign, {share, admitted, url = server.url, ...options} = {}) => {
+    const join = async (callsign, {share, admitted, withMap = false, url = server.url, ...options} = {}) => {
         const page = await openPage(browser, `${url}/play/#join=${code}`, {...AT_THE_FIELD, ...options});
 
+        await (withMap || holdMapBack(page));
         await fillJoinForm(page, callsign, {share});
         await see(page, 'Waiting to be admitted');
         page.member = (await players()).find((player) => player.callsign === callsign);

@@ -98,6 +98,7 @@ button:active, a:active, button:disabled { opacity: 0.55; }
 .field { display: grid; gap: 4px; }
 .field label, legend { padding: 0; color: var(--secondary); font-variant: small-caps; font-weight: bold; }
 .field input { width: 100%; min-height: 52px; padding: 6px 12px; border: 1px solid var(--outline); border-radius: 10px; background: var(--panel); }
+.field input:focus-visible { outline-color: var(--text); outline-offset: -1px; }
 .field input[aria-invalid='true'] { border: 2px solid var(--danger); }
 .field p { font-weight: bold; }
 

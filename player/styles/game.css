@@ -2,7 +2,7 @@
 .bands { flex: none; max-height: 45%; overflow-y: auto; }
 .clipped { display: -webkit-box; overflow: hidden; -webkit-box-orient: vertical; -webkit-line-clamp: 2; font-weight: normal; }
 
-nav { display: flex; flex: none; padding-bottom: env(safe-area-inset-bottom); border-top: 1px solid var(--outline); background: var(--panel); color: var(--secondary); font-size: min(0.875rem, 4.2vw, 19px); }
+nav { display: flex; flex: none; padding-bottom: env(safe-area-inset-bottom); border-top: 1px solid var(--outline); background: var(--panel); color: var(--secondary); font-size: min(0.875rem, 4vw, 19px); }
 nav button { position: relative; display: grid; flex: 1 1 auto; place-content: center; min-width: 56px; min-height: 60px; border-bottom: 3px solid transparent; padding-top: 5px; font-variant: small-caps; font-weight: bold; white-space: nowrap; }
 nav button[aria-selected='true'] { border-color: currentColor; }
 nav button[aria-selected='true']:not(.danger) { color: var(--accent); }

@@ -23,12 +23,12 @@ const fingerprintOf = ({title, briefing, dueAt, objectives}) => {
     return [...text].reduce((hash, letter) => (Math.imul(hash, 31) + letter.codePointAt(0)) | 0, 0);
 };
 
-const newsOf = ({state, isOwn}, fingerprint, read) => {
+const newsOf = ({state}, fingerprint, read) => {
     if (state !== 'current' || read === fingerprint) {
         return null;
     }
 
-    return read === undefined ? (isOwn ? 'new' : null) : 'changed';
+    return read === undefined ? 'new' : 'changed';
 };
 
 const byState = (one, other) => STATES.indexOf(one.state) - STATES.indexOf(other.state);

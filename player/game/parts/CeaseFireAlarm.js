@@ -1,9 +1,9 @@
 import {useLayoutEffect, useRef} from 'preact/hooks';
+import {Siren} from '../../../src/device/Siren.web.js';
 import {t} from '../../lib/words.js';
 import {useApp} from '../../parts/AppContext.js';
 import {Button} from '../../parts/Button.js';
 import {Icon} from '../../parts/Icon.js';
-import {useAlarm} from './useAlarm.js';
 
 const Cover = ({safety: {ceaseFire, text}, onAcknowledge}) => {
     const {format} = useApp();
@@ -21,6 +21,7 @@ const Cover = ({safety: {ceaseFire, text}, onAcknowledge}) => {
                 <p>{t('ceaseFire.since', {time: format.time(ceaseFire.since)})}</p>
             </div>
             <Button label={t('ceaseFire.acknowledge')} onClick={onAcknowledge} />
+            <Siren />
         </div>
     );
 };
@@ -30,8 +31,6 @@ export const CeaseFireAlarm = () => {
     const {session, safety, readNoticeIds} = useApp().state;
     const noticeId = safety?.ceaseFire?.noticeId;
     const isAlarming = Boolean(noticeId) && !readNoticeIds.includes(noticeId);
-
-    useAlarm(isAlarming);
 
     return isAlarming && <Cover key={noticeId} safety={safety} onAcknowledge={() => session.notices.markRead([noticeId])} />;
 };

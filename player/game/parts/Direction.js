@@ -26,7 +26,7 @@ export const Direction = ({to}) => {
     ) : (
         <span className="fact">
             <span className="arrow" style={{transform: `rotate(${degrees}deg)`}}>
-                <Icon name="navigation" />
+                <Icon name="arrow-up-bold" />
             </span>
             {`${format.distance(metres)} · ${degrees}° ${point}`}
         </span>

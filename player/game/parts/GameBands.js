@@ -40,7 +40,12 @@ export const SafetyBands = () => {
                 />
             )}
             {helpCall && openHelp && (
-                <Band tone={helpCall.tone} icon="medical-bag" text={helpCall.headline} action={helpCall.step === 'closed' ? dismiss : openHelp} />
+                <Band
+                    tone={helpCall.tone}
+                    icon="medical-bag"
+                    text={t(`help.bands.${helpCall.step}`, helpCall.headline)}
+                    action={helpCall.step === 'closed' ? dismiss : openHelp}
+                />
             )}
             {outOfBounds && <Band tone="danger" icon="map-marker-alert-outline" text={t(`bounds.${outOfBounds}`)} />}
             {membership.sharing === 'stopping' && openMe && <Band tone="warning" icon="map-marker-off" text={t('sharing.notStopped')} action={openMe} />}
