@@ -1,5 +1,4 @@
-import {boundsOfFeatures} from '../rules/boxes.js';
-import {boundsOf, offsetM} from '../rules/geo.js';
+import {boundsOfFeatures, boxAround} from '../rules/boxes.js';
 import {viewOf} from './geojson.js';
 
 const CLOSEST_FIT_ZOOM = 17;
@@ -11,12 +10,7 @@ const TILES_INSET = 0.28;
 const WORLD_EDGES = [180, 85];
 const WHOLE_WORLD = [-160, -60, 160, 70];
 
-const cornersOf = ({radiusM, ...place}) => [-radiusM, radiusM].map((metres) => offsetM(place, metres, metres)).map(({lat, lng}) => [lng, lat]);
-
 const areaOf = ({bbox: [west, south, east, north]}) => (east - west) * (north - south);
-
-/** A box around places, with at least this many metres around each. */
-const around = (places, leastM) => boundsOf(places.flatMap((place) => cornersOf({...place, radiusM: Math.max(leastM, place.radiusM ?? 0)})));
 
 /** The middle of the most local real or fictional map. The whole of it would float in an empty view. */
 const middleOfTiles = (coverage, fictional) => {
@@ -28,13 +22,13 @@ const middleOfTiles = (coverage, fictional) => {
 /** What the view should show: `{bbox, fallback}`, where `fallback` counts how many better things were missing. */
 export const homeOf = ({fit, features, objectives, me, coverage}, people) => {
     const field = () => boundsOfFeatures(features.filter(({properties}) => properties.layer === 'field'));
-    const targets = () => around(objectives, SURROUNDINGS_M[fit] ?? 0);
+    const targets = () => boxAround(objectives, SURROUNDINGS_M[fit] ?? 0);
     const candidates = [
         () => Array.isArray(fit) && fit,
         ...(fit === 'objectives' ? [targets, field] : [field, targets]),
-        () => me && around([me], SURROUNDINGS_M.event),
+        () => me && boxAround([me], SURROUNDINGS_M.event),
         () => boundsOfFeatures(features),
-        () => around([...people.values()], SURROUNDINGS_M.event),
+        () => boxAround([...people.values()], SURROUNDINGS_M.event),
         () => middleOfTiles(coverage, false),
         () => middleOfTiles(coverage, true),
     ];

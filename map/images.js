@@ -11,6 +11,7 @@ const KINDS = {
     headquarters: (color) => [symbols.headquartersSymbol({color}), 12, 16],
     spot: (color) => [symbols.spotSymbol({color}), 9, 9],
     hatching: (color) => [symbols.hatchingSymbol({color}), 6, 6],
+    mark: (kind) => [symbols.markSymbol(kind), 18, 23],
     me: (color) => [symbols.meSymbol({color}), 17, 17],
 };
 

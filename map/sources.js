@@ -4,6 +4,7 @@ import {drawCrowd} from './crowd.js';
 import {collection} from './geojson.js';
 import {createImagePainter} from './images.js';
 import {drawFeatures} from './layerFeatures.js';
+import {drawMarks} from './marks.js';
 import {drawMe, drawObjectives, drawZones, makeRoomForFlags} from './overlays.js';
 import {createRoom} from './room.js';
 import {buildStyle} from './style/index.js';
@@ -40,6 +41,7 @@ export const createSources = (map, scene, people, palette) => {
         grid: () => [],
         zones: () => drawZones(scene, palette),
         me: () => drawMe(scene, palette),
+        marks: () => drawMarks(scene, palette),
         objectives: () => {
             fixedRoom = createRoom(projectorOf(map));
 

@@ -29,7 +29,7 @@ export const watchTaps = (map, scene, onPress) =>
             return;
         }
 
-        const [cluster] = under(map, point, ['objectives', 'leaders'], 0).length > 0 ? [] : under(map, point, ['clusters'], 2);
+        const [cluster] = under(map, point, ['objectives', 'leaders', 'marks'], 0).length > 0 ? [] : under(map, point, ['clusters'], 2);
 
         if (cluster) {
             map.easeTo({center: cluster.geometry.coordinates, zoom: Math.min(SINGLY_FROM_ZOOM, map.getZoom() + 2), duration: 350});
@@ -38,6 +38,7 @@ export const watchTaps = (map, scene, onPress) =>
                 place: placeOf(lngLat),
                 membershipIds: idsOf(under(map, point, ['people'])),
                 objectiveIds: idsOf(under(map, point, ['objectives', 'pins'])),
+                markIds: idsOf(under(map, point, ['marks'], 0)),
                 featureIds: idsOf(featuresUnder(map, point)),
             });
         }

@@ -72,6 +72,7 @@ export const createView = ({scene, people: firstPeople, camera: restored}, {send
         [['features', 'texts'], featureCard.refresh],
         [['objectives'], () => redraw('objectives', 'people')],
         [['me'], () => redraw('me')],
+        [['marks', 'me'], ({marks}) => (marks?.length || scene.marks?.length) && redraw('marks')],
         [['orgaColor', 'selectedId', 'squadmateIds'], () => redraw('people')],
         [['layers'], () => grid.show(scene.layers.grid)],
         [['coverage', 'texts', 'coveredHeight'], furniture.refresh],
@@ -89,7 +90,7 @@ export const createView = ({scene, people: firstPeople, camera: restored}, {send
     };
 
     const reportPress = (press) => {
-        featureCard.show(press.membershipIds.length + press.objectiveIds.length > 0 ? [] : press.featureIds);
+        featureCard.show(press.membershipIds.length + press.objectiveIds.length + press.markIds.length > 0 ? [] : press.featureIds);
         send('press', press);
     };
 

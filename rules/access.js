@@ -3,7 +3,7 @@
 
 const STAFF_SEES = {members: 'all', missions: 'all', checks: 'all', scores: 'all', positions: 'all'};
 
-const STAFF_NOTICES = ['sendNotices', 'callCeaseFire'];
+const STAFF_SAFETY = ['sendNotices', 'callCeaseFire', 'giveHelp'];
 
 const ACCESS = {
     gameMaster: {
@@ -15,13 +15,13 @@ const ACCESS = {
             'manageMissions',
             'manageLayers',
             'issueCodes',
-            ...STAFF_NOTICES,
+            ...STAFF_SAFETY,
             'endCeaseFire',
             'check',
             'sharePosition',
         ],
     },
-    orga: {sees: STAFF_SEES, does: [...STAFF_NOTICES, 'check', 'sharePosition']},
+    orga: {sees: STAFF_SEES, does: [...STAFF_SAFETY, 'check', 'sharePosition']},
     general: {
         sees: {members: 'own', missions: 'own', scores: 'own', positions: 'own'},
         does: ['answerMissions', 'managePlayers', 'sendNotices', 'sharePosition'],

@@ -1,5 +1,5 @@
 // A box is `[west, south, east, north]`.
-import {boundsOf, positionsOf} from './geo.js';
+import {boundsOf, offsetM, positionsOf} from './geo.js';
 
 export const boxGeometry = ([west, south, east, north]) => ({
     type: 'Polygon',
@@ -19,3 +19,8 @@ export const overlaps = (a, b) => a[0] < b[2] && b[0] < a[2] && a[1] < b[3] && b
 
 /** The box around GeoJSON features, or null when there are none. */
 export const boundsOfFeatures = (features) => boundsOf(features.flatMap(({geometry}) => positionsOf(geometry)));
+
+const cornersOf = (place, reachM) => [-reachM, reachM].map((metres) => offsetM(place, metres, metres)).map(({lat, lng}) => [lng, lat]);
+
+/** A box around places, with each one's `radiusM` around it and at least `leastM`. Null when there are none. */
+export const boxAround = (places, leastM) => boundsOf(places.flatMap((place) => cornersOf(place, Math.max(leastM, place.radiusM ?? 0))));

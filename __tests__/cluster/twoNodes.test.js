@@ -1,10 +1,11 @@
 import {randomUUID} from 'node:crypto';
 import pg from 'pg';
+import {boxAround, boxGeometry} from '../../rules/boxes.js';
 import {ok} from '../support/client.js';
 import {appear, fixAt, listen, until} from '../support/live.js';
 import {startPostgres} from '../support/postgres.js';
 import {startServerProcess} from '../support/processes.js';
-import {seedEvent} from '../support/seed.js';
+import {FIELD, seedEvent} from '../support/seed.js';
 import {createTcpLink} from '../support/tcpLink.js';
 
 let postgres;
@@ -66,6 +67,42 @@ describe('two nodes on one PostgreSQL', () => {
 
         expect([sameNotice, ...ears.map((ear) => ear.heard('notice'))]).toEqual([notice, [notice], [notice]]);
         expect(await ok(seed.helper.get(`/events/${eventId}/notice-counts?ids=${notice.id}`))).toMatchObject([{acknowledged: 4}]);
+    });
+
+    it('make one help call of two, alert staff on both, and give it to one of two helpers', async () => {
+        const helpers = [seed.gameMaster, onSecond(seed.helper)];
+        const ears = await Promise.all(helpers.map((helper) => listen(helper)));
+        const callers = [seed.redPlayer, onSecond(seed.redPlayer)];
+        const [call, sameCall] = await Promise.all(callers.map((caller) => ok(caller.post(`/events/${eventId}/help-calls`, {kind: 'injury', ...FIELD}))));
+        const answers = await Promise.all(helpers.map((helper) => helper.patch(`/help-calls/${call.id}`, {state: 'taken'})));
+
+        expect(sameCall.id).toBe(call.id);
+        expect(answers.map(({status}) => status).sort()).toEqual([200, 409]);
+        await until(() => ears.every((ear) => ear.heard('help:call').some(({state}) => state === 'taken')));
+    });
+
+    it('list the same people as out of bounds, whichever node has their fixes or the zones', async () => {
+        const listed = (count) =>
+            Promise.all(
+                [seed.helper, onSecond(seed.helper)].map((helper) =>
+                    until(() => ok(helper.get(`/events/${eventId}/out-of-bounds`)).then((list) => list.length === count && list)),
+                ),
+            );
+        const far = await listen(onSecond(seed.helper), eventId);
+        const zone = await ok(
+            seed.gameMaster.post(`/events/${eventId}/layers`, {layer: 'terrain', kind: 'noGo', geometry: boxGeometry(boxAround([FIELD], 100))}),
+        );
+
+        await appear(seed.redPlayer, eventId);
+        await until(() => far.person(seed.redPlayer));
+        await ok(onSecond(seed.redPlayer).put(`/events/${eventId}/position`, fixAt({lat: FIELD.lat + 0.0001})));
+
+        const [here, there] = await listed(1);
+
+        expect(here).toMatchObject([{membershipId: seed.redPlayer.membership.id, reason: 'noGo'}]);
+        expect(there).toEqual(here);
+        await ok(seed.gameMaster.delete(`/layers/${zone.id}`));
+        await listed(0);
     });
 
     it('pass positions both ways, and a clear before its request returns', async () => {

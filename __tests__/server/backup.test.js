@@ -53,6 +53,7 @@ test('a backup made while the server writes restores whole, with its photos and 
     await ok(helper.put(`/verifications/${checkId}`, checkFields(checkpoint)));
     await appear(redGeneral, event.id, FIELD);
     await appear(player, event.id, FIELD);
+    await ok(player.post(`/events/${event.id}/help-calls`, {kind: 'injury', note: 'Asthma', ...FIELD}));
 
     const before = await ok(gameMaster.get(`/events/${event.id}/missions`));
     let outcome;
@@ -78,6 +79,7 @@ test('a backup made while the server writes restores whole, with its photos and 
     // The player may have stopped sharing since the backup, while their tracker goes on sending.
     expect(await ok(server.anonymous.get(`/osmand?id=${player.token}&lat=1&lon=2`))).toEqual({stored: false});
     expect(await ok(again.get(`/events/${event.id}/positions`))).toEqual([]);
+    expect(await ok(again.get('/me/help-calls'))).toMatchObject([{state: 'open', note: '', lat: null}]);
     expect((await server.withToken(gameMaster.token).get('/me')).status).toBe(401);
     expect((await server.withToken(player.token).put(`/events/${event.id}/sharing`, {on: true})).status).toBe(200);
     expect(await readdir(folder)).toEqual(['one.backup']);

@@ -1,7 +1,7 @@
 import {LINE_LOOKS} from '../../rules/map/palette.js';
 import {ALWAYS_DRAWN, all, byZoom, inked, isShape, text} from './expressions.js';
 
-export const OVERLAY_SOURCES = ['features', 'grid', 'zones', 'objectives', 'me', 'people'];
+export const OVERLAY_SOURCES = ['features', 'grid', 'zones', 'objectives', 'me', 'people', 'marks'];
 
 const COLOR = ['get', 'color'];
 const ICON = ['get', 'icon'];
@@ -25,7 +25,7 @@ const isNamedFrom = (zoom) => ['any', ['>=', ['zoom'], zoom], ['get', 'named']];
 const shift = (unit) => ['semiliteral', ['shiftX', 'shiftY'].map((axis) => ['/', ['get', axis], unit])];
 
 const from = (source) => (id, type, rest) => ({id, type, source, ...rest});
-const [features, grid, zones, objectives, me, people] = OVERLAY_SOURCES.map(from);
+const [features, grid, zones, objectives, me, people, marks] = OVERLAY_SOURCES.map(from);
 
 const tint = (layer, id, filter = isShape('Polygon')) => layer(id, 'fill', {filter, paint: {'fill-color': ['get', 'tint'], 'fill-antialias': false}});
 
@@ -52,7 +52,7 @@ export const areaLayers = (palette) => [
         metadata: {toggle: 'grid'},
         paint: {'line-color': palette.grid, 'line-opacity': 0.6, 'line-width': byZoom(12, GRID_WIDTH, 18, ['*', 1.3, GRID_WIDTH])},
     }),
-    ...['zones', 'objectives', 'me', 'people'].flatMap((source) => [
+    ...['zones', 'objectives', 'me', 'people', 'marks'].flatMap((source) => [
         tint(from(source), `${source}-areas`),
         outline(from(source), `${source}-outlines`, HAS_OUTLINE, {'line-width': byZoom(12, ['*', 0.7, ['get', 'width']], 15, ['get', 'width'])}),
     ]),
@@ -123,4 +123,12 @@ export const markerLayers = (palette) => [
     ),
     markers(people, 'leaders', ['==', ['get', 'leader'], true], {'icon-size': PERSON_SIZE, 'symbol-z-order': 'source'}),
     markers(people, 'selection', ['has', 'selected'], {'icon-image': ['get', 'selected'], 'icon-size': LARGEST_PERSON}),
+    // Last, so that no crowd can hide a call for help.
+    markers(
+        marks,
+        'marks',
+        true,
+        {'icon-offset': [0, -19], ...text(['get', 'label'], 14, 'bold'), 'text-anchor': 'bottom', 'text-offset': [0, -3.1], 'text-optional': true},
+        inked(palette, palette.ink, 2.2),
+    ),
 ];

@@ -48,6 +48,7 @@ export const MAP_PALETTES = {
         parking: '#1a56b0',
         draft: '#d9480f',
         me: '#1569d6',
+        help: '#d0121b',
     },
     dark: {
         void: '#04171c',
@@ -97,6 +98,7 @@ export const MAP_PALETTES = {
         parking: '#8ab8ff',
         draft: '#ffa94d',
         me: '#4d9bff',
+        help: '#ff7a73',
     },
 };
 

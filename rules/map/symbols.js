@@ -116,6 +116,18 @@ export const zoneSymbol = (kind) => {
 /** One tile, 12 pixels wide, of the stripes on ground that is off limits. */
 export const hatchingSymbol = ({color}) => [{path: 'M-12 0L0 -12M-12 12L12 -12M0 12L12 0', stroke: color, width: 1.6}];
 
+const BALLOON = 'M0 19L-11.5 4.7A15 15 0 1 1 11.5 4.7Z';
+const EXCLAMATION = 'M0 -13V-4M0 2V2.1';
+
+const MARKS = {
+    help: [...rimmed(BALLOON, '#d0121b'), {path: EXCLAMATION, stroke: WHITE, width: 4.6}],
+    helpTaken: [...rimmed(BALLOON, WHITE), {path: BALLOON, stroke: '#d0121b', width: 2.5}, {path: EXCLAMATION, stroke: '#d0121b', width: 4.6}],
+    place: [...rimmed(BALLOON, '#ffa94d'), {path: disc(5, 0, -5), fill: OUTLINE}],
+};
+
+/** A help call or a place to go to: larger than any other marker, with its tip at (0, 19). */
+export const markSymbol = (kind) => MARKS[kind];
+
 const LANDMARKS = {
     peak: {solid: 'M0 -5L5.5 4H-5.5Z', color: 'contourInk'},
     ruins: {line: 'M-5 -1.5V-5H-1.5M1.5 -5H5V-1.5M5 1.5V5H1.5M-1.5 5H-5V1.5', color: 'structure', width: 2.2},

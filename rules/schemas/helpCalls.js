@@ -28,4 +28,6 @@ export const NewHelpCall = v.pipe(
     ),
 );
 
+export const HelpNote = v.object({note: text(HELP_NOTE_LENGTH)});
+
 export const HelpCallChange = v.object({state: v.picklist(HELP_STATES)});

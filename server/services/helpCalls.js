@@ -2,7 +2,7 @@
 // and a call that waited offline keeps the time at which it was made.
 // The note and the position stand in the call's row and nowhere else, so that closing it erases them.
 
-import {isStaff, STAFF_ROLES} from '../../rules/access.js';
+import {isStaff, may, STAFF_ROLES} from '../../rules/access.js';
 import {ERASED_ON_CLOSING, helpCalls} from '../../rules/collections/helpCalls.js';
 import {dateFix} from '../../rules/positions.js';
 import {generalProblems} from '../../rules/problems/general.js';
@@ -148,7 +148,7 @@ const STEPS = {
 /** Staff take a call, hand it back or close it. The caller may close their own. */
 export const moveHelpCall = async (context, actor, id, {state}) => {
     await writeInEvent(context, actor, {collection: helpCalls, id, afterEnd: true}, async (scope) => {
-        if (state !== 'closed' && !isStaff(scope.membership)) {
+        if (state !== 'closed' && !may(scope.membership, 'giveHelp')) {
             throw generalProblems.notAllowed();
         }
         if (state !== 'closed' && !isUnclosed(scope.record)) {

@@ -19,6 +19,10 @@ const changesFrom = (item, result, {events, content}) => {
     if (kind === 'callCeaseFire') {
         return event ? [{collection: 'events', id: eventId, record: {...event, ...ceaseFireStateAfter(result)}}] : [];
     }
+    if (kind === 'callForHelp') {
+        // Calling again answers with the call that was open, whose id differs.
+        return [{collection, eventId, id: result.id, record: result}];
+    }
     if (kind === 'submitCheck') {
         const mission = content[eventId]?.tables.missions?.[item.missionId];
 

@@ -2,6 +2,7 @@ import {toProblem} from '../utils/toProblem';
 import {connectionChanged} from './connection';
 import {refreshEvent, refreshEvents} from './events';
 import {followInviteLinks} from './invite';
+import {followHelpCalls} from './helpCalls';
 import {sendNow} from './outbox';
 import {outcomeOf} from './outcome';
 import {retryReads} from './retryReads';
@@ -46,6 +47,7 @@ export const startApp = () => (dispatch, getState, services) => {
     const stops = [
         dispatch(followSocket()),
         dispatch(followInviteLinks()),
+        dispatch(followHelpCalls()),
         dispatch(retryReads()),
         api.onUnauthorised((error) => dispatch(endExpiredSession(toProblem(error)))),
         // REST says whether the session is really over, and in what words.

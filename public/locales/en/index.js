@@ -2,6 +2,7 @@ import account from './account.json';
 import codes from './codes.json';
 import common from './common.json';
 import events from './events.json';
+import help from './help.json';
 import layers from './layers.json';
 import location from './location.json';
 import map from './map.json';
@@ -13,4 +14,4 @@ import team from './team.json';
 import timetable from './timetable.json';
 import verification from './verification.json';
 
-export default {account, codes, common, events, layers, location, map, missions, regions, safety, sync, team, timetable, verification};
+export default {account, codes, common, events, help, layers, location, map, missions, regions, safety, sync, team, timetable, verification};

@@ -6,6 +6,7 @@ import {Toggle} from '../Toggle/Toggle';
 
 const DEFAULTS = {
     timeZone: localTimeZone(),
+    controlPhone: '',
     rules: '',
     playersSeeTeam: true,
 };
@@ -19,6 +20,7 @@ export const EventOptionFields = ({form}) => {
 
     return (
         <Fold label={t('options.title')} forceOpen={Object.keys(DEFAULTS).some((name) => form.errors[name])}>
+            <TextField inputMode="tel" label={t('help:controlPhone')} hint={t('help:controlPhoneHint')} {...form.field('controlPhone')} />
             <TextField multiline label={t('options.rules')} hint={t('options.rulesHint')} {...form.field('rules')} />
             <Toggle label={t('options.playersSeeTeam')} hint={t('options.playersSeeTeamHint')} {...form.field('playersSeeTeam')} />
             <TextField

@@ -1,43 +1,63 @@
-import {useEffect, useRef, useState} from 'react';
+import {useEffect, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {offsetM} from '../../../rules/geo';
+import {boxAround} from '../../../rules/boxes';
 import {NO_FILTER, isFiltering, matchesFilter} from '../../utils/people';
 import {TextLimitContext} from '../../contexts/TextLimitContext';
 import {useFollowMe} from './useFollowMe';
 import {useSquadMembers} from './useSquads';
 import {TEXT_LIMITS, TOUCH} from '../../Styles';
 import {IconAction} from '../IconAction/IconAction';
+import {GoToDialog} from './GoToDialog';
 import {MapOptions} from './MapOptions';
 import {MapView} from '../MapView/MapView';
 import {MarkerPicker} from './MarkerPicker';
 import {PeopleCounts} from './PeopleCounts';
 import {PeopleFinder} from './PeopleFinder';
 import {PersonCard} from './PersonCard';
+import {PlaceCard} from './PlaceCard';
 
 const MARGIN = 10;
 const TOOL_GAP = 8;
 const COMPASS_ROOM = 70;
 const START_RADIUS_M = 150;
 
-const boxAround = (place) => [-START_RADIUS_M, START_RADIUS_M].map((metres) => offsetM(place, metres, metres)).flatMap(({lat, lng}) => [lng, lat]);
-
-/** The map with people on it, and its controls. Positions are asked for only while it is `onScreen`. It can open on the person `startAt`. */
-export const LiveMap = ({eventId, onScreen, startAt, objectives, sides, layers, hasPlanned, onShowLayer, onOpenMission, onDownload, onEditLayers}) => {
+/**
+ * The map with people on it, and its controls. Positions are asked for only while it is `onScreen`. It can open on the person `startAt`.
+ * `helpMarks` are drawn above all else, and `belowCounts` stands under the people counter.
+ */
+export const LiveMap = ({
+    eventId,
+    onScreen,
+    startAt,
+    objectives,
+    helpMarks,
+    belowCounts,
+    sides,
+    layers,
+    hasPlanned,
+    onShowLayer,
+    onOpenMission,
+    onOpenHelpCall,
+    onDownload,
+    onEditLayers,
+}) => {
     const {t} = useTranslation('map');
     const map = useRef(null);
-    const {me, following, locate, follow, stopFollowing} = useFollowMe(onScreen);
+    const [place, setPlace] = useState(null);
+    const {me, following, locate, follow, stopFollowing} = useFollowMe(onScreen, Boolean(place));
     const [counts, setCounts] = useState({live: 0, stale: 0, hidden: 0});
     const [chosenFilter, setFilter] = useState(NO_FILTER);
     const filter = useSquadMembers(eventId, chosenFilter);
     const [selectedId, setSelectedId] = useState(startAt?.membershipId ?? null);
-    const [fit] = useState(() => startAt && boxAround(startAt));
+    const [fit] = useState(() => (startAt?.lat === undefined ? undefined : boxAround([startAt], START_RADIUS_M)));
     const [height, setHeight] = useState(Infinity);
     const [cardHeight, setCardHeight] = useState(0);
     const [panel, setPanel] = useState(null);
     const sought = useRef(null);
+    const marks = useMemo(() => (place ? [{id: 'place', kind: 'place', label: '', destination: true, ...place}, ...helpMarks] : helpMarks), [place, helpMarks]);
 
-    // The first card's height is known only after the map has set off, so the person is centred again above it.
+    // The first card's height is known only after the map has set off, so its subject is centred again above it.
     useEffect(() => {
         if (sought.current) {
             map.current.show(sought.current);
@@ -52,12 +72,23 @@ export const LiveMap = ({eventId, onScreen, startAt, objectives, sides, layers, 
         setSelectedId(membershipId);
     };
 
-    const goTo = (person) => {
-        setFilter(matchesFilter(person, filter) ? filter : NO_FILTER);
+    const moveTo = (target) => {
         stopFollowing();
+        map.current.show(target);
+        sought.current = cardHeight === 0 ? target : null;
+    };
+
+    const goToPerson = (person) => {
+        setFilter(matchesFilter(person, filter) ? filter : NO_FILTER);
         select(person);
-        map.current.show(person);
-        sought.current = cardHeight === 0 ? person : null;
+        moveTo(person);
+    };
+
+    const goToPlace = (typed) => {
+        closePanel();
+        setSelectedId(null);
+        setPlace(typed);
+        moveTo(typed);
     };
 
     const openMission = ({missionId}) => {
@@ -80,22 +111,24 @@ export const LiveMap = ({eventId, onScreen, startAt, objectives, sides, layers, 
         map.current.goHome();
     };
 
-    const coveredHeight = selectedId ? cardHeight : 0;
+    const hasCard = Boolean(selectedId || place);
+    const coveredHeight = hasCard ? cardHeight : 0;
     // On a small phone, or with large text, a card would push the upper buttons onto the compass.
-    const hasRoomFor = (tools) => !selectedId || height - cardHeight - MARGIN - COMPASS_ROOM >= tools * (TOUCH + TOOL_GAP);
+    const hasRoomFor = (tools) => !hasCard || height - cardHeight - MARGIN - COMPASS_ROOM >= tools * (TOUCH + TOOL_GAP);
 
     return (
         <View style={styles.fill} onLayout={({nativeEvent}) => setHeight(nativeEvent.layout.height)}>
             <TextLimitContext value={TEXT_LIMITS.pinned}>
                 <MapView
                     ref={map}
-                    {...{eventId, objectives, layers, filter, fit, selectedId, me, coveredHeight}}
+                    {...{eventId, objectives, marks, layers, filter, fit, selectedId, me, coveredHeight}}
                     people={onScreen}
                     follow={following}
                     explainFeatures
                     onCounts={setCounts}
                     onFollowEnd={stopFollowing}
                     onMarkersPress={handleMarkers}
+                    onMarkPress={({id, kind}) => (kind === 'place' ? setSelectedId(null) : onOpenHelpCall(id))}
                     onMapPress={() => setSelectedId(null)}
                     style={styles.fill}
                 />
@@ -106,8 +139,10 @@ export const LiveMap = ({eventId, onScreen, startAt, objectives, sides, layers, 
                         onPress={() => setPanel({name: 'people'})}
                         onClearFilter={() => setFilter(NO_FILTER)}
                     />
+                    {belowCounts}
                 </View>
                 <View style={[styles.tools, {bottom: coveredHeight + MARGIN}]}>
+                    {hasRoomFor(4) && <IconAction raised icon="map-marker-distance" label={t('help:goTo.title')} onPress={() => setPanel({name: 'goTo'})} />}
                     {hasRoomFor(3) && <IconAction raised icon="layers-outline" label={t('options')} onPress={() => setPanel({name: 'options'})} />}
                     {hasRoomFor(2) && <IconAction raised icon="fit-to-screen-outline" label={t('fit')} onPress={fitField} />}
                     <IconAction
@@ -120,15 +155,20 @@ export const LiveMap = ({eventId, onScreen, startAt, objectives, sides, layers, 
                         onPress={following ? stopFollowing : follow}
                     />
                 </View>
-                {selectedId ? (
+                {hasCard ? (
                     <View style={styles.card} onLayout={({nativeEvent}) => setCardHeight(Math.round(nativeEvent.layout.height))}>
-                        <PersonCard eventId={eventId} membershipId={selectedId} sides={sides} me={me} onLocate={locate} onClose={() => setSelectedId(null)} />
+                        {selectedId ? (
+                            <PersonCard {...{eventId, sides, me}} membershipId={selectedId} onLocate={locate} onClose={() => setSelectedId(null)} />
+                        ) : (
+                            <PlaceCard place={place} me={me} onLocate={locate} onClose={() => setPlace(null)} />
+                        )}
                     </View>
                 ) : null}
                 {panel?.name === 'options' ? (
                     <MapOptions {...{eventId, layers, hasPlanned, sides, onShowLayer, onDownload, onEditLayers}} onClose={closePanel} />
                 ) : null}
-                {panel?.name === 'people' ? <PeopleFinder {...{eventId, sides, filter}} onFilter={setFilter} onPick={goTo} onClose={closePanel} /> : null}
+                {panel?.name === 'people' ? <PeopleFinder {...{eventId, sides, filter}} onFilter={setFilter} onPick={goToPerson} onClose={closePanel} /> : null}
+                {panel?.name === 'goTo' ? <GoToDialog eventId={eventId} fallbackNear={me ?? undefined} onGo={goToPlace} onClose={closePanel} /> : null}
                 {panel?.name === 'picker' ? (
                     <MarkerPicker {...{eventId, sides}} {...panel.hit} onPerson={select} onObjective={openMission} onClose={closePanel} />
                 ) : null}

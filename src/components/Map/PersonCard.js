@@ -1,18 +1,16 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {formatCoordinates, formatGridReference} from '../../../rules/coordinates';
-import {bearing, distanceM} from '../../../rules/geo';
-import {useCopy} from '../../hooks/useCopy';
 import {useFormat} from '../../hooks/useFormat';
 import {usePeople} from './usePeople';
 import {useTheme} from '../../hooks/useTheme';
-import {RADIUS, TOUCH} from '../../Styles';
+import {TOUCH} from '../../Styles';
 import {describePerson} from '../../utils/people';
+import {describeWay} from '../../utils/way';
 import {Card} from '../Card/Card';
 import {FactionTag} from '../FactionTag/FactionTag';
-import {Icon} from '../Icon/Icon';
 import {IconAction} from '../IconAction/IconAction';
 import {PersonMarker, findSide} from './PersonRow';
+import {PlaceReference} from '../PlaceReference/PlaceReference';
 import {Tappable} from '../Tappable/Tappable';
 import {Text} from '../Text/Text';
 
@@ -29,30 +27,9 @@ const Fact = ({title, value, tone, onPress}) => {
     );
 };
 
-const Copyable = ({text, label}) => {
-    const {palette} = useTheme();
-    const copy = useCopy();
-
-    return (
-        <Tappable label={label} onPress={() => copy(text)} style={[styles.copyable, {borderColor: palette.hairline}]}>
-            <Text variant="caption" tone="text">
-                {text}
-            </Text>
-            <Icon name="content-copy" size={14} tone="accent" />
-        </Tappable>
-    );
-};
-
 const Details = ({person, me, onLocate}) => {
     const {t} = useTranslation('map');
     const format = useFormat();
-    const [coordinates, gridReference] = [formatCoordinates(person), formatGridReference(person)];
-
-    const fromMe = () => {
-        const degrees = Math.round(bearing(me, person)) % 360;
-
-        return `${format.distance(distanceM(me, person))} · ${degrees}° ${t('compassPoints', {returnObjects: true})[Math.round(degrees / 45) % 8]}`;
-    };
 
     return (
         <>
@@ -63,12 +40,9 @@ const Details = ({person, me, onLocate}) => {
                     tone={person.freshness === 'live' ? 'text' : 'warning'}
                 />
                 <Fact title={t('card.accuracy')} value={`± ${format.distance(person.accuracyM)}`} />
-                <Fact title={t('card.fromMe')} value={me ? fromMe() : t('card.locateMe')} onPress={me ? undefined : onLocate} />
+                <Fact title={t('card.fromMe')} value={me ? describeWay({t, format}, me, person) : t('card.locateMe')} onPress={me ? undefined : onLocate} />
             </View>
-            <View style={styles.line}>
-                <Copyable text={coordinates} label={t('card.copyCoordinates', {text: coordinates})} />
-                {gridReference ? <Copyable text={gridReference} label={t('card.copyGridReference', {text: gridReference})} /> : null}
-            </View>
+            <PlaceReference place={person} />
         </>
     );
 };
@@ -111,15 +85,4 @@ const styles = StyleSheet.create({
     belonging: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, rowGap: 2},
     line: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
     fact: {flexGrow: 1, minHeight: TOUCH, justifyContent: 'center', paddingHorizontal: 4},
-    copyable: {
-        flexGrow: 1,
-        minHeight: TOUCH,
-        flexDirection: 'row',
-        alignItems: 'center',
-        justifyContent: 'center',
-        gap: 4,
-        paddingHorizontal: 4,
-        borderWidth: 1,
-        borderRadius: RADIUS,
-    },
 });

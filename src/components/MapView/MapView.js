@@ -22,6 +22,7 @@ export const MapView = ({
     ref,
     eventId,
     objectives = NONE,
+    marks = NONE,
     people = false,
     filter = NO_FILTER,
     selectedId = null,
@@ -39,6 +40,7 @@ export const MapView = ({
     onDrawingChange,
     onMapPress,
     onMarkersPress,
+    onMarkPress,
     onObjectivePress,
     onObjectiveMove,
     onFeaturePress,
@@ -55,10 +57,13 @@ export const MapView = ({
     const features = useMemo(() => allFeatures.filter(({id}) => id !== hiddenFeatureId), [allFeatures, hiddenFeatureId]);
     const texts = useMemo(() => t('page', {returnObjects: true}), [t]);
 
-    const handlePress = ({place, membershipIds, objectiveIds, featureIds}) => {
+    const handlePress = ({place, membershipIds, objectiveIds, featureIds, markIds = NONE}) => {
         const pressed = objectives.filter(({id}) => objectiveIds.includes(id));
+        const mark = marks.find(({id}) => markIds.includes(id));
 
-        if (onMarkersPress && membershipIds.length + pressed.length > 0) {
+        if (onMarkPress && mark) {
+            onMarkPress(mark);
+        } else if (onMarkersPress && membershipIds.length + pressed.length > 0) {
             onMarkersPress({membershipIds, objectives: pressed});
         } else if (onObjectivePress && pressed.length > 0) {
             onObjectivePress(pressed[0]);
@@ -75,7 +80,7 @@ export const MapView = ({
         filter,
         scene: {
             ...{theme, texts, layers, features, explainFeatures, factionColors, orgaColor, coveredHeight},
-            ...{objectives, draggableObjectives, selectedId, me, follow, fit, boxes, previewFeatures},
+            ...{objectives, marks, draggableObjectives, selectedId, me, follow, fit, boxes, previewFeatures},
             drawing: drawing && {mode: drawing.mode, geometry: drawing.geometry ?? null},
         },
         handlers: {

@@ -1,4 +1,6 @@
 import {ScreenPartsContext} from '../../contexts/ScreenPartsContext';
+import {HelpBands} from '../Help/HelpBands';
+import {HelpSheet} from '../Help/HelpSheet';
 import {CeaseFireBand} from '../Safety/CeaseFireBand';
 import {SafetyControl} from '../Safety/SafetyControl';
 
@@ -14,8 +16,14 @@ const eventBeneath = (navigation, route) => {
 export const EventSafety = ({navigation, route, children}) => {
     const eventId = route.params?.eventId ?? eventBeneath(navigation, route);
 
-    const control = eventId ? <SafetyControl eventId={eventId} /> : null;
-    const bands = <CeaseFireBand eventId={eventId} plain={route.name === 'RollCall'} />;
+    const renderHelp = (close) => <HelpSheet eventId={eventId} onDone={close} />;
+    const control = eventId ? <SafetyControl eventId={eventId} renderHelp={renderHelp} /> : null;
+    const bands = (
+        <>
+            <CeaseFireBand eventId={eventId} plain={route.name === 'RollCall'} />
+            <HelpBands eventId={eventId} route={route} />
+        </>
+    );
 
     return <ScreenPartsContext value={{control, bands}}>{children}</ScreenPartsContext>;
 };

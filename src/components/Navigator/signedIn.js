@@ -1,6 +1,7 @@
 // Everything that only a signed-in user sees. A browser loads it after Sign-in, so import it through useSignedIn alone.
 import {EventAccess} from '../EventAccess/EventAccess';
 import {InviteArrival} from '../Events/InviteArrival';
+import {HelpAlerts} from '../Help/HelpAlerts';
 import {LocationPrompts} from '../Location/LocationPrompts';
 import {MissionAlerts} from '../Missions/MissionAlerts';
 import {PushMessages} from '../PushMessages/PushMessages';
@@ -11,6 +12,8 @@ import {EventCodesScreen} from '../Screens/EventCodesScreen';
 import {EventFormScreen} from '../Screens/EventFormScreen';
 import {EventHomeScreen} from '../Screens/EventHomeScreen';
 import {EventListScreen} from '../Screens/EventListScreen';
+import {HelpCallScreen} from '../Screens/HelpCallScreen';
+import {HelpCallsScreen} from '../Screens/HelpCallsScreen';
 import {JoinCodesScreen} from '../Screens/JoinCodesScreen';
 import {LayersScreen} from '../Screens/LayersScreen';
 import {MembersScreen} from '../Screens/MembersScreen';
@@ -20,6 +23,8 @@ import {MissionImportScreen} from '../Screens/MissionImportScreen';
 import {NoticesScreen} from '../Screens/NoticesScreen';
 import {OfflineRegionsScreen} from '../Screens/OfflineRegionsScreen';
 import {OutboxScreen} from '../Screens/OutboxScreen';
+import {OutOfBoundsScreen} from '../Screens/OutOfBoundsScreen';
+import {OwnHelpCallScreen} from '../Screens/OwnHelpCallScreen';
 import {PersonMapScreen} from '../Screens/PersonMapScreen';
 import {QrIssueScreen} from '../Screens/QrIssueScreen';
 import {RollCallScreen} from '../Screens/RollCallScreen';
@@ -35,6 +40,10 @@ export const SCREENS = {
     Notices: NoticesScreen,
     RollCall: RollCallScreen,
     PersonMap: PersonMapScreen,
+    OwnHelpCall: OwnHelpCallScreen,
+    HelpCalls: HelpCallsScreen,
+    HelpCall: HelpCallScreen,
+    OutOfBounds: OutOfBoundsScreen,
     Members: MembersScreen,
     Team: TeamScreen,
     EventCodes: EventCodesScreen,
@@ -57,6 +66,10 @@ export const NEEDED_RIGHTS = {
     Notices: null,
     RollCall: 'sendNotices',
     PersonMap: 'sendNotices',
+    OwnHelpCall: null,
+    HelpCalls: 'giveHelp',
+    HelpCall: 'giveHelp',
+    OutOfBounds: 'giveHelp',
     Members: null,
     OfflineRegions: null,
     EventForm: 'manageEvent',
@@ -91,6 +104,7 @@ export const Overlays = () => (
         <LocationPrompts />
         <MissionAlerts />
         <PushMessages />
+        <HelpAlerts />
         <SafetyAlerts />
     </>
 );

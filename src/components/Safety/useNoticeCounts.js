@@ -1,5 +1,5 @@
 import {useServices} from '../../hooks/useServices';
-import {usePolling} from './usePolling';
+import {usePolling} from '../../hooks/usePolling';
 
 const PAUSE_MS = 3000;
 

@@ -5,7 +5,7 @@ import {useWrite} from '../../hooks/useWrite';
 import {refreshMembers} from '../../reducers/events';
 import {tickOff} from '../../reducers/safety';
 import {selectEvent, selectFactions, selectMembers, selectOutbox} from '../../reducers/selectors';
-import {usePolling} from './usePolling';
+import {usePolling} from '../../hooks/usePolling';
 
 const PAUSE_MS = 2000;
 const STATES = ['waiting', 'delivered', 'acknowledged'];

@@ -2,12 +2,15 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {useIsFocused, useNavigation} from '@react-navigation/native';
-import {may, sees} from '../../../rules/access';
+import {isStaff, may, sees} from '../../../rules/access';
 import {ORGANISERS} from '../../utils/people';
 import {useEventMap} from '../../hooks/useEventMap';
 import {useMapLayers} from '../../hooks/useMapLayers';
 import {useMembership} from '../../hooks/useMembership';
 import {selectMissions} from '../../reducers/selectors';
+import {OutOfBoundsCount} from '../Help/OutOfBoundsCount';
+import {hasBounds} from '../Help/useOutOfBounds';
+import {useHelpMarks} from '../Help/useHelpCalls';
 import {LiveMap} from '../Map/LiveMap';
 
 const objectivesOf = ({id: missionId, number, title, status, calledOff, factionId, objectives}, factionColors) =>
@@ -21,7 +24,8 @@ export const MapScreen = ({eventId, active, startAt}) => {
     const focused = useIsFocused();
     const membership = useMembership(eventId);
     const missions = useSelector((state) => selectMissions(state, eventId));
-    const {factions, factionColors, orgaColor} = useEventMap(eventId);
+    const helpMarks = useHelpMarks(eventId);
+    const {features, factions, factionColors, orgaColor} = useEventMap(eventId);
     const [layers, showLayer] = useMapLayers(membership?.id);
 
     const objectives = useMemo(() => {
@@ -39,17 +43,22 @@ export const MapScreen = ({eventId, active, startAt}) => {
         ...(sees(membership, 'positions') ? [{id: ORGANISERS, name: t('organisers'), color: orgaColor}] : []),
     ];
 
+    const watchesBounds = active && !startAt && isStaff(membership) && hasBounds(features);
+
     return (
         <LiveMap
             eventId={eventId}
             onScreen={active && focused}
             startAt={startAt}
             objectives={objectives}
+            helpMarks={helpMarks}
+            belowCounts={watchesBounds && <OutOfBoundsCount eventId={eventId} onPress={() => navigation.navigate('OutOfBounds', {eventId})} />}
             sides={sides}
             layers={layers}
             hasPlanned={missions.some(isPlanned)}
             onShowLayer={showLayer}
             onOpenMission={(missionId) => navigation.navigate('MissionDetail', {eventId, missionId})}
+            onOpenHelpCall={(helpCallId) => navigation.navigate('HelpCall', {eventId, helpCallId})}
             onDownload={() => navigation.navigate('OfflineRegions', {eventId})}
             onEditLayers={may(membership, 'manageLayers') ? () => navigation.navigate('Layers', {eventId}) : null}
         />

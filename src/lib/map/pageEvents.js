@@ -11,7 +11,7 @@ export const PictureId = v.pipe(v.string(), v.hexadecimal());
 export const PAGE_EVENTS = {
     shown: v.unknown(),
     followEnded: v.unknown(),
-    press: v.object({place: Place, membershipIds: Ids, objectiveIds: Ids, featureIds: Ids}),
+    press: v.object({place: Place, membershipIds: Ids, objectiveIds: Ids, featureIds: Ids, markIds: v.optional(Ids)}),
     objectiveMoved: v.object({id: Ids.item, ...Place.entries}),
     camera: v.object({center: Place, zoom: Finite, bearing: Finite, bbox: v.pipe(v.array(Finite), v.length(4)), touched: v.boolean(), fallback: Finite}),
     drawing: v.object({geometry: v.nullable(v.looseObject({type: v.string()})), finished: v.boolean()}),

@@ -1,7 +1,7 @@
 import {useEffect, useEffectEvent, useState} from 'react';
 import {useIsFocused} from '@react-navigation/native';
-import {useServices} from '../../hooks/useServices';
-import {toProblem} from '../../utils/toProblem';
+import {useServices} from './useServices';
+import {toProblem} from '../utils/toProblem';
 
 /**
  * Asks `fetch(previousData)` again and again while the screen is in front, with a pause after each answer, so that a slow link
