@@ -72,6 +72,12 @@ test("a game master admits every faction's players while offline, and sets the e
     phone.goOnline();
     await expectTeam(game, ['Crow in', 'Fox in']);
 
+    await press(phone, 'Select all listed');
+    await press(phone, 'Take back');
+    await phone.screen.findByText('Take back 2 admissions?');
+    await press(phone, 'Take back');
+    await expectTeam(game, ['Crow waits', 'Fox waits']);
+
     await press(phone, 'Back');
     await press(phone, 'Event menu');
     await press(phone, 'Edit event');

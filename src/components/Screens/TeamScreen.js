@@ -85,13 +85,16 @@ export const TeamScreen = ({route}) => {
 
     const askToAdmit = (players) => setDialog({kind: 'admit', players});
 
+    // Back among the waiting, several could no longer be told from those who were never admitted.
+    const takeBack = () => (selected.length > 1 ? setDialog({kind: 'takeBack', players: selected}) : setAdmitted(selected, false));
+
     const selectionFooter = (
         <View style={sheet.wrapping}>
             <Button grow variant={isWaiting ? 'quiet' : 'primary'} label={t('setSquad')} onPress={() => setDialog({kind: 'squad', players: selected})} />
             {isWaiting ? (
                 <Button grow label={t('admit')} onPress={() => askToAdmit(selected)} />
             ) : (
-                <Button grow variant="danger" label={t('takeBack')} onPress={() => setAdmitted(selected, false)} />
+                <Button grow variant="danger" label={t('takeBack')} onPress={takeBack} />
             )}
         </View>
     );
@@ -160,12 +163,13 @@ export const TeamScreen = ({route}) => {
                 }
                 renderItem={renderPlayer}
             />
-            {dialog?.kind === 'admit' && (
+            {dialog && dialog.kind !== 'squad' && (
                 <Confirm
-                    title={t('admitAskTitle', {count: dialog.players.length})}
-                    text={t('admitAsk')}
-                    confirmLabel={t('admit')}
-                    onConfirm={() => setAdmitted(dialog.players, true)}
+                    danger={dialog.kind === 'takeBack'}
+                    title={t(`${dialog.kind}AskTitle`, {count: dialog.players.length})}
+                    text={t(`${dialog.kind}Ask`)}
+                    confirmLabel={t(dialog.kind)}
+                    onConfirm={() => setAdmitted(dialog.players, dialog.kind === 'admit')}
                     onCancel={() => setDialog(null)}
                 />
             )}

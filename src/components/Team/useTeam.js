@@ -5,7 +5,8 @@ import {compareNames} from '../../utils/people';
 import {searchFor} from '../../utils/search';
 
 // Those with no squad come first, since they are the ones still to be dealt with.
-const bySquad = (one, other) => compareNames(one.squad ?? '', other.squad ?? '') || compareNames(one.callsign, other.callsign);
+const bySquad = (one, other) =>
+    compareNames(one.squad ?? '', other.squad ?? '') || compareNames(one.factionId, other.factionId) || compareNames(one.callsign, other.callsign);
 
 /**
  * The players who joined by code, and those of them whom `{query, factionId}` lets through as `waiting` and `admitted`.
