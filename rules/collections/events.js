@@ -13,6 +13,7 @@ const FIELDS = [
     'controlPhone',
     'rules',
     'playersSeeTeam',
+    'resultsPublished',
     'membership',
     'ceaseFire',
     'ceaseFireChangedAt',
@@ -28,7 +29,7 @@ export const events = {
     name: 'events',
     table: 'events',
     path: 'events',
-    flagColumns: ['playersSeeTeam'],
+    flagColumns: ['playersSeeTeam', 'resultsPublished'],
     audience: [
         {group: 'staff', fields: [...FIELDS, 'ownerId']},
         {group: 'generals', fields: [...FIELDS, 'ownerId']},

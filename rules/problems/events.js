@@ -9,6 +9,12 @@ export const eventProblems = defineProblems({
         en: () => 'An event that has started cannot become a draft again. You can end it and reopen it.',
         de: () => 'Ein gestartetes Event kann kein Entwurf mehr werden. Du kannst es beenden und wieder öffnen.',
     },
+    resultsBeforeEnd: {
+        status: 409,
+        field: 'resultsPublished',
+        en: () => 'Results can be published once the event has ended.',
+        de: () => 'Das Ergebnis kann erst nach dem Ende des Events veröffentlicht werden.',
+    },
     unknownFaction: {
         status: 400,
         field: 'factionId',

@@ -9,6 +9,7 @@ import * as helpCalls from './migrations/008-help-calls.js';
 import * as teams from './migrations/009-teams.js';
 import * as timetable from './migrations/010-timetable.js';
 import * as layers from './migrations/011-layers.js';
+import * as results from './migrations/013-results.js';
 import {postgresDialect} from './postgres.js';
 import {sqliteDialect} from './sqlite.js';
 
@@ -22,6 +23,7 @@ const MIGRATIONS = {
     '009-teams': teams,
     '010-timetable': timetable,
     '011-layers': layers,
+    '013-results': results,
 };
 
 /** Opens PostgreSQL, or else SQLite in the data folder, and brings its tables up to date. */

@@ -60,19 +60,35 @@ export const enterAsGameMaster = async (scope, event) => eventFor(await enrol({.
 export const createEvent = (context, actor, fields) =>
     writeIntoEvent(context, actor, async (scope) => enterAsGameMaster(scope, await insertEvent(scope, fields)));
 
-export const updateEvent = (context, actor, eventId, change) => {
-    const onlyState = Object.keys(change).every((field) => field === 'state');
-    const target = {eventId, action: 'manageEvent', afterEnd: onlyState || change.state === 'active'};
+const CHANGEABLE_AFTER_END = ['state', 'resultsPublished'];
 
-    return writeInEvent(context, actor, target, async ({trx, event, membership, publish}) => {
-        const changed = asRecord(events, {...event, ...change});
-        const ends = changed.state === 'ended';
+/** What follows from the state: an event that is not ended has no end and no published results. */
+const columnsOfState = (event, state, now) => {
+    if (state !== 'ended') {
+        return {endedAt: null, resultsPublished: false};
+    }
+
+    return event.state === 'ended' ? {} : {endedAt: now};
+};
+
+export const updateEvent = (context, actor, eventId, change) => {
+    const afterEnd = change.state === 'active' || Object.keys(change).every((field) => CHANGEABLE_AFTER_END.includes(field));
+
+    return writeInEvent(context, actor, {eventId, action: 'manageEvent', afterEnd}, async ({trx, now, event, membership, publish}) => {
+        const {state = event.state} = change;
+        const fields = {...change, state, ...columnsOfState(event, state, now)};
+        const changed = asRecord(events, {...event, ...fields});
+        const ends = state === 'ended';
 
         parse(NewEvent, changed);
         if (changed.state === 'draft' && event.state !== 'draft') {
             throw problems.invalidEventState();
         }
-        await updateRows(trx, 'events', {id: event.id}, asColumns(events, {state: event.state, ...change}));
+        // A script may reopen an event by sending back all that it read.
+        if (change.resultsPublished && !ends && !event.resultsPublished) {
+            throw problems.resultsBeforeEnd();
+        }
+        await updateRows(trx, 'events', {id: event.id}, asColumns(events, fields));
         if (ends) {
             await updateRows(trx, 'memberships', {eventId: event.id}, {sharingSince: null});
             await deleteRows(trx, 'positions', {eventId: event.id});

@@ -1,6 +1,7 @@
 import {Platform} from 'react-native';
 import {CachesDirectoryPath, exists, moveFile, unlink, writeFile} from '@dr.pogodin/react-native-fs';
 import {errorCodes, pick, saveDocuments} from '@react-native-documents/picker';
+import {fromByteArray} from 'base64-js';
 
 const unlessCancelled = async (work, answerIfCancelled) => {
     try {
@@ -38,12 +39,12 @@ export const documents = {
             return {name, size: picked.size, part: {uri, name, type: picked.type ?? 'application/octet-stream'}};
         }, null),
 
-    /** Gives false when the user cancels. */
-    save: async ({name, type, text}) => {
+    /** Saves `text` or `bytes`. Gives false when the user cancels. */
+    save: async ({name, type, text, bytes}) => {
         const fileName = name.replace(/[/\\:]/g, '-');
         const draft = `${CachesDirectoryPath}/${fileName}`;
 
-        await writeFile(draft, text, 'utf8');
+        await (bytes ? writeFile(draft, fromByteArray(bytes), 'base64') : writeFile(draft, text, 'utf8'));
 
         try {
             return await unlessCancelled(async () => {

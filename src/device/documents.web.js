@@ -8,8 +8,8 @@ export const documents = {
 
         return file && {name: file.name, size: file.size, part: file};
     },
-    save: async ({name, type, text}) => {
-        const href = URL.createObjectURL(new Blob([text], {type}));
+    save: async ({name, type, text, bytes}) => {
+        const href = URL.createObjectURL(new Blob([bytes ?? text], {type}));
 
         Object.assign(document.createElement('a'), {href, download: name}).click();
         setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_START_MS);

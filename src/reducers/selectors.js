@@ -92,14 +92,16 @@ export const selectLayerFeatures = createSelector([DECLARED.layerFeatures.table]
 /** Whether a first load has begun and not ended, so that the lists are not whole yet. */
 export const selectPartlyLoaded = (state, eventId) => Boolean(state.records.content[eventId]?.cursor) && !state.records.fetchedAt[eventId];
 
-/** From what the server has confirmed: a waiting change of points is not a score yet. */
-export const selectScores = createSelector(
-    [selectEvent, selectFactions, (state, eventId) => state.records.content[eventId]?.tables.missions ?? NOTHING],
-    (event, factions, missions) =>
-        computeScores(
-            factions.filter(({id}) => event && sees(event.membership, 'scores', id)),
-            Object.values(missions),
-        ),
+/** Missions as the server has confirmed them: a waiting change of points is not a score yet. */
+export const selectConfirmedMissions = createSelector([(state, eventId) => state.records.content[eventId]?.tables.missions ?? NOTHING], (missions) =>
+    Object.values(missions),
+);
+
+export const selectScores = createSelector([selectEvent, selectFactions, selectConfirmedMissions], (event, factions, missions) =>
+    computeScores(
+        factions.filter(({id}) => event && sees(event.membership, 'scores', id)),
+        missions,
+    ),
 );
 
 export const selectLoad = createSelector(

@@ -54,6 +54,7 @@ const READS = {
             'team',
             'missions',
             'scores',
+            'results',
             'checkpoints',
             'help-calls',
             'out-of-bounds',

@@ -2,12 +2,9 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {fileTooLarge} from '../../../rules/problems/uploads';
 import {LIMITS} from '../../../rules/terms';
+import {useCsvDownload} from '../../hooks/useDownload';
 import {useServerCall} from '../../hooks/useServerCall';
 import {useServices} from '../../hooks/useServices';
-import {useToast} from '../../hooks/useToast';
-
-// Excel needs it to read UTF-8, and the HTTP client drops it from the answer.
-const BYTE_ORDER_MARK = '\ufeff';
 
 // The event has changed since the preview.
 const OUTDATED = ['sheetHasProblems', 'previewOutdated'];
@@ -60,24 +57,7 @@ export const useSheetImport = (eventId) => {
 /** Gives `save(kind)`, which downloads the template, the missions or the results and hands the file to the system. */
 export const useSheetExport = (event) => {
     const {t} = useTranslation('missions');
-    const {device} = useServices();
-    const toast = useToast();
-    const {call, busy} = useServerCall();
+    const {save, busy} = useCsvDownload();
 
-    const save = async (kind) => {
-        const {result, problem} = await call({method: 'GET', url: `/events/${event.id}/missions/${kind}.csv`, responseType: 'text'});
-
-        if (problem) {
-            return toast(problem.message, {tone: 'danger'});
-        }
-
-        const name = `${event.name} - ${t(`sheet.${kind}.file`)}.csv`;
-
-        return device.documents.save({name, type: 'text/csv', text: BYTE_ORDER_MARK + result.replace(/^\ufeff/, '')}).then(
-            (saved) => saved && toast(t('sheet.saved', {name})),
-            () => toast(t('sheet.notSaved'), {tone: 'danger'}),
-        );
-    };
-
-    return {save, busy};
+    return {save: (kind) => save({url: `/events/${event.id}/missions/${kind}.csv`}, `${event.name} - ${t(`sheet.${kind}.file`)}`), busy};
 };

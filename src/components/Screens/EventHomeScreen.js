@@ -18,6 +18,7 @@ import {WaitingPlayers} from '../Events/WaitingPlayers';
 import {IconAction} from '../IconAction/IconAction';
 import {LoadState} from '../LoadState/LoadState';
 import {NextStep} from '../Events/NextStep';
+import {ResultsBar} from '../Events/ResultsBar';
 import {RoleChange} from '../Events/RoleChange';
 import {Screen} from '../Screen/Screen';
 import {SharingToggle} from '../Location/SharingToggle';
@@ -100,6 +101,7 @@ export const EventHomeScreen = ({navigation, route}) => {
             {may(membership, 'managePlayers') && membership.id && event.state !== 'ended' && (
                 <WaitingPlayers key={`${membership.role} ${membership.factionId}`} eventId={eventId} onReview={() => choose('team')} />
             )}
+            <ResultsBar event={event} />
             {playsOnly ? (
                 <EmptyState
                     icon="qrcode-scan"

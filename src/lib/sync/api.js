@@ -36,7 +36,7 @@ export const createApi = ({clock, connection, translator}) => {
 
     const failure = (kind, code = kind) => new ApiError({kind, code, message: translator.t(`sync:problem.${code}`)});
 
-    const exchange = async ({method = 'GET', url, data, params, headers, responseType, signal, onProgress, token = target.token}) => {
+    const exchange = async ({method = 'GET', url, data, params, headers, responseType, signal, onProgress, extraWaitMs, token = target.token}) => {
         const controller = new AbortController();
         let timer;
         let stoppedBy;
@@ -60,7 +60,7 @@ export const createApi = ({clock, connection, translator}) => {
 
         underWay.add(cancel);
         signal?.addEventListener('abort', cancel);
-        keepAlive();
+        keepAlive(extraWaitMs);
 
         if (signal?.aborted) {
             cancel();

@@ -1,0 +1,37 @@
+import {useTranslation} from 'react-i18next';
+import {LOST} from '../../../rules/contests';
+import {useFormat} from '../../hooks/useFormat';
+import {Row} from '../Row/Row';
+import {Swatch} from '../Swatch/Swatch';
+import {Text} from '../Text/Text';
+
+const TIMED_STATUSES = ['offered', 'accepted', 'verified'];
+
+/** One mission of the results: what became of it, what it scored, and when. */
+export const OutcomeRow = ({outcome, faction, event, onOpen}) => {
+    const {t} = useTranslation('results');
+    const format = useFormat();
+    const {missionId, number, title, status, calledOff, scored, points, times} = outcome;
+    const ending = calledOff ? t(calledOff.reason === LOST ? 'outcome.lost' : 'outcome.calledOff') : t(`common:status.${status}`);
+    const score = t('outcome.score', {scored: format.number(scored), points: format.number(points)});
+
+    const steps = [...new Set([...TIMED_STATUSES, status])].filter((each) => each !== 'planned' && times[each]);
+    const moments = [...steps.map((each) => [t(`common:status.${each}`), times[each]]), ...(calledOff ? [[ending, calledOff.at]] : [])];
+
+    return (
+        <Row
+            left={<Swatch color={faction.color} />}
+            title={`${number} ${title}`}
+            detail={`${faction.name} · ${ending}`}
+            aside={score}
+            right={
+                <Text variant="strong" tone={scored > 0 ? 'success' : 'secondary'}>
+                    {scored > 0 ? `+${format.number(scored)}` : '0'}
+                </Text>
+            }
+            onPress={() => onOpen(missionId)}
+        >
+            {moments.length > 0 && <Text variant="caption">{moments.map(([word, at]) => `${word} ${format.time(at, event)}`).join(' · ')}</Text>}
+        </Row>
+    );
+};
