@@ -49,6 +49,7 @@ const Environment = v.object({
     EVENTS_PER_ACCOUNT: whole(1, 1000000, '200'),
     ACCOUNT_STORAGE_MB: whole(1, 1000000000, '2048'),
     HELP_CALLS_PER_HOUR: whole(1, 1000000, '20'),
+    CLEAR_ENDED_EVENTS_AFTER_DAYS: whole(0, 36500, '0'),
     SMTP_URL: address(['smtp', 'smtps']),
     MAIL_FROM: word(),
     S3_BUCKET_URL: webAddress(),
@@ -122,6 +123,7 @@ export const readSettings = (environment = {}, flags = {}) => {
             eventsPerAccount: env.EVENTS_PER_ACCOUNT,
             accountBytes: env.ACCOUNT_STORAGE_MB * MEGABYTE,
         },
+        clearEndedEventsAfterDays: env.CLEAR_ENDED_EVENTS_AFTER_DAYS,
         mail: env.SMTP_URL ? {url: env.SMTP_URL, from: env.MAIL_FROM} : null,
         s3: env.S3_BUCKET_URL
             ? {bucketUrl: env.S3_BUCKET_URL, region: env.S3_REGION, accessKeyId: env.S3_ACCESS_KEY_ID, secretAccessKey: env.S3_SECRET_ACCESS_KEY}

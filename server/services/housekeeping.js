@@ -1,5 +1,7 @@
 import pLimit from 'p-limit';
 import {pruneTombstones} from '../collections/feeds.js';
+import {purgeDeletedRows} from '../database/index.js';
+import {clearOldEvents} from './oldEvents.js';
 import {sweepPhotos} from './photos.js';
 import {sweepPictures} from './pictures.js';
 import {SESSION_LIFE_MS} from './sessions.js';
@@ -19,8 +21,15 @@ export const tidyUp = async (context, isCancelled = () => false) => {
     await deleteOlder('usedIdentityTokens', 'expiresAt', 0);
     await deleteOlder('invites', 'expiresAt', 0);
     await pruneTombstones(db, timestamp(clock, -TOMBSTONE_LIFE_MS));
+
+    const clearedIds = await clearOldEvents(context, isCancelled);
+
     await sweepPhotos(context);
     await sweepPictures(context);
+    for (const eventId of clearedIds) {
+        await context.sizes.measure(eventId);
+        await purgeDeletedRows(context);
+    }
     await context.sizes.measureActive(isCancelled);
 };
 
