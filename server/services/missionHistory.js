@@ -7,12 +7,14 @@
 //   orderEditedInRevision  the last edit of what the faction is shown or awarded, for a game master's step
 //   answerFromRevision     the first `factionRevision` that showed the order as it stands, for a general's answer
 
+import {formatCoordinates} from '../../rules/coordinates.js';
 import {changedObjectives} from '../../rules/editing.js';
 import {STAFF_FIELDS} from '../../rules/timetable.js';
 import {insertRows, overwriteRows} from '../database/queries.js';
 
 const EXCERPT_LENGTH = 120;
 const EXCERPT_LEAD = 20;
+const LISTED_OBJECTIVES = 5;
 
 export const isForFaction = (field) => !STAFF_FIELDS.includes(field);
 
@@ -31,12 +33,17 @@ const excerptsOf = (from, to) => {
     return texts.some(({length}) => length > EXCERPT_LENGTH) ? texts.map(cut) : [from, to];
 };
 
-const changedLabels = (from, to) =>
-    [changedObjectives(from, to), changedObjectives(to, from)].map((objectives) => objectives.map(({label}) => label).join(', '));
+const describeObjectives = (objectives) => {
+    const listed = objectives.slice(0, LISTED_OBJECTIVES).map((each) => `${each.label} (${formatCoordinates(each)}, ${each.radiusM} m)`);
 
-const SUMMARIES = {briefing: excerptsOf, staffNote: excerptsOf, objectives: changedLabels};
+    return [...listed, ...(objectives.length > LISTED_OBJECTIVES ? ['…'] : [])].join('; ');
+};
 
-/** The history's entry for an edit of these fields. Its `values` are `{field: {from, to}}`, and only staff's log shows them. */
+const changedPlaces = (from, to) => [changedObjectives(from, to), changedObjectives(to, from)].map(describeObjectives);
+
+const SUMMARIES = {briefing: excerptsOf, staffNote: excerptsOf, objectives: changedPlaces};
+
+/** The history's entry for an edit of these fields. Its `values` are `{field: {from, to}}`. */
 export const editEntry = (before, after, fields) => {
     const valuesOf = (field) => {
         const [from, to] = SUMMARIES[field]?.(before[field], after[field]) ?? [before[field], after[field]];

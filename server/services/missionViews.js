@@ -25,21 +25,32 @@ const authorship = ({byUserId, byName, byTimetable, at, reason}) => ({
     ...(byTimetable && {byTimetable: true}),
 });
 
-const changeOf = (entry) => ({kind: entry.kind, fields: JSON.parse(entry.fields ?? '[]'), ...authorship(entry)});
+const changeOf = (entry) => ({
+    kind: entry.kind,
+    fields: JSON.parse(entry.fields ?? '[]'),
+    ...(entry.values && {values: JSON.parse(entry.values)}),
+    ...authorship(entry),
+});
+
+const forFaction = ({fields, values, ...change}) => ({
+    ...change,
+    fields: fields.filter(isForFaction),
+    ...(values && {values: Object.fromEntries(Object.entries(values).filter(([field]) => isForFaction(field)))}),
+});
 
 /** What happened after the offer, less the fields that only staff get. */
 const factionChangesOf = (log) =>
     log
         .filter(({kind, status}) => kind !== 'status' && status !== 'planned')
         .map(changeOf)
-        .map((change) => ({...change, fields: change.fields.filter(isForFaction)}))
+        .map(forFaction)
         .filter(({kind, fields}) => kind !== 'edited' || fields.length > 0);
 
 // Edits before the offer are only in the event's log.
 const loadLog = (db, missionIds) =>
     db
         .selectFrom('missionLog')
-        .select(['missionId', 'kind', 'status', 'fields', 'reason', 'byUserId', 'byName', 'byTimetable', 'at'])
+        .select(['missionId', 'kind', 'status', 'fields', 'values', 'reason', 'byUserId', 'byName', 'byTimetable', 'at'])
         .where('missionId', 'in', missionIds)
         .where((eb) => eb.or([eb('kind', '!=', 'edited'), eb('status', 'is', null), eb('status', '!=', 'planned')]))
         .orderBy('revision')
