@@ -31,6 +31,7 @@ export const LIMITS = {
     rulesLength: 10000,
     squadLength: 40,
     ordersAtOnce: 100,
+    printBytes: 3 * MEGABYTE,
     importBytes: 10 * MEGABYTE,
     unpackedBytes: 50 * MEGABYTE,
     photoBytes: 2 * MEGABYTE,

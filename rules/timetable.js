@@ -20,6 +20,9 @@ export const SCHEDULE_FIELDS = ['offerAt', 'dueAt', 'verifyWhen'];
 /** An offer whose due time has passed. It waits for a game master. */
 export const isMissedOffer = ({status, offerAt, dueAt}, now) => status === 'planned' && Boolean(offerAt && dueAt) && dueAt <= now;
 
+/** Whether a mission's QR tokens give nothing yet. That also holds past its time, since a cease-fire or a late start holds the offer back. */
+export const isNotOpenYet = ({status, offerAt}) => status === 'planned' && Boolean(offerAt);
+
 /** The Problem with a mission's times, if any. */
 export const findScheduleProblem = (mission) => {
     const {status = 'planned', offerAt, dueAt, verifyWhen = 'manual', contest} = mission;

@@ -1,8 +1,8 @@
 // What a game master shows at the gate: each faction's join code, and an invite for the general that it still lacks.
 import {findRows} from '../database/queries.js';
 import {addInvite, invitesOfSession} from './invites.js';
-import {insertNew, readInEvent, writeInEvent} from './scope.js';
-import {randomCode} from './secrets.js';
+import {provideJoinCode} from './joinCodes.js';
+import {readInEvent, writeInEvent} from './scope.js';
 
 const loadCodes = async ({db, clock}, eventId, sessionToken) => {
     const factions = await findRows(db, 'factions', {eventId});
@@ -20,13 +20,11 @@ const loadCodes = async ({db, clock}, eventId, sessionToken) => {
 export const provideFactionCodes = async (context, {actor, sessionToken}, eventId) => {
     // The write answers with no code, so that none is stored with an idempotency key.
     await writeInEvent(context, actor, {eventId, action: 'issueCodes'}, async (scope) => {
-        const {trx, now, event} = scope;
+        const {trx, event} = scope;
         const generals = await findRows(trx, 'memberships', {eventId: event.id, role: 'general'});
 
-        for (const {factionId, joinCode, invite} of await loadCodes({db: trx, clock: context.clock}, event.id, sessionToken)) {
-            if (!joinCode) {
-                await insertNew(trx, 'joinCodes', {eventId: event.id, factionId, code: randomCode(), active: 1, createdAt: now});
-            }
+        for (const {factionId, invite} of await loadCodes({db: trx, clock: context.clock}, event.id, sessionToken)) {
+            await provideJoinCode(scope, factionId);
             if (!invite && !generals.some((general) => general.factionId === factionId)) {
                 await addInvite(scope, {clock: context.clock, actor, sessionToken}, {role: 'general', factionId});
             }

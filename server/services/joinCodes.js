@@ -24,12 +24,19 @@ const loadJoinCodes = async (db, where) => {
 export const listJoinCodes = async (context, actor, factionId) =>
     loadJoinCodes(context.db, {factionId: (await readInEvent(context, actor, factionTarget(factionId, {kind: 'codes'}))).record.id});
 
+const addJoinCode = ({trx, now, event}, factionId) =>
+    insertNew(trx, 'joinCodes', {eventId: event.id, factionId, code: randomCode(), active: 1, createdAt: now});
+
+/** A faction's active code, which is made if it has none. */
+export const provideJoinCode = async (scope, factionId) =>
+    ((await findRow(scope.trx, 'joinCodes', {factionId, active: 1})) ?? (await addJoinCode(scope, factionId))).code;
+
 export const replaceJoinCode = async (context, actor, factionId) => {
     // The write answers with the id alone, so that the code is not stored with the idempotency key.
-    const id = await writeInEvent(context, actor, factionTarget(factionId, {action: 'issueCodes'}), async ({trx, now, event, record}) => {
-        await updateRows(trx, 'joinCodes', {factionId: record.id, active: 1}, {active: 0});
+    const id = await writeInEvent(context, actor, factionTarget(factionId, {action: 'issueCodes'}), async (scope) => {
+        await updateRows(scope.trx, 'joinCodes', {factionId: scope.record.id, active: 1}, {active: 0});
 
-        return (await insertNew(trx, 'joinCodes', {eventId: event.id, factionId: record.id, code: randomCode(), active: 1, createdAt: now})).id;
+        return (await addJoinCode(scope, scope.record.id)).id;
     });
     const {record} = await readInEvent(context, actor, {table: 'joinCodes', id, kind: 'codes'});
 

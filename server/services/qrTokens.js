@@ -11,6 +11,8 @@ const TOKEN_BYTES = 16;
 
 const describeToken = ({eventId, ...token}) => ({...token, revoked: Boolean(token.revoked)});
 
+export const newToken = ({now, event}, missionId) => ({eventId: event.id, missionId, token: randomToken(TOKEN_BYTES), createdAt: now});
+
 export const listTokens = async (context, actor, missionId) => {
     const {record} = await readInEvent(context, actor, missionTarget(missionId, {kind: 'codes'}));
 
@@ -19,13 +21,15 @@ export const listTokens = async (context, actor, missionId) => {
 
 export const issueToken = async (context, actor, missionId, {id}) => {
     // The write answers with the id alone, so that the token is not stored with the idempotency key.
-    const issuedId = await writeInEvent(context, actor, missionTarget(missionId, {action: 'issueCodes'}), async ({trx, now, event, record}) => {
+    const issuedId = await writeInEvent(context, actor, missionTarget(missionId, {action: 'issueCodes'}), async (scope) => {
+        const {trx, record} = scope;
+
         requireNotCalledOff(record);
         if ((await countRows(trx, 'qrTokens', {missionId: record.id})) >= LIMITS.tokens) {
             throw problems.tooManyTokens();
         }
 
-        return (await insertNew(trx, 'qrTokens', {id, eventId: event.id, missionId: record.id, token: randomToken(TOKEN_BYTES), createdAt: now})).id;
+        return (await insertNew(trx, 'qrTokens', {id, ...newToken(scope, record.id)})).id;
     });
 
     return describeToken((await readInEvent(context, actor, {table: 'qrTokens', id: issuedId, kind: 'codes'})).record);

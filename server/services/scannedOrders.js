@@ -1,6 +1,7 @@
 // The order behind a mission's QR token, for anyone who holds the token.
 
 import {timetableProblems} from '../../rules/problems/timetable.js';
+import {isNotOpenYet} from '../../rules/timetable.js';
 import {isScored} from '../../rules/workflow.js';
 import {digestOf} from '../collections/feeds.js';
 import {updateRows} from '../database/queries.js';
@@ -35,8 +36,7 @@ const stateOf = (row) => {
     if (row.eventState === 'ended') {
         return 'ended';
     }
-    // Also past its time, since a cease-fire or a late start holds the offer back.
-    if (row.status === 'planned' && row.offerAt) {
+    if (isNotOpenYet(row)) {
         return 'notOpen';
     }
 

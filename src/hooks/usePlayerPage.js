@@ -1,4 +1,5 @@
 import {useSelector} from 'react-redux';
+import {playerPageOf} from '../../rules/playerPage';
 import {selectServerUrl} from '../reducers/selectors';
 
-export const usePlayerPage = () => `${useSelector(selectServerUrl)}/play`;
+export const usePlayerPage = () => playerPageOf(useSelector(selectServerUrl));

@@ -3,8 +3,6 @@
 const PHONE_APP = 'tacticalevent://';
 const LINK = /^([^#\s]*)#invite=([\w-]{1,64})$/;
 
-export const joinLink = (playerPage, code) => `${playerPage}/#join=${code}`;
-
 export const inviteLink = (serverUrl, code) => `${serverUrl}/#invite=${code}`;
 
 /** The same for the installed app, which cannot claim the address of every server. */

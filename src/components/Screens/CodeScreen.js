@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
+import {joinLink} from '../../../rules/playerPage';
 import {useCopy} from '../../hooks/useCopy';
 import {usePlayerPage} from '../../hooks/usePlayerPage';
 import {useTheme} from '../../hooks/useTheme';
-import {joinLink} from '../../utils/codeLinks';
 import {Button} from '../Button/Button';
 import {QrSheet} from '../Codes/QrSheet';
 import {useWhyStopped} from '../Codes/useWhyStopped';
