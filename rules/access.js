@@ -1,7 +1,7 @@
 // What each role does, and how much it sees of what is no declared collection. The server enforces this table, and the app mirrors it.
 // `members` and `missions` only decide which screens the app offers: rules/collections says who gets the records.
 
-const STAFF_SEES = {members: 'all', missions: 'all', checks: 'all', scores: 'all', positions: 'all'};
+const STAFF_SEES = {members: 'all', missions: 'all', checks: 'all', scores: 'all', positions: 'all', log: 'all'};
 
 const STAFF_SAFETY = ['sendNotices', 'callCeaseFire', 'giveHelp'];
 

@@ -8,10 +8,11 @@ import location from './location.json';
 import map from './map.json';
 import missions from './missions.json';
 import regions from './regions.json';
+import results from './results.json';
 import safety from './safety.json';
 import sync from './sync.json';
 import team from './team.json';
 import timetable from './timetable.json';
 import verification from './verification.json';
 
-export default {account, codes, common, events, help, layers, location, map, missions, regions, safety, sync, team, timetable, verification};
+export default {account, codes, common, events, help, layers, location, map, missions, regions, results, safety, sync, team, timetable, verification};

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {may, reach} from '../../../rules/access';
+import {seesResults} from '../../../rules/results';
 import {useFormat} from '../../hooks/useFormat';
 import {Dialog} from '../Dialog/Dialog';
 import {EventBadge} from './EventBadge';
@@ -17,6 +18,7 @@ export const EventMenu = ({event, isOwner, onChoose, onClose}) => {
         reach(event.membership, 'members') !== 'none' && ['members', 'account-group-outline'],
         may(event.membership, 'managePlayers') && ['team', 'account-check-outline'],
         may(event.membership, 'issueCodes') && event.state !== 'ended' && ['codes', 'qrcode'],
+        event.state !== 'draft' && seesResults(event.membership, event) && ['results', 'trophy-outline'],
         manages && STATE_STEPS[event.state],
         manages && event.state !== 'ended' && ['edit', 'pencil-outline'],
         manages && ['copy', 'content-copy'],

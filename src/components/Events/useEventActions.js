@@ -6,6 +6,7 @@ import {useLastGameMaster} from '../../hooks/useLastGameMaster';
 import {useToast} from '../../hooks/useToast';
 import {useWrite} from '../../hooks/useWrite';
 
+const SCREEN_OF = {members: 'Members', team: 'Team', codes: 'EventCodes', results: 'Results'};
 const STATE_AFTER = {end: 'ended', reopen: 'active'};
 
 /** Carries out the event menu's entries. Those that cannot be wholly undone first give a `question` for Confirm. */
@@ -25,12 +26,8 @@ export const useEventActions = (event) => {
             toast(refusal.problem.message, {tone: 'danger'});
         } else if (key === 'start') {
             write(updateEvent({eventId, state: 'active'}));
-        } else if (key === 'members') {
-            navigation.navigate('Members', {eventId});
-        } else if (key === 'team') {
-            navigation.navigate('Team', {eventId});
-        } else if (key === 'codes') {
-            navigation.navigate('EventCodes', {eventId});
+        } else if (key in SCREEN_OF) {
+            navigation.navigate(SCREEN_OF[key], {eventId});
         } else if (key === 'settings') {
             navigation.navigate('Settings');
         } else if (key === 'edit' || key === 'copy') {

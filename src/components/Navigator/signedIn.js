@@ -27,6 +27,7 @@ import {OutOfBoundsScreen} from '../Screens/OutOfBoundsScreen';
 import {OwnHelpCallScreen} from '../Screens/OwnHelpCallScreen';
 import {PersonMapScreen} from '../Screens/PersonMapScreen';
 import {QrIssueScreen} from '../Screens/QrIssueScreen';
+import {ResultsScreen} from '../Screens/ResultsScreen';
 import {RollCallScreen} from '../Screens/RollCallScreen';
 import {SettingsScreen} from '../Screens/SettingsScreen';
 import {TeamScreen} from '../Screens/TeamScreen';
@@ -56,6 +57,7 @@ export const SCREENS = {
     Verify: VerifyScreen,
     Layers: LayersScreen,
     OfflineRegions: OfflineRegionsScreen,
+    Results: ResultsScreen,
     Outbox: OutboxScreen,
     Settings: SettingsScreen,
     DeleteAccount: DeleteAccountScreen,
@@ -71,6 +73,7 @@ export const NEEDED_RIGHTS = {
     HelpCall: 'giveHelp',
     OutOfBounds: 'giveHelp',
     Members: null,
+    Results: null,
     OfflineRegions: null,
     EventForm: 'manageEvent',
     Team: 'managePlayers',

@@ -1,16 +1,13 @@
 import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
-import {useServerData} from '../../hooks/useServerData';
-import {selectScores} from '../../reducers/selectors';
 import {LoadState} from '../LoadState/LoadState';
 import {Screen} from '../Screen/Screen';
 import {Standings} from './Standings';
+import {usePublishedResults} from './useResults';
 
 /** Totals and places, which is all that generals and players get. */
 export const PublishedResults = ({event}) => {
     const {t} = useTranslation('results');
-    const ownScore = useSelector((state) => selectScores(state, event.id)[0]?.points);
-    const {data, load, reload} = useServerData(`/events/${event.id}/results`, ownScore);
+    const {data, load, reload} = usePublishedResults(event.id);
 
     return (
         <Screen title={t('title')} subtitle={event.name} eventId={event.id}>

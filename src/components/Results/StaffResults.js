@@ -1,15 +1,9 @@
-import {useCallback} from 'react';
 import {FlatList} from 'react-native';
 import {useTranslation} from 'react-i18next';
-import {useDispatch, useSelector} from 'react-redux';
 import {useNavigation} from '@react-navigation/native';
 import {may} from '../../../rules/access';
 import {useCsvDownload} from '../../hooks/useDownload';
 import {useTheme} from '../../hooks/useTheme';
-import {useWrite} from '../../hooks/useWrite';
-import {openEvent} from '../../reducers/events';
-import {selectLoad} from '../../reducers/selectors';
-import {updateEvent} from '../../reducers/writes';
 import {Button} from '../Button/Button';
 import {Heading} from '../Heading/Heading';
 import {IconAction} from '../IconAction/IconAction';
@@ -23,10 +17,8 @@ import {ScoreChart} from './ScoreChart';
 import {Standings} from './Standings';
 import {useResults} from './useResults';
 
-const PublishButton = ({event}) => {
+const PublishButton = ({event: {resultsPublished, waiting}, onChange}) => {
     const {t} = useTranslation('results');
-    const write = useWrite();
-    const {id: eventId, resultsPublished, waiting} = event;
 
     return (
         <Button
@@ -34,7 +26,7 @@ const PublishButton = ({event}) => {
             icon={resultsPublished ? 'eye-off-outline' : 'bullhorn-outline'}
             label={waiting ? t('common:waiting') : t(resultsPublished ? 'withdraw' : 'publish')}
             disabled={Boolean(waiting)}
-            onPress={() => write(updateEvent({eventId, resultsPublished: !resultsPublished}))}
+            onPress={() => onChange(!resultsPublished)}
         />
     );
 };
@@ -54,16 +46,15 @@ export const StaffResults = ({event}) => {
     const {t} = useTranslation('results');
     const {sheet} = useTheme();
     const navigation = useNavigation();
-    const dispatch = useDispatch();
     const {id: eventId, membership} = event;
-    const load = useSelector((state) => selectLoad(state, eventId));
-    const {factions, scoreOverTime, missions} = useResults(eventId);
+    const {results, load, reload, setPublished} = useResults(eventId);
+    const {factions, scoreOverTime, missions} = results;
     const csv = useCsvDownload();
     const hasEnded = event.state === 'ended';
     const factionsById = new Map(factions.map((faction) => [faction.factionId, faction]));
     const unchecked = missions.filter(({status, calledOff}) => status === 'inVerification' && !calledOff).length;
 
-    const openMission = useCallback((missionId) => navigation.navigate('MissionDetail', {eventId, missionId}), [navigation, eventId]);
+    const openMission = (missionId) => navigation.navigate('MissionDetail', {eventId, missionId});
 
     const saveCsv = () => csv.save({url: `/events/${eventId}/missions/results.csv`}, `${event.name} - ${t('title')}`);
 
@@ -90,9 +81,9 @@ export const StaffResults = ({event}) => {
             eventId={eventId}
             scroll={false}
             action={may(membership, 'manageMissions') && <IconAction icon="tray-arrow-down" label={t('saveCsv')} disabled={csv.busy} onPress={saveCsv} />}
-            footer={hasEnded && may(membership, 'manageEvent') && <PublishButton event={event} />}
+            footer={hasEnded && may(membership, 'manageEvent') && <PublishButton event={event} onChange={setPublished} />}
         >
-            <LoadState load={load} onRetry={() => dispatch(openEvent(eventId))}>
+            <LoadState load={load} onRetry={reload}>
                 <FlatList
                     data={missions.filter(({factionId}) => factionsById.has(factionId))}
                     keyExtractor={({missionId}) => missionId}
