@@ -1,5 +1,5 @@
 // A box is `[west, south, east, north]`.
-import {boundsOf, offsetM, positionsOf} from './geo.js';
+import {boundsOf, distanceM, offsetM, positionsOf} from './geo.js';
 
 export const boxGeometry = ([west, south, east, north]) => ({
     type: 'Polygon',
@@ -16,6 +16,13 @@ export const boxGeometry = ([west, south, east, north]) => ({
 
 /** Boxes that only touch do not overlap. */
 export const overlaps = (a, b) => a[0] < b[2] && b[0] < a[2] && a[1] < b[3] && b[1] < a[3];
+
+/** `[width, height]` in metres. */
+export const sidesOf = ([west, south, east, north]) =>
+    [
+        {lng: east, lat: south},
+        {lng: west, lat: north},
+    ].map((corner) => distanceM({lng: west, lat: south}, corner));
 
 /** The box around GeoJSON features, or null when there are none. */
 export const boundsOfFeatures = (features) => boundsOf(features.flatMap(({geometry}) => positionsOf(geometry)));

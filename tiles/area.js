@@ -11,7 +11,7 @@ const ORDER = 'The order is west,south,east,north, longitude first, such as 1.47
 const checkSize = (bbox) => {
     if (countTiles(bbox, MAX_ZOOM) > MAX_TILES) {
         throw new MapError(
-            `The area ${formatBox(bbox)} is larger than one map can be, which is about 150 × 150 km. Choose the part that you need with --bbox.`,
+            `The area ${formatBox(bbox)} is larger than one map can be, which is about 150 × 150 km. Choose the part that you need with --bbox.`, {kind: 'tooDetailed'},
         );
     }
 };
@@ -41,7 +41,7 @@ export const checkInside = (bbox, covered) => {
         const swapped = [bbox[1], bbox[0], bbox[3], bbox[2]];
         const hint = overlaps(swapped, covered) ? `Latitude and longitude look swapped: try --bbox ${formatBox(swapped)}` : ORDER;
 
-        throw new MapError(`The box ${formatBox(bbox)} lies outside the extract, which covers ${formatBox(covered)}. ${hint}`);
+        throw new MapError(`The box ${formatBox(bbox)} lies outside the extract, which covers ${formatBox(covered)}. ${hint}`, {kind: 'outside', details: {covered: formatBox(covered)}});
     }
 };
 
@@ -55,7 +55,7 @@ export const chooseArea = (wanted, covered, {warn}) => {
 
     checkSize(bbox);
     if (!covers(limit, wanted)) {
-        warn(`The box reaches beyond the extract, so the map covers only ${formatBox(bbox)}.`);
+        warn(`The box reaches beyond the extract, so the map covers only ${formatBox(bbox)}.`, 'partlyCovered');
     }
 
     return {bbox, drawn: intersection(growToWholeTiles(bbox, MAX_ZOOM), limit)};

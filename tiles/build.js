@@ -18,7 +18,7 @@ const extentOf = async (extract, job) => {
     const extent = await measureExtent(extract, job);
 
     if (!(extent[0] < extent[2] && extent[1] < extent[3])) {
-        throw new MapError('The extract has too few nodes to cover an area. It may be cut off, or exported without them.');
+        throw new MapError('The extract has too few nodes to cover an area. It may be cut off, or exported without them.', {kind: 'cutOff'});
     }
 
     return extent;
@@ -28,24 +28,28 @@ const readFeatures = async (extract, {bbox, drawn}, job) => {
     const selection = await selectElements(extract, drawn, job);
 
     if (!selection.hasWays) {
-        throw new MapError('The extract has no ways, so it is probably cut off. Download it again.');
+        throw new MapError('The extract has no ways, so it is probably cut off. Download it again.', {kind: 'cutOff'});
     }
 
     const features = buildFeatures(selection, drawn, job);
 
     if (features.length === 0) {
         checkInside(bbox, await extentOf(extract, job));
-        throw new MapError(`The extract has nothing to draw in ${formatBox(bbox)}. Check that it is the extract for this area.`);
+        throw new MapError(`The extract has nothing to draw in ${formatBox(bbox)}. Check that it is the extract for this area.`, {kind: 'empty'});
     }
 
     return features;
 };
 
-const collect = async ({osm, bbox: wanted, dems = []}, job) => {
+const collect = async ({osm, bbox: given, dems = [], checkBox}, job) => {
     const extract = await openExtract(osm, job);
 
     try {
-        const area = chooseArea(wanted ?? extract.bbox ?? (await extentOf(extract, job)), extract.bbox, job);
+        const wanted = given ?? extract.bbox ?? (await extentOf(extract, job));
+
+        checkBox?.(wanted);
+
+        const area = chooseArea(wanted, extract.bbox, job);
         const cells = await findCells(dems, area.bbox, job);
         const ground = {layer: 'earth', shape: 'area', properties: {kind: 'earth', min_zoom: 0}, parts: [[ringOf(area.drawn)]]};
 
@@ -57,21 +61,26 @@ const collect = async ({osm, bbox: wanted, dems = []}, job) => {
 
 /**
  * Builds the archive `out` from `osm` and `dems` (files or URLs) within `bbox`, or all of the extract. `out` appears whole or not at all.
- * `onProgress(stage, share)` follows the work, and `about` replaces the archive's OpenStreetMap credit.
+ * `onProgress(stage, share)` follows the work, `checkBox(bbox)` may refuse the area, and `about` replaces the archive's OpenStreetMap credit.
  */
-export const buildMap = async ({out, about = OSM_CREDIT, signal, onProgress = () => {}, ...inputs}) => {
+export const buildMap = async ({out, about = OSM_CREDIT, signal, onProgress = () => {}, mostUnpackedBytes = Infinity, ...inputs}) => {
     await mkdir(dirname(out), {recursive: true});
 
     // Beside the result, since a rename is atomic only within one disk.
     const scratch = await mkdtemp(join(dirname(out), '.building-'));
     const warnings = [];
+    const warningKinds = [];
+    const warn = (text, kind) => {
+        warnings.push(text);
+        warningKinds.push(kind);
+    };
     const stage = (name) => (share) => {
         signal?.throwIfAborted();
         onProgress(name, share);
     };
 
     try {
-        const {bbox, features} = await collect(inputs, {scratch, signal, stage, warn: (text) => warnings.push(text)});
+        const {bbox, features} = await collect(inputs, {scratch, signal, stage, warn, mostUnpackedBytes});
         const used = new Set(features.map(({layer}) => layer));
         const layers = LAYERS.filter((id) => used.has(id)).map((id) => ({id, fields: {}, minzoom: 0, maxzoom: MAX_ZOOM}));
         const path = join(scratch, 'map.pmtiles');
@@ -79,7 +88,7 @@ export const buildMap = async ({out, about = OSM_CREDIT, signal, onProgress = ()
 
         await rename(path, out);
 
-        return {...written, bbox, featureCount: features.length, warnings};
+        return {...written, bbox, featureCount: features.length, warnings, warningKinds};
     } finally {
         await rm(scratch, {recursive: true, force: true});
     }

@@ -8,6 +8,8 @@ import {MapError} from './mapError.js';
 
 const GZIP = '\x1f\x8b';
 
+export const isUrl = (source) => /^https?:\/\//i.test(source);
+
 /** A pipeline step that reports which share of `totalBytes` has passed. */
 export const counting = (totalBytes, onProgress) =>
     async function* (chunks) {
@@ -54,11 +56,17 @@ const checked = async (path) => {
     return path;
 };
 
-const gunzip = async (packed, path, name, {stage}) => {
+const gunzip = async (packed, path, name, {stage, mostUnpackedBytes}) => {
+    const capped = counting(mostUnpackedBytes, (share) => {
+        if (share === 1) {
+            throw new MapError(`${name} unpacks to too much.`, {kind: 'tooDetailed'});
+        }
+    });
+
     try {
-        await pipeline(createReadStream(packed), counting((await stat(packed)).size, stage('Unpacking')), createGunzip(), createWriteStream(path));
+        await pipeline(createReadStream(packed), counting((await stat(packed)).size, stage('Unpacking')), createGunzip(), capped, createWriteStream(path));
     } catch (error) {
-        throw error.code?.startsWith('Z_') ? new MapError(`${name} is ${error.code === 'Z_BUF_ERROR' ? 'cut off' : 'damaged'}. Download it again.`) : error;
+        throw error.code?.startsWith('Z_') ? new MapError(`${name} is ${error.code === 'Z_BUF_ERROR' ? 'cut off' : 'damaged'}. Download it again.`, {kind: 'cutOff'}) : error;
     }
 
     return path;
@@ -67,9 +75,8 @@ const gunzip = async (packed, path, name, {stage}) => {
 /** A file or URL as `{path, name}` of a plain local file, downloaded and gunzipped into the job's scratch folder where needed. */
 export const localFile = async (source, job) => {
     const scratchPath = () => join(job.scratch, randomUUID());
-    const isUrl = /^https?:\/\//i.test(source);
-    const path = isUrl ? await download(source, scratchPath(), job) : await checked(source);
-    const name = basename(isUrl ? new URL(source).pathname : source);
+    const path = isUrl(source) ? await download(source, scratchPath(), job) : await checked(source);
+    const name = basename(isUrl(source) ? new URL(source).pathname : source);
 
     return {name, path: (await signatureOf(path)).startsWith(GZIP) ? await gunzip(path, scratchPath(), name, job) : path};
 };

@@ -76,9 +76,9 @@ export const openLibrary = ({folder, log}) => {
         return {archives, version: digestOf(archives.map(({version}) => version).join())};
     };
 
-    const current = () => (scanning ??= scan().finally(() => (scanning = null)));
+    const scanned = () => (scanning ??= scan().finally(() => (scanning = null)));
 
-    return {
+    const viewOf = (current) => ({
         coverage: async () => {
             const {archives, version} = await current();
 
@@ -107,6 +107,19 @@ export const openLibrary = ({folder, log}) => {
 
             return regions.fetch(`${version}/${bbox}/${minZoom}/${maxZoom}`, {context: () => planRegion(archives, {bbox, minZoom, maxZoom})});
         },
+    });
+
+    const withOnTop = async (archive) => {
+        const {archives, version} = await scanned();
+
+        return {archives: [archive, ...archives], version: digestOf(`${archive.version} ${version}`)};
+    };
+
+    return {
+        ...viewOf(scanned),
+
+        /** The same map beneath one more archive, which is drawn wherever it has data. */
+        under: (archive) => viewOf(() => withOnTop(archive)),
 
         close: async () => {
             await scanning;

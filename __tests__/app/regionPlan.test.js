@@ -1,4 +1,5 @@
-import {eventArea, includesRegion, regionBox, sidesOf} from '../../src/components/Regions/regionPlan.js';
+import {sidesOf} from '../../rules/boxes.js';
+import {eventArea, includesRegion, regionBox} from '../../src/components/Regions/regionPlan.js';
 
 const featureAt = (layer, lng, lat) => ({geometry: {type: 'Point', coordinates: [lng, lat]}, properties: {layer}});
 const metres = (length) => expect.closeTo(length, -1);

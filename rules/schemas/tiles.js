@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import {LIMITS} from '../terms.js';
 import {says} from '../validation.js';
-import {wholeBetween} from './fields.js';
+import {id, wholeBetween} from './fields.js';
 
 const MAX_TILE_ZOOM = 22;
 
@@ -21,6 +21,18 @@ const isInWorld = (axis) =>
         [axis],
     );
 
+const bbox = v.pipe(
+    v.string(),
+    v.transform((text) => text.split(',').map((part) => (part.trim() ? Number(part) : NaN))),
+    v.check(isBox, NOT_A_BOX),
+);
+
+export const MapChoice = v.object({eventId: v.optional(id)});
+
+export const EventMapQuery = v.object({bbox: v.optional(bbox)});
+
+export const EventMapRemoval = v.object({only: v.optional(v.literal('build'))});
+
 export const TileAddress = v.pipe(
     v.object({z: whole(MAX_TILE_ZOOM), x: whole(2 ** MAX_TILE_ZOOM), y: whole(2 ** MAX_TILE_ZOOM)}),
     isInWorld('x'),
@@ -29,11 +41,8 @@ export const TileAddress = v.pipe(
 
 export const RegionQuery = v.pipe(
     v.object({
-        bbox: v.pipe(
-            v.string(),
-            v.transform((text) => text.split(',').map((part) => (part.trim() ? Number(part) : NaN))),
-            v.check(isBox, NOT_A_BOX),
-        ),
+        ...MapChoice.entries,
+        bbox,
         minZoom: v.optional(whole(LIMITS.regionZoom), '0'),
         maxZoom: v.optional(whole(LIMITS.regionZoom), String(LIMITS.regionZoom)),
     }),

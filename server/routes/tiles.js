@@ -2,11 +2,10 @@ import {Readable} from 'node:stream';
 import {promisify} from 'node:util';
 import zlib from 'node:zlib';
 import {rangeNotSatisfiable, regionTooLarge} from '../../rules/problems/tiles.js';
-import {RegionQuery, TileAddress} from '../../rules/schemas/tiles.js';
+import {MapChoice, RegionQuery, TileAddress} from '../../rules/schemas/tiles.js';
 import {LIMITS} from '../../rules/terms.js';
-import {openLibrary} from '../../tiles/library.js';
 import {route} from '../http/route.js';
-import {SetupError} from '../settings.js';
+import {libraryOf} from '../services/eventMaps.js';
 
 const TILE_TYPE = 'application/vnd.mapbox-vector-tile';
 const ARCHIVE_TYPE = 'application/vnd.pmtiles';
@@ -29,19 +28,20 @@ const rangeOf = (headers, etag, size) => {
     return from ? {start: Number(from), end: Math.min(size - 1, to ? Number(to) : size)} : {start: Math.max(0, size - Number(to)), end: size - 1};
 };
 
-export default async (app, {context: {settings, log}}) => {
-    const library = openLibrary({folder: settings.tilesDir, log});
+export default async (app, {context}) => {
+    const libraryFor = ({actor, query}) => libraryOf(context, actor, query.eventId);
+    const regionFor = async (request) => (await libraryFor(request)).region(request.query);
 
-    app.addHook('onClose', library.close);
-    await library.coverage().catch((error) => Promise.reject(new SetupError(`The tiles folder cannot be read. ${error.message}`)));
-
-    app.get('/tiles/coverage', route('The areas that the map covers, most detailed first', {access: 'player'}), library.coverage);
+    app.get('/tiles/coverage', route('The areas that the map covers, most detailed first', {access: 'player', query: MapChoice}), async (request) =>
+        (await libraryFor(request)).coverage(),
+    );
 
     app.get(
         '/tiles/:z/:x/:y.mvt',
-        route('A vector tile; 204 where there is no data', {access: 'player', params: TileAddress, produces: TILE_TYPE, compress: false}),
-        async ({params, headers}, reply) => {
-            const {bytes, version} = await library.tile(params);
+        route('A vector tile; 204 where there is no data', {access: 'player', params: TileAddress, query: MapChoice, produces: TILE_TYPE, compress: false}),
+        async (request, reply) => {
+            const {params, headers} = request;
+            const {bytes, version} = await (await libraryFor(request)).tile(params);
 
             // "No data" is not kept, so that a new map shows at once.
             if (!bytes) {
@@ -58,15 +58,18 @@ export default async (app, {context: {settings, log}}) => {
         },
     );
 
-    app.get('/regions/estimate', route('The size of an offline region', {access: 'player', query: RegionQuery}), async ({query}) => ({
-        sizeBytes: (await library.region(query)).sizeBytes,
-    }));
+    app.get('/regions/estimate', route('The size of an offline region', {access: 'player', query: RegionQuery}), async (request) => {
+        const {sizeBytes, version} = await regionFor(request);
+
+        return {sizeBytes, version};
+    });
 
     app.get(
         '/regions/archive',
         route('An offline region as one PMTiles file, with range requests', {access: 'player', query: RegionQuery, produces: ARCHIVE_TYPE, compress: false}),
-        async ({query, headers}, reply) => {
-            const {sizeBytes, version, read} = await library.region(query);
+        async (request, reply) => {
+            const {headers} = request;
+            const {sizeBytes, version, read} = await regionFor(request);
             const etag = `"${version}"`;
             const range = rangeOf(headers, etag, sizeBytes);
             const {start, end} = range ?? {start: 0, end: sizeBytes - 1};

@@ -1,15 +1,16 @@
-import {open} from 'node:fs/promises';
-import {basename} from 'node:path';
 import {promisify} from 'node:util';
 import zlib from 'node:zlib';
 import {Compression, findTile, PMTiles, SharedPromiseCache, TileType} from 'pmtiles';
 import {MapError} from '../mapError.js';
-import {readAt} from '../readAt.js';
+import {fileSource} from './sources.js';
 import {digestOf} from './writer.js';
 
 const MAX_DIRECTORY_DEPTH = 4;
 const CACHED_DIRECTORIES = 64;
 const HEADER_BYTES = 127;
+
+// An uploaded archive could otherwise claim, or unpack to, any size.
+const MOST_PART_BYTES = 32 * 1024 * 1024;
 
 const UNPACKERS = {
     [Compression.None]: async (bytes) => Buffer.from(bytes),
@@ -22,7 +23,7 @@ const unpack = (bytes, compression) => {
         throw new MapError('It is compressed with something other than gzip or Brotli.');
     }
 
-    return UNPACKERS[compression](bytes);
+    return UNPACKERS[compression](bytes, {maxOutputLength: MOST_PART_BYTES});
 };
 
 const toPlainText = (html) =>
@@ -32,32 +33,31 @@ const toPlainText = (html) =>
         .replaceAll('&amp;', '&')
         .trim();
 
-const cutOff = () => new MapError('It is cut off, or still being copied.');
+const cutOff = () => new MapError('It is cut off, or still being copied.', {kind: 'cutOff'});
 
 /** Another schema would draw as a blank map, and hide a good archive beneath it. Protomaps called `kind` "pmap:kind" before version 4. */
 const checkSchema = (layers) => {
     if (layers.length > 0 && (!layers.some(({id}) => id === 'earth') || layers.some(({fields}) => fields?.['pmap:kind'] && !fields.kind))) {
-        throw new MapError('Its layers do not follow the Protomaps v4 schema. Use a current Protomaps archive, or build one with the tiles command.');
+        throw new MapError('Its layers do not follow the Protomaps v4 schema. Use a current Protomaps archive, or build one with the tiles command.', {kind: 'otherSchema'});
     }
 };
 
-const describe = async (file, path) => {
-    const {size, mtimeMs} = await file.stat();
-
+const describe = async ({name, size, changedAt, read: readBytes, close}) => {
     if (size < HEADER_BYTES) {
         throw cutOff();
     }
 
+    const read = ({offset, length}) => (length > MOST_PART_BYTES ? Promise.reject(cutOff()) : readBytes(offset, length));
     const source = {
-        getKey: () => path,
-        getBytes: async (offset, length) => ({data: (await readAt(file, offset, Math.max(0, Math.min(length, size - offset)))).buffer}),
+        getKey: () => name,
+        getBytes: async (offset, length) => ({data: new Uint8Array(await read({offset, length: Math.max(0, Math.min(length, size - offset))})).buffer}),
     };
     const decompress = async (bytes, compression) => new Uint8Array(await unpack(new Uint8Array(bytes), compression)).buffer;
     const cache = new SharedPromiseCache(CACHED_DIRECTORIES, true, decompress);
     const header = await cache.getHeader(source);
 
     if (header.tileType !== TileType.Mvt || !UNPACKERS[header.tileCompression]) {
-        throw new MapError('It does not hold vector tiles, plain or compressed with gzip or Brotli.');
+        throw new MapError('It does not hold vector tiles, plain or compressed with gzip or Brotli.', {kind: 'otherSchema'});
     }
     if (size < Math.max(header.tileDataOffset + header.tileDataLength, header.leafDirectoryOffset + header.leafDirectoryLength)) {
         throw cutOff();
@@ -81,15 +81,13 @@ const describe = async (file, path) => {
             directory = {offset: header.leafDirectoryOffset + entry.offset, length: entry.length};
         }
 
-        throw new MapError(`The directories of ${path} are damaged.`);
+        throw new MapError(`The directories of ${name} are damaged.`);
     };
 
-    const read = ({offset, length}) => readAt(file, offset, length);
-
     return {
-        name: basename(path).replace(/\.pmtiles$/i, ''),
-        version: digestOf(`${basename(path)} ${size} ${mtimeMs}`),
-        changedAt: mtimeMs,
+        name: name.replace(/\.pmtiles$/i, ''),
+        version: digestOf(`${name} ${size} ${changedAt}`),
+        changedAt,
         bbox: [header.minLon, header.minLat, header.maxLon, header.maxLat],
         minZoom: header.minZoom,
         maxZoom: header.maxZoom,
@@ -100,18 +98,18 @@ const describe = async (file, path) => {
         locate,
         read,
         readUnpacked: async (place) => unpack(await read(place), header.tileCompression),
-        close: () => file.close(),
+        close,
     };
 };
 
-/** Opens a PMTiles file of any size. Only its header and the directories in use are held in memory. */
-export const openArchive = async (path) => {
-    const file = await open(path);
-
+/** Opens a PMTiles archive of any size, from one of sources.js. Only its header and the directories in use are held in memory. */
+export const openArchiveFrom = async (source) => {
     try {
-        return await describe(file, path);
+        return await describe(source);
     } catch (error) {
-        await file.close();
+        await source.close();
         throw error;
     }
 };
+
+export const openArchive = async (path) => openArchiveFrom(await fileSource(path));

@@ -89,15 +89,15 @@ export const buildFeatures = (selection, box, {warn}) => {
 
     draw([{layer: 'water', shape: 'area', properties: {kind: 'ocean', min_zoom: 0}}], {area: () => sea ?? []});
     if (!sea) {
-        warn('The coastline in this extract has gaps, so the sea is left out. Use a larger extract, or a smaller --bbox.');
+        warn('The coastline in this extract has gaps, so the sea is left out. Use a larger extract, or a smaller --bbox.', 'leftOut');
     }
     // A few are normal, at the edge of an extract.
     if (placelessCount > selection.ways.length / 2) {
-        warn(`Lines and areas left out, because the extract holds none of their nodes: ${placelessCount}. Export it again with them.`);
+        warn(`Lines and areas left out, because the extract holds none of their nodes: ${placelessCount}. Export it again with them.`, 'leftOut');
     }
     if (brokenCount > 0) {
         warn(
-            `Areas left out, because the extract holds only a part of their outline: ${brokenCount}. A large forest may be among them; a regional extract has them whole.`,
+            `Areas left out, because the extract holds only a part of their outline: ${brokenCount}. A large forest may be among them; a regional extract has them whole.`, 'leftOut',
         );
     }
 

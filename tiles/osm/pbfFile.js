@@ -23,9 +23,9 @@ const readNow = (file, position, length) => {
     return bytes.subarray(0, readSync(file.fd, bytes, 0, length, position));
 };
 
-const cutOff = () => new MapError('The extract is cut off. Download it again.');
+const cutOff = () => new MapError('The extract is cut off. Download it again.', {kind: 'cutOff'});
 
-const damaged = (offset, cause) => new MapError(`The extract is damaged near byte ${offset}. Download it again.`, {cause});
+const damaged = (offset, cause) => new MapError(`The extract is damaged near byte ${offset}. Download it again.`, {kind: 'cutOff', cause});
 
 const blaming = async (offset, work) => {
     try {

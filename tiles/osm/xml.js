@@ -89,7 +89,7 @@ export async function* parseOsmXml(chunks, onBounds) {
             throw notOsm(`Line ${parser.line}: ${reason}`);
         }
         if (isAtEnd) {
-            throw new MapError('The extract is cut off. Download it again.');
+            throw new MapError('The extract is cut off. Download it again.', {kind: 'cutOff'});
         }
         refuse(`the XML is broken: ${reason}`);
     });

@@ -109,9 +109,9 @@ export const findCells = async (sources, bbox, job) => {
 
     if (missing.length > 0) {
         if (missing.length === needed.length) {
-            throw new MapError(`The elevation files do not cover ${formatBox(bbox)}. That area needs ${missing.join(', ')}.`);
+            throw new MapError(`The elevation files do not cover ${formatBox(bbox)}. That area needs ${missing.join(', ')}.`, {kind: 'elevationElsewhere', details: {missing: missing.join(', ')}});
         }
-        job.warn(`A part of the map has no contours. Add ${missing.map((name) => `--dem ${name}`).join(' ')} for it.`);
+        job.warn(`A part of the map has no contours. Add ${missing.map((name) => `--dem ${name}`).join(' ')} for it.`, 'noContours');
     }
 
     return [...cells.values()];
@@ -128,7 +128,7 @@ export const buildTerrain = async (cells, box, {stage, warn}) => {
         if (grid) {
             grids.push(grid);
         } else {
-            warn(`${cell.name} has no heights in this area, so there are no contours.`);
+            warn(`${cell.name} has no heights in this area, so there are no contours.`, 'noContours');
         }
     }
 

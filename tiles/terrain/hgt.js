@@ -17,11 +17,11 @@ const describe = (name, byteCount) => {
 
     if (!size) {
         throw new MapError(
-            `${name} is cut off, or not an SRTM .hgt file: it has ${byteCount} bytes, and should have ${SIZES.map((samples) => 2 * samples ** 2).join(' or ')}.`,
+            `${name} is cut off, or not an SRTM .hgt file: it has ${byteCount} bytes, and should have ${SIZES.map((samples) => 2 * samples ** 2).join(' or ')}.`, {kind: 'elevation'},
         );
     }
     if (!lat) {
-        throw new MapError(`${name} does not say where it lies. Give it its original name, such as N42E001.hgt.`);
+        throw new MapError(`${name} does not say where it lies. Give it its original name, such as N42E001.hgt.`, {kind: 'elevation'});
     }
 
     const west = /e/i.test(eastOrWest) ? Number(lng) : -lng;
@@ -50,7 +50,7 @@ const unzip = async ({name, path}, filter) => {
     try {
         return unzipSync(bytes, {filter});
     } catch (cause) {
-        throw new MapError(`${name} is cut off or damaged. Download it again.`, {cause});
+        throw new MapError(`${name} is cut off or damaged. Download it again.`, {kind: 'elevation', cause});
     }
 };
 
@@ -63,7 +63,7 @@ export const listCells = async (source, job) => {
         return [withHeights(describe(file.name, size), () => readFile(file.path))];
     }
     if (size > MAX_FILE_BYTES) {
-        throw new MapError(`${file.name} is larger than ${MAX_FILE_BYTES / 2 ** 20} MB. Unpack the .hgt files that you need from it.`);
+        throw new MapError(`${file.name} is larger than ${MAX_FILE_BYTES / 2 ** 20} MB. Unpack the .hgt files that you need from it.`, {kind: 'elevation'});
     }
 
     const entries = [];
@@ -79,7 +79,7 @@ export const listCells = async (source, job) => {
         .map(({name, originalSize}) => withHeights(describe(name, originalSize), async () => (await unzip(file, (entry) => entry.name === name))[name]));
 
     if (cells.length === 0) {
-        throw new MapError(`${file.name} holds no .hgt file.`);
+        throw new MapError(`${file.name} holds no .hgt file.`, {kind: 'elevation'});
     }
 
     return cells;

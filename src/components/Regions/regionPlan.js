@@ -1,5 +1,5 @@
-import {boundsOfFeatures} from '../../../rules/boxes';
-import {distanceM, offsetM} from '../../../rules/geo';
+import {boundsOfFeatures, sidesOf} from '../../../rules/boxes';
+import {offsetM} from '../../../rules/geo';
 import {LIMITS} from '../../../rules/terms';
 
 // Enough to find the car park and the way in.
@@ -19,13 +19,6 @@ export const widened = ([west, south, east, north], metres) => {
 
     return [within(180, from.lng), within(FARTHEST_LAT, from.lat), within(180, to.lng), within(FARTHEST_LAT, to.lat)];
 };
-
-/** `[width, height]` in metres. */
-export const sidesOf = ([west, south, east, north]) =>
-    [
-        {lng: east, lat: south},
-        {lng: west, lat: north},
-    ].map((corner) => distanceM({lng: west, lat: south}, corner));
 
 /** A drawn box as the server takes it: on the map, and with an area even after two taps on one spot. */
 export const regionBox = (bbox) => widened(bbox, Math.min(...sidesOf(bbox)) < SMALLEST_SIDE_M ? SMALLEST_SIDE_M : 0);
