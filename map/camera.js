@@ -12,9 +12,10 @@ const WHOLE_WORLD = [-160, -60, 160, 70];
 
 const areaOf = ({bbox: [west, south, east, north]}) => (east - west) * (north - south);
 
-/** The middle of the most local real or fictional map. The whole of it would float in an empty view. */
+/** The middle of the event's own map, or else of the most local real or fictional map. The whole of it would float in an empty view. */
 const middleOfTiles = (coverage, fictional) => {
-    const [archive] = (coverage?.archives ?? []).filter((one) => Boolean(one.fictional) === fictional).sort((one, other) => areaOf(one) - areaOf(other));
+    const archives = (coverage?.archives ?? []).filter((one) => Boolean(one.fictional) === fictional);
+    const archive = archives.find(({own}) => own) ?? archives.sort((one, other) => areaOf(one) - areaOf(other))[0];
 
     return archive?.bbox.map((degrees, side) => degrees + (archive.bbox[(side + 2) % 4] - degrees) * TILES_INSET);
 };

@@ -11,7 +11,8 @@ const ORDER = 'The order is west,south,east,north, longitude first, such as 1.47
 const checkSize = (bbox) => {
     if (countTiles(bbox, MAX_ZOOM) > MAX_TILES) {
         throw new MapError(
-            `The area ${formatBox(bbox)} is larger than one map can be, which is about 150 × 150 km. Choose the part that you need with --bbox.`, {kind: 'tooDetailed'},
+            `The area ${formatBox(bbox)} is larger than one map can be, which is about 150 × 150 km. Choose the part that you need with --bbox.`,
+            {kind: 'tooDetailed'},
         );
     }
 };
@@ -41,7 +42,10 @@ export const checkInside = (bbox, covered) => {
         const swapped = [bbox[1], bbox[0], bbox[3], bbox[2]];
         const hint = overlaps(swapped, covered) ? `Latitude and longitude look swapped: try --bbox ${formatBox(swapped)}` : ORDER;
 
-        throw new MapError(`The box ${formatBox(bbox)} lies outside the extract, which covers ${formatBox(covered)}. ${hint}`, {kind: 'outside', details: {covered: formatBox(covered)}});
+        throw new MapError(`The box ${formatBox(bbox)} lies outside the extract, which covers ${formatBox(covered)}. ${hint}`, {
+            kind: 'outside',
+            details: {covered: formatBox(covered)},
+        });
     }
 };
 

@@ -66,7 +66,9 @@ const gunzip = async (packed, path, name, {stage, mostUnpackedBytes}) => {
     try {
         await pipeline(createReadStream(packed), counting((await stat(packed)).size, stage('Unpacking')), createGunzip(), capped, createWriteStream(path));
     } catch (error) {
-        throw error.code?.startsWith('Z_') ? new MapError(`${name} is ${error.code === 'Z_BUF_ERROR' ? 'cut off' : 'damaged'}. Download it again.`, {kind: 'cutOff'}) : error;
+        throw error.code?.startsWith('Z_')
+            ? new MapError(`${name} is ${error.code === 'Z_BUF_ERROR' ? 'cut off' : 'damaged'}. Download it again.`, {kind: 'cutOff'})
+            : error;
     }
 
     return path;

@@ -84,7 +84,15 @@ export const openLibrary = ({folder, log}) => {
 
             return {
                 version,
-                archives: archives.map(({name, bbox, minZoom, maxZoom, attribution, fictional}) => ({name, bbox, minZoom, maxZoom, attribution, fictional})),
+                archives: archives.map(({name, bbox, minZoom, maxZoom, attribution, fictional, own}) => ({
+                    name,
+                    bbox,
+                    minZoom,
+                    maxZoom,
+                    attribution,
+                    fictional,
+                    own,
+                })),
             };
         },
 
@@ -112,7 +120,7 @@ export const openLibrary = ({folder, log}) => {
     const withOnTop = async (archive) => {
         const {archives, version} = await scanned();
 
-        return {archives: [archive, ...archives], version: digestOf(`${archive.version} ${version}`)};
+        return {archives: [{...archive, own: true}, ...archives], version: digestOf(`${archive.version} ${version}`)};
     };
 
     return {

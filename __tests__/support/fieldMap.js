@@ -11,7 +11,7 @@ const REACH = 0.04;
 export const FIELD_BBOX = [FIELD.lng - REACH, FIELD.lat - REACH, FIELD.lng + REACH, FIELD.lat + REACH];
 
 /** A forest with a peak in the middle, and tracks that zigzag irregularly, since regular ones would compress to nothing. */
-const osmOf = (trackCount, seed) => {
+export const osmOf = (trackCount, seed) => {
     const [west, south, east, north] = FIELD_BBOX;
     const nodes = [];
     const ways = [];
@@ -50,3 +50,12 @@ export const tileAt = ({lat, lng}, z) => ({
     x: Math.floor(((lng + 180) / 360) * 2 ** z),
     y: Math.floor(((1 - Math.asinh(Math.tan((lat * Math.PI) / 180)) / Math.PI) / 2) * 2 ** z),
 });
+
+/** `files` are the form's parts, as `{file, elevation}`: bytes, or a File where its name matters. */
+export const postMap = (client, eventId, files, query = '', headers = {}) => {
+    const form = new FormData();
+
+    Object.entries(files).forEach(([field, content]) => form.append(field, content instanceof File ? content : new File([content], 'upload')));
+
+    return client.post(`/events/${eventId}/map?${query}`, Object.keys(files).length > 0 ? form : undefined, headers);
+};

@@ -76,8 +76,8 @@ const closestWith = (figures, metres) => {
     return inSquare + Math.round((metres - inSquare) / SQUARE_M) * SQUARE_M;
 };
 
-const closestInZone = (zone, figures, near) => {
-    const {easting, northing, hemisphere} = new LatLon(near.lat, near.lng).toUtm(zone);
+const closestInZone = (wantedZone, figures, near) => {
+    const {zone, easting, northing, hemisphere} = new LatLon(near.lat, near.lng).toUtm(wantedZone);
     const east = closestWith(figures.slice(0, figures.length / 2), easting);
     const north = closestWith(figures.slice(figures.length / 2), hemisphere === 'S' ? northing - EQUATOR_FROM_SOUTH_M : northing);
 

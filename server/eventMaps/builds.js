@@ -6,7 +6,7 @@
 import {mkdir, readdir, rm} from 'node:fs/promises';
 import {join} from 'node:path';
 import {setImmediate} from 'node:timers/promises';
-import {eventMapProblems as problems, MAP_WARNINGS} from '../../rules/problems/eventMaps.js';
+import {eventMapProblems as problems} from '../../rules/problems/eventMaps.js';
 import {Problem} from '../../rules/problems/problem.js';
 import {LANGUAGES} from '../../rules/terms.js';
 import {findRow, lockRow, updateRows} from '../database/queries.js';
@@ -14,6 +14,7 @@ import {transact} from '../services/scope.js';
 import {chargeStorage} from '../services/storage.js';
 import {timestamp} from '../services/time.js';
 import {deleteMap, storeMap} from './pieces.js';
+import {MAP_WARNINGS} from './warnings.js';
 
 const REPORT_MS = 500;
 const SILENT_MS = 30000;

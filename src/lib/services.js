@@ -19,7 +19,7 @@ import {createRealtime} from './sync/realtime';
 import {createRegions} from './map/regions';
 import {orAfter, retryDelayMs} from './scheduling';
 import {createSessions} from './sync/sessions';
-import {createTileSource} from './map/tileSource';
+import {createTileSources} from './map/tileSource';
 import {createTranslator} from './translations';
 
 /** Builds what thunks and screens work with. Nothing here runs until `startApp`. */
@@ -71,9 +71,10 @@ export const createServices = ({device, clock: timeSource, openSocket, callerWai
     services.location = createLocationSharing(services);
     services.positions = createPositionFeed(services);
     services.regions = createRegions(services);
-    services.tiles = createTileSource(services);
+    services.tiles = createTileSources(services);
     services.pictures = createPictures(services);
-    services.openMap = (options) => createMapBridge({...services, appState: device.appState, ...options});
+    services.openMap = ({scope, ...options}) =>
+        createMapBridge({...services, tiles: services.tiles.of(scope), eventId: scope.eventId, appState: device.appState, ...options});
 
     /** Ends what the other services hold or do for the user who is leaving. */
     services.releaseUser = () => Promise.allSettled([services.positions.forget(), services.push.unregister(), services.regions.close()]);

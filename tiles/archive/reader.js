@@ -38,7 +38,9 @@ const cutOff = () => new MapError('It is cut off, or still being copied.', {kind
 /** Another schema would draw as a blank map, and hide a good archive beneath it. Protomaps called `kind` "pmap:kind" before version 4. */
 const checkSchema = (layers) => {
     if (layers.length > 0 && (!layers.some(({id}) => id === 'earth') || layers.some(({fields}) => fields?.['pmap:kind'] && !fields.kind))) {
-        throw new MapError('Its layers do not follow the Protomaps v4 schema. Use a current Protomaps archive, or build one with the tiles command.', {kind: 'otherSchema'});
+        throw new MapError('Its layers do not follow the Protomaps v4 schema. Use a current Protomaps archive, or build one with the tiles command.', {
+            kind: 'otherSchema',
+        });
     }
 };
 

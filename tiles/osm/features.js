@@ -97,7 +97,8 @@ export const buildFeatures = (selection, box, {warn}) => {
     }
     if (brokenCount > 0) {
         warn(
-            `Areas left out, because the extract holds only a part of their outline: ${brokenCount}. A large forest may be among them; a regional extract has them whole.`, 'leftOut',
+            `Areas left out, because the extract holds only a part of their outline: ${brokenCount}. A large forest may be among them; a regional extract has them whole.`,
+            'leftOut',
         );
     }
 

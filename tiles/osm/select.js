@@ -35,7 +35,8 @@ const shorten = (found, nodeIds) => {
     found.pointCount += kept.length;
     if (found.pointCount + found.points.length > MAX_POINTS) {
         throw new MapError(
-            `The map would have more than ${MAX_POINTS / 1e6} million points. Choose a smaller area with --bbox, and sort an unsorted extract with "osmium sort".`, {kind: 'tooDetailed'},
+            `The map would have more than ${MAX_POINTS / 1e6} million points. Choose a smaller area with --bbox, and sort an unsorted extract with "osmium sort".`,
+            {kind: 'tooDetailed'},
         );
     }
 

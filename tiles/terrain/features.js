@@ -109,7 +109,10 @@ export const findCells = async (sources, bbox, job) => {
 
     if (missing.length > 0) {
         if (missing.length === needed.length) {
-            throw new MapError(`The elevation files do not cover ${formatBox(bbox)}. That area needs ${missing.join(', ')}.`, {kind: 'elevationElsewhere', details: {missing: missing.join(', ')}});
+            throw new MapError(`The elevation files do not cover ${formatBox(bbox)}. That area needs ${missing.join(', ')}.`, {
+                kind: 'elevationElsewhere',
+                details: {missing: missing.join(', ')},
+            });
         }
         job.warn(`A part of the map has no contours. Add ${missing.map((name) => `--dem ${name}`).join(' ')} for it.`, 'noContours');
     }

@@ -17,7 +17,8 @@ const describe = (name, byteCount) => {
 
     if (!size) {
         throw new MapError(
-            `${name} is cut off, or not an SRTM .hgt file: it has ${byteCount} bytes, and should have ${SIZES.map((samples) => 2 * samples ** 2).join(' or ')}.`, {kind: 'elevation'},
+            `${name} is cut off, or not an SRTM .hgt file: it has ${byteCount} bytes, and should have ${SIZES.map((samples) => 2 * samples ** 2).join(' or ')}.`,
+            {kind: 'elevation'},
         );
     }
     if (!lat) {

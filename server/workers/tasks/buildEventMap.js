@@ -11,8 +11,16 @@ import {checkBox} from '../../eventMaps/checkBox.js';
 const MOST_UNPACKED_TIMES = 4;
 
 // What each stage takes of the progress bar, as `[from, to]`.
-const STAGES = {Downloading: [0, 0.2], Unpacking: [0, 0.1], 'Reading XML': [0.1, 0.3], Cutting: [0, 0.95], 'Writing tiles': [0.75, 0.98]};
-const OTHER_STAGES = [0.3, 0.75];
+const STAGES = {
+    Downloading: [0, 0.2],
+    Unpacking: [0, 0.1],
+    'Reading XML': [0.1, 0.3],
+    Searching: [0.3, 0.5],
+    'Collecting points': [0.5, 0.65],
+    'Tracing contours': [0.65, 0.8],
+    'Writing tiles': [0.8, 0.98],
+    Cutting: [0, 0.95],
+};
 
 const BY_KIND = {
     unreadable: 'mapUnreadable',
@@ -42,7 +50,7 @@ const createProgress = (call) => {
     let reported = 0;
 
     return (stage, share) => {
-        const [from, to] = STAGES[stage] ?? OTHER_STAGES;
+        const [from, to] = STAGES[stage] ?? [0, 0];
         const progress = Math.floor(100 * (from + share * (to - from))) / 100;
 
         if (progress > reported) {
@@ -77,7 +85,7 @@ export default async ({isOperators, ...input}, call) => {
 
         if (isOperators && !(error instanceof Problem) && (!name || FAULTS_OF_THE_FILE.includes(name))) {
             // The cause may name a path, or an address with a key in it.
-            await call('sourceFailed', error.message);
+            await call('sourceFailed', error.message.replaceAll(input.source, 'The source'));
             throw problems.mapSourceFailed();
         }
         throw name ? problems[name](error.details) : error;

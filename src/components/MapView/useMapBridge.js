@@ -1,18 +1,20 @@
 import {useCallback, useEffect, useLayoutEffect, useRef, useState} from 'react';
+import {useMapScope} from '../../hooks/useMapScope';
 import {useServices} from '../../hooks/useServices';
 
 /**
- * Keeps a bridge open to a map page, and replaces the page when it has gone or the theme changes.
+ * Keeps a bridge open to a map page, and replaces the page when it has gone or the theme or the event's own map changes.
  * `frameKey` and `frameProps` are for the device's MapFrame; `state` is loading, shown or failed.
  */
 export const useMapBridge = ({eventId, scene, people, filter, handlers}) => {
     const {openMap} = useServices();
+    const scope = useMapScope(eventId);
     const frame = useRef(null);
     const latestHandlers = useRef(handlers);
     const [bridge, setBridge] = useState(null);
     const [attempt, setAttempt] = useState(0);
     const [state, setState] = useState('loading');
-    const frameKey = `${eventId} ${scene.theme} ${attempt}`;
+    const frameKey = `${eventId} ${scope.ownMap?.id} ${scene.theme} ${attempt}`;
     const restart = useCallback(() => setAttempt((count) => count + 1), []);
 
     useLayoutEffect(() => {
@@ -22,7 +24,7 @@ export const useMapBridge = ({eventId, scene, people, filter, handlers}) => {
     useEffect(() => {
         const own = {restart, shown: () => setState('shown'), failed: () => setState('failed')};
         const opened = openMap({
-            eventId,
+            scope,
             post: (text) => frame.current?.postMessage(text),
             onEvent: (name, data) => (own[name] ?? latestHandlers.current[name])?.(data),
         });
@@ -30,7 +32,7 @@ export const useMapBridge = ({eventId, scene, people, filter, handlers}) => {
         setBridge(opened);
 
         return opened.close;
-    }, [openMap, eventId, restart]);
+    }, [openMap, scope, restart]);
 
     useEffect(() => {
         setState('loading');

@@ -1,31 +1,32 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useFormat} from '../../hooks/useFormat';
-import {useRegionProblem} from './useRegions';
+import {useIsOutdated, useRegionProblem} from './useRegions';
 import {useTheme} from '../../hooks/useTheme';
-import {useThemedSheet} from '../../hooks/useThemedSheet';
+import {servesScope} from '../../utils/ownMaps';
 import {Badge} from '../Badge/Badge';
 import {Button} from '../Button/Button';
 import {Card} from '../Card/Card';
 import {IconAction} from '../IconAction/IconAction';
+import {ProgressBar} from '../ProgressBar/ProgressBar';
 import {Text} from '../Text/Text';
 
 const BADGES = {
     ready: {icon: 'check-circle-outline', tone: 'success'},
     downloading: {icon: 'download', tone: 'info'},
     paused: {icon: 'pause-circle-outline', tone: 'warning'},
+    outdated: {icon: 'update', tone: 'warning'},
     failed: {icon: 'alert-circle-outline', tone: 'danger'},
 };
 
-export const RegionCard = ({region, onShow, onResume, onCancel, onDelete}) => {
+export const RegionCard = ({region, scope, onShow, onUpdate, onResume, onCancel, onDelete}) => {
     const {name, state, problem, sizeBytes, receivedBytes, minZoom, maxZoom} = region;
     const {t} = useTranslation('regions');
     const {sheet} = useTheme();
-    const styles = useThemedSheet(describeStyles);
     const format = useFormat();
     const word = useRegionProblem();
-    const look = problem?.passes ? 'paused' : state;
-    const percent = Math.min(100, Math.floor((100 * receivedBytes) / sizeBytes));
+    const isOutdated = useIsOutdated(region, scope);
+    const look = (isOutdated && 'outdated') || (problem?.passes ? 'paused' : state);
     const size = state === 'ready' ? format.bytes(sizeBytes) : t('progress', {received: format.bytes(receivedBytes), size: format.bytes(sizeBytes)});
 
     return (
@@ -45,11 +46,9 @@ export const RegionCard = ({region, onShow, onResume, onCancel, onDelete}) => {
                 <Badge label={t(`state.${look}`)} {...BADGES[look]} />
                 <Text variant="caption">{`${size} · ${t('zooms', {minZoom, maxZoom})}`}</Text>
             </View>
-            {state !== 'ready' && (
-                <View accessible role="progressbar" aria-label={name} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent} style={styles.track}>
-                    <View style={[styles.bar, {width: `${percent}%`}]} />
-                </View>
-            )}
+            {state !== 'ready' && <ProgressBar label={name} share={receivedBytes / sizeBytes} />}
+            {!servesScope(region, scope) && <Text variant="caption">{t('ofOtherEvent')}</Text>}
+            {isOutdated && <Button icon="refresh" label={t('update')} disabled={!onUpdate} onPress={onUpdate} />}
             {problem && (
                 <>
                     <Text tone={problem.passes ? 'text' : 'danger'}>{problem.passes ? t('goesOn') : word(problem)}</Text>
@@ -60,8 +59,6 @@ export const RegionCard = ({region, onShow, onResume, onCancel, onDelete}) => {
     );
 };
 
-const describeStyles = (palette) => ({
+const styles = StyleSheet.create({
     action: {marginVertical: -8},
-    track: {height: 10, borderRadius: 5, borderWidth: 1, borderColor: palette.outline, overflow: 'hidden', marginVertical: 4},
-    bar: {height: '100%', backgroundColor: palette.accent},
 });

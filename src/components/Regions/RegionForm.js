@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {sidesOf} from './regionPlan';
+import {sidesOf} from '../../../rules/boxes';
 import {LIMITS} from '../../../rules/terms';
 import {useFormat} from '../../hooks/useFormat';
 import {useRegionProblem} from './useRegions';

@@ -6,11 +6,13 @@ import {boundsOfFeatures, boxGeometry, sidesOf} from '../../../rules/boxes';
 import {eventArea, includesRegion, regionBox, USUAL_ZOOMS, widened} from '../Regions/regionPlan';
 import {LIMITS} from '../../../rules/terms';
 import {useMapFocus} from '../../hooks/useMapFocus';
+import {useMapScope} from '../../hooks/useMapScope';
 import {useRegionEstimate, useRegionProblem, useRegions} from '../Regions/useRegions';
 import {useTheme} from '../../hooks/useTheme';
 import {useToast} from '../../hooks/useToast';
 import {addRegion, removeRegion, resumeRegion} from '../../reducers/regions';
 import {selectEvent, selectLayerFeatures, selectMissions} from '../../reducers/selectors';
+import {ownMapIn, servesScope} from '../../utils/ownMaps';
 import {Button} from '../Button/Button';
 import {Confirm} from '../Confirm/Confirm';
 import {Heading} from '../Heading/Heading';
@@ -36,20 +38,21 @@ export const OfflineRegionsScreen = ({route}) => {
     const event = useSelector((state) => selectEvent(state, eventId));
     const features = useSelector((state) => selectLayerFeatures(state, eventId));
     const missions = useSelector((state) => selectMissions(state, eventId));
+    const scope = useMapScope(eventId);
     const stored = useRegions();
     const regions = stored ?? NO_REGIONS;
-    const eventBox = useMemo(() => eventArea(features, missions), [features, missions]);
+    const eventBox = useMemo(() => eventArea(features, missions) ?? scope.ownMap?.bbox ?? null, [features, missions, scope]);
     const view = useRef(null);
     const [focus, show] = useMapFocus(eventBox ?? 'event');
     const [draft, setDraft] = useState(null);
     const [starting, setStarting] = useState(false);
     const [problem, setProblem] = useState(null);
     const [toDelete, setToDelete] = useState(null);
-    const estimate = useRegionEstimate(draft ?? {});
+    const estimate = useRegionEstimate(draft ?? {}, scope);
 
     const full = regions.length >= LIMITS.regions;
     const eventRegion = eventBox && {name: event.name, bbox: eventBox, ...USUAL_ZOOMS};
-    const hasEventArea = Boolean(eventRegion) && regions.some((region) => includesRegion(region, eventRegion));
+    const hasEventArea = Boolean(eventRegion) && regions.some((region) => servesScope(region, scope) && includesRegion(region, eventRegion));
     const defaultName = Array.from({length: LIMITS.regions + 1}, (_, index) => t('defaultName', {number: index + 1})).find((name) =>
         regions.every((region) => region.name !== name),
     );
@@ -72,7 +75,7 @@ export const OfflineRegionsScreen = ({route}) => {
     const download = async (area) => {
         setStarting(true);
 
-        const refusal = await dispatch(addRegion(area));
+        const refusal = await dispatch(addRegion({...area, ...ownMapIn(scope, area.bbox)}));
 
         setStarting(false);
         if (refusal) {
@@ -82,6 +85,9 @@ export const OfflineRegionsScreen = ({route}) => {
             show(area.bbox);
         }
     };
+
+    const isUpdating = ({id}) => starting || regions.some(({replaces}) => replaces === id);
+    const update = ({id, name, bbox, minZoom, maxZoom}) => download({name, bbox, minZoom, maxZoom, replaces: id});
 
     const remove = (id) => {
         setToDelete(null);
@@ -150,6 +156,8 @@ export const OfflineRegionsScreen = ({route}) => {
                                 <RegionCard
                                     key={region.id}
                                     region={region}
+                                    scope={scope}
+                                    onUpdate={isUpdating(region) ? null : () => update(region)}
                                     onShow={() => show(region.bbox)}
                                     onResume={() => dispatch(resumeRegion(region.id))}
                                     onCancel={() => remove(region.id)}

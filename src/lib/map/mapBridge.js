@@ -1,5 +1,6 @@
 import {fromByteArray} from 'base64-js';
 import {is} from 'valibot';
+import {overlaps} from '../../../rules/boxes';
 import {createChannel} from '../../../rules/map/channel';
 import {PAGE_EVENTS, PictureId} from './pageEvents';
 import {createSketch} from './mapSketch';
@@ -16,7 +17,7 @@ const isSame = (key, one, other) => one === other || (!/features$/i.test(key) &&
 
 /**
  * The app's side of one map. It holds everything that the page shows (scene, people, camera), so a page that dies can be replaced by an equal one.
- * `post(text)` reaches the page. `onEvent(name, data)` gets shown, restart, failed, counts, camera, press, drawing, objectiveMoved and followEnded.
+ * `post(text)` reaches the page. `onEvent(name, data)` gets shown, restart, failed, counts, gap, camera, press, drawing, objectiveMoved and followEnded.
  */
 export const createMapBridge = ({tiles, pictures, positions, clock, appState, eventId, post, onEvent}) => {
     const scene = {coverage: null};
@@ -45,11 +46,29 @@ export const createMapBridge = ({tiles, pictures, positions, clock, appState, ev
         return Object.keys(changes).length > 0 && tell('scene', changes);
     };
 
+    // Offline, a map may only be missing from this device.
+    const reportGap = () => {
+        const {offline, archives} = scene.coverage ?? {offline: true};
+        // An empty event opens on the training ground for want of anything better.
+        const isEmpty = !scene.features?.length && !scene.objectives?.length;
+        const isInView = ({bbox, fictional}) => overlaps(bbox, camera.bbox) && !(fictional && isEmpty);
+
+        onEvent('gap', Boolean(camera) && !offline && !archives.some(isInView));
+    };
+
+    const rememberCamera = (view) => {
+        camera = view;
+        reportGap();
+    };
+
     const readCoverage = async () => {
         const request = ++coverageRequests;
         const coverage = await tiles.coverage();
 
-        return request === coverageRequests && update({coverage});
+        if (request === coverageRequests) {
+            update({coverage});
+            reportGap();
+        }
     };
 
     const forgetPage = () => {
@@ -86,7 +105,7 @@ export const createMapBridge = ({tiles, pictures, positions, clock, appState, ev
             ({name}) => name === 'TimeoutError' && pageGone(),
         );
 
-    const remember = {camera: (view) => (camera = view), drawing: ({geometry}) => sketch.report(geometry)};
+    const remember = {camera: rememberCamera, drawing: ({geometry}) => sketch.report(geometry)};
 
     const passOn = ([name, schema]) => [
         name,

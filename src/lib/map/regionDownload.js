@@ -27,7 +27,7 @@ export const problemOf = ({kind, code, status, message}) => {
     return {code: code === 'ENOSPC' ? 'diskFull' : 'storage'};
 };
 
-export const regionQuery = ({bbox, minZoom, maxZoom}) => ({bbox: bbox.join(), minZoom, maxZoom});
+export const regionQuery = ({bbox, minZoom, maxZoom, eventId}) => ({bbox: bbox.join(), minZoom, maxZoom, eventId});
 
 const nextPieceSize = (size, tookMs) => Math.round(Math.max(SMALLEST_PIECE, Math.min(LARGEST_PIECE, size * 4, (size * PIECE_MS) / Math.max(tookMs, 1))));
 

@@ -71,6 +71,7 @@ export const openRegionStore = async ({api, device: {files, tabLock}, clock, acc
             const stored = await downloadRegion({api, files, clock, region, path: pathOf(id), signal, onStart, onProgress: (bytes) => noteProgress(id, bytes)});
 
             await change(patching(id, {state: 'ready', stored}));
+            await (region.replaces && remove(region.replaces));
         }
     };
 
@@ -104,6 +105,14 @@ export const openRegionStore = async ({api, device: {files, tabLock}, clock, acc
         return downloads.get(id)?.done;
     };
 
+    const remove = async (id) => {
+        await halt(id);
+        await files.remove(pathOf(id));
+        await change((regions) => regions.filter((region) => region.id !== id));
+        archives.delete(id);
+        received.delete(id);
+    };
+
     const archiveOf = ({id, sizeBytes}) => {
         if (!archives.has(id)) {
             archives.set(id, openArchiveFile(files, pathOf(id), sizeBytes));
@@ -128,12 +137,13 @@ export const openRegionStore = async ({api, device: {files, tabLock}, clock, acc
         list,
         resume,
         resumeInterrupted,
+        remove,
 
         async add(fields) {
             const region = {...fields, id: uuid(), state: 'downloading', problem: null, etag: null};
 
             await change((regions) => {
-                if (regions.length >= LIMITS.regions) {
+                if (regions.filter(({id}) => id !== region.replaces).length >= LIMITS.regions) {
                     throw regionProblem('tooMany');
                 }
 
@@ -144,16 +154,8 @@ export const openRegionStore = async ({api, device: {files, tabLock}, clock, acc
             return region.id;
         },
 
-        async remove(id) {
-            await halt(id);
-            await files.remove(pathOf(id));
-            await change((regions) => regions.filter((region) => region.id !== id));
-            archives.delete(id);
-            received.delete(id);
-        },
-
-        async getTile(tile) {
-            for (const region of ready().reverse()) {
+        async getTile(tile, isWanted = () => true) {
+            for (const region of ready().filter(isWanted).reverse()) {
                 // An unreadable region must not keep the others, or the server, from drawing the tile.
                 const bytes = await archiveOf(region)
                     .getTile(tile)
@@ -167,8 +169,10 @@ export const openRegionStore = async ({api, device: {files, tabLock}, clock, acc
             return null;
         },
 
-        coverage: () =>
-            ready().map(({id, name, bbox, stored: {minZoom, maxZoom}, attribution, fictional}) => ({id, name, bbox, minZoom, maxZoom, attribution, fictional})),
+        coverage: (isWanted = () => true) =>
+            ready()
+                .filter(isWanted)
+                .map(({id, name, bbox, stored: {minZoom, maxZoom}, attribution, fictional}) => ({id, name, bbox, minZoom, maxZoom, attribution, fictional})),
 
         async close() {
             closed = true;

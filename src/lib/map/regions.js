@@ -28,15 +28,15 @@ export const createRegions = (services) => {
         await (await closing)?.close();
     };
 
-    const estimate = async (area, signal) => {
-        const {sizeBytes} = await api.request({url: '/regions/estimate', params: regionQuery(area), signal});
+    const askAbout = (area, signal) => api.request({url: '/regions/estimate', params: regionQuery(area), signal});
 
-        return sizeBytes;
-    };
+    const estimate = async (area, signal) => (await askAbout(area, signal)).sizeBytes;
 
-    const download = async ({name, bbox, minZoom, maxZoom}) => {
+    /** `eventId` and `mapId` name an event's own map. `replaces` is a region that goes once this one is ready. */
+    const download = async ({name, bbox, minZoom, maxZoom, eventId, mapId, replaces}) => {
         const regions = await store();
-        const [sizeBytes, coverage] = await Promise.all([estimate({bbox, minZoom, maxZoom}), api.request({url: '/tiles/coverage'})]);
+        const area = {bbox, minZoom, maxZoom, eventId};
+        const [sizeBytes, coverage] = await Promise.all([estimate(area), api.request({url: '/tiles/coverage', params: {eventId}})]);
         const sources = coverage.archives.filter((archive) => overlaps(archive.bbox, bbox));
 
         if (sources.length === 0 || sizeBytes === 0) {
@@ -47,7 +47,7 @@ export const createRegions = (services) => {
         // Offline there is nobody to ask whose data this is.
         const attribution = [...new Set(sources.map((archive) => archive.attribution))].join(' · ');
 
-        return regions.add({name, bbox, minZoom, maxZoom, sizeBytes, attribution, fictional: sources.every(({fictional}) => fictional)});
+        return regions.add({name, ...area, mapId, replaces, sizeBytes, attribution, fictional: sources.every(({fictional}) => fictional)});
     };
 
     const resumeInterrupted = async () => (await store())?.resumeInterrupted();
@@ -58,11 +58,17 @@ export const createRegions = (services) => {
         /** This and `download` reject with `{code, message?}`. */
         estimate: (area, signal) => estimate(area, signal).catch(rejectAsProblem),
         download: (area) => download(area).catch(rejectAsProblem),
+        /** Whether the server would now cut other bytes for this region. False if it cannot be asked. */
+        hasChanged: (region, signal) =>
+            askAbout(region, signal).then(
+                ({version}) => `"${version}"` !== region.etag,
+                () => false,
+            ),
         resume: async (id) => (await store())?.resume(id),
         remove: async (id) => (await store())?.remove(id),
         list: async () => (await store())?.list() ?? [],
-        getTile: async (tile) => (await store())?.getTile(tile) ?? null,
-        coverage: async () => (await store())?.coverage() ?? [],
+        getTile: async (tile, isWanted) => (await store())?.getTile(tile, isWanted) ?? null,
+        coverage: async (isWanted) => (await store())?.coverage(isWanted) ?? [],
         subscribe: (listener) => on('change', listener),
         onReadyChange: (listener) => on('ready', listener),
         close,

@@ -1,17 +1,26 @@
 import {createSingleFlight} from '../scheduling';
 import {openTileCache} from './tileCache';
 
-const COVERAGE_KEY = 'tileCoverage';
+// Own maps share one place on the disk, which the one that was opened last takes.
+const PLACES = {
+    server: {key: 'tileCoverage', folder: 'tile-cache'},
+    own: {key: 'ownTileCoverage', folder: 'own-tile-cache'},
+};
 
 /**
- * The server's maps for one account: what they cover, and their tiles through the cache.
+ * The server's maps for one account, below the `scope`'s own map if it has one: what they cover, and their tiles through the cache.
  * `onChange` fires when other tiles can be had than before; `onTrouble` when a request has failed.
  */
-export const openServerTiles = async ({api, files, account, hasNetwork, onChange, onTrouble}) => {
+export const openServerTiles = async ({api, files, account, scope = {}, hasNetwork, onChange, onTrouble}) => {
+    const {key, folder} = scope.ownMap ? PLACES.own : PLACES.server;
+    const mapId = scope.ownMap?.id;
+    const choice = mapId && {eventId: scope.eventId};
     const checks = createSingleFlight();
-    const openCache = ({version}) => openTileCache({files, folder: `${account.folder}/tile-cache`, version});
+    const openCache = ({version}) => openTileCache({files, folder: `${account.folder}/${folder}`, version});
 
-    let coverage = await account.store.read(COVERAGE_KEY).catch(() => null);
+    const stored = await account.store.read(key).catch(() => null);
+
+    let coverage = stored && stored.mapId === mapId ? stored : null;
     let cache = coverage && (await openCache(coverage));
     let reachable = hasNetwork;
     let troubled = !hasNetwork;
@@ -39,7 +48,7 @@ export const openServerTiles = async ({api, files, account, hasNetwork, onChange
     };
 
     const fetchCoverage = async () => {
-        const fetched = await api.request({url: '/tiles/coverage'});
+        const fetched = await api.request({url: '/tiles/coverage', params: choice});
         const isNew = fetched.version !== coverage?.version;
         // The first coverage changes no tile that was already drawn.
         const replaced = isNew && coverage !== null;
@@ -50,7 +59,7 @@ export const openServerTiles = async ({api, files, account, hasNetwork, onChange
             cache = await openCache(fetched);
             coverage = fetched;
             // Without the stored copy, a slow start only goes without the cache.
-            await account.store.write(COVERAGE_KEY, fetched).catch(() => {});
+            await account.store.write(key, {...fetched, mapId}).catch(() => {});
         }
 
         // Read only now, since a map may have given up waiting while the cache was opened.
@@ -66,13 +75,13 @@ export const openServerTiles = async ({api, files, account, hasNetwork, onChange
         lose,
         isTroubled: () => troubled,
         coverage: () => (reachable ? coverage : null),
-        check: () => checks.underWay(COVERAGE_KEY) ?? checks.run(COVERAGE_KEY, () => fetchCoverage().catch(noteFailure)),
+        check: () => checks.underWay(key) ?? checks.run(key, () => fetchCoverage().catch(noteFailure)),
 
         /** Empty bytes where the server has no tile, and null when it did not answer. */
         async getTile(tile, signal) {
             const ownCache = cache;
             // The version keeps the system's HTTP cache from handing an old map's tile to the new map's cache.
-            const request = {url: `/tiles/${tile.z}/${tile.x}/${tile.y}.mvt`, params: {v: coverage?.version}, responseType: 'arraybuffer', signal};
+            const request = {url: `/tiles/${tile.z}/${tile.x}/${tile.y}.mvt`, params: {...choice, v: coverage?.version}, responseType: 'arraybuffer', signal};
 
             if (!reachable) {
                 return null;

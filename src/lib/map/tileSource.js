@@ -1,3 +1,4 @@
+import {isOfCurrentMap, servesScope} from '../../utils/ownMaps';
 import {createEmitter} from '../emitter';
 import {orAfter} from '../scheduling';
 import {openServerTiles} from './serverTiles';
@@ -9,25 +10,30 @@ const RETRY_MS = 10000;
 const LOOK_FOR_NEW_MAPS_MS = 120000;
 
 /**
- * Where the map's tiles come from: a downloaded region, else the server or the cache of what it sent.
+ * Where the map's tiles come from: a downloaded region, else the server or the cache of what it sent, else a region of an earlier own map.
  * With no server there are only the regions and the bundled training ground. Tiles are given as stored; the map page enlarges them.
  */
-export const createTileSource = (services) => {
+const createTileSource = (services, scope, hadNetwork) => {
     const {api, device, connection, regions} = services;
     const {on, fire} = createEmitter();
     const servers = new WeakMap();
     let watchers = 0;
     let bundled = null;
     let nextCheck = null;
-    let hasNetwork = true;
+    let hasNetwork = hadNetwork;
 
+    const serves = (region) => servesScope(region, scope);
+    const isCurrent = (region) => serves(region) && isOfCurrentMap(region, scope);
     const notify = () => fire('change');
 
     const openServer = () => {
         const {account} = services;
 
         if (account && !servers.has(account)) {
-            servers.set(account, openServerTiles({api, files: device.files, account, hasNetwork, onChange: notify, onTrouble: () => checkWithin(RETRY_MS)}));
+            servers.set(
+                account,
+                openServerTiles({api, files: device.files, account, scope, hasNetwork, onChange: notify, onTrouble: () => checkWithin(RETRY_MS)}),
+            );
         }
 
         return servers.get(account);
@@ -77,11 +83,13 @@ export const createTileSource = (services) => {
         return {offline: true, archives: [...downloaded, ...(ground ? [{...ground, name: BUNDLED_ARCHIVE, attribution: '', fictional: true}] : [])]};
     };
 
+    const fromServer = async (tile, signal) => (await openServer())?.getTile(tile, signal);
+
     const unsubscribes = [regions.onReadyChange(notify), connection.subscribe(checkIfWatched), device.network.subscribe(followNetwork)];
 
     return {
         async getTile(tile, signal) {
-            const bytes = (await regions.getTile(tile)) ?? (await (await openServer())?.getTile(tile, signal));
+            const bytes = (await regions.getTile(tile, isCurrent)) ?? (await fromServer(tile, signal)) ?? (await regions.getTile(tile, serves));
 
             if (bytes) {
                 return bytes.length > 0 ? bytes : null;
@@ -92,7 +100,7 @@ export const createTileSource = (services) => {
 
         /** `{offline, archives}`. A slow server gets a second; then what it said last time will do. */
         async coverage() {
-            const [downloaded, server] = await Promise.all([regions.coverage(), openServer(), orAfter(SLOW_AFTER_MS, null, check())]);
+            const [downloaded, server] = await Promise.all([regions.coverage(serves), openServer(), orAfter(SLOW_AFTER_MS, null, check())]);
             const served = server?.coverage();
 
             if (served) {
@@ -124,4 +132,30 @@ export const createTileSource = (services) => {
             cancelCheck();
         },
     };
+};
+
+/** The server's tiles, and with `of(scope)` those of an event, which may have a map of its own. */
+export const createTileSources = (services) => {
+    const sources = new Map();
+    let hasNetwork = true;
+
+    const unsubscribe = services.device.network.subscribe((online) => (hasNetwork = online));
+    const shared = createTileSource(services, {}, hasNetwork);
+
+    const of = (scope) => {
+        const key = `${scope.eventId} ${scope.ownMap?.id}`;
+
+        if (scope.ownMap && !sources.has(key)) {
+            sources.set(key, createTileSource(services, scope, hasNetwork));
+        }
+
+        return sources.get(key) ?? shared;
+    };
+
+    const stop = () => {
+        unsubscribe();
+        [shared, ...sources.values()].forEach((source) => source.stop());
+    };
+
+    return {...shared, of, stop};
 };
