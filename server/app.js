@@ -12,6 +12,8 @@ import {createPageCache} from './collections/lists.js';
 import {openDatabase} from './database/index.js';
 import {claimDataFolder} from './database/sqlite.js';
 import {installTriggers} from './database/triggers.js';
+import {createMapBuilds} from './eventMaps/builds.js';
+import {openMaps} from './eventMaps/libraries.js';
 import {api} from './http/api.js';
 import {isDiskFullError, sendProblem} from './http/errors.js';
 import {OPENAPI_OPTIONS} from './http/openapi.js';
@@ -148,6 +150,10 @@ export const buildServer = async ({settings, clock = {now: () => Date.now()}}) =
         context.diskReserve = createDiskReserve(context);
         await context.diskReserve.fill();
         await undoWrites(context);
+        context.maps = await openMaps(context);
+        context.mapBuilds = createMapBuilds(context);
+        cleanups.push(context.maps.close, context.mapBuilds.close);
+        await context.mapBuilds.tidyUpAtStart();
         cleanups.push(startHousekeeping(context));
 
         const app = await buildApp(context);

@@ -14,6 +14,7 @@ const FIELDS = [
     'rules',
     'playersSeeTeam',
     'resultsPublished',
+    'map',
     'membership',
     'ceaseFire',
     'ceaseFireChangedAt',
@@ -23,6 +24,8 @@ const ceaseFireOf = ({ceaseFireId, ceaseFireChangedAt = null}) => ({
     ceaseFire: ceaseFireId ? {noticeId: ceaseFireId, since: ceaseFireChangedAt} : null,
     ceaseFireChangedAt,
 });
+
+const ownMapOf = ({mapId, mapBox}) => (mapId ? {id: mapId, bbox: JSON.parse(mapBox)} : null);
 
 /** The event itself. Its messages need no watch, and `event:remove` also tells a member that they are out of it. */
 export const events = {
@@ -53,7 +56,7 @@ const ownMembership = ({id, role, factionId, rank, specialRole, callsign, admitt
 
 /** A stored event as one member gets it, with their own membership. */
 export const eventFor = (membership, event) => {
-    const record = {...event, ...ceaseFireOf(event), membership: ownMembership(viewerIn(event, membership))};
+    const record = {...event, ...ceaseFireOf(event), map: ownMapOf(event), membership: ownMembership(viewerIn(event, membership))};
 
     events.flagColumns.forEach((column) => (record[column] = Boolean(event[column])));
 

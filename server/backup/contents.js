@@ -21,6 +21,8 @@ const LEFT_OUT = [
     'positions',
     // Built again on demand, which makes every app load afresh.
     ...['feeds', 'feedHeads', 'feedEntries', 'touchedRecords'],
+    // Work of a node that will be gone.
+    'mapBuilds',
     // Files travel by their stores.
     ...['photoFiles', ...FILE_KINDS.map(({table}) => table)],
 ];

@@ -9,6 +9,7 @@ import * as helpCalls from './migrations/008-help-calls.js';
 import * as teams from './migrations/009-teams.js';
 import * as timetable from './migrations/010-timetable.js';
 import * as layers from './migrations/011-layers.js';
+import * as eventMaps from './migrations/012-event-maps.js';
 import * as results from './migrations/013-results.js';
 import {postgresDialect} from './postgres.js';
 import {sqliteDialect} from './sqlite.js';
@@ -23,6 +24,7 @@ const MIGRATIONS = {
     '009-teams': teams,
     '010-timetable': timetable,
     '011-layers': layers,
+    '012-event-maps': eventMaps,
     '013-results': results,
 };
 

@@ -11,7 +11,7 @@ import {enterAsGameMaster, insertEvent} from './events.js';
 import {insertMissions} from './missions.js';
 import {chargePictures} from './pictures.js';
 import {writeInSteps} from './steps.js';
-import {chargeStorage, requireStorage, sizeOfRows} from './storage.js';
+import {chargeStorage, measureOwnMap, requireStorage, sizeOfRows} from './storage.js';
 
 const optionsOf = (event) => Object.fromEntries(Object.keys(EventOptions.entries).map((field) => [field, event[field]]));
 
@@ -44,9 +44,10 @@ const INSERTERS = {missions: insertMissionCopies};
 
 const startCopy = async (scope, fields) => {
     const {event: original, noteUndo} = scope;
-    const event = await insertEvent(scope, {gameType: original.gameType, ...optionsOf(original), ...fields});
+    const event = await insertEvent(scope, {gameType: original.gameType, mapId: original.mapId, mapBox: original.mapBox, ...optionsOf(original), ...fields});
 
     await noteUndo({table: 'events', ids: [event.id]});
+    await chargeStorage({...scope, event}, await measureOwnMap(scope.trx, event.id));
 
     return event;
 };

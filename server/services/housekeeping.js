@@ -30,6 +30,7 @@ export const tidyUp = async (context, isCancelled = () => false) => {
         await context.sizes.measure(eventId);
         await purgeDeletedRows(context);
     }
+    await context.mapBuilds.tidyUp();
     await context.sizes.measureActive(isCancelled);
 };
 

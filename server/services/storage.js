@@ -69,11 +69,14 @@ const measureFiles = async (db, eventId) => {
     return (await sizeOf(photos)) + (await sizeOf(pictures));
 };
 
+export const measureOwnMap = (db, eventId) =>
+    sumOf(db.selectFrom('maps').innerJoin('events', 'events.mapId', 'maps.id').where('events.id', '=', eventId), sql.ref('sizeBytes'));
+
 export const createSizes = (db, log) => {
     let tables;
 
     const measureEvent = async (eventId) => {
-        let bytes = await measureFiles(db, eventId);
+        let bytes = (await measureFiles(db, eventId)) + (await measureOwnMap(db, eventId));
 
         tables ??= await findEventTables(db);
         for (const table of tables) {

@@ -16,8 +16,8 @@ const unlessCancelled = async (work, answerIfCancelled) => {
 };
 
 // iOS deletes its copy of a picked file after about a minute, and an import sends the file again once its preview has been read.
-const keepPicked = async (uri) => {
-    const kept = `${CachesDirectoryPath}/picked-document`;
+const keepPicked = async (uri, slot) => {
+    const kept = `${CachesDirectoryPath}/picked-${slot}`;
 
     if (await exists(kept)) {
         await unlink(kept);
@@ -30,11 +30,12 @@ const keepPicked = async (uri) => {
 
 export const documents = {
     // Any type may be picked: phones label KML, GPX and GeoJSON unreliably, and the server reads the content.
-    pick: () =>
+    // A form that takes two files gives each a `slot`.
+    pick: (slot = 'document') =>
         unlessCancelled(async () => {
             const [picked] = await pick({mode: 'import'});
             const name = picked.name ?? 'file';
-            const uri = Platform.OS === 'ios' ? await keepPicked(picked.uri) : picked.uri;
+            const uri = Platform.OS === 'ios' ? await keepPicked(picked.uri, slot) : picked.uri;
 
             return {name, size: picked.size, part: {uri, name, type: picked.type ?? 'application/octet-stream'}};
         }, null),

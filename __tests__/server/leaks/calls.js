@@ -40,6 +40,7 @@ export const PUBLIC_CALLS = {
 const READS = {
     'GET /tiles/coverage': () => ['/tiles/coverage'],
     'GET /tiles/:z/:x/:y.mvt': () => ['/tiles/0/0/0.mvt'],
+    'GET /events/:id/map': ({event}) => [`/events/${event}/map`],
     'GET /me': () => ['/me'],
     'GET /me/sole-events': () => ['/me/sole-events'],
     'GET /me/help-calls': () => ['/me/help-calls'],
@@ -131,6 +132,8 @@ const WRITES = {
         `/events/${event}/layers/import?layer=hq&visibility=faction&factionId=${faction}`,
         upload(geoJsonOf([{geometry: POINT}]), 'camp.geojson'),
     ],
+    'POST /events/:id/map': ({event}) => [`/events/${event}/map?bbox=9.51,47.09,9.53,47.11`],
+    'DELETE /events/:id/map': ({event}) => [`/events/${event}/map`],
     'PATCH /layers/:id': ({feature}) => [`/layers/${feature}`, {layer: 'terrain'}],
     'DELETE /layers/:id': ({feature}) => [`/layers/${feature}`],
     'POST /events/:id/layers/delete': ({event, feature}) => [`/events/${event}/layers/delete`, {featureIds: [feature]}],

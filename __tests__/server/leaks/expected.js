@@ -14,7 +14,7 @@ const GENERALS = ['redGeneral', 'blueGeneral'];
 const rename = (client, path, field = 'name') => ok(client.patch(path, {[field]: randomUUID()}));
 
 const EVENT =
-    'id name gameType startsAt endsAt timeZone state orgaColor controlPhone rules playersSeeTeam resultsPublished membership ceaseFire ceaseFireChangedAt';
+    'id name gameType startsAt endsAt timeZone state orgaColor controlPhone rules playersSeeTeam resultsPublished map membership ceaseFire ceaseFireChangedAt';
 const FACTION = 'id eventId name color';
 const ORDER = 'id eventId factionId number title briefing status calledOff objectives dueAt';
 const MISSION = `${ORDER} points declineReason revision updatedAt openedAt statusHistory changes progress`;

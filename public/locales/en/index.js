@@ -7,6 +7,7 @@ import layers from './layers.json';
 import location from './location.json';
 import map from './map.json';
 import missions from './missions.json';
+import ownMap from './ownMap.json';
 import regions from './regions.json';
 import results from './results.json';
 import safety from './safety.json';
@@ -15,4 +16,4 @@ import team from './team.json';
 import timetable from './timetable.json';
 import verification from './verification.json';
 
-export default {account, codes, common, events, help, layers, location, map, missions, regions, results, safety, sync, team, timetable, verification};
+export default {account, codes, common, events, help, layers, location, map, missions, ownMap, regions, results, safety, sync, team, timetable, verification};

@@ -7,6 +7,7 @@ import {TextLimitContext} from '../../contexts/TextLimitContext';
 import {useFollowMe} from './useFollowMe';
 import {useSquadMembers} from './useSquads';
 import {TEXT_LIMITS, TOUCH} from '../../Styles';
+import {Button} from '../Button/Button';
 import {IconAction} from '../IconAction/IconAction';
 import {GoToDialog} from './GoToDialog';
 import {MapOptions} from './MapOptions';
@@ -41,6 +42,7 @@ export const LiveMap = ({
     onOpenHelpCall,
     onDownload,
     onEditLayers,
+    onEditMap,
 }) => {
     const {t} = useTranslation('map');
     const map = useRef(null);
@@ -54,6 +56,7 @@ export const LiveMap = ({
     const [height, setHeight] = useState(Infinity);
     const [cardHeight, setCardHeight] = useState(0);
     const [panel, setPanel] = useState(null);
+    const [hasGap, setHasGap] = useState(false);
     const sought = useRef(null);
     const marks = useMemo(() => (place ? [{id: 'place', kind: 'place', label: '', destination: true, ...place}, ...helpMarks] : helpMarks), [place, helpMarks]);
 
@@ -126,6 +129,7 @@ export const LiveMap = ({
                     follow={following}
                     explainFeatures
                     onCounts={setCounts}
+                    onGap={setHasGap}
                     onFollowEnd={stopFollowing}
                     onMarkersPress={handleMarkers}
                     onMarkPress={({id, kind}) => (kind === 'place' ? setSelectedId(null) : onOpenHelpCall(id))}
@@ -141,6 +145,11 @@ export const LiveMap = ({
                     />
                     {belowCounts}
                 </View>
+                {hasGap && onEditMap && !coveredHeight ? (
+                    <View style={styles.offer}>
+                        <Button icon="map-plus" label={t('ownMap:offer')} onPress={onEditMap} />
+                    </View>
+                ) : null}
                 <View style={[styles.tools, {bottom: coveredHeight + MARGIN}]}>
                     {hasRoomFor(4) && <IconAction raised icon="map-marker-distance" label={t('help:goTo.title')} onPress={() => setPanel({name: 'goTo'})} />}
                     {hasRoomFor(3) && <IconAction raised icon="layers-outline" label={t('options')} onPress={() => setPanel({name: 'options'})} />}
@@ -165,7 +174,7 @@ export const LiveMap = ({
                     </View>
                 ) : null}
                 {panel?.name === 'options' ? (
-                    <MapOptions {...{eventId, layers, hasPlanned, sides, onShowLayer, onDownload, onEditLayers}} onClose={closePanel} />
+                    <MapOptions {...{eventId, layers, hasPlanned, sides, onShowLayer, onDownload, onEditLayers, onEditMap}} onClose={closePanel} />
                 ) : null}
                 {panel?.name === 'people' ? <PeopleFinder {...{eventId, sides, filter}} onFilter={setFilter} onPick={goToPerson} onClose={closePanel} /> : null}
                 {panel?.name === 'goTo' ? <GoToDialog eventId={eventId} fallbackNear={me ?? undefined} onGo={goToPlace} onClose={closePanel} /> : null}
@@ -181,6 +190,8 @@ const styles = StyleSheet.create({
     fill: {flex: 1},
     // Level with the page's compass, and clear of it and of the grid's numbers above.
     top: {position: 'absolute', top: 20, left: MARGIN, right: TOUCH + 2 * MARGIN, alignItems: 'flex-start', pointerEvents: 'box-none'},
+    // Above the page's "No map data here" and its scale bar.
+    offer: {position: 'absolute', left: MARGIN, right: TOUCH + 2 * MARGIN, bottom: 2 * TOUCH, alignItems: 'flex-start', pointerEvents: 'box-none'},
     tools: {position: 'absolute', right: MARGIN, gap: TOOL_GAP, pointerEvents: 'box-none'},
     card: {position: 'absolute', left: 0, bottom: 0, width: '100%', maxWidth: 480, padding: 4},
 });

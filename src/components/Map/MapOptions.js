@@ -8,8 +8,8 @@ import {MapLegend} from './MapLegend';
 import {Row} from '../Row/Row';
 import {Toggle} from '../Toggle/Toggle';
 
-/** The layer switches, and the way to everything else about the map. `onEditLayers` is given only to those who may. */
-export const MapOptions = ({eventId, layers, hasPlanned, sides, onShowLayer, onDownload, onEditLayers, onClose}) => {
+/** The layer switches, and the way to everything else about the map. `onEditLayers` and `onEditMap` are given only to those who may. */
+export const MapOptions = ({eventId, layers, hasPlanned, sides, onShowLayer, onDownload, onEditLayers, onEditMap, onClose}) => {
     const {t} = useTranslation('map');
     const styles = useThemedSheet(describeStyles);
     const [legendOpen, setLegendOpen] = useState(false);
@@ -34,6 +34,7 @@ export const MapOptions = ({eventId, layers, hasPlanned, sides, onShowLayer, onD
                     </View>
                     <Row icon="map-legend" title={t('legend.title')} onPress={() => setLegendOpen(true)} />
                     <Row icon="download-outline" title={t('download')} detail={t('downloadHint')} onPress={leaveFor(onDownload)} />
+                    {onEditMap ? <Row icon="map-plus" title={t('ownMap:title')} detail={t('ownMap:hint')} onPress={leaveFor(onEditMap)} /> : null}
                     {onEditLayers ? (
                         <Row icon="vector-polyline-edit" title={t('editLayers')} detail={t('editLayersHint')} onPress={leaveFor(onEditLayers)} />
                     ) : null}

@@ -46,6 +46,7 @@ export const MapView = ({
     onFeaturePress,
     onCameraChange,
     onCounts,
+    onGap,
     onFollowEnd,
     style,
 }) => {
@@ -89,6 +90,7 @@ export const MapView = ({
             camera: ({bbox, zoom, center}) => onCameraChange?.({bbox, zoom, center}),
             objectiveMoved: onObjectiveMove,
             counts: onCounts,
+            gap: onGap,
             followEnded: onFollowEnd,
         },
     });

@@ -26,6 +26,7 @@ import {OutboxScreen} from '../Screens/OutboxScreen';
 import {OutOfBoundsScreen} from '../Screens/OutOfBoundsScreen';
 import {OwnHelpCallScreen} from '../Screens/OwnHelpCallScreen';
 import {PersonMapScreen} from '../Screens/PersonMapScreen';
+import {OwnMapScreen} from '../Screens/OwnMapScreen';
 import {QrIssueScreen} from '../Screens/QrIssueScreen';
 import {ResultsScreen} from '../Screens/ResultsScreen';
 import {RollCallScreen} from '../Screens/RollCallScreen';
@@ -58,6 +59,7 @@ export const SCREENS = {
     Layers: LayersScreen,
     OfflineRegions: OfflineRegionsScreen,
     Results: ResultsScreen,
+    OwnMap: OwnMapScreen,
     Outbox: OutboxScreen,
     Settings: SettingsScreen,
     DeleteAccount: DeleteAccountScreen,
@@ -84,6 +86,7 @@ export const NEEDED_RIGHTS = {
     MissionForm: 'manageMissions',
     MissionImport: 'manageMissions',
     Layers: 'manageLayers',
+    OwnMap: 'manageLayers',
 };
 
 const requireAccess = ({name, params}, children) =>

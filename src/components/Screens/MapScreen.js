@@ -60,6 +60,7 @@ export const MapScreen = ({eventId, active, startAt}) => {
             onOpenMission={(missionId) => navigation.navigate('MissionDetail', {eventId, missionId})}
             onOpenHelpCall={(helpCallId) => navigation.navigate('HelpCall', {eventId, helpCallId})}
             onDownload={() => navigation.navigate('OfflineRegions', {eventId})}
+            onEditMap={may(membership, 'manageLayers') ? () => navigation.navigate('OwnMap', {eventId}) : null}
             onEditLayers={may(membership, 'manageLayers') ? () => navigation.navigate('Layers', {eventId}) : null}
         />
     );
