@@ -7,7 +7,7 @@ import {buildEventMap, deleteEventMap, describeEventMap} from '../services/event
 export default async (app, {context}) => {
     await app.register(multipart);
 
-    app.get('/events/:id/map', route("The state of an event's own map"), ({actor, params}) => describeEventMap(context, actor, params.id));
+    app.get('/events/:id/map', route("The state of an event's own map", {access: 'player'}), ({actor, params}) => describeEventMap(context, actor, params.id));
 
     app.post(
         '/events/:id/map',
