@@ -105,6 +105,18 @@ describe('two nodes on one PostgreSQL', () => {
         await listed(0);
     });
 
+    it('take each step of the timetable once', async () => {
+        const offerAt = new Date(Date.now() + 2000).toISOString();
+        const path = `/events/${eventId}/missions`;
+        const plan = (client) => ok(client.post(`${path}/batch`, {missions: Array.from({length: 100}, () => seed.missionFields({offerAt}))}));
+        const histories = async () => (await ok(seed.helper.get(path))).map(({statusHistory}) => statusHistory.map(({status}) => status).join(' '));
+
+        await Promise.all([seed.gameMaster, onSecond(seed.gameMaster)].map(plan));
+        await until(async () => !(await histories()).includes('planned'));
+
+        expect(await histories()).toEqual(Array(200).fill('planned offered'));
+    });
+
     it('pass positions both ways, and a clear before its request returns', async () => {
         const [near, far] = await Promise.all([listen(seed.helper, eventId), listen(onSecond(seed.redGeneral), eventId)]);
 

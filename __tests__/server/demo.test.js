@@ -4,7 +4,7 @@ import {clientsOf, ok} from '../support/client.js';
 import {until} from '../support/live.js';
 import {startServer} from '../support/server.js';
 
-test('the demo has a sign-in per role, missions in every status, players who report and acknowledge, and a link to play', async () => {
+test('the demo has a sign-in per role, missions in every status, a timetable, a contest, players who report and acknowledge, and a link to play', async () => {
     const demo = await startDemo({port: 0, players: 15});
 
     try {
@@ -15,6 +15,8 @@ test('the demo has a sign-in per role, missions in every status, players who rep
 
         expect(new Set(roles.map(({role}) => role))).toEqual(new Set(['gameMaster', 'orga', 'general']));
         expect(new Set(missions.map(({status}) => status))).toEqual(new Set(MISSION_STATUSES));
+        expect(missions.filter(({contest}) => contest === 'Old mill 1')).toMatchObject(Array(2).fill({status: 'inVerification', calledOff: null}));
+        expect(missions.filter(({status, offerAt}) => status === 'planned' && offerAt)).toHaveLength(4);
         await until(async () => (await ok(gameMaster.get(`/events/${demo.event.id}/positions`))).filter(({role}) => role === 'player').length === 15);
         expect(await ok(gameMaster.get(`/events/${demo.event.id}/team`))).toEqual({players: 15, waiting: 1, inSquads: 14});
 

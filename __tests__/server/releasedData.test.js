@@ -34,6 +34,10 @@ describe.each(['database', 'backup'])('the %s that release 0.1.0 wrote', (from) 
         }
     });
 
+    test('has the time zone of its objectives', async () => {
+        expect((await ok(clients.gameMaster.get(`/events/${eventId}`))).timeZone).toMatch(/^Europe\//);
+    });
+
     test('keeps its photo', async () => {
         expect((await ok(clients.helper.get(`/verifications/${photo.checkId}/photo`))).toString('base64')).toBe(photo.base64);
     });

@@ -2,6 +2,7 @@
 import {parseMarkedAngle} from '../../rules/places/degrees.js';
 import {readPlace} from '../../rules/places/readPlace.js';
 import {sheetProblems} from '../../rules/problems/missionSheet.js';
+import {sheetTimeProblems} from '../../rules/problems/sheetTimes.js';
 import {LIMITS} from '../../rules/terms.js';
 
 export const UNCOMPUTED_FORMULA = '#UNCOMPUTED!';
@@ -17,6 +18,12 @@ const NOT_KEPT_AS_TEXT = new RegExp(String.raw`^'*([=+\-@#\t\r]|(${LIKE_A_VALUE}
 const YES = ['yes', 'y', 'true', 't', 'ja', 'j', 'wahr', 'x', '1', '✓', '✔'];
 const NO = ['no', 'n', 'false', 'f', 'nein', 'falsch', '0', '-', '–'];
 
+const VERIFY_WHEN_WORDS = {
+    manual: /^(by hand|manual(ly)?|von hand|manuell|[-–—])$/,
+    accepted: /^((when|on|if) )?accept(ed|ance)?$|^(bei |nach )?annahme$|^(wenn )?angenommen$/,
+    due: /^((when|at) )?(due|deadline)$|^(bei |zum |zur )?(frist(ende)?|fälligkeit)$|^(wenn )?fällig$/,
+};
+
 const EVERY_FACTION = /^(all|any|each|every|everyone|everybody|alle|jede[r]?)( (factions?|teams?|sides?|fraktion(en)?|seiten?|partei(en)?))?$/i;
 const BOTH_FACTIONS = /^(both|beide)( (factions|teams|sides|fraktionen|seiten|parteien))?$/i;
 const BETWEEN_FACTIONS = /[,;/&+\n]| and | und | vs\.? /i;
@@ -26,7 +33,7 @@ const STACKED_ACCENTS = /\p{M}{31}/u;
 
 const QUOTED_LENGTH = 40;
 
-const quote = (cell) => ({value: String(cell).length > QUOTED_LENGTH ? `${String(cell).slice(0, QUOTED_LENGTH)}…` : String(cell)});
+export const quote = (cell) => ({value: String(cell).length > QUOTED_LENGTH ? `${String(cell).slice(0, QUOTED_LENGTH)}…` : String(cell)});
 
 // Text copied from a web page or a map brings invisible marks along.
 const plainNumber = (cell) =>
@@ -37,6 +44,11 @@ const plainNumber = (cell) =>
         .replace(/^[−–]/, '-');
 
 export const isEmpty = (cell) => cell === null || cell === undefined || (typeof cell === 'string' && cell.trim() === '');
+
+/** What people write for "none". */
+export const isDash = (cell) => /^\s*[-–—]\s*$/.test(cell);
+
+export const isYesOrNo = (cell) => [...YES, ...NO].includes(String(cell).trim().toLowerCase());
 
 export const protectText = (text) => (NOT_KEPT_AS_TEXT.test(text) ? `'${text}` : text);
 
@@ -114,14 +126,25 @@ export const readDegrees = (cell, hemispheres) => {
 };
 
 export const readYesOrNo = (cell) => {
-    const word = String(cell).trim().toLowerCase();
-
-    if (!YES.includes(word) && !NO.includes(word)) {
+    if (!isYesOrNo(cell)) {
         throw sheetProblems.notYesOrNo(quote(cell));
     }
 
-    return YES.includes(word);
+    return YES.includes(String(cell).trim().toLowerCase());
 };
+
+export const readVerifyWhen = (cell) => {
+    const words = readText(cell).toLowerCase().replace(/\s+/g, ' ');
+    const verifyWhen = Object.keys(VERIFY_WHEN_WORDS).find((each) => VERIFY_WHEN_WORDS[each].test(words));
+
+    if (!verifyWhen) {
+        throw sheetTimeProblems.notVerifyWhen(quote(cell));
+    }
+
+    return verifyWhen;
+};
+
+export const readContest = (cell) => (isDash(cell) ? null : readLine(cell));
 
 export const readPlaceCell = (cell, {near}) => {
     const {place, fault} = readPlace(readText(cell), near);

@@ -1,7 +1,8 @@
 // Which row is the header, and which column each of its cells names.
 import {readPlace} from '../../rules/places/readPlace.js';
-import {isEmpty} from './cells.js';
+import {isEmpty, isYesOrNo} from './cells.js';
 import {HEADINGS} from './headings.js';
+import {looksLikeTime} from './times.js';
 
 export const ROWS_ABOVE_HEADER = 100;
 
@@ -30,11 +31,15 @@ const GUESSED_HEADINGS = new Set(GUESSES.map(({heading}) => heading));
 
 const isWhole = (cell) => /^\s*\d+\s*$/.test(cell);
 
+const areTimes = (cells) => cells.length > 0 && cells.every(looksLikeTime);
+
 // A guess must suit what stands below it: "Location" may hold coordinates or a name, and "Mission" a title or a number.
 const SUITS = {
     number: (cells) => cells.length > 0 && cells.every(isWhole),
     title: (cells) => !cells.every(isWhole),
     place: (cells) => cells.some((cell) => readPlace(cell).fault !== 'notAPlace'),
+    offerAt: areTimes,
+    dueAt: areTimes,
 };
 
 const columnOf = (cell) => COLUMN_BY_HEADING.get(simplify(cell));
@@ -59,7 +64,12 @@ const sampleOf = (rows, index, position) =>
 const columnsAt = (rows, index) => {
     const headings = rows[index].map(simplify);
     const columns = headings.map((heading) => COLUMN_BY_HEADING.get(heading));
+    const contests = columns.includes('contest') ? sampleOf(rows, index, columns.indexOf('contest')) : [];
 
+    // Ticks are no labels. Read as such, they would make rivals of all the ticked missions. Numbers may well be labels.
+    if (contests.some((cell) => /\p{L}|[✓✔]/u.test(cell)) && contests.every(isYesOrNo)) {
+        columns[columns.indexOf('contest')] = undefined;
+    }
     for (const {column, heading} of GUESSES) {
         const position = headings.findIndex((other, at) => other === heading && !columns[at]);
 
@@ -110,6 +120,15 @@ export const areInOrder = (headings, {rows, header}) =>
 
 const lettersOf = (position) => (position < 0 ? '' : lettersOf(Math.floor(position / 26) - 1) + (10 + (position % 26)).toString(36).toUpperCase());
 
+// A time without a date stands on the spreadsheet's first day.
+const exampleOf = (cell) =>
+    cell instanceof Date
+        ? new Date(Math.round(cell / 1000) * 1000)
+              .toISOString()
+              .replace(/^(1899|190\d).{7}|:\d\d\.000Z$/g, '')
+              .replace('T', ' ')
+        : String(cell);
+
 /** The columns that hold something, as `{position, heading, example, column}`. One without a heading goes by its letter. */
 export const describeColumns = ({rows, header: {index, columns}}) => {
     const positions = new Set(columns.flatMap((column, position) => (column ? [position] : [])).slice(0, LISTED_COLUMNS));
@@ -124,7 +143,7 @@ export const describeColumns = ({rows, header: {index, columns}}) => {
         .map((position) => ({
             position,
             heading: isEmpty(rows[index][position]) ? lettersOf(position) : String(rows[index][position]).slice(0, LONGEST_HEADING),
-            example: String(sampleOf(rows, index, position)[0] ?? '').slice(0, LONGEST_HEADING),
+            example: exampleOf(sampleOf(rows, index, position)[0] ?? '').slice(0, LONGEST_HEADING),
             column: columns[position] ?? null,
         }));
 };

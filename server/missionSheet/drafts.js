@@ -3,7 +3,7 @@ import {middleOf} from '../../rules/places/middle.js';
 import {readPlace} from '../../rules/places/readPlace.js';
 import {sheetProblems} from '../../rules/problems/missionSheet.js';
 import {Problem} from '../../rules/problems/problem.js';
-import {MISSION_COLUMNS} from '../../rules/sheetColumns.js';
+import {MISSION_COLUMNS, TIMETABLE_COLUMNS} from '../../rules/sheetColumns.js';
 import {LIMITS} from '../../rules/terms.js';
 import {decimalMarkOf} from './cells.js';
 import {FIELDS, readField} from './fields.js';
@@ -61,6 +61,7 @@ export const readDrafts = (rows, columns, event, {report, isFull}) => {
     const isNumbered = rows.some(({cells}) => 'number' in cells);
     const has = (column) => columns.includes(column) && (column !== 'number' || isNumbered);
     const missionColumns = MISSION_COLUMNS.filter(has);
+    const timetableColumns = TIMETABLE_COLUMNS.filter(has);
     const read = createCellReader(rows, event, report);
     const drafts = [];
     const draftsByKey = new Map();
@@ -100,7 +101,8 @@ export const readDrafts = (rows, columns, event, {report, isFull}) => {
 
         // Merged cells are saved as one value and then blanks, so a row with only an objective belongs to the mission above.
         const namesMission = draft === null || missionColumns.some((column) => column in cells);
-        const given = namesMission ? missionColumns.filter((column) => column in cells || column === 'number') : [];
+        const naming = namesMission ? missionColumns.filter((column) => column in cells || column === 'number') : [];
+        const given = [...naming, ...timetableColumns.filter((column) => column in cells)];
         const values = Object.fromEntries(given.map((column) => [column, read(row, column, cells[column])]));
         const objective = hasObjective(cells) && readObjective(read, has, {row, cells});
 
@@ -112,7 +114,7 @@ export const readDrafts = (rows, columns, event, {report, isFull}) => {
     }
 
     const complete = ({row, values, objectives}) => {
-        const fields = missionColumns.map((column) => [FIELDS[column].field, values[column] ?? read(row, column, undefined)]);
+        const fields = [...missionColumns, ...timetableColumns].map((column) => [FIELDS[column].field, values[column] ?? read(row, column, undefined)]);
         const {factionId: factionIds, ...mission} = Object.fromEntries(fields);
 
         return {row, factionIds, mission: has('lat') || has('place') ? {...mission, objectives} : mission};

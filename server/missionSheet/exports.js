@@ -1,10 +1,12 @@
 import Papa from 'papaparse';
 import {statusSince, suggestNumber} from '../../rules/missionList.js';
-import {MISSION_COLUMNS, OBJECTIVE_COLUMNS} from '../../rules/sheetColumns.js';
+import {MISSION_COLUMNS, OBJECTIVE_COLUMNS, TIMETABLE_COLUMNS} from '../../rules/sheetColumns.js';
 import {DEFAULT_RADIUS_M, MISSION_STATUSES} from '../../rules/terms.js';
+import {UNSCHEDULED} from '../../rules/timetable.js';
 import {isScored} from '../../rules/workflow.js';
 import {protectText} from './cells.js';
 import {HEADINGS} from './headings.js';
+import {writeTime} from './times.js';
 
 // Without it Excel reads UTF-8 as the system's own encoding.
 const BYTE_ORDER_MARK = '\ufeff';
@@ -16,6 +18,7 @@ const DIALECTS = {
         decimalMark: '.',
         yes: 'yes',
         no: 'no',
+        verifyWhen: {accepted: 'when accepted', due: 'when due'},
         results: ['number', 'title', 'faction', 'status', 'points', 'scored', 'checks passed', 'checks', 'status since', 'declined for', 'called off for'],
         statuses: ['Planned', 'Offered', 'Accepted', 'Declined', 'In verification', 'Verified', 'Released'],
         example: {faction: 'Red', title: 'Hold the bridge', briefing: 'Take both ends and hold them until 14:00.', labels: ['North end', 'South end']},
@@ -25,6 +28,7 @@ const DIALECTS = {
         decimalMark: ',',
         yes: 'ja',
         no: 'nein',
+        verifyWhen: {accepted: 'bei Annahme', due: 'bei Fristende'},
         results: ['Nummer', 'Titel', 'Fraktion', 'Status', 'Punkte', 'Gewertet', 'Bestanden', 'Prüfpunkte', 'Status seit', 'Abgelehnt wegen', 'Abgesagt wegen'],
         statuses: ['Geplant', 'Angeboten', 'Angenommen', 'Abgelehnt', 'In Prüfung', 'Bestätigt', 'Freigegeben'],
         example: {faction: 'Rot', title: 'Brücke halten', briefing: 'Nehmt beide Enden ein und haltet sie bis 14:00.', labels: ['Nordende', 'Südende']},
@@ -33,7 +37,13 @@ const DIALECTS = {
 
 const toCsv = (rows, language) => {
     const {delimiter, decimalMark, yes, no} = DIALECTS[language];
-    const writers = {string: protectText, number: (value) => String(value).replace('.', decimalMark), boolean: (value) => (value ? yes : no)};
+    const writers = {
+        string: protectText,
+        number: (value) => String(value).replace('.', decimalMark),
+        boolean: (value) => (value ? yes : no),
+        // A time is not protected, so that the spreadsheet can sort and add to it.
+        object: (value) => value?.time,
+    };
     const cells = rows.map((row) => row.map((value) => writers[typeof value]?.(value) ?? value));
 
     // Quoting either separator keeps a formula inside its cell when the file is opened with the other one.
@@ -44,17 +54,33 @@ const factionNames = (factions) => new Map(factions.map(({id, name}) => [id, nam
 
 const inOrder = (missions) => [...missions].sort((one, other) => one.number - other.number);
 
-export const missionsCsv = ({missions, factions}, language) => {
-    const names = factionNames(factions);
-    const rows = inOrder(missions).flatMap(({number, title, factionId, points, briefing, objectives}) =>
-        (objectives.length > 0 ? objectives : [{}]).map(({label, lat, lng, radiusM, requiresCheck}, index) => [
-            number,
-            ...(index === 0 ? [title, names.get(factionId), points, briefing] : ['', '', '', '']),
-            ...[label, lat, lng, radiusM, requiresCheck],
-        ]),
-    );
+const usesTimetable = (mission) => TIMETABLE_COLUMNS.some((column) => mission[column] !== UNSCHEDULED[column]);
 
-    return toCsv([[...MISSION_COLUMNS, ...OBJECTIVE_COLUMNS].map((column) => HEADINGS[column][language]), ...rows], language);
+const timetableCells = ({offerAt, dueAt, verifyWhen, contest, staffNote}, timeZone, language) => [
+    ...[offerAt, dueAt].map((instant) => instant && {time: writeTime(instant, timeZone)}),
+    DIALECTS[language].verifyWhen[verifyWhen],
+    contest,
+    staffNote,
+];
+
+/** The timetable's columns come last, and only if a mission uses them. */
+export const missionsCsv = ({missions, factions, timeZone, withTimetable = missions.some(usesTimetable)}, language) => {
+    const names = factionNames(factions);
+    const columns = [...MISSION_COLUMNS, ...OBJECTIVE_COLUMNS, ...(withTimetable ? TIMETABLE_COLUMNS : [])];
+
+    const rowsOf = (mission) => {
+        const {number, title, factionId, points, briefing, objectives} = mission;
+        const described = [title, names.get(factionId), points, briefing];
+        const timetable = withTimetable ? timetableCells(mission, timeZone, language) : [];
+
+        return (objectives.length > 0 ? objectives : [{}]).map(({label, lat, lng, radiusM, requiresCheck}, index) => {
+            const inFirstRow = (cells) => cells.map((cell) => (index === 0 ? cell : ''));
+
+            return [number, ...inFirstRow(described), label, lat, lng, radiusM, requiresCheck, ...inFirstRow(timetable)];
+        });
+    };
+
+    return toCsv([columns.map((column) => HEADINGS[column][language]), ...inOrder(missions).flatMap(rowsOf)], language);
 };
 
 /** One mission with two objectives, for the event's first faction, so that the file imports as it is. */
@@ -69,10 +95,9 @@ export const templateCsv = ({missions, factions}, language) => {
         requiresCheck: index === 0,
     }));
 
-    return missionsCsv(
-        {factions: [faction], missions: [{number: suggestNumber(faction, missions), title, factionId: faction.id, points: 100, briefing, objectives}]},
-        language,
-    );
+    const mission = {number: suggestNumber(faction, missions), title, factionId: faction.id, points: 100, briefing, objectives};
+
+    return missionsCsv({factions: [faction], missions: [mission], withTimetable: true}, language);
 };
 
 export const resultsCsv = ({missions, factions}, language) => {

@@ -2,7 +2,20 @@
 import {sheetProblems} from '../../rules/problems/missionSheet.js';
 import {NewMission, Objective} from '../../rules/schemas/missions.js';
 import {validate} from '../../rules/validation.js';
-import {readDegrees, readFactions, readLine, readMetres, readPlaceCell, readText, readWholeNumber, readYesOrNo, refuseFaultyCell} from './cells.js';
+import {
+    readContest,
+    readDegrees,
+    readFactions,
+    readLine,
+    readMetres,
+    readPlaceCell,
+    readText,
+    readVerifyWhen,
+    readWholeNumber,
+    readYesOrNo,
+    refuseFaultyCell,
+} from './cells.js';
+import {readTime} from './times.js';
 
 export const FIELDS = {
     number: {field: 'number', read: readWholeNumber},
@@ -16,6 +29,11 @@ export const FIELDS = {
     place: {field: 'lat', read: readPlaceCell, checksItself: true},
     radius: {field: 'radiusM', read: readMetres},
     check: {field: 'requiresCheck', read: readYesOrNo},
+    offerAt: {field: 'offerAt', read: readTime, takesDates: true},
+    dueAt: {field: 'dueAt', read: readTime, takesDates: true},
+    verifyWhen: {field: 'verifyWhen', read: readVerifyWhen},
+    contest: {field: 'contest', read: readContest},
+    staffNote: {field: 'staffNote', read: readText},
 };
 
 const checkValue = (field, value) => {
@@ -31,12 +49,14 @@ const checkValue = (field, value) => {
 
 /** The value of a cell, or the field's default for an empty one, which is `undefined`. Throws a Problem. */
 export const readField = (column, cell, sheet) => {
-    const {field, read, checksItself} = FIELDS[column];
+    const {field, read, checksItself, takesDates} = FIELDS[column];
 
     if (cell === undefined) {
         return checkValue(field, undefined);
     }
-    refuseFaultyCell(cell);
+    if (!(takesDates && cell instanceof Date)) {
+        refuseFaultyCell(cell);
+    }
 
     return checksItself ? read(cell, sheet) : checkValue(field, read(cell, sheet));
 };

@@ -57,4 +57,14 @@ export const HEADINGS = {
         guesses: words('verify, check required, needs check, GPS check'),
         needsPlace: true,
     },
+    // Not "Time", "Start" or "Notes": many a sheet has those for its readers, and a wrong guess would offer missions by itself.
+    offerAt: {en: 'offer at', de: 'Angebot um', guesses: words('offer, offer time, offered at, Angebot, Angebotszeit, anbieten um')},
+    dueAt: {en: 'due at', de: 'Fällig um', guesses: words('due, due by, due time, deadline, Frist, fällig, faellig')},
+    verifyWhen: {
+        en: 'verify when',
+        de: 'Prüfung ab',
+        also: words('verification starts, start verification, start of verification, Start der Prüfung, Pruefung ab, Prüfung startet'),
+    },
+    contest: {en: 'contest', de: 'Wettstreit'},
+    staffNote: {en: 'staff note', de: 'Orga-Notiz', guesses: words('staff notes, note for staff, Orga-Notizen, Notiz für die Orga')},
 };

@@ -1,6 +1,10 @@
+import {winnerOver} from '../../rules/contests.js';
 import {sheetProblems} from '../../rules/problems/missionSheet.js';
-import {MISSION_COLUMNS} from '../../rules/sheetColumns.js';
+import {sheetTimeProblems} from '../../rules/problems/sheetTimes.js';
+import {timetableProblems} from '../../rules/problems/timetable.js';
+import {MISSION_COLUMNS, TIMETABLE_COLUMNS} from '../../rules/sheetColumns.js';
 import {DEFAULT_RADIUS_M, LIMITS} from '../../rules/terms.js';
+import {findScheduleProblem, UNSCHEDULED} from '../../rules/timetable.js';
 import {protectText, readLine, readText} from './cells.js';
 import {describeColumns} from './columns.js';
 import {readDrafts} from './drafts.js';
@@ -8,8 +12,10 @@ import {FIELDS} from './fields.js';
 import {numberMissions} from './numbering.js';
 import {dataRows} from './rows.js';
 import {checkStrays} from './strays.js';
+import {isFarFromEvent, writeTime} from './times.js';
 
 const LISTED_PROBLEMS = 200;
+const TIME_COLUMNS = ['offerAt', 'dueAt'];
 
 // About 10 cm. Spreadsheets round coordinates when they save them.
 const SAME_DEGREES = 1e-6;
@@ -20,11 +26,12 @@ const sameObjective = (stored, read) =>
     ['label', 'radiusM', 'requiresCheck'].every((field) => sameValue(stored[field], read[field])) &&
     ['lat', 'lng'].every((field) => Math.abs(stored[field] - read[field]) < SAME_DEGREES);
 
-const changedColumn = (stored, read) => {
-    const sameObjectives =
-        stored.objectives.length === read.objectives.length && stored.objectives.every((objective, index) => sameObjective(objective, read.objectives[index]));
+const sameObjectives = (stored, read) => stored.length === read.length && stored.every((objective, index) => sameObjective(objective, read[index]));
 
-    return MISSION_COLUMNS.find((column) => !sameValue(stored[FIELDS[column].field], read[FIELDS[column].field])) ?? (sameObjectives ? null : 'objective');
+const changedColumn = (stored, read) => {
+    const differs = (column) => !sameValue(stored[FIELDS[column].field], read[FIELDS[column].field]);
+
+    return [...MISSION_COLUMNS, ...TIMETABLE_COLUMNS].find(differs) ?? (sameObjectives(stored.objectives, read.objectives) ? null : 'objective');
 };
 
 // An objective without a label goes by its mission's title.
@@ -36,12 +43,38 @@ const completeObjective = ({row: _row, ...read}, index, title, stored) => {
     return {label, radiusM, requiresCheck, ...read};
 };
 
-/** A sheet without a column leaves that part of a mission as it is. */
-const completeMission = (read, {briefing = '', objectives = []} = {}) => ({
-    briefing,
-    ...read,
-    objectives: read.objectives?.map((objective, index) => completeObjective(objective, index, read.title, objectives)) ?? objectives,
-});
+// An export writes whole minutes.
+const isSameMinute = (stored, read) => Boolean(stored) && read === `${stored.slice(0, 16)}:00.000Z`;
+
+const completeTimetable = (read, stored) => {
+    const keepsStored = (column) => read[column] === undefined || (TIME_COLUMNS.includes(column) && isSameMinute(stored[column], read[column]));
+
+    return Object.fromEntries(TIMETABLE_COLUMNS.map((column) => [column, (keepsStored(column) ? stored : read)[column]]));
+};
+
+/** A sheet without a column leaves that part of a mission as it is. Unchanged objectives keep their ids. */
+const completeMission = (read, stored = {...UNSCHEDULED, briefing: '', objectives: []}) => {
+    const objectives = read.objectives?.map((objective, index) => completeObjective(objective, index, read.title, stored.objectives));
+
+    return {
+        briefing: stored.briefing,
+        ...read,
+        ...completeTimetable(read, stored),
+        objectives: !objectives || sameObjectives(stored.objectives, objectives) ? stored.objectives : objectives,
+    };
+};
+
+const checkTimetable = (row, mission, event, {report, warn}) => {
+    const winner = mission.contest && winnerOver({...mission, id: null}, event.heads);
+    const problem = winner ? timetableProblems.contestDecided(winner) : findScheduleProblem(mission);
+
+    if (problem) {
+        report(row, problem.field, problem);
+    }
+    for (const column of TIME_COLUMNS.filter((each) => mission[each] && isFarFromEvent(mission[each], event))) {
+        warn(row, column, sheetTimeProblems.timeOutsideEvent({value: writeTime(mission[column], event.timeZone)}));
+    }
+};
 
 const chooseTable = (tables, wanted, report) => {
     const names = tables.map(({name}) => name);
@@ -72,7 +105,7 @@ const collectProblems = () => {
 
 /**
  * What importing would do to an event's missions. Each of `entries` is `{effect: 'created' | 'updated' | 'unchanged', mission, stored?}`,
- * and each of `problems` and `warnings` is `{row, column, problem}`. The `event` has its `factions`, its missions' `heads` and perhaps a place `near` it.
+ * and each of `problems` and `warnings` is `{row, column, problem}`. The `event` has its times and zone, its `factions`, its missions' `heads` and perhaps a place `near` it.
  * `loadStored(missions)` gives the event's missions that have their numbers, by number.
  */
 export const planImport = async (tables, {sheet, swap, event, loadStored}) => {
@@ -91,7 +124,11 @@ export const planImport = async (tables, {sheet, swap, event, loadStored}) => {
     const entries = found.map(({row, mission: read}) => {
         const stored = storedByNumber.get(read.number);
         const mission = completeMission(read, stored);
+        const column = stored && changedColumn(stored, mission);
 
+        if (!stored || (column && stored.status === 'planned')) {
+            checkTimetable(row, mission, event, {report, warn: warnings.report});
+        }
         if (!stored) {
             if (++total === LIMITS.missions + 1) {
                 report(row, 'number', sheetProblems.tooManyMissions());
@@ -99,8 +136,6 @@ export const planImport = async (tables, {sheet, swap, event, loadStored}) => {
 
             return {effect: 'created', mission};
         }
-
-        const column = changedColumn(stored, mission);
 
         if (column && stored.status !== 'planned') {
             report(row, column, sheetProblems.noLongerPlanned({number: stored.number}));

@@ -25,10 +25,17 @@ class OutdatedPlan extends Error {}
 const targetOf = (eventId) => ({eventId, action: 'manageMissions'});
 
 const loadHeads = (db, eventId) =>
-    db.selectFrom('missions').select(['id', 'number', 'revision', 'factionId', 'title']).where('eventId', '=', eventId).execute();
+    db.selectFrom('missions').select(['id', 'number', 'revision', 'factionId', 'title', 'status', 'contest']).where('eventId', '=', eventId).execute();
 
-const planSheet = async ({db, workers}, eventId, input) => {
-    const event = {factions: await loadFactions(db, eventId), heads: await loadHeads(db, eventId), near: await loadEventPlace(db, eventId)};
+const planSheet = async ({db, workers}, {id: eventId, startsAt, endsAt, timeZone}, input) => {
+    const event = {
+        startsAt,
+        endsAt,
+        timeZone,
+        factions: await loadFactions(db, eventId),
+        heads: await loadHeads(db, eventId),
+        near: await loadEventPlace(db, eventId),
+    };
     const missions = servePages((numbers) => missionPages(db, eventId, ({number}) => numbers.has(number)));
     const entries = [];
     const plan = await workers.run('planMissionImport', {...input, event}, {calls: {missions, entries: receivePages(entries)}});
@@ -131,13 +138,13 @@ export const importMissions = async (context, actor, eventId, {preview, ...optio
             throw generalProblems.eventEnded();
         }
 
-        const plan = await planSheet(context, event.id, input);
+        const plan = await planSheet(context, event, input);
 
         return {field: 'missions', pages: writePages(plan.entries, ({text}) => text), rest: describePlan(plan)};
     }
 
     for (let attempt = 0; attempt < MOST_PLANS; attempt++) {
-        const plan = await planSheet(context, event.id, input);
+        const plan = await planSheet(context, event, input);
 
         try {
             const written = await writeInSteps(context, actor, targetOf(eventId), (step) => storePlan(step, plan, input));
@@ -163,7 +170,7 @@ export const exportTemplate = async (context, actor, eventId) => {
 const exportSheet = (kind) => async (context, actor, eventId) => {
     const {db, workers} = context;
     const {event} = await readInEvent(context, actor, targetOf(eventId));
-    const input = {kind, factions: await loadFactions(db, event.id), language: actor.language};
+    const input = {kind, timeZone: event.timeZone, factions: await loadFactions(db, event.id), language: actor.language};
 
     return workers.run('writeMissionSheet', input, {calls: {missions: servePages(() => missionPages(db, event.id))}});
 };
