@@ -37,7 +37,7 @@ test('a call made offline with sharing off says so, outlasts a restart, arrives 
     await phone.screen.findByText('Not sent yet');
     await press(phone, 'I agree');
     await phone.screen.findByText(formatGridReference(FIELD));
-    await press(phone, /^Phone control/);
+    await press(phone, /^Call control by phone/);
     expect(dial).toHaveBeenCalledWith('tel:+491701234567');
     await press(phone, 'Add a note');
     await enter(phone, 'Note', 'Ankle, by the <b>stream</b>');

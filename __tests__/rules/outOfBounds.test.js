@@ -1,6 +1,6 @@
 import {booleanPointInPolygon} from '@turf/boolean-point-in-polygon';
 import fc from 'fast-check';
-import {indexAreas} from '../../rules/areaIndex.js';
+import {indexAreas, queryAreas} from '../../rules/areaIndex.js';
 import {offsetM} from '../../rules/geo.js';
 import {createBoundsCheck, followBreach} from '../../rules/outOfBounds.js';
 
@@ -68,7 +68,7 @@ test('the index agrees with Turf on jagged areas with holes', () => {
             const coordinates = [ringOf(outer), ringOf(hole)];
             const place = offsetM(MIDDLE, east + 0.37, north + 0.21);
 
-            expect(indexAreas([coordinates]).polygonsAround(place).length === 1).toBe(
+            expect(queryAreas(indexAreas([coordinates])).polygonsAround(place).length === 1).toBe(
                 booleanPointInPolygon([place.lng, place.lat], {type: 'Polygon', coordinates}),
             );
         }),

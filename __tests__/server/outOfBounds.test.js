@@ -84,3 +84,22 @@ test('a change of zones counts at once, and a hidden zone reaches nobody but sta
     await ok(game.gameMaster.delete(`/layers/${zone.id}`));
     expect(await list()).toEqual([]);
 });
+
+test('a no-go zone of 20,000 points with a hole is judged like a small one', async () => {
+    const ring = (radiusM, points) =>
+        Array.from({length: points + 1}, (_, index) => {
+            const angle = (2 * Math.PI * (index % points)) / points;
+            const {lat, lng} = offsetM(FIELD, radiusM * Math.cos(angle), radiusM * Math.sin(angle));
+
+            return [lng, lat];
+        });
+
+    await draw({kind: 'noGo', geometry: {type: 'Polygon', coordinates: [ring(300, 20000), ring(100, 50)]}});
+    await walk(game.redPlayer, 200, 201);
+    await walk(game.redGeneral, 0, 1);
+
+    const [first, second] = await Promise.all([list(), list()]);
+
+    expect(first).toMatchObject([{callsign: 'Pia', reason: 'noGo'}]);
+    expect(second).toEqual(first);
+});

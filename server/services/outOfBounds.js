@@ -1,14 +1,18 @@
 import {isStaff} from '../../rules/access.js';
 import {layerFeatures} from '../../rules/collections/layerFeatures.js';
-import {BOUNDING_KINDS, createBoundsCheck} from '../../rules/outOfBounds.js';
+import {BOUNDING_KINDS, checkAgainst} from '../../rules/outOfBounds.js';
 import {freshnessOf} from '../../rules/positions.js';
 import {generalProblems} from '../../rules/problems/general.js';
 import {readHeads} from '../collections/heads.js';
 import {loadRecords, pagesOfRecords} from '../collections/records.js';
 import {idsOf} from '../database/pages.js';
+import indexRows from '../workers/tasks/indexBounds.js';
 import {readInEvent} from './scope.js';
 
-const loadBoundsCheck = async (db, eventId) => {
+// About 5,000 points. Up to here indexing takes a few milliseconds, which is less than starting a thread.
+const MOST_BYTES_ON_MAIN_THREAD = 128 * 1024;
+
+const loadBoundsCheck = async ({db, workers}, eventId) => {
     const bounding = await db
         .selectFrom(layerFeatures.table)
         .select('id')
@@ -16,15 +20,17 @@ const loadBoundsCheck = async (db, eventId) => {
         .where('pictureId', 'is', null)
         .where((eb) => eb('layer', '=', 'field').or('kind', 'in', BOUNDING_KINDS))
         .execute();
-    const features = [];
+    const rows = [];
 
     for await (const ids of pagesOfRecords(db, layerFeatures, idsOf(bounding))) {
         for (const {layer, kind, geometry} of (await loadRecords(db, layerFeatures, eventId, ids)).values()) {
-            features.push({properties: {layer, kind}, geometry: JSON.parse(geometry)});
+            rows.push({layer, kind, geometry});
         }
     }
 
-    return createBoundsCheck(features);
+    const bytes = rows.reduce((sum, {geometry}) => sum + geometry.length, 0);
+
+    return checkAgainst(bytes <= MOST_BYTES_ON_MAIN_THREAD ? indexRows({rows}) : await workers.run('indexBounds', {rows}));
 };
 
 /** For staff only, since it is worked out from every zone, also from those that a faction may not see. Longest out first. */
@@ -36,7 +42,7 @@ export const listOutOfBounds = async (context, actor, eventId) => {
     }
 
     const {tagOf} = await readHeads(context, membership);
-    const breaches = await context.positions.listBreaches(event.id, tagOf(layerFeatures), () => loadBoundsCheck(context.db, event.id));
+    const breaches = await context.positions.listBreaches(event.id, tagOf(layerFeatures), () => loadBoundsCheck(context, event.id));
 
     return breaches
         .filter(({fix}) => freshnessOf(fix.recordedAt, context.clock.now()) !== 'hidden')
