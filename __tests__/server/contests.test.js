@@ -74,10 +74,11 @@ test('a mission with nothing to check wins when its verification starts, and nob
 test('a contest in rounds is made whole or not at all, once for its key', async () => {
     const sides = [1, 2].flatMap((round) => [game.red, game.blue].map(({id}) => ({factionId: id, contest: `Hill ${round}`})));
     const missions = sides.map((side) => game.missionFields({id: randomUUID(), ...side}));
+    const overOnePage = Array.from({length: 30}, () => game.missionFields());
     const key = {'idempotency-key': randomUUID()};
 
     expect((await createAll([...missions, {...missions[0], id: randomUUID()}])).body.code).toBe('duplicateNumber');
-    expect((await createAll([...missions, game.missionFields({factionId: randomUUID()})])).body.code).toBe('unknownFaction');
+    expect((await createAll([...missions, ...overOnePage, game.missionFields({factionId: randomUUID()})])).body.code).toBe('unknownFaction');
     expect(await ok(createAll(missions, key))).toMatchObject(missions);
     expect(await ok(createAll(missions, key))).toMatchObject(missions);
 });

@@ -71,6 +71,9 @@ const plainText = (cell) =>
         .replace(/^'/, '')
         .toLowerCase();
 
+/** A date cell that has lost its format shows the days since the spreadsheet's first. Null for any other text. */
+const dateOfSerial = (text) => (/^[4-7]\d{4}[.,]\d+$/.test(text) ? new Date(Date.UTC(1899, 11, 30) + Number(text.replace(',', '.')) * DAY_MS) : null);
+
 const splitDateCell = (cell) => {
     // The spreadsheet's fraction of a day is a hair off the second.
     const ms = Math.round(cell.getTime() / 1000) * 1000;
@@ -190,7 +193,8 @@ export const readTime = (cell, event) => {
         return errors ? null : exact;
     }
 
-    const parts = cell instanceof Date ? splitDateCell(cell) : splitTime(plainText(cell));
+    const date = cell instanceof Date ? cell : dateOfSerial(plainText(cell));
+    const parts = date ? splitDateCell(date) : splitTime(plainText(cell));
     const details = {...quote(parts?.value ?? cell), timeZone: event.timeZone};
 
     if (!parts) {

@@ -1,14 +1,9 @@
+import {missions} from '../../rules/collections/missions.js';
 import {LOST} from '../../rules/contests.js';
 import {delayedTimes} from '../../rules/timetable.js';
-import {missions} from '../../rules/collections/missions.js';
-import {groupIntoPages, idsOf, STEP_SIZE, textBytes} from '../database/pages.js';
-import {askToReadAgain, editEntry, reviseMissions} from './missionHistory.js';
+import {groupIntoPages, idsOf, textBytes} from '../database/pages.js';
+import {askToReadAgain, editEntry, MISSIONS_PER_STEP, MOST_MESSAGES, reviseMissions} from './missionHistory.js';
 import {writeInSteps} from './steps.js';
-
-// Above this, clients catch up in one go instead of getting a message for each mission.
-const MOST_MESSAGES = 100;
-
-const PAGE_SIZE = {...STEP_SIZE, rows: 100};
 
 /** The game stands still during a cease-fire, so what fell due in it has not passed. */
 const startOfRest = ({now, event}, since) => {
@@ -55,7 +50,7 @@ export const delayTimetable = (context, actor, eventId, delay) =>
     writeInSteps(context, actor, {eventId, action: 'manageMissions'}, async (step) => {
         const delayed = await step((scope) => planDelay(scope, delay));
 
-        for (const page of groupIntoPages(delayed, PAGE_SIZE)) {
+        for (const page of groupIntoPages(delayed, MISSIONS_PER_STEP)) {
             await step((scope) => {
                 if (delayed.length > MOST_MESSAGES) {
                     scope.publish({type: 'bulk'});

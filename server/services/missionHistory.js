@@ -10,11 +10,18 @@
 import {formatCoordinates} from '../../rules/coordinates.js';
 import {changedObjectives} from '../../rules/editing.js';
 import {STAFF_FIELDS} from '../../rules/timetable.js';
+import {STEP_SIZE} from '../database/pages.js';
 import {insertRows, overwriteRows} from '../database/queries.js';
 
 const EXCERPT_LENGTH = 120;
 const EXCERPT_LEAD = 20;
 const LISTED_OBJECTIVES = 5;
+
+/** What one step of a large write stores or revises. A mission costs about a millisecond, with its history and each audience's view. */
+export const MISSIONS_PER_STEP = {...STEP_SIZE, rows: 25};
+
+/** When one write changes more missions than this, clients catch up in one go instead of getting a message for each. */
+export const MOST_MESSAGES = 100;
 
 export const isForFaction = (field) => !STAFF_FIELDS.includes(field);
 

@@ -8,12 +8,15 @@ import {LIMITS} from '../../rules/terms.js';
 import {findScheduleProblem, SCHEDULE_FIELDS, UNSCHEDULED} from '../../rules/timetable.js';
 import {canDelete, computeScores} from '../../rules/workflow.js';
 import {requireRoom} from '../collections/limits.js';
+import {loadRecords} from '../collections/records.js';
+import {groupIntoPages, idsOf} from '../database/pages.js';
 import {deleteRows, findRow, insertRows} from '../database/queries.js';
 import {loadRivals, requireContestsInOrder} from './contests.js';
 import {loadFactions, requireFaction} from './factions.js';
-import {askToReadAgain, editEntry, historyRows, isForFaction, reviseMissions} from './missionHistory.js';
-import {answerWithMission, loadMission, loadMissionsById, missionFor, missionTarget} from './missionViews.js';
+import {askToReadAgain, editEntry, historyRows, isForFaction, MISSIONS_PER_STEP, reviseMissions} from './missionHistory.js';
+import {answerWithMission, loadMission, missionFor, missionTarget} from './missionViews.js';
 import {readInEvent, writeInEvent} from './scope.js';
+import {writeInSteps} from './steps.js';
 
 const withIds = (objectives) =>
     objectives.map(({id = randomUUID(), label, lat, lng, radiusM, requiresCheck}) => ({id, label, lat, lng, radiusM, requiresCheck}));
@@ -148,22 +151,41 @@ const requireValidNewMissions = async (scope, missions) => {
     }
 };
 
-/** Gives the missions as they are then stored, in their order. */
 const storeNewMissions = async (scope, missions) => {
     await requireValidNewMissions(scope, missions);
 
-    const ids = (await insertMissions(scope, missions)).map(({id}) => id);
-    const stored = new Map((await loadMissionsById(scope.trx, ids)).map((mission) => [mission.id, mission]));
-
-    return ids.map((id) => missionFor(scope.membership, stored.get(id)));
+    return idsOf(await insertMissions(scope, missions));
 };
 
 export const createMission = (context, actor, eventId, fields) =>
-    writeInEvent(context, actor, {eventId, action: 'manageMissions'}, async (scope) => (await storeNewMissions(scope, [fields]))[0]);
+    writeInEvent(context, actor, {eventId, action: 'manageMissions'}, async (scope) => {
+        const [id] = await storeNewMissions(scope, [fields]);
 
-/** All of them or none, so that a contest never starts with one side missing. */
+        return answerWithMission(scope, id);
+    });
+
+/** All of them or none, so that a contest never starts with one side missing. Answers with them in their order. */
 export const createMissions = (context, actor, eventId, {missions}) =>
-    writeInEvent(context, actor, {eventId, action: 'manageMissions'}, (scope) => storeNewMissions(scope, missions));
+    writeInSteps(context, actor, {eventId, action: 'manageMissions'}, async (step) => {
+        const sized = missions.map((mission) => ({mission, bytes: JSON.stringify(mission).length}));
+        const created = [];
+
+        const storePage = async (scope, page) => {
+            const ids = await storeNewMissions(scope, page);
+            const stored = await loadRecords(scope.trx, collection, scope.event.id, ids);
+
+            await scope.noteUndo({table: 'missions', ids});
+            created.push(...ids.map((id) => missionFor(scope.membership, stored.get(id))));
+        };
+
+        for (const page of groupIntoPages(sized, MISSIONS_PER_STEP)) {
+            const ofPage = page.map(({mission}) => mission);
+
+            await step((scope) => storePage(scope, ofPage));
+        }
+
+        return () => created;
+    });
 
 const requireAllowedEdit = (before, after, reason) => {
     const refusal = findRefusedEdit(before, after, reason);

@@ -8,18 +8,15 @@ import {setTimeout as sleep} from 'node:timers/promises';
 import {sql} from 'kysely';
 import pLimit from 'p-limit';
 import {missions} from '../../rules/collections/missions.js';
-import {groupIntoPages, idsOf, STEP_SIZE, textBytes} from '../database/pages.js';
+import {groupIntoPages, idsOf, textBytes} from '../database/pages.js';
 import {lockRow} from '../database/queries.js';
+import {MISSIONS_PER_STEP, MOST_MESSAGES} from './missionHistory.js';
 import {transact} from './scope.js';
 import {timestamp} from './time.js';
 import {takeSteps} from './transitions.js';
 
-// Other requests and other events get their turn between two pages.
-const PAGE_SIZE = {...STEP_SIZE, rows: 50};
+// Other requests and other events go in between two pages.
 const PAUSE_MS = 4;
-
-// Above this, clients catch up in one go instead of getting a message for each mission.
-const MOST_MESSAGES = 100;
 
 // A timer does not follow a clock that is set, or a laptop that sleeps.
 const LONGEST_WAIT_MS = 1000;
@@ -82,7 +79,7 @@ const takeDueSteps = (context, eventId) =>
             .orderBy('number')
             .limit(MOST_MESSAGES + 1)
             .execute();
-        const [page] = groupIntoPages(due, PAGE_SIZE);
+        const [page] = groupIntoPages(due, MISSIONS_PER_STEP);
 
         if (page) {
             const rows = await trx.selectFrom('missions').selectAll().where('id', 'in', idsOf(page)).execute();
