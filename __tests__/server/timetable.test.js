@@ -277,7 +277,7 @@ describe('what only staff get', () => {
         expect(JSON.parse(entry[0].values)).toMatchObject({
             points: {from: 100, to: 150},
             contest: {from: null, to: 'Bridge'},
-            objectives: {from: '', to: 'Ford'},
+            objectives: {from: '', to: 'Ford (47.10000, 9.52000, 25 m)'},
             briefing: {from: '…. Hold. Hold. Until noon.', to: '…. Hold. Hold. Until dusk.'},
         });
     });
