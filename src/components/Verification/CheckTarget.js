@@ -41,6 +41,7 @@ export const CheckTarget = ({checkpoint: {mission, objective, lastFailure, early
                 <LocationNotice state={state} />
                 {fix && <RangeNotice objective={objective} fix={fix} />}
                 {!fix && state === 'on' && <Notice icon="crosshairs-gps" text={t('searching')} />}
+                {mission.contest && !contested ? <Notice icon="sword-cross" text={t('holder.onlySide')} /> : null}
                 {early && <Notice icon="clock-outline" text={t('early.explain')} />}
                 {lastFailure && <Notice icon="history" title={t('failedBefore')} text={noteOf(lastFailure)} />}
             </Section>
