@@ -118,7 +118,7 @@ test('a general sees a countdown on the server’s clock, an overdue mark and a 
     await game.addMission({status: 'verified', contest: 'Mill', factionId: game.blue.id});
 
     const phone = await openTab(game.redGeneral, 'Missions');
-    const shown = (await phone.screen.findByText(/^1[89]:\d\d left$/)).props.children;
+    const shown = (await phone.screen.findByText(/^1[89]:\d\d min left$/)).props.children;
 
     await gone(phone, shown);
 

@@ -31,7 +31,7 @@ export const Countdown = ({kind = 'due', time, large}) => {
 
     const isSomeHours = !showsSeconds(leftMs) && leftMs < 24 * HOUR_MS;
     const hoursAndMinutes = `${format.duration(leftMs)} ${t('common:duration.minutes', {count: Math.floor((leftMs % HOUR_MS) / MINUTE_MS)})}`;
-    const left = (showsSeconds(leftMs) && minutesAndSeconds(leftMs)) || (isSomeHours ? hoursAndMinutes : format.duration(leftMs));
+    const left = (showsSeconds(leftMs) && t('minutes', {time: minutesAndSeconds(leftMs)})) || (isSomeHours ? hoursAndMinutes : format.duration(leftMs));
 
     return <Mark large={large} icon="timer-outline" tone={leftMs < SOON_MS ? 'warning' : 'info'} label={t(`${kind}.in`, {time: left})} />;
 };

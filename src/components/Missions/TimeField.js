@@ -7,7 +7,7 @@ import {Button} from '../Button/Button';
 import {DateTimeField} from '../DateTimeField/DateTimeField';
 import {IconAction} from '../IconAction/IconAction';
 
-const STEPS = [-5, 5, 15, 30, 60];
+const STEPS = [-5, 5, 15, 30];
 
 /** A time that may stay empty, with steps in minutes for gloves. While it is empty they count from `countFrom()`. */
 export const TimeField = ({label, hint, error, value, countFrom, onChange}) => {
