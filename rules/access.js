@@ -18,10 +18,11 @@ const ACCESS = {
             ...STAFF_SAFETY,
             'endCeaseFire',
             'check',
+            'readLog',
             'sharePosition',
         ],
     },
-    orga: {sees: STAFF_SEES, does: [...STAFF_SAFETY, 'check', 'sharePosition']},
+    orga: {sees: STAFF_SEES, does: [...STAFF_SAFETY, 'check', 'readLog', 'sharePosition']},
     general: {
         sees: {members: 'own', missions: 'own', scores: 'own', positions: 'own'},
         does: ['answerMissions', 'managePlayers', 'sendNotices', 'sharePosition'],

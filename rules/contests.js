@@ -5,6 +5,8 @@ import {isScored} from './workflow.js';
 /** The reason with which a winner's rivals are called off. It is stored in English, and the app translates it. */
 export const LOST = 'Lost';
 
+export const callOffKind = ({reason}) => (reason === LOST ? 'lost' : 'calledOff');
+
 /** Labels are typed by hand, so letter case and spacing do not tell them apart. */
 export const contestKey = (label) => label.normalize().toLowerCase().replace(/\s+/g, ' ');
 

@@ -92,6 +92,14 @@ test('a saved document holds its text, and its draft is deleted whatever the out
     expect(await documents.save(document)).toBe(true);
     expect(handedOver).toBe(document.text);
 
+    writeDocuments.mockImplementationOnce(async ({sourceUris}) => {
+        handedOver = [...readFileSync(fileURLToPath(sourceUris[0]))];
+
+        return [{uri: 'file:///saved.pdf', name: 'saved.pdf', error: null}];
+    });
+    await documents.save({name: 'pack.pdf', type: 'application/pdf', bytes: Uint8Array.of(37, 0, 200, 255)});
+    expect(handedOver).toEqual([37, 0, 200, 255]);
+
     writeDocuments.mockRejectedValueOnce(cancelled());
     expect(await documents.save(document)).toBe(false);
 

@@ -359,7 +359,7 @@ describe('importing and exporting', () => {
         await game.addMission({status: 'declined'});
 
         expect((await download('results')).split('\r\n').slice(1, 3)).toEqual([
-            expect.stringMatching(/^1001,'=SUM\(A1\),Red,Verified,100,100,1,1,\d{4}-\d\d-\d\dT[\d:]{8}Z,,$/),
+            expect.stringMatching(/^1001,'=SUM\(A1\),Red,Verified,100,100,1,1,\d{4}-\d\d-\d\d [\d:]{8},,$/),
             expect.stringMatching(/^1002,Hold the bridge,Red,Declined,100,0,0,0,.*,Too far,$/),
         ]);
     });

@@ -3,6 +3,7 @@ import {statusSince, suggestNumber} from '../../rules/missionList.js';
 import {MISSION_COLUMNS, OBJECTIVE_COLUMNS, TIMETABLE_COLUMNS} from '../../rules/sheetColumns.js';
 import {DEFAULT_RADIUS_M, MISSION_STATUSES} from '../../rules/terms.js';
 import {UNSCHEDULED} from '../../rules/timetable.js';
+import {wallTimeOf} from '../../rules/timeZones.js';
 import {isScored} from '../../rules/workflow.js';
 import {protectText} from './cells.js';
 import {HEADINGS} from './headings.js';
@@ -21,6 +22,7 @@ const DIALECTS = {
         verifyWhen: {accepted: 'when accepted', due: 'when due'},
         results: ['number', 'title', 'faction', 'status', 'points', 'scored', 'checks passed', 'checks', 'status since', 'declined for', 'called off for'],
         statuses: ['Planned', 'Offered', 'Accepted', 'Declined', 'In verification', 'Verified', 'Released'],
+        calledOff: 'Called off',
         example: {faction: 'Red', title: 'Hold the bridge', briefing: 'Take both ends and hold them until 14:00.', labels: ['North end', 'South end']},
     },
     de: {
@@ -31,11 +33,12 @@ const DIALECTS = {
         verifyWhen: {accepted: 'bei Annahme', due: 'bei Fristende'},
         results: ['Nummer', 'Titel', 'Fraktion', 'Status', 'Punkte', 'Gewertet', 'Bestanden', 'Prüfpunkte', 'Status seit', 'Abgelehnt wegen', 'Abgesagt wegen'],
         statuses: ['Geplant', 'Angeboten', 'Angenommen', 'Abgelehnt', 'In Prüfung', 'Bestätigt', 'Freigegeben'],
+        calledOff: 'Abgesagt',
         example: {faction: 'Rot', title: 'Brücke halten', briefing: 'Nehmt beide Enden ein und haltet sie bis 14:00.', labels: ['Nordende', 'Südende']},
     },
 };
 
-const toCsv = (rows, language) => {
+export const toCsv = (rows, language) => {
     const {delimiter, decimalMark, yes, no} = DIALECTS[language];
     const writers = {
         string: protectText,
@@ -50,7 +53,7 @@ const toCsv = (rows, language) => {
     return `${BYTE_ORDER_MARK}${Papa.unparse(cells, {delimiter, quotes: (cell) => /[;\t]|,(?!\d+$)/.test(cell)})}\r\n`;
 };
 
-const factionNames = (factions) => new Map(factions.map(({id, name}) => [id, name]));
+export const factionNames = (factions) => new Map(factions.map(({id, name}) => [id, name]));
 
 const inOrder = (missions) => [...missions].sort((one, other) => one.number - other.number);
 
@@ -100,22 +103,29 @@ export const templateCsv = ({missions, factions}, language) => {
     return missionsCsv({factions: [faction], missions: [mission], withTimetable: true}, language);
 };
 
-export const resultsCsv = ({missions, factions}, language) => {
+export const statusName = (status, language) => DIALECTS[language].statuses[MISSION_STATUSES.indexOf(status)];
+
+/** A time to the second as the zone's clocks showed it. The column's heading names the zone. */
+export const sheetTime = (instant, timeZone) => wallTimeOf(instant, timeZone).replace('T', ' ');
+
+const TIME_COLUMN = DIALECTS.en.results.indexOf('status since');
+
+export const resultsCsv = ({missions, factions, timeZone}, language) => {
     const names = factionNames(factions);
-    const {results, statuses} = DIALECTS[language];
+    const {results, calledOff} = DIALECTS[language];
     const rows = inOrder(missions).map((mission) => [
         mission.number,
         mission.title,
         names.get(mission.factionId),
-        statuses[MISSION_STATUSES.indexOf(mission.status)],
+        mission.calledOff ? calledOff : statusName(mission.status, language),
         mission.points,
         isScored(mission) ? mission.points : 0,
         mission.progress.passed,
         mission.progress.total,
-        statusSince(mission).replace(/\.\d+Z$/, 'Z'),
+        {time: sheetTime(mission.calledOff?.at ?? statusSince(mission), timeZone)},
         mission.declineReason,
         mission.calledOff?.reason,
     ]);
 
-    return toCsv([results, ...rows], language);
+    return toCsv([results.with(TIME_COLUMN, `${results[TIME_COLUMN]} (${timeZone})`), ...rows], language);
 };

@@ -132,7 +132,7 @@ test('during verification objectives are not added or removed, and a correction 
     await phone.screen.findByText('Reason is required.');
     await enter(phone, 'Reason', 'No GPS inside');
     await press(phone, 'Save');
-    await phone.screen.findByText('Changed: Objectives');
+    await phone.screen.findByText(/^Objectives .* → /);
 
     await expectStored([{objectives: [{...place, radiusM: 60}], changes: [{reason: 'No GPS inside'}]}]);
 });

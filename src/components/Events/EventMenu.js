@@ -18,6 +18,8 @@ export const EventMenu = ({event, isOwner, onChoose, onClose}) => {
         reach(event.membership, 'members') !== 'none' && ['members', 'account-group-outline'],
         may(event.membership, 'managePlayers') && ['team', 'account-check-outline'],
         may(event.membership, 'issueCodes') && event.state !== 'ended' && ['codes', 'qrcode'],
+        may(event.membership, 'issueCodes') && ['print', 'printer-outline'],
+        may(event.membership, 'readLog') && ['log', 'history'],
         event.state !== 'draft' && seesResults(event.membership, event) && ['results', 'trophy-outline'],
         manages && STATE_STEPS[event.state],
         manages && event.state !== 'ended' && ['edit', 'pencil-outline'],

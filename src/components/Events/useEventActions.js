@@ -6,7 +6,7 @@ import {useLastGameMaster} from '../../hooks/useLastGameMaster';
 import {useToast} from '../../hooks/useToast';
 import {useWrite} from '../../hooks/useWrite';
 
-const SCREEN_OF = {members: 'Members', team: 'Team', codes: 'EventCodes', results: 'Results'};
+const SCREEN_OF = {members: 'Members', team: 'Team', codes: 'EventCodes', print: 'Print', log: 'Log', results: 'Results'};
 const STATE_AFTER = {end: 'ended', reopen: 'active'};
 
 /** Carries out the event menu's entries. Those that cannot be wholly undone first give a `question` for Confirm. */

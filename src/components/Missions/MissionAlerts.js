@@ -2,7 +2,7 @@ import {useCallback, useContext} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Vibration} from 'react-native';
 import {NavigationContainerRefContext} from '@react-navigation/native';
-import {callOffKind} from './useMissionMarks';
+import {callOffKind} from '../../../rules/contests';
 import {useMissionNews} from './useMissionNews';
 import {useToast} from '../../hooks/useToast';
 

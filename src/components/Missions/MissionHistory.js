@@ -1,54 +1,23 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {historyOf} from '../../../rules/missionList';
-import {useFieldNames} from './useFieldNames';
 import {useFormat} from '../../hooks/useFormat';
+import {useHistoryWords} from '../../hooks/useHistoryWords';
 import {useTheme} from '../../hooks/useTheme';
-import {callOffKind} from './useMissionMarks';
 import {Icon} from '../Icon/Icon';
-import {STATUS_LOOKS} from './StatusChip';
 import {Text} from '../Text/Text';
-
-const CHANGE_LOOKS = {
-    edited: {icon: 'file-edit-outline', tone: 'secondary'},
-    calledOff: {icon: 'cancel', tone: 'danger'},
-    lost: {icon: 'cancel', tone: 'danger'},
-    delayed: {icon: 'clock-plus-outline', tone: 'secondary'},
-    reinstated: {icon: 'restore', tone: 'info'},
-};
-
-const kindOf = (entry) => {
-    if (entry.kind === 'calledOff') {
-        return callOffKind(entry);
-    }
-
-    return entry.kind === 'edited' && entry.byTimetable ? 'delayed' : entry.kind;
-};
 
 export const MissionHistory = ({mission, event}) => {
     const {t} = useTranslation('missions');
     const {sheet, palette} = useTheme();
     const format = useFormat();
-    const namesOf = useFieldNames();
+    const wordsOf = useHistoryWords(event);
     const entries = historyOf(mission);
-
-    const authorOf = (entry) => {
-        const name = entry.byName ?? t('common:deletedUser');
-
-        // Only the server takes a mission to "verified", or calls it off as lost.
-        if (entry.status === 'verified' || kindOf(entry) === 'lost') {
-            return t('history.automatic');
-        }
-
-        return entry.status && entry.byTimetable ? t('history.byTimetable', {name}) : name;
-    };
 
     return (
         <View role="list">
             {entries.map((entry, index) => {
-                const {status, fields, at, reason} = entry;
-                const kind = kindOf(entry);
-                const {icon, tone} = STATUS_LOOKS[status] ?? CHANGE_LOOKS[kind];
+                const {icon, tone, what, author, quote} = wordsOf(entry);
 
                 return (
                     <View key={entries.length - index} role="listitem" accessible style={styles.entry}>
@@ -57,9 +26,9 @@ export const MissionHistory = ({mission, event}) => {
                             {index < entries.length - 1 && <View style={[styles.line, {backgroundColor: palette.hairline}]} />}
                         </View>
                         <View style={[sheet.grow, styles.texts]}>
-                            <Text variant="strong">{status ? t(`common:status.${status}`) : t(`history.${kind}`, {fields: namesOf(fields ?? [])})}</Text>
-                            <Text variant="caption">{`${authorOf(entry)} · ${format.time(at, event)}`}</Text>
-                            {reason && kind !== 'lost' ? <Text>{t('quoted', {text: reason})}</Text> : null}
+                            <Text variant="strong">{what}</Text>
+                            <Text variant="caption">{`${author} · ${format.time(entry.at, event)}`}</Text>
+                            {quote ? <Text>{t('quoted', {text: quote})}</Text> : null}
                         </View>
                     </View>
                 );

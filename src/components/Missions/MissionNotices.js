@@ -7,7 +7,7 @@ import {isScored} from '../../../rules/workflow';
 import {useConnection} from '../../hooks/useConnection';
 import {useFieldNames} from './useFieldNames';
 import {useFormat} from '../../hooks/useFormat';
-import {callOffKind} from './useMissionMarks';
+import {callOffKind} from '../../../rules/contests';
 import {useRefusedWrites} from './useRefusedWrites';
 import {useNow} from '../../hooks/useNow';
 import {useSlow} from '../../hooks/useSlow';

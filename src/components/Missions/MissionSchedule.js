@@ -11,8 +11,8 @@ import {FactionTag} from '../FactionTag/FactionTag';
 import {Heading} from '../Heading/Heading';
 import {Row} from '../Row/Row';
 import {Text} from '../Text/Text';
-import {STATUS_LOOKS} from './StatusChip';
-import {callOffKind} from './useMissionMarks';
+import {STATUS_LOOKS} from '../../utils/statusLooks';
+import {callOffKind} from '../../../rules/contests';
 import {useEventMissions} from './useEventMissions';
 
 /** A mission's times, as far as the reader gets them. It shows nothing for one that has none. */

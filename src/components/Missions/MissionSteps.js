@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../../hooks/useTheme';
 import {Icon} from '../Icon/Icon';
-import {STATUS_LOOKS} from './StatusChip';
+import {STATUS_LOOKS} from '../../utils/statusLooks';
 
 const DOT = 34;
 

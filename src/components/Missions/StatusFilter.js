@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {filterStatusOf} from '../../../rules/missionList';
 import {MISSION_STATUSES} from '../../../rules/terms';
 import {Chip} from '../Chip/Chip';
-import {STATUS_LOOKS} from './StatusChip';
+import {STATUS_LOOKS} from '../../utils/statusLooks';
 import {Strip} from './Strip';
 
 /** One chip for each status that some of `missions` have, with its count, and one for those called off. A `value` of null means all. */

@@ -1,13 +1,11 @@
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {may} from '../../../rules/access';
-import {LOST} from '../../../rules/contests';
+import {callOffKind} from '../../../rules/contests';
 import {changeSinceOffer, isUnread} from '../../../rules/missionList';
 import {useFormat} from '../../hooks/useFormat';
 
 /** The key under which a call-off is worded. */
-export const callOffKind = ({reason}) => (reason === LOST ? 'lost' : 'calledOff');
-
 /** Gives `marksOf(mission)`: what is to be said beside the status, each as `{label, icon, tone}`. */
 export const useMissionMarks = ({membership}) => {
     const {t} = useTranslation('missions');

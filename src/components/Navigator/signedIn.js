@@ -16,6 +16,7 @@ import {HelpCallScreen} from '../Screens/HelpCallScreen';
 import {HelpCallsScreen} from '../Screens/HelpCallsScreen';
 import {JoinCodesScreen} from '../Screens/JoinCodesScreen';
 import {LayersScreen} from '../Screens/LayersScreen';
+import {LogScreen} from '../Screens/LogScreen';
 import {MembersScreen} from '../Screens/MembersScreen';
 import {MissionDetailScreen} from '../Screens/MissionDetailScreen';
 import {MissionFormScreen} from '../Screens/MissionFormScreen';
@@ -27,6 +28,7 @@ import {OutOfBoundsScreen} from '../Screens/OutOfBoundsScreen';
 import {OwnHelpCallScreen} from '../Screens/OwnHelpCallScreen';
 import {PersonMapScreen} from '../Screens/PersonMapScreen';
 import {OwnMapScreen} from '../Screens/OwnMapScreen';
+import {PrintScreen} from '../Screens/PrintScreen';
 import {QrIssueScreen} from '../Screens/QrIssueScreen';
 import {ResultsScreen} from '../Screens/ResultsScreen';
 import {RollCallScreen} from '../Screens/RollCallScreen';
@@ -58,8 +60,10 @@ export const SCREENS = {
     Verify: VerifyScreen,
     Layers: LayersScreen,
     OfflineRegions: OfflineRegionsScreen,
+    Log: LogScreen,
     Results: ResultsScreen,
     OwnMap: OwnMapScreen,
+    Print: PrintScreen,
     Outbox: OutboxScreen,
     Settings: SettingsScreen,
     DeleteAccount: DeleteAccountScreen,
@@ -75,7 +79,9 @@ export const NEEDED_RIGHTS = {
     HelpCall: 'giveHelp',
     OutOfBounds: 'giveHelp',
     Members: null,
+    Log: 'readLog',
     Results: null,
+    Print: 'issueCodes',
     OfflineRegions: null,
     EventForm: 'manageEvent',
     Team: 'managePlayers',

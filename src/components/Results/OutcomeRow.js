@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {LOST} from '../../../rules/contests';
+import {callOffKind} from '../../../rules/contests';
 import {useFormat} from '../../hooks/useFormat';
 import {Row} from '../Row/Row';
 import {Swatch} from '../Swatch/Swatch';
@@ -12,8 +12,8 @@ export const OutcomeRow = ({outcome, faction, event, onOpen}) => {
     const {t} = useTranslation('results');
     const format = useFormat();
     const {missionId, number, title, status, calledOff, scored, points, times} = outcome;
-    const ending = calledOff ? t(calledOff.reason === LOST ? 'outcome.lost' : 'outcome.calledOff') : t(`common:status.${status}`);
-    const score = t('outcome.score', {scored: format.number(scored), points: format.number(points)});
+    const ending = calledOff ? t(`missions:mark.${callOffKind(calledOff)}`) : t(`common:status.${status}`);
+    const score = t('scored', {scored: format.number(scored), points: format.number(points)});
 
     const steps = [...new Set([...TIMED_STATUSES, status])].filter((each) => each !== 'planned' && times[each]);
     const moments = [...steps.map((each) => [t(`common:status.${each}`), times[each]]), ...(calledOff ? [[ending, calledOff.at]] : [])];

@@ -31,7 +31,8 @@ import {RepeatDialog} from '../Missions/RepeatDialog';
 import {Row} from '../Row/Row';
 import {Screen} from '../Screen/Screen';
 import {Section} from '../Section/Section';
-import {STATUS_LOOKS, StatusChip} from '../Missions/StatusChip';
+import {STATUS_LOOKS} from '../../utils/statusLooks';
+import {StatusChip} from '../Missions/StatusChip';
 import {Text} from '../Text/Text';
 
 const NextActions = ({stepWaits, steps, issueQr}) => {
