@@ -3,6 +3,7 @@ import {unpackBatch} from '../../../rules/positionBatch.js';
 import {savePositions} from '../../../server/database/positions.js';
 import {deleteRows, findRow, findRows, insertRows} from '../../../server/database/queries.js';
 import {reportPosition} from '../../../server/services/positions.js';
+import {transact} from '../../../server/services/scope.js';
 import {appear, fixAt, listen, until} from '../../support/live.js';
 import {ok, seedEvent, startServer} from '../../support/server.js';
 
@@ -27,7 +28,8 @@ const addCrowd = async () => {
     const player = {eventId, role: 'player', factionId: seed.red.id, rank: 'unit', specialRole: 'none', sharingSince: 1, createdAt};
     const rows = Array.from({length: CROWD}, (_, index) => ({...player, id: randomUUID(), callsign: `Player ${index}`}));
 
-    await insertRows(server.context.db, 'memberships', rows);
+    // In a write of their own, or the next one would announce all of them along with its mission.
+    await transact(server.context, ({trx}) => insertRows(trx, 'memberships', rows));
 
     const moveTo = async (lat) => {
         for (const {id} of rows) {

@@ -29,7 +29,7 @@ const ids = (...clients) => clients.map(({membership}) => membership.id).sort();
 const shown = ({map}) => [...map.people.keys()].sort();
 
 describe('who sees whom', () => {
-    it('gives staff everyone, a general their own side, and a player no one', async () => {
+    it('gives staff everyone, a general their own side, and a waiting player only themself', async () => {
         const fox = await seed.joinPlayer(seed.red, '</script><b>"Łoś"');
         const everyone = [seed.helper, seed.blueGeneral, fox, seed.redGeneral];
 
@@ -49,10 +49,8 @@ describe('who sees whom', () => {
         expect(player.log).toEqual([]);
         expect((await positions(seed.redGeneral)).map(({membershipId}) => membershipId).sort()).toEqual(shown(red));
         expect(await positions()).toHaveLength(4);
-        expect(
-            (await ok(seed.redPlayer.get(`/events/${eventId}/positions`))).filter(({membershipId}) => membershipId !== seed.redPlayer.membership.id),
-        ).toEqual([]);
-        expect((await fox.get(`/events/${eventId}/positions`)).status).toBe(403);
+        expect(await positions(seed.redPlayer)).toEqual([]);
+        expect((await positions(fox)).map(({membershipId}) => membershipId)).toEqual(ids(fox));
     });
 
     it("numbers a faction's slots without gaps for other people, and tells it nothing of their moves and clears", async () => {
