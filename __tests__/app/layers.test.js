@@ -52,6 +52,7 @@ test('features reach the right people live, leave with the right to see them, an
 
     await ok(game.gameMaster.patch(`/layers/${depot.id}`, {visibility: 'faction', factionId: game.red.id}));
     await shows(blue, ['Blue cache']);
+    await eventually(() => expect(blue.store.getState().records.content[game.event.id].unconfirmed.layerFeatures ?? {}).toEqual({}));
 
     for (const phone of [red, blue]) {
         phone.goOffline();

@@ -181,6 +181,8 @@ test("a picture is placed by two spots and drawn on a general's map, where a tap
     await lookAt(general, {...at(0, 0), zoom: 14.5});
     await until(async () => (await isMostly(0, at(-120, -120))) && isMostly(2, at(120, 120)), 45000);
     await waitForDrawn(general, 'zone-symbols');
+    await lookAt(general, {lat, lng, zoom: 17});
+    await waitForDrawn(general, 'feature-names', isNamed('Barn'));
     await tapMap(general, {lat, lng});
     await seeOnMap(general, '<b>Ring</b> twice');
     await seeOnMap(general, 'First aid');

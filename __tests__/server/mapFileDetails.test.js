@@ -151,5 +151,6 @@ test('a table gives points and WKT shapes, and names the row of what it skips', 
         {geometry: {coordinates: [9.52, 47.1, 800]}, hidden: false},
     ]);
     expect(await skippedOf(shapes)).toEqual([['Odd', 4, 'notWkt']]);
+    expect(await skippedOf(`name,wkt\nLong,"LINESTRING (${'1 2,'.repeat(5000)}1 2)"`)).toEqual([['Long', 2, 'wktTooLong']]);
     expect(await readAll('geometry', 'Name\tCoordinates\nGate\t47.1, 9.52')).toEqual([POINT]);
 });

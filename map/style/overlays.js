@@ -75,7 +75,7 @@ export const markerLayers = (palette) => [
         layout: {
             ...text(['get', 'name'], 12, 'bold'),
             'text-anchor': ['case', ['has', 'icon'], 'top', 'center'],
-            'text-offset': ['case', IS_ZONE, ['literal', [0, 1.2]], ['literal', [0, 0.8]]],
+            'text-offset': ['case', IS_ZONE, ['literal', [0, 1.4]], ['literal', [0, 0.8]]],
         },
         paint: inked(palette, ['get', 'ink']),
     }),

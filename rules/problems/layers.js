@@ -120,6 +120,10 @@ export const skipReasons = defineProblems({
         en: () => 'Its picture is not inside the file, and links are never fetched. Save the map as KMZ, or import the PNG or JPEG by itself.',
         de: () => 'Das Bild steckt nicht in der Datei, und Links werden nie abgerufen. Speichere die Karte als KMZ oder importiere das PNG oder JPEG einzeln.',
     },
+    wktTooLong: {
+        en: ({limit}) => `It has more than ${limit} points, the most for a table's cell. Import it as GeoJSON or KML.`,
+        de: ({limit}) => `Es hat mehr als ${limit} Punkte, mehr fasst eine Tabellenzelle nicht. Importiere es als GeoJSON oder KML.`,
+    },
     notWkt: {
         en: () => 'Its shape is not WKT, such as POINT (1.49126 42.53591).',
         de: () => 'Die Form ist kein WKT wie POINT (1.49126 42.53591).',

@@ -2,12 +2,14 @@
 import {wktToGeoJSON} from '@terraformer/wkt';
 import {notAMapFile, skipReasons, unclosedQuote} from '../../rules/problems/layers.js';
 import {Problem} from '../../rules/problems/problem.js';
-import {MOST_POINTS_IN_A_SHAPE} from '../../rules/schemas/layers.js';
 import {isEmpty, readDegrees, readPlaceCell, readText, refuseFaultyCell} from '../missionSheet/cells.js';
 import {ROWS_ABOVE_HEADER, simplify} from '../missionSheet/columns.js';
 import {HEADINGS} from '../missionSheet/headings.js';
 import {readXlsx, splitCsv} from '../missionSheet/tables.js';
 import {describeItem, readValues} from './properties.js';
+
+// The parser's time grows with the square of a shape's length. A spreadsheet's cell holds about 1,500 points.
+const MOST_POINTS_IN_WKT = 5000;
 
 const words = (text) => text.split(', ');
 
@@ -52,11 +54,11 @@ const readWkt = (cell, spendPoints) => {
         .trim()
         .toUpperCase()
         .replace(/^SRID=4326;/, '');
-    const points = text.split(',', MOST_POINTS_IN_A_SHAPE + 2).length;
+    const points = text.split(',', MOST_POINTS_IN_WKT + 1).length;
 
     spendPoints(points);
-    if (points > MOST_POINTS_IN_A_SHAPE) {
-        throw skipReasons.tooManyPoints();
+    if (points > MOST_POINTS_IN_WKT) {
+        throw skipReasons.wktTooLong({limit: MOST_POINTS_IN_WKT});
     }
     try {
         return wktToGeoJSON(text);

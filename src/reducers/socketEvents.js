@@ -82,6 +82,10 @@ export const followSocket = () => (dispatch, getState, services) => {
             } else {
                 (collection.messages.paced ? paced : quick).add(change);
             }
+            // The cache keeps a removed record until catching up confirms that it is gone, and this one may now be a secret.
+            if (collection.name === 'layerFeatures' && !change.record) {
+                refetch(change.eventId);
+            }
         });
 
     const stops = [
