@@ -26,13 +26,13 @@ const folderZones = Object.entries(MAY_IMPORT).map(([place, allowed]) => ({
     except: [place, ...allowed, 'node_modules', 'package.json'].map((path) => `./${path}`),
 }));
 
-// A folder of components with no file of its own name is a feature. Only screens and the navigator put features together.
+// A folder of components with no file of its own name is a feature. Only screens, the navigator and the control desk put features together.
 const FEATURES = readdirSync(join(__dirname, 'src/components')).filter(
     (name) => name !== 'Screens' && !existsSync(join(__dirname, 'src/components', name, `${name}.js`)),
 );
 
 const featureZones = FEATURES.map((name) => ({
-    target: `./src/components/!(Screens|Navigator|${name})/**`,
+    target: `./src/components/!(Screens|Navigator|Desk|${name})/**`,
     from: `./src/components/${name}`,
     message: 'What several features use gets a folder of its own.',
 }));

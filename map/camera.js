@@ -70,6 +70,11 @@ export const createCamera = (map, scene, people, {restored, send}) => {
         map.easeTo({center: [lng, lat], zoom: Math.max(map.getZoom(), leastZoom), offset: [0, -scene.coveredHeight / 2], duration: 400});
     };
 
+    const showArea = (bbox) => {
+        touched = true;
+        map.fitBounds(bbox, {...fitOptions(map.getContainer(), scene), duration: 400});
+    };
+
     for (const type of ['pointerdown', 'wheel', 'keydown']) {
         map.getCanvas().addEventListener(type, () => (touched = true), {passive: true});
     }
@@ -83,6 +88,7 @@ export const createCamera = (map, scene, people, {restored, send}) => {
     return {
         goHome,
         show,
+        showArea,
         /** Data arrives bit by bit: go to something better than what was there to fit before. */
         reconsider: () => !touched && fallback > 1 && homeOf(scene, people).fallback < fallback && goHome(false),
         /** Keeps a place clear of whatever covers the foot of the map. */

@@ -4,7 +4,7 @@ import {createBaseTiles} from './baseTiles.js';
 import {listenToApp, postToApp, startWorker} from './link.js';
 import {createView} from './view.js';
 
-const COMMANDS = ['scene', 'people', 'reloadTiles', 'goHome', 'show'];
+const COMMANDS = ['scene', 'people', 'reloadTiles', 'goHome', 'show', 'showArea'];
 const READY_AGAIN_MS = 500;
 
 let view = null;
@@ -46,6 +46,9 @@ const tiles = createBaseTiles(channel);
 
 // Android may add its side of the bridge after the page has first said this.
 const announcing = setInterval(() => channel.send('ready'), READY_AGAIN_MS);
+
+// While the map has the keyboard's focus, the app hears no keys.
+document.addEventListener('keydown', ({key}) => key === 'Escape' && channel.send('escape'));
 
 startWorker();
 addProtocol('tile', tiles.load);

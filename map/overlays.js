@@ -10,6 +10,7 @@ import {tagSizeAt} from './style/overlays.js';
 const ENDINGS = ['verified', 'released', 'calledOff'];
 // The most urgent comes last.
 const UNDER_WAY = ['offered', 'accepted', 'inVerification'];
+const CHOSEN_TAG_SIZE = 1.4;
 const FEW_TAGS = 12;
 const TAG_SPOT = [-44, -32, 44, 32];
 const ALL_TAGS_FROM_ZOOM = 16;
@@ -48,29 +49,29 @@ const chooseTagged = ({objectives, fit}, spots, zoom) => {
     );
 };
 
-/** Tags that would cover each other are stacked. Those of missions that are over are smaller, and give way. */
+/** Tags that would cover each other are stacked. Those of missions that are over are smaller, and give way. The chosen mission's are larger, named and on top. */
 export const drawObjectives = (scene, palette, room, zoom) => {
     const scale = tagSizeAt(zoom);
     // On one mission's map every tag has the same number, so only the names tell them apart.
     const named = scene.fit === 'objectives';
     const tagged = chooseTagged(scene, room.copy(), zoom);
 
-    const drawTag = ({id, label, number = null, status = null, lat, lng}, color) => {
-        const size = isOver({status}) ? 0.82 : 1;
+    const drawTag = ({id, label, number = null, status = null, chosen = false, lat, lng}, color) => {
+        const size = (chosen && CHOSEN_TAG_SIZE) || (isOver({status}) ? 0.82 : 1);
         const half = objectiveWidth({number, status}) / 2;
         const scaled = (lengths) => lengths.map((pixels) => pixels * size * scale);
         const [, lift] = room.take([lng, lat], scaled([-half, -30, half, -10]), TAG_STACK.map(scaled));
 
         return point(
             {lat, lng},
-            {id, label: label ?? '', named, icon: imageId('objective', color, number, status), size, shiftX: 0, shiftY: lift / size / scale},
+            {id, label: label ?? '', named: named || chosen, icon: imageId('objective', color, number, status), size, shiftX: 0, shiftY: lift / size / scale},
         );
     };
 
     const draw = (objective) => {
-        const {id, radiusM, color = palette.draft, lat, lng} = objective;
-        const [opacity, width] = isOver(objective) ? [0.05, 1] : [0.16, 1.8];
-        const hasTag = tagged.has(objective);
+        const {id, radiusM, color = palette.draft, chosen, lat, lng} = objective;
+        const [opacity, width] = (chosen && [0.3, 4]) || (isOver(objective) ? [0.05, 1] : [0.16, 1.8]);
+        const hasTag = chosen || tagged.has(objective);
 
         return [
             ...(radiusM > 0 && (hasTag || zoom >= PIN_CIRCLES_FROM_ZOOM) ? [circle({lat, lng}, radiusM, {color, tint: faded(color, opacity), width})] : []),
@@ -78,9 +79,12 @@ export const drawObjectives = (scene, palette, room, zoom) => {
         ];
     };
 
-    const current = scene.objectives.filter((objective) => !isOver(objective)).flatMap(draw);
+    // What is drawn first gets the best room, and what is listed last lies on top.
+    const others = scene.objectives.filter(({chosen}) => !chosen);
+    const foremost = scene.objectives.filter(({chosen}) => chosen).flatMap(draw);
+    const current = others.filter((objective) => !isOver(objective)).flatMap(draw);
 
-    return [...scene.objectives.filter(isOver).flatMap(draw), ...current];
+    return [...others.filter(isOver).flatMap(draw), ...current, ...foremost];
 };
 
 /** Keeps clusters off the flags among the drawn layer features. */

@@ -122,6 +122,7 @@ export const createView = ({scene, people: firstPeople, camera: restored}, {send
         reloadTiles: () => tiles.reload(map),
         goHome: () => camera.goHome(true),
         show: (place) => camera.show(place, SINGLY_FROM_ZOOM),
+        showArea: camera.showArea,
     };
 
     return {map, ready, commands};

@@ -8,8 +8,11 @@ export const COLUMN_WIDTH = 720;
 /** How far the system's text size may enlarge text. What stays on screen while the page scrolls grows less, to leave the page its room. */
 export const TEXT_LIMITS = {page: 2, pinned: 1.4};
 
+// That of the largest phones. A tablet or a laptop should show more, and not the same in larger type.
+const MOST_GROWTH = 1.06;
+
 /** Grows a size a little on large phones. It never shrinks, so the minimum sizes hold on small ones. */
-export const sized = (dp) => Math.max(dp, Math.round(moderateScale(dp, 0.25)));
+export const sized = (dp) => Math.max(dp, Math.round(Math.min(moderateScale(dp, 0.25), dp * MOST_GROWTH)));
 
 // The same by day and night, so that it is known at a glance.
 const ALARM = {alarm: '#931815', onAlarm: '#fdf6e3'};
@@ -59,6 +62,7 @@ const buildTheme = (name) => {
         padded: {padding: 16, gap: 12},
         inline: {flexDirection: 'row', alignItems: 'center', gap: 8},
         wrapping: {flexDirection: 'row', alignItems: 'center', flexWrap: 'wrap', gap: 8},
+        chosen: {boxShadow: `inset 0 0 0 3px ${palette.accent}`},
         pressed: {opacity: 0.55},
         disabled: {opacity: 0.45},
         field: {

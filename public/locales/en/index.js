@@ -1,6 +1,7 @@
 import account from './account.json';
 import codes from './codes.json';
 import common from './common.json';
+import desk from './desk.json';
 import events from './events.json';
 import help from './help.json';
 import layers from './layers.json';
@@ -22,6 +23,7 @@ export default {
     account,
     codes,
     common,
+    desk,
     events,
     help,
     layers,

@@ -1,4 +1,4 @@
-import {useEffect, useMemo, useRef, useState} from 'react';
+import {useEffect, useImperativeHandle, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {boxAround} from '../../../rules/boxes';
@@ -26,8 +26,10 @@ const START_RADIUS_M = 150;
 /**
  * The map with people on it, and its controls. Positions are asked for only while it is `onScreen`. It can open on the person `startAt`.
  * `helpMarks` are drawn above all else, and `belowCounts` stands under the people counter.
+ * `ref` gets `showPerson(person)`, `showPlace({lat, lng})` and `showArea(bbox)`.
  */
 export const LiveMap = ({
+    ref,
     eventId,
     onScreen,
     startAt,
@@ -40,6 +42,7 @@ export const LiveMap = ({
     onShowLayer,
     onOpenMission,
     onOpenHelpCall,
+    onEscape,
     onDownload,
     onEditLayers,
     onEditMap,
@@ -94,6 +97,13 @@ export const LiveMap = ({
         moveTo(typed);
     };
 
+    const showArea = (bbox) => {
+        stopFollowing();
+        map.current.showArea(bbox);
+    };
+
+    useImperativeHandle(ref, () => ({showPerson: goToPerson, showPlace: moveTo, showArea}));
+
     const openMission = ({missionId}) => {
         closePanel();
         onOpenMission(missionId);
@@ -131,6 +141,7 @@ export const LiveMap = ({
                     onCounts={setCounts}
                     onGap={setHasGap}
                     onFollowEnd={stopFollowing}
+                    onEscape={onEscape}
                     onMarkersPress={handleMarkers}
                     onMarkPress={({id, kind}) => (kind === 'place' ? setSelectedId(null) : onOpenHelpCall(id))}
                     onMapPress={() => setSelectedId(null)}

@@ -16,7 +16,7 @@ const NONE = [];
 
 /**
  * An event's map: the base map and its layer features, with whatever the props add. docs/live-map.md lists them.
- * `ref` gets `goHome()` and `show({lat, lng})`.
+ * `ref` gets `goHome()`, `show({lat, lng})` and `showArea(bbox)`.
  */
 export const MapView = ({
     ref,
@@ -48,6 +48,7 @@ export const MapView = ({
     onCounts,
     onGap,
     onFollowEnd,
+    onEscape,
     style,
 }) => {
     const {t} = useTranslation('map');
@@ -92,12 +93,13 @@ export const MapView = ({
             counts: onCounts,
             gap: onGap,
             followEnded: onFollowEnd,
+            escape: onEscape,
         },
     });
     const slow = useSlow(state === 'loading');
     const ground = {backgroundColor: MAP_PALETTES[theme].void};
 
-    useImperativeHandle(ref, () => bridge && {goHome: bridge.goHome, show: bridge.show}, [bridge]);
+    useImperativeHandle(ref, () => bridge && {goHome: bridge.goHome, show: bridge.show, showArea: bridge.showArea}, [bridge]);
 
     return (
         <View onTouchStart={holdPage} style={[styles.map, ground, style]}>

@@ -1,9 +1,12 @@
-import {useCallback, useState} from 'react';
+import {use, useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {useNavigation} from '@react-navigation/native';
 import {isStaff, may} from '../../../rules/access';
 import {batchActionsOf, isUnderWay, statusSince} from '../../../rules/missionList';
+import {DeskContext} from '../../contexts/DeskContext';
+import {useChosenRow} from './useChosenRow';
+import {useMissionLinks} from './useMissionLinks';
 import {useEventMissions} from './useEventMissions';
 import {useFormat} from '../../hooks/useFormat';
 import {useMissionBatch} from './useMissionBatch';
@@ -48,6 +51,9 @@ const LoadedList = ({event, factionsById, missions, reload}) => {
     const now = useNow();
     const scores = useScores(event.id);
     const {filters, matching, shown, items, change, clear} = useMissionFilters(missions, event, factionsById);
+    const {wide, chooseFaction} = use(DeskContext);
+    const {listProps, rowPropsOf} = useChosenRow(items, clear);
+    const links = useMissionLinks(event.id);
     const batch = useMissionBatch(shown, event);
     const marksOf = useMissionMarks(event);
     const [refreshing, setRefreshing] = useState(false);
@@ -55,7 +61,7 @@ const LoadedList = ({event, factionsById, missions, reload}) => {
     const eventId = event.id;
     const manages = may(event.membership, 'manageMissions');
     const isSelectable = (mission) => batchActionsOf(mission, event).length > 0;
-    const open = useCallback(({id}) => navigation.navigate('MissionDetail', {eventId, missionId: id}), [navigation, eventId]);
+    const open = useCallback(({id}) => links.open(id, 'list'), [links]);
     const openSheets = () => navigation.navigate('MissionImport', {eventId});
 
     const refresh = async () => {
@@ -98,13 +104,14 @@ const LoadedList = ({event, factionsById, missions, reload}) => {
                 disabled={Boolean(batch.ids) && !selectable}
                 onPress={batch.ids ? batch.toggle : open}
                 onLongPress={selectable ? batch.toggle : undefined}
+                {...rowPropsOf(item)}
             />
         );
     };
 
     const header = (
         <View style={styles.header}>
-            <Scoreboard scores={scores} factionsById={factionsById} chosenId={filters.factionId} onChoose={(factionId) => change({factionId})} />
+            {!wide && <Scoreboard scores={scores} factionsById={factionsById} chosenId={filters.factionId} onChoose={chooseFaction} />}
             <PlayAgain eventId={eventId} />
             {(missions.length >= SEARCH_FROM || filters.query !== '') && (
                 <SearchField label={t('list.search')} value={filters.query} onChange={(query) => change({query})} style={styles.search} />
@@ -146,6 +153,7 @@ const LoadedList = ({event, factionsById, missions, reload}) => {
     return (
         <View style={sheet.page}>
             <FlatList
+                {...listProps}
                 data={items}
                 keyExtractor={keyOf}
                 renderItem={renderItem}

@@ -1,6 +1,7 @@
-import {useRef} from 'react';
+import {use, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {DeskContext} from '../../contexts/DeskContext';
 import {useAttempts} from './useAttempts';
 import {Heading} from '../Heading/Heading';
 import {MissionMap} from './MissionMap';
@@ -9,23 +10,29 @@ import {ObjectiveCard} from './ObjectiveCard';
 import {Section} from '../Section/Section';
 import {Text} from '../Text/Text';
 
-/** The map and a card for each objective. `checkpointToCheck(objective)` gives the id to verify, if this user can do so now. */
+/** A card for each objective, and a map unless the desk's is beside it. `checkpointToCheck(objective)` gives the id to verify, if this user can do so now. */
 export const MissionObjectives = ({mission, event, faction, checkpointToCheck, onVerify, onScrollTo}) => {
     const {t} = useTranslation('missions');
     const {attempts, problem, reload} = useAttempts(mission);
-    const map = useRef(null);
+    const desk = use(DeskContext);
+    const ownMap = useRef(null);
     const section = useRef(null);
     const {objectives, checkpoints = []} = mission;
+    const hasOwnMap = objectives.length > 0 && !desk?.wide;
 
     const show = ({lat, lng}) => {
-        map.current?.show({lat, lng});
-        onScrollTo(section.current);
+        if (hasOwnMap) {
+            ownMap.current?.show({lat, lng});
+            onScrollTo(section.current);
+        } else {
+            desk.mapRef.current.showPlace({lat, lng});
+        }
     };
 
     return (
         <View ref={section} collapsable={false}>
             <Heading text={t('field.objectives')} />
-            {objectives.length > 0 && <MissionMap eventId={event.id} mission={mission} objectives={objectives} color={faction?.color} ref={map} />}
+            {hasOwnMap && <MissionMap eventId={event.id} mission={mission} objectives={objectives} color={faction?.color} ref={ownMap} />}
             <Section>
                 {objectives.length === 0 && <Text tone="secondary">{t('objective.none')}</Text>}
                 {problem && (

@@ -20,8 +20,11 @@ const flatten = ({mission: {waiting, ...mission}, ...props}) => ({...mission, ..
 
 const looksTheSame = (before, after) => shallowEqual(flatten(before), flatten(after));
 
-/** `selected` is undefined unless missions are being selected and this one can be. `due` is the spoken form of its countdown, if it has one. */
-export const MissionRow = memo(({mission, faction, age, due, marksOf, selected, disabled, onPress, onLongPress}) => {
+/**
+ * `selected` is undefined unless missions are being selected and this one can be. It is `chosen` while it is open on the desk.
+ * `due` is the spoken form of its countdown, if it has one.
+ */
+export const MissionRow = memo(({ref, mission, faction, age, due, marksOf, chosen, selected, disabled, onPress, onLongPress}) => {
     const {t} = useTranslation('missions');
     const {sheet, palette} = useTheme();
     const format = useFormat();
@@ -43,12 +46,14 @@ export const MissionRow = memo(({mission, faction, age, due, marksOf, selected, 
 
     return (
         <Card
+            ref={ref}
+            aria-current={chosen}
             label={spoken.filter(Boolean).join(', ')}
             stripe={faction?.color}
             onPress={() => onPress(mission)}
             onLongPress={onLongPress && (() => onLongPress(mission))}
             disabled={disabled}
-            style={[styles.card, selected && {borderColor: palette.text}]}
+            style={[styles.card, selected && {borderColor: palette.text}, chosen && sheet.chosen]}
             {...(selecting && {role: 'checkbox', 'aria-checked': selected})}
         >
             {selecting && <Icon name={selected ? 'checkbox-marked' : 'checkbox-blank-outline'} size={28} tone={selected ? 'accent' : 'outline'} />}

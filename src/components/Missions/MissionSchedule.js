@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useNavigation} from '@react-navigation/native';
 import {rivalsOf} from '../../../rules/contests';
 import {isUnderWay} from '../../../rules/missionList';
 import {useFormat} from '../../hooks/useFormat';
 import {useTheme} from '../../hooks/useTheme';
 import {isOver} from '../../utils/rounds';
 import {Countdown} from '../Countdown/Countdown';
+import {useMissionLinks} from './useMissionLinks';
 import {FactionTag} from '../FactionTag/FactionTag';
 import {Heading} from '../Heading/Heading';
 import {Row} from '../Row/Row';
@@ -43,8 +43,8 @@ export const MissionTimes = ({mission, event}) => {
 /** For staff: the other factions' missions in the same contest. */
 export const MissionRivals = ({mission}) => {
     const {t} = useTranslation('timetable');
-    const navigation = useNavigation();
     const {eventId} = mission;
+    const {switchTo} = useMissionLinks(eventId);
     const {missions, factionsById} = useEventMissions(eventId);
 
     const rivalRow = (rival) => {
@@ -60,7 +60,7 @@ export const MissionRivals = ({mission}) => {
                 title={String(rival.number)}
                 label={[faction?.name, rival.number, badge.label].join(', ')}
                 badge={badge}
-                onPress={() => navigation.replace('MissionDetail', {eventId, missionId: rival.id})}
+                onPress={() => switchTo(rival.id)}
             />
         );
     };

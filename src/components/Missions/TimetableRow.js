@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useFormat} from '../../hooks/useFormat';
 import {useTextRoom} from '../../hooks/useTextRoom';
+import {useTheme} from '../../hooks/useTheme';
 import {sized} from '../../Styles';
 import {nextTimeOf} from '../../utils/timetableRows';
 import {Countdown} from '../Countdown/Countdown';
@@ -13,8 +14,9 @@ import {Text} from '../Text/Text';
 import {StatusChip} from './StatusChip';
 
 /** `missed` is for an offer whose due time has passed, which the timetable leaves to a game master. */
-export const TimetableRow = memo(({mission, faction, event, missed, onPress}) => {
+export const TimetableRow = memo(({ref, mission, faction, event, missed, chosen, onPress}) => {
     const {t} = useTranslation('timetable');
+    const {sheet} = useTheme();
     const format = useFormat();
     const {scale} = useTextRoom();
     const {status, offerAt, contest} = mission;
@@ -29,6 +31,9 @@ export const TimetableRow = memo(({mission, faction, event, missed, onPress}) =>
 
     return (
         <Row
+            ref={ref}
+            aria-current={chosen}
+            style={chosen && sheet.chosen}
             title={title}
             label={[time && shownTime, title, faction?.name, t(`common:status.${status}`), ...marks.map(({label}) => label)].filter(Boolean).join(', ')}
             left={

@@ -11,6 +11,7 @@ import {callOffMission, deleteMission, moveMission, reinstateMission} from '../.
 import {useFormat} from '../../hooks/useFormat';
 import {useWrite} from '../../hooks/useWrite';
 import {isOver} from '../../utils/rounds';
+import {useMissionLinks} from './useMissionLinks';
 import {useRounds} from './useRounds';
 
 /**
@@ -20,6 +21,7 @@ import {useRounds} from './useRounds';
 export const useMissionActions = (mission, event, faction) => {
     const {t} = useTranslation('missions');
     const navigation = useNavigation();
+    const {leave} = useMissionLinks(event.id);
     const dispatch = useDispatch();
     const write = useWrite();
     const format = useFormat();
@@ -48,7 +50,7 @@ export const useMissionActions = (mission, event, faction) => {
     const move = (to) => writeOnce(moveMission({...ids, to, revision}));
 
     const remove = async () => {
-        navigation.goBack();
+        leave();
         await write(deleteMission(ids), t('detail.deleted', named));
     };
 
@@ -89,7 +91,7 @@ export const useMissionActions = (mission, event, faction) => {
         mission.status !== 'released' && !stepWaits && {key: 'edit', icon: 'pencil-outline', onPress: () => navigation.navigate('MissionForm', ids)},
         {key: 'duplicate', icon: 'content-copy', onPress: () => navigation.navigate('MissionForm', {eventId: event.id, duplicateOf: missionId})},
         {key: 'repeat', icon: 'repeat', onPress: () => ask('repeat')},
-        isOver(mission) && {key: 'playAgain', icon: 'replay', onPress: async () => (await playAgain(mission)) && navigation.goBack()},
+        isOver(mission) && {key: 'playAgain', icon: 'replay', onPress: async () => (await playAgain(mission)) && leave()},
         canCallOff(mission) && !stepWaits && {key: 'callOff', icon: 'cancel', tone: 'danger', onPress: () => ask('callOff')},
         canDelete(mission) && !stepWaits && {key: 'delete', icon: 'delete-outline', tone: 'danger', onPress: () => ask('delete')},
     ];

@@ -1,12 +1,16 @@
-import {useMemo, useState} from 'react';
+import {use, useMemo, useState} from 'react';
 import {filterStatusOf, GROUPS, groupOf} from '../../../rules/missionList';
+import {DeskContext} from '../../contexts/DeskContext';
 import {searchFor} from '../../utils/search';
 
-const NO_FILTERS = {query: '', factionId: null, status: null};
+const NO_FILTERS = {query: '', status: null};
 
 /** `matching` passes all filters but the status, for its counts. `shown` passes all, and `items` is `shown` under `{group, count}` headings. */
 export const useMissionFilters = (missions, event, factionsById) => {
-    const [filters, setFilters] = useState(NO_FILTERS);
+    // The faction is Event home's, since the desk shows the score apart from the list.
+    const {factionId: chosenFactionId, chooseFaction} = use(DeskContext);
+    const [ownFilters, setFilters] = useState(NO_FILTERS);
+    const filters = useMemo(() => ({...ownFilters, factionId: chosenFactionId}), [ownFilters, chosenFactionId]);
 
     const lists = useMemo(() => {
         const found = searchFor(filters.query);
@@ -23,5 +27,10 @@ export const useMissionFilters = (missions, event, factionsById) => {
         return {matching, shown, items};
     }, [missions, event, factionsById, filters]);
 
-    return {...lists, filters, change: (changes) => setFilters((current) => ({...current, ...changes})), clear: () => setFilters(NO_FILTERS)};
+    const clear = () => {
+        setFilters(NO_FILTERS);
+        chooseFaction(null);
+    };
+
+    return {...lists, filters, change: (changes) => setFilters((current) => ({...current, ...changes})), clear};
 };

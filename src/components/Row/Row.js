@@ -9,7 +9,7 @@ import {Text} from '../Text/Text';
 const BADGE_BESIDE_FROM = 360;
 
 /** A line of a list or menu. `left`, `right` and `badge` (a Badge's props) are part of the tap, and `aside` words what `right` shows; `action` is a control of its own beside it. */
-export const Row = ({title, detail, icon, tone = 'text', left, right, aside, badge, action, onPress, children, ...rest}) => {
+export const Row = ({title, detail, icon, tone = 'text', left, right, aside, badge, action, onPress, style, children, ...rest}) => {
     const styles = useThemedSheet(describeStyles);
     const {room} = useTextRoom();
     const badgeBelow = room < BADGE_BESIDE_FROM || Boolean(action);
@@ -18,7 +18,7 @@ export const Row = ({title, detail, icon, tone = 'text', left, right, aside, bad
 
     return (
         <View style={styles.row}>
-            <Frame style={styles.content} {...tap} {...rest}>
+            <Frame style={[styles.content, style]} {...tap} {...rest}>
                 {icon ? <Icon name={icon} tone={tone} /> : left}
                 <View style={styles.texts}>
                     <Text variant="strong" tone={tone}>

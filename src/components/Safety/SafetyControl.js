@@ -5,16 +5,13 @@ import {useNavigation} from '@react-navigation/native';
 import {may} from '../../../rules/access';
 import {useThemedSheet} from '../../hooks/useThemedSheet';
 import {RADIUS, TOUCH} from '../../Styles';
-import {Button} from '../Button/Button';
 import {Dialog} from '../Dialog/Dialog';
 import {Icon} from '../Icon/Icon';
 import {Row} from '../Row/Row';
 import {Tappable} from '../Tappable/Tappable';
 import {Text} from '../Text/Text';
-import {CallDialog} from './CallDialog';
-import {EndDialog} from './EndDialog';
-import {HoldButton} from './HoldButton';
 import {useCeaseFire} from './useCeaseFire';
+import {useCeaseFireButton} from './useCeaseFireButton';
 import {useUnreadCount} from './useUnreadCount';
 
 /** The one button that leads to the cease-fire, the notices and, through `renderHelp(close)`, to calling for help. */
@@ -22,9 +19,11 @@ export const SafetyControl = ({eventId, renderHelp}) => {
     const {t} = useTranslation('safety');
     const navigation = useNavigation();
     const styles = useThemedSheet(describeStyles);
-    const {event, ceaseFire, online, call} = useCeaseFire(eventId);
+    const {event, ceaseFire} = useCeaseFire(eventId);
     const unread = useUnreadCount(eventId);
-    const [dialog, setDialog] = useState(null);
+    const [sheetOpen, setSheetOpen] = useState(false);
+    const close = () => setSheetOpen(false);
+    const {button, dialog} = useCeaseFireButton(eventId, close);
 
     // An event that is only on this device has no one to tell.
     if (!event?.membership.id) {
@@ -33,31 +32,15 @@ export const SafetyControl = ({eventId, renderHelp}) => {
 
     const {membership} = event;
     const unreadText = unread > 0 && t('unread', {count: unread});
-    const close = () => setDialog(null);
 
     const open = (screen, params) => {
         close();
         navigation.navigate(screen, {eventId, ...params});
     };
 
-    const callNow = (text) => {
-        close();
-        call(text);
-    };
-
-    // Offline, the cease-fire that this device knows of may be over.
-    const canCall = may(membership, 'callCeaseFire') && !(ceaseFire && online);
-    const canEnd = may(membership, 'endCeaseFire') && ceaseFire && online;
-
-    const footer = canCall ? (
-        <HoldButton icon="hand-back-right" label={t('call.label')} hint={t('call.hint')} onHold={() => callNow('')} onPress={() => setDialog('call')} />
-    ) : (
-        canEnd && <Button icon="play" label={t('end.label')} onPress={() => setDialog('end')} />
-    );
-
     return (
         <>
-            <Tappable label={[t('title'), unreadText].filter(Boolean).join(', ')} onPress={() => setDialog('sheet')} style={styles.control}>
+            <Tappable label={[t('title'), unreadText].filter(Boolean).join(', ')} onPress={() => setSheetOpen(true)} style={styles.control}>
                 <View style={styles.face}>
                     <Icon name="alarm-light" size={24} tone="onAlarm" />
                 </View>
@@ -67,8 +50,8 @@ export const SafetyControl = ({eventId, renderHelp}) => {
                     </Text>
                 )}
             </Tappable>
-            {dialog === 'sheet' && (
-                <Dialog flush title={t('title')} footer={footer} onClose={close}>
+            {sheetOpen && (
+                <Dialog flush title={t('title')} footer={button} onClose={close}>
                     {renderHelp?.(close)}
                     <Row
                         icon="bullhorn-outline"
@@ -81,8 +64,7 @@ export const SafetyControl = ({eventId, renderHelp}) => {
                     )}
                 </Dialog>
             )}
-            {dialog === 'call' && <CallDialog onCall={callNow} onClose={close} />}
-            {dialog === 'end' && <EndDialog eventId={eventId} ceaseFire={ceaseFire} onClose={close} />}
+            {dialog}
         </>
     );
 };

@@ -11,6 +11,8 @@ import {openEvent} from '../../reducers/events';
 import {selectEvent, selectFactions, selectLoad, selectMissions, selectUser} from '../../reducers/selectors';
 import {describeRole} from '../../utils/people';
 import {Confirm} from '../Confirm/Confirm';
+import {Desk} from '../Desk/Desk';
+import {MissionPanel} from '../Desk/MissionPanel';
 import {EmptyState} from '../EmptyState/EmptyState';
 import {EventGone} from '../EventAccess/EventAccess';
 import {EventMenu} from '../Events/EventMenu';
@@ -22,8 +24,8 @@ import {ResultsBar} from '../Events/ResultsBar';
 import {RoleChange} from '../Events/RoleChange';
 import {Screen} from '../Screen/Screen';
 import {SharingToggle} from '../Location/SharingToggle';
-import {TopTabs} from '../TopTabs/TopTabs';
 import {MapScreen} from './MapScreen';
+import {FramedMission} from './MissionDetailScreen';
 import {MissionsScreen} from './MissionsScreen';
 import {VerificationScreen} from './VerificationScreen';
 
@@ -110,7 +112,14 @@ export const EventHomeScreen = ({navigation, route}) => {
                     action={{label: t('home.openPlayerPage'), onPress: () => Linking.openURL(playerPage)}}
                 />
             ) : (
-                <TopTabs tabs={tabs} chosenKey={chosenTab} onChoose={(tab) => navigation.setParams({tab})} />
+                <Desk
+                    key={`desk ${eventId}`}
+                    eventId={eventId}
+                    tabs={tabs}
+                    chosenKey={chosenTab}
+                    onChoose={(tab) => navigation.setParams({tab})}
+                    renderMission={(missionId) => <FramedMission eventId={eventId} missionId={missionId} Frame={MissionPanel} />}
+                />
             )}
             {menuOpen && <EventMenu event={event} isOwner={event.ownerId === userId} onChoose={chooseFromMenu} onClose={() => setMenuOpen(false)} />}
             {question && <Confirm {...question} />}

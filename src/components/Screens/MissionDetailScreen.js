@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
+import {useNavigation} from '@react-navigation/native';
 import {may} from '../../../rules/access';
 import {useEventMissions} from '../Missions/useEventMissions';
 import {useFormat} from '../../hooks/useFormat';
@@ -64,8 +65,9 @@ const NextActions = ({stepWaits, steps, issueQr}) => {
     );
 };
 
-const MissionDetail = ({mission, event, faction, navigation}) => {
+const MissionDetail = ({mission, event, faction, Frame}) => {
     const {t} = useTranslation('missions');
+    const navigation = useNavigation();
     const {sheet} = useTheme();
     const format = useFormat();
     const {pageRef, scrollTo} = usePageScroll();
@@ -100,7 +102,7 @@ const MissionDetail = ({mission, event, faction, navigation}) => {
 
     return (
         <>
-            <Screen
+            <Frame
                 title={t('detail.title', {number})}
                 eventId={event.id}
                 scrollRef={pageRef}
@@ -150,7 +152,7 @@ const MissionDetail = ({mission, event, faction, navigation}) => {
                         <MissionHistory mission={mission} event={event} />
                     </Section>
                 )}
-            </Screen>
+            </Frame>
             <Dialog flush visible={menuOpen} title={t('detail.title', {number})} onClose={() => setMenuOpen(false)}>
                 {menu.map(({key, label, onPress, ...look}) => (
                     <Row key={key} title={label} onPress={() => choose(onPress)} {...look} />
@@ -163,17 +165,19 @@ const MissionDetail = ({mission, event, faction, navigation}) => {
     );
 };
 
-export const MissionDetailScreen = ({navigation, route}) => {
-    const {eventId, missionId} = route.params;
+/** A mission inside a `Frame`, which is Screen or takes its props. */
+export const FramedMission = ({eventId, missionId, Frame}) => {
     const {event, factionsById, load, reload} = useEventMissions(eventId);
     const mission = useSelector((state) => selectMission(state, eventId, missionId));
 
     return event && mission ? (
-        <MissionDetail key={missionId} mission={mission} event={event} faction={factionsById.get(mission.factionId)} navigation={navigation} />
+        <MissionDetail key={missionId} mission={mission} event={event} faction={factionsById.get(mission.factionId)} Frame={Frame} />
     ) : (
-        <MissionGone eventId={eventId} load={load} onRetry={reload} />
+        <MissionGone eventId={eventId} load={load} onRetry={reload} Frame={Frame} />
     );
 };
+
+export const MissionDetailScreen = ({route: {params}}) => <FramedMission eventId={params.eventId} missionId={params.missionId} Frame={Screen} />;
 
 const styles = StyleSheet.create({
     head: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 12},

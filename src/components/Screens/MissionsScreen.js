@@ -32,7 +32,7 @@ export const MissionsScreen = ({eventId}) => {
                     ))}
                 </View>
             )}
-            {hasTimetable && view === 'timetable' ? <Timetable eventId={eventId} /> : <MissionList eventId={eventId} />}
+            {hasTimetable && view === 'timetable' ? <Timetable eventId={eventId} onMissing={() => setView('list')} /> : <MissionList eventId={eventId} />}
         </LoadState>
     );
 };

@@ -7,17 +7,19 @@ import {TOUCH} from '../../Styles';
 import {Tappable} from '../Tappable/Tappable';
 import {Text} from '../Text/Text';
 
-/** Underlined tabs (`{key, title, count?, render(active)}`). They do not swipe, since the map needs that gesture. */
-export const TopTabs = ({tabs, chosenKey, onChoose}) => {
-    const {sheet} = useTheme();
-    const styles = useThemedSheet(describeStyles);
-    const {lineLimit} = useTextRoom();
-    const index = Math.max(
+const indexOf = (tabs, chosenKey) =>
+    Math.max(
         0,
         tabs.findIndex(({key}) => key === chosenKey),
     );
 
-    const renderTabBar = () => (
+export const TabBar = ({tabs, chosenKey, onChoose}) => {
+    const {sheet} = useTheme();
+    const styles = useThemedSheet(describeStyles);
+    const {lineLimit} = useTextRoom();
+    const index = indexOf(tabs, chosenKey);
+
+    return (
         <View style={styles.bar}>
             <View role="tablist" style={[sheet.column, styles.tabs]}>
                 {tabs.map(({key, title, count}, position) => (
@@ -42,11 +44,20 @@ export const TopTabs = ({tabs, chosenKey, onChoose}) => {
             </View>
         </View>
     );
+};
+
+/** Underlined tabs (`{key, title, count?, render(active)}`). They do not swipe. None is active unless they are `shown`. */
+export const TopTabs = ({tabs, chosenKey, onChoose, hasBar, shown}) => {
+    const {sheet} = useTheme();
+    const styles = useThemedSheet(describeStyles);
+    const index = indexOf(tabs, chosenKey);
+
+    const renderTabBar = () => (hasBar ? <TabBar tabs={tabs} chosenKey={chosenKey} onChoose={onChoose} /> : null);
 
     const renderScene = ({route}) => {
         const active = route.key === tabs[index].key;
 
-        return <View style={[sheet.grow, !active && styles.away]}>{route.render(active)}</View>;
+        return <View style={[sheet.grow, !active && styles.away]}>{route.render(active && shown)}</View>;
     };
 
     return (
@@ -55,7 +66,7 @@ export const TopTabs = ({tabs, chosenKey, onChoose}) => {
             swipeEnabled={false}
             animationEnabled={false}
             navigationState={{index, routes: tabs}}
-            onIndexChange={(position) => onChoose(tabs[position].key)}
+            onIndexChange={(position) => shown && onChoose(tabs[position].key)}
             renderTabBar={renderTabBar}
             renderScene={renderScene}
         />

@@ -17,7 +17,7 @@ const isSame = (key, one, other) => one === other || (!/features$/i.test(key) &&
 
 /**
  * The app's side of one map. It holds everything that the page shows (scene, people, camera), so a page that dies can be replaced by an equal one.
- * `post(text)` reaches the page. `onEvent(name, data)` gets shown, restart, failed, counts, gap, camera, press, drawing, objectiveMoved and followEnded.
+ * `post(text)` reaches the page. `onEvent(name, data)` gets shown, restart, failed, counts, gap, camera, press, drawing, objectiveMoved, followEnded and escape.
  */
 export const createMapBridge = ({tiles, pictures, positions, clock, appState, eventId, post, onEvent}) => {
     const scene = {coverage: null};
@@ -171,6 +171,7 @@ export const createMapBridge = ({tiles, pictures, positions, clock, appState, ev
         pageGone,
         goHome: () => tell('goHome'),
         show: ({lat, lng}) => tell('show', {lat, lng}),
+        showArea: (bbox) => tell('showArea', bbox),
         setFilter: people.setFilter,
 
         wantPeople: (wanted) => {

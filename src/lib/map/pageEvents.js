@@ -11,6 +11,7 @@ export const PictureId = v.pipe(v.string(), v.hexadecimal());
 export const PAGE_EVENTS = {
     shown: v.unknown(),
     followEnded: v.unknown(),
+    escape: v.unknown(),
     press: v.object({place: Place, membershipIds: Ids, objectiveIds: Ids, featureIds: Ids, markIds: v.optional(Ids)}),
     objectiveMoved: v.object({id: Ids.item, ...Place.entries}),
     camera: v.object({center: Place, zoom: Finite, bearing: Finite, bbox: v.pipe(v.array(Finite), v.length(4)), touched: v.boolean(), fallback: Finite}),
