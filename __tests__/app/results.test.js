@@ -18,7 +18,7 @@ test('after the end the results are one tap away, and a general gets totals and 
     await press(general, new RegExp(event.name));
     await press(control, new RegExp(event.name));
     await press(control, 'Results');
-    await control.screen.findByText('Red wins');
+    await control.screen.findByText('Winner: Red');
     expect(control.screen.getByLabelText('Chart of the score over time. It ends at Red 250, Blue 100.')).toBeTruthy();
     expect(control.screen.getAllByText(/^Offered .* · Accepted .* · Verified /)).toHaveLength(2);
     expect(general.screen.queryAllByText('Results')).toHaveLength(0);

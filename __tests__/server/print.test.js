@@ -111,14 +111,14 @@ test("the map is drawn from the server's tiles, with grid, scale, north, legend 
     const texts = await textsOfPages(pdf);
     const pixels = await (await renderPage(pdf, 0, 20)).removeAlpha().raw().toBuffer();
     const greenShare = pixels.filter((green, index) => index % 3 === 1 && green > pixels[index + 1] + 25).length / (pixels.length / 3);
-    const {length: squareLength} = '32T NT';
+    const [zone, square, easting] = formatGridReference({lat, lng}, 3).split(' ');
 
     expect(texts).toHaveLength(1);
     for (const words of ['For everyone', 'Old shaft', 'No-go area', 'Playing field', 'Forest', 'Contour', ' N ', '1:5,000', 'Fictional training ground']) {
         expect(texts[0]).toContain(words);
     }
-    expect(texts[0]).toContain(`MGRS grid ${formatGridReference({lat, lng}).slice(0, squareLength)}`);
-    expect(texts[0]).toContain(formatGridReference({lat, lng}, 3).split(' ')[2]);
+    expect(texts[0]).toContain(`MGRS grid ${zone} ${square}, 100 m`);
+    expect(texts[0]).toContain(easting);
     expect(greenShare).toBeGreaterThan(0.1);
 });
 

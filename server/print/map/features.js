@@ -1,6 +1,7 @@
 // The event's own part of a sheet: its layer features, zones and objectives.
 
 import {boundsOfFeatures, overlaps} from '../../../rules/boxes.js';
+import {formatCoordinates} from '../../../rules/coordinates.js';
 import {positionsOf} from '../../../rules/geo.js';
 import {looksOf, middleOf, partsOf} from '../../../rules/map/featureLooks.js';
 import {strokesOf} from '../../../rules/map/samples.js';
@@ -13,6 +14,7 @@ const STRIPE_GAP = 7;
 // From the middle of a symbol to the place that it marks, in pixels.
 const FLAG_FOOT = [-8, 13];
 const TAG_TIP = [0, 14];
+const PIN_TIP = [0, 4];
 
 const standingOn = ([x, y], [across, down]) => [x - across * POINTS_PER_PIXEL, y - down * POINTS_PER_PIXEL];
 
@@ -90,22 +92,38 @@ export const markShapes = (sheet, shapes) => {
     };
 };
 
-/** Each objective's circle and its mission's number. Numbers at one place are stacked, as a contest's are, and a crowded one is a pin. */
-export const markObjectives = ({doc, view, marks, legend}, objectives) => {
-    for (const {lng, lat, radiusM, number, color} of objectives) {
-        const point = view.pointOf([lng, lat]);
-        const [x, y] = standingOn(point, TAG_TIP);
-        const reach = [(objectiveWidth({number}) / 2) * POINTS_PER_PIXEL, 7];
-        const tag = objectiveSymbol({color, number});
+const groupByPlace = (objectives) => {
+    const places = new Map();
 
-        if (view.contains(point)) {
-            doc.circle(...point, radiusM / view.metresPerPoint)
-                .lineWidth(0.7)
-                .stroke(color);
-            legend.note('event', 'objective');
-        }
-        if (![0, 15, 30].some((lift) => marks.addSign(tag, [x, y - lift], {reach}))) {
-            marks.addSign(pinSymbol({color}), standingOn(point, [0, 4]), {reach: [0, 0], isNeeded: true});
-        }
+    for (const objective of objectives) {
+        const key = formatCoordinates(objective);
+
+        places.get(key)?.push(objective) ?? places.set(key, [objective]);
     }
+
+    return [...places.values()];
+};
+
+/** Each objective's circle and its mission's number. A place of several missions, or without room for a tag, gets a pin with the numbers beside it. */
+export const markObjectives = ({doc, view, marks, legend}, objectives) => {
+    const pins = [];
+
+    for (const here of groupByPlace(objectives).filter(([{lng, lat}]) => view.contains(view.pointOf([lng, lat])))) {
+        const [{lng, lat, number}] = here;
+        const point = view.pointOf([lng, lat]);
+        const numbers = [...new Set(here.map((objective) => objective.number))];
+        const color = here.every((objective) => objective.color === here[0].color) ? here[0].color : PALETTE.ink;
+        const reach = [(objectiveWidth({number}) / 2) * POINTS_PER_PIXEL, 7];
+
+        for (const radiusM of new Set(here.map((objective) => objective.radiusM))) {
+            doc.circle(...point, radiusM / view.metresPerPoint);
+            doc.lineWidth(0.7).stroke(color);
+        }
+        if (numbers.length > 1 || !marks.addSign(objectiveSymbol({color, number}), standingOn(point, TAG_TIP), {reach})) {
+            marks.addSign(pinSymbol({color}), standingOn(point, PIN_TIP), {reach: [3, 2], isNeeded: true});
+            pins.push({point, numbers});
+        }
+        legend.note('event', 'objective');
+    }
+    pins.forEach(({point, numbers}) => marks.addName(numbers.join(', '), point, {font: BOLD, size: 7, color: PALETTE.ink, clearance: 5}));
 };

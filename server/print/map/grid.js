@@ -3,8 +3,8 @@ import {gridDigitsAt, gridEdges} from '../../../rules/map/gridLines.js';
 import {writeLine} from '../text.js';
 import {PALETTE, strokePaths} from './drawing.js';
 
-// Paper takes a finer grid than a screen.
-const FINENESS = 0.45;
+// Paper takes a finer grid than a screen: 100 m up to a scale of 1:15,000.
+const FINENESS = 0.35;
 
 const LABEL = {size: 7, color: PALETTE.grid};
 

@@ -154,10 +154,10 @@ export const markGround = ({marks, legend}, tiles) => {
         }
     }
 
-    const unnamed = featuresOf('contours').filter(({properties}) => properties.major);
+    const majorContours = featuresOf('contours').filter(({properties}) => properties.major);
     const named = new Set();
 
-    for (const {properties, paths} of unnamed) {
+    for (const {properties, paths} of majorContours) {
         const middle = paths[0][paths[0].length >> 1];
 
         if (!named.has(properties.ele) && marks.addName(properties.ele, middle, {size: 5.5, color: PALETTE.contourInk})) {
