@@ -121,6 +121,9 @@ test.each([
     await visit('map-options', t('map:options'), dialog);
     await visit('event-menu', t('events:menu.title'), dialog);
     await fromMenu('event-form', 'edit');
+    await fromMenu('print', 'print');
+    await fromMenu('log', 'log', {then: () => see(page, t('common:status.offered')).then(() => look('log'))});
+    await fromMenu('results', 'results');
     await fromMenu('settings', 'settings', {then: () => visit('delete-account', t('account:delete.title'))});
     await fromMenu('members', 'members', {
         then: async () => {
