@@ -145,6 +145,10 @@ test('admission brings the orders, the score and the team, and taking it back em
     await tap(page, 'Back');
     await see(page, /Raise the flag/);
     expect(await page.getByRole('button', {name: mission.title}).count()).toBe(1);
+
+    await ok(gameMaster.patch(`/events/${event.id}`, {state: 'ended'}));
+    await ok(gameMaster.patch(`/events/${event.id}`, {resultsPublished: true}));
+    await Promise.all([see(page, 'Blue'), see(page, '0 points')]);
     expect(page.errors).toEqual([]);
 });
 

@@ -74,10 +74,12 @@ const startTour = async (theme, language, textScale) => {
     return {page, hosts, faults, look};
 };
 
-test.each([
+const LOOKS = [
     ['light', 'en', 1],
     ['dark', 'de', 2],
-])('every screen is accessible and talks to our server alone (%s, %s, text × %d)', async (theme, language, textScale) => {
+];
+
+test.each(LOOKS)('every screen is accessible and talks to our server alone (%s, %s, text × %d)', async (theme, language, textScale) => {
     const t = wordsIn(language);
     const {page, hosts, faults, look} = await startTour(theme, language, textScale);
 
@@ -150,11 +152,32 @@ test.each([
     await visit('verify', /Mast Bravo/);
     await page.context().setOffline(true);
     await visit('outbox', /^Offline/);
-    await page.context().setOffline(false);
-    await page.goto(`${demo.url}/play`);
-    await look('player');
 
     expect(faults).toEqual([]);
     expect(page.errors).toEqual([]);
     expect([...hosts]).toEqual([new URL(demo.url).host]);
+});
+
+test.each(LOOKS)('the demo opens as an admitted player in one tap, whose views are accessible (%s, %s, text × %d)', async (theme, language, textScale) => {
+    const t = wordsIn(language);
+    const {page, hosts, faults, look} = await startTour(theme, language, textScale);
+    const [opened] = await Promise.all([page.context().waitForEvent('page'), tap(page, new RegExp(`^${t('common:role.player')}`), 'link')]);
+
+    await see(opened, /Hold the crossing/);
+    await opened.close();
+    await page.goto(`${demo.url}/play`);
+    await waitForDrawn(page, 'people');
+    await look('player-map');
+
+    for (const view of ['notices', 'me', 'help', 'orders']) {
+        await tap(page, t(`player:tabs.${view}`), 'tab');
+        await look(`player-${view}`);
+    }
+    await tap(page, /Hold the crossing/);
+    await look('player-order');
+
+    expect(faults).toEqual([]);
+    expect(page.errors).toEqual([]);
+    expect([...hosts]).toEqual([new URL(demo.url).host]);
+    await page.context().close();
 });

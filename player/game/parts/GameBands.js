@@ -56,7 +56,7 @@ export const SafetyBands = () => {
 export const NewsBands = () => {
     const {format, state} = useApp();
     const {offline, syncedAt, event} = state;
-    const openNotices = useOpen('notices');
+    const [openNotices, openOrders] = [useOpen('notices'), useOpen('orders')];
     const [message] = unreadMessages(state);
 
     useVibration(message?.id);
@@ -65,7 +65,7 @@ export const NewsBands = () => {
     return (
         <>
             {message && openNotices && <Band icon="bullhorn-outline" text={<span className="clipped">{message.text}</span>} action={openNotices} />}
-            {event?.state === 'ended' && <Band icon="flag-checkered" text={t('order.explain.ended')} />}
+            {event?.state === 'ended' && <Band icon="flag-checkered" text={t('order.explain.ended')} action={event.resultsPublished && openOrders && {...openOrders, label: t('results')}} />}
             {offline && (
                 <Band tone="warning" icon="cloud-off-outline" text={syncedAt ? t('common:offlineSince', {time: format.time(syncedAt)}) : t('common:offline')} />
             )}

@@ -5,6 +5,7 @@ import {Button} from '../../parts/Button.js';
 import {EmptyState} from '../../parts/EmptyState.js';
 import {FactionTag} from '../../parts/FactionTag.js';
 import {OrderRow} from '../parts/OrderRow.js';
+import {Results} from '../parts/Results.js';
 import {useOrders} from '../parts/useOrders.js';
 import {isWaiting, Waiting} from '../parts/Waiting.js';
 
@@ -24,7 +25,7 @@ const isOpen = ({state}) => state === 'current' || state === 'notOpen';
 
 export const Orders = () => {
     const {navigation, format, state} = useApp();
-    const {session, membership, score} = state;
+    const {session, membership, event, score} = state;
     const orders = useOrders();
     const scanButton = <Button primary={!session} icon="qrcode-scan" label={t('code.scan')} onClick={() => navigation.go('code')} />;
 
@@ -40,7 +41,8 @@ export const Orders = () => {
                     <Waiting />
                 </section>
             )}
-            {score !== null && (
+            {event?.resultsPublished && <Results />}
+            {score !== null && !event?.resultsPublished && (
                 <section>
                     <p className="card score">
                         <FactionTag faction={membership.faction} />
