@@ -4,7 +4,7 @@ import {offsetM} from '../../rules/geo.js';
 import {cornersOf} from '../../rules/pictureCorners.js';
 import {launchBrowser, openApp, see, tap, type} from '../support/browser.js';
 import {until} from '../support/live.js';
-import {dragOnMap, inMap, lookAt, pixelOf, seeOnMap, tapMap, waitForDrawn} from '../support/map.js';
+import {colorAt, dragOnMap, lookAt, pixelOf, seeOnMap, tapMap, waitForDrawn} from '../support/map.js';
 import {kmlOf, placemarkAt} from '../support/mapFiles.js';
 import {picture} from '../support/photos.js';
 import {ok, seedEvent, startServer} from '../support/server.js';
@@ -132,23 +132,6 @@ test("an imported file is previewed on the map, appears live on its faction's ma
 });
 
 // The colour on screen at a place, read in the frame that draws it.
-const colorAt = (page, {lat, lng}) =>
-    inMap(
-        page,
-        (map, place) =>
-            new Promise((resolve) => {
-                map.once('render', () => {
-                    const context = new OffscreenCanvas(1, 1).getContext('2d');
-                    const {x, y} = map.project(place).mult(map.getPixelRatio());
-
-                    context.drawImage(map.getCanvas(), x, y, 1, 1, 0, 0, 1, 1);
-                    resolve([...context.getImageData(0, 0, 1, 1).data]);
-                });
-                map.triggerRepaint();
-            }),
-        [lng, lat],
-    );
-
 test("a picture is placed by two spots and drawn on a general's map, where a tap on a zone tells what it is", async () => {
     const page = await openLayers();
     const chooser = page.waitForEvent('filechooser');

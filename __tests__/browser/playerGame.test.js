@@ -7,13 +7,16 @@ import {offsetM} from '../../rules/geo.js';
 import {TRAINING_BBOX} from '../../tiles/trainingGround/landmarks.js';
 import {launchBrowser, see, seeNo, tap, waitForStored} from '../support/browser.js';
 import {appear, until} from '../support/live.js';
-import {inMap, waitForDrawn} from '../support/map.js';
+import {colorAt, inMap, seeOnMap, tapMap, waitForDrawn} from '../support/map.js';
+import {importFile} from '../support/mapFiles.js';
+import {picture} from '../support/photos.js';
 import {returnToScreen, seedPlayerEvent, standingAt, storedText} from '../support/playerApp.js';
 import {FIELD, ok, startServer} from '../support/server.js';
 
 const [WEST, SOUTH, EAST, NORTH] = TRAINING_BBOX;
 const MIDDLE = {lat: (SOUTH + NORTH) / 2, lng: (WEST + EAST) / 2};
 const FIELD_BOX = [-500, 500].map((metres) => offsetM(MIDDLE, metres, metres)).flatMap(({lat, lng}) => [lng, lat]);
+const BARN = offsetM(MIDDLE, -300, 0);
 const IN_THE_FOREST = {geolocation: standingAt(MIDDLE), serviceWorkers: 'allow'};
 
 let webDir;
@@ -58,8 +61,13 @@ const release = async (oldText, newText) => {
 test('from the link to the map, through a reload with no network, to a new release', async () => {
     const game = await seedPlayerEvent(server, browser);
     const {gameMaster, event, addMission} = game;
+    const barn = {type: 'Point', coordinates: [BARN.lng, BARN.lat]};
+    const [west, south] = FIELD_BOX;
+    const corners = [west, south, MIDDLE.lng, south, MIDDLE.lng, MIDDLE.lat, west, MIDDLE.lat];
 
     await ok(gameMaster.post(`/events/${event.id}/layers`, {layer: 'field', name: 'Field', visibility: 'everyone', geometry: boxGeometry(FIELD_BOX)}));
+    await ok(gameMaster.post(`/events/${event.id}/layers`, {layer: 'terrain', kind: 'firstAid', name: 'Barn', description: 'Ring twice', geometry: barn}));
+    await ok(importFile(gameMaster, event.id, await picture(40, 40, '#0000ff').png().toBuffer(), `corners=${corners}`));
     await addMission({status: 'accepted', objectives: [{label: 'Bridge', ...offsetM(MIDDLE, 300, 0)}]});
 
     const page = await game.join('Fox', {...IN_THE_FOREST, share: true, admitted: true, withMap: true});
@@ -86,6 +94,9 @@ test('from the link to the map, through a reload with no network, to a new relea
         await waitForDrawn(page, 'objectives');
         await until(() => inMap(page, (map) => map.queryRenderedFeatures().some(({source}) => source === 'base')), 45000);
         await see(page, 'You have left the playing field.');
+        await until(() => colorAt(page, offsetM(MIDDLE, -250, -250)).then(([red, , blue]) => blue > 2 * red), 45000);
+        await tapMap(page, BARN);
+        await seeOnMap(page, 'Ring twice');
     });
 
     await tap(page, 'Orders', 'tab');

@@ -101,3 +101,21 @@ export const dragOnMap = async (page, from, to, {above = 0} = {}) => {
 
 /** Waits for text that the map page shows itself, such as the attribution or "No map data here". */
 export const seeOnMap = (page, text) => frameElement(page).contentFrame().getByText(text).first().waitFor();
+
+/** What is drawn at a place, as `[red, green, blue, alpha]`. */
+export const colorAt = (page, {lat, lng}) =>
+    inMap(
+        page,
+        (map, place) =>
+            new Promise((resolve) => {
+                map.once('render', () => {
+                    const context = new OffscreenCanvas(1, 1).getContext('2d');
+                    const {x, y} = map.project(place).mult(map.getPixelRatio());
+
+                    context.drawImage(map.getCanvas(), x, y, 1, 1, 0, 0, 1, 1);
+                    resolve([...context.getImageData(0, 0, 1, 1).data]);
+                });
+                map.triggerRepaint();
+            }),
+        [lng, lat],
+    );

@@ -95,7 +95,10 @@ export const createTiles = ({store, api, database, realtime, eventId, onClose}) 
             ({tables}) => tables.layerFeatures,
             (features) => features && refresh(),
         ),
-        store.watch(({event}) => event?.map?.id, () => store.get().event && refresh()),
+        store.watch(
+            ({event}) => event?.map?.id,
+            () => store.get().event && refresh(),
+        ),
         realtime.on('connect', refresh),
         () => store.set({isMapKept: false}),
     );

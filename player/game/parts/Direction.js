@@ -1,4 +1,5 @@
 import {bearing, distanceM} from '../../../rules/geo.js';
+import {describeWay} from '../../../src/utils/way.js';
 import {t} from '../../lib/words.js';
 import {useApp} from '../../parts/AppContext.js';
 import {Icon} from '../../parts/Icon.js';
@@ -14,21 +15,18 @@ export const Direction = ({to}) => {
     }
 
     const place = to.reduce((nearest, other) => (distanceM(fix, other) < distanceM(fix, nearest) ? other : nearest));
-    const metres = distanceM(fix, place);
-    const degrees = Math.round(bearing(fix, place)) % 360;
-    const point = t('map:compassPoints', {returnObjects: true})[Math.round(degrees / 45) % 8];
 
-    return metres <= place.radiusM ? (
+    return distanceM(fix, place) <= place.radiusM ? (
         <span className="fact success">
             <Icon name="map-marker-check" />
             {t('order.there')}
         </span>
     ) : (
         <span className="fact">
-            <span className="arrow" style={{transform: `rotate(${degrees}deg)`}}>
+            <span className="arrow" style={{transform: `rotate(${bearing(fix, place)}deg)`}}>
                 <Icon name="arrow-up-bold" />
             </span>
-            {`${format.distance(metres)} · ${degrees}° ${point}`}
+            {describeWay({t, format}, fix, place)}
         </span>
     );
 };

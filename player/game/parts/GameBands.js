@@ -65,7 +65,13 @@ export const NewsBands = () => {
     return (
         <>
             {message && openNotices && <Band icon="bullhorn-outline" text={<span className="clipped">{message.text}</span>} action={openNotices} />}
-            {event?.state === 'ended' && <Band icon="flag-checkered" text={t('order.explain.ended')} action={event.resultsPublished && openOrders && {...openOrders, label: t('results')}} />}
+            {event?.state === 'ended' && (
+                <Band
+                    icon="flag-checkered"
+                    text={t('order.explain.ended')}
+                    action={event.resultsPublished && openOrders && {...openOrders, label: t('results')}}
+                />
+            )}
             {offline && (
                 <Band tone="warning" icon="cloud-off-outline" text={syncedAt ? t('common:offlineSince', {time: format.time(syncedAt)}) : t('common:offline')} />
             )}
