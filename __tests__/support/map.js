@@ -109,7 +109,7 @@ export const colorAt = (page, {lat, lng}) =>
         (map, place) =>
             new Promise((resolve) => {
                 map.once('render', () => {
-                    const context = new OffscreenCanvas(1, 1).getContext('2d');
+                    const context = new window.OffscreenCanvas(1, 1).getContext('2d');
                     const {x, y} = map.project(place).mult(map.getPixelRatio());
 
                     context.drawImage(map.getCanvas(), x, y, 1, 1, 0, 0, 1, 1);
