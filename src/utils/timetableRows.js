@@ -26,11 +26,14 @@ const sectionOf = (mission, now) => {
     return isUnderWay(mission) ? 'running' : time && 'next';
 };
 
-const byTime = (one, other) => (Date.parse(nextTimeOf(one)) || Infinity) - (Date.parse(nextTimeOf(other)) || Infinity) || one.number - other.number;
+/** `[{section, missions}]` for what is late, running and next, each by its time. Those with no time come last. */
+export const timetableSections = (missions, now) => {
+    const rows = missions
+        .map((mission) => ({mission, section: sectionOf(mission, now), at: Date.parse(nextTimeOf(mission)) || Infinity}))
+        .sort((one, other) => one.at - other.at || one.mission.number - other.mission.number);
 
-/** `[{section, missions}]` for what is late, running and next, each by its time. */
-export const timetableSections = (missions, now) =>
-    SECTIONS.map((section) => ({section, missions: missions.filter((mission) => sectionOf(mission, now) === section).sort(byTime)}));
+    return SECTIONS.map((section) => ({section, missions: rows.filter((row) => row.section === section).map(({mission}) => mission)}));
+};
 
 /** How long until a mission moves to another section. */
 export const msToNextTime = (missions, now) => Math.min(...missions.map((mission) => Date.parse(nextTimeOf(mission)) - now).filter((ms) => ms > 0));

@@ -213,3 +213,23 @@ test('a contest that is made and offered offline shows at once, and arrives afte
 
     expect(phone.select(selectRefusedWrites)).toEqual([]);
 });
+
+test('a contest whose number was taken while it waited opens in its form again', async () => {
+    const phone = await openTab(game.gameMaster, 'Missions');
+
+    phone.goOffline();
+    await press(phone, 'New mission');
+    await enter(phone, 'Title', 'Hill');
+    await press(phone, 'Every faction', 'radio');
+    await press(phone, 'Save');
+    await gone(phone, 'Every faction');
+    await game.addMission({number: 1001});
+    phone.goOnline();
+    await phone.screen.findByText('Hold the bridge');
+    await press(phone, /1 refused/);
+    await press(phone, 'Edit and send');
+    await press(phone, 'Save');
+
+    await expectStored([{number: 1001}, {number: 1002, contest: 'Hill'}, {number: 2001, contest: 'Hill'}]);
+    await gone(phone, /1 refused/);
+});
