@@ -163,7 +163,7 @@ test.each(LOOKS)('the demo opens as an admitted player in one tap, whose views a
     const {page, hosts, faults, look} = await startTour(theme, language, textScale);
     const [opened] = await Promise.all([page.context().waitForEvent('page'), tap(page, new RegExp(`^${t('common:role.player')}`), 'link')]);
 
-    await see(opened, /Hold the crossing/);
+    await see(opened, 'Red Foxes');
     await opened.close();
     await page.goto(`${demo.url}/play`);
     await waitForDrawn(page, 'people');

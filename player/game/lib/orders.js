@@ -33,7 +33,11 @@ const newsOf = ({state}, fingerprint, read) => {
 
 const byState = (one, other) => STATES.indexOf(one.state) - STATES.indexOf(other.state);
 
-const byUrgency = (one, other) => byState(one, other) || (one.dueAt ?? 'z').localeCompare(other.dueAt ?? 'z', 'en') || other.number - one.number;
+const isBeingChecked = ({status}) => Number(status === 'inVerification');
+
+const byDueTime = (one, other) => (one.dueAt ?? 'never').localeCompare(other.dueAt ?? 'never', 'en');
+
+const byUrgency = (one, other) => byState(one, other) || isBeingChecked(one) - isBeingChecked(other) || byDueTime(one, other) || other.number - one.number;
 
 /**
  * Gives `{key, tokens, state, news, isOwn, readAt, fingerprint, ...order}` for each, the most pressing first.

@@ -35,9 +35,14 @@ const describeTimeLeft = (ms) => {
     return hours > 0 ? t('order.hoursLeft', {hours, minutes}) : t('order.minutesLeft', {minutes, seconds: String(seconds).padStart(2, '0')});
 };
 
-const Ticking = ({dueAt}) => {
+const Ticking = ({dueAt, status}) => {
     const {format} = useApp();
     const leftMs = Date.parse(dueAt) - useServerNow(1000);
+
+    // Past its time, it is the marshals who are late.
+    if (leftMs <= 0 && status === 'inVerification') {
+        return null;
+    }
 
     return (
         <span className={`fact ${leftMs < URGENT_MS ? 'danger' : ''}`}>
@@ -47,4 +52,4 @@ const Ticking = ({dueAt}) => {
     );
 };
 
-export const Countdown = ({order: {state, status, dueAt}}) => (dueAt && state === 'current' && status !== 'inVerification' ? <Ticking dueAt={dueAt} /> : null);
+export const Countdown = ({order}) => (order.dueAt && order.state === 'current' ? <Ticking dueAt={order.dueAt} status={order.status} /> : null);
