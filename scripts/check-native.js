@@ -102,7 +102,7 @@ const iosSettings = () => {
     assert.deepEqual([info.UIFileSharingEnabled, info.LSSupportsOpeningDocumentsInPlace], [false, false]);
     assert.deepEqual(info.UIBackgroundModes, ['location']);
     assert.deepEqual(info.UIAppFonts, readdirSync(inProject('node_modules/@react-native-vector-icons/material-design-icons/fonts')));
-    assert.deepEqual(info.CFBundleURLTypes[0].CFBundleURLSchemes, ['$(PRODUCT_BUNDLE_IDENTIFIER)']);
+    assert.deepEqual(info.CFBundleURLTypes[0].CFBundleURLSchemes, ['$(PRODUCT_BUNDLE_IDENTIFIER)', 'tacticalevent']);
     assert.deepEqual(captures(read(`${IOS}/de.lproj/InfoPlist.strings`), /^"(\w+)" = ".+";$/gm), purposes);
     ['Camera', 'LocationWhenInUse', 'LocationAlwaysAndWhenInUse', 'Motion'].forEach((use) => assert.ok(info[`NS${use}UsageDescription`], `No text for ${use}`));
     assert.equal(privacy.NSPrivacyTracking, false);

@@ -60,6 +60,7 @@ export const createNativeModules = ({platform, files, position, emit, onFault}) 
         DeviceInfo: withConstants({Dimensions: {window: WINDOW, screen: WINDOW}}),
         SourceCode: withConstants({scriptURL: 'file:///app/main.jsbundle'}),
         AppState: withConstants({initialAppState: 'active'}),
+        [platform === 'ios' ? 'LinkingManager' : 'IntentAndroid']: {getInitialURL: async () => null},
         Appearance: {getColorScheme: () => 'light'},
         ExceptionsManager: {reportException: ({message, stack}) => onFault(new Error(`${message}\n${JSON.stringify(stack.slice(0, 5))}`))},
         NativeMicrotasksCxx: {queueMicrotask},

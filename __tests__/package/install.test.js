@@ -6,6 +6,7 @@ import {tmpdir} from 'node:os';
 import {join, resolve} from 'node:path';
 import {promisify} from 'node:util';
 import {clientsOf, ok} from '../support/client.js';
+import {seedEvent} from '../support/seed.js';
 import {freePort, startProcess} from '../support/processes.js';
 
 const INSTALL_MS = 1500000;
@@ -67,11 +68,14 @@ test.each([
 
         await whileRunning(program, ['serve', '--data', join(home, 'data')], async (url) => {
             const [script] = /\/assets\/[^"]+\.js/.exec(await (await fetch(url)).text());
-            const organiser = await clientsOf(url).signUp();
+            const {event, gameMaster, addMission} = await seedEvent(clientsOf(url));
             const statuses = await Promise.all([script, '/play/', '/map.html'].map(async (path) => (await fetch(url + path)).status));
 
             expect(statuses).toEqual([200, 200, 200]);
-            expect((await ok(organiser.get('/tiles/coverage'))).archives).toHaveLength(2);
+            expect((await ok(gameMaster.get('/tiles/coverage'))).archives).toHaveLength(2);
+            expect((await addMission({status: 'released'})).status).toBe('released');
+            // Printing needs the worker pool and the package's own fonts.
+            expect((await ok(gameMaster.get(`/events/${event.id}/print.pdf`))).toString('latin1', 0, 5)).toBe('%PDF-');
         });
 
         await whileRunning(program, ['demo', '--players', '4'], async (url) => {
