@@ -136,4 +136,8 @@ test("a general gets the faction's own desk, and turning the tablet loses nothin
     await press(phone, 'Cancel');
     await press(phone, 'Close mission');
     await expectGroups(['To answer · 1', 'Overdue · 1']);
+
+    await game.addMission({status: 'offered', title: 'Hold the gate'});
+    await press(phone, /^New .*1006/);
+    await eventually(() => expect(chosenOnMap()).toMatchObject([{number: 1006}]));
 });

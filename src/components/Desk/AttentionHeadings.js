@@ -22,7 +22,7 @@ export const AttentionTitle = ({count, onUnfold}) => {
     const styles = useThemedSheet(describeStyles);
     const title = count > 0 ? `${t('attention')} · ${count}` : t('attention');
     const Frame = onUnfold ? Tappable : View;
-    const meaning = onUnfold ? {label: title, 'aria-expanded': false, onPress: onUnfold} : {role: 'heading', 'aria-level': 2};
+    const meaning = onUnfold ? {label: title, 'aria-expanded': false, onPress: onUnfold} : {accessible: true, role: 'heading', 'aria-level': 2};
 
     return (
         <Frame style={styles.title} {...meaning}>

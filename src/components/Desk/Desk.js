@@ -3,6 +3,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {DeskContext} from '../../contexts/DeskContext';
+import {useDeskLayout} from '../../hooks/useDeskLayout';
 import {useThemedSheet} from '../../hooks/useThemedSheet';
 import {TabBar, TopTabs} from '../TopTabs/TopTabs';
 import {Attention} from './Attention';
@@ -10,7 +11,6 @@ import {CeaseFireBar} from './CeaseFireBar';
 import {Pane} from './Pane';
 import {ScoreBar} from './ScoreBar';
 import {useDeskChoices} from './useDeskChoices';
-import {useDeskLayout} from './useDeskLayout';
 
 /** `tabs` are as for TopTabs, the map's first. `renderMission(missionId)` gives the mission that was chosen on the desk. */
 export const Desk = ({eventId, tabs, chosenKey, onChoose, renderMission}) => {

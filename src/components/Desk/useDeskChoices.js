@@ -1,10 +1,10 @@
-import {useCallback, useMemo, useRef, useState} from 'react';
+import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
 import {useStore} from 'react-redux';
 import {useNavigation, useRoute} from '@react-navigation/native';
 import {boxAround} from '../../../rules/boxes';
 import {selectMission} from '../../reducers/selectors';
 
-const SURROUNDINGS_M = 200;
+const SURROUNDINGS_M = 300;
 
 /**
  * The value of DeskContext. `chosenId` is the mission that is open beside the map, and `soughtId` the one that the list has yet to scroll to.
@@ -16,6 +16,7 @@ export const useDeskChoices = (eventId, wide) => {
     // In the route, so that it outlasts a reload.
     const {chosenMissionId: chosenId = null} = useRoute().params;
     const mapRef = useRef(null);
+    const lastChosenId = useRef(null);
     const [soughtId, setSoughtId] = useState(null);
     const [factionId, chooseFaction] = useState(null);
 
@@ -23,6 +24,7 @@ export const useDeskChoices = (eventId, wide) => {
         (missionId, from) => {
             const {objectives = []} = selectMission(store.getState(), eventId, missionId) ?? {};
 
+            lastChosenId.current = missionId;
             navigation.setParams({chosenMissionId: missionId, tab: 'missions'});
             setSoughtId(from === 'list' ? null : missionId);
 
@@ -32,6 +34,14 @@ export const useDeskChoices = (eventId, wide) => {
         },
         [navigation, store, eventId],
     );
+
+    // An alert chooses a mission through the route.
+    useEffect(() => {
+        if (chosenId && chosenId !== lastChosenId.current) {
+            choose(chosenId);
+        }
+        lastChosenId.current = chosenId;
+    }, [chosenId, choose]);
 
     const stopSeeking = useCallback(() => setSoughtId(null), []);
 

@@ -99,7 +99,7 @@ export const LiveMap = ({
 
     const showArea = (bbox) => {
         stopFollowing();
-        map.current.showArea(bbox);
+        map.current?.showArea(bbox);
     };
 
     useImperativeHandle(ref, () => ({showPerson: goToPerson, showPlace: moveTo, showArea}));

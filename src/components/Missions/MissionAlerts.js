@@ -4,6 +4,7 @@ import {Vibration} from 'react-native';
 import {NavigationContainerRefContext} from '@react-navigation/native';
 import {callOffKind} from '../../../rules/contests';
 import {useMissionNews} from './useMissionNews';
+import {useDeskLayout} from '../../hooks/useDeskLayout';
 import {useToast} from '../../hooks/useToast';
 
 const TONES = {offered: 'info', changed: 'warning', calledOff: 'danger', lost: 'danger', reinstated: 'info', accepted: 'info', declined: 'danger'};
@@ -16,6 +17,17 @@ export const MissionAlerts = () => {
     const {t} = useTranslation('missions');
     const navigation = useContext(NavigationContainerRefContext);
     const toast = useToast();
+    const {wide} = useDeskLayout();
+
+    const openMission = useCallback(
+        (eventId, missionId) => {
+            const {name, params} = navigation.getCurrentRoute();
+            const isAtDesk = wide && name === 'EventHome' && params.eventId === eventId;
+
+            return isAtDesk ? navigation.setParams({chosenMissionId: missionId}) : navigation.navigate('MissionDetail', {eventId, missionId});
+        },
+        [navigation, wide],
+    );
 
     const alert = useCallback(
         (news, isUpdate) => {
@@ -26,9 +38,7 @@ export const MissionAlerts = () => {
             const numbers = news.map((item, index) => (index < LISTED_NUMBERS ? item.mission.number : '…')).slice(0, LISTED_NUMBERS + 1);
 
             const open = () =>
-                news.length === 1
-                    ? navigation.navigate('MissionDetail', {eventId, missionId})
-                    : navigation.navigate('EventHome', {eventId, tab: 'missions'}, {pop: true});
+                news.length === 1 ? openMission(eventId, missionId) : navigation.navigate('EventHome', {eventId, tab: 'missions'}, {pop: true});
 
             toast(t(`alert.${alike ? kind : 'mixed'}`, {count: news.length, number, title, numbers: numbers.join(', ')}), {
                 tone: alike ? TONES[kind] : 'warning',
@@ -39,7 +49,7 @@ export const MissionAlerts = () => {
                 Vibration.vibrate();
             }
         },
-        [navigation, t, toast],
+        [navigation, openMission, t, toast],
     );
 
     useMissionNews(alert);

@@ -1,7 +1,7 @@
 import {useEffect, useEffectEvent, useState} from 'react';
 import {View} from 'react-native';
 import {useThemedSheet} from '../../hooks/useThemedSheet';
-import {RADIUS} from '../../Styles';
+import {RADIUS, TOUCH} from '../../Styles';
 import {Icon} from '../Icon/Icon';
 import {Tappable} from '../Tappable/Tappable';
 import {Text} from '../Text/Text';
@@ -14,7 +14,7 @@ const STEP_MS = 100;
 const OWN_TIMING = {onLongPress: () => {}, delayLongPress: STEPS * STEP_MS};
 
 /** Calls `onHold` once it has been held for a second. A short press, which is all that a screen reader gives, calls `onPress`. */
-export const HoldButton = ({label, hint, icon, onHold, onPress}) => {
+export const HoldButton = ({label, hint, icon, compact = false, onHold, onPress}) => {
     const styles = useThemedSheet(describeStyles);
     const [step, setStep] = useState(null);
     const complete = useEffectEvent(onHold);
@@ -36,15 +36,17 @@ export const HoldButton = ({label, hint, icon, onHold, onPress}) => {
             onPressIn={() => setStep(0)}
             onPressOut={() => setStep(null)}
             onPress={() => onPress()}
-            style={styles.button}
+            style={[styles.button, compact && styles.compact]}
         >
             <View style={[styles.progress, {width: `${(100 * (step ?? 0)) / STEPS}%`}]} />
-            <Icon name={icon} size={36} tone="onAlarm" />
-            <View style={styles.texts}>
-                <Text variant="title" tone="onAlarm">
+            <Icon name={icon} size={compact ? 26 : 36} tone="onAlarm" />
+            <View style={[styles.texts, compact && styles.oneLine]}>
+                <Text variant={compact ? 'strong' : 'title'} tone="onAlarm">
                     {label}
                 </Text>
-                <Text tone="onAlarm">{hint}</Text>
+                <Text variant={compact ? 'caption' : 'body'} tone="onAlarm">
+                    {hint}
+                </Text>
             </View>
         </Tappable>
     );
@@ -65,6 +67,8 @@ const describeStyles = (palette) => ({
         borderColor: palette.danger,
         backgroundColor: palette.alarm,
     },
+    compact: {minHeight: TOUCH, gap: 8, paddingVertical: 2},
     progress: {position: 'absolute', left: 0, top: 0, bottom: 0, backgroundColor: '#000'},
     texts: {flexShrink: 1},
+    oneLine: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 10},
 });

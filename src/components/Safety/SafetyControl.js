@@ -23,7 +23,7 @@ export const SafetyControl = ({eventId, renderHelp}) => {
     const unread = useUnreadCount(eventId);
     const [sheetOpen, setSheetOpen] = useState(false);
     const close = () => setSheetOpen(false);
-    const {button, dialog} = useCeaseFireButton(eventId, close);
+    const {button, dialog} = useCeaseFireButton(eventId, {onUse: close});
 
     // An event that is only on this device has no one to tell.
     if (!event?.membership.id) {

@@ -8,7 +8,7 @@ import {HoldButton} from './HoldButton';
 import {useCeaseFire} from './useCeaseFire';
 
 /** The `button` that calls or ends a cease-fire, if this member may, and the `dialog` that it has opened. `onUse` hears of either. */
-export const useCeaseFireButton = (eventId, onUse) => {
+export const useCeaseFireButton = (eventId, {compact, onUse}) => {
     const {t} = useTranslation('safety');
     const {event, ceaseFire, online, call} = useCeaseFire(eventId);
     const [asking, setAsking] = useState(null);
@@ -35,7 +35,14 @@ export const useCeaseFireButton = (eventId, onUse) => {
     const canEnd = may(event.membership, 'endCeaseFire') && ceaseFire && online;
 
     const button = canCall ? (
-        <HoldButton icon="hand-back-right" label={t('call.label')} hint={t('call.hint')} onHold={() => callNow('')} onPress={() => ask('call')} />
+        <HoldButton
+            compact={compact}
+            icon="hand-back-right"
+            label={t('call.label')}
+            hint={t('call.hint')}
+            onHold={() => callNow('')}
+            onPress={() => ask('call')}
+        />
     ) : (
         canEnd && <Button icon="play" label={t('end.label')} onPress={() => ask('end')} />
     );

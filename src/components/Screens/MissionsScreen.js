@@ -38,5 +38,5 @@ export const MissionsScreen = ({eventId}) => {
 };
 
 const styles = StyleSheet.create({
-    views: {paddingHorizontal: 12, paddingTop: 8},
+    views: {paddingHorizontal: 12, paddingTop: 8, paddingBottom: 4},
 });

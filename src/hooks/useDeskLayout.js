@@ -1,4 +1,4 @@
-import {useTextRoom} from '../../hooks/useTextRoom';
+import {useTextRoom} from './useTextRoom';
 
 const DESK_FROM = 1000;
 const SIDE = {least: 320, share: 0.27, most: 460};
