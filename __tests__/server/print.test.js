@@ -122,6 +122,18 @@ test("the map is drawn from the server's tiles, with grid, scale, north, legend 
     expect(greenShare).toBeGreaterThan(0.1);
 });
 
+test("staff's map numbers every objective, also those at one place or a few steps apart", async () => {
+    const numbers = [];
+
+    for (const north of [0, 0, 0, 0, 0.001, 0.00103]) {
+        numbers.push((await game.addMission({objectives: [{label: 'Post', ...FIELD, lat: FIELD.lat + north}]})).number);
+    }
+
+    const [text] = await textsOfPages(await print('parts=map'));
+
+    expect(numbers.filter((number) => !text.includes(number))).toEqual([]);
+});
+
 test('what cannot be printed is refused with its cause', async () => {
     const codeOf = async (query, client) => (await request(query, client)).body.code;
 

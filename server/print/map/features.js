@@ -104,26 +104,33 @@ const groupByPlace = (objectives) => {
     return [...places.values()];
 };
 
-/** Each objective's circle and its mission's number. A place of several missions, or without room for a tag, gets a pin with the numbers beside it. */
+const describePlace = (view, objectives) => {
+    const [{lng, lat, color}] = objectives;
+
+    return {
+        point: view.pointOf([lng, lat]),
+        numbers: [...new Set(objectives.map(({number}) => number))],
+        radii: new Set(objectives.map(({radiusM}) => radiusM / view.metresPerPoint)),
+        color: objectives.every((objective) => objective.color === color) ? color : PALETTE.ink,
+    };
+};
+
+const addTag = (marks, {point, color, numbers: [number]}) =>
+    marks.addSign(objectiveSymbol({color, number}), standingOn(point, TAG_TIP), {reach: [(objectiveWidth({number}) / 2) * POINTS_PER_PIXEL, 4.9]});
+
+/** Each objective's circle, pin and mission number. A place of several missions, or without room for a tag, has its numbers beside the pin. */
 export const markObjectives = ({doc, view, marks, legend}, objectives) => {
-    const pins = [];
+    const places = groupByPlace(objectives)
+        .map((here) => describePlace(view, here))
+        .filter(({point}) => view.contains(point));
 
-    for (const here of groupByPlace(objectives).filter(([{lng, lat}]) => view.contains(view.pointOf([lng, lat])))) {
-        const [{lng, lat, number}] = here;
-        const point = view.pointOf([lng, lat]);
-        const numbers = [...new Set(here.map((objective) => objective.number))];
-        const color = here.every((objective) => objective.color === here[0].color) ? here[0].color : PALETTE.ink;
-        const reach = [(objectiveWidth({number}) / 2) * POINTS_PER_PIXEL, 7];
-
-        for (const radiusM of new Set(here.map((objective) => objective.radiusM))) {
-            doc.circle(...point, radiusM / view.metresPerPoint);
-            doc.lineWidth(0.7).stroke(color);
-        }
-        if (numbers.length > 1 || !marks.addSign(objectiveSymbol({color, number}), standingOn(point, TAG_TIP), {reach})) {
-            marks.addSign(pinSymbol({color}), standingOn(point, PIN_TIP), {reach: [3, 2], isNeeded: true});
-            pins.push({point, numbers});
-        }
+    // All pins come first, so that no tag covers another objective.
+    for (const {point, radii, color} of places) {
+        radii.forEach((radius) => doc.lineWidth(0.7).circle(point[0], point[1], radius).stroke(color));
+        marks.addSign(pinSymbol({color}), standingOn(point, PIN_TIP), {reach: [3, 0.9], isNeeded: true});
         legend.note('event', 'objective');
     }
-    pins.forEach(({point, numbers}) => marks.addName(numbers.join(', '), point, {font: BOLD, size: 7, color: PALETTE.ink, clearance: 5}));
+    for (const {point, numbers} of places.filter((place) => place.numbers.length > 1 || !addTag(marks, place))) {
+        marks.addName(numbers.join(', '), point, {font: BOLD, size: 7, color: PALETTE.ink, clearance: 5});
+    }
 };
