@@ -28,6 +28,11 @@ const FIX_BEFORE_SHARING_MS = 30000;
 /** Whether a fix is from before the consent to show it. `now` matters only once the server's clock was put back. */
 export const predatesSharing = (recordedAt, sharingSince, now) => recordedAt < Math.min(sharingSince, now) - FIX_BEFORE_SHARING_MS;
 
+const rounded = (number, decimals) => Math.round(number * 10 ** decimals) / 10 ** decimals;
+
+/** A fix's place to about 10 cm. A receiver's further digits mean nothing, and would be a tenth of each message. */
+export const placeToSend = ({lat, lng, accuracyM}) => ({lat: rounded(lat, 6), lng: rounded(lng, 6), accuracyM: rounded(accuracyM, 1)});
+
 export const SEND_AT_MOST_EVERY_MS = 5000;
 
 const SEND_EVERY_MS = 15000;

@@ -1,4 +1,4 @@
-import {SEND_AT_MOST_EVERY_MS, sendIntervalMs} from '../../../rules/positions';
+import {placeToSend, SEND_AT_MOST_EVERY_MS, sendIntervalMs} from '../../../rules/positions';
 import {TIMEOUT_MS} from '../scheduling';
 
 const LONGEST_GAP_MS = 60000;
@@ -34,8 +34,7 @@ export const createPositionSender = ({realtime, api, clock, onRefused, onSent}) 
     };
 
     const send = ({eventId, fix, onScreen}) => {
-        const {lat, lng, accuracyM} = fix;
-        const data = {lat, lng, accuracyM, recordedAt: new Date(fix.recordedAt + clock.offsetMs()).toISOString()};
+        const data = {...placeToSend(fix), recordedAt: new Date(fix.recordedAt + clock.offsetMs()).toISOString()};
         const gapMs = clock.now() - sentAt;
         // The device's clock may have been set, and only the answer to a request corrects the offset to the server's.
         const clockJumped = Number.isFinite(gapMs) && (gapMs < 0 || gapMs > LONGEST_GAP_MS);
