@@ -10,14 +10,9 @@ export const Pane = ({shown, width = null, label, style, children}) => {
         setWasShown(true);
     }
 
+    // The role never changes: in a browser it picks the element, and a new element would start its content afresh.
     return (
-        <View
-            role={label ? 'region' : undefined}
-            aria-label={label}
-            aria-hidden={!shown}
-            collapsable={false}
-            style={[style, width && {width}, !shown && styles.hidden]}
-        >
+        <View role="region" aria-label={label} aria-hidden={!shown} collapsable={false} style={[style, width && {width}, !shown && styles.hidden]}>
             <PaneWidthContext value={width}>{wasShown ? children : null}</PaneWidthContext>
         </View>
     );
