@@ -55,10 +55,11 @@ body {
 
 #app { position: fixed; inset: 0; display: flex; flex-direction: column; padding: 0 env(safe-area-inset-right) 0 env(safe-area-inset-left); }
 main { flex: 1; min-height: 0; overflow-y: auto; overscroll-behavior: contain; }
+main:focus-visible { outline-offset: -2px; }
 section, form, footer { display: grid; grid-template-columns: minmax(0, 1fr); gap: 12px; }
 section, footer { padding: 16px var(--column); }
 section + section { padding-top: 0; }
-footer { max-height: 60%; overflow-y: auto; border-top: 1px solid var(--hairline); }
+footer { font-size: min(1.0625rem, 24px); max-height: 60%; overflow-y: auto; border-top: 1px solid var(--hairline); }
 main:last-child, footer:last-child { padding-bottom: max(16px, env(safe-area-inset-bottom)); }
 
 header {

@@ -14,7 +14,7 @@ nav button[aria-selected='true']:not(.danger) { color: var(--accent); }
 .grow .secondary, .facts { font-size: 1rem; }
 .order { border-left: 6px solid var(--side, var(--outline)); }
 .order.over { border-left-color: var(--hairline); background: none; color: var(--secondary); }
-.score { justify-content: space-between; }
+.score { flex-wrap: wrap; justify-content: space-between; }
 .score strong { flex: none; font-size: 1.375rem; }
 
 .facts { display: flex; flex-wrap: wrap; align-items: center; gap: 4px 12px; }
@@ -26,7 +26,7 @@ nav button[aria-selected='true']:not(.danger) { color: var(--accent); }
 .toggle input { flex: none; width: 52px; height: 32px; border: 2px solid var(--outline); border-radius: 16px; background: radial-gradient(circle, var(--outline) 9px, transparent 10px) left / 28px no-repeat; appearance: none; }
 .toggle input:checked { border-color: var(--accent); background: radial-gradient(circle, var(--page) 11px, transparent 12px) right / 28px no-repeat var(--accent); }
 footer .toggle { min-height: 48px; padding: 0; border: 0; background: none; }
-.button.large { min-height: 60px; font-size: 1.25rem; }
+.button.large { min-height: 60px; font-size: 1.18em; }
 
 .readout { gap: 0; justify-items: center; text-align: center; }
 .readout strong { font-size: min(1.875rem, 7.2vw); font-variant-numeric: tabular-nums; }

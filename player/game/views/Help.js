@@ -93,7 +93,7 @@ const Choice = ({earlier}) => {
 
     return (
         <>
-            <main>
+            <main tabIndex={0}>
                 <section>
                     <Note tone={earlier?.tone} text={earlier?.headline} />
                     <p>{t('help.explain')}</p>

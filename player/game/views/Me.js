@@ -45,7 +45,7 @@ export const Me = () => {
     };
 
     return (
-        <main>
+        <main tabIndex={0}>
             <section>
                 <h3 className="title">{membership.callsign}</h3>
                 <p className="facts">

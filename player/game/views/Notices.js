@@ -47,7 +47,7 @@ export const Notices = () => {
     });
 
     return (
-        <main>
+        <main tabIndex={0}>
             <section>
                 {event?.rules && <Row icon="book-open-variant" title={t('rules')} onClick={() => navigation.go('rules')} />}
                 {notices.map((notice) => (
@@ -60,7 +60,7 @@ export const Notices = () => {
 };
 
 export const Rules = () => (
-    <main>
+    <main tabIndex={0}>
         <section>
             <p className="text">{useApp().state.event?.rules}</p>
         </section>

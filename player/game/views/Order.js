@@ -54,7 +54,7 @@ const OrderText = ({order}) => {
     };
 
     return (
-        <main>
+        <main tabIndex={0}>
             <section>
                 {!isCurrent && <Note tone={TONES[order.state] ?? 'danger'} text={t(`order.explain.${order.state}`)} />}
                 {isCurrent && hasChanged.current && <Note tone="warning" text={t('order.explain.changed')} />}
@@ -104,7 +104,7 @@ export const Order = () => {
     return order ? (
         <OrderText order={order} />
     ) : (
-        <main>
+        <main tabIndex={0}>
             <EmptyState icon="flag-variant-outline" text={t('order.gone')} />
         </main>
     );
