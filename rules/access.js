@@ -3,6 +3,8 @@
 
 const STAFF_SEES = {members: 'all', missions: 'all', checks: 'all', scores: 'all', positions: 'all', log: 'all'};
 
+const EVERYONE = ['sharePosition', 'callForHelp'];
+
 const STAFF_SAFETY = ['sendNotices', 'callCeaseFire', 'giveHelp'];
 
 const ACCESS = {
@@ -19,15 +21,15 @@ const ACCESS = {
             'endCeaseFire',
             'check',
             'readLog',
-            'sharePosition',
+            ...EVERYONE,
         ],
     },
-    orga: {sees: STAFF_SEES, does: [...STAFF_SAFETY, 'check', 'readLog', 'sharePosition']},
+    orga: {sees: STAFF_SEES, does: [...STAFF_SAFETY, 'check', 'readLog', ...EVERYONE]},
     general: {
         sees: {members: 'own', missions: 'own', scores: 'own', positions: 'own'},
-        does: ['answerMissions', 'managePlayers', 'sendNotices', 'sharePosition'],
+        does: ['answerMissions', 'managePlayers', 'sendNotices', ...EVERYONE],
     },
-    player: {sees: {}, does: ['sharePosition']},
+    player: {sees: {}, does: EVERYONE},
 };
 
 export const STAFF_ROLES = ['gameMaster', 'orga'];

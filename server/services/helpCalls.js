@@ -2,16 +2,17 @@
 // and a call that waited offline keeps the time at which it was made.
 // The note and the position stand in the call's row and nowhere else, so that closing it erases them.
 
-import {isStaff, may, STAFF_ROLES} from '../../rules/access.js';
+import {isStaff, STAFF_ROLES} from '../../rules/access.js';
 import {ERASED_ON_CLOSING, helpCalls} from '../../rules/collections/helpCalls.js';
 import {dateFix} from '../../rules/positions.js';
-import {generalProblems} from '../../rules/problems/general.js';
 import {helpCallProblems as problems} from '../../rules/problems/helpCalls.js';
 import {asRecord, viewFor} from '../collections/records.js';
 import {purgeDeletedRows} from '../database/index.js';
 import {findRow, findRows, updateRows} from '../database/queries.js';
 import {insertNew, readInEvent, writeInEvent} from './scope.js';
 import {HOUR_MS} from './time.js';
+
+const CALLING = {action: 'callForHelp', afterEnd: true};
 
 const isUnclosed = ({state}) => state !== 'closed';
 
@@ -87,7 +88,7 @@ const readCall = async (context, actor, id) => {
 };
 
 export const callForHelp = async (context, actor, eventId, fields) => {
-    const id = await writeInEvent(context, actor, {eventId, afterEnd: true}, async (scope) => {
+    const id = await writeInEvent(context, actor, {eventId, ...CALLING}, async (scope) => {
         const calls = await loadOwnCalls(scope);
         const repeated = fields.id && calls.find((call) => [call.id, call.lastSentId].includes(fields.id));
 
@@ -99,7 +100,7 @@ export const callForHelp = async (context, actor, eventId, fields) => {
 
 /** A tracker's alarm button. `alarmAt` is the time that the tracker wrote on it, by which a resent alarm is known. */
 export const raiseAlarm = (context, actor, eventId, {fix, alarmAt}) =>
-    writeInEvent(context, actor, {eventId, afterEnd: true}, async (scope) => {
+    writeInEvent(context, actor, {eventId, ...CALLING}, async (scope) => {
         const arrivedAt = Date.parse(scope.now);
         const calls = await loadOwnCalls(scope);
         // A time from a clock that ran ahead must not silence later alarms.
@@ -147,10 +148,9 @@ const STEPS = {
 
 /** Staff take a call, hand it back or close it. The caller may close their own. */
 export const moveHelpCall = async (context, actor, id, {state}) => {
-    await writeInEvent(context, actor, {collection: helpCalls, id, afterEnd: true}, async (scope) => {
-        if (state !== 'closed' && !may(scope.membership, 'giveHelp')) {
-            throw generalProblems.notAllowed();
-        }
+    const target = {collection: helpCalls, id, action: state === 'closed' ? 'callForHelp' : 'giveHelp', afterEnd: true};
+
+    await writeInEvent(context, actor, target, async (scope) => {
         if (state !== 'closed' && !isUnclosed(scope.record)) {
             throw problems.helpCallClosed();
         }
