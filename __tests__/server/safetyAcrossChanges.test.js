@@ -36,3 +36,21 @@ test('a help call and its withdrawal are repeated after the caller was admitted 
     await changeMember(player, {factionId: game.blue.id});
     expect(await move(player, made, 'closed', withdrawing)).toMatchObject({status: 200, body: {withdrawn: true}});
 });
+
+test.each([
+    ['removed', removeMember],
+    ['made a general', (helper) => changeMember(helper, {role: 'general', factionId: game.red.id})],
+])('a help call is open again when its taker is %s', async (_how, leaveStaff) => {
+    const helper = await game.addMember('Tom', 'orga');
+    const [taken, closed] = [await ok(call(await game.joinPlayer())), await ok(call(await game.joinPlayer()))];
+
+    await ok(move(helper, taken, 'taken'));
+    await ok(move(helper, closed, 'taken'));
+    await ok(move(helper, closed, 'closed'));
+    await changeMember(helper, {role: 'gameMaster'});
+    expect(await storedCall(taken)).toMatchObject({state: 'taken', revision: 2});
+
+    await leaveStaff(helper);
+    expect(await storedCall(taken)).toMatchObject({state: 'open', takenByName: null, revision: 3});
+    expect(await storedCall(closed)).toMatchObject({state: 'closed', takenByName: 'Tom'});
+});

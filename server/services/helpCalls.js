@@ -2,13 +2,13 @@
 // and a call that waited offline keeps the time at which it was made.
 // The note and the position stand in the call's row and nowhere else, so that closing it erases them.
 
-import {isStaff, STAFF_ROLES} from '../../rules/access.js';
+import {STAFF_ROLES} from '../../rules/access.js';
 import {ERASED_ON_CLOSING, helpCalls} from '../../rules/collections/helpCalls.js';
 import {dateFix} from '../../rules/positions.js';
 import {helpCallProblems as problems} from '../../rules/problems/helpCalls.js';
 import {asRecord, viewFor} from '../collections/records.js';
 import {purgeDeletedRows} from '../database/index.js';
-import {findRow, findRows, updateRows} from '../database/queries.js';
+import {findRows, updateRows} from '../database/queries.js';
 import {insertNew, readInEvent, writeInEvent} from './scope.js';
 import {HOUR_MS} from './time.js';
 
@@ -22,9 +22,9 @@ const believableTime = (claimedAt, now) => new Date(dateFix(claimedAt ?? NaN, Da
 const positionOf = ({lat, lng, accuracyM = null, recordedAt, calledAt}, now) =>
     typeof lat === 'number' ? {lat, lng, accuracyM, recordedAt: believableTime(recordedAt ?? calledAt, now)} : null;
 
-const changeCall = async ({trx, publish}, {id, revision}, change) => {
+const changeCall = async ({trx, publish}, {id, eventId, revision}, change) => {
     await updateRows(trx, helpCalls.table, {id}, {...change, revision: revision + 1});
-    publish({type: 'helpCall', id});
+    publish({type: 'helpCall', eventId, id});
 };
 
 const openCall = async ({trx, now, limits, membership, publish}, earlierCalls, fields) => {
@@ -113,29 +113,32 @@ export const raiseAlarm = (context, actor, eventId, {fix, alarmAt}) =>
 
 const NOT_TAKEN = {state: 'open', takenAt: null, takenByUserId: null, takenByName: null};
 
-/** Someone who has left the staff holds no call. */
-const requireNoOtherTaker = async ({trx, membership, record: call}) => {
-    const isOthers = call.takenByUserId && call.takenByUserId !== membership.userId;
-    const taker = isOthers && (await findRow(trx, 'memberships', {eventId: call.eventId, userId: call.takenByUserId}));
+/** For someone who leaves the staff. The caller would otherwise wait for them, and the others think that someone is on the way. */
+export const handBackCalls = async (scope, {eventId, userId}) => {
+    for (const call of await findRows(scope.trx, helpCalls.table, {eventId, takenByUserId: userId, state: 'taken'})) {
+        await changeCall(scope, call, NOT_TAKEN);
+    }
+};
 
-    if (taker && isStaff(taker)) {
+const requireNoOtherTaker = ({membership, record: call}) => {
+    if (call.takenByUserId && call.takenByUserId !== membership.userId) {
         throw problems.helpCallTaken({name: call.takenByName});
     }
 };
 
 // For each state, the columns that lead to it. Null if there is nothing to do.
 const STEPS = {
-    taken: async (scope) => {
+    taken: (scope) => {
         const {now, membership, record: call} = scope;
 
-        await requireNoOtherTaker(scope);
+        requireNoOtherTaker(scope);
 
         return call.takenByUserId === membership.userId
             ? null
             : {state: 'taken', takenAt: now, takenByUserId: membership.userId, takenByName: membership.callsign};
     },
-    open: async (scope) => {
-        await requireNoOtherTaker(scope);
+    open: (scope) => {
+        requireNoOtherTaker(scope);
 
         return scope.record.state === 'open' ? null : NOT_TAKEN;
     },
@@ -155,7 +158,7 @@ export const moveHelpCall = async (context, actor, id, {state}) => {
             throw problems.helpCallClosed();
         }
 
-        const change = await STEPS[state](scope);
+        const change = STEPS[state](scope);
 
         if (change) {
             await changeCall(scope, scope.record, change);

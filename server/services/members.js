@@ -9,6 +9,7 @@ import {answerWith} from '../collections/records.js';
 import {countRows, deleteRows, findRow, findRows, updateRows} from '../database/queries.js';
 import {findAccountToAdd, findAccountToShow} from './accountLookup.js';
 import {requireFaction} from './factions.js';
+import {handBackCalls} from './helpCalls.js';
 import {insertNew, readInEvent, writeInEvent} from './scope.js';
 
 const memberTarget = (id, action) => ({collection: members, id, action, afterEnd: true});
@@ -124,6 +125,9 @@ export const changeMember = async (scope, member, change) => {
     if (fields.role !== 'gameMaster') {
         await relieve(scope, member);
     }
+    if (isStaff(member) && !isStaff(fields)) {
+        await handBackCalls(scope, member);
+    }
     await updateRows(scope.trx, 'memberships', {id: member.id}, fields);
 };
 
@@ -145,6 +149,9 @@ export const updateMember = (context, actor, id, change) =>
 export const expel = async (scope, member) => {
     announce(scope.publish, member, {before: viewpointFields(member), removed: true});
     await relieve(scope, member);
+    if (isStaff(member)) {
+        await handBackCalls(scope, member);
+    }
     await deleteRows(scope.trx, 'memberships', {id: member.id});
 };
 
