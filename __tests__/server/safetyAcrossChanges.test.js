@@ -54,3 +54,37 @@ test.each([
     expect(await storedCall(taken)).toMatchObject({state: 'open', takenByName: null, revision: 3});
     expect(await storedCall(closed)).toMatchObject({state: 'closed', takenByName: 'Tom'});
 });
+
+test.each([
+    ['one by one', removeMember],
+    [
+        'with their join code',
+        async () => {
+            const [{id}] = await ok(game.gameMaster.get(`/factions/${game.red.id}/join-codes`));
+
+            await ok(game.gameMaster.delete(`/join-codes/${id}/members`));
+        },
+    ],
+])('the help call of someone who is removed %s stays until staff have closed it', async (_how, remove) => {
+    const player = await game.joinPlayer(game.red, randomUUID());
+    const made = await ok(call(player));
+
+    await remove(player);
+    await tidyUp(server.context);
+    expect((await player.get(eventPath)).status).toBe(401);
+    expect(await storedCall(made)).toMatchObject(made);
+    expect(await ok(game.helper.get(`${eventPath}/log?kind=helpCall&limit=1`))).toMatchObject([{step: 'called', callsign: made.callsign}]);
+
+    await ok(move(game.helper, made, 'closed'));
+    await tidyUp(server.context);
+    expect(await storedCall(made)).toBeUndefined();
+});
+
+test("a help call goes with its caller's account, also after they have left", async () => {
+    const general = await game.addMember('Gwen', 'general', game.red);
+    const made = await ok(call(general));
+
+    await removeMember(general);
+    await ok(general.delete('/me'));
+    expect(await storedCall(made)).toBeUndefined();
+});

@@ -9,7 +9,7 @@ import {helpCallProblems as problems} from '../../rules/problems/helpCalls.js';
 import {asRecord, viewFor} from '../collections/records.js';
 import {purgeDeletedRows} from '../database/index.js';
 import {findRows, updateRows} from '../database/queries.js';
-import {insertNew, readInEvent, writeInEvent} from './scope.js';
+import {insertNew, readInEvent, transact, writeInEvent} from './scope.js';
 import {HOUR_MS} from './time.js';
 
 const CALLING = {action: 'callForHelp', afterEnd: true};
@@ -39,6 +39,7 @@ const openCall = async ({trx, now, limits, membership, publish}, earlierCalls, f
         id: fields.id,
         eventId: membership.eventId,
         membershipId: membership.id,
+        userId: membership.userId,
         callsign: membership.callsign,
         kind: fields.kind ?? 'marshal',
         note: fields.note ?? '',
@@ -186,3 +187,15 @@ export const listUnclosedCalls = async ({db}, {userId}) => {
 
     return rows.map((row) => viewFor(helpCalls, {id: row.viewerId, role: row.viewerRole}, asRecord(helpCalls, row)));
 };
+
+/** A call outlasts its caller's membership only until it is closed. */
+export const sweepHelpCalls = (context) =>
+    transact(context, ({trx}) => {
+        const caller = trx.selectFrom('memberships').select('memberships.id').whereRef('memberships.id', '=', 'helpCalls.membershipId');
+
+        return trx
+            .deleteFrom(helpCalls.table)
+            .where('state', '=', 'closed')
+            .where((eb) => eb.not(eb.exists(caller)))
+            .execute();
+    });

@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import {pruneTombstones} from '../collections/feeds.js';
 import {purgeDeletedRows} from '../database/index.js';
+import {sweepHelpCalls} from './helpCalls.js';
 import {clearOldEvents} from './oldEvents.js';
 import {sweepPhotos} from './photos.js';
 import {sweepPictures} from './pictures.js';
@@ -24,6 +25,7 @@ export const tidyUp = async (context, isCancelled = () => false) => {
 
     const clearedIds = await clearOldEvents(context, isCancelled);
 
+    await sweepHelpCalls(context);
     await sweepPhotos(context);
     await sweepPictures(context);
     for (const eventId of clearedIds) {

@@ -71,7 +71,7 @@ const helpCallStep = (name, timeColumn, nameColumn) => ({
         kinds.includes('helpCall') &&
         !missionId &&
         narrowed(db.selectFrom('helpCalls'), {'helpCalls.eventId': eventId, factionId})
-            .innerJoin('memberships', 'memberships.id', 'helpCalls.membershipId')
+            .leftJoin('memberships', 'memberships.id', 'helpCalls.membershipId')
             .select(['kind', 'helpCalls.callsign', 'factionId', 'withdrawn', `helpCalls.${nameColumn} as byName`])
             .where(`helpCalls.${timeColumn}`, 'is not', null),
     entryOf: ({kind, callsign, factionId, withdrawn, byName}) => ({

@@ -7,7 +7,9 @@ export const up = async ({schema}) => {
         .createTable('helpCalls')
         .addColumn('id', 'text', (column) => column.notNull().primaryKey())
         .addColumn('eventId', 'text', partOf('events'))
-        .addColumn('membershipId', 'text', partOf('memberships'))
+        // No reference, since someone who is removed from the event may still be lying in its forest.
+        .addColumn('membershipId', 'text', required)
+        .addColumn('userId', 'text', (column) => column.references('users.id').onDelete('cascade'))
         .addColumn('callsign', 'text', required)
         .addColumn('kind', 'text', required)
         .addColumn('state', 'text', required)
@@ -31,7 +33,7 @@ export const up = async ({schema}) => {
         .addColumn('closedByName', 'text')
         .addColumn('withdrawn', 'integer', (column) => column.notNull().defaultTo(0))
         .execute();
-    for (const column of ['eventId', 'membershipId', 'takenByUserId', 'closedByUserId']) {
+    for (const column of ['eventId', 'membershipId', 'userId', 'takenByUserId', 'closedByUserId']) {
         await schema.createIndex(`helpCalls_${column}`).on('helpCalls').column(column).execute();
     }
     await schema
