@@ -88,3 +88,13 @@ test("a help call goes with its caller's account, also after they have left", as
     await ok(general.delete('/me'));
     expect(await storedCall(made)).toBeUndefined();
 });
+
+test("a deleted faction's notices stay with staff", async () => {
+    const green = await ok(game.gameMaster.post(`${eventPath}/factions`, {name: 'Green', color: '#2e7d32'}));
+    const {id, text} = await ok(game.helper.post(`${eventPath}/notices`, {kind: 'message', text: 'Merge', visibility: 'faction', factionId: green.id}));
+
+    await ok(game.gameMaster.delete(`/factions/${green.id}`));
+    expect(await ok(game.helper.get(`${eventPath}/log?kind=notice`))).toMatchObject([{text}]);
+    expect(await ok(game.helper.get(`${eventPath}/notices`))).toMatchObject([{id, factionId: null}]);
+    expect(await ok(game.redGeneral.get(`${eventPath}/notices`))).toEqual([]);
+});

@@ -17,7 +17,7 @@ export const up = async ({schema}) => {
         .addColumn('eventId', 'text', partOf('events'))
         .addColumn('kind', 'text', required)
         .addColumn('visibility', 'text', required)
-        .addColumn('factionId', 'text', link('factions', 'cascade'))
+        .addColumn('factionId', 'text', link('factions', 'set null'))
         .addColumn('ends', 'text')
         .addColumn('sequence', 'integer')
         .addColumn('byUserId', 'text', link('users', 'set null'))
