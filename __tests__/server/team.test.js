@@ -177,3 +177,22 @@ test('a scanned order is counted once, and says what became of it', async () => 
     expect(await refresh()).toEqual({state: 'revoked'});
     expect((await ok(gameMaster.get(`${missionPath}/tokens`)))[0].redeemedCount).toBe(1);
 });
+
+test("a player's token reads one order and the snapshot, as a player's account does", async () => {
+    const own = await seedEvent(server);
+    const eventPath = `/events/${own.event.id}`;
+    const [waiting, admitted] = [await own.joinPlayer(), await own.joinAdmitted()];
+    const [accepted, offered] = [await own.addMission({status: 'accepted'}), await own.addMission({status: 'offered'})];
+    const orders = await ok(admitted.get(`${eventPath}/missions`));
+    const order = orders.find(({id}) => id === accepted.id);
+
+    expect(await ok(admitted.get(`/missions/${accepted.id}`))).toEqual(order);
+    expect(await ok(admitted.get(`${eventPath}/snapshot`))).toEqual({
+        event: await ok(admitted.get(eventPath)),
+        factions: [expect.anything()],
+        missions: orders,
+    });
+    expect((await ok(waiting.get(`${eventPath}/snapshot`))).missions).toEqual([]);
+    expect((await admitted.get(`/missions/${offered.id}`)).status).toBe(404);
+    expect((await waiting.get(`/missions/${accepted.id}`)).status).toBe(404);
+});

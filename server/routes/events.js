@@ -11,7 +11,7 @@ export default async (app, {context}) => {
 
     app.get('/events/:id', route('One event', {access: 'player'}), ({actor, params}) => getEvent(context, actor, params.id));
 
-    app.get('/events/:id/snapshot', route('An event with its factions and missions'), async ({actor, params}, reply) => {
+    app.get('/events/:id/snapshot', route('An event with its factions and missions', {access: 'player'}), async ({actor, params}, reply) => {
         const {missions, ...rest} = await getSnapshot(context, actor, params.id);
 
         return sendList(reply, missions, {field: 'missions', rest});

@@ -10,7 +10,7 @@ export default async (app, {context}) => {
 
     app.get('/events/:id/scores', route("The factions' scores", {access: 'player'}), ({actor, params}) => getScores(context, actor, params.id));
 
-    app.get('/missions/:id', route('One mission'), ({actor, params}) => getMission(context, actor, params.id));
+    app.get('/missions/:id', route('One mission', {access: 'player'}), ({actor, params}) => getMission(context, actor, params.id));
 
     app.patch('/missions/:id', route('Edit a mission', {body: MissionChange}), ({actor, params, body}) => updateMission(context, actor, params.id, body));
 

@@ -117,7 +117,9 @@ describe('who may write', () => {
     const RECEIPTS = ['POST /notices/:id/delivered', 'POST /notices/:id/acknowledge'];
     const NOTICES = ['POST /events/:id/notices', ...RECEIPTS];
     const PLAYER_READS = [
-        ...['', '/changes', '/factions', '/members', '/help-calls', '/notices', '/layers', '/map', '/positions'].map((part) => `GET /events/:id${part}`),
+        ...['', '/snapshot', '/changes', '/factions', '/members', '/help-calls', '/notices', '/layers', '/map', '/positions'].map(
+            (part) => `GET /events/:id${part}`,
+        ),
         ...['/tiles/coverage', '/tiles/:z/:x/:y.mvt'].map((path) => `GET ${path}`),
     ];
     const ALLOWED = {
