@@ -98,3 +98,27 @@ test("a deleted faction's notices stay with staff", async () => {
     expect(await ok(game.helper.get(`${eventPath}/notices`))).toMatchObject([{id, factionId: null}]);
     expect(await ok(game.redGeneral.get(`${eventPath}/notices`))).toEqual([]);
 });
+
+test('nothing is offered after a cease-fire that was called while the event was busy', async () => {
+    const mission = await game.addMission({offerAt: new Date(clock.now() + MINUTE_MS).toISOString()});
+    const ear = await listen(game.redGeneral);
+    let calling;
+
+    await server.context.timetable.run();
+    await writeInSteps(server.context, {userId: game.gameMaster.user.id}, {eventId: game.event.id}, async () => {
+        clock.advance(MINUTE_MS);
+        server.context.timetable.run();
+        await ok(game.helper.get('/events'));
+        calling = ok(game.helper.post(`${eventPath}/notices`, {kind: 'ceaseFire'}));
+        await until(() => ear.heard('notice').length > 0, 15000);
+
+        return () => {};
+    });
+
+    const {id: ends} = await calling;
+    const statusNow = () => server.context.timetable.run().then(async () => (await ok(game.helper.get(`/missions/${mission.id}`))).status);
+
+    expect(await statusNow()).toBe('planned');
+    await ok(game.gameMaster.post(`${eventPath}/notices`, {kind: 'resume', ends}));
+    expect(await statusNow()).toBe('offered');
+});

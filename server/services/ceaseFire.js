@@ -16,15 +16,13 @@ import {answerAsSender, noticeRow} from './notices.js';
 import {writeInEvent} from './scope.js';
 import {timestamp} from './time.js';
 
-const findLast = (db, eventId) =>
-    db
-        .selectFrom('notices')
-        .selectAll()
-        .where('eventId', '=', eventId)
-        .where('sequence', 'is not', null)
-        .orderBy('sequence', 'desc')
-        .limit(1)
-        .executeTakeFirst();
+const selectLast = (db, eventId) =>
+    db.selectFrom('notices').where('eventId', '=', eventId).where('sequence', 'is not', null).orderBy('sequence', 'desc').limit(1);
+
+const findLast = (db, eventId) => selectLast(db, eventId).selectAll().executeTakeFirst();
+
+/** For a query of `events`. It knows of a call that is not yet copied to its event. */
+export const hasNoCeaseFire = (eb) => eb(selectLast(eb, eb.ref('events.id')).select('kind'), 'is distinct from', 'ceaseFire');
 
 const standingId = (last) => (last?.kind === 'ceaseFire' ? last.id : null);
 

@@ -10,6 +10,7 @@ import pLimit from 'p-limit';
 import {missions} from '../../rules/collections/missions.js';
 import {groupIntoPages, idsOf, textBytes} from '../database/pages.js';
 import {lockRow} from '../database/queries.js';
+import {hasNoCeaseFire} from './ceaseFire.js';
 import {MISSIONS_PER_STEP, MOST_MESSAGES} from './missionHistory.js';
 import {transact} from './scope.js';
 import {timestamp} from './time.js';
@@ -42,7 +43,7 @@ const selectWaiting = (db, now) =>
             ]),
         );
 
-const selectRunningEvents = (db) => db.selectFrom('events').select('id').where('state', '=', 'active').where('ceaseFireId', 'is', null);
+const selectRunningEvents = (db) => db.selectFrom('events').select('id').where('state', '=', 'active').where(hasNoCeaseFire);
 
 /** `{eventId, at}` of the next step in one event, or else in each that has one. */
 const findNextSteps = (db, now, eventId) => {
