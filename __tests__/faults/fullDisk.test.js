@@ -59,7 +59,7 @@ test('on a full disk writes are refused in words, reads and the map go on, and t
     }
 });
 
-test('on a full disk everyone can still switch sharing off', async () => {
+test('on a full disk everyone can still switch sharing off, call for help and stop the game', async () => {
     const folder = await mkdtemp(join(tmpdir(), 'small-disk-'));
     const server = await startOnSmallDisk(folder);
 
@@ -68,19 +68,32 @@ test('on a full disk everyone can still switch sharing off', async () => {
         const players = [];
         const path = `/events/${event.id}`;
 
+        const fillDisk = async () => {
+            await expect(writeFile(join(server.disk, randomUUID()), Buffer.alloc(DISK_MB * 2 ** 20))).rejects.toMatchObject({code: 'ENOSPC'});
+            for (let round = 0; round < 1000 && (await gameMaster.patch(path, {name: `Round ${round}`})).status === 200; round++);
+        };
+
+        const onFullDisk = (write) => ok(fillDisk().then(write));
+
         while (players.length < 30) {
             players.push(await joinPlayer());
             await appear(players.at(-1), event.id);
         }
         for (const player of players) {
-            await expect(writeFile(join(server.disk, randomUUID()), Buffer.alloc(DISK_MB * 2 ** 20))).rejects.toMatchObject({code: 'ENOSPC'});
-            for (let round = 0; round < 1000 && (await gameMaster.patch(path, {name: `Round ${round}`})).status === 200; round++);
-
+            await fillDisk();
             expect((await player.put(`${path}/sharing`, {on: false})).status).toBe(200);
             expect((await player.put(`${path}/position`, fixAt())).status).toBe(409);
         }
 
         expect(await ok(gameMaster.get(`${path}/positions`))).toEqual([]);
+
+        const call = await onFullDisk(() => players[0].post(`${path}/help-calls`, {kind: 'injury'}));
+        const ceaseFire = await onFullDisk(() => gameMaster.post(`${path}/notices`, {kind: 'ceaseFire'}));
+
+        await onFullDisk(() => gameMaster.patch(`/help-calls/${call.id}`, {state: 'taken'}));
+        await onFullDisk(() => players[0].post(`/notices/${ceaseFire.id}/acknowledge`));
+        await onFullDisk(() => gameMaster.post(`/notices/${ceaseFire.id}/acknowledge`, {membershipId: players[1].membership.id}));
+        await onFullDisk(() => gameMaster.post(`${path}/notices`, {kind: 'resume', ends: ceaseFire.id}));
     } finally {
         server.hangUp();
         await server.stop();

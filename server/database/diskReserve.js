@@ -1,4 +1,5 @@
-// Room in the data folder that is kept for the one write that a full disk must not refuse: switching sharing off.
+// Room in the data folder that is kept for the writes that a full disk must not refuse:
+// switching sharing off, help calls, and a cease-fire with its roll call.
 
 import {randomBytes} from 'node:crypto';
 import {rm, writeFile} from 'node:fs/promises';

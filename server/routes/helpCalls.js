@@ -4,14 +4,16 @@ import {callForHelp, listUnclosedCalls, moveHelpCall} from '../services/helpCall
 import {listOutOfBounds} from '../services/outOfBounds.js';
 
 export default async (app, {context}) => {
+    const {spendOn} = context.diskReserve;
+
     app.post(
         '/events/:id/help-calls',
         route("Call for help, or update the caller's open call", {body: NewHelpCall, access: 'player', status: 201}),
-        ({actor, params, body}) => callForHelp(context, actor, params.id, body),
+        ({actor, params, body}) => spendOn(() => callForHelp(context, actor, params.id, body)),
     );
 
     app.patch('/help-calls/:id', route('Take, hand back or close a help call', {body: HelpCallChange, access: 'player'}), ({actor, params, body}) =>
-        moveHelpCall(context, actor, params.id, body),
+        spendOn(() => moveHelpCall(context, actor, params.id, body)),
     );
 
     app.get('/me/help-calls', route("The help calls that are not closed, in all the account's events"), ({actor}) => listUnclosedCalls(context, actor));

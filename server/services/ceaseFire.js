@@ -78,11 +78,13 @@ const change = (context, actor, target, findNoticeId) =>
         return answerAsSender(scope, noticeId);
     });
 
-export const callCeaseFire = async (context, actor, eventId, fields) => {
+const call = async (context, actor, eventId, fields) => {
     const startedId = await startAtOnce(context, actor, eventId, fields);
 
     return change(context, actor, {eventId, action: 'callCeaseFire'}, (scope) => startedId ?? start(scope, fields));
 };
+
+export const callCeaseFire = (context, actor, eventId, fields) => context.diskReserve.spendOn(() => call(context, actor, eventId, fields));
 
 /** The id of the notice that ends the named cease-fire, which is this one unless another was first. */
 const end = async (scope, fields) => {
@@ -105,4 +107,5 @@ const end = async (scope, fields) => {
     return earlierEnding.id;
 };
 
-export const endCeaseFire = (context, actor, eventId, fields) => change(context, actor, {eventId, action: 'endCeaseFire'}, (scope) => end(scope, fields));
+export const endCeaseFire = (context, actor, eventId, fields) =>
+    context.diskReserve.spendOn(() => change(context, actor, {eventId, action: 'endCeaseFire'}, (scope) => end(scope, fields)));

@@ -85,7 +85,7 @@ const storeGroup = async ({db, clock}, noticeId, reports) => {
 
 /** The actor's own device has the notice (`delivered`), or they have confirmed it (`acknowledged`). */
 export const reportReceipt = async (context, actor, noticeId, state) => {
-    const store = (reports) => storeGroup(context, noticeId, reports);
+    const store = (reports) => context.diskReserve.spendOn(() => storeGroup(context, noticeId, reports));
     const receipt = await context.crowdQueues.runGrouped(`receipts ${noticeId}`, {actor, state}, store, GROUP_SIZE);
 
     if (!receipt) {
@@ -112,7 +112,7 @@ export const tickOff = async (context, actor, id, membershipId) => {
     if (!member || !isAddressedTo(notice, member)) {
         throw problems.notFound();
     }
-    await storeReceipts(context.db, timestamp(context.clock), [{...receipt, inPerson: true}]);
+    await context.diskReserve.spendOn(() => storeReceipts(context.db, timestamp(context.clock), [{...receipt, inPerson: true}]));
 
     return receipt;
 };

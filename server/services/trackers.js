@@ -34,8 +34,9 @@ const storeFix = async (context, actor, {eventId, sharingSince}, fix, arrivedAt)
 
 const reportAlarm = async (context, actor, {eventId}, alarms) => {
     const newest = alarms.reduce((latest, alarm) => (alarm.alarmAt < latest.alarmAt ? latest : alarm));
+    const raise = () => raiseAlarm(context, actor, eventId, newest);
 
-    await raiseAlarm(context, actor, eventId, newest).catch((error) => {
+    await context.diskReserve.spendOn(raise).catch((error) => {
         if (error.code !== 'tooManyHelpCalls') {
             throw error;
         }
