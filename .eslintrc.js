@@ -1,7 +1,7 @@
 const {existsSync, readdirSync} = require('node:fs');
 const {join} = require('node:path');
 
-// Each place, and the places of ours that it may import besides itself. See docs/architecture.md.
+// Each place, and the places of ours that it may import besides itself. See docs/developers/architecture.md.
 const MAY_IMPORT = {
     rules: [],
     tiles: ['rules'],

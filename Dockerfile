@@ -1,4 +1,4 @@
-# Not built or run by the project's tests: see docs/hosting.md.
+# Not built or run by the project's tests: see docs/operators/hosting.md.
 FROM node:20-bookworm AS build
 WORKDIR /app
 COPY . .

@@ -1,4 +1,4 @@
-# The server on PostgreSQL behind TLS. Not run by the project's tests: see docs/hosting.md.
+# The server on PostgreSQL behind TLS. Not run by the project's tests: see docs/operators/hosting.md.
 services:
   server:
     build: .

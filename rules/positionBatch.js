@@ -1,4 +1,4 @@
-// The payload of `position:update` from the server. docs/realtime.md describes the format.
+// The payload of `position:update` from the server. docs/developers/realtime.md describes the format.
 import {createTextReader, packId, packNumber, packWords} from './packedText.js';
 
 const FORMAT = 1;

@@ -6,7 +6,7 @@ import {resolve} from 'node:path';
 const [folder, ...options] = process.argv.slice(2);
 
 if (!folder || !existsSync(folder)) {
-    console.error('Name the folder that holds the real data: see docs/development.md.');
+    console.error('Name the folder that holds the real data: see docs/developers/development.md.');
     process.exit(1);
 }
 

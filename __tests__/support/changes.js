@@ -1,4 +1,4 @@
-// A client of the changes route, written from docs/api.md alone.
+// A client of the changes route, written from docs/developers/api.md alone.
 
 import {ok} from './client.js';
 

@@ -37,7 +37,7 @@ const requireToken = (context) => async (socket, next) => {
     return next();
 };
 
-/** Serves Socket.IO on the app's port, delivers `context.changes`, and sets `context.positions`. docs/realtime.md describes it. */
+/** Serves Socket.IO on the app's port, delivers `context.changes`, and sets `context.positions`. docs/developers/realtime.md describes it. */
 export const attachRealtime = async (app, context) => {
     let isClosing = false;
     let peers = null;

@@ -15,7 +15,7 @@ import {EmptyState} from '../EmptyState/EmptyState';
 const NONE = [];
 
 /**
- * An event's map: the base map and its layer features, with whatever the props add. docs/live-map.md lists them.
+ * An event's map: the base map and its layer features, with whatever the props add. docs/developers/map-page.md lists them.
  * `ref` gets `goHome()`, `show({lat, lng})` and `showArea(bbox)`.
  */
 export const MapView = ({

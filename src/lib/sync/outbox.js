@@ -14,7 +14,7 @@ const isFinal = ({kind, status}) => kind === 'refused' && status < 500 && !WORTH
 const inOrder = (items) => items.sort((a, b) => a.order - b.order);
 
 /**
- * One user's durable writes; docs/offline.md describes an item. `send(item, signal)` delivers one and takes in the answer,
+ * One user's durable writes; docs/developers/offline.md describes an item. `send(item, signal)` delivers one and takes in the answer,
  * and the item leaves the disk only after that. Fires `change` with all items, and `refused` with one that was refused or taken back.
  */
 export const createOutbox = ({records, files, clock, connection, exclusively, send, describeProblem, callerWaitsMs = CALLER_WAITS_MS}) => {
