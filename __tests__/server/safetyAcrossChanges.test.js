@@ -122,3 +122,13 @@ test('nothing is offered after a cease-fire that was called while the event was 
     await ok(game.gameMaster.post(`${eventPath}/notices`, {kind: 'resume', ends}));
     expect(await statusNow()).toBe('offered');
 });
+
+test('a repeated cease-fire does not name its first caller once their account is deleted', async () => {
+    const helper = await game.addMember('Tom', 'orga');
+    const callCeaseFire = (client) => ok(client.post(`${eventPath}/notices`, {kind: 'ceaseFire'}, {'idempotency-key': 'stop'}));
+    const first = await callCeaseFire(helper);
+
+    expect(await callCeaseFire(game.gameMaster)).toEqual(first);
+    await ok(helper.delete('/me'));
+    expect(await callCeaseFire(game.gameMaster)).toEqual({...first, byName: null});
+});

@@ -7,13 +7,15 @@
 import {randomUUID} from 'node:crypto';
 import * as v from 'valibot';
 import {may} from '../../rules/access.js';
+import {notices} from '../../rules/collections/notices.js';
 import {generalProblems} from '../../rules/problems/general.js';
 import {noticeProblems as problems} from '../../rules/problems/notices.js';
 import {id as uuid} from '../../rules/schemas/fields.js';
+import {viewFor} from '../collections/records.js';
 import {findRow, insertIfFree, updateRows} from '../database/queries.js';
 import {findFirstWrite} from './idempotency.js';
-import {answerAsSender, noticeRow} from './notices.js';
-import {writeInEvent} from './scope.js';
+import {acknowledgeAsSender, noticeRow} from './notices.js';
+import {readInEvent, writeInEvent} from './scope.js';
 import {timestamp} from './time.js';
 
 const selectLast = (db, eventId) =>
@@ -69,14 +71,20 @@ const copyToEvent = async ({trx, event}) => {
 };
 
 // People are still on the field after the event's end.
-const change = (context, actor, target, findNoticeId) =>
-    writeInEvent(context, actor, {...target, afterEnd: true}, async (scope) => {
+// The write gives only the id, since its answer is stored for a repeat and the notice may name someone else.
+const change = async (context, actor, target, findNoticeId) => {
+    const id = await writeInEvent(context, actor, {...target, afterEnd: true}, async (scope) => {
         const noticeId = await findNoticeId(scope);
 
         await copyToEvent(scope);
+        await acknowledgeAsSender(scope, noticeId);
 
-        return answerAsSender(scope, noticeId);
+        return noticeId;
     });
+    const {membership, record} = await readInEvent(context, actor, {collection: notices, id});
+
+    return viewFor(notices, membership, record);
+};
 
 const call = async (context, actor, eventId, fields) => {
     const startedId = await startAtOnce(context, actor, eventId, fields);

@@ -8,11 +8,8 @@ import {storeReceipts} from './noticeReceipts.js';
 import {insertNew, writeInEvent} from './scope.js';
 
 /** Whoever sends a notice knows of it, and is not missing from its roll call. */
-export const answerAsSender = async (scope, noticeId) => {
-    await storeReceipts(scope.trx, scope.now, [{noticeId, membershipId: scope.membership.id, state: 'acknowledged'}]);
-
-    return answerWith(scope, notices, noticeId);
-};
+export const acknowledgeAsSender = ({trx, now, membership}, noticeId) =>
+    storeReceipts(trx, now, [{noticeId, membershipId: membership.id, state: 'acknowledged'}]);
 
 export const noticeRow = (sender, now, {writtenAt = now, ...fields}) => ({
     eventId: sender.eventId,
@@ -41,7 +38,9 @@ const storeMessage = async (scope, fields, count) => {
 
     const {id} = await insertNew(trx, 'notices', noticeRow(membership, now, {...fields, factionId}));
 
-    return answerAsSender(scope, id);
+    await acknowledgeAsSender(scope, id);
+
+    return answerWith(scope, notices, id);
 };
 
 /** An event's messages reach the database one at a time, so that a flood of them cannot line up there ahead of a cease-fire. */
