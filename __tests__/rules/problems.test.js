@@ -4,13 +4,11 @@ import {MISSION_STATUSES} from '../../rules/terms.js';
 
 const FOLDER = new URL('../../rules/problems/', import.meta.url);
 const NOT_CATALOGUES = ['problem.js'];
+const TWO_TIMES = ['2027-05-01T14:30', '2027-05-02T14:30'];
 
 // Any other detail is a list of one number, which serves as a list, a number and a word.
 const detailsFor = (status) =>
-    new Proxy(
-        {status, to: status, encoding: 'utf-8', wallTimes: ['2027-05-01T14:30', '2027-05-02T14:30']},
-        {get: (known, name) => (name in known ? known[name] : [7])},
-    );
+    new Proxy({status, to: status, encoding: 'utf-8', wallTimes: TWO_TIMES, exactly: TWO_TIMES}, {get: (known, name) => (name in known ? known[name] : [7])});
 
 const makersIn = (exported) => Object.values(exported).flatMap((value) => (typeof value === 'function' ? [value] : makersIn(value)));
 

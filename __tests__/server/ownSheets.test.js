@@ -161,3 +161,8 @@ test('cells of stacked accents are refused as too long, not worked on until the 
         [2, 'faction', 'unknownFaction'],
     ]);
 });
+
+test('wide digits and the scientific format are read, unless that has rounded digits away', async () => {
+    expect((await preview('title,faction,points\nA,Red,１００\nB,Red,1.25E+02')).missions).toMatchObject([{points: 100}, {points: 125}]);
+    expect(placesOf((await preview('title,faction,points\nA,Red,1.25E+03')).problems)).toEqual([[2, 'points', 'notWholeNumber']]);
+});

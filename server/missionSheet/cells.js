@@ -39,6 +39,7 @@ export const quote = (cell) => ({value: String(cell).length > QUOTED_LENGTH ? `$
 const plainNumber = (cell) =>
     String(cell)
         .replace(/\p{Cf}/gu, '')
+        .replace(/[０-９．，－]/g, (wide) => wide.normalize('NFKC'))
         .trim()
         .replace(/^'/, '')
         .replace(/^[−–]/, '-');
@@ -89,7 +90,12 @@ export const readWholeNumber = (cell, {decimalMark}) => {
 
     const text = plainNumber(cell).replace(/(?<=\d)[\s'’](?=\d{3}(\D|$))/g, '');
     const [, grouped, separator, zeros] = /^([1-9]\d{0,2}([.,])\d{3})((?!\2)[.,]0+)?$/.exec(text) ?? [];
+    const [, decimals, exponent] = /^\d[.,](\d+)E\+?(\d+)$/i.exec(text) ?? [];
 
+    // The scientific format rounds, so it counts only where it still shows every digit.
+    if (decimals?.length >= Number(exponent)) {
+        return readWholeNumber(Number(text.replace(',', '.')), {decimalMark});
+    }
     if (grouped) {
         const digits = grouped.replace(separator, '');
 
