@@ -171,20 +171,20 @@ test('a waiting write that is taken back is never sent', async () => {
     expect((await ok(gameMaster.get(`/events/${eventId}/factions`))).map(({name}) => name).sort()).toEqual(['Blue', 'Grey', 'Red']);
 });
 
-test('a refusal leaves the list once the same answer has been given again and taken', async () => {
+test.each(['accepted', 'declined'])('a refused answer "%s" is listed until a later answer to that mission is taken', async (first) => {
     const {eventId, gameMaster, redGeneral, addMission, phoneOf} = await newScene();
     const mission = await addMission({status: 'offered'});
     const phone = await phoneOf(redGeneral);
-    const accept = ({revision}) => phone.dispatch(writes.moveMission({eventId, missionId: mission.id, to: 'accepted', revision}));
+    const answer = ({revision}, to, reason) => phone.dispatch(writes.moveMission({eventId, missionId: mission.id, to, reason, revision}));
 
     phone.goOffline();
-    await accept(mission);
+    await answer(mission, first, 'To the old order');
 
     const edited = await ok(gameMaster.patch(`/missions/${mission.id}`, {revision: mission.revision, title: 'New'}));
 
     await reconnect(phone);
     expect(refusalsOn(phone)).toEqual([['moveMission', 'orderChanged']]);
-    await accept(edited);
+    await answer(edited, 'accepted');
     await drained(phone);
 
     expect(refusalsOn(phone)).toEqual([]);
