@@ -3,8 +3,13 @@ import {defineProblems} from './problem.js';
 export const noticeProblems = defineProblems({
     tooManyNotices: {
         status: 409,
-        en: ({count}) => `An event can have at most ${count} notices. A cease-fire can still be called.`,
-        de: ({count}) => `Ein Event kann höchstens ${count} Durchsagen haben. Eine Feuerpause lässt sich weiter ausrufen.`,
+        en: ({count}) => `Staff can send at most ${count} notices in one event. A cease-fire can still be called.`,
+        de: ({count}) => `Die Orga kann in einem Event höchstens ${count} Durchsagen senden. Eine Feuerpause lässt sich weiter ausrufen.`,
+    },
+    tooManyFactionNotices: {
+        status: 409,
+        en: ({count}) => `A faction's generals can send at most ${count} notices. Ask staff to send this one.`,
+        de: ({count}) => `Die Generäle einer Fraktion können höchstens ${count} Durchsagen senden. Bitte die Orga, diese zu senden.`,
     },
     ownFactionOnly: {
         status: 403,

@@ -7,6 +7,8 @@ import {requireFaction} from './factions.js';
 import {storeReceipts} from './noticeReceipts.js';
 import {insertNew, writeInEvent} from './scope.js';
 
+const FACTION_SHARE = 0.1;
+
 /** Whoever sends a notice knows of it, and is not missing from its roll call. */
 export const acknowledgeAsSender = ({trx, now, membership}, noticeId) =>
     storeReceipts(trx, now, [{noticeId, membershipId: membership.id, state: 'acknowledged'}]);
@@ -22,8 +24,33 @@ export const noticeRow = (sender, now, {writtenAt = now, ...fields}) => ({
     ...fields,
 });
 
-const storeMessage = async (scope, fields, count) => {
-    const {trx, now, event, membership} = scope;
+// The messages of a deleted faction's generals count as staff's, so that an event's total stays bounded.
+const countStaffNotices = async (trx, eventId) => {
+    const {count} = await trx
+        .selectFrom('notices')
+        .select(trx.fn.countAll().as('count'))
+        .where('eventId', '=', eventId)
+        .where((eb) => eb.or([eb('byRole', '!=', 'general'), eb('factionId', 'is', null)]))
+        .executeTakeFirst();
+
+    return count;
+};
+
+/** Staff and each faction's generals have a limit of their own, so that no general can silence the others. */
+const requireRoomForMessage = async ({trx, event, membership}, staffLimit) => {
+    const factionLimit = Math.ceil(staffLimit * FACTION_SHARE);
+
+    if (isStaff(membership)) {
+        if ((await countStaffNotices(trx, event.id)) >= staffLimit) {
+            throw problems.tooManyNotices({count: staffLimit});
+        }
+    } else if ((await countRows(trx, 'notices', {factionId: membership.factionId, byRole: 'general'})) >= factionLimit) {
+        throw problems.tooManyFactionNotices({count: factionLimit});
+    }
+};
+
+const storeMessage = async (scope, fields, staffLimit) => {
+    const {trx, now, membership} = scope;
     const factionId = fields.visibility === 'faction' ? fields.factionId : null;
 
     if (!isStaff(membership) && factionId !== membership.factionId) {
@@ -32,9 +59,7 @@ const storeMessage = async (scope, fields, count) => {
     if (factionId) {
         await requireFaction(scope, factionId);
     }
-    if ((await countRows(trx, 'notices', {eventId: event.id})) >= count) {
-        throw problems.tooManyNotices({count});
-    }
+    await requireRoomForMessage(scope, staffLimit);
 
     const {id} = await insertNew(trx, 'notices', noticeRow(membership, now, {...fields, factionId}));
 
