@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {reportReceipt, tickOff} from '../../server/services/noticeReceipts.js';
 import {writeInSteps} from '../../server/services/steps.js';
 import {appear, listen, until} from '../support/live.js';
 import {FIELD, ok, seedEvent, startServer} from '../support/server.js';
@@ -113,6 +114,15 @@ describe('a cease-fire', () => {
 });
 
 describe('a message', () => {
+    test("from a general counts against their faction's own limit, and takes no room from staff or other factions", async () => {
+        const toOwn = (general) => write(general, {visibility: 'faction', factionId: general.membership.factionId});
+        const flood = async (writeOne) => (await Promise.all(Array.from({length: LIMIT}, writeOne))).map(({status, body}) => body.code ?? status).sort();
+
+        expect(await flood(() => toOwn(game.redGeneral))).toEqual([201, 201, ...Array(LIMIT - 2).fill('tooManyFactionNotices')]);
+        expect(await flood(() => write(game.helper, {visibility: 'faction', factionId: game.blue.id}))).toEqual(Array(LIMIT).fill(201));
+        await ok(toOwn(game.blueGeneral));
+    });
+
     test('from a general goes to their own faction only', async () => {
         const attempts = [{}, {visibility: 'staff', factionId: game.red.id}, {visibility: 'faction', factionId: game.blue.id}];
 
@@ -138,6 +148,43 @@ describe('a message', () => {
         const early = await ok(write(game.helper, {writtenAt: '2999-01-01T10:00:00Z'}));
 
         expect([late.writtenAt, early.writtenAt]).toEqual(['2020-01-01T10:00:00.000Z', early.createdAt]);
+    });
+});
+
+describe('a member who is removed between the check of a receipt and its storing', () => {
+    const removingBeforeInsert = ({membership}) => {
+        const {db} = server.context;
+        let removal;
+
+        const afterRemoval = (query) => ({
+            values: (rows) => afterRemoval(query.values(rows)),
+            onConflict: (build) => afterRemoval(query.onConflict(build)),
+            async execute() {
+                await (removal ??= ok(game.gameMaster.delete(`/members/${membership.id}`)));
+
+                return query.execute();
+            },
+        });
+
+        return {...server.context, db: {selectFrom: (table) => db.selectFrom(table), insertInto: (table) => afterRemoval(db.insertInto(table))}};
+    };
+
+    test('costs the rest of the group nothing', async () => {
+        const players = [await game.joinPlayer(), await game.joinPlayer(), await game.joinPlayer()];
+        const notice = await call();
+        const context = removingBeforeInsert(players[1]);
+        const reports = players.map(({membership}) => reportReceipt(context, {membershipId: membership.id}, notice.id, 'acknowledged'));
+
+        expect((await Promise.allSettled(reports)).map(({value, reason}) => value?.state ?? reason.code)).toEqual(['acknowledged', 'notFound', 'acknowledged']);
+        expect((await rowOf(notice, players[2])).state).toBe('acknowledged');
+    });
+
+    test('is not found by staff who tick them off', async () => {
+        const player = await game.joinPlayer();
+        const notice = await call();
+        const ticking = tickOff(removingBeforeInsert(player), {userId: game.helper.user.id}, notice.id, player.membership.id);
+
+        await expect(ticking).rejects.toMatchObject({code: 'notFound'});
     });
 });
 

@@ -69,23 +69,44 @@ const loadMembershipsOf = async (db, eventId, actors) => {
     return actors.map((actor) => byHolder.get(actor.userId ?? actor.membershipId));
 };
 
+/**
+ * Stores and gives what `findReceipts` allows: a list of receipts, with null for each that is refused.
+ * With no lock held, a member or the notice can be deleted in between, which fails the whole insert. The rest are then stored anew.
+ */
+const storeAllowed = (context, findReceipts) => {
+    const store = async (receipts) => {
+        try {
+            await storeReceipts(context.db, timestamp(context.clock), receipts.filter(Boolean));
+
+            return receipts;
+        } catch (error) {
+            const remaining = await findReceipts();
+
+            if (remaining.filter(Boolean).length >= receipts.filter(Boolean).length) {
+                throw error;
+            }
+
+            return store(remaining);
+        }
+    };
+
+    return context.diskReserve.spendOn(async () => store(await findReceipts()));
+};
+
 /** The receipt of each report, or null where its sender may not see the notice. */
-const storeGroup = async ({db, clock}, noticeId, reports) => {
+const receiptsOfReports = async (db, noticeId, reports) => {
     const notice = await findRow(db, 'notices', {id: noticeId});
     const actors = reports.map(({actor}) => actor);
     const memberships = notice ? await loadMembershipsOf(db, notice.eventId, actors) : [];
-    const receipts = memberships.map((membership, index) =>
+
+    return memberships.map((membership, index) =>
         membership && lineFor(notices, membership, notice) ? {noticeId, membershipId: membership.id, state: reports[index].state} : null,
     );
-
-    await storeReceipts(db, timestamp(clock), receipts.filter(Boolean));
-
-    return receipts;
 };
 
 /** The actor's own device has the notice (`delivered`), or they have confirmed it (`acknowledged`). */
 export const reportReceipt = async (context, actor, noticeId, state) => {
-    const store = (reports) => context.diskReserve.spendOn(() => storeGroup(context, noticeId, reports));
+    const store = (reports) => storeAllowed(context, () => receiptsOfReports(context.db, noticeId, reports));
     const receipt = await context.crowdQueues.runGrouped(`receipts ${noticeId}`, {actor, state}, store, GROUP_SIZE);
 
     if (!receipt) {
@@ -106,13 +127,17 @@ export const tickOff = async (context, actor, id, membershipId) => {
         throw problems.notAllowed();
     }
 
-    const member = await findRow(context.db, 'memberships', {id: membershipId, eventId: event.id});
     const receipt = {noticeId: notice.id, membershipId, state: 'acknowledged'};
 
-    if (!member || !isAddressedTo(notice, member)) {
+    const [stored] = await storeAllowed(context, async () => {
+        const member = await findRow(context.db, 'memberships', {id: membershipId, eventId: event.id});
+
+        return member && isAddressedTo(notice, member) ? [{...receipt, inPerson: true}] : [];
+    });
+
+    if (!stored) {
         throw problems.notFound();
     }
-    await context.diskReserve.spendOn(() => storeReceipts(context.db, timestamp(context.clock), [{...receipt, inPerson: true}]));
 
     return receipt;
 };
