@@ -120,6 +120,20 @@ describe('a join code', () => {
         expect(await players()).toHaveLength(2);
     });
 
+    test('answers a repeated join after it was replaced, and no new one', async () => {
+        const {code} = await replace();
+        const tryJoin = (key) => server.anonymous.post('/player/join', {code, callsign: 'Fox'}, {'idempotency-key': key});
+        const key = randomUUID();
+        const first = await ok(tryJoin(key));
+
+        await replace();
+
+        expect(await ok(tryJoin(key))).toEqual(first);
+        expect((await tryJoin(randomUUID())).status).toBe(404);
+        await ok(game.gameMaster.delete(`/members/${first.membershipId}`));
+        expect((await tryJoin(key)).status).toBe(404);
+    });
+
     test('lets in 3,000 players, and then leaves room for the other side', async () => {
         const [red, blue] = [await replace(), await replace(game.blue)];
         const first = await ok(join(red.code));

@@ -69,11 +69,16 @@ export const lookUpJoinCode = async (context, address, {code}) => {
     return {eventId, eventName, faction};
 };
 
+/** `{event, joinCode}` with the code's `joinedCount`, or null if the code lets nobody in. */
 const lockJoinCode = async (trx, code) => {
     const seen = await findRow(trx, 'joinCodes', {code, active: 1});
     const event = seen && (await lockRow(trx, 'events', seen.eventId));
 
-    return event && event.state !== 'ended' && (await findRow(trx, 'joinCodes', {code, active: 1})) ? {event, joinCode: seen} : null;
+    if (!event || event.state === 'ended' || !(await findRow(trx, 'joinCodes', {code, active: 1}))) {
+        return null;
+    }
+
+    return {event, joinCode: {...seen, joinedCount: await countRows(trx, 'memberships', {eventId: event.id, joinCodeId: seen.id})}};
 };
 
 const welcome = async ({trx, event}, token, {id, callsign, factionId}) => {
@@ -84,12 +89,13 @@ const welcome = async ({trx, event}, token, {id, callsign, factionId}) => {
 
 const findPlayer = ({trx, event}, session) => session?.membershipId && findRow(trx, 'memberships', {id: session.membershipId, eventId: event.id});
 
-/** A repeat changes nothing, so that it cannot undo what a game master did since the first try. */
-const repeatJoin = async (scope, keyToken) => {
-    const session = keyToken && (await findRow(scope.trx, 'sessions', {tokenHash: sha256(keyToken)}));
-    const player = await findPlayer(scope, session);
+/** A repeat changes nothing, so that it cannot undo what a game master did since the first try. Its code may have been replaced by now. */
+const repeatJoin = async (trx, keyToken) => {
+    const session = keyToken && (await findRow(trx, 'sessions', {tokenHash: sha256(keyToken)}));
+    const player = session && (await findRow(trx, 'memberships', {id: session.membershipId}));
+    const event = player && (await findRow(trx, 'events', {id: player.eventId}));
 
-    return player && welcome(scope, keyToken, player);
+    return event && welcome({trx, event}, keyToken, player);
 };
 
 const addPlayer = async (scope, {clock, settings}, {token, keyToken, session, details}) => {
@@ -116,19 +122,15 @@ const addPlayer = async (scope, {clock, settings}, {token, keyToken, session, de
 // A refusal, such as a full event, comes before anything of that player is written, and so need not undo the others.
 const keepRefusal = (error) => (error instanceof Problem ? error : Promise.reject(error));
 
-/** Each player's answer or refusal, after one commit for all. Nothing if the code is wrong. */
+/** Each player's answer or refusal, after one commit for all. With a wrong code, only a repeat gets one. */
 const addPlayers = (context, code, players) =>
     transact(context, async (transaction) => {
         const found = await lockJoinCode(transaction.trx, code);
+        const add = (player) => found && addPlayer({...transaction, ...found}, context, player).catch(keepRefusal);
         const outcomes = [];
 
-        if (found) {
-            const joinedCount = await countRows(transaction.trx, 'memberships', {eventId: found.event.id, joinCodeId: found.joinCode.id});
-            const scope = {...transaction, event: found.event, joinCode: {...found.joinCode, joinedCount}};
-
-            for (const player of players) {
-                outcomes.push((await repeatJoin(scope, player.keyToken)) || (await addPlayer(scope, context, player).catch(keepRefusal)));
-            }
+        for (const player of players) {
+            outcomes.push((await repeatJoin(transaction.trx, player.keyToken)) || (await add(player)));
         }
 
         return outcomes;
