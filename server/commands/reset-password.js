@@ -34,7 +34,7 @@ export const run = async (flags) => {
         if (!user) {
             throw new SetupError(`No account has the address ${email}.`);
         }
-        await transact({db, clock: Date, changes: createChanges(log)}, (scope) => setPassword(scope, user, password));
+        await transact({db, settings, clock: Date, changes: createChanges(log)}, (scope) => setPassword(scope, user, password));
         console.log(`${user.displayName} (short code ${user.shortCode}) is signed out everywhere. The new password is:\n${password}`);
     } finally {
         await db.destroy();
