@@ -121,12 +121,14 @@ test('a request that is under way finishes before the server stops', async () =>
     expect([response.resume().statusCode, (await server.ended).code]).toEqual([201, 0]);
 });
 
-test("the operator resets a password beside the running server, which ends the account's sessions", async () => {
+test("the operator resets a password beside the running server, which ends the account's sessions and sockets", async () => {
     const server = await serve();
     const client = await server.signUp();
+    const socket = await client.connect();
     const {output} = await launch(['reset-password', '--email', client.user.email.toUpperCase()]).ended;
 
     expect(output).toContain(client.user.shortCode);
+    await until(() => !socket.connected, 15000);
     expect((await client.get('/me')).status).toBe(401);
     expect((await server.anonymous.post('/auth/sign-in', {email: client.user.email, password: output.trim().split('\n').at(-1)})).status).toBe(200);
     expect(await launch(['reset-password', '--email', 'nobody@example.org']).ended).toEqual({

@@ -1,4 +1,5 @@
 const REVIEW_EVERY_MS = 30000;
+const CHECK_SESSIONS_EVERY_MS = 2000;
 
 /**
  * A change can be missed: the database was away, or a node died between its commit and telling the others.
@@ -8,6 +9,7 @@ export const createRecovery = ({log}, {queues, connections, authority, positions
     let rechecksRequested = 0;
     let rechecksDone = 0;
     let reviewedAt = performance.now();
+    let sessionsCheckedAt = reviewedAt;
     let running = null;
 
     const needsRecheck = () => rechecksRequested > rechecksDone;
@@ -32,9 +34,13 @@ export const createRecovery = ({log}, {queues, connections, authority, positions
 
     // Catches what no change announces: sessions that expire, and a password reset from the command line.
     const reviewRoutinely = async () => {
-        reviewedAt = performance.now();
+        sessionsCheckedAt = performance.now();
         await connections.checkSessions(({userId}) => userId);
-        await reviewEvents();
+
+        if (performance.now() - reviewedAt > REVIEW_EVERY_MS) {
+            reviewedAt = performance.now();
+            await reviewEvents();
+        }
     };
 
     return {
@@ -43,7 +49,7 @@ export const createRecovery = ({log}, {queues, connections, authority, positions
             rechecksRequested += 1;
         },
         tick: () => {
-            if (!running && (needsRecheck() || performance.now() - reviewedAt > REVIEW_EVERY_MS)) {
+            if (!running && (needsRecheck() || performance.now() - sessionsCheckedAt > CHECK_SESSIONS_EVERY_MS)) {
                 running = (needsRecheck() ? recheck() : reviewRoutinely())
                     .catch((err) => log.warn({err}, 'Open sockets could not be checked against the database'))
                     .then(() => {
