@@ -129,6 +129,26 @@ describe("a player's view of the team", () => {
         await ok(change(game.redGeneral, player, {admitted: false}));
         expect([(await player.get(`${path}/scores`)).status, (await player.get(`${path}/missions`)).status]).toEqual([404, 404]);
     });
+
+    test("admitted players hear of corrected points once they count, and never get a mission's points", async () => {
+        const ear = await listen(await game.joinAdmitted(), game.event.id, {positions: false});
+        const missions = [await game.addMission({status: 'accepted'}), await game.addMission({status: 'verified'})];
+
+        await ear.drain();
+
+        const heardBefore = ear.heard('mission:status');
+
+        for (const {id, revision} of missions) {
+            await ok(game.gameMaster.patch(`/missions/${id}`, {revision, points: 75, reason: 'Miscounted'}));
+        }
+        await ear.drain();
+
+        const news = ear.heard('mission:status').slice(heardBefore.length);
+
+        expect(news).toMatchObject([{mission: {id: missions[1].id, scoreChangedAt: expect.any(String)}}]);
+        expect(news[0].mission.scoreChangedAt > heardBefore.at(-1).mission.scoreChangedAt).toBe(true);
+        expect(news[0].mission).not.toHaveProperty('points');
+    });
 });
 
 test('an event has no rules and shows the team until told otherwise, and a copy keeps both', async () => {

@@ -2,6 +2,7 @@ import {OUT_OF_RANGE} from '../checks.js';
 import {missionProblems} from '../problems/missions.js';
 import {LIMITS} from '../terms.js';
 import {STAFF_FIELDS} from '../timetable.js';
+import {isScored} from '../workflow.js';
 
 const ORDER_FIELDS = ['id', 'eventId', 'factionId', 'number', 'title', 'briefing', 'status', 'calledOff', 'objectives', 'dueAt'];
 const GENERAL_FIELDS = [...ORDER_FIELDS, 'points', 'declineReason', 'revision', 'updatedAt', 'openedAt', 'statusHistory', 'changes', 'progress'];
@@ -37,8 +38,10 @@ export const missions = {
             group: 'factionAdmittedPlayers',
             key: 'factionId',
             when: ({status}) => ACCEPTED.includes(status),
-            fields: ORDER_FIELDS,
+            fields: [...ORDER_FIELDS, 'scoreChangedAt'],
             trim: {
+                // Players get no points. This tells them when to fetch their faction's score again.
+                scoreChangedAt: (_unset, mission) => (isScored(mission) ? mission.factionUpdatedAt : null),
                 calledOff: (calledOff) => calledOff && {at: calledOff.at},
                 objectives: (objectives) => objectives.map(({label, lat, lng, radiusM}) => ({label, lat, lng, radiusM})),
             },

@@ -72,7 +72,7 @@ export const EXPECTED = {
         'planned for red': mission('red', 'planned'),
         'offered to red': mission('red', 'offered', to(['redGeneral'], MISSION)),
         'declined by red': mission('red', 'declined', to(['redGeneral'], MISSION)),
-        'accepted by blue': mission('blue', 'accepted', {...to(['blueGeneral'], MISSION), ...to(['blueAdmitted'], ORDER)}),
+        'accepted by blue': mission('blue', 'accepted', {...to(['blueGeneral'], MISSION), ...to(['blueAdmitted'], `${ORDER} scoreChangedAt`)}),
     },
     members: {
         'a helper': member('helper'),

@@ -9,10 +9,11 @@ import {createSingleFlight} from '../../../src/lib/scheduling.js';
 import {NO_CONTENT} from '../../../src/utils/eventContent.js';
 import {keepTrying} from '../../lib/page.js';
 import {accessOf, createFollower} from './follower.js';
-import {isFinished} from './orders.js';
 
 const KEY = 'content';
 const RETRY_MS = 20000;
+
+const scoreChangesOf = ({tables}) => Object.values(tables.missions ?? {}).flatMap(({scoreChangedAt}) => scoreChangedAt ?? []);
 
 export const followContent = (session) => {
     const {store, api, clock, database, realtime, eventId, onClose} = session;
@@ -96,7 +97,7 @@ export const followContent = (session) => {
         },
         store.watch(({event}) => accessOf(event), dropOnNewAccess),
         store.watch(({event}) => [accessOf(event), event?.membership.seesTeam, event?.membership.squad].join(), renewTeam),
-        store.watch(({tables}) => [access, Object.values(tables.missions ?? {}).filter(isFinished).length].join(), refreshScore),
+        store.watch((state) => [access, ...scoreChangesOf(state)].join(), refreshScore),
         realtime.on('event:update', ({event}) => takeEvent(event)),
         realtime.on('watching', handleWatching),
         realtime.on('alive', noteCurrent),

@@ -3,7 +3,7 @@
 // Where several tokens lead to one order, the first of these states counts. It is also the order of the list.
 const STATES = ['current', 'notOpen', 'finished', 'calledOff', 'ended', 'revoked', 'unknown'];
 
-export const isFinished = ({status}) => status === 'verified' || status === 'released';
+const isFinished = ({status}) => status === 'verified' || status === 'released';
 
 const stateOfMission = (mission, event) => {
     if (mission.calledOff) {

@@ -29,7 +29,7 @@ export const Orders = () => {
     const orders = useOrders();
     const scanButton = <Button primary={!session} icon="qrcode-scan" label={t('code.scan')} onClick={() => navigation.go('code')} />;
 
-    // Corrected points change no order.
+    // The last fetch may have failed.
     useEffect(() => {
         session?.content.refreshScore();
     }, [session]);
