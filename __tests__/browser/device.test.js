@@ -39,7 +39,7 @@ test('on plain HTTP the app starts and sends its writes, and says why it has no 
     await tap(page, 'Not now');
 
     await tap(page, 'Verification', 'tab');
-    await tap(page, /Hold the bridge, Bridge/);
+    await tap(page, /Hold the bridge, Red, Bridge/);
     await tap(page, 'Fail');
     await see(page, /Last check failed/);
     expect(page.errors).toEqual([]);

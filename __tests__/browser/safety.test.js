@@ -15,12 +15,12 @@ afterAll(async () => {
 });
 
 const noteSounds = () => {
-    const {play} = HTMLMediaElement.prototype;
+    const {start} = AudioBufferSourceNode.prototype;
 
-    HTMLMediaElement.prototype.play = function () {
+    AudioBufferSourceNode.prototype.start = function () {
         window.siren = this;
 
-        return play.call(this);
+        return start.call(this);
     };
 };
 
@@ -43,9 +43,9 @@ test('a short press calls nothing, a hold with a moving finger does, and the ala
     await see(caller, /^Cease-fire since/);
     await caller.mouse.up();
 
-    await until(() => general.evaluate(() => window.siren?.duration === 1 && !window.siren.paused));
+    await until(() => general.evaluate(() => window.siren?.buffer.duration > 0.9 && window.siren.context.state === 'running'));
     await tap(general, 'I have stopped');
     await see(caller, /^2 of \d acknowledged/);
-    expect(await general.evaluate(() => window.siren.paused)).toBe(true);
+    await until(() => general.evaluate(() => window.siren.context.state === 'suspended'));
     expect([...caller.errors, ...general.errors]).toEqual([]);
 });

@@ -13,25 +13,27 @@ export const OutcomeRow = ({outcome, faction, event, onOpen}) => {
     const format = useFormat();
     const {missionId, number, title, status, calledOff, scored, points, times} = outcome;
     const ending = calledOff ? t(`missions:mark.${callOffKind(calledOff)}`) : t(`common:status.${status}`);
-    const score = t('scored', {scored: format.number(scored), points: format.number(points)});
+    const gain = scored > 0 ? `+${format.number(scored)}` : '0';
+    const score = t('scored', {scored: gain, points: format.number(points)});
 
     const steps = [...new Set([...TIMED_STATUSES, status])].filter((each) => each !== 'planned' && times[each]);
     const moments = [...steps.map((each) => [t(`common:status.${each}`), times[each]]), ...(calledOff ? [[ending, calledOff.at]] : [])];
+    const when = moments.map(([word, at]) => `${word} ${format.time(at, event)}`).join(' · ');
 
     return (
         <Row
             left={<Swatch color={faction.color} />}
             title={`${number} ${title}`}
             detail={`${faction.name} · ${ending}`}
-            aside={score}
+            aside={[when, score].filter(Boolean).join(', ')}
             right={
                 <Text variant="strong" tone={scored > 0 ? 'success' : 'secondary'}>
-                    {scored > 0 ? `+${format.number(scored)}` : '0'}
+                    {gain}
                 </Text>
             }
             onPress={() => onOpen(missionId)}
         >
-            {moments.length > 0 && <Text variant="caption">{moments.map(([word, at]) => `${word} ${format.time(at, event)}`).join(' · ')}</Text>}
+            {when ? <Text variant="caption">{when}</Text> : null}
         </Row>
     );
 };
