@@ -153,7 +153,7 @@ describe('regions', () => {
         const {body, headers} = await region('archive', boxAround(2000), 10, 17);
         const archive = openBytes(body);
 
-        expect(await ok(region('estimate', boxAround(2000), 10, 17))).toEqual({sizeBytes: body.length});
+        expect(await ok(region('estimate', boxAround(2000), 10, 17))).toEqual({sizeBytes: body.length, version: JSON.parse(headers.etag)});
         expect(headers).toMatchObject({'content-length': String(body.length), 'accept-ranges': 'bytes'});
         expect(await archive.getHeader()).toMatchObject({minZoom: 10, maxZoom: 15});
         expect((await archive.getMetadata()).attribution).toBe('© OpenStreetMap contributors');
