@@ -129,7 +129,7 @@ test('a Sunday of four games takes the game master at most 50 taps, from sign-in
         await redGeneral.tap('Accept');
         await redGeneral.tap('Back');
         await acceptOffer(blueGeneral, eventId);
-        await marshal.tap(/^Hold the hill.*, Contested/);
+        await marshal.tap(/^\d+\/\d+ Hold the hill.*, Contested/);
         await marshal.tap(winner, 'radio');
         await marshal.tap(`${winner} holds it`);
     }

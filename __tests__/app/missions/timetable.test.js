@@ -130,7 +130,7 @@ test('a general sees a countdown on the server’s clock, an overdue mark and a 
 test('a contested place has one row, its holder wins for good, and the game is played again', async () => {
     const [red] = await addContest({status: 'inVerification', staffNote: 'Count the flags'});
     const phone = await openChecks(game.gameMaster);
-    const row = /^Hold the bridge, Contested, Bridge/;
+    const row = /^\d+\/\d+ Hold the bridge, Contested, Bridge/;
 
     await press(phone, row);
     await phone.screen.findByText('Count the flags');

@@ -14,7 +14,8 @@ export const CheckpointRow = ({checkpoint: {mission, objective, sides, awayM}, f
     const noteOf = useFailureNote();
     const contested = sides.length > 1;
     const faction = factions.find(({id}) => id === mission.factionId);
-    const title = contested ? mission.title : `${mission.number} ${mission.title}`;
+    const numbers = sides.map((side) => side.mission.number).sort((one, other) => one - other);
+    const title = `${numbers.join('/')} ${mission.title}`;
     const whose = contested ? t('timetable:contested') : faction?.name;
     const lastFailure = sides.find((side) => side.lastFailure)?.lastFailure;
     const failure = lastFailure && [t('failedBefore'), noteOf(lastFailure)].filter(Boolean).join(': ');
