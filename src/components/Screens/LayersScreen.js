@@ -7,6 +7,7 @@ import {positionsOf} from '../../../rules/geo';
 import {isExportable} from '../../../rules/layerExport';
 import {geometryOfCorners, startingCorners} from '../../../rules/pictureCorners';
 import {useEventMap} from '../../hooks/useEventMap';
+import {stateToReopen} from '../Layers/stateToReopen';
 import {shapeOf, useFeatureList, useFeatureName} from '../Layers/useFeatureList';
 import {useLayerExport} from '../Layers/useLayerExport';
 import {pictureFeature, useLayerImport} from '../Layers/useLayerImport';
@@ -39,22 +40,6 @@ import {Text} from '../Text/Text';
 
 // Each point gets a handle. Beyond this many, a finger cannot hit one and the map stutters.
 const MOST_POINTS_TO_RESHAPE = 1000;
-
-const stateToReopen = (reopened, features) => {
-    const {geometry} = reopened.request.data;
-    const original = features.find(({id}) => id === reopened.targetId);
-
-    if (reopened.effect === 'create') {
-        return {sketch: {mode: shapeOf(geometry), geometry}, dialog: {kind: 'create', reopened}};
-    }
-
-    // A picture is placed by matching spots, and has no handles to drag.
-    if (geometry && original?.properties.pictureId) {
-        return {selectedId: original.id};
-    }
-
-    return original && {selectedId: original.id, ...(geometry ? {sketch: {mode: 'reshape', geometry, original}} : {dialog: {kind: 'edit', reopened}})};
-};
 
 export const LayersScreen = ({route}) => {
     const {eventId, refusedId} = route.params;

@@ -1,7 +1,7 @@
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {sidesOf} from '../../../rules/boxes';
+import {boxAround, sidesOf} from '../../../rules/boxes';
 import {formatCoordinates} from '../../../rules/coordinates';
 import {PLACE_FAULTS} from '../../../rules/places/faults';
 import {readPlace} from '../../../rules/places/readPlace';
@@ -16,14 +16,11 @@ import {Notice} from '../Notice/Notice';
 import {OwnMapFields} from '../OwnMap/OwnMapFields';
 import {useOwnMap} from '../OwnMap/useOwnMap';
 import {ProgressBar} from '../ProgressBar/ProgressBar';
-import {widened} from '../Regions/regionPlan';
 import {Screen} from '../Screen/Screen';
 import {Section} from '../Section/Section';
 import {Text} from '../Text/Text';
 
 const USUAL_KM = 2;
-
-const boxAround = ({lat, lng}, km) => widened([lng, lat, lng, lat], km * 500);
 
 export const OwnMapScreen = ({navigation, route}) => {
     const {eventId} = route.params;
@@ -60,7 +57,7 @@ export const OwnMapScreen = ({navigation, route}) => {
             setPlaceError(PLACE_FAULTS[fault][i18n.language]);
         } else {
             setReplaced({id: event.map?.id});
-            build({...values, bbox: place && boxAround(place, values.km)});
+            build({...values, bbox: place && boxAround([place], (values.km * 1000) / 2)});
         }
     };
 
