@@ -136,7 +136,7 @@ export const buildServer = async ({settings, clock = {now: () => Date.now()}}) =
             attempts: createAttemptLimiter(clock),
             crowdQueues: createCrowdQueues(),
             listPages: createPageCache(),
-            busyEvents: createBusyEvents(),
+            busyEvents: createBusyEvents(db, settings),
             sizes: createSizes(db, log),
             health: createHealth({db, clock, settings}),
             photos: createPhotoStore(settings, db),

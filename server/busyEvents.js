@@ -1,5 +1,19 @@
-/** The events that a write in steps has to itself: see services/steps.js. Only SQLite takes steps, so one process knows them all. */
-export const createBusyEvents = () => {
+// The events that a large write has to itself: see services/steps.js. Other writes wait for it outside any transaction,
+// so they hold no lock and no connection that a help call needs.
+//
+//   blocksWrites(trx, eventId)  asked with the event's row locked
+//   blocksReads(eventId)
+//   whenFree(eventId)
+
+import {setTimeout} from 'node:timers/promises';
+import {takeLock, tryToShareLock} from './database/postgres.js';
+
+const ASK_AGAIN_MS = 100;
+
+const lockOf = (eventId) => `large write ${eventId}`;
+
+/** One process knows them all. `run(eventId, work)` is the large write. */
+const inMemory = () => {
     const endings = new Map();
 
     const whenFree = async (eventId) => {
@@ -25,5 +39,32 @@ export const createBusyEvents = () => {
         return running;
     };
 
-    return {has: (eventId) => endings.has(eventId), whenFree, run};
+    return {blocksWrites: async (_trx, eventId) => endings.has(eventId), blocksReads: (eventId) => endings.has(eventId), whenFree, run};
 };
+
+/** Every node sees the lock that `claim(trx, eventId)` takes for a transaction. Readers see nothing of it before the commit. */
+const inPostgres = (db) => {
+    const waits = new Map();
+    const blocksWrites = async (trx, eventId) => !(await tryToShareLock(trx, lockOf(eventId)));
+
+    const askUntilFree = async (eventId) => {
+        do {
+            await setTimeout(ASK_AGAIN_MS);
+        } while (await blocksWrites(db, eventId));
+    };
+
+    const whenFree = (eventId) => {
+        if (!waits.has(eventId)) {
+            waits.set(
+                eventId,
+                askUntilFree(eventId).finally(() => waits.delete(eventId)),
+            );
+        }
+
+        return waits.get(eventId);
+    };
+
+    return {blocksWrites, blocksReads: () => false, whenFree, claim: (trx, eventId) => takeLock(trx, lockOf(eventId))};
+};
+
+export const createBusyEvents = (db, {databaseUrl}) => (databaseUrl ? inPostgres(db) : inMemory());

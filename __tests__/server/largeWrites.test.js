@@ -2,6 +2,8 @@
 import {randomUUID} from 'node:crypto';
 import {cp} from 'node:fs/promises';
 import {countRows} from '../../server/database/queries.js';
+import {writeInSteps} from '../../server/services/steps.js';
+import {appear, listen, until} from '../support/live.js';
 import {geoJsonOf, importFile, POINT} from '../support/mapFiles.js';
 import {eventFields, ok, seedEvent, startServer} from '../support/server.js';
 
@@ -119,4 +121,63 @@ test('on SQLite, a server that died in the middle starts without the import, and
     } finally {
         await Promise.all([source, ...survivors].map((each) => each.close()));
     }
+});
+
+describe('while a large write holds their event', () => {
+    // More than a node has connections to PostgreSQL.
+    const CROWD = 12;
+
+    /** Resolves only if no safety write, and no delivery of one, waits for the large write. */
+    const keepSafe = async (player) => {
+        const {gameMaster, helper, event} = game;
+        const ear = await listen(helper, event.id);
+        const call = await ok(player.post(`${path}/help-calls`, {kind: 'injury'}));
+        const ceaseFire = await ok(gameMaster.post(`${path}/notices`, {kind: 'ceaseFire'}));
+
+        await until(() => ear.heard('help:call').length > 0, 15000);
+        await ok(gameMaster.patch(`/help-calls/${call.id}`, {state: 'closed'}));
+        await ok(player.post(`/notices/${ceaseFire.id}/acknowledge`));
+        await ok(helper.post(`/notices/${ceaseFire.id}/acknowledge`, {membershipId: game.redGeneral.membership.id}));
+        await ok(helper.get(`/notices/${ceaseFire.id}/roll-call`));
+        await ok(gameMaster.post(`${path}/notices`, {kind: 'resume', ends: ceaseFire.id}));
+        await appear(player, event.id);
+        await ok(player.put(`${path}/sharing`, {on: false}));
+        expect(await ok(helper.get(`${path}/positions`))).toEqual([]);
+    };
+
+    afterEach(() => server.hangUp());
+
+    test('help calls, cease-fires and sharing go on, however many other writes wait', async () => {
+        const player = await game.joinPlayer();
+        const deputy = await game.addMember('Deputy', 'gameMaster');
+        const renamed = [];
+        let renaming;
+
+        await writeInSteps(server.context, {userId: game.gameMaster.user.id}, {eventId: game.event.id}, async () => {
+            renaming = Promise.all(Array.from({length: CROWD}, async () => renamed.push(await ok(deputy.patch(path, {name: 'Later'})))));
+            await keepSafe(player);
+            expect(renamed).toEqual([]);
+
+            return () => {};
+        });
+        await renaming;
+        expect(await ok(game.helper.get(`${path}/help-calls`))).toMatchObject([{kind: 'injury', state: 'closed'}]);
+    });
+
+    test('they go on in the middle of an import, which still arrives whole', async () => {
+        const player = await game.joinPlayer();
+        let keeping;
+
+        // PostgreSQL's one transaction can be stopped where it holds the most. SQLite has nothing open between its steps.
+        midway('insert into "feedEntries"', () => {
+            onQuery = null;
+            keeping = keepSafe(player);
+
+            return server.settings.databaseUrl && keeping;
+        });
+        await ok(importMap());
+        await keeping;
+        expect((await ok(game.helper.get(`${path}/changes?collections=helpCalls`))).changed.helpCalls).toHaveLength(1);
+        expect(await countFeatures()).toBe(FEATURES);
+    });
 });

@@ -4,8 +4,8 @@
 // Its entry for a record holds a digest of the record as that audience gets it, and takes the next version only when the digest
 // changes. A record that is deleted or leaves the audience leaves a tombstone, which is an entry with no digest.
 //
-// Every write transaction ends by bringing the feeds up to date with what the database's triggers noted. It holds the event's
-// row in `feeds` from then until its commit, so versions become visible in their order.
+// Every write transaction ends by bringing the feeds up to date with what the database's triggers noted. It holds each
+// collection that it touched from then until its commit, so versions become visible in their order.
 // All of this can be derived from the records. It is built afresh, with a new epoch that voids every cursor,
 // when it is missing, as after a restore, or was built from other declarations.
 
@@ -13,6 +13,7 @@ import {createHash, randomUUID} from 'node:crypto';
 import {readFileSync} from 'node:fs';
 import {audienceOfLine} from '../../rules/collections/audience.js';
 import {COLLECTIONS} from '../../rules/collections/index.js';
+import {takeLock} from '../database/postgres.js';
 import {deleteRows, findRow, insertIfFree, lockRow, overwriteRows, updateRows} from '../database/queries.js';
 import {loadRecords, pagesOfEvent, pagesOfRecords, textOfLine} from './records.js';
 
@@ -110,8 +111,18 @@ const appendEntries = async ({trx, eventId}, collection, entries) => {
     }
 };
 
-/** Holds the event's feeds, and says whether they must be built. Null if the event is gone. */
-const lockFeeds = async ({trx, now, eventId}) => {
+// Each by itself, so that a help call does not wait for the end of an import. SQLite has one writer anyway.
+const lockCollection = ({trx, settings, eventId}, name) => settings.databaseUrl && takeLock(trx, `feeds ${eventId} ${name}`);
+
+/** Keeps the event's feeds from being deleted, and says whether they must be built. Null if the event is gone. */
+const holdFeeds = async (scope) => {
+    const {trx, now, settings, eventId} = scope;
+    const current = trx.selectFrom('feeds').select('id').where('id', '=', eventId).where('declarations', '=', DECLARATIONS);
+
+    if (await (settings.databaseUrl ? current.forKeyShare() : current).executeTakeFirst()) {
+        return {isNew: false};
+    }
+
     const held = await lockRow(trx, 'feeds', eventId);
 
     if (isCurrent(held)) {
@@ -126,12 +137,12 @@ const lockFeeds = async ({trx, now, eventId}) => {
 
     const isNew = await insertIfFree(trx, 'feeds', {id: eventId, epoch: randomUUID(), declarations: DECLARATIONS, createdAt: now});
 
-    return isNew ? {isNew} : lockFeeds({trx, now, eventId});
+    return isNew ? {isNew} : holdFeeds(scope);
 };
 
 const updateFeedsOfEvent = async (scope) => {
     const {trx, eventId} = scope;
-    const feeds = await lockFeeds(scope);
+    const feeds = await holdFeeds(scope);
     const forget = trx.deleteFrom('touchedRecords').where('eventId', '=', eventId);
 
     if (!feeds) {
@@ -145,6 +156,11 @@ const updateFeedsOfEvent = async (scope) => {
 
     for (const collection of COLLECTIONS) {
         const touchedIds = new Set(touched.filter((row) => row.collection === collection.name).map(({recordId}) => recordId));
+
+        if (touchedIds.size > 0) {
+            await lockCollection(scope, collection.name);
+        }
+
         const pages = feeds.isNew ? pagesOfEvent(trx, collection, eventId) : pagesOfRecords(trx, collection, [...touchedIds]);
 
         for await (const ids of pages) {
@@ -161,30 +177,32 @@ const updateFeedsOfEvent = async (scope) => {
 };
 
 /** The last step of a write transaction. Gives `{eventId, isNew, entries}` for each event, with the entries that changed. */
-export const updateFeeds = async (trx, now) => {
+export const updateFeeds = async (trx, now, settings) => {
     const updates = [];
 
     // In the order of their ids, so that two transactions cannot each hold what the other waits for.
     for (const {eventId} of await trx.selectFrom('touchedRecords').select('eventId').distinct().orderBy('eventId').execute()) {
-        updates.push(await updateFeedsOfEvent({trx, now, eventId}));
+        updates.push(await updateFeedsOfEvent({trx, now, settings, eventId}));
     }
 
     return updates.filter(Boolean);
 };
 
 /** Deletes the tombstones from before a time. A cursor that would have needed one gets a reset. */
-export const pruneTombstones = async (db, before) => {
+export const pruneTombstones = async ({db, settings}, before) => {
     const feeds = await db
         .selectFrom('feedEntries')
         .select([...HEAD_KEY, db.fn.max('version').as('version')])
         .where('removedAt', '<', before)
         .groupBy(HEAD_KEY)
         .execute();
+    const groups = new Map(feeds.map(({eventId, collection}) => [`${eventId} ${collection}`, {eventId, collection}]));
 
-    for (const eventId of new Set(feeds.map((feed) => feed.eventId))) {
+    for (const {eventId, collection} of groups.values()) {
         await db.transaction().execute(async (trx) => {
             await lockRow(trx, 'feeds', eventId);
-            for (const {version, ...feed} of feeds.filter((each) => each.eventId === eventId)) {
+            await lockCollection({trx, settings, eventId}, collection);
+            for (const {version, ...feed} of feeds.filter((each) => each.eventId === eventId && each.collection === collection)) {
                 const head = await findRow(trx, 'feedHeads', feed);
 
                 if (head && head.prunedVersion < version && version <= head.version) {

@@ -40,7 +40,7 @@ export const createMessageHandler = (context, {queues, connections, positions}) 
         const {eventId, positions: wantsPositions} = parse(Watch, payload);
 
         const join = async () => {
-            const {event, membership} = await readInEvent(context, connection.actor, {eventId});
+            const {event, membership} = await readInEvent(context, connection.actor, {eventId, whileBusy: true});
 
             if (wantsPositions) {
                 await positions.open(eventId);

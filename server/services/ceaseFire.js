@@ -1,7 +1,7 @@
 // Calling and ending a cease-fire.
 //
-// A call waits for nothing: it is stored and sent to the sockets before it asks for the event's lock, which an import may hold
-// for seconds. Calls and endings are numbered in `sequence`, whose unique index lets only one of two callers in, on any node.
+// A call waits for nothing: it is stored and sent to the sockets before it asks for the event's lock, for which a crowd may be
+// waiting. Calls and endings are numbered in `sequence`, whose unique index lets only one of two callers in, on any node.
 // The last in that order says whether a cease-fire stands. It is then copied to the event, and only then is the caller answered.
 
 import {randomUUID} from 'node:crypto';
@@ -73,7 +73,7 @@ const copyToEvent = async ({trx, event}) => {
 // People are still on the field after the event's end.
 // The write gives only the id, since its answer is stored for a repeat and the notice may name someone else.
 const change = async (context, actor, target, findNoticeId) => {
-    const id = await writeInEvent(context, actor, {...target, afterEnd: true}, async (scope) => {
+    const id = await writeInEvent(context, actor, {...target, afterEnd: true, whileBusy: true}, async (scope) => {
         const noticeId = await findNoticeId(scope);
 
         await copyToEvent(scope);
@@ -81,7 +81,7 @@ const change = async (context, actor, target, findNoticeId) => {
 
         return noticeId;
     });
-    const {membership, record} = await readInEvent(context, actor, {collection: notices, id});
+    const {membership, record} = await readInEvent(context, actor, {collection: notices, id, whileBusy: true});
 
     return viewFor(notices, membership, record);
 };

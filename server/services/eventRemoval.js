@@ -1,3 +1,4 @@
+import {EVENT_COLLECTIONS} from '../../rules/collections/index.js';
 import {groupIntoPages, idsOf, STEP_SIZE, textBytes} from '../database/pages.js';
 import {deleteRows, updateRows} from '../database/queries.js';
 import {describeTables} from '../database/schema.js';
@@ -34,15 +35,28 @@ const deletePage = async (trx, {name, columns}, eventId) => {
     return Boolean(page);
 };
 
-/** Deletes what an event holds, a page in each `step`, and gives the last step, which deletes the event. */
-export const eraseEventInSteps = async ({settings}, step, eventId) => {
-    const userIds = await step(({trx}) => loadUserIds(trx, eventId));
-    const tables = settings.databaseUrl ? [] : await step(({trx}) => describeTables(trx));
+const emptyOnSqlite = async (step, eventId) => {
+    const tables = await step(({trx}) => describeTables(trx));
 
     // Rows go before those that they refer to, so that no cascade is long.
     for (const table of tables.filter(goesWithEvent).reverse()) {
         while (await step(({trx}) => deletePage(trx, table, eventId)));
     }
+};
+
+// The bulk goes first, since deleting the event's own row locks it against safety writes.
+const emptyOnPostgres = async (step, eventId) => {
+    for (const {name, table} of EVENT_COLLECTIONS.filter(({longColumns}) => longColumns)) {
+        await step(({trx}) => deleteRows(trx, table, {eventId}));
+        await step(({trx}) => deleteRows(trx, 'feedEntries', {eventId, collection: name}));
+    }
+};
+
+/** Deletes what an event holds, a part in each `step`, and gives the last step, which deletes the event. */
+export const eraseEventInSteps = async ({settings}, step, eventId) => {
+    const userIds = await step(({trx}) => loadUserIds(trx, eventId));
+
+    await (settings.databaseUrl ? emptyOnPostgres : emptyOnSqlite)(step, eventId);
 
     return (scope) => eraseEvent(scope, eventId, userIds);
 };

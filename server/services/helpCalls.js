@@ -12,7 +12,8 @@ import {findRows, updateRows} from '../database/queries.js';
 import {insertNew, readInEvent, transact, writeInEvent} from './scope.js';
 import {HOUR_MS} from './time.js';
 
-const CALLING = {action: 'callForHelp', afterEnd: true};
+const ALWAYS = {afterEnd: true, whileBusy: true};
+const CALLING = {action: 'callForHelp', ...ALWAYS};
 
 const isUnclosed = ({state}) => state !== 'closed';
 
@@ -83,7 +84,7 @@ const loadOwnCalls = ({trx, membership}) => findRows(trx, helpCalls.table, {memb
 
 // A write gives only the id, since its answer is stored for a repeat.
 const readCall = async (context, actor, id) => {
-    const {membership, record} = await readInEvent(context, actor, {collection: helpCalls, id});
+    const {membership, record} = await readInEvent(context, actor, {collection: helpCalls, id, ...ALWAYS});
 
     return viewFor(helpCalls, membership, asRecord(helpCalls, record));
 };
@@ -152,7 +153,7 @@ const STEPS = {
 
 /** Staff take a call, hand it back or close it. The caller may close their own. */
 export const moveHelpCall = async (context, actor, id, {state}) => {
-    const target = {collection: helpCalls, id, action: state === 'closed' ? 'callForHelp' : 'giveHelp', afterEnd: true};
+    const target = {collection: helpCalls, id, action: state === 'closed' ? 'callForHelp' : 'giveHelp', ...ALWAYS};
 
     await writeInEvent(context, actor, target, async (scope) => {
         if (state !== 'closed' && !isUnclosed(scope.record)) {

@@ -21,7 +21,7 @@ export const tidyUp = async (context, isCancelled = () => false) => {
     await deleteOlder('mailCodes', 'expiresAt', 0);
     await deleteOlder('usedIdentityTokens', 'expiresAt', 0);
     await deleteOlder('invites', 'expiresAt', 0);
-    await pruneTombstones(db, timestamp(clock, -TOMBSTONE_LIFE_MS));
+    await pruneTombstones(context, timestamp(clock, -TOMBSTONE_LIFE_MS));
 
     const clearedIds = await clearOldEvents(context, isCancelled);
 

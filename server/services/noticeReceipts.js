@@ -118,7 +118,7 @@ export const reportReceipt = async (context, actor, noticeId, state) => {
 
 /** Staff have seen that a member knows of the notice. */
 export const tickOff = async (context, actor, id, membershipId) => {
-    const {event, membership, record: notice} = await readInEvent(context, actor, {collection: notices, id});
+    const {event, membership, record: notice} = await readInEvent(context, actor, {collection: notices, id, whileBusy: true});
 
     if (membershipId === membership.id) {
         return reportReceipt(context, actor, notice.id, 'acknowledged');

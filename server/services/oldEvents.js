@@ -35,7 +35,7 @@ const clearSome = (context, eventId, endedBefore) =>
         const event = await lockRow(trx, 'events', eventId);
         const stillOld = await trx.selectFrom('events').select('id').where('id', '=', eventId).where(hasEndedBefore(endedBefore)).execute();
 
-        if (stillOld.length === 0 || context.busyEvents.has(eventId)) {
+        if (stillOld.length === 0 || (await context.busyEvents.blocksWrites(trx, eventId))) {
             return false;
         }
 

@@ -4,7 +4,7 @@ import {readInEvent} from './scope.js';
 import {isSharing, stopIfLapsed} from './sharing.js';
 
 const reportAfterReading = async (context, actor, eventId, position, arrivedAt) => {
-    const {event, membership} = await readInEvent(context, actor, {eventId, action: 'sharePosition'});
+    const {event, membership} = await readInEvent(context, actor, {eventId, action: 'sharePosition', whileBusy: true});
     const sharing = isSharing(membership, event, arrivedAt);
 
     if (!sharing && membership.sharingSince !== null) {
@@ -23,7 +23,7 @@ export const reportPosition = (context, actor, eventId, position) => {
 };
 
 export const listPositions = async (context, actor, eventId) => {
-    const {event, membership} = await readInEvent(context, actor, {eventId});
+    const {event, membership} = await readInEvent(context, actor, {eventId, whileBusy: true});
     const viewer = viewerIn(event, membership);
 
     return (await context.positions.list(event.id))

@@ -36,7 +36,7 @@ const loadAnswers = (db, notice, onlyUnanswered) => {
 
 /** Everyone whom the notice is for and the actor may know of, the unanswered first. */
 export const readRollCall = async (context, actor, id, {unanswered}) => {
-    const {membership: viewer, record: notice} = await readInEvent(context, actor, {collection: notices, id, action: 'sendNotices'});
+    const {membership: viewer, record: notice} = await readInEvent(context, actor, {collection: notices, id, action: 'sendNotices', whileBusy: true});
     const answers = await loadAnswers(context.db, notice, unanswered === 'true');
     const positions = await context.positions.list(notice.eventId);
     const fixes = new Map(positions.map(({member, fix}) => [member.membershipId, fix]));
@@ -64,7 +64,7 @@ export const readRollCall = async (context, actor, id, {unanswered}) => {
 /** The size of each notice's roll call, and how many on it have the notice and have acknowledged it. Unknown ids are left out. */
 export const countReceipts = async (context, actor, eventId, ids) => {
     const {db} = context;
-    const {event, membership: viewer} = await readInEvent(context, actor, {eventId, action: 'sendNotices'});
+    const {event, membership: viewer} = await readInEvent(context, actor, {eventId, action: 'sendNotices', whileBusy: true});
     const stored = await db.selectFrom('notices').selectAll().where('eventId', '=', event.id).where('id', 'in', ids).execute();
     const groups = db.selectFrom('memberships').select(AUDIENCE_COLUMNS).where('eventId', '=', event.id).groupBy(AUDIENCE_COLUMNS);
     const members = await groups.select(db.fn.countAll().as('count')).execute();

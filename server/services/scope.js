@@ -2,6 +2,7 @@
 //
 // A target is `{eventId}`, `{collection, id}` for a declared record, or `{table, id}` for another row inside an event.
 // It may also name `kind`, which the member must be able to read (else 404), and `action`, which their role must allow (else 403).
+// With `whileBusy` it does not wait for a large write (steps.js). That is for safety, which reads and writes no mission or layer.
 
 import {randomUUID} from 'node:crypto';
 import {may, reach} from '../../rules/access.js';
@@ -44,7 +45,7 @@ export const readInEvent = async (context, actor, target) => {
     const record = await findRecord(db, target);
     const eventId = record?.eventId ?? cleanId(target.eventId);
 
-    if (busyEvents.has(eventId)) {
+    if (!target.whileBusy && busyEvents.blocksReads(eventId)) {
         await busyEvents.whenFree(eventId);
 
         return readInEvent(context, actor, target);
@@ -68,7 +69,7 @@ export const transact = async (context, work) => {
         const now = timestamp(context.clock);
         const result = await work({trx, now, limits: context.settings.limits, publish: (change) => published.push(change)});
 
-        updates.push(...(await updateFeeds(trx, now)));
+        updates.push(...(await updateFeeds(trx, now, context.settings)));
         published.push(...updates.flatMap((update) => announcementsOf(update, published)));
 
         return result;
@@ -124,9 +125,11 @@ export const writeIntoEvent = (context, actor, work) =>
         return repeatAnswer(scope.trx, membership, first);
     });
 
-const lockTarget = async (trx, actor, target) => {
+const lockEventRow = (trx, eventId) => lockRow(trx, 'events', eventId);
+
+const lockTarget = async (trx, actor, {lockEvent = lockEventRow, ...target}) => {
     const eventId = (await findRecord(trx, target))?.eventId ?? cleanId(target.eventId);
-    const event = await lockRow(trx, 'events', eventId);
+    const event = await lockEvent(trx, eventId);
 
     // Read again, since whoever held the lock may have changed the record.
     return {event, record: await findRecord(trx, target), membership: await findMembership(trx, actor, eventId)};
@@ -163,7 +166,8 @@ export const openWrite = async ({trx}, actor, target) => {
  * An ended event refuses it unless the target says `afterEnd`.
  */
 export const writeInEvent = async (context, actor, target, work) => {
-    const outcome = await transactAs(context, actor, async (scope) => {
+    // The large write may be the actor's own, and hold their account.
+    const outcome = await transactAs(context, target.whileBusy ? {} : actor, async (scope) => {
         const {isRepeat, answer: firstAnswer, loaded} = await openWrite(scope, actor, target);
 
         if (isRepeat) {
@@ -172,7 +176,7 @@ export const writeInEvent = async (context, actor, target, work) => {
 
         const eventId = loaded.event.id;
 
-        if (context.busyEvents.has(eventId)) {
+        if (!target.whileBusy && (await context.busyEvents.blocksWrites(scope.trx, eventId))) {
             return {busyEventId: eventId};
         }
 

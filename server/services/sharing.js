@@ -30,7 +30,7 @@ const storeSharing = async ({trx, publish}, {id, eventId, userId, role, factionI
 export const stopSharing = (scope, membership) => storeSharing(scope, membership, null);
 
 const switchSharing = (context, actor, eventId, on) =>
-    writeInEvent(context, actor, {eventId, action: 'sharePosition', afterEnd: !on}, async (scope) => {
+    writeInEvent(context, actor, {eventId, action: 'sharePosition', afterEnd: !on, whileBusy: true}, async (scope) => {
         const {event, membership} = scope;
 
         if (on) {

@@ -3,11 +3,12 @@
 // SQLite has one writer, on the main thread, so a transaction of seconds would stop every event on the server. There the write
 // commits step by step and others go in between. It is still all or nothing: its own event's requests wait until it has ended,
 // sockets hear of it only then, and each step notes how to undo it (undo.js). PostgreSQL runs all steps in one transaction.
+// On both, help calls, cease-fires and sharing go on meanwhile: see `whileBusy` in scope.js.
 
 import {randomUUID} from 'node:crypto';
 import {statfs} from 'node:fs/promises';
 import {setTimeout} from 'node:timers/promises';
-import {deleteRows} from '../database/queries.js';
+import {deleteRows, findRow} from '../database/queries.js';
 import {openWrite, readInEvent, remember, transactAs, writeInEvent} from './scope.js';
 import {noteUndo, undoWrites} from './undo.js';
 
@@ -17,11 +18,20 @@ const PAUSE_MS = 4;
 // Undoing needs room too, while a single transaction rolls back on a full disk by itself.
 const LEAST_FREE_BYTES = 512 * 1024 * 1024;
 
-const canTakeSteps = async ({databaseUrl, dataDir}) => {
-    const disk = databaseUrl ? null : await statfs(dataDir);
+const hasRoomToUndo = async ({dataDir}) => {
+    const disk = await statfs(dataDir);
 
-    return disk !== null && disk.bavail * disk.bsize > LEAST_FREE_BYTES;
+    return disk.bavail * disk.bsize > LEAST_FREE_BYTES;
 };
+
+// In place of the lock on the event's row, which safety writes need.
+const claimEvent =
+    ({busyEvents}) =>
+    async (trx, id) => {
+        await busyEvents.claim(trx, id);
+
+        return findRow(trx, 'events', {id});
+    };
 
 const writeAtOnce = (context, actor, target, work) =>
     writeInEvent(context, actor, target, async (scope) => {
@@ -69,11 +79,15 @@ const takeSteps = async (context, actor, target, work) => {
  * last step, whose result is the answer. Any step but the last calls `scope.noteUndo(…)` for what it writes.
  */
 export const writeInSteps = async (context, actor, target, work) => {
+    if (context.settings.databaseUrl) {
+        return writeAtOnce(context, actor, {...target, lockEvent: claimEvent(context)}, work);
+    }
+
     const passOverMissing = (error) => (error.status === 404 ? {} : Promise.reject(error));
     const {event} = await readInEvent(context, actor, {eventId: target.eventId}).catch(passOverMissing);
 
     // Without the event there is only a refusal to give, or the first answer to a repeated deletion.
-    if (!event || !(await canTakeSteps(context.settings))) {
+    if (!event || !(await hasRoomToUndo(context.settings))) {
         return writeAtOnce(context, actor, target, work);
     }
 

@@ -62,14 +62,17 @@ const stepOf = (mission) => ({
     author: {byUserId: mission.scheduledByUserId, byName: mission.scheduledByName, byTimetable: 1},
 });
 
-/** Takes the first page of an event's due steps. */
+/** Takes the first page of an event's due steps, unless it `isBusy`. */
 const takeDueSteps = (context, eventId) =>
     transact(context, async (scope) => {
         const {trx, now} = scope;
         const event = await lockRow(trx, 'events', eventId);
 
-        if (context.busyEvents.has(eventId) || !(await selectRunningEvents(trx).where('id', '=', eventId).executeTakeFirst())) {
-            return;
+        if (await context.busyEvents.blocksWrites(trx, eventId)) {
+            return {isBusy: true};
+        }
+        if (!(await selectRunningEvents(trx).where('id', '=', eventId).executeTakeFirst())) {
+            return {};
         }
 
         const due = await selectWaiting(trx, now)
@@ -90,6 +93,8 @@ const takeDueSteps = (context, eventId) =>
         if (due.length > MOST_MESSAGES) {
             scope.publish({type: 'bulk', eventId});
         }
+
+        return {};
     });
 
 const mayMoveSteps = ({type, records, staleAudiences}) =>
@@ -126,15 +131,15 @@ export const startTimetable = (context) => {
     };
 
     const advance = async (eventId) => {
-        if (busyEvents.has(eventId)) {
-            nextStepAt.delete(eventId);
-            busyEvents.whenFree(eventId).then(() => noteChange(eventId));
-
-            return;
-        }
         try {
-            await takeDueSteps(context, eventId);
-            changedEventIds.add(eventId);
+            if ((await takeDueSteps(context, eventId)).isBusy) {
+                const lookAgain = () => noteChange(eventId);
+
+                nextStepAt.delete(eventId);
+                busyEvents.whenFree(eventId).then(lookAgain, lookAgain);
+            } else {
+                changedEventIds.add(eventId);
+            }
         } catch (err) {
             log.warn({err, eventId}, 'A step of the timetable failed, and will be tried again');
             nextStepAt.set(eventId, clock.now() + RETRY_MS);
