@@ -1,4 +1,4 @@
-// The other nodes on the same PostgreSQL, reached through Socket.IO's adapter. They exchange changes and positions, never messages for clients.
+// The other nodes on the same PostgreSQL, reached through Socket.IO's adapter. They exchange changes, positions and counted attempts, never messages for clients.
 //
 // A node hears its own heartbeat through the database every second. When it hears nothing it may be missing changes, and says so
 // before the others stop waiting for it. A power cut closes no connection, so after a longer silence it closes them all itself.
@@ -50,7 +50,7 @@ const endWhenSent = async (pool) => {
     await pool.end();
 };
 
-export const connectPeers = async (io, {settings, log}, {onChange, onPositions, onMissed}) => {
+export const connectPeers = async (io, {settings, log, attempts}, {onChange, onPositions, onMissed}) => {
     const pool = createPool(settings.databaseUrl, log, {query_timeout: SEND_TIMEOUT_MS});
     const state = {linked: false, closed: false, owesWarning: false, nodes: 1, silentTicks: 0};
 
@@ -115,10 +115,12 @@ export const connectPeers = async (io, {settings, log}, {onChange, onPositions, 
     io.on('change', (change, acknowledge) => onChange(change).then(() => acknowledge?.(true)));
     io.on('positions', onPositions);
     io.on('missed', onMissed);
+    io.on('attempt', attempts.adopt);
     await start().catch(async (error) => {
         await close();
         throw error;
     });
+    attempts.onCounted((keyParts, windowMs) => io.serverSideEmit('attempt', keyParts, windowMs));
 
     return {
         close,
