@@ -15,7 +15,7 @@ import {installTriggers} from './database/triggers.js';
 import {createMapBuilds} from './eventMaps/builds.js';
 import {openMaps} from './eventMaps/libraries.js';
 import {api} from './http/api.js';
-import {isDiskFullError, sendProblem} from './http/errors.js';
+import {sendProblem} from './http/errors.js';
 import {OPENAPI_OPTIONS} from './http/openapi.js';
 import {servePages} from './http/pages.js';
 import {addSecurityHeaders} from './http/securityHeaders.js';
@@ -63,11 +63,6 @@ const buildApp = async (context) => {
     app.setNotFoundHandler((request, reply) => sendProblem(generalProblems.notFound(), request, reply));
     app.addHook('onRequest', async (_request, reply) => {
         stamp(reply);
-    });
-    app.addHook('onError', async (_request, _reply, error) => {
-        if (isDiskFullError(error)) {
-            context.health.noteFullDisk();
-        }
     });
     app.addHook('onResponse', async (req, res) => log.debug({req, res, ms: Math.round(res.elapsedTime)}, 'Request'));
 
@@ -138,7 +133,8 @@ export const buildServer = async ({settings, clock = {now: () => Date.now()}}) =
             listPages: createPageCache(),
             busyEvents: createBusyEvents(db, settings),
             sizes: createSizes(db, log),
-            health: createHealth({db, clock, settings}),
+            health: createHealth({db, settings}),
+            unstoredStops: new Map(),
             photos: createPhotoStore(settings, db),
             workers: createWorkerPool(SHORT_TASKS, log),
             longWorkers: createWorkerPool(LONG_TASKS, log),

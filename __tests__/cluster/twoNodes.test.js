@@ -57,6 +57,44 @@ describe('two nodes on one PostgreSQL', () => {
         expect(blue.heard('mission:status')).toEqual([]);
     });
 
+    it('count wrong passwords together', async () => {
+        const guess = (node) => node.anonymous.post('/auth/sign-in', {email: seed.helper.user.email, password: 'a wrong guess'});
+        const ear = await listen(onSecond(seed.gameMaster), eventId);
+
+        for (let round = 0; round < 10; round++) {
+            await guess(first);
+        }
+        // A later change has crossed, and so have the counts.
+        await seed.addMission();
+        await until(() => ear.heard('mission:status').length > 0);
+
+        expect((await guess(second)).status).toBe(429);
+    });
+
+    it("leave no track in PostgreSQL's files", async () => {
+        const [firstLat, lastLat] = [47.123456789, 47.2];
+        const isSaved = async (lat) => (await inDatabase('select 1 from positions where lat = $1', [lat])).length > 0;
+        const filesWith = async (lat) => {
+            const files = `select 'pg_wal/' || name as path from pg_ls_waldir() union select pg_relation_filepath('positions')`;
+            const bytes = Buffer.from(Float64Array.of(lat).buffer);
+
+            await inDatabase('checkpoint');
+
+            return inDatabase(`select path from (${files}) as files where position($1 in pg_read_binary_file(path)) > 0`, [bytes]);
+        };
+
+        await appear(seed.redGeneral, eventId, {lat: firstLat});
+        await until(() => isSaved(firstLat));
+        await ok(seed.redGeneral.put(`/events/${eventId}/position`, fixAt({lat: lastLat})));
+        await until(() => isSaved(lastLat));
+        // A node erases when it starts, and then every minute.
+        await second.stop();
+        await second.start();
+
+        await until(async () => (await filesWith(firstLat)).length === 0, 10000);
+        expect(await filesWith(lastLat)).toHaveLength(1);
+    });
+
     it('make one cease-fire of two calls at once, sound it on both, and keep one roll call', async () => {
         const ears = await Promise.all([listen(seed.redGeneral), listen(onSecond(seed.blueGeneral))]);
         const call = (client) => ok(client.post(`/events/${eventId}/notices`, {kind: 'ceaseFire'}));

@@ -12,7 +12,7 @@ const IS_ROOT = process.getuid?.() === 0;
 const execute = promisify(execFile);
 
 // Debian keeps the server's programs off the PATH.
-const locate = (program) => {
+export const locate = (program) => {
     const versions = existsSync(DEBIAN_VERSIONS) ? readdirSync(DEBIAN_VERSIONS).sort((first, second) => second - first) : [];
 
     return versions.map((version) => join(DEBIAN_VERSIONS, version, 'bin', program)).find(existsSync) ?? program;

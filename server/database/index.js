@@ -11,6 +11,7 @@ import * as timetable from './migrations/010-timetable.js';
 import * as layers from './migrations/011-layers.js';
 import * as eventMaps from './migrations/012-event-maps.js';
 import * as results from './migrations/013-results.js';
+import * as safeDefaults from './migrations/014-safe-defaults.js';
 import {postgresDialect} from './postgres.js';
 import {sqliteDialect} from './sqlite.js';
 
@@ -26,6 +27,7 @@ const MIGRATIONS = {
     '011-layers': layers,
     '012-event-maps': eventMaps,
     '013-results': results,
+    '014-safe-defaults': safeDefaults,
 };
 
 /** Opens PostgreSQL, or else SQLite in the data folder, and brings its tables up to date. */

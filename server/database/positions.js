@@ -1,4 +1,5 @@
 import {sql} from 'kysely';
+import {purgeDeletedRows} from './index.js';
 import {lockRow, toInserted} from './queries.js';
 
 const FIX_COLUMNS = ['lat', 'lng', 'accuracyM', 'recordedAt'];
@@ -46,3 +47,10 @@ export const savePositions = ({db, settings}, eventId, reports) => {
             .execute();
     });
 };
+
+/**
+ * Leaves no earlier fix in the database's files. PostgreSQL keeps old rows until their table is written anew.
+ * It does not wait for a reader such as a backup. The next purge makes up for it.
+ */
+export const purgeOldPositions = (context) =>
+    context.settings.databaseUrl ? sql`vacuum (full, skip_locked) positions`.execute(context.db) : purgeDeletedRows(context);

@@ -36,7 +36,7 @@ const messageOf = (collection, line, record, id) => {
  * One handler for each type of change, to be run in the event's queue. A change carries ids only:
  * the node that delivers reads the records itself, and shapes them for each of its own sockets by their declaration.
  */
-export const createDelivery = ({db}, {connections, authority, positions, roster, emitTo}) => {
+export const createDelivery = ({db, unstoredStops}, {connections, authority, positions, roster, emitTo}) => {
     const tell = (eventId, collection, {id, recipients}, record) => {
         if (record && collection.messages.sentApart?.(record)) {
             return;
@@ -110,5 +110,11 @@ export const createDelivery = ({db}, {connections, authority, positions, roster,
         await connections.checkSessions(isAnonymous);
     };
 
-    return {records, event, member, team, bulk};
+    const unstoredStop = ({eventId, membershipId, sharingSince}) => {
+        unstoredStops.set(membershipId, {eventId, sharingSince});
+
+        return positions.refresh(eventId, membershipId);
+    };
+
+    return {records, event, member, team, bulk, unstoredStop};
 };

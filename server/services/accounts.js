@@ -7,6 +7,7 @@ import {mailConfirmation, wasConfirmationSent} from './mailCodes.js';
 import {transact, transactAs} from './scope.js';
 import {randomCode} from './secrets.js';
 import {endSessions, startSession} from './sessions.js';
+import {stopEvenIfUnstored} from './sharing.js';
 import {MINUTE_MS} from './time.js';
 
 const TAKEN_ADDRESSES_PER_MINUTE = 30;
@@ -89,6 +90,7 @@ export const signInWithPassword = async (context, address, {email, password, dev
 /** Works on a full disk too, since it also takes a position off the map. */
 export const signOut = (context, actor, {thisDeviceOnly}) => {
     const end = (scope) => endSessions(scope, actor.userId, {only: actor.sessionId, stopAllSharing: !thisDeviceOnly});
+    const sharing = {userId: actor.userId, ...(thisDeviceOnly && {sharingSessionId: actor.sessionId})};
 
-    return context.diskReserve.spendOn(() => transactAs(context, actor, end));
+    return stopEvenIfUnstored(context, sharing, () => transactAs(context, actor, end));
 };

@@ -1,7 +1,11 @@
 // A member's consent to be shown. `memberships.sharingSince` is null while sharing is off, and else the time at which it was switched on.
+//
+// Switching off takes effect even when the database refuses the write. Every node then keeps that period of sharing in
+// `context.unstoredStops`, shows nothing of it, and stores the stop once it can. The caller still gets the refusal, and so tries again.
 
 import {SHARING_GRACE_MS, sharingLapsesAt} from '../../rules/positions.js';
-import {deleteRows, lockRow, updateRows} from '../database/queries.js';
+import {Problem} from '../../rules/problems/problem.js';
+import {deleteRows, findRow, findRows, lockRow, updateRows} from '../database/queries.js';
 import {transact, writeInEvent} from './scope.js';
 import {timestamp} from './time.js';
 
@@ -20,6 +24,8 @@ const newStart = (clock) => {
 
 export const isSharing = ({sharingSince}, {endsAt}, now) => sharingSince !== null && now < sharingLapsesAt(endsAt, sharingSince);
 
+export const hasUnstoredStop = ({unstoredStops}, {id, sharingSince}) => unstoredStops.get(id)?.sharingSince === sharingSince;
+
 const storeSharing = async ({trx, publish}, {id, eventId, userId, role, factionId, admitted}, sharingSince) => {
     await updateRows(trx, 'memberships', {id}, {sharingSince});
     await deleteRows(trx, 'positions', {membershipId: id});
@@ -29,6 +35,34 @@ const storeSharing = async ({trx, publish}, {id, eventId, userId, role, factionI
 /** Switches a membership's sharing off and deletes its position, in the caller's transaction. */
 export const stopSharing = (scope, membership) => storeSharing(scope, membership, null);
 
+/** Runs a write that stops the sharing of the memberships that match `where`, and takes them off the map also if it cannot be stored. */
+export const stopEvenIfUnstored = (context, where, write) =>
+    context.diskReserve.spendOn(write).catch(async (error) => {
+        const memberships = error instanceof Problem ? [] : await findRows(context.db, 'memberships', where);
+
+        for (const {id, eventId, sharingSince} of memberships.filter((membership) => membership.sharingSince !== null)) {
+            await context.changes.publish({type: 'unstoredStop', eventId, membershipId: id, sharingSince});
+        }
+        throw error;
+    });
+
+export const storeUnstoredStops = async (context) => {
+    for (const [id, stop] of context.unstoredStops) {
+        await transact(context, async (scope) => {
+            await lockRow(scope.trx, 'events', stop.eventId);
+
+            const membership = await findRow(scope.trx, 'memberships', {id, sharingSince: stop.sharingSince});
+
+            if (membership) {
+                await stopSharing(scope, membership);
+            }
+        });
+        if (hasUnstoredStop(context, {id, sharingSince: stop.sharingSince})) {
+            context.unstoredStops.delete(id);
+        }
+    }
+};
+
 const switchSharing = (context, actor, eventId, on) =>
     writeInEvent(context, actor, {eventId, action: 'sharePosition', afterEnd: !on, whileBusy: true}, async (scope) => {
         const {event, membership} = scope;
@@ -37,7 +71,7 @@ const switchSharing = (context, actor, eventId, on) =>
             // Signing out on another device then leaves this sharing alone.
             await updateRows(scope.trx, 'memberships', {id: membership.id}, {sharingSessionId: actor.sessionId});
         }
-        if (on && !isSharing(membership, event, context.clock.now())) {
+        if (on && (!isSharing(membership, event, context.clock.now()) || hasUnstoredStop(context, membership))) {
             await storeSharing(scope, membership, newStart(context.clock));
         } else if (!on && membership.sharingSince !== null) {
             await stopSharing(scope, membership);
@@ -49,8 +83,9 @@ const switchSharing = (context, actor, eventId, on) =>
 /** Switching off is always allowed. A crowd waits here, since at the event's lock each would hold a database connection. */
 export const setSharing = (context, actor, eventId, {on}) => {
     const write = () => switchSharing(context, actor, eventId, on);
+    const own = actor.userId ? {userId: actor.userId} : {id: actor.membershipId};
 
-    return context.crowdQueues.run(eventId, on ? write : () => context.diskReserve.spendOn(write));
+    return context.crowdQueues.run(eventId, on ? write : () => stopEvenIfUnstored(context, {...own, eventId: eventId.toLowerCase()}, write));
 };
 
 const findLapsed = (db, clock) =>

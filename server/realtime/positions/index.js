@@ -2,6 +2,7 @@ import {isStaff} from '../../../rules/access.js';
 import {dateFix, predatesSharing} from '../../../rules/positions.js';
 import {positionProblems as problems} from '../../../rules/problems/positions.js';
 import {loadSharers} from '../../database/positions.js';
+import {hasUnstoredStop} from '../../services/sharing.js';
 import {Audience} from './audience.js';
 import {Field} from './field.js';
 import {createWriteBehind, reportOf} from './writeBehind.js';
@@ -22,7 +23,7 @@ export const createPositions = (context, {queues, emitTo, isPaused, sendToPeers}
     const writeBehind = createWriteBehind(context);
 
     const reconcile = async (field, membershipId) => {
-        const rows = await loadSharers(db, field.eventId, membershipId);
+        const rows = (await loadSharers(db, field.eventId, membershipId)).filter((row) => !hasUnstoredStop(context, row));
 
         field.reconcile(membershipId ? [membershipId] : [...field.people.keys()], rows);
     };
