@@ -53,6 +53,11 @@ test.each([
     ['31T MH 76104 10263', 'a column of another zone'],
     ['31T CU 76104 10263', 'a row of another band'],
     ['61T CH 76104 10263', 'no such zone'],
+    ['42.53825, 1.48640, 42.53754, 1.47645', 'two places'],
+    ['1.48640,42.53825,1850', 'the other order, as in KML'],
+    ['Lat: 42 32', 'half a coordinate'],
+    ['Lon/Lat: 1.48640, 42.53825', 'the other order'],
+    ['X, Y: 1.48640, 42.53825', 'the other order'],
     ['behind the barn', 'words'],
 ])('refuses "%s": %s', (text) => {
     expect(parseCoordinates(text)).toBeNull();
@@ -136,6 +141,18 @@ describe('field fault 23: a place as people copy it', () => {
         'Zone 31N E 375708, N 4710650',
         'MGRS: 31TCH7570810650',
         '75708 10650',
+        '42.53825, 1.48640.',
+        '@42.53825,1.48640,17z',
+        '42.53825, 1.48640 (±5 m)',
+        'Shed: 42.53825, 1.48640',
+        '42° 32′ 17.7″ Nord, 1° 29′ 11″ Ost',
+        `42°32'17.7" North 1°29'11" East`,
+        'Zone: 31T Easting: 375708 Northing: 4710650',
+        '375708E 4710650N 31T',
+        '<https://www.openstreetmap.org/?mlat=42.53825&amp;mlon=1.48640>',
+        'See https://www.openstreetmap.org/?mlat=42.53825&mlon=1.48640.',
+        'https://opentopomap.org/#marker=15/42.53825/1.48640',
+        'https://mapy.com/turisticka?x=1.48640&y=42.53825&z=17',
     ])('%s', (text) => {
         expect(distanceM(parseCoordinates(text, FIELD), SHED)).toBeLessThan(3);
     });

@@ -112,9 +112,20 @@ const parseLabelled = (text) => {
 // Well-known text, as GIS programs copy it, has the longitude first.
 const WKT_POINT = /^POINT ?(?:Z )?(\S+) (\S+)(?: \S+)?$/;
 
+// A name in front, unless it speaks of the axes. Then the marks of a map's view, an accuracy, and a sentence's end.
+const NAME_IN_FRONT = /^(?!.*\b(?:LAT|LATITUDE|LONG?|LONGITUDE|LNG|BREITE(?:NGRAD)?|L(?:Ä|AE)NGE(?:NGRAD)?|X|XY|LONG?LAT|LNGLAT)\b)[^\d:]{3,}: ?/;
+const AROUND_A_PLACE = /^@|,[\d.]+[ZM]$|,? ?±.*|\.$/g;
+const HEMISPHERE_WORDS = /\b(?:NORTH|SOUTH|EAST|WEST|NORD|SÜD|OST)\b/g;
+
+const barePlace = (text) =>
+    text
+        .replace(NAME_IN_FRONT, '')
+        .replace(AROUND_A_PLACE, '')
+        .replace(HEMISPHERE_WORDS, (word) => word[0]);
+
 /** The place, or null if the text is not in degrees or could mean two places. */
 export const parseDegrees = (text) => {
     const point = WKT_POINT.exec(text);
 
-    return point ? parsePair(point[2], point[1]) : (parseLabelled(text) ?? parseUnlabelled(text));
+    return point ? parsePair(point[2], point[1]) : (parseLabelled(text) ?? parseUnlabelled(barePlace(text)));
 };

@@ -11,7 +11,11 @@ const METRES = String.raw`(\d{6,8}(?:[.,]\d+)?)`;
 const GRID_REFERENCE = new RegExp(String.raw`^${ZONE_AND_BAND} ?(${SQUARE}) ?(\d+)(?: (\d+))?$`);
 // With fewer figures it would be whole degrees, and a kilometre wide.
 const SHORT_REFERENCE = new RegExp(String.raw`^(${SQUARE})? ?(\d{3,10})(?:[ /-](\d{3,5}))?$`);
-const UTM = new RegExp(String.raw`^${ZONE_AND_BAND}[ ,;]*(?:[EO]:? ?)?${METRES}(?: ?M? ?[EO]| ?M)?[ ,;/]+(?:N:? ?)?${METRES}(?: ?M? ?[NS]| ?M)?$`);
+const UTM = new RegExp(
+    String.raw`^${ZONE_AND_BAND}[ ,;]*(?:(?:EASTING|[EO]):? ?)?${METRES}(?: ?M? ?[EO]| ?M)?[ ,;/]+(?:N(?:ORTHING)?:? ?)?${METRES}(?: ?M? ?[NS]| ?M)?$`,
+);
+
+const ZONE_AT_THE_END = /^(.*?)[ ,;]+(?:ZONE )?(\d\d? ?[A-Z])$/;
 
 const CELL_M = 100;
 const SQUARE_M = 100000;
@@ -101,7 +105,7 @@ export const placeOfShortReference = ({letters, figures}, near) => {
 
 /** The letter is a band, so S lies in the north. N and S are taken for a hemisphere where the band does not fit, or `near` says so. */
 export const parseUtm = (text, near) => {
-    const [, zone, letter, ...typedMetres] = UTM.exec(text) ?? [];
+    const [, zone, letter, ...typedMetres] = UTM.exec(text.replace(ZONE_AT_THE_END, '$2 $1')) ?? [];
 
     if (!zone) {
         return null;

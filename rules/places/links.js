@@ -41,14 +41,20 @@ const READERS = [
     // "0,0" stands in a link that only has a name to look up.
     inLastMatch(String.raw`^geo:(?![0.]+, ?[0.]+(?:\?|$))${DEGREES}, ?${DEGREES}`),
     inLastMatch(`/@${DEGREES},${DEGREES}`),
-    inLastMatch(String.raw`#(?:map=)?[\d.]+/${DEGREES}/${DEGREES}`),
+    inLastMatch(String.raw`#(?:map=|marker=)?[\d.]+/${DEGREES}/${DEGREES}`),
     ...VIEW_PARAMETERS.map(inParameter),
+    // Other maps have tiles or metres under these names.
+    (link) => (/\bmapy\.(cz|com)\//i.test(link) ? inParameters('y', 'x')(link) : null),
 ];
 
 // A route's view is neither of its ends, and these maps write the longitude first.
 const MISLEADING = /\/maps\/dir\/[^?]|\/directions\?|yandex\.|2gis\./i;
 
-export const linkIn = (text) => LINK.exec(text)?.[0];
+/** Without what a mail or a sentence puts around it. */
+export const linkIn = (text) =>
+    LINK.exec(text)?.[0]
+        .replace(/[>.,]$/, '')
+        .replaceAll('&amp;', '&');
 
 export const isShortLink = (link) => SHORT_LINK.test(link);
 
