@@ -7,6 +7,7 @@ import {countRows} from '../../server/database/queries.js';
 import {runCommand} from '../support/commands.js';
 import {buildFieldMap, FIELD_BBOX, osmOf, postMap, tileAt} from '../support/fieldMap.js';
 import {listen, until} from '../support/live.js';
+import {zipOf} from '../support/mapFiles.js';
 import {startServerProcess} from '../support/processes.js';
 import {eventFields, FIELD, ok, PASSWORD, seedEvent, startServer} from '../support/server.js';
 import {decodeTile, toHgt} from '../support/tiles.js';
@@ -82,6 +83,8 @@ describe('with a map in place', () => {
         ['a cut-off export', () => ({file: OSM.slice(0, -2000)}), '', 'mapCutOff'],
         ['a cut-off archive', () => ({file: archive.subarray(0, archive.length - 500)}), '', 'mapCutOff'],
         ['an archive with damaged tiles', () => ({file: damaged()}), '', 'mapCutOff'],
+        ['an export that timed out', () => ({file: OSM.replace('</osm>', '<remark>runtime error: timed out</remark></osm>')}), '', 'mapCutOff'],
+        ['a zipped export', () => ({file: zipOf({'map.osm': OSM})}), '', 'mapPacked'],
         ['something else', () => ({file: '%PDF-1.7'}), '', 'mapUnreadable'],
         ['an empty file', () => ({file: ''}), '', 'mapUnreadable'],
         ['an export of another place', () => ({file: OSM}), 'bbox=1,1,1.01,1.01', 'mapOutside'],

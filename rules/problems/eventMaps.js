@@ -10,6 +10,11 @@ export const eventMapProblems = defineProblems({
         en: () => 'This file is not a map that can be read. Use the .osm file of OpenStreetMap’s Export button, an .osm.pbf extract or a PMTiles file.',
         de: () => 'Diese Datei ist keine lesbare Karte. Nimm die .osm-Datei aus dem Export von OpenStreetMap, einen .osm.pbf-Auszug oder eine PMTiles-Datei.',
     },
+    mapPacked: {
+        status,
+        en: () => 'This file is packed. Unpack it, and choose the .osm, .osm.pbf or PMTiles file inside.',
+        de: () => 'Diese Datei ist gepackt. Entpacke sie und wähle die .osm-, .osm.pbf- oder PMTiles-Datei darin.',
+    },
     mapCutOff: {
         status,
         en: () => 'The file is cut off or damaged. Download it again.',

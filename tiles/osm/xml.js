@@ -1,4 +1,5 @@
 import {SaxesParser} from 'saxes';
+import {encodingOf} from '../encoding.js';
 import {MapError} from '../mapError.js';
 
 const ELEMENT_TYPES = ['node', 'way', 'relation'];
@@ -7,15 +8,15 @@ const DECIMAL = /^\s*[-+]?(\d+\.?\d*|\.\d+)(e[-+]?\d+)?\s*$/i;
 /** Yields batches of elements, as encodePbf takes them, from chunks of OSM XML. Calls `onBounds(bbox)` for each area that the file says it covers. */
 export async function* parseOsmXml(chunks, onBounds) {
     const parser = new SaxesParser();
-    const decoder = new TextDecoder('utf-8', {fatal: true});
     const open = [];
+    let decoder;
     let batch = [];
     let element = null;
     let hasRoot = false;
     let isAtEnd = false;
 
-    const refuse = (reason) => {
-        throw new MapError(`Line ${parser.line} of the extract: ${reason}`);
+    const refuse = (reason, kind) => {
+        throw new MapError(`Line ${parser.line} of the extract: ${reason}`, {kind});
     };
 
     const read = ({name, attributes}, key) => attributes[key] ?? refuse(`<${name}> has no ${key}.`);
@@ -79,7 +80,7 @@ export async function* parseOsmXml(chunks, onBounds) {
     // The OSM and Overpass servers report a failure half-way through inside a well-formed answer.
     parser.on('text', (text) => {
         if (open.at(-1) === 'error' || (open.at(-1) === 'remark' && text.includes('error'))) {
-            refuse(`the server stopped before the export was complete (${text.trim()}). Export it again.`);
+            refuse(`the server stopped before the export was complete (${text.trim()}). Export it again.`, 'cutOff');
         }
     });
     parser.on('error', ({message}) => {
@@ -96,12 +97,13 @@ export async function* parseOsmXml(chunks, onBounds) {
 
     try {
         for await (const chunk of chunks) {
+            decoder ??= new TextDecoder(encodingOf(chunk), {fatal: true});
             parser.write(decoder.decode(chunk, {stream: true}));
             yield batch;
             batch = [];
         }
     } catch (error) {
-        throw error.code === 'ERR_ENCODING_INVALID_ENCODED_DATA' ? notOsm('It is not UTF-8 text: unpack it, or save it as UTF-8.') : error;
+        throw error.code?.startsWith('ERR_ENCODING') ? notOsm('It is not text in its encoding. Save it as UTF-8.') : error;
     }
 
     isAtEnd = true;

@@ -24,6 +24,7 @@ const STAGES = {
 
 const BY_KIND = {
     unreadable: 'mapUnreadable',
+    packed: 'mapPacked',
     cutOff: 'mapCutOff',
     otherSchema: 'mapOtherSchema',
     outside: 'mapOutside',
@@ -36,7 +37,7 @@ const BY_KIND = {
 // Cutting an archive shares its refusals with offline regions.
 const BY_CODE = {noMapData: 'mapEmpty', regionTooLarge: 'mapTooDetailed'};
 
-const FAULTS_OF_THE_FILE = ['mapUnreadable', 'mapCutOff', 'mapOtherSchema'];
+const FAULTS_OF_THE_FILE = ['mapUnreadable', 'mapPacked', 'mapCutOff', 'mapOtherSchema'];
 
 const archiveAt = async (source) => {
     if (isUrl(source)) {
