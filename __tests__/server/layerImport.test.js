@@ -174,3 +174,19 @@ test('importing a file again replaces what it brought, and shows nothing to more
     await sendAs('site.kml', again, `replace=true&factionId=${game.blue.id}`);
     expect(byName(await stored())).toMatchObject({Gate: {visibility: 'faction'}, Moved: {visibility: 'staff'}});
 });
+
+test('field fault: swapped coordinates in a map file give a warning, and can be swapped back', async () => {
+    const table = 'name,lat,lng\nShed,37.5,-122.1\nGate,-122.11,37.51\nMill,37.5,-122.12\nNowhere,0,0';
+    const swappedArea = {...AREA, coordinates: [AREA.coordinates[0].map(([lng, lat]) => [lat, lng])]};
+    const shapes = geoJsonOf([{geometry: POINT}, {geometry: swappedArea, properties: {name: 'Wood'}}, {geometry: POINT}]);
+
+    expect(await ok(send(table, 'preview=true'))).toMatchObject({
+        skipped: [{row: 3, code: 'swappedBeyondPole'}],
+        warnings: [{code: 'farPlaces', message: expect.stringContaining('Nowhere')}],
+    });
+    expect((await ok(send(table, 'preview=true&swap=true'))).features[1].geometry.coordinates).toEqual([-122.11, 37.51]);
+    expect((await ok(send(shapes, 'preview=true'))).warnings).toMatchObject([{code: 'swappedPlaces', message: expect.stringContaining('Wood')}]);
+    expect(await ok(send(shapes, 'swap=true'))).toMatchObject({warnings: [], features: [{geometry: POINT}, {geometry: AREA}, {geometry: POINT}]});
+    // With nothing else in the file, the event's own features tell.
+    expect((await ok(send('name,lat,lng\nGate,9.52,47.1', 'preview=true'))).warnings).toMatchObject([{code: 'swappedPlaces'}]);
+});

@@ -26,6 +26,10 @@ describe('field fault: slips inside text', () => {
         ['&amp;lt;', '&lt;'],
         ['Range <50 m, < 1 J <3', 'Range <50 m, < 1 J <3'],
         ['Tom <tom@example.org>', 'Tom <tom@example.org>'],
+        ['a<b c', 'a<b c'],
+        ['Go <!> on, what<?', 'Go <!> on, what<?'],
+        ['Old<!-- <name>x</name> --> mill', 'Old mill'],
+        ['Camp &#55357;&#56832;', 'Camp 😀'],
         ['Bell\x07\x0b&#1; ]]>', 'Bell ]]>'],
     ])('%j', async (typed, name) => {
         expect(await readAll('name', kmlOf(placemarkAt(typed) + placemarkAt('Next')))).toEqual([name, 'Next']);
@@ -37,6 +41,7 @@ test('field fault: a file is read in the encoding that it declares', async () =>
 
     expect(await readAll('name', reported('declared-latin1.kml'))).toEqual(['Mühle']);
     expect(await readAll('name', Buffer.from(declaring('windows-1252', '5 \x80'), 'latin1'))).toEqual(['5 €']);
+    expect(await readAll('name', Buffer.from(`\r\n${declaring('ISO-8859-1', 'Mühle')}`, 'latin1'))).toEqual(['Mühle']);
     expect(await readAll('name', Buffer.from(declaring('ISO-8859-2', '\xa3o\xb6'), 'latin1'))).toEqual(['Łoś']);
     expect(await readAll('name', Buffer.from(`\ufeff${declaring('UTF-16', 'Łoś')}`, 'utf16le'))).toEqual(['Łoś']);
     expect(await readAll('name', declaring('UTF-16', 'Łoś'))).toEqual(['Łoś']);
@@ -69,6 +74,21 @@ describe('KML', () => {
         const kmz = zipOf({'doc.kml': kmlOf(content.join('')), 'styles.kml': kmlOf(`<Style id="far">${style}</Style>`)});
 
         expect(await readAll('color', kmz)).toEqual(['#00ff00', '#0000ff', '#ff0000', '#ffff00', '#ffff00', '#00ff00', '#00ff00', undefined]);
+    });
+
+    test("a pin's colour may be in its icon's name, and a description in its snippet", async () => {
+        const pin = (href) => placemark(`<Snippet>Wet</Snippet><Style><IconStyle><Icon><href>${href}</href></Icon></IconStyle></Style>`, KML_POINT);
+        const icons = ['pushpin/red-pushpin.png', 'paddle/grn-circle.png', 'placemarks/placemark-blue.png', 'pushpin/ylw-pushpin.png', 'shapes/red.png/x.png'];
+
+        expect(await read(kmlOf(icons.map(pin).join('')))).toMatchObject(
+            ['#ff0000', '#008000', '#0000ff', undefined, undefined].map((color) => ({color, description: 'Wet'})),
+        );
+    });
+
+    test('a folder is hidden however much stands before its word for that', async () => {
+        const folder = `<Folder>${'<ExtendedData/>'.repeat(30)}<visibility>0</visibility>${placemarkAt('Cache')}</Folder>`;
+
+        expect(await readAll('hidden', kmlOf(folder))).toEqual([true]);
     });
 
     test('a hidden folder or link hides all below it', async () => {
@@ -153,4 +173,23 @@ test('a table gives points and WKT shapes, and names the row of what it skips', 
     expect(await skippedOf(shapes)).toEqual([['Odd', 4, 'notWkt']]);
     expect(await skippedOf(`name,wkt\nLong,"LINESTRING (${'1 2,'.repeat(5000)}1 2)"`)).toEqual([['Long', 2, 'wktTooLong']]);
     expect(await readAll('geometry', 'Name\tCoordinates\nGate\t47.1, 9.52')).toEqual([POINT]);
+    expect(await read('[Draft] Points\nPlace,Link\nGate,"geo:47.1,9.52"')).toMatchObject([{name: 'Gate', geometry: POINT}]);
+    expect(await skippedOf('name,lat,lng\nGate,47,1,9,52')).toEqual([['Gate', 2, 'extraCells']]);
+    expect(await readAll('name', 'name;grid\nShed;31T CH 757 106\nMill;758 107')).toEqual(['Shed', 'Mill']);
+});
+
+test('a workbook gives the points of each sheet that has some, in a folder of its name', async () => {
+    const workbook = readFileSync(new URL('fixtures/points.xlsx', import.meta.url));
+
+    expect(await read(workbook)).toMatchObject([
+        {name: 'Mühle', folder: 'Saturday', geometry: POINT, color: '#ff0000', kind: 'noGo', hidden: false},
+        {name: 'Cache', folder: 'Sunday', geometry: POINT, hidden: true},
+    ]);
+});
+
+test('files in a zip are told by their content, whatever their names', async () => {
+    const zip = zipOf({'field.xml': kmlOf(placemarkAt('Gate')), 'points.txt': 'name,lat,lng\nMill,47.1,9.52', 'files/icon': Buffer.from('ffd8ffe0', 'hex')});
+    const {shapes, skipped} = await readMapFile(zip);
+
+    expect([shapes.map(({name}) => name), skipped]).toEqual([['Gate', 'Mill'], []]);
 });

@@ -142,6 +142,23 @@ test('field fault 25: swapped coordinates give a warning that does not block, an
     expect((await preview(sheet.replace('42.53672', '52.53672'))).warnings.map(({code}) => code)).toEqual(['swappedPlace', 'farPlace']);
 });
 
+test.each(['lat;lng', 'coordinates'])('swapped coordinates that lie beyond the pole block, and can be swapped back: %s', async (headings) => {
+    const sheet = `title;faction;points;${headings}\nGate;Red;1;${['-122.11', '37.51'].join(headings.includes(';') ? ';' : ', ')}`;
+
+    expect((await preview(sheet)).problems).toMatchObject([{row: 2, code: 'swappedBeyondPole'}]);
+    expect((await ok(send(sheet, 'swap=true'))).missions).toMatchObject([{objectives: [{lat: 37.51, lng: -122.11}]}]);
+});
+
+test('a cell may repeat the word of its heading, and a dash is no place', async () => {
+    const {problems, missions} = await preview('Mission;Team;Point value;Location\nA;Red team;50 pts;42.53825, 1.48640\nB;Team Blue;1 Punkt;-');
+
+    expect(problems).toEqual([]);
+    expect(missions).toMatchObject([
+        {factionId: game.red.id, points: 50, objectives: [SHED]},
+        {factionId: game.blue.id, points: 1, objectives: []},
+    ]);
+});
+
 test('an import does not overwrite a mission whose number was taken since its preview', async () => {
     const sheet = 'number,title,faction,points\n1001,From the sheet,Red,1';
     const {fingerprint} = await preview(sheet);

@@ -102,18 +102,31 @@ test('a plain picture is previewed upright, needs its corners, and keeps four of
     }
 });
 
-test('too many pixels are refused by the header alone, and a broken picture or an SVG is not drawn', async () => {
-    const huge = Buffer.from(PNG);
-    const svg = '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>';
+const claiming = (width, height, {interlaced = false} = {}) => {
+    const png = Buffer.from(PNG);
 
-    huge.writeUInt32BE(30000, 16);
-    huge.writeUInt32BE(30000, 20);
-    huge.writeUInt32BE(crc32(huge.subarray(12, 29)), 29);
+    png.writeUInt32BE(width, 16);
+    png.writeUInt32BE(height, 20);
+    png.writeUInt8(Number(interlaced), 28);
+    png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
+
+    return png;
+};
+
+test('a picture within the pixels is refused by its header if decoding it would take too much memory', async () => {
+    expect(await send(claiming(590000, 100), 'preview=true')).toMatchObject({status: 413, body: {code: 'pictureTooLong'}});
+    expect(await send(claiming(9000, 6000, {interlaced: true}), 'preview=true')).toMatchObject({status: 413, body: {code: 'pictureTooHeavy'}});
+});
+
+test('too many pixels are refused by the header alone, and a broken picture or an SVG is not drawn', async () => {
+    const huge = claiming(30000, 30000);
+    const svg = '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>';
 
     for (const file of [huge, kmzOf(overlayOf('files/Site Map.png'), huge)]) {
         expect(await send(file, 'preview=true')).toMatchObject({status: 413, body: {code: 'pictureTooLarge', message: expect.stringContaining('900')}});
     }
     expect((await send(PNG.subarray(0, PNG.length - 40), 'preview=true')).body.code).toBe('brokenPicture');
+    expect((await ok(send(zipOf({'doc.kml': kmlOf(overlayOf('a.bmp')), 'a.bmp': 'BM'})))).skipped).toMatchObject([{code: 'brokenPicture'}]);
     expect(await ok(send(kmzOf(overlayOf('files/Site Map.png'), svg)))).toMatchObject({features: [], skipped: [{code: 'brokenPicture'}]});
 });
 

@@ -47,13 +47,20 @@ export const {tooManyLayerFeatures, tooManyItemsInFile, tooManyPointsInFile, not
         }),
     });
 
-const megapixels = (pixels) => Math.ceil(pixels / 1000000);
-
-export const {unclosedQuote, brokenPicture, pictureTooLarge, tooManyPictures, pictureNeedsPlace, notForAPicture} = defineProblems({
+export const {textBeforeMap, unclosedQuote} = defineProblems({
+    textBeforeMap: aboutFile({
+        en: ({text}) => `The file begins with "${text}", which is no part of the map. Delete the lines around the map, or export it again.`,
+        de: ({text}) => `Die Datei beginnt mit "${text}", was nicht zur Karte gehört. Lösche die Zeilen um die Karte herum oder exportiere sie neu.`,
+    }),
     unclosedQuote: aboutFile({
         en: ({row}) => `The file is cut off, or a quotation mark in row ${row} is not closed. Save it again.`,
         de: ({row}) => `Die Datei ist unvollständig, oder ein Anführungszeichen in Zeile ${row} wird nicht geschlossen. Speichere sie noch einmal.`,
     }),
+});
+
+const megapixels = (pixels) => Math.ceil(pixels / 1000000);
+
+export const {brokenPicture, pictureTooLarge, pictureTooLong, pictureTooHeavy, tooManyPictures, pictureNeedsPlace, notForAPicture} = defineProblems({
     brokenPicture: aboutFile({
         en: () => 'The picture is cut off, or of a kind that cannot be read. Save it again as PNG or JPEG.',
         de: () => 'Das Bild ist unvollständig oder nicht lesbar. Speichere es noch einmal als PNG oder JPEG.',
@@ -63,6 +70,20 @@ export const {unclosedQuote, brokenPicture, pictureTooLarge, tooManyPictures, pi
         field: 'file',
         en: ({pixels}) => `The file holds ${megapixels(pixels)} megapixels, and ${megapixels(LIMITS.picturePixels)} is the most. Save the picture smaller.`,
         de: ({pixels}) => `Die Datei enthält ${megapixels(pixels)} Megapixel, erlaubt sind ${megapixels(LIMITS.picturePixels)}. Speichere das Bild kleiner.`,
+    },
+    pictureTooLong: {
+        status: 413,
+        field: 'file',
+        en: ({limit}) => `The picture has an edge of more than ${limit} pixels. Save it smaller.`,
+        de: ({limit}) => `Das Bild hat eine Kante von mehr als ${limit} Pixeln. Speichere es kleiner.`,
+    },
+    pictureTooHeavy: {
+        status: 413,
+        field: 'file',
+        en: ({limit}) =>
+            `Above ${megapixels(limit)} megapixels, a picture must be an ordinary JPEG or PNG: not progressive, interlaced or 16-bit. Save it so, or smaller.`,
+        de: ({limit}) =>
+            `Über ${megapixels(limit)} Megapixel muss ein Bild ein gewöhnliches JPEG oder PNG sein: nicht progressiv, interlaced oder mit 16 Bit. Speichere es so oder kleiner.`,
     },
     tooManyPictures: {
         status: 413,
@@ -97,6 +118,14 @@ export const importWarnings = defineProblems({
     hiddenInFile: {
         en: ({names}) => `Hidden in the file, so only staff will see: ${some(names)}`,
         de: ({names}) => `In der Datei ausgeblendet, deshalb nur für die Orga sichtbar: ${some(names)}`,
+    },
+    swappedPlaces: {
+        en: ({names}) => `Far from the rest, and latitude and longitude seem to be swapped: ${some(names)}`,
+        de: ({names}) => `Weit vom Rest entfernt, und Breite und Länge scheinen vertauscht zu sein: ${some(names)}`,
+    },
+    farPlaces: {
+        en: ({names}) => `Far from the rest, so check the coordinates: ${some(names)}`,
+        de: ({names}) => `Weit vom Rest entfernt, prüfe die Koordinaten: ${some(names)}`,
     },
     descriptionShortened: {
         en: ({names}) => `Description cut to ${LIMITS.noteLength} characters: ${some(names)}`,

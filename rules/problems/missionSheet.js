@@ -110,6 +110,10 @@ export const sheetProblems = refusals({
         en: ({label, km}) => `"${label}" lies ${km} km from the rest. Its latitude and longitude seem to be swapped.`,
         de: ({label, km}) => `"${label}" liegt ${km} km vom Rest entfernt. Breite und Länge scheinen vertauscht zu sein.`,
     },
+    swappedBeyondPole: {
+        en: () => 'A latitude is at most 90. Latitude and longitude seem to be swapped.',
+        de: () => 'Eine Breite ist höchstens 90. Breite und Länge scheinen vertauscht zu sein.',
+    },
     previewOutdated: {
         status: 409,
         en: () => 'The missions have changed since the preview, so nothing was imported. Check the new preview.',

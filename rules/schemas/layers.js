@@ -109,14 +109,15 @@ const corners = v.pipe(
 
 const trueOrFalse = v.picklist(['true', 'false']);
 
+const switchedOn = v.pipe(
+    trueOrFalse,
+    v.transform((word) => word === 'true'),
+);
+
 export const LayerImportQuery = withFactionWhereNeeded({
     ...{layer: v.optional(layer), visibility, factionId, folders: v.optional(folders), corners: v.optional(corners)},
-    replace: v.optional(
-        v.pipe(
-            trueOrFalse,
-            v.transform((word) => word === 'true'),
-        ),
-    ),
+    replace: v.optional(switchedOn),
+    swap: v.optional(switchedOn),
     preview: v.optional(trueOrFalse),
 });
 

@@ -24,6 +24,17 @@ export const kmlChannels = (text = '') => {
     return {color: red && cssColor(`#${red}${green}${blue}${alpha}`), opacity: parseInt(alpha, 16) / 255};
 };
 
+// Not Google Earth's "ylw", which is the pin of those who chose none.
+const PIN_COLORS = {grn: 'green', blu: 'blue', ltblu: 'cyan'};
+const PIN = /(?:^|\/)(?:(?:pushpin|paddle)\/([a-z]+)-[a-z]+|placemark-([a-z]+))\.png$/;
+
+/** The stock pins of Google Earth and Organic Maps have their colour in their name. */
+export const iconColor = (href = '') => {
+    const [, google, organicMaps] = PIN.exec(href) ?? [];
+
+    return cssColor(PIN_COLORS[google] ?? google ?? organicMaps);
+};
+
 /** Android apps put the opacity first, where CSS has it last. */
 export const androidColor = (text = '') => cssColor(text.replace(/^#?([\da-f]{2})([\da-f]{6})$/i, '#$2$1'));
 

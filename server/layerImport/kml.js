@@ -9,6 +9,7 @@ import {describeItem, readValues} from './properties.js';
 import {childNamed, childrenNamed, textAt} from './xmlRecords.js';
 
 const SIDES = ['west', 'south', 'east', 'north'];
+const TEXTS = ['rotation', 'name', 'description', 'Snippet', 'visibility', 'coordinates', 'coord', 'href', 'value', 'SimpleData'];
 
 // Google Earth calls a table's columns Data, and QGIS SimpleData.
 const extendedValues = (placemark) => {
@@ -78,7 +79,7 @@ const readRecord = (record, file) => {
         name: textAt(record, 'name') || name,
         properties: {
             ...properties,
-            description: textOfHtml(textAt(record, 'description')) || properties?.description,
+            description: textOfHtml(textAt(record, 'description')) || properties?.description || textAt(record, 'Snippet'),
             hidden: isSwitchedOff(record) || properties?.hidden,
         },
         complete: lookUpLater(record.group, styleOf(record, file), file.styles),
@@ -89,7 +90,7 @@ export const kml = {
     records: new Set([...Object.keys(READERS), ...STYLE_RECORDS]),
     groups: new Set(['Document', 'Folder']),
     parts: new Set([...SHAPE_PARTS, ...STYLE_PARTS, 'Model', 'Link', 'Url', 'Icon', 'LatLonBox', 'LatLonQuad', 'ExtendedData', 'SchemaData', 'Data']),
-    texts: new Set([...STYLE_TEXTS, ...SIDES, 'rotation', 'name', 'description', 'visibility', 'coordinates', 'coord', 'href', 'value', 'SimpleData']),
+    texts: new Set([...STYLE_TEXTS, ...SIDES, ...TEXTS]),
     read: (record, file) => {
         if (!STYLE_RECORDS.includes(record.tag)) {
             return readRecord(record, file);

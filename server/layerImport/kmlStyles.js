@@ -1,4 +1,4 @@
-import {kmlChannels} from './colors.js';
+import {iconColor, kmlChannels} from './colors.js';
 import {childNamed, childrenNamed, textAt} from './xmlRecords.js';
 
 // A style map may name another, and so in the end itself.
@@ -11,9 +11,10 @@ export const STYLE_TEXTS = ['styleUrl', 'key', 'color', 'fill'];
 const colorsOf = (style) => {
     const [marker, line, fill] = ['IconStyle', 'LineStyle', 'PolyStyle'].map((tag) => kmlChannels(textAt(style, tag, 'color')).color);
     const isFilled = !['0', 'false'].includes(textAt(style, 'PolyStyle', 'fill'));
-
     // White leaves an icon as it is, and is the fill of an area for which nobody chose one.
-    return {marker: marker === '#ffffff' ? undefined : marker, line, fill: isFilled && fill !== '#ffffff' ? fill : undefined};
+    const tint = marker === '#ffffff' ? undefined : marker;
+
+    return {marker: tint ?? iconColor(textAt(style, 'IconStyle', 'Icon', 'href')), line, fill: isFilled && fill !== '#ffffff' ? fill : undefined};
 };
 
 const keyOf = (url, file) => {

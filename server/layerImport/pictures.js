@@ -1,14 +1,17 @@
 // Turns the pictures of an upload into WebP files that a phone can draw, without their metadata.
 // This runs outside the worker pool: libvips has threads of its own, and memory that the pool's cap does not see.
+// So the header must show that a picture needs no more than about 250 MB, and only one is decoded at a time.
 
 import pLimit from 'p-limit';
 import {cornersOf, fromPlane, geometryOfCorners, toPlane} from '../../rules/pictureCorners.js';
-import {brokenPicture, pictureTooLarge, tooManyPictures} from '../../rules/problems/layers.js';
+import {brokenPicture, pictureTooHeavy, pictureTooLarge, pictureTooLong, tooManyPictures} from '../../rules/problems/layers.js';
 import {LIMITS} from '../../rules/terms.js';
+import {isPicture} from '../files/signatures.js';
 import {sha256} from '../services/secrets.js';
 
-// PNG, JPEG, GIF, WebP and TIFF. Nothing else reaches libvips, which would also draw an SVG file with all that it links to.
-const SIGNATURES = /^(89504e47|ffd8ff|47494638|52494646.{8}57454250|49492a00|4d4d002a)/;
+// The decoder holds a few hundred rows of an ordinary JPEG or PNG at a time, and any other picture whole.
+const LONGEST_EDGE = 16384;
+const MOST_PIXELS_HELD_WHOLE = 16000000;
 
 // What the pictures of one file may take together. A phone holds each pixel in 4 bytes of graphics memory.
 const MOST_STORED_PIXELS = 12000000;
@@ -17,15 +20,25 @@ const LONGEST_SECONDS = 30;
 
 const oneAtATime = pLimit(1);
 
-export const isPicture = (bytes) => SIGNATURES.test(Buffer.from(bytes.subarray(0, 12)).toString('hex'));
-
 const open = async (bytes) => {
     // Loaded on first use, since libvips costs memory that a server without pictures need not spend.
     const {default: sharp} = await import('sharp');
+    // Nothing else reaches libvips, which would also draw an SVG file with all that it links to.
     const image = isPicture(bytes) && sharp(bytes, {failOn: 'error', limitInputPixels: false, autoOrient: true});
-    const size = image && (await image.metadata().catch(() => null))?.autoOrient;
+    const header = image && (await image.metadata().catch(() => null));
 
-    return size && {sharp, image: image.timeout({seconds: LONGEST_SECONDS}), ...size};
+    return header && {sharp, image: image.timeout({seconds: LONGEST_SECONDS}), header, ...header.autoOrient};
+};
+
+const requireDecodable = ({header: {width, height, format, isProgressive, depth}}) => {
+    const isReadInRows = ['jpeg', 'png'].includes(format) && !isProgressive && depth === 'uchar';
+
+    if (Math.max(width, height) > LONGEST_EDGE) {
+        throw pictureTooLong({limit: LONGEST_EDGE});
+    }
+    if (!isReadInRows && width * height > MOST_PIXELS_HELD_WHOLE) {
+        throw pictureTooHeavy({limit: MOST_PIXELS_HELD_WHOLE});
+    }
 };
 
 // KML spaces a picture's rows evenly by latitude, and the map does not. Within a site the difference is under a pixel.
@@ -74,6 +87,7 @@ export const preparePictures = async (pictures) => {
     if (pixels > LIMITS.picturePixels) {
         throw pictureTooLarge({pixels});
     }
+    opened.filter(Boolean).forEach(requireDecodable);
 
     const prepare = async (picture, index) => {
         const converted = picture && (await oneAtATime(convert, picture, scale, pictures[index].geometry).catch(() => null));

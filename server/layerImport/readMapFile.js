@@ -6,10 +6,12 @@
 
 import {posix} from 'node:path';
 import {unescape} from 'node:querystring';
-import {getEncoding} from 'encoding-sniffer';
-import {notAMapFile, nothingToImport, skipReasons, tooManyItemsInFile, tooManyPointsInFile} from '../../rules/problems/layers.js';
+import {notAMapFile, nothingToImport, skipReasons, textBeforeMap, tooManyItemsInFile, tooManyPointsInFile} from '../../rules/problems/layers.js';
+import {fileProblems} from '../../rules/problems/missionSheet.js';
 import {Problem} from '../../rules/problems/problem.js';
 import {LIMITS} from '../../rules/terms.js';
+import {encodingOf} from '../../tiles/encoding.js';
+import {isPicture, isOldWorkbook} from '../files/signatures.js';
 import {decodeText} from '../files/text.js';
 import {isZip, unzipBounded, unzipBudget} from '../files/unzip.js';
 import {checkItem, tidyName} from './checkItem.js';
@@ -17,15 +19,20 @@ import {cursorOnTarget} from './cursorOnTarget.js';
 import {readGeoJson} from './geoJson.js';
 import {gpx} from './gpx.js';
 import {kml} from './kml.js';
+import {markStrays} from './strays.js';
 import {readXmlRecords} from './xmlRecords.js';
 
 const XML_FORMATS = new Map(Object.entries({kml, Document: kml, Folder: kml, Placemark: kml, gpx, event: cursorOnTarget}));
 
-const MAP_FILE = /\.(kml|kmz|gpx|geojson|json|umap|cot|csv|tsv|xlsx|zip)$/i;
-const PICTURE_FILE = /\.(png|jpe?g|gif|webp|tiff?)$/i;
+const PICTURE_FILE = /\.(png|jpe?g|gif|webp|tiff?|bmp|svg)$/i;
+
+// A bracket alone may also begin a table's title.
+const JSON_START = /^\s*(\{|\[\s*([[\]{]|$))/;
+const MAP_ON_A_LATER_LINE = /^[ \t]*(\{\s*"|<(\?xml|kml|gpx)\b)/m;
+const START_LENGTH = 2000;
 
 // What archivers and TAK add, a KMZ's icons, and a shapefile's side files. Listing them as skipped would bury what matters.
-const PACKAGING = /(^|\/)(__MACOSX\/|\.|manifest\.xml$|Thumbs\.db$)|\.(bmp|svg|ico|dae|xsl|shx|dbf|prj|cpg)$/i;
+const PACKAGING = /(^|\/)(__MACOSX\/|\.|manifest\.xml$|Thumbs\.db$)|\.(ico|dae|xsl|shx|dbf|prj|cpg)$/i;
 
 // A TAK package holds a KMZ, and someone zips that for an e-mail.
 const DEEPEST_ZIP = 3;
@@ -35,22 +42,34 @@ const MOST_POINTS_IN_A_FILE = 1000000;
 // The libraries for tables take longer to load than most map files take to read.
 const loadTableReaders = () => import('./table.js');
 
-const readText = async (bytes, onItem, file) => {
-    const text = decodeText(bytes, getEncoding(bytes, {defaultEncoding: 'utf-8'}));
-    const [first] = text.trimStart();
+const textOf = (bytes) => {
+    try {
+        return decodeText(bytes, encodingOf(bytes));
+    } catch (error) {
+        // A PDF or a phone's HEIC photo is not helped by another encoding.
+        throw bytes.includes(0) ? notAMapFile() : error;
+    }
+};
 
-    if (first === '<') {
+const readText = async (bytes, onItem, file) => {
+    const text = textOf(bytes);
+    const start = text.trimStart().slice(0, START_LENGTH);
+
+    if (start.startsWith('<')) {
         return readXmlRecords(text, XML_FORMATS, (format, record) => {
             const item = format.read(record, file);
 
             return item && onItem({...item, ...(record.oversized && {reason: skipReasons.tooManyPoints()})});
         });
     }
-    if (first === '{' || first === '[') {
+    if (JSON_START.test(start)) {
         return readGeoJson(text, onItem, file.spendPoints);
     }
-    if (!first) {
+    if (!start) {
         throw nothingToImport();
+    }
+    if (MAP_ON_A_LATER_LINE.test(start)) {
+        throw textBeforeMap({text: start.split(/[\r\n]/, 1)[0].slice(0, 40)});
     }
 
     return (await loadTableReaders()).readCsvTable(text, onItem, file);
@@ -77,17 +96,17 @@ const readZip = async (bytes, onItem, zip, depth) => {
     const pathOf = (name) => comparable(`${zip.path}/${name}`);
     const siblings = new Map([...files].map(([name, content]) => [pathOf(name), content]));
 
-    if (files.has('xl/workbook.xml')) {
+    if (files.has('xl/workbook.xml') || files.get('mimetype')?.includes('spreadsheet')) {
         return (await loadTableReaders()).readWorkbookTables(bytes, onItem, zip);
     }
-    for (const [name, content] of [...files].filter(([each]) => !PICTURE_FILE.test(each))) {
+    for (const [name, content] of [...files].filter(([each, its]) => !PICTURE_FILE.test(each) && !isPicture(its))) {
         const path = pathOf(name);
         // A link to another file of the same zip loses nothing, since that file is read too.
         const onOwnItem = (item) => onItem({isFollowed: siblings.has(item.linksTo), ...item, paths: [...(item.paths ?? []), path]});
 
         try {
-            if (!MAP_FILE.test(name)) {
-                throw /\.shp$/i.test(name) ? skipReasons.shapefile() : notAMapFile();
+            if (/\.shp$/i.test(name)) {
+                throw skipReasons.shapefile();
             }
             await readAny(content, onOwnItem, describeFile(zip, path, siblings), depth + 1);
         } catch (error) {
@@ -100,6 +119,9 @@ const readZip = async (bytes, onItem, zip, depth) => {
 };
 
 const readAny = (bytes, onItem, file, depth) => {
+    if (isOldWorkbook(bytes)) {
+        throw fileProblems.oldWorkbook();
+    }
     if (!isZip(bytes)) {
         return readText(bytes, onItem, file);
     }
@@ -127,19 +149,19 @@ const findHiddenPaths = (links) => {
 };
 
 const finishShape = (shape, hiddenPaths) => {
-    const {name, geometry, picture, paths = []} = shape;
+    const {name, geometry, picture, row, paths = []} = shape;
     const {folder, hidden, ...properties} = completed(shape);
     const isHidden = Boolean(hidden) || paths.some((path) => hiddenPaths.has(path));
 
-    return {name, geometry, picture, properties: {...properties, folder: tidyName(folder), hidden: isHidden}};
+    return {name, geometry, picture, row, properties: {...properties, folder: tidyName(folder), hidden: isHidden}};
 };
 
 /**
  * Reads GeoJSON, KML, KMZ, GPX, a table or a TAK data package, told apart by content since phones often lose a file's ending.
  * Gives `{shapes: [{name, geometry, properties, picture?}], skipped: [{name, reason, row?}]}`, where a reason is a Problem.
- * `near` is a place in the event, which a short grid reference needs.
+ * `near` is a place in the event, which a short grid reference needs. `swap` mends places whose latitude and longitude seem swapped.
  */
-export const readMapFile = async (bytes, {near} = {}) => {
+export const readMapFile = async (bytes, {near, swap} = {}) => {
     const [shapes, skipped, links] = [[], [], []];
     let points = 0;
 
@@ -161,12 +183,13 @@ export const readMapFile = async (bytes, {near} = {}) => {
         }
     };
 
-    await readAny(bytes, onItem, describeFile({unzipBudget: unzipBudget(), styles: new Map(), spendPoints, near}, 'upload'), 0);
+    await readAny(bytes, onItem, describeFile({unzipBudget: unzipBudget(), styles: new Map(), spendPoints, near, swap}, 'upload'), 0);
     if (shapes.length + skipped.length === 0) {
         throw nothingToImport();
     }
 
     const hiddenPaths = findHiddenPaths(links);
+    const finished = shapes.map((shape) => finishShape(shape, hiddenPaths));
 
-    return {shapes: shapes.map((shape) => finishShape(shape, hiddenPaths)), skipped};
+    return {shapes: markStrays(finished, {near, swap}), skipped};
 };

@@ -1,6 +1,7 @@
 import {geometryOfCorners} from '../../rules/pictureCorners.js';
+import {isPicture} from '../files/signatures.js';
 import {tidyName} from './checkItem.js';
-import {isPicture, preparePictures} from './pictures.js';
+import {preparePictures} from './pictures.js';
 
 const STARTING_OPACITY_PERCENT = 80;
 
@@ -26,12 +27,12 @@ const readPlainPicture = async ({name, bytes}, corners) => {
  * `{shapes, skipped, pictures, unplacedPicture?}` of an uploaded file. A shape's geometry is text, and a picture's shape has its
  * `pictureId`. A plain picture has a shape only once it is given `corners`.
  */
-export const readUploadedMap = async (workers, upload, {corners, near, language}) => {
+export const readUploadedMap = async (workers, upload, {corners, near, swap, language}) => {
     if (isPicture(upload.bytes)) {
         return readPlainPicture(upload, corners);
     }
 
-    const {shapes, overlays, skipped} = await workers.run('readMapFile', {bytes: upload.bytes, near, language});
+    const {shapes, overlays, skipped} = await workers.run('readMapFile', {bytes: upload.bytes, near, swap, language});
     const prepared = await preparePictures(overlays.map(({picture, geometry}) => ({bytes: picture, geometry})));
 
     prepared.forEach((picture, index) => {

@@ -1,10 +1,12 @@
 // A table with one point or one WKT shape in each row, from a CSV file or a workbook.
 import {wktToGeoJSON} from '@terraformer/wkt';
 import {notAMapFile, skipReasons, unclosedQuote} from '../../rules/problems/layers.js';
+import {sheetProblems} from '../../rules/problems/missionSheet.js';
 import {Problem} from '../../rules/problems/problem.js';
-import {isEmpty, readDegrees, readPlaceCell, readText, refuseFaultyCell} from '../missionSheet/cells.js';
-import {ROWS_ABOVE_HEADER, simplify} from '../missionSheet/columns.js';
+import {isEmpty, middleOfCells, readDegrees, readPlaceCell, readText, refuseFaultyCell} from '../missionSheet/cells.js';
+import {arePlaces, ROWS_ABOVE_HEADER, sampleOf, simplify} from '../missionSheet/columns.js';
 import {HEADINGS} from '../missionSheet/headings.js';
+import {swapBeyondPole} from '../missionSheet/strays.js';
 import {readXlsx, splitCsv} from '../missionSheet/tables.js';
 import {describeItem, readValues} from './properties.js';
 
@@ -49,6 +51,15 @@ const findHeader = (rows) =>
         .map((header) => ({...header, width: Object.keys(header.columns).length}))
         .sort((one, other) => other.width - one.width)[0];
 
+/** "Place" or "Location" may hold names, and then a later heading holds the coordinates. */
+const withSuitingPlace = (rows, {index, columns}) => {
+    const headings = rows[index].map(simplify);
+    const candidates = HEADINGS.place.guesses.map((heading) => headings.indexOf(simplify(heading))).filter((at) => at >= 0);
+    const place = candidates.find((at) => arePlaces(sampleOf(rows, index, at)));
+
+    return place === undefined ? columns : {...columns, place};
+};
+
 const readWkt = (cell, spendPoints) => {
     const text = String(cell)
         .trim()
@@ -67,11 +78,16 @@ const readWkt = (cell, spendPoints) => {
     }
 };
 
-const geometryOf = ({shape, lat, lng, place}, {spendPoints, near}) => {
+const geometryOf = (cells, {spendPoints, near, swap}) => {
     const pointAt = (at) => ({type: 'Point', coordinates: [at.lng, at.lat]});
+    const swapped = swapBeyondPole(cells);
+    const {shape, lat, lng, place} = swapped ?? cells;
 
     if (!isEmpty(shape)) {
         return readWkt(shape, spendPoints);
+    }
+    if (swapped && !swap) {
+        throw sheetProblems.swappedBeyondPole();
     }
     if (!isEmpty(lat) && !isEmpty(lng)) {
         [lat, lng].forEach(refuseFaultyCell);
@@ -98,25 +114,35 @@ const readRow = (cells, file) => {
     }
 };
 
+const readSheet = ({name, rows, header, brokenRow}, folder, onItem, file) => {
+    const columns = withSuitingPlace(rows, header);
+    const headings = rows[header.index];
+    const inTable = {...file, near: file.near ?? middleOfCells(sampleOf(rows, header.index, columns.place))};
+
+    if (brokenRow) {
+        throw unclosedQuote({row: brokenRow});
+    }
+    rows.forEach((row, index) => {
+        const repeatsHeader = Object.values(columns).every((at) => row[at] === headings[at]);
+
+        if (index > header.index && !repeatsHeader && !row.every(isEmpty)) {
+            const cells = Object.fromEntries(Object.entries(columns).map(([column, at]) => [column, row[at]]));
+            // In a CSV file, a comma outside quotation marks moves all cells after it.
+            const isShifted = name === null && !row.slice(headings.length).every(isEmpty);
+            const item = isShifted ? {name: cells.name, reason: sheetProblems.extraCells()} : readRow({folder, ...cells}, inTable);
+
+            onItem({...item, row: index + 1});
+        }
+    });
+};
+
 const readSheets = (sheets, onItem, file) => {
     const tables = sheets.map((sheet) => ({...sheet, header: findHeader(sheet.rows)})).filter(({header}) => header);
 
     if (tables.length === 0) {
         throw notAMapFile();
     }
-    for (const {name, rows, header, brokenRow} of tables) {
-        if (brokenRow) {
-            throw unclosedQuote({row: brokenRow});
-        }
-        rows.forEach((row, index) => {
-            const cells = Object.fromEntries(Object.entries(header.columns).map(([column, at]) => [column, row[at]]));
-            const repeatsHeader = Object.values(header.columns).every((at) => row[at] === rows[header.index][at]);
-
-            if (index > header.index && !repeatsHeader && !row.every(isEmpty)) {
-                onItem({...readRow({folder: tables.length > 1 ? name : '', ...cells}, file), row: index + 1});
-            }
-        });
-    }
+    tables.forEach((table) => readSheet(table, tables.length > 1 ? table.name : '', onItem, file));
 };
 
 export const readCsvTable = (text, onItem, file) => {

@@ -9,7 +9,6 @@ import {brokenXml, notAMapFile} from '../../rules/problems/layers.js';
 import {MOST_POINTS_IN_A_SHAPE} from '../../rules/schemas/layers.js';
 
 const DEEPEST = 200;
-const MOST_PARTS_OF_A_GROUP = 20;
 const MOST_ELEMENTS = MOST_POINTS_IN_A_SHAPE + 1000;
 
 export const childrenNamed = (element, tag) => element?.children.filter((child) => child.tag === tag) ?? [];
@@ -21,7 +20,12 @@ export const textAt = (element, ...path) => path.reduce(childNamed, element)?.te
 
 const withoutPrefix = (name) => name.slice(name.indexOf(':') + 1);
 
-const tokenize = (text, {onOpen, onClose, onText}) => {
+// Android writes an emoji as two references, one for each half.
+const HALF_OF_A_CHARACTER = /&#(5[5-7]\d{3});/g;
+
+const decodeEntities = (text) => decodeHTMLStrict(text.replace(HALF_OF_A_CHARACTER, (_, code) => String.fromCharCode(code)));
+
+const tokenize = (text, {onOpen, onClose, onText, onOtherMarkup}) => {
     const ignore = () => {};
     let tag = null;
     let attribute = null;
@@ -36,13 +40,14 @@ const tokenize = (text, {onOpen, onClose, onText}) => {
             onopentagname: (start, end) => (tag = {name: text.slice(start, end), attributes: {}, start: start - 1}),
             onattribname: (start, end) => (attribute = {name: withoutPrefix(text.slice(start, end)), value: ''}),
             onattribdata: (start, end) => (attribute.value += text.slice(start, end)),
-            onattribend: () => (tag.attributes[attribute.name] = decodeHTMLStrict(attribute.value)),
+            onattribend: () => (tag.attributes[attribute.name] = decodeEntities(attribute.value)),
             onopentagend: endTag(false),
             onselfclosingtag: endTag(true),
             onclosetag: (start, end) => onClose(text.slice(start, end), start),
-            ontext: (start, end) => onText(() => decodeHTMLStrict(text.slice(start, end))),
+            ontext: (start, end) => onText(() => decodeEntities(text.slice(start, end))),
             oncdata: (start, end, offset) => onText(() => text.slice(start, end - offset)),
-            ...{oncomment: ignore, ondeclaration: ignore, onprocessinginstruction: ignore, onend: ignore},
+            oncomment: (start, end) => text.endsWith('<!--', start) || onOtherMarkup(text.lastIndexOf('<', start - 1), end),
+            ...{ondeclaration: ignore, onprocessinginstruction: ignore, onend: ignore},
         },
     );
 
@@ -70,9 +75,10 @@ export const readXmlRecords = (text, formats, onRecord) => {
 
     const openText = () => (format?.texts.has(open.at(-1)?.element?.tag) ? open.at(-1).element : null);
 
-    const hasRoomIn = (parent) => {
+    const hasRoomIn = (parent, tag) => {
+        // Of a group's parts, only the first of each kind is read.
         if (!record) {
-            return parent.children.length < MOST_PARTS_OF_A_GROUP;
+            return !childNamed(parent, tag);
         }
         record.oversized ||= ++elementCount > MOST_ELEMENTS;
 
@@ -91,7 +97,7 @@ export const readXmlRecords = (text, formats, onRecord) => {
         if (!record && format.groups?.has(tag)) {
             return (group = {...element, group});
         }
-        if (!parent || !(format.parts.has(tag) || format.texts.has(tag)) || !hasRoomIn(parent)) {
+        if (!parent || !(format.parts.has(tag) || format.texts.has(tag)) || !hasRoomIn(parent, tag)) {
             return null;
         }
         parent.children.push(element);
@@ -126,9 +132,24 @@ export const readXmlRecords = (text, formats, onRecord) => {
         }
     };
 
+    // What begins with a bare "<", as in "speed<limit", runs on to the next ">". That may be the one of the text's own end.
+    const onOtherMarkup = (start, end) => {
+        if (!openText()) {
+            return;
+        }
+
+        const [markup, endTag] = [text.slice(start, end + 1), `</${open.at(-1).name}>`];
+        const endsText = markup.endsWith(endTag);
+
+        openText().text += endsText ? decodeEntities(markup.slice(0, -endTag.length)) : markup;
+        if (endsText) {
+            endElement();
+        }
+    };
+
     const onOpen = ({name, attributes, isEmpty, start, end}) => {
         if (openText()) {
-            return onText(() => text.slice(start, end + 1));
+            return onOtherMarkup(start, end);
         }
 
         format ??= formats.get(withoutPrefix(name));
@@ -156,7 +177,7 @@ export const readXmlRecords = (text, formats, onRecord) => {
         return unclosed ? refuse(start, unclosed.name) : endElement();
     };
 
-    tokenize(text, {onOpen, onClose, onText});
+    tokenize(text, {onOpen, onClose, onText, onOtherMarkup});
     if (!format || open.length > 0) {
         refuse(text.length, open.at(-1)?.name ?? 'xml');
     }

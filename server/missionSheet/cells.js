@@ -1,5 +1,6 @@
 // One cell to one value, and back. A reader throws a Problem that quotes the cell.
 import {parseMarkedAngle} from '../../rules/places/degrees.js';
+import {middleOf} from '../../rules/places/middle.js';
 import {readPlace} from '../../rules/places/readPlace.js';
 import {sheetProblems} from '../../rules/problems/missionSheet.js';
 import {sheetTimeProblems} from '../../rules/problems/sheetTimes.js';
@@ -26,12 +27,14 @@ const VERIFY_WHEN_WORDS = {
 
 const EVERY_FACTION = /^(all|any|each|every|everyone|everybody|alle|jede[r]?)( (factions?|teams?|sides?|fraktion(en)?|seiten?|partei(en)?))?$/i;
 const BOTH_FACTIONS = /^(both|beide)( (factions|teams|sides|fraktionen|seiten|parteien))?$/i;
+const WORD_FOR_FACTION = /^(team|side|faction|fraktion|seite) | (team|side|faction)$/i;
 const BETWEEN_FACTIONS = /[,;/&+\n]| and | und | vs\.? /i;
 
 // Normalising sorts each run of accents in quadratic time, and no language stacks this many.
 const STACKED_ACCENTS = /\p{M}{31}/u;
 
 const QUOTED_LENGTH = 40;
+const SAMPLE_CELLS = 200;
 
 export const quote = (cell) => ({value: String(cell).length > QUOTED_LENGTH ? `${String(cell).slice(0, QUOTED_LENGTH)}…` : String(cell)});
 
@@ -112,7 +115,11 @@ export const readWholeNumber = (cell, {decimalMark}) => {
     return parseInt(text, 10);
 };
 
-export const readMetres = (cell, sheet) => readWholeNumber(typeof cell === 'string' ? cell.trim().replace(/(?<=\d)\s?m$/i, '') : cell, sheet);
+const readWithUnit = (unit) => (cell, sheet) => readWholeNumber(typeof cell === 'string' ? cell.trim().replace(unit, '') : cell, sheet);
+
+export const readMetres = readWithUnit(/(?<=\d)\s?m$/i);
+
+export const readPoints = readWithUnit(/(?<=\d)\s?(pts?|points?|pkte?|punkte?|vp)\.?$/i);
 
 /** `hemispheres` is 'NS' for a latitude and 'EW' for a longitude. */
 export const readDegrees = (cell, hemispheres) => {
@@ -162,6 +169,9 @@ export const readPlaceCell = (cell, {near}) => {
     return place;
 };
 
+/** Where a table's own places lie, for the short grid references among them. */
+export const middleOfCells = (cells) => middleOf(cells.slice(0, SAMPLE_CELLS).flatMap((cell) => readPlace(cell).place ?? []));
+
 const LOOSELY = new Intl.Collator('en', {sensitivity: 'accent', ignorePunctuation: true});
 
 const factionsCalled = (wanted, factions) => {
@@ -186,7 +196,8 @@ export const readFactions = (cell, {factions}) => {
 
     const names = isOneName ? [text] : text.split(BETWEEN_FACTIONS, LIMITS.factions + 1).map((name) => name.trim());
     const named = names.map((name) => {
-        const matches = factionsCalled(name, factions);
+        const asWritten = factionsCalled(name, factions);
+        const matches = asWritten.length > 0 ? asWritten : factionsCalled(name.replace(WORD_FOR_FACTION, ''), factions);
 
         if (matches.length !== 1) {
             throw sheetProblems[matches.length === 0 ? 'unknownFaction' : 'ambiguousFaction'](details(name || text));

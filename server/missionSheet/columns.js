@@ -2,6 +2,7 @@
 import {readPlace} from '../../rules/places/readPlace.js';
 import {isEmpty, isYesOrNo} from './cells.js';
 import {HEADINGS} from './headings.js';
+import {swapBeyondPole} from './strays.js';
 import {looksLikeTime} from './times.js';
 
 export const ROWS_ABOVE_HEADER = 100;
@@ -33,11 +34,13 @@ const isWhole = (cell) => /^\s*\d+\s*$/.test(cell);
 
 const areTimes = (cells) => cells.length > 0 && cells.every(looksLikeTime);
 
+export const arePlaces = (cells) => cells.some((cell) => readPlace(cell).fault !== 'notAPlace' || swapBeyondPole({place: cell}));
+
 // A guess must suit what stands below it: "Location" may hold coordinates or a name, and "Mission" a title or a number.
 const SUITS = {
     number: (cells) => cells.length > 0 && cells.every(isWhole),
     title: (cells) => !cells.every(isWhole),
-    place: (cells) => cells.some((cell) => readPlace(cell).fault !== 'notAPlace'),
+    place: arePlaces,
     offerAt: areTimes,
     dueAt: areTimes,
 };
@@ -55,7 +58,7 @@ const isWanted = (column, columns) =>
     !columns.includes(column) && (column === 'place' ? !hasPlace(columns) : !HEADINGS[column].needsPlace || hasPlace(columns));
 
 /** What stands in one column below the header, less empty cells and repeats of the heading. */
-const sampleOf = (rows, index, position) =>
+export const sampleOf = (rows, index, position) =>
     rows
         .slice(index + 1, index + 1 + SAMPLE_ROWS)
         .map((row) => row[position])

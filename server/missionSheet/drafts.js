@@ -1,14 +1,10 @@
 // Rows to missions. Each fault is reported with its row and column, and reading goes on.
-import {middleOf} from '../../rules/places/middle.js';
-import {readPlace} from '../../rules/places/readPlace.js';
 import {sheetProblems} from '../../rules/problems/missionSheet.js';
 import {Problem} from '../../rules/problems/problem.js';
 import {MISSION_COLUMNS, TIMETABLE_COLUMNS} from '../../rules/sheetColumns.js';
 import {LIMITS} from '../../rules/terms.js';
-import {decimalMarkOf} from './cells.js';
+import {decimalMarkOf, middleOfCells} from './cells.js';
 import {FIELDS, readField} from './fields.js';
-
-const SAMPLE_ROWS = 200;
 
 // Stands for a cell that has been reported, so that it is not also reported as missing.
 const FAULTY = Symbol('faulty');
@@ -18,11 +14,9 @@ const hasObjective = (cells) => ['objective', 'lat', 'lng', 'place'].some((colum
 
 const isSame = (one, other) => String(one) === String(other);
 
-const fullPlacesIn = (rows) => rows.slice(0, SAMPLE_ROWS).flatMap(({cells}) => readPlace(cells.place).place ?? []);
-
 const createCellReader = (rows, event, report) => {
     const decimalMark = decimalMarkOf(rows.flatMap(({cells}) => [cells.lat, cells.lng]));
-    const sheet = {...event, decimalMark, near: event.near ?? middleOf(fullPlacesIn(rows))};
+    const sheet = {...event, decimalMark, near: event.near ?? middleOfCells(rows.map(({cells}) => cells.place))};
 
     return (row, column, cell) => {
         try {

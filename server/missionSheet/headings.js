@@ -26,7 +26,7 @@ export const HEADINGS = {
     points: {
         en: 'points',
         de: 'Punkte',
-        guesses: words('pts, pt, point, score, victory points, VP, value, reward, worth, Pkt, Pkte, Siegpunkte, Punktzahl, Wert'),
+        guesses: words('pts, pt, point, point value, points value, score, victory points, VP, value, reward, worth, Pkt, Pkte, Siegpunkte, Punktzahl, Wert'),
     },
     briefing: {
         en: 'briefing',

@@ -11,7 +11,7 @@ import {readDrafts} from './drafts.js';
 import {FIELDS} from './fields.js';
 import {numberMissions} from './numbering.js';
 import {dataRows} from './rows.js';
-import {checkStrays} from './strays.js';
+import {checkStrays, orderCoordinates} from './strays.js';
 import {isFarFromEvent, writeTime} from './times.js';
 
 const LISTED_PROBLEMS = 200;
@@ -112,7 +112,8 @@ export const planImport = async (tables, {sheet, swap, event, loadStored}) => {
     const [problems, warnings] = [collectProblems(), collectProblems()];
     const {report} = problems;
     const table = chooseTable(tables, sheet, report);
-    const drafts = table ? readDrafts(dataRows(table, problems), table.header.columns, event, problems) : [];
+    const rows = table && orderCoordinates(dataRows(table, problems), {swap}, report);
+    const drafts = table ? readDrafts(rows, table.header.columns, event, problems) : [];
 
     checkStrays(drafts, {near: event.near, swap}, warnings.report);
 

@@ -1,7 +1,7 @@
 // A table's header checked, and the rows below it by column.
 import {sheetProblems} from '../../rules/problems/missionSheet.js';
 import {OBJECTIVE_COLUMNS, SHEET_COLUMNS} from '../../rules/sheetColumns.js';
-import {isEmpty} from './cells.js';
+import {isDash, isEmpty} from './cells.js';
 import {areHeadings, areInOrder} from './columns.js';
 
 const REQUIRED = ['title', 'faction', 'points'];
@@ -38,7 +38,7 @@ export const dataRows = (table, {report, isFull}) => {
         const cells = {};
 
         for (const [column, position] of positions) {
-            if (!isEmpty(line[position])) {
+            if (!isEmpty(line[position]) && !(column === 'place' && isDash(line[position]))) {
                 cells[column] = line[position];
             }
         }

@@ -2,12 +2,12 @@ import {strFromU8, strToU8, zipSync} from 'fflate';
 import Papa from 'papaparse';
 import readWorkbook from 'read-excel-file/universal';
 import {fileProblems} from '../../rules/problems/missionSheet.js';
+import {isOldWorkbook} from '../files/signatures.js';
 import {decodeText} from '../files/text.js';
 import {isZip, unzipBounded} from '../files/unzip.js';
 import {UNCOMPUTED_FORMULA} from './cells.js';
 import {findHeaderRow, guessHeaderRow, headerAt, headerWidthOf, ROWS_ABOVE_HEADER} from './columns.js';
 
-const OLD_WORKBOOK_SIGNATURE = 'd0cf11e0';
 const SEPARATORS = [',', ';', '\t', '|'];
 const SEPARATOR_LINE = /^"?sep=(.)"?[,;\t]*\n/i;
 const MAX_CELLS = 10000000;
@@ -105,7 +105,7 @@ export const readXlsx = async (bytes) => {
  * If none has, those with any header, so that the user can say which of its `columns` is which.
  */
 export const readTables = async (bytes, {encoding, columns}) => {
-    if (Buffer.from(bytes.subarray(0, 4)).toString('hex') === OLD_WORKBOOK_SIGNATURE) {
+    if (isOldWorkbook(bytes)) {
         throw fileProblems.oldWorkbook();
     }
 

@@ -31,7 +31,7 @@ const listFolders = (shapes) => {
 };
 
 const listWarnings = (shapes, language) =>
-    Object.entries({hiddenInFile: 'hidden', descriptionShortened: 'isShortened'})
+    Object.entries({hiddenInFile: 'hidden', swappedPlaces: 'isSwapped', farPlaces: 'isFar', descriptionShortened: 'isShortened'})
         .map(([code, mark]) => ({code, names: shapes.filter(({properties}) => properties[mark]).map(({name}) => name)}))
         .filter(({names}) => names.length > 0)
         .map(({code, names}) => ({code, count: names.length, message: importWarnings[code]({names}).describe(language)}));
@@ -145,12 +145,12 @@ const saveImport = async (context, actor, {event, membership}, file, choice) => 
  * Gives the answer for `sendPages`. `readUpload` is called only once the actor may import.
  * The file is read before the write begins, so that it holds up no other.
  */
-export const importLayerFeatures = async (context, actor, eventId, {preview, corners, ...choice}, readUpload) => {
+export const importLayerFeatures = async (context, actor, eventId, {preview, corners, swap, ...choice}, readUpload) => {
     const {language} = actor;
     const access = await readInEvent(context, actor, layersTarget(eventId));
     const upload = await readUpload();
     const near = await loadEventPlace(context.db, access.event.id);
-    const file = {...(await readUploadedMap(context.workers, upload, {corners, near, language})), sourceFile: sourceOf(upload.name)};
+    const file = {...(await readUploadedMap(context.workers, upload, {corners, near, swap, language})), sourceFile: sourceOf(upload.name)};
     const {shapes, skipped} = file;
     const {pages, rest} = await (preview === 'true' ? previewImport(context, access, file, choice) : saveImport(context, actor, access, file, choice));
     const hasOwnSettings = shapes.some(({properties}) => properties.layer || properties.visibility || properties.factionName);

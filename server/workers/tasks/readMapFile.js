@@ -3,8 +3,8 @@ import {LIMITS} from '../../../rules/terms.js';
 import {readMapFile} from '../../layerImport/readMapFile.js';
 import {describeSkipped} from '../../layerImport/readUploadedMap.js';
 
-export default async ({bytes, near, language}) => {
-    const {shapes, skipped} = await readMapFile(bytes, {near});
+export default async ({bytes, near, swap, language}) => {
+    const {shapes, skipped} = await readMapFile(bytes, {near, swap});
     const overlays = shapes.filter(({picture}) => picture);
 
     if (overlays.length > LIMITS.pictures) {

@@ -5,6 +5,7 @@ import {LAYERS} from '../../../rules/terms';
 import {formOf} from './useFeatureList';
 import {isUnanswered} from './useLayerImport';
 import {useTheme} from '../../hooks/useTheme';
+import {Button} from '../Button/Button';
 import {Heading} from '../Heading/Heading';
 import {LayerFields} from './LayerFields';
 import {Notice} from '../Notice/Notice';
@@ -56,7 +57,7 @@ const Choices = ({upload: {preview, choice, keepOwn, replace}, hasLayer, faction
 };
 
 /** What a file would add, where it goes, and what was skipped and why. */
-export const LayerImportPanel = ({upload, features, factions, onChange, onRetry}) => {
+export const LayerImportPanel = ({upload, features, factions, onChange, onRetry, onSwap}) => {
     const {t} = useTranslation('layers');
     const {sheet, palette} = useTheme();
     const {file, preview, problem, folderLayers} = upload;
@@ -65,6 +66,7 @@ export const LayerImportPanel = ({upload, features, factions, onChange, onRetry}
     const found = counts.map(([form, count]) => t(`import.found.${form}`, {count}));
     // An import that got no answer may have been saved, so only the same one can safely be sent again.
     const mayChoose = Boolean(preview) && !isUnanswered(problem);
+    const maySwap = mayChoose && [...warnings, ...skipped].some(({code}) => code.startsWith('swapped'));
 
     const lines = [
         ...(mayChoose && folders.length > 1 ? [{heading: t('import.folders')}, ...folders.map((folder, index) => ({folder, index}))] : []),
@@ -104,6 +106,7 @@ export const LayerImportPanel = ({upload, features, factions, onChange, onRetry}
             {warnings.map(({code, message}) => (
                 <Notice key={code} text={message} />
             ))}
+            {maySwap && <Button variant="quiet" icon="swap-horizontal" label={t('missions:sheet.swap')} onPress={onSwap} />}
             {mayChoose && found.length > 0 && <Choices {...{upload, factions, onChange}} hasLayer={counts.some(([form]) => form !== 'picture')} />}
         </Section>
     );

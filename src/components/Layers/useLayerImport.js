@@ -21,15 +21,15 @@ const featuresToImport = (preview, folderLayers, corners) => {
     return corners ? [pictureFeature(preview.unplacedPicture, corners)] : preview.features.filter(({properties}) => !leftOut.has(properties.folder ?? ''));
 };
 
-const paramsOf = ({choice, keepOwn, folderLayers, replace, corners}) => {
+const paramsOf = ({choice, keepOwn, folderLayers, replace, swap, corners}) => {
     const folders = Object.entries(folderLayers).flatMap(([index, layer]) => (layer ? `${index}:${layer}` : []));
 
-    return {...(!keepOwn && choice), folders: folders.join() || undefined, replace: replace || undefined, corners: corners?.join()};
+    return {...(!keepOwn && choice), folders: folders.join() || undefined, replace: replace || undefined, swap, corners: corners?.join()};
 };
 
 /**
  * An import from picking the file, through its preview, to saving it. `features` are those that it would now add.
- * `upload` is null or `{file, preview?, problem?, choice, keepOwn, folderLayers, replace, corners?}`.
+ * `upload` is null or `{file, preview?, problem?, choice, keepOwn, folderLayers, replace, swap?, corners?}`.
  */
 export const useLayerImport = (eventId, onPreview) => {
     const {device, realtime, pictures, newId} = useServices();
@@ -63,11 +63,11 @@ export const useLayerImport = (eventId, onPreview) => {
         return {method: 'POST', url: `/events/${eventId}/layers/import`, params, data, headers: {'Content-Type': 'multipart/form-data'}};
     };
 
-    const read = async (file) => {
-        setUpload({id: newId(), file, choice: STARTING_CHOICE, folderLayers: {}});
+    const read = async (file, swap) => {
+        setUpload({id: newId(), file, swap, choice: STARTING_CHOICE, folderLayers: {}});
 
         const tooLarge = file.size > LIMITS.importBytes && {problem: fileTooLarge().toBody(i18n.language)};
-        const {result, problem} = tooLarge || (await call(requestFor(file, {preview: true})));
+        const {result, problem} = tooLarge || (await call(requestFor(file, {preview: true, swap})));
         // Another file that only has the same name must not wipe what is there.
         const replace = result?.earlier.recognised > result?.earlier.count / 2;
 
@@ -108,7 +108,8 @@ export const useLayerImport = (eventId, onPreview) => {
         busy,
         pick,
         confirm,
-        retry: () => read(upload.file),
+        retry: () => read(upload.file, upload.swap),
+        swap: () => read(upload.file, true),
         cancel: () => setUpload(null),
         change: (changes) => change(upload.file, changes),
     };

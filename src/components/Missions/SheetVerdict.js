@@ -16,25 +16,19 @@ export const EFFECTS = {
 const OTHER_ENCODINGS = ['windows-1252', 'utf-16'];
 const SHOWN_WARNINGS = 5;
 
-const Warnings = ({warnings, onSwap}) => {
+const Warnings = ({warnings, action}) => {
     const {t} = useTranslation('missions');
     const lines = warnings.slice(0, SHOWN_WARNINGS).map(({row, message}) => `${t('sheet.row', {row})}: ${message}`);
-    const canSwap = warnings.some(({code}) => code === 'swappedPlace');
 
-    return (
-        <Notice
-            tone="warning"
-            title={t('sheet.warnings', {count: warnings.length})}
-            text={lines.join('\n')}
-            action={canSwap && {icon: 'swap-horizontal', label: t('sheet.swap'), onPress: onSwap}}
-        />
-    );
+    return <Notice tone="warning" title={t('sheet.warnings', {count: warnings.length})} text={lines.join('\n')} action={action} />;
 };
 
 /** What the preview says of the chosen file, with the choices that settle how it is read. */
 export const SheetVerdict = ({sheet: {file, options, preview, problem, busy, recheck}}) => {
     const {t} = useTranslation('missions');
     const {sheet} = useTheme();
+    const swap = {icon: 'swap-horizontal', label: t('sheet.swap'), onPress: () => recheck({swap: true})};
+    const offerSwap = (list) => list.some(({code}) => code.startsWith('swapped')) && swap;
 
     return (
         <>
@@ -72,9 +66,14 @@ export const SheetVerdict = ({sheet: {file, options, preview, problem, busy, rec
                 />
             )}
             {preview && <SheetColumns key={`${file.name} ${options.sheet}`} preview={preview} onChange={(columns) => recheck({columns})} />}
-            {preview?.warnings.length > 0 && <Warnings warnings={preview.warnings} onSwap={() => recheck({swap: true})} />}
+            {preview?.warnings.length > 0 && <Warnings warnings={preview.warnings} action={offerSwap(preview.warnings)} />}
             {preview?.problems.length > 0 && (
-                <Notice tone="danger" title={t('sheet.problems', {count: preview.problems.length})} text={t('sheet.allOrNothing')} />
+                <Notice
+                    tone="danger"
+                    title={t('sheet.problems', {count: preview.problems.length})}
+                    text={t('sheet.allOrNothing')}
+                    action={offerSwap(preview.problems)}
+                />
             )}
             {preview?.problems.length === 0 && (
                 <Notice

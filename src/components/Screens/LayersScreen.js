@@ -147,11 +147,11 @@ export const LayersScreen = ({route}) => {
             };
         }
         if (upload) {
-            const {features: toImport, busy, change, retry, confirm, pick} = importer;
+            const {features: toImport, busy, change, retry, swap, confirm, pick} = importer;
 
             return {
                 size: 'content',
-                panel: <LayerImportPanel upload={upload} features={toImport} factions={factions} onChange={change} onRetry={retry} />,
+                panel: <LayerImportPanel upload={upload} features={toImport} factions={factions} onChange={change} onRetry={retry} onSwap={swap} />,
                 footer: (
                     <ImportActions count={toImport?.length} replaces={upload.replace} busy={busy} onImport={confirm} onPick={pick} onCancel={cancelImport} />
                 ),
