@@ -190,3 +190,22 @@ test('field fault: swapped coordinates in a map file give a warning, and can be 
     // With nothing else in the file, the event's own features tell.
     expect((await ok(send('name,lat,lng\nGate,9.52,47.1', 'preview=true'))).warnings).toMatchObject([{code: 'swappedPlaces'}]);
 });
+
+test('importing a file again keeps what was edited in the app, and takes the rest from the file', async () => {
+    const at = (name, step) => placemarkAt(name, `9.5${step},47.1`);
+    const pointAt = (lng) => ({type: 'Point', coordinates: [lng, 47.1]});
+    const sendSite = (placemarks, query) => ok(importFile(game.gameMaster, game.event.id, {name: 'site.kml', content: kmlOf(placemarks.join(''))}, query));
+    const {features} = await sendSite(['Gate', 'Mill', 'Tree', 'Tree', 'Dropped', 'Untouched'].map(at), '');
+    const edits = [{color: '#112233', description: 'Locked'}, {name: 'Old mill', geometry: pointAt(9.6)}, {name: 'Oak'}, {name: 'Tree'}, {color: '#445566'}];
+    const shown = async () => (await stored()).map(({properties, geometry}) => [properties.name, geometry.coordinates[0], properties.color].join(' ').trim());
+
+    for (const [index, edit] of edits.entries()) {
+        await ok(game.gameMaster.patch(`/layers/${features[index].id}`, edit));
+    }
+    for (const gateStep of [7, 8]) {
+        await sendSite([at('Gate', gateStep), at('Mill', 1), at('Tree', 3), at('Tree', 2)], 'replace=true');
+
+        expect((await shown()).sort()).toEqual(['Dropped 9.54 #445566', `Gate 9.5${gateStep} #112233`, 'Oak 9.52', 'Old mill 9.6', 'Tree 9.53']);
+        expect(byName(await stored()).Gate.description).toBe('Locked');
+    }
+});

@@ -7,7 +7,7 @@ import {insertNew, writeInEvent} from '../services/scope.js';
 import {requireRoom} from './limits.js';
 import {answerWith, asColumns} from './records.js';
 
-// What is particular to a collection. `onCreate(scope, fields)` may give further fields; it, `onChange(scope, change)` and `onDelete(scope)` may refuse.
+// What is particular to a collection. `onCreate(scope, fields)` and `onChange(scope, change)` may give further fields. They and `onDelete(scope)` may refuse.
 const RULES = {factions: factionRules, layerFeatures: layerFeatureRules};
 
 const requireNamedFaction = (scope, {factionId}) => factionId && requireFaction(scope, factionId);
@@ -31,9 +31,9 @@ export const createRecord = (context, actor, collection, eventId, fields) =>
 export const changeRecord = (context, actor, collection, id, change) =>
     writeInEvent(context, actor, targetOf(collection, id), async (scope) => {
         const {trx, record} = scope;
-        const columns = asColumns(collection, change);
+        const further = await RULES[collection.name]?.onChange?.(scope, change);
+        const columns = asColumns(collection, {...change, ...further});
 
-        await RULES[collection.name]?.onChange?.(scope, change);
         await requireNamedFaction(scope, change);
         await requireRoom(scope, collection, {rows: [{...record, ...columns}], replacing: [record]});
         if (Object.keys(columns).length > 0) {

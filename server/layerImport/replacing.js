@@ -12,6 +12,9 @@ import {tidyName} from './checkItem.js';
 // Enough of a geometry's text to tell shapes apart.
 const SHAPE_START = 200;
 
+/** The fields whose edits outlast a new import: see edits.js. */
+export const KEPT_FIELDS = ['name', 'geometry', 'layer', 'kind', 'color', 'description', 'folder', 'opacityPercent'];
+
 const EVERYONE = {visibility: 'everyone', factionId: null};
 const STAFF = {visibility: 'staff', factionId: null};
 
@@ -22,6 +25,13 @@ export const sourceOf = (fileName) =>
         .replace(/\.\w{1,8}$/, '')
         .replace(/( ?\(\d+\)| (- )?(copy|kopie)( \d+)?)+$/, '');
 
+const asImported = (feature) => {
+    const {fields, name, geometry} = JSON.parse(feature.editedFields);
+
+    return {name, geometry, edits: Object.fromEntries(fields.map((field) => [field, feature[field]]))};
+};
+
+/** What the file brought before, each with the name and shape that it had there, and with its `edits` if it has any. */
 export const loadEarlier = async (db, eventId, sourceFile) => {
     const table = db.selectFrom(layerFeatures.table);
     const ids = idsOf(await table.select('id').where('eventId', '=', eventId).where('sourceFile', '=', sourceFile).execute());
@@ -30,7 +40,11 @@ export const loadEarlier = async (db, eventId, sourceFile) => {
     const earlier = [];
 
     for await (const page of pagesOfRecords(db, layerFeatures, ids)) {
-        earlier.push(...(await table.select(columns).where('id', 'in', page).execute()));
+        const onPage = table.where('id', 'in', page);
+        const edited = await onPage.selectAll().where('editedFields', 'is not', null).execute();
+        const imported = new Map(edited.map((feature) => [feature.id, asImported(feature)]));
+
+        earlier.push(...(await onPage.select(columns).execute()).map((feature) => ({...feature, ...imported.get(feature.id)})));
     }
 
     return earlier;
@@ -45,8 +59,10 @@ const narrower = (one, other) => {
     return one.visibility === 'everyone' || other.visibility === 'staff' || one.factionId === other.factionId ? other : STAFF;
 };
 
-const keysOf = ({name, geometry}) => {
-    const shape = geometry.slice(0, SHAPE_START);
+export const shapeStartOf = ({geometry}) => geometry.slice(0, SHAPE_START);
+
+export const keysOf = ({name, geometry}) => {
+    const shape = shapeStartOf({geometry});
 
     return {exact: `both ${shape}\n${name}`, loose: [`shape ${shape}`, ...(name ? [`name ${name}`] : [])]};
 };

@@ -6,6 +6,7 @@ import {requireRoomFor} from '../collections/limits.js';
 import {textFor, textPages} from '../collections/records.js';
 import {groupIntoPages, idsOf, STEP_SIZE, writePages} from '../database/pages.js';
 import {insertRows} from '../database/queries.js';
+import {keepEdits} from '../layerImport/edits.js';
 import {placeShape} from '../layerImport/placement.js';
 import {readUploadedMap} from '../layerImport/readUploadedMap.js';
 import {countRecognised, createInheritance, loadEarlier, sourceOf} from '../layerImport/replacing.js';
@@ -64,10 +65,10 @@ const requireRoomForPictures = async ({trx, event}, added) => {
     }
 };
 
-/** `planned` has `{row, bytes}` for each shape, if all of them fit in beside what stays. */
-const planImport = async (scope, {shapes, sourceFile}, choice, replaced) => {
+/** `planned` has `{row, bytes}` for each shape, if all of them fit in beside what stays. `replaced` is what goes. */
+const planImport = async (scope, {shapes, sourceFile}, choice, earlier) => {
     const {trx, event} = scope;
-    const rows = placeRows(shapes, choice, await loadFactions(trx, event.id), replaced);
+    const {rows, replaced} = keepEdits(earlier, placeRows(shapes, choice, await loadFactions(trx, event.id), earlier));
     const planned = rows.map((row) => ({row: {eventId: event.id, sourceFile, ...row}, bytes: row.geometry.length + Buffer.byteLength(row.description ?? '')}));
     const bytes = sumOf(planned.map((item) => item.bytes)) - sumOf(replaced.map((old) => old.bytes));
     const countPictures = (features) => features.filter(({pictureId}) => pictureId).length;
@@ -79,7 +80,7 @@ const planImport = async (scope, {shapes, sourceFile}, choice, replaced) => {
     await requireRoomForPictures(scope, countPictures(rows) - countPictures(replaced));
     await requireStorage(scope, bytes);
 
-    return planned;
+    return {planned, replaced};
 };
 
 const storePage = async (scope, page, pictures) => {
@@ -103,7 +104,7 @@ const previewImport = async ({db, settings}, {event, membership}, file, choice) 
     const scope = {trx: db, event, limits: settings.limits};
     const plan = (replaced) => planImport(scope, file, choice, replaced);
     // A file that fits only in place of its earlier self must still get as far as that offer.
-    const planned = await plan(choice.replace ? earlier : []).catch((error) => (earlier.length > 0 ? plan(earlier) : Promise.reject(error)));
+    const {planned} = await plan(choice.replace ? earlier : []).catch((error) => (earlier.length > 0 ? plan(earlier) : Promise.reject(error)));
 
     return {
         pages: writePages(planned, ({row}) => textFor(layerFeatures, membership, row)),
@@ -122,8 +123,8 @@ const saveImport = async (context, actor, {event, membership}, file, choice) => 
 
     const written = await writeInSteps(context, actor, layersTarget(event.id), async (step) => {
         // A file with nothing to import must not wipe what an earlier one brought.
-        const replaced = choice.replace && file.shapes.length > 0 ? await step(({trx}) => loadEarlier(trx, event.id, file.sourceFile)) : [];
-        const planned = await step((scope) => planImport(scope, file, choice, replaced));
+        const earlier = choice.replace && file.shapes.length > 0 ? await step(({trx}) => loadEarlier(trx, event.id, file.sourceFile)) : [];
+        const {planned, replaced} = await step((scope) => planImport(scope, file, choice, earlier));
         const storedIds = [];
 
         for (const page of groupIntoPages(planned, STEP_SIZE)) {

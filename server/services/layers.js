@@ -3,6 +3,7 @@ import {hasFourCorners} from '../../rules/pictureCorners.js';
 import {notForAPicture} from '../../rules/problems/layers.js';
 import {Audience, startingVisibility} from '../../rules/schemas/layers.js';
 import {parse} from '../../rules/validation.js';
+import {noteEdit} from '../layerImport/edits.js';
 import {writeInEvent} from './scope.js';
 
 // Both engines limit the parameters of one statement.
@@ -20,6 +21,8 @@ export const layerFeatureRules = {
         if (record.pictureId && !suitsAPicture(change)) {
             throw notForAPicture();
         }
+
+        return noteEdit(record, change);
     },
 };
 
