@@ -37,6 +37,15 @@ import {createWorkerPool, LONG_TASKS, SHORT_TASKS} from './workers/pool.js';
 
 const DRAIN_MS = 5000;
 
+const COMPRESSION = {
+    encodings: ['gzip'],
+    customTypes: /^text\/|json|javascript/,
+    globalDecompression: false,
+    zlibOptions: {level: 4},
+    // This much takes about a millisecond. A crowd's answers would otherwise each wait in memory with a stream of their own.
+    syncThreshold: 64 * 1024,
+};
+
 const LISTEN_MISTAKES = {
     EADDRINUSE: 'is already in use. Choose another port with --port.',
     EACCES: 'needs more rights. Choose a port above 1023 with --port.',
@@ -73,7 +82,7 @@ const buildApp = async (context) => {
         exposedHeaders: ['etag', 'date', 'content-range', 'content-disposition', 'retry-after', 'x-server-time'],
         maxAge: 7200,
     });
-    await app.register(compress, {encodings: ['gzip'], customTypes: /^text\/|json|javascript/, globalDecompression: false, zlibOptions: {level: 4}});
+    await app.register(compress, COMPRESSION);
     await app.register(swagger, OPENAPI_OPTIONS);
     await attachRealtime(app, context);
     await app.register(api, {context, prefix: '/api/v1'});

@@ -7,8 +7,6 @@ const holderIdOf = (membership) => membership.userId ?? membership.id;
 
 const seesTheSame = (viewer, other) => viewpointOf(viewer, {self: true}) === viewpointOf(other, {self: true}) && viewer.seesTeam === other.seesTeam;
 
-export const isAnonymous = (actor) => !actor.userId;
-
 /** Keeps what each open socket may see in line with the database. Call these in the event's queue. */
 export const createAuthority = ({db}, {connections, positions}) => {
     const dismiss = (connection, eventId) => {
@@ -51,7 +49,7 @@ export const createAuthority = ({db}, {connections, positions}) => {
         }
         for (const connection of connections.heldBy(holderId)) {
             // A player's token ends with its membership.
-            if (isAnonymous(connection.actor)) {
+            if (!connection.actor.userId) {
                 connections.revoke(connection);
             } else {
                 dismiss(connection, eventId);

@@ -27,7 +27,8 @@ const holderOf = ({userId, membershipId}) => userId ?? membershipId;
  * They are looked up here and not in Socket.IO's rooms, so that whatever is sent has just been checked against the access table.
  */
 export const createConnections = ({db, clock}, positions) => {
-    const all = new Set();
+    const ofAccounts = new Set();
+    const ofPlayers = new Set();
     const byHolder = createIndex();
     const byEvent = createIndex();
     const byAudience = createIndex();
@@ -67,11 +68,12 @@ export const createConnections = ({db, clock}, positions) => {
 
     const add = (socket, actor) => {
         const connection = {socket, actor, membership: null, wantsPositions: false};
+        const ofItsKind = actor.userId ? ofAccounts : ofPlayers;
 
-        all.add(connection);
+        ofItsKind.add(connection);
         byHolder.add(holderOf(actor), connection);
         socket.on('disconnect', () => {
-            all.delete(connection);
+            ofItsKind.delete(connection);
             byHolder.delete(holderOf(actor), connection);
             unwatch(connection);
         });
@@ -90,10 +92,8 @@ export const createConnections = ({db, clock}, positions) => {
             .forEach(revoke);
     };
 
-    /** Closes the sockets whose session has ended, among those whose actor matches. */
-    const checkSessions = async (matches) => {
-        const suspects = [...all].filter(({actor}) => matches(actor));
-
+    /** Closes the sockets whose session has ended. */
+    const checkSessions = async (suspects) => {
         for (let start = 0; start < suspects.length; start += IDS_PER_QUERY) {
             const some = suspects.slice(start, start + IDS_PER_QUERY);
             const ids = some.map(({actor}) => actor.sessionId);
@@ -111,5 +111,17 @@ export const createConnections = ({db, clock}, positions) => {
 
     const watchersIn = (eventId, audience) => byAudience.get(`${eventId} ${audience}`);
 
-    return {add, watch, watchersIn, unwatch, revoke, endSessions, checkSessions, heldBy: byHolder.get, watching: byEvent.get, eventIds: byEvent.keys};
+    return {
+        add,
+        watch,
+        watchersIn,
+        unwatch,
+        revoke,
+        endSessions,
+        checkAccountSessions: () => checkSessions([...ofAccounts]),
+        checkPlayerSessions: () => checkSessions([...ofPlayers]),
+        heldBy: byHolder.get,
+        watching: byEvent.get,
+        eventIds: byEvent.keys,
+    };
 };

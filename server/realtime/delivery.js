@@ -3,7 +3,6 @@ import {collectionNamed} from '../../rules/collections/index.js';
 import {members} from '../../rules/collections/members.js';
 import {loadRecords, pagesOfRecords, textOfLine} from '../collections/records.js';
 import {findRow} from '../database/queries.js';
-import {isAnonymous} from './authority.js';
 
 const groupBy = (items, keysOf) => {
     const groups = new Map();
@@ -77,7 +76,7 @@ export const createDelivery = ({db, unstoredStops}, {connections, authority, pos
     const event = async ({eventId, removed, userIds}) => {
         if (removed) {
             userIds.flatMap(connections.heldBy).forEach((connection) => authority.dismiss(connection, eventId));
-            await connections.checkSessions(isAnonymous);
+            await connections.checkPlayerSessions();
         } else {
             await authority.announceEvent(eventId);
         }
@@ -107,7 +106,7 @@ export const createDelivery = ({db, unstoredStops}, {connections, authority, pos
 
     const bulk = async ({eventId}) => {
         await authority.review(eventId);
-        await connections.checkSessions(isAnonymous);
+        await connections.checkPlayerSessions();
     };
 
     const unstoredStop = ({eventId, membershipId, sharingSince}) => {

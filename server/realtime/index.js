@@ -8,6 +8,7 @@ import {createCeaseFireDelivery} from './ceaseFire.js';
 import {createConnections} from './connections.js';
 import {createDelivery} from './delivery.js';
 import {createHelpCallDelivery} from './helpCalls.js';
+import {createInbox} from './inbox.js';
 import {createMessageHandler, refusalOf} from './messages.js';
 import {connectPeers} from './peers.js';
 import {startErasing} from './positions/erasing.js';
@@ -56,7 +57,8 @@ export const attachRealtime = async (app, context) => {
     const connections = createConnections(context, positions);
     const authority = createAuthority(context, {connections, positions});
     const roster = createRoster({emitTo});
-    const parts = {queues, roster, emitTo, positions, connections, authority};
+    const inbox = createInbox();
+    const parts = {queues, inbox, roster, emitTo, positions, connections, authority};
     const recovery = createRecovery(context, parts);
     const delivery = {...createDelivery(context, parts), helpCall: createHelpCallDelivery(context, parts)};
     const deliverCeaseFire = createCeaseFireDelivery(context, parts);
@@ -78,7 +80,7 @@ export const attachRealtime = async (app, context) => {
         return queues
             .run(change.eventId, async () => {
                 if (recovery.needsRecheck()) {
-                    await connections.checkSessions(({userId}) => userId);
+                    await connections.checkAccountSessions();
                     await authority.review(change.eventId);
                 }
                 await delivery[change.type](change);
@@ -101,6 +103,7 @@ export const attachRealtime = async (app, context) => {
 
     const stopErasing = startErasing(context);
     const ticker = setInterval(() => {
+        inbox.handleAll();
         positions.tick();
         if (!recovery.needsRecheck()) {
             roster.tick();
@@ -114,6 +117,7 @@ export const attachRealtime = async (app, context) => {
     // Cutting the link makes clients come back by themselves, and waits for no closing handshake from a phone out of range.
     app.addHook('preClose', async () => {
         isClosing = true;
+        inbox.handleAll();
         Object.values(io.engine.clients).forEach(({transport}) => transport.socket.terminate());
         io.engine.close();
     });

@@ -35,7 +35,7 @@ export const refusalOf = (error, log, language) => {
 };
 
 /** Gives the function that makes a connection answer the client's messages. */
-export const createMessageHandler = (context, {queues, connections, positions}) => {
+export const createMessageHandler = (context, {queues, connections, positions, inbox}) => {
     const watch = (connection, payload) => {
         const {eventId, positions: wantsPositions} = parse(Watch, payload);
 
@@ -101,23 +101,32 @@ export const createMessageHandler = (context, {queues, connections, positions}) 
             return handlers.get(name)(connection, payload ?? {});
         };
 
-        socket.onAny(async (name, ...values) => {
-            const acknowledge = typeof values.at(-1) === 'function' ? values.pop() : null;
-
-            // What was read together with the message that closed the socket is still handed over.
-            if (!socket.connected) {
-                return;
-            }
+        const answer = async (name, payload, acknowledge) => {
             try {
                 // Positions are nearly always handled at once, and are spared the cost of waiting.
-                const pending = handle(name, values[0]);
-                const answer = pending && (await pending);
+                const pending = handle(name, payload);
+                const result = pending && (await pending);
 
-                acknowledge?.({ok: true, ...answer});
+                acknowledge?.({ok: true, ...result});
             } catch (error) {
                 const refusal = refusalOf(error, context.log, actor.language);
 
                 acknowledge?.(refusal);
+            }
+        };
+
+        socket.onAny((name, ...values) => {
+            const acknowledge = typeof values.at(-1) === 'function' ? values.pop() : null;
+
+            inbox.handleFrom(socket);
+            // What was read together with the message that closed the socket is still handed over.
+            if (!socket.connected) {
+                return;
+            }
+            if (name === 'position:update' && !acknowledge) {
+                inbox.hold(socket, () => answer(name, values[0]));
+            } else {
+                answer(name, values[0], acknowledge);
             }
         });
     };

@@ -26,7 +26,8 @@ export const createRecovery = ({log}, {queues, connections, authority, positions
     const recheck = async () => {
         const known = rechecksRequested;
 
-        await connections.checkSessions(() => true);
+        await connections.checkAccountSessions();
+        await connections.checkPlayerSessions();
         await reviewEvents();
         rechecksDone = known;
         connections.eventIds().forEach((eventId) => roster.markStale(connections.watching(eventId), eventId));
@@ -35,7 +36,7 @@ export const createRecovery = ({log}, {queues, connections, authority, positions
     // Catches what no change announces: sessions that expire, and a password reset from the command line.
     const reviewRoutinely = async () => {
         sessionsCheckedAt = performance.now();
-        await connections.checkSessions(({userId}) => userId);
+        await connections.checkAccountSessions();
 
         if (performance.now() - reviewedAt > REVIEW_EVERY_MS) {
             reviewedAt = performance.now();

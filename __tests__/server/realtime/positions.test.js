@@ -181,6 +181,17 @@ describe('refusals', () => {
         expect(await until(() => viewer.person(seed.redPlayer)?.lat === 10)).toBe(true);
     });
 
+    it("takes a position that wants no answer before the socket's next message, and a bad one after it changes nothing", async () => {
+        const sender = await listen(seed.redPlayer);
+
+        await ok(share(seed.redPlayer, true));
+        sender.socket.emit('position:update', {eventId, ...fixAt({lat: 10, recordedAt: at()})});
+        sender.socket.emit('position:update', {eventId, lat: 'north'});
+        await sender.drain();
+
+        expect(await positions()).toMatchObject([{lat: 10}]);
+    });
+
     it('refuses a flood, takes positions again after a pause, and hangs up on one that goes on', async () => {
         const {socket} = await listen(seed.redPlayer);
         const report = () => socket.emitWithAck('position:update', {eventId, ...fixAt({recordedAt: at()})});

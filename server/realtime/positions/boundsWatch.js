@@ -8,28 +8,39 @@ const isSameFix = (held, fix) => held?.recordedAt === fix.recordedAt && held.lat
  * No fix is judged until staff first ask. Each person's last two fixes then give the answer at once.
  */
 export class BoundsWatch {
-    #breaches = new WeakMap();
-    #previousFixes = new WeakMap();
+    #breaches = new Map();
     #reasonAt = null;
     #zones = null;
+
+    #note(person, breach) {
+        if (breach) {
+            this.#breaches.set(person, breach);
+        } else {
+            this.forget(person);
+        }
+    }
+
+    forget(person) {
+        this.#breaches.delete(person);
+    }
 
     /** Call it while `person.fix` is still the one before. */
     noteMove(person, fix) {
         if (isSameFix(person.fix, fix)) {
             return;
         }
-        this.#previousFixes.set(person, person.fix);
+        person.previousFix = person.fix;
         if (this.#reasonAt) {
-            this.#breaches.set(person, followBreach(this.#breaches.get(person), this.#reasonAt, fix));
+            this.#note(person, followBreach(this.#breaches.get(person), this.#reasonAt, fix));
         }
     }
 
     #judgeAgain(person) {
         const follow = (breach, fix) => (fix ? followBreach(breach, this.#reasonAt, fix) : null);
-        const breach = follow(follow(null, this.#previousFixes.get(person)), person.fix);
+        const breach = follow(follow(null, person.previousFix), person.fix);
         const known = this.#breaches.get(person);
 
-        this.#breaches.set(person, breach?.isConfirmed && known ? {...breach, since: Math.min(known.since, breach.since)} : breach);
+        this.#note(person, breach?.isConfirmed && known ? {...breach, since: Math.min(known.since, breach.since)} : breach);
     }
 
     /** Takes the zones that `tag` names, unless it has them. `load()` gives their check, and runs once for all who ask together. */
@@ -50,10 +61,8 @@ export class BoundsWatch {
         }
     }
 
-    /** `{reason, since}`, or undefined. Staff go where they must. */
-    breachOf(person) {
-        const breach = this.#breaches.get(person);
-
-        return breach?.isConfirmed && !isStaff(person.member) ? breach : undefined;
+    /** `[person, {reason, since}]` for each who is out. Staff go where they must. */
+    get confirmed() {
+        return [...this.#breaches].filter(([person, breach]) => breach.isConfirmed && !isStaff(person.member));
     }
 }

@@ -60,16 +60,18 @@ export class Field {
         person.fix = null;
         this.people.delete(person.member.membershipId);
         this.#byUser.delete(person.userId);
+        this.bounds.forget(person);
         this.untold.delete(person);
         this.unsaved.delete(person);
     }
 
     #admit(row) {
-        const person = {member: memberOf(row), userId: row.userId, sharingSince: row.sharingSince, fix: null, allowance: new Allowance(POSITION_LIMIT)};
+        const {userId, sharingSince} = row;
+        const person = {member: memberOf(row), userId, sharingSince, fix: null, previousFix: null, allowance: new Allowance(POSITION_LIMIT)};
 
         this.people.set(row.id, person);
-        if (row.userId) {
-            this.#byUser.set(row.userId, person);
+        if (userId) {
+            this.#byUser.set(userId, person);
         }
 
         return person;

@@ -85,7 +85,7 @@ export const createPositions = (context, {queues, emitTo, isPaused, sendToPeers}
             return open(eventId);
         });
 
-    const shownIn = ({people}) => [...people.values()].filter(({fix, lapsesAt}) => fix !== null && clock.now() < lapsesAt);
+    const isShown = ({fix, lapsesAt}) => fix !== null && clock.now() < lapsesAt;
 
     const tellPeers = () => {
         for (const field of [...fields.values()].filter(({untold}) => untold.size > 0)) {
@@ -182,16 +182,14 @@ export const createPositions = (context, {queues, emitTo, isPaused, sendToPeers}
                     return record(actor, eventId, position, arrivedAt);
                 }),
             /** Everyone in the event who has a position, as `{member, fix}`. */
-            list: async (eventId) => shownIn(await openCurrent(eventId)).map(({member, fix}) => ({member, fix})),
+            list: async (eventId) => [...(await openCurrent(eventId)).people.values()].filter(isShown).map(({member, fix}) => ({member, fix})),
             /** Those of them who are out of bounds, as `{member, fix, breach}`. See BoundsWatch for the zones. */
             listBreaches: async (eventId, zonesTag, loadZones) => {
                 const field = await openCurrent(eventId);
 
                 await field.bounds.useZones(zonesTag, loadZones, field.people);
 
-                return shownIn(field)
-                    .map((person) => ({member: person.member, fix: person.fix, breach: field.bounds.breachOf(person)}))
-                    .filter(({breach}) => breach);
+                return field.bounds.confirmed.filter(([person]) => isShown(person)).map(([{member, fix}, breach]) => ({member, fix, breach}));
             },
         },
     };
