@@ -47,7 +47,7 @@ export const createOutboxRecords = (records, describeDamage) => {
             inMemoryOnly.delete(id);
         },
 
-        async write({label, typed, ...rest}) {
+        async write({label, typed, ...rest}, {evenOnFullDisk = rest.urgent} = {}) {
             // The user's words go first, where they outlive a record that is cut short.
             const item = {label, typed, ...rest};
 
@@ -55,7 +55,7 @@ export const createOutboxRecords = (records, describeDamage) => {
                 await records.write(item.id, item);
                 inMemoryOnly.delete(item.id);
             } catch (error) {
-                if (!item.urgent) {
+                if (!evenOnFullDisk) {
                     throw error;
                 }
 

@@ -26,7 +26,7 @@ const enter =
         account.on('cacheHealth', (healthy) => !account.closed && healthy !== getState().loads.cacheHealthy && dispatch(cacheHealthChanged(healthy)));
         account.outbox.on('change', (items) => dispatch(outboxChanged(items)));
         account.outbox.on('refused', (item) => !account.closed && dispatch(refetchAfter(item)));
-        await account.outbox.reload();
+        await account.loadOutbox();
 
         services.account = account;
         services.api.use({serverUrl, token});

@@ -1,4 +1,5 @@
 import {createOutboxRecords} from '../../database/outboxRecords';
+import {trimWholeForms} from '../../database/wholeFormEdits';
 import {createCache} from './cache';
 import {createDelivery} from './delivery';
 import {createEmitter} from '../emitter';
@@ -18,6 +19,7 @@ export const openAccount = ({serverUrl, userId, track, callerWaitsMs}, {device, 
     const records = deviceStore.within(`${folder}/`);
     const deliver = createDelivery({api, realtime, files: device.files, clock, translator});
     const describeProblem = (code) => ({kind: 'device', code, message: translator.t(`sync:problem.${code}`)});
+    const outboxRecords = createOutboxRecords(records.within('outbox/'), () => describeProblem('damaged'));
 
     const account = {
         on,
@@ -28,7 +30,7 @@ export const openAccount = ({serverUrl, userId, track, callerWaitsMs}, {device, 
         fetches: createSingleFlight(),
         cache: createCache({records: records.within('cache/'), onHealth: (healthy) => fire('cacheHealth', healthy)}),
         outbox: createOutbox({
-            records: createOutboxRecords(records.within('outbox/'), () => describeProblem('damaged')),
+            records: outboxRecords,
             describeProblem,
             files: device.files,
             clock,
@@ -37,6 +39,11 @@ export const openAccount = ({serverUrl, userId, track, callerWaitsMs}, {device, 
             exclusively: (work) => device.tabLock.run(`${folder}/outbox`, work),
             send: (item, signal) => track(item, () => deliver(item, signal)),
         }),
+
+        async loadOutbox() {
+            await trimWholeForms(records, outboxRecords, describeProblem('checkOldEdit'));
+            await account.outbox.reload();
+        },
 
         close() {
             account.closed = true;
