@@ -65,7 +65,7 @@ test.each([
             await ok(game.gameMaster.delete(`/join-codes/${id}/members`));
         },
     ],
-])('the help call of someone who is removed %s stays until staff have closed it', async (_how, remove) => {
+])('the help call of someone who is removed %s stays, and loses their name once staff have closed it', async (_how, remove) => {
     const player = await game.joinPlayer(game.red, randomUUID());
     const made = await ok(call(player));
 
@@ -77,7 +77,11 @@ test.each([
 
     await ok(move(game.helper, made, 'closed'));
     await tidyUp(server.context);
-    expect(await storedCall(made)).toBeUndefined();
+
+    const log = await ok(game.helper.get(`${eventPath}/log?kind=helpCall&limit=2`));
+
+    expect(await storedCall(made)).toMatchObject({state: 'closed', callsign: 'Deleted user'});
+    expect(log).toMatchObject(['closed', 'called'].map((step) => ({step, helpKind: made.kind, callsign: 'Deleted user'})));
 });
 
 test("a help call goes with its caller's account, also after they have left", async () => {

@@ -9,6 +9,7 @@ import {helpCallProblems as problems} from '../../rules/problems/helpCalls.js';
 import {asRecord, viewFor} from '../collections/records.js';
 import {purgeDeletedRows} from '../database/index.js';
 import {findRows, updateRows} from '../database/queries.js';
+import {DELETED_USER} from './missionViews.js';
 import {insertNew, readInEvent, transact, writeInEvent} from './scope.js';
 import {HOUR_MS} from './time.js';
 
@@ -189,14 +190,16 @@ export const listUnclosedCalls = async ({db}, {userId}) => {
     return rows.map((row) => viewFor(helpCalls, {id: row.viewerId, role: row.viewerRole}, asRecord(helpCalls, row)));
 };
 
-/** A call outlasts its caller's membership only until it is closed. */
+/** A closed call stays in the event's record, but names its caller only while they are a member. */
 export const sweepHelpCalls = (context) =>
     transact(context, ({trx}) => {
         const caller = trx.selectFrom('memberships').select('memberships.id').whereRef('memberships.id', '=', 'helpCalls.membershipId');
 
         return trx
-            .deleteFrom(helpCalls.table)
+            .updateTable(helpCalls.table)
+            .set((eb) => ({callsign: DELETED_USER, userId: null, revision: eb('revision', '+', 1)}))
             .where('state', '=', 'closed')
+            .where((eb) => eb('callsign', '!=', DELETED_USER).or('userId', 'is not', null))
             .where((eb) => eb.not(eb.exists(caller)))
             .execute();
     });
