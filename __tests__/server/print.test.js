@@ -68,6 +68,15 @@ test('the codes on the rendered pages work, a long briefing is whole, and printi
     expect(await scanAll(await print('parts=posters,orders'))).toEqual(codes);
 });
 
+test('words in a script that cannot be set are marked as left out, and never printed in a wrong order', async () => {
+    await game.addMission({title: 'Мост Γέφυρα', briefing: 'Password: שלום עולם, then 红队 集合 at the café. Go 🚁'});
+
+    const [text] = await textsOfPages(await print('parts=orders'));
+
+    expect(text).toContain('Мост Γέφυρα');
+    expect(text).toContain('Password: […], then […] at the café. Go […]');
+});
+
 test('a revoked token is replaced, and the poster leads to the address that is asked for', async () => {
     const mission = await game.addMission();
     const revoked = await ok(game.gameMaster.post(`/missions/${mission.id}/tokens`));

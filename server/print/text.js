@@ -16,10 +16,15 @@ export const registerFonts = (doc) => {
     }
 };
 
+// The font lacks most other scripts, and the library would set a right-to-left sentence backwards.
+const UNPRINTABLE = String.raw`(?:[^\p{sc=Latin}\p{sc=Greek}\p{sc=Cyrillic}\p{sc=Common}\p{sc=Inherited}]|\p{Emoji_Presentation})`;
+const UNPRINTABLE_WORDS = new RegExp(String.raw`${UNPRINTABLE}(?: ?${UNPRINTABLE}|\p{M}|\u200d)*`, 'gu');
+
 /** Users' text for paper. An overlong word gets places to break, since the library would measure all of it again for each line. */
 export const printable = (text) =>
     String(text)
         .normalize()
+        .replace(UNPRINTABLE_WORDS, '[…]')
         .replace(/\r\n?/g, '\n')
         .replace(/(?!\n)\p{Cc}/gu, ' ')
         .replace(/\n{3,}/g, '\n\n')
