@@ -32,9 +32,9 @@ export const events = {
     name: 'events',
     table: 'events',
     path: 'events',
-    flagColumns: ['playersSeeTeam', 'resultsPublished'],
+    flagColumns: ['playersSeeTeam', 'resultsPublished', 'pausedByRestore'],
     audience: [
-        {group: 'staff', fields: [...FIELDS, 'ownerId']},
+        {group: 'staff', fields: [...FIELDS, 'ownerId', 'pausedByRestore']},
         {group: 'generals', fields: [...FIELDS, 'ownerId']},
         {group: 'everyone', fields: FIELDS},
     ],

@@ -32,6 +32,8 @@ const ADAPTATIONS = {
     sessions: (rows) => rows.filter(({userId}) => userId === null),
     // A call may have been closed since.
     helpCalls: (rows) => rows.map((row) => ({...row, ...ERASED_ON_CLOSING})),
+    // Codes may have been revoked since, and people removed. See services/restorePause.js.
+    events: (rows) => rows.map((row) => ({...row, pausedByRestore: 1})),
     // Consent may have been withdrawn since.
     memberships: (rows) => rows.map((row) => ({...row, sharingSince: null})),
 };

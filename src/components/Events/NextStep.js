@@ -5,7 +5,10 @@ import {Button} from '../Button/Button';
 import {IconAction} from '../IconAction/IconAction';
 import {HomeBar} from './HomeBar';
 
-const dueStep = ({state, startsAt, endsAt}, hasFactions, now) => {
+const dueStep = ({state, startsAt, endsAt, pausedByRestore}, hasFactions, now) => {
+    if (pausedByRestore) {
+        return 'unpause';
+    }
     if (state === 'active' && now >= Date.parse(endsAt)) {
         return 'end';
     }
@@ -21,11 +24,12 @@ export const NextStep = ({event, hasFactions, onChoose}) => {
     const {t} = useTranslation('events');
     const [dismissed, setDismissed] = useState(null);
     const step = dueStep(event, hasFactions, useNow());
+    const isUrgent = step === 'unpause';
 
     return step && step !== dismissed && !event.waiting ? (
-        <HomeBar text={t(`due.${step}`)}>
+        <HomeBar urgent={isUrgent} text={t(`due.${step}`)}>
             <Button label={t(`due.${step}Action`)} onPress={() => onChoose(step)} />
-            <IconAction icon="close" label={t('due.later')} onPress={() => setDismissed(step)} />
+            {!isUrgent && <IconAction icon="close" label={t('due.later')} onPress={() => setDismissed(step)} />}
         </HomeBar>
     ) : null;
 };

@@ -7,7 +7,7 @@ import {useToast} from '../../hooks/useToast';
 import {useWrite} from '../../hooks/useWrite';
 
 const SCREEN_OF = {members: 'Members', team: 'Team', codes: 'EventCodes', print: 'Print', log: 'Log', results: 'Results'};
-const STATE_AFTER = {end: 'ended', reopen: 'active'};
+const CHANGE_OF = {end: {state: 'ended'}, reopen: {state: 'active'}, unpause: {pausedByRestore: false}};
 
 /** Carries out the event menu's entries. Those that cannot be wholly undone first give a `question` for Confirm. */
 export const useEventActions = (event) => {
@@ -40,8 +40,8 @@ export const useEventActions = (event) => {
     const confirm = async () => {
         setAsked(null);
 
-        if (asked in STATE_AFTER) {
-            await write(updateEvent({eventId, state: STATE_AFTER[asked]}));
+        if (asked in CHANGE_OF) {
+            await write(updateEvent({eventId, ...CHANGE_OF[asked]}));
 
             return;
         }
@@ -58,7 +58,7 @@ export const useEventActions = (event) => {
             title: t(`ask.${asked}Title`),
             text: t(`ask.${asked}`, {name: event.name}),
             confirmLabel: t(`menu.${asked}`),
-            danger: asked !== 'reopen',
+            danger: !['reopen', 'unpause'].includes(asked),
             onConfirm: confirm,
             onCancel: () => setAsked(null),
         };
