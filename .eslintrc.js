@@ -68,7 +68,7 @@ module.exports = {
     },
     overrides: [
         // There is no Flow here, and Babel's parser is several times slower.
-        {files: ['*.js'], parser: 'espree', parserOptions: {ecmaVersion: 'latest', sourceType: 'module', ecmaFeatures: {jsx: true}}},
+        {files: ['*.js', '*.cjs'], parser: 'espree', parserOptions: {ecmaVersion: 'latest', sourceType: 'module', ecmaFeatures: {jsx: true}}},
         {files: ['server/**', 'tiles/**', 'scripts/**', 'benchmarks/**', '__tests__/**', '__mocks__/**', '*.config.js', '.*.js'], env: {node: true}},
         {files: ['map/**', 'player/**', 'web/**', '**/*.web.js', '__tests__/browser/**', 'benchmarks/**'], env: {browser: true}},
         {

@@ -24,8 +24,10 @@ module.exports = {
     setupFiles: ['<rootDir>/__tests__/support/replaceDevice.js'],
     setupFilesAfterEnv: ['<rootDir>/__tests__/support/phoneSetup.js'],
     transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED.join('|')})`],
+    // Reading a global through the sandbox is slow, and React reads these for each element.
+    sandboxInjectedGlobals: ['Array', 'Error', 'JSON', 'Map', 'Math', 'Number', 'Object', 'Reflect', 'Set', 'String', 'Symbol', 'WeakMap'],
     // This only ends a hang. Each wait has a shorter limit, and names what it waited for.
     testTimeout: 400000,
-    // Jest keeps much of every file that a worker has run, and a swollen worker is slow to exit.
-    workerIdleMemoryLimit: '512MB',
+    // Jest keeps much of every file that a worker has run. A new worker has to load the server again.
+    workerIdleMemoryLimit: '1200MB',
 };

@@ -41,7 +41,7 @@ describe('a QR token', () => {
 
     test('gives the order also when it cannot be counted, as on a full disk', async () => {
         const issued = await issue(await game.addMission({status: 'offered'}));
-        const write = import.meta.jest.spyOn(server.context.db, 'updateTable').mockImplementation(() => {
+        const write = jest.spyOn(server.context.db, 'updateTable').mockImplementation(() => {
             throw Object.assign(new Error('database or disk is full'), {code: 'SQLITE_FULL'});
         });
 

@@ -113,9 +113,7 @@ describe('with a map in place', () => {
         let release;
 
         // Keeps the build waiting for its thread.
-        import.meta.jest
-            .spyOn(server.context.longWorkers, 'run')
-            .mockImplementationOnce((...task) => new Promise((go) => (release = go)).then(() => blocker(...task)));
+        jest.spyOn(server.context.longWorkers, 'run').mockImplementationOnce((...task) => new Promise((go) => (release = go)).then(() => blocker(...task)));
 
         expect([(await send('a')).body.state, (await send('a')).body.state, (await send('b')).body.code]).toEqual(['building', 'building', 'mapBeingBuilt']);
         await ok(gameMaster.delete(`/events/${event.id}/map`));

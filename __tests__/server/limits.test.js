@@ -136,7 +136,7 @@ test('a shape of over 1 MB, as an import can bring, can also be sent and reshape
 });
 
 test('a crowd that joins or scans at once shares its commits, and a full event refuses only those past the limit', async () => {
-    const commits = import.meta.jest.spyOn(server.context.db, 'transaction');
+    const commits = jest.spyOn(server.context.db, 'transaction');
     const {token} = await ok(game.gameMaster.post(`/missions/${(await game.addMission()).id}/tokens`));
 
     await fillUp('memberships', (await game.joinPlayer()).membership.id, 10000 - 35);

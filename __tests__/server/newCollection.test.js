@@ -51,7 +51,11 @@ beforeEach(async () => {
     supply = await ok(game.gameMaster.post(`/events/${game.event.id}/supplies`, {name: 'Crate', factionId: game.red.id, dropped: true, staffNote: 'Empty'}));
 });
 
-afterAll(() => server.close());
+afterAll(() => {
+    [COLLECTIONS, EVENT_COLLECTIONS].forEach((list) => list.splice(list.indexOf(supplies), 1));
+
+    return server.close();
+});
 
 test('it is listed, delivered and caught up on, and an edit of a staff field tells a general nothing', async () => {
     const {gameMaster, redGeneral, event, red, blue} = game;

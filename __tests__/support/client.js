@@ -59,12 +59,14 @@ export const createClient = (url, {token, user, sockets = []} = {}) => {
 export const clientsOf = (url) => {
     const sockets = [];
     const anonymous = createClient(url, {sockets});
+    const withSession = (session) => createClient(url, {...session, sockets});
 
     return {
         anonymous,
-        withToken: (token) => createClient(url, {token, sockets}),
+        withSession,
+        withToken: (token) => withSession({token}),
         signUp: async (displayName = 'Alex', email = `${randomUUID()}@example.org`) =>
-            createClient(url, {...(await ok(anonymous.post('/auth/sign-up', {email, password: PASSWORD, displayName}))), sockets}),
+            withSession(await ok(anonymous.post('/auth/sign-up', {email, password: PASSWORD, displayName}))),
         hangUp: () => sockets.splice(0).forEach((socket) => socket.close()),
     };
 };

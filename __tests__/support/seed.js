@@ -18,7 +18,9 @@ export const eventFields = (fields) => ({
  * `gameMaster`, `helper`, `redGeneral`, `secondRedGeneral`, `blueGeneral` and `redPlayer` (who has an account).
  */
 export const seedEvent = async (server, {state = 'active', ...fields} = {}) => {
-    const creator = await server.signUp('Morgan');
+    // A server in another process can only be signed up at.
+    const addAccount = server.addAccount ?? server.signUp;
+    const creator = await addAccount('Morgan');
     const {id} = await ok(creator.post('/events', eventFields(fields)));
     const event = await ok(creator.patch(`/events/${id}`, {state}));
     const gameMaster = {...creator, membership: event.membership};
@@ -27,7 +29,7 @@ export const seedEvent = async (server, {state = 'active', ...fields} = {}) => {
     let lastNumber = 1000;
 
     const addMember = async (name, role, faction) => {
-        const client = await server.signUp(name);
+        const client = await addAccount(name);
 
         return {...client, membership: await ok(gameMaster.post(`/events/${id}/members`, {email: client.user.email, role, factionId: faction?.id}))};
     };

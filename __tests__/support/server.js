@@ -1,10 +1,14 @@
+import {randomUUID} from 'node:crypto';
 import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {setTimeout} from 'node:timers/promises';
+import {hash} from '@node-rs/argon2';
 import {buildServer} from '../../server/app.js';
+import {admit, createUser} from '../../server/services/accounts.js';
+import {transact} from '../../server/services/scope.js';
 import {readSettings} from '../../server/settings.js';
-import {clientsOf} from './client.js';
+import {clientsOf, PASSWORD} from './client.js';
 import {createTestDatabase} from './database.js';
 
 export {ok, PASSWORD} from './client.js';
@@ -15,6 +19,15 @@ export const createClock = () => {
     let offsetMs = 0;
 
     return {now: () => Date.now() + offsetMs, advance: (ms) => (offsetMs += ms)};
+};
+
+let hashing;
+
+/** The session of a new account. All of these share one password hash, which is most of what signing up costs. */
+const createAccount = async (context, displayName) => {
+    const fields = {email: `${randomUUID()}@example.org`, displayName, passwordHash: await (hashing ??= hash(PASSWORD))};
+
+    return transact(context, async (scope) => admit(scope.trx, context.clock, await createUser(scope, fields)));
 };
 
 /**
@@ -47,6 +60,7 @@ export const startServer = async ({env, settings: overrides, clock, prepare} = {
         url,
         settings,
         ...clients,
+        addAccount: async (displayName) => clients.withSession(await createAccount(running.context, displayName)),
         get context() {
             return running.context;
         },
