@@ -30,7 +30,7 @@ import {createHealth} from './services/health.js';
 import {startHousekeeping} from './services/housekeeping.js';
 import {createSizes} from './services/storage.js';
 import {startTimetable} from './services/timetable.js';
-import {undoWrites} from './services/undo.js';
+import {settleWrites} from './services/undo.js';
 import {SetupError} from './settings.js';
 import {createCrowdQueues} from './queues.js';
 import {createWorkerPool, LONG_TASKS, SHORT_TASKS} from './workers/pool.js';
@@ -154,7 +154,7 @@ export const buildServer = async ({settings, clock = {now: () => Date.now()}}) =
         cleanups.push(context.workers.close, context.longWorkers.close);
         context.diskReserve = createDiskReserve(context);
         await context.diskReserve.fill();
-        await undoWrites(context);
+        await settleWrites(context);
         context.maps = await openMaps(context);
         context.mapBuilds = createMapBuilds(context);
         cleanups.push(context.maps.close, context.mapBuilds.close);

@@ -37,6 +37,13 @@ const midway = (statement, act) => {
     onQuery = ({query}) => (query.sql.startsWith(statement) && ++seen === 2 ? act() : undefined);
 };
 
+// What is on the disk at that moment is what a power cut would leave.
+const startOnDiskOf = (source) => {
+    const prepare = ({dataDir}) => cp(source.settings.dataDir, dataDir, {recursive: true, filter: (file) => !/lock$|shm$/.test(file)});
+
+    return startServer({env: {DATABASE_URL: ''}, prepare});
+};
+
 const fail = () => Promise.reject(new Error('A fault that this test makes'));
 const importMap = (headers) => importFile(game.gameMaster, game.event.id, MAP_FILE, '', headers);
 const countFeatures = async (client = game.gameMaster) => (await ok(client.get(`${path}/layers`))).features.length;
@@ -99,13 +106,7 @@ test('on SQLite, a server that died in the middle starts without the import, and
     const {event, gameMaster} = await seedEvent(source);
     const survivors = [];
 
-    // What is on the disk at that moment is what a power cut would leave.
-    const dieMidway = (statement) =>
-        midway(statement, async () => {
-            const prepare = ({dataDir}) => cp(source.settings.dataDir, dataDir, {recursive: true, filter: (file) => !/lock$|shm$/.test(file)});
-
-            survivors.push(await startServer({env: {DATABASE_URL: ''}, prepare}));
-        });
+    const dieMidway = (statement) => midway(statement, async () => survivors.push(await startOnDiskOf(source)));
 
     try {
         dieMidway('insert into "layerFeatures"');
@@ -179,5 +180,45 @@ describe('while a large write holds their event', () => {
         await keeping;
         expect((await ok(game.helper.get(`${path}/changes?collections=helpCalls`))).changed.helpCalls).toHaveLength(1);
         expect(await countFeatures()).toBe(FEATURES);
+    });
+});
+
+describe('a file that replaces its earlier import', () => {
+    const replaceMap = (gameMaster, {id}, name) =>
+        importFile(gameMaster, id, geoJsonOf(Array(FEATURES / 4).fill({geometry: POINT, properties: {name}})), 'replace=true');
+
+    const listFeatures = async (client, {id}) => (await ok(client.get(`/events/${id}/layers`))).features.map(({properties}) => properties);
+
+    test('is planned again if a feature is hidden while it is read', async () => {
+        const {gameMaster, event} = game;
+        const [{id}] = (await ok(replaceMap(gameMaster, event, 'Camp'))).features;
+
+        // The earlier features have been read by then, on a connection of their own.
+        onQuery = async ({query}) => {
+            if (query.sql.includes('and "sourceFile" =')) {
+                onQuery = null;
+                await ok(gameMaster.patch(`/layers/${id}`, {visibility: 'staff'}));
+            }
+        };
+        await ok(replaceMap(gameMaster, event, 'Camp'));
+        expect([await countFeatures(), await countFeatures(game.redGeneral)]).toEqual([FEATURES / 4, 0]);
+    });
+
+    test('on SQLite is finished at the next start, if the server died while deleting the earlier one', async () => {
+        const source = await startWatched({env: {DATABASE_URL: ''}});
+        const {event, gameMaster} = await seedEvent(source);
+        let survivor;
+
+        try {
+            await ok(replaceMap(gameMaster, event, 'Old'));
+            midway('delete from "layerFeatures"', async () => (survivor = await startOnDiskOf(source)));
+            await ok(replaceMap(gameMaster, event, 'New'));
+            for (const each of [source, survivor]) {
+                expect(await listFeatures(each.withToken(gameMaster.token), event)).toMatchObject(Array(FEATURES / 4).fill({name: 'New'}));
+                expect(await countRows(each.context.db, 'undoSteps', {})).toBe(0);
+            }
+        } finally {
+            await Promise.all([source.close(), survivor?.close()]);
+        }
     });
 });

@@ -4,6 +4,14 @@ import {defineProblems} from './problem.js';
 
 const aboutFile = (wordings) => ({status: 400, field: 'file', ...wordings});
 
+export const {layersKeepChanging} = defineProblems({
+    layersKeepChanging: {
+        status: 409,
+        en: () => 'Someone else kept changing the layers or factions during the import, so nothing was imported. Try again.',
+        de: () => 'Jemand anderes hat während des Imports immer wieder Ebenen oder Fraktionen geändert. Es wurde nichts importiert. Versuche es erneut.',
+    },
+});
+
 export const {tooManyLayerFeatures, tooManyItemsInFile, tooManyPointsInFile, notAMapFile, brokenJson, brokenXml, foreignProjection, nothingToImport} =
     defineProblems({
         tooManyLayerFeatures: {

@@ -4,6 +4,14 @@ import {insertRows} from '../database/queries.js';
 import {transact} from '../services/scope.js';
 import {isCurrent} from './feeds.js';
 
+/** A number that grows with each change to these collections of an event. */
+export const countChanges = async (db, eventId, collections) => {
+    const names = collections.map(({name}) => name);
+    const heads = db.selectFrom('feedHeads').where('eventId', '=', eventId).where('collection', 'in', names);
+
+    return Number((await heads.select(db.fn.sum('version').as('count')).executeTakeFirst()).count);
+};
+
 // Every member is in `everyone`, which has a head for the event itself, so feeds that exist give at least one row.
 const loadHeads = (db, membership) =>
     db

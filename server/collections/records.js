@@ -1,7 +1,7 @@
 // Reads the records of a declared collection, and writes them out as one viewer gets them.
 
 import {lineFor, pickFields} from '../../rules/collections/audience.js';
-import {splitIntoPages, textBytes} from '../database/pages.js';
+import {splitIntoPages, STEP_SIZE, textBytes} from '../database/pages.js';
 import {loadMissionsById} from '../services/missionViews.js';
 
 // A collection whose records have `parts` puts them together itself.
@@ -82,18 +82,21 @@ export const pagesOfEvent = async function* (db, collection, eventId) {
 };
 
 /** These ids in such pages, whether or not their records exist. */
-export const pagesOfRecords = async function* (db, collection, ids) {
+export const pagesOfRecords = async function* (db, collection, ids, size) {
     for await (const some of splitIntoPages(ids.map((id) => ({id, bytes: 0})))) {
         const sizes = collection.longColumns && some.length > 1 ? await selectSizes(db, collection).where('id', 'in', some).execute() : [];
         const bytesById = new Map(sizes.map(({id, bytes}) => [id, bytes]));
 
-        yield* splitIntoPages(some.map((id) => ({id, bytes: bytesById.get(id) ?? 0})));
+        yield* splitIntoPages(
+            some.map((id) => ({id, bytes: bytesById.get(id) ?? 0})),
+            size,
+        );
     }
 };
 
 /** The records among `ids` as the member gets them, in buffers of JSON items with commas between them. */
 export const textPages = async function* (db, collection, membership, ids) {
-    for await (const page of pagesOfRecords(db, collection, ids)) {
+    for await (const page of pagesOfRecords(db, collection, ids, STEP_SIZE)) {
         const records = await loadRecords(db, collection, membership.eventId, page);
         const texts = page.map((id) => textFor(collection, membership, records.get(id)));
 

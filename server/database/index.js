@@ -12,6 +12,7 @@ import * as layers from './migrations/011-layers.js';
 import * as eventMaps from './migrations/012-event-maps.js';
 import * as results from './migrations/013-results.js';
 import * as safeDefaults from './migrations/014-safe-defaults.js';
+import * as layerSizes from './migrations/015-layer-sizes.js';
 import {postgresDialect} from './postgres.js';
 import {sqliteDialect} from './sqlite.js';
 
@@ -28,6 +29,7 @@ const MIGRATIONS = {
     '012-event-maps': eventMaps,
     '013-results': results,
     '014-safe-defaults': safeDefaults,
+    '015-layer-sizes': layerSizes,
 };
 
 /** Opens PostgreSQL, or else SQLite in the data folder, and brings its tables up to date. */

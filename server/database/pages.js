@@ -1,10 +1,14 @@
-import {setImmediate} from 'node:timers/promises';
+import {randomUUID} from 'node:crypto';
+import {setImmediate, setTimeout} from 'node:timers/promises';
 import {sql} from 'kysely';
 
 const PAGE_SIZE = {rows: 500, bytes: 1024 * 1024};
 
-/** What one step of a large write takes, so that it is over in a few tens of milliseconds. */
-export const STEP_SIZE = {rows: 250, bytes: 256 * 1024};
+/** What one step of a large write takes, so that it is over in about 20 ms. */
+export const STEP_SIZE = {rows: 125, bytes: 128 * 1024};
+
+/** Long enough for a waiting request to get through all its turns of the event loop. */
+export const pauseBetweenSteps = () => setTimeout(4);
 
 const sumOfLengths = (texts) => sql.join([sql`0`, ...texts.map((text) => sql`coalesce(octet_length(${text}), 0)`)], sql` + `);
 
@@ -34,6 +38,12 @@ export const groupIntoPages = (items, size) => {
 
 export const idsOf = (items) => items.map(({id}) => id);
 
+/**
+ * Gives each item a new `id`, and the items in the order of those. A page of them then lies together in each index that has
+ * the id, and its step writes a few blocks to the disk instead of one for each row.
+ */
+export const orderByNewIds = (items) => items.map((item) => Object.assign(item, {id: randomUUID()})).sort((one, other) => (one.id < other.id ? -1 : 1));
+
 /** Splits `{id, bytes}` into pages of ids. SQLite answers at once, so other requests are let in between the pages. */
 export const splitIntoPages = async function* (items, size) {
     for (const [index, page] of groupIntoPages(items, size).entries()) {
@@ -46,7 +56,7 @@ export const splitIntoPages = async function* (items, size) {
 
 /** Items that have `bytes` as buffers of their JSON texts, with commas between them, and other requests let in between the buffers. */
 export const writePages = async function* (items, textOf) {
-    for (const page of groupIntoPages(items)) {
+    for (const page of groupIntoPages(items, STEP_SIZE)) {
         yield Buffer.from(page.map(textOf).join(','));
         await setImmediate();
     }

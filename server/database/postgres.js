@@ -1,6 +1,7 @@
 import {Socket} from 'node:net';
 import {PostgresDialect, sql} from 'kysely';
 import pg from 'pg';
+import Cursor from 'pg-cursor';
 
 // Counts and millisecond times are bigints, which pg would hand over as text.
 const types = {getTypeParser: (type, format) => (type === pg.types.builtins.INT8 ? Number : pg.types.getTypeParser(type, format))};
@@ -52,4 +53,4 @@ export const takeLock = (trx, name) => sql`select pg_advisory_xact_lock(hashtext
 export const tryToShareLock = async (trx, name) =>
     (await sql`select pg_try_advisory_xact_lock_shared(hashtextextended(${name}, 0)) as shared`.execute(trx)).rows[0].shared;
 
-export const postgresDialect = (connectionString, log) => new PostgresDialect({pool: createPool(connectionString, log)});
+export const postgresDialect = (connectionString, log) => new PostgresDialect({pool: createPool(connectionString, log), cursor: Cursor});

@@ -1,5 +1,5 @@
 // Both engines limit the parameters of one statement.
-const VALUES_PER_INSERT = 24000;
+const VALUES_PER_STATEMENT = 24000;
 
 const matching = (query, where) => query.where((eb) => eb.and(where));
 
@@ -15,8 +15,16 @@ export const updateRows = (db, table, where, values) => matching(db.updateTable(
 
 export const deleteRows = (db, table, where) => matching(db.deleteFrom(table), where).execute();
 
+export const deleteByIds = async (db, table, ids, where = {}) => {
+    for (let start = 0; start < ids.length; start += VALUES_PER_STATEMENT) {
+        await matching(db.deleteFrom(table), where)
+            .where('id', 'in', ids.slice(start, start + VALUES_PER_STATEMENT))
+            .execute();
+    }
+};
+
 const inBatches = async (rows, queryFor) => {
-    const rowsPerInsert = Math.floor(VALUES_PER_INSERT / new Set(rows.flatMap(Object.keys)).size);
+    const rowsPerInsert = Math.floor(VALUES_PER_STATEMENT / new Set(rows.flatMap(Object.keys)).size);
 
     for (let start = 0; start < rows.length; start += rowsPerInsert) {
         await queryFor(rows.slice(start, start + rowsPerInsert)).execute();

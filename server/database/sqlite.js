@@ -1,7 +1,8 @@
 import {mkdirSync} from 'node:fs';
 import {join} from 'node:path';
+import {setImmediate} from 'node:timers/promises';
 import Database from 'better-sqlite3';
-import {SqliteAdapter, SqliteDialect} from 'kysely';
+import {sql, SqliteAdapter, SqliteDialect} from 'kysely';
 import {LRUCache} from 'lru-cache';
 import {SetupError} from '../settings.js';
 
@@ -61,6 +62,26 @@ export const sqliteDialect = (dataDir) => {
             },
         },
     });
+};
+
+/** A further connection, which reads beside the server's own and holds up no write. */
+export const sqliteReaderDialect = (dataDir) => new SqliteDialect({database: new Database(sqliteFile(dataDir), {readonly: true})});
+
+// SQLite's own default.
+const CHECKPOINT_PAGES = 1000;
+
+/** A commit that fills the log also copies it into the database, which doubles its time. This puts that off until `catchUpOnCheckpoint`. */
+export const putOffCheckpoint = (trx) => sql`pragma wal_autocheckpoint = 0`.execute(trx);
+
+export const catchUpOnCheckpoint = async (db) => {
+    await setImmediate();
+    await sql`pragma wal_autocheckpoint = ${sql.lit(CHECKPOINT_PAGES)}`.execute(db);
+
+    const [{log, checkpointed}] = (await sql`pragma wal_checkpoint(noop)`.execute(db)).rows;
+
+    if (log - checkpointed >= CHECKPOINT_PAGES) {
+        await sql`pragma wal_checkpoint(passive)`.execute(db);
+    }
 };
 
 /** Keeps a second server off the folder, and gives the function that frees it. The system drops the lock with the process, also after a crash. */

@@ -3,10 +3,6 @@
 // Files give their features no lasting ids, so a new one is recognised by its name or its shape. One that matches nothing may be
 // an old one renamed and moved: it gets the narrowest audience among those that have vanished.
 
-import {sql} from 'kysely';
-import {layerFeatures} from '../../rules/collections/layerFeatures.js';
-import {pagesOfRecords} from '../collections/records.js';
-import {idsOf, textBytes} from '../database/pages.js';
 import {tidyName} from './checkItem.js';
 
 // Enough of a geometry's text to tell shapes apart.
@@ -31,24 +27,10 @@ const asImported = (feature) => {
     return {name, geometry, edits: Object.fromEntries(fields.map((field) => [field, feature[field]]))};
 };
 
-/** What the file brought before, each with the name and shape that it had there, and with its `edits` if it has any. */
-export const loadEarlier = async (db, eventId, sourceFile) => {
-    const table = db.selectFrom(layerFeatures.table);
-    const ids = idsOf(await table.select('id').where('eventId', '=', eventId).where('sourceFile', '=', sourceFile).execute());
-    const shapeStart = sql`substr(geometry, 1, ${sql.lit(SHAPE_START)})`.as('geometry');
-    const columns = ['id', 'name', 'layer', 'kind', 'visibility', 'factionId', 'pictureId', shapeStart, textBytes(layerFeatures.longColumns).as('bytes')];
-    const earlier = [];
+export const longBytesOf = ({geometry, description}) => geometry.length + Buffer.byteLength(description ?? '');
 
-    for await (const page of pagesOfRecords(db, layerFeatures, ids)) {
-        const onPage = table.where('id', 'in', page);
-        const edited = await onPage.selectAll().where('editedFields', 'is not', null).execute();
-        const imported = new Map(edited.map((feature) => [feature.id, asImported(feature)]));
-
-        earlier.push(...(await onPage.select(columns).execute()).map((feature) => ({...feature, ...imported.get(feature.id)})));
-    }
-
-    return earlier;
-};
+/** A stored feature that the file brought before, with the name and shape that it had there, and with its `edits` if it has any. */
+export const asEarlier = (feature) => ({...feature, bytes: longBytesOf(feature), ...(feature.editedFields && asImported(feature))});
 
 /** The audience of those who are in both. */
 const narrower = (one, other) => {

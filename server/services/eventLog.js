@@ -3,15 +3,13 @@
 // An entry's id is its place in the order: time, source and the source's keys. Paging by it neither skips nor repeats an entry,
 // however many share an instant and whatever is added meanwhile.
 
-import {setImmediate} from 'node:timers/promises';
 import {sql} from 'kysely';
 import {LOG_KINDS} from '../../rules/log.js';
+import {streamRows} from '../database/stream.js';
 import {servePages} from '../workers/pages.js';
 import {loadFactions} from './factions.js';
 import {LOG_SOURCES} from './logSources.js';
 import {readInEvent} from './scope.js';
-
-const EXPORT_PAGE_SIZE = 500;
 
 const rankOf = (name) => LOG_SOURCES.findIndex((source) => source.name === name);
 
@@ -28,6 +26,11 @@ const olderThan = (query, {name, time, keys}, entryId) => {
     return query.where(sql`(${sql.join(columns)}) < (${sql.join(values)})`);
 };
 
+const columnsOf = ({time, keys}) => [time, ...keys];
+
+const newestFirst = (query, source) =>
+    columnsOf(source).reduce((rest, column, index) => rest.select(`${column} as key${index}`).orderBy(column, 'desc'), query);
+
 const readSource = async (db, source, filters, {before, limit}) => {
     const query = source.select(db, filters);
 
@@ -35,12 +38,11 @@ const readSource = async (db, source, filters, {before, limit}) => {
         return [];
     }
 
-    const columns = [source.time, ...source.keys];
-    const ordered = columns.reduce((rest, column, index) => rest.select(`${column} as key${index}`).orderBy(column, 'desc'), query);
+    const ordered = newestFirst(query, source);
     const rows = await (before ? olderThan(ordered, source, before) : ordered).limit(limit).execute();
 
     return rows.map((row) => {
-        const [at, ...keys] = columns.map((_column, index) => row[`key${index}`]);
+        const [at, ...keys] = columnsOf(source).map((_column, index) => row[`key${index}`]);
 
         return {id: [at, source.name, ...keys].join('_'), at, source, row};
     });
@@ -60,12 +62,14 @@ const readPage = async (db, eventId, {factionId, missionId, kind: kinds = LOG_KI
         .map(({id, at, source, row}) => ({id, at, ...source.entryOf(row)}));
 };
 
-const allPages = async function* (db, eventId, filters) {
-    const read = (before) => readPage(db, eventId, {...filters, before, limit: EXPORT_PAGE_SIZE});
+/** The entries of one source after the other. */
+const streamEntries = async function* (context, eventId, {kind: kinds = LOG_KINDS, ...filters}) {
+    const select = (db, source) => source.select(db, {...filters, eventId, kinds});
 
-    for (let page = await read(); page.length > 0; page = await read(page.at(-1).id)) {
-        yield page;
-        await setImmediate();
+    for (const source of LOG_SOURCES.filter((each) => select(context.db, each))) {
+        for await (const rows of streamRows(context, (db) => newestFirst(select(db, source), source))) {
+            yield rows.map((row) => ({at: row.key0, ...source.entryOf(row)}));
+        }
     }
 };
 
@@ -81,5 +85,5 @@ export const exportLog = async (context, actor, eventId, filters) => {
     const {event} = await readInEvent(context, actor, {eventId, kind: 'log'});
     const input = {factions: await loadFactions(db, event.id), timeZone: event.timeZone, language: actor.language};
 
-    return workers.run('writeLogSheet', input, {calls: {entries: servePages(() => allPages(db, event.id, filters))}});
+    return workers.run('writeLogSheet', input, {calls: {entries: servePages(() => streamEntries(context, event.id, filters))}});
 };

@@ -1,7 +1,9 @@
 import {EVENT_COLLECTIONS} from '../../rules/collections/index.js';
-import {groupIntoPages, idsOf, STEP_SIZE, textBytes} from '../database/pages.js';
+import {groupIntoPages, idsOf, textBytes} from '../database/pages.js';
 import {deleteRows, updateRows} from '../database/queries.js';
 import {describeTables} from '../database/schema.js';
+
+const ROWS_PER_STEP = 400;
 
 const loadUserIds = async (trx, eventId) => {
     const members = await trx.selectFrom('memberships').select('userId').where('eventId', '=', eventId).where('userId', 'is not', null).execute();
@@ -24,7 +26,7 @@ const goesWithEvent = ({links}) => links.some(({column, onDelete}) => column ===
 /** Deletes the first page of the event's rows in a SQLite table, and says whether there was one. */
 const deletePage = async (trx, {name, columns}, eventId) => {
     const sizes = trx.selectFrom(name).select(['rowid as id', textBytes(columns).as('bytes')]);
-    const [page] = groupIntoPages(await sizes.where('eventId', '=', eventId).limit(STEP_SIZE.rows).execute(), STEP_SIZE);
+    const [page] = groupIntoPages(await sizes.where('eventId', '=', eventId).limit(ROWS_PER_STEP).execute());
 
     if (page) {
         await trx.deleteFrom(name).where('rowid', 'in', idsOf(page)).execute();

@@ -4,10 +4,8 @@ import {notForAPicture} from '../../rules/problems/layers.js';
 import {Audience, startingVisibility} from '../../rules/schemas/layers.js';
 import {parse} from '../../rules/validation.js';
 import {noteEdit} from '../layerImport/edits.js';
+import {deleteByIds} from '../database/queries.js';
 import {writeInEvent} from './scope.js';
-
-// Both engines limit the parameters of one statement.
-const IDS_PER_DELETE = 5000;
 
 export const layersTarget = (eventId) => ({eventId, action: layerFeatures.plainWrites.action});
 
@@ -26,15 +24,9 @@ export const layerFeatureRules = {
     },
 };
 
-export const removeFeatures = async ({trx, event, publish}, featureIds) => {
-    for (let start = 0; start < featureIds.length; start += IDS_PER_DELETE) {
-        const ids = featureIds.slice(start, start + IDS_PER_DELETE);
-
-        await trx.deleteFrom('layerFeatures').where('eventId', '=', event.id).where('id', 'in', ids).execute();
-    }
-    publish({type: 'bulk'});
-};
-
 /** Ids that are already gone, or of another event, are passed over. */
 export const deleteLayerFeatures = (context, actor, eventId, featureIds) =>
-    writeInEvent(context, actor, layersTarget(eventId), (scope) => removeFeatures(scope, featureIds));
+    writeInEvent(context, actor, layersTarget(eventId), async ({trx, event, publish}) => {
+        await deleteByIds(trx, layerFeatures.table, featureIds, {eventId: event.id});
+        publish({type: 'bulk'});
+    });

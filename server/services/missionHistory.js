@@ -20,6 +20,9 @@ const LISTED_OBJECTIVES = 5;
 /** What one step of a large write stores or revises. A mission costs about a millisecond, with its history and each audience's view. */
 export const MISSIONS_PER_STEP = {...STEP_SIZE, rows: 25};
 
+/** Planned missions cost less, since only staff get them. */
+export const PLANNED_PER_STEP = {...STEP_SIZE, rows: 60};
+
 /** When one write changes more missions than this, clients catch up in one go instead of getting a message for each. */
 export const MOST_MESSAGES = 100;
 

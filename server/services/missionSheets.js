@@ -5,40 +5,52 @@ import {missions as collection} from '../../rules/collections/missions.js';
 import {generalProblems} from '../../rules/problems/general.js';
 import {missionProblems} from '../../rules/problems/missions.js';
 import {sheetProblems} from '../../rules/problems/missionSheet.js';
+import {LIMITS} from '../../rules/terms.js';
 import {textPages} from '../collections/records.js';
-import {groupIntoPages, idsOf, STEP_SIZE, writePages} from '../database/pages.js';
+import {groupIntoPages, idsOf, writePages} from '../database/pages.js';
+import {collectRows, streamRows} from '../database/stream.js';
 import {HEADINGS} from '../missionSheet/headings.js';
 import {templateCsv} from '../missionSheet/exports.js';
 import {receivePages, servePages} from '../workers/pages.js';
 import {loadEventPlace} from './eventPlace.js';
 import {loadFactions} from './factions.js';
 import {insertMissions, replacePlannedMissions} from './missions.js';
-import {missionPages} from './missionViews.js';
+import {PLANNED_PER_STEP} from './missionHistory.js';
+import {MISSION_PARTS} from './missionViews.js';
 import {readInEvent} from './scope.js';
 import {sha256} from './secrets.js';
-import {writeInSteps} from './steps.js';
-
-const MOST_PLANS = 3;
-
-class OutdatedPlan extends Error {}
+import {OutdatedPlan, planUntilCurrent, writeInSteps} from './steps.js';
 
 const targetOf = (eventId) => ({eventId, action: 'manageMissions'});
 
-const loadHeads = (db, eventId) =>
-    db.selectFrom('missions').select(['id', 'number', 'revision', 'factionId', 'title', 'status', 'contest']).where('eventId', '=', eventId).execute();
+const selectOfEvent = (db, eventId, columns) => db.selectFrom('missions').select(columns).where('eventId', '=', eventId);
 
-const planSheet = async ({db, workers}, {id: eventId, startsAt, endsAt, timeZone}, input) => {
+const loadHeads = (context, eventId) =>
+    collectRows(context, (db) => selectOfEvent(db, eventId, ['id', 'number', 'revision', 'factionId', 'title', 'status', 'contest']));
+
+/** The `calls` from which a task's `collectMissions` gets the event's missions. */
+const serveMissions = (context, eventId) => {
+    // One sheet can name more numbers than a statement takes, and is then refused for that.
+    const selectIds = (db, numbers) =>
+        selectOfEvent(db, eventId, 'id').$if(numbers?.length <= LIMITS.missions, (query) => query.where('number', 'in', [0, ...numbers]));
+    const serve = (select) => servePages((numbers) => streamRows(context, (db) => select(db, selectIds(db, numbers))));
+
+    return Object.fromEntries(Object.entries(MISSION_PARTS).map(([name, select]) => [name, serve(select)]));
+};
+
+const planSheet = async (context, {id: eventId, startsAt, endsAt, timeZone}, input) => {
+    const {db, workers} = context;
     const event = {
         startsAt,
         endsAt,
         timeZone,
         factions: await loadFactions(db, eventId),
-        heads: await loadHeads(db, eventId),
+        heads: await loadHeads(context, eventId),
         near: await loadEventPlace(db, eventId),
     };
-    const missions = servePages((numbers) => missionPages(db, eventId, ({number}) => numbers.has(number)));
     const entries = [];
-    const plan = await workers.run('planMissionImport', {...input, event}, {calls: {missions, entries: receivePages(entries)}});
+    const calls = {...serveMissions(context, eventId), entries: receivePages(entries)};
+    const plan = await workers.run('planMissionImport', {...input, event}, {calls});
 
     return {...plan, entries};
 };
@@ -77,7 +89,7 @@ const refusalOf = ({problems}, language) => {
 };
 
 const isUpToDate = async ({trx, event}, {entries}) => {
-    const heads = new Map((await loadHeads(trx, event.id)).map((head) => [head.number, head]));
+    const heads = new Map((await selectOfEvent(trx, event.id, ['id', 'number', 'revision']).execute()).map((head) => [head.number, head]));
     const factionIds = new Set((await loadFactions(trx, event.id)).map(({id}) => id));
 
     return entries.every(({effect, mission, stored}) => {
@@ -111,21 +123,20 @@ const storePage = async (scope, entries) => {
 
     await scope.noteUndo({table: 'missions', ids: idsOf(created)});
     scope.publish({type: 'bulk'});
+
+    return created;
 };
 
 const storePlan = async (step, plan, options) => {
     const changed = plan.entries.filter(({effect}) => effect !== 'unchanged');
+    const createdIds = new Map();
 
     await step((scope) => checkPlan(scope, plan, options));
-    for (const page of groupIntoPages(changed, STEP_SIZE)) {
-        await step((scope) => storePage(scope, page));
+    for (const page of groupIntoPages(changed, PLANNED_PER_STEP)) {
+        (await step((scope) => storePage(scope, page))).forEach(({number, id}) => createdIds.set(number, id));
     }
 
-    return async ({trx, event}) => {
-        const idsByNumber = new Map((await loadHeads(trx, event.id)).map(({id, number}) => [number, id]));
-
-        return {...describePlan(plan), ids: plan.entries.map(({mission}) => idsByNumber.get(mission.number))};
-    };
+    return () => ({...describePlan(plan), ids: plan.entries.map(({stored, mission}) => stored?.id ?? createdIds.get(mission.number))});
 };
 
 /** Gives the answer for `sendPages`. `readFile` is called only for a game master. */
@@ -143,28 +154,22 @@ export const importMissions = async (context, actor, eventId, {preview, ...optio
         return {field: 'missions', pages: writePages(plan.entries, ({text}) => text), rest: describePlan(plan)};
     }
 
-    for (let attempt = 0; attempt < MOST_PLANS; attempt++) {
+    const planAndWrite = async () => {
         const plan = await planSheet(context, event, input);
 
-        try {
-            const written = await writeInSteps(context, actor, targetOf(eventId), (step) => storePlan(step, plan, input));
-            // The repeat of an import from release 0.1.0 finds whole missions.
-            const {missions, ids = idsOf(missions), ...rest} = written;
+        return writeInSteps(context, actor, targetOf(eventId), (step) => storePlan(step, plan, input));
+    };
 
-            return {field: 'missions', pages: textPages(context.db, collection, membership, ids), rest};
-        } catch (error) {
-            if (!(error instanceof OutdatedPlan)) {
-                throw error;
-            }
-        }
-    }
-    throw missionProblems.editConflict();
+    // The repeat of an import from release 0.1.0 finds whole missions.
+    const {missions, ids = idsOf(missions), ...rest} = await planUntilCurrent(planAndWrite, missionProblems.editConflict);
+
+    return {field: 'missions', pages: textPages(context.db, collection, membership, ids), rest};
 };
 
 export const exportTemplate = async (context, actor, eventId) => {
     const {event} = await readInEvent(context, actor, targetOf(eventId));
 
-    return templateCsv({factions: await loadFactions(context.db, event.id), missions: await loadHeads(context.db, event.id)}, actor.language);
+    return templateCsv({factions: await loadFactions(context.db, event.id), missions: await loadHeads(context, event.id)}, actor.language);
 };
 
 const exportSheet = (kind) => async (context, actor, eventId) => {
@@ -172,7 +177,7 @@ const exportSheet = (kind) => async (context, actor, eventId) => {
     const {event} = await readInEvent(context, actor, targetOf(eventId));
     const input = {kind, timeZone: event.timeZone, factions: await loadFactions(db, event.id), language: actor.language};
 
-    return workers.run('writeMissionSheet', input, {calls: {missions: servePages(() => missionPages(db, event.id))}});
+    return workers.run('writeMissionSheet', input, {calls: serveMissions(context, event.id)});
 };
 
 export const exportMissions = exportSheet('missions');

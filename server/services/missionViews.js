@@ -1,6 +1,5 @@
 import {lineFor, pickFields} from '../../rules/collections/audience.js';
 import {missions} from '../../rules/collections/missions.js';
-import {splitIntoPages, STEP_SIZE, textBytes} from '../database/pages.js';
 import {isForFaction} from './missionHistory.js';
 
 export const DELETED_USER = 'Deleted user';
@@ -46,16 +45,27 @@ const factionChangesOf = (log) =>
         .map(forFaction)
         .filter(({kind, fields}) => kind !== 'edited' || fields.length > 0);
 
-// Edits before the offer are only in the event's log.
-const loadLog = (db, missionIds) =>
-    db
-        .selectFrom('missionLog')
-        .select(['missionId', 'kind', 'status', 'fields', 'values', 'reason', 'byUserId', 'byName', 'byTimetable', 'at'])
-        .where('missionId', 'in', missionIds)
-        .where((eb) => eb.or([eb('kind', '!=', 'edited'), eb('status', 'is', null), eb('status', '!=', 'planned')]))
-        .orderBy('revision')
-        .orderBy('step')
-        .execute();
+const checkpointsOf = (db, ids) => db.selectFrom('checkpoints').where('missionId', 'in', ids);
+
+/**
+ * The queries for all that makes up the missions with these `ids`, which are a list or a subquery.
+ * Run them in this order, so that a write in between can only make the rest newer than a mission's revision.
+ */
+export const MISSION_PARTS = {
+    rows: (db, ids) => db.selectFrom('missions').selectAll().where('id', 'in', ids),
+    // Edits before the offer are only in the event's log.
+    log: (db, ids) =>
+        db
+            .selectFrom('missionLog')
+            .select(['missionId', 'kind', 'status', 'fields', 'values', 'reason', 'byUserId', 'byName', 'byTimetable', 'at'])
+            .where('missionId', 'in', ids)
+            .where((eb) => eb.or([eb('kind', '!=', 'edited'), eb('status', 'is', null), eb('status', '!=', 'planned')]))
+            .orderBy('missionId')
+            .orderBy('revision')
+            .orderBy('step'),
+    checkpoints: (db, ids) => checkpointsOf(db, ids).selectAll().orderBy('missionId').orderBy('place'),
+    failures: (db, ids) => db.selectFrom('verifications').selectAll().where('id', 'in', checkpointsOf(db, ids).select('lastFailureId')),
+};
 
 const failureOf = ({id, userId, byName, note, remark, distanceM, capturedAt}) => ({
     id,
@@ -67,10 +77,7 @@ const failureOf = ({id, userId, byName, note, remark, distanceM, capturedAt}) =>
     at: capturedAt,
 });
 
-const loadCheckpoints = async (db, missionIds) => {
-    const ofMissions = db.selectFrom('checkpoints').where('missionId', 'in', missionIds);
-    const checkpoints = await ofMissions.selectAll().orderBy('missionId').orderBy('place').execute();
-    const failures = await db.selectFrom('verifications').selectAll().where('id', 'in', ofMissions.select('lastFailureId')).execute();
+const withFailures = (checkpoints, failures) => {
     const failuresById = new Map(failures.map((failure) => [failure.id, failureOf(failure)]));
 
     return checkpoints.map(({id, missionId, objectiveId, state, verifiedBy, verifiedAt, lastFailureId}) => ({
@@ -84,25 +91,34 @@ const loadCheckpoints = async (db, missionIds) => {
     }));
 };
 
-const assemble = (row, log = [], checkpoints = []) => ({
-    ...row,
-    calledOff: row.calledOffAt ? {reason: row.calledOffReason, at: row.calledOffAt} : null,
-    objectives: JSON.parse(row.objectives).map((objective) => ({...objective, missionId: row.id})),
-    statusHistory: log.filter(({kind}) => kind === 'status').map((entry) => ({status: entry.status, ...authorship(entry)})),
-    changes: log.filter(({kind}) => kind !== 'status').map(changeOf),
-    factionChanges: factionChangesOf(log),
-    progress: {passed: checkpoints.filter(({state}) => state === 'passed').length, total: checkpoints.length},
-    checkpoints,
-});
+// It adds to the row and its objectives, since copying them would be most of a long list's cost.
+const assemble = (row, log = [], checkpoints = []) =>
+    Object.assign(row, {
+        calledOff: row.calledOffAt ? {reason: row.calledOffReason, at: row.calledOffAt} : null,
+        objectives: JSON.parse(row.objectives).map((objective) => Object.assign(objective, {missionId: row.id})),
+        statusHistory: log.filter(({kind}) => kind === 'status').map((entry) => ({status: entry.status, ...authorship(entry)})),
+        changes: log.filter(({kind}) => kind !== 'status').map(changeOf),
+        factionChanges: factionChangesOf(log),
+        progress: {passed: checkpoints.filter(({state}) => state === 'passed').length, total: checkpoints.length},
+        checkpoints,
+    });
 
-/** Whole missions, for no viewer yet. */
+/** Whole missions by number, for no viewer yet, from the rows of MISSION_PARTS. */
+export const assembleMissions = (parts) => {
+    const log = byMission(parts.log);
+    const checkpoints = byMission(withFailures(parts.checkpoints, parts.failures));
+
+    return parts.rows.sort((one, other) => one.number - other.number).map((row) => assemble(row, log.get(row.id), checkpoints.get(row.id)));
+};
+
 export const loadMissionsById = async (db, ids) => {
-    // The rows come first, so that a write in between can only make the rest newer than their revision.
-    const rows = await db.selectFrom('missions').selectAll().where('id', 'in', ids).execute();
-    const log = byMission(await loadLog(db, ids));
-    const checkpoints = byMission(await loadCheckpoints(db, ids));
+    const parts = {};
 
-    return rows.sort((one, other) => one.number - other.number).map((row) => assemble(row, log.get(row.id), checkpoints.get(row.id)));
+    for (const [name, select] of Object.entries(MISSION_PARTS)) {
+        parts[name] = await select(db, ids).execute();
+    }
+
+    return assembleMissions(parts);
 };
 
 /** A whole mission as the member gets it, or undefined if they do not. */
@@ -110,16 +126,6 @@ export const missionFor = (membership, mission) => {
     const line = lineFor(missions, membership, mission);
 
     return line && pickFields(line, mission);
-};
-
-/** An event's missions as a game master gets them, by number and in pages. `isWanted` is asked with a mission's `number`, `factionId` and `status`. */
-export const missionPages = async function* (db, eventId, isWanted = () => true) {
-    const columns = ['id', 'number', 'factionId', 'status', textBytes(missions.longColumns).as('bytes')];
-    const heads = await db.selectFrom('missions').select(columns).where('eventId', '=', eventId).orderBy('number').execute();
-
-    for await (const ids of splitIntoPages(heads.filter(isWanted), STEP_SIZE)) {
-        yield (await loadMissionsById(db, ids)).filter(isWanted).map((mission) => missionFor({role: 'gameMaster'}, mission));
-    }
 };
 
 export const loadMission = async (db, missionId) => (await loadMissionsById(db, [missionId]))[0];

@@ -12,14 +12,15 @@ import {eventProblems} from '../../rules/problems/events.js';
 import {printProblems} from '../../rules/problems/print.js';
 import {LIMITS} from '../../rules/terms.js';
 import {isScored} from '../../rules/workflow.js';
-import {loadRecords, pagesOfEvent} from '../collections/records.js';
-import {idsOf, splitIntoPages, textBytes} from '../database/pages.js';
+import {idsOf, textBytes} from '../database/pages.js';
 import {findRow, insertRows} from '../database/queries.js';
+import {streamRows} from '../database/stream.js';
 import {servePages} from '../workers/pages.js';
 import {loadFactions} from './factions.js';
 import {provideJoinCode} from './joinCodes.js';
 import {newToken} from './qrTokens.js';
-import {readInEvent, writeInEvent} from './scope.js';
+import {readInEvent} from './scope.js';
+import {writeInSteps} from './steps.js';
 import {timestamp} from './time.js';
 
 // About 300 dots an inch across a sheet.
@@ -29,36 +30,21 @@ const SHORT_COLUMNS = ['id', 'number', 'title', 'factionId', 'points', 'status',
 
 const LONG_COLUMNS = {posters: [], orders: ['briefing', 'objectives'], timetable: ['staffNote'], checkpoints: ['objectives'], map: ['objectives']};
 
-/** `{id, bytes}` of the missions to print, by number. */
-const loadMissionSizes = async (db, {event, factions, columns}) => {
-    const factionIds = new Set(factions.map(({id}) => id));
-    const rows = await db
+const selectPrinted = (db, {eventId, factionId}) =>
+    db
         .selectFrom('missions')
-        .select(['id', 'factionId', textBytes(columns).as('bytes')])
-        .where('eventId', '=', event.id)
-        .where('calledOffAt', 'is', null)
-        .orderBy('number')
-        .execute();
+        .where((eb) => eb.and({eventId, factionId}))
+        .where('calledOffAt', 'is', null);
 
-    return rows.filter(({factionId}) => factionIds.has(factionId));
+const measureMissions = async (db, printed, columns) => {
+    const {bytes} = await selectPrinted(db, printed)
+        .select(db.fn.sum(textBytes(columns)).as('bytes'))
+        .executeTakeFirst();
+
+    return Number(bytes);
 };
 
-const missionPages = async function* (db, sizes, columns) {
-    for await (const ids of splitIntoPages(sizes)) {
-        yield await db
-            .selectFrom('missions')
-            .select([...SHORT_COLUMNS, ...columns])
-            .where('id', 'in', ids)
-            .orderBy('number')
-            .execute();
-    }
-};
-
-const featurePages = async function* (db, eventId) {
-    for await (const ids of pagesOfEvent(db, layerFeatures, eventId)) {
-        yield [...(await loadRecords(db, layerFeatures, eventId, ids)).values()];
-    }
-};
+const selectFeatures = (db, eventId) => db.selectFrom(layerFeatures.table).selectAll().where('eventId', '=', eventId).orderBy('id');
 
 /** A picture of the site in a format that a PDF can hold. */
 const loadPicture = async (db, id) => {
@@ -76,50 +62,48 @@ const loadPicture = async (db, id) => {
 };
 
 /** Join codes by faction id. */
-const provideJoinCodes = async (scope, isPrinted) => {
+const provideJoinCodes = async (scope, {factionId}) => {
     const codes = new Map();
 
-    for (const id of idsOf(await loadFactions(scope.trx, scope.event.id)).filter(isPrinted)) {
+    for (const id of idsOf(await loadFactions(scope.trx, scope.event.id)).filter((each) => !factionId || each === factionId)) {
         codes.set(id, await provideJoinCode(scope, id));
     }
 
     return codes;
 };
 
-/** Tokens by mission id, for the missions that still have to be played. */
-const provideTokens = async (scope, isPrinted) => {
-    const {trx, event} = scope;
-    const rows = await trx
-        .selectFrom('missions')
+/** The missions that still have to be played, each with its `token` if it has one. */
+const loadTokens = async ({trx}, printed) => {
+    const rows = await selectPrinted(trx, printed)
         .select((eb) => {
             const tokens = eb.selectFrom('qrTokens').whereRef('missionId', '=', 'missions.id');
             const oldest = tokens.select('token').where('revoked', '=', 0).orderBy('qrTokens.createdAt').orderBy('qrTokens.id').limit(1);
 
-            return ['id', 'factionId', 'status', oldest.as('token'), tokens.select(eb.fn.countAll().as('count')).as('count')];
+            return ['id', 'status', oldest.as('token'), tokens.select(eb.fn.countAll().as('count')).as('count')];
         })
-        .where('eventId', '=', event.id)
-        .where('calledOffAt', 'is', null)
         .execute();
-    const missions = rows.filter((mission) => isPrinted(mission.factionId) && !isScored(mission));
-    const lacking = missions.filter(({token}) => !token);
-    const made = lacking.map(({id}) => ({id: randomUUID(), ...newToken(scope, id)}));
+    const missions = rows.filter((mission) => !isScored(mission));
 
-    if (lacking.some(({count}) => count >= LIMITS.tokens)) {
+    if (missions.some(({token, count}) => !token && count >= LIMITS.tokens)) {
         throw codeProblems.tooManyTokens();
     }
-    await insertRows(trx, 'qrTokens', made);
 
-    return new Map([...missions.map(({id, token}) => [id, token]), ...made.map(({missionId, token}) => [missionId, token])]);
+    return missions;
 };
 
-// Without the caller's idempotency key, under which the codes would be stored.
-const provideCodes = (context, actor, {event, factions, parts}) =>
-    writeInEvent(context, {...actor, key: undefined}, {eventId: event.id, action: 'issueCodes'}, async (scope) => {
-        const isPrinted = (factionId) => factions.some(({id}) => id === factionId);
+// Without the caller's idempotency key, under which the codes would be stored. A code that a failed print leaves behind does no harm.
+const provideCodes = (context, actor, printed, parts) =>
+    writeInSteps(context, {...actor, key: undefined}, {eventId: printed.eventId, action: 'issueCodes'}, async (step) => {
+        const missions = parts.includes('orders') ? await step((scope) => loadTokens(scope, printed)) : [];
+        const joinCodes = parts.includes('posters') && (await step((scope) => provideJoinCodes(scope, printed)));
+        const lacking = missions.filter(({token}) => !token);
+        const made = await step((scope) => lacking.map(({id}) => ({id: randomUUID(), ...newToken(scope, id)})));
+        const tokens = new Map([...missions.map(({id, token}) => [id, token]), ...made.map(({missionId, token}) => [missionId, token])]);
 
-        return {
-            joinCodes: parts.includes('posters') && (await provideJoinCodes(scope, isPrinted)),
-            tokens: parts.includes('orders') && (await provideTokens(scope, isPrinted)),
+        return async ({trx}) => {
+            await insertRows(trx, 'qrTokens', made);
+
+            return {joinCodes, tokens};
         };
     });
 
@@ -131,26 +115,30 @@ export const printPack = async (context, actor, eventId, {paper, address, factio
     const allFactions = await loadFactions(db, event.id);
     const factions = allFactions.filter(({id}) => !factionId || id === factionId);
     const columns = [...new Set(parts.flatMap((part) => LONG_COLUMNS[part]))];
-    const sizes = await loadMissionSizes(db, {event, factions, columns});
+    const printed = {eventId: event.id, factionId};
 
     if (factionId && factions.length === 0) {
         throw eventProblems.unknownFaction();
     }
-    if (sizes.reduce((sum, {bytes}) => sum + bytes, 0) > LIMITS.printBytes) {
+    if ((await measureMissions(db, printed, columns)) > LIMITS.printBytes) {
         throw printProblems.tooMuchToPrint();
     }
 
-    const codes = parts.some((part) => PARTS_WITH_CODES.includes(part)) && (await provideCodes(context, actor, {event, factions, parts}));
+    const codes = parts.some((part) => PARTS_WITH_CODES.includes(part)) && (await provideCodes(context, actor, printed, parts));
     const library = await maps.libraryFor(event);
     const input = {event: eventFor(membership, event), factions, allFactions, parts, paper, address, ...codes};
+    const selectMissions = (reader) =>
+        selectPrinted(reader, printed)
+            .select([...SHORT_COLUMNS, ...columns])
+            .orderBy('number');
 
     return workers.run(
         'drawPrintPack',
         {...input, language: actor.language, printedAt: timestamp(clock), archives: (await library.coverage()).archives},
         {
             calls: {
-                missions: servePages(() => missionPages(db, sizes, columns)),
-                features: servePages(() => featurePages(db, event.id)),
+                missions: servePages(() => streamRows(context, selectMissions)),
+                features: servePages(() => streamRows(context, (reader) => selectFeatures(reader, event.id))),
                 picture: (id) => loadPicture(db, id),
                 tile: async (tile) => (await library.tile(tile)).bytes,
             },

@@ -2,34 +2,39 @@ import {isStaff} from '../../rules/access.js';
 import {generalProblems} from '../../rules/problems/general.js';
 import {fullResults, rankFactions, seesResults} from '../../rules/results.js';
 import {MISSION_STATUSES} from '../../rules/terms.js';
+import {collectRows, streamRows} from '../database/stream.js';
 import {loadFactions} from './factions.js';
 import {readInEvent} from './scope.js';
 
 const MISSION_COLUMNS = ['id', 'number', 'title', 'factionId', 'status', 'points', 'calledOffAt', 'calledOffReason'];
 
-/** One row a mission, with the last time of each status, since a whole history is many times that. */
-const loadStatusTimes = async (db, eventId) => {
-    const lastTimeOf = (eb, status) => eb.fn.max(eb.case().when('status', '=', status).then(eb.ref('at')).end()).as(status);
-    const rows = await db
-        .selectFrom('missionLog')
-        .select((eb) => ['missionId', ...MISSION_STATUSES.map((status) => lastTimeOf(eb, status))])
-        .where((eb) => eb.and({eventId, kind: 'status'}))
-        .groupBy('missionId')
-        .execute();
+/** By mission, the last time of each status. */
+const loadStatusTimes = async (context, eventId) => {
+    const select = (db) =>
+        db
+            .selectFrom('missionLog')
+            .select(['missionId', 'status', 'at'])
+            .where((eb) => eb.and({eventId, kind: 'status'}));
+    const times = new Map();
 
-    return new Map(rows.map((row) => [row.missionId, MISSION_STATUSES.map((status) => ({status, at: row[status]})).filter(({at}) => at)]));
+    for await (const page of streamRows(context, (db) => select(db).orderBy('at'))) {
+        page.forEach(({missionId, status, at}) => times.set(missionId, Object.assign(times.get(missionId) ?? {}, {[status]: at})));
+    }
+
+    return times;
 };
 
-const loadMissions = async (db, eventId) => {
+const loadMissions = async (context, eventId) => {
     // The rows come first, so that every status that they show has its time.
-    const rows = await db.selectFrom('missions').select(MISSION_COLUMNS).where('eventId', '=', eventId).execute();
-    const times = await loadStatusTimes(db, eventId);
+    const rows = await collectRows(context, (db) => db.selectFrom('missions').select(MISSION_COLUMNS).where('eventId', '=', eventId));
+    const times = await loadStatusTimes(context, eventId);
 
-    return rows.map(({calledOffAt, calledOffReason, ...row}) => ({
-        ...row,
-        calledOff: calledOffAt ? {reason: calledOffReason, at: calledOffAt} : null,
-        statusHistory: times.get(row.id),
-    }));
+    return rows.map((row) =>
+        Object.assign(row, {
+            calledOff: row.calledOffAt ? {reason: row.calledOffReason, at: row.calledOffAt} : null,
+            statusHistory: MISSION_STATUSES.map((status) => ({status, at: times.get(row.id)?.[status]})).filter(({at}) => at),
+        }),
+    );
 };
 
 /** The points of each faction in each status, which add up as its missions do. A whole crowd asks for these at once. */
@@ -53,6 +58,6 @@ export const getResults = async (context, actor, eventId) => {
     const published = Boolean(event.resultsPublished);
 
     return isStaff(membership)
-        ? {published, ...fullResults(factions, await loadMissions(db, event.id))}
+        ? {published, ...fullResults(factions, await loadMissions(context, event.id))}
         : {published, factions: rankFactions(factions, await loadPoints(db, event.id))};
 };

@@ -7,13 +7,11 @@
 
 import {randomUUID} from 'node:crypto';
 import {statfs} from 'node:fs/promises';
-import {setTimeout} from 'node:timers/promises';
-import {deleteRows, findRow} from '../database/queries.js';
+import {pauseBetweenSteps} from '../database/pages.js';
+import {deleteByIds, findRow} from '../database/queries.js';
+import {catchUpOnCheckpoint, putOffCheckpoint} from '../database/sqlite.js';
 import {openWrite, readInEvent, remember, transactAs, writeInEvent} from './scope.js';
-import {noteUndo, undoWrites} from './undo.js';
-
-// Long enough for a waiting request to get through all its turns of the event loop.
-const PAUSE_MS = 4;
+import {END_MARK, noteUndo, settleWrites} from './undo.js';
 
 // Undoing needs room too, while a single transaction rolls back on a full disk by itself.
 const LEAST_FREE_BYTES = 512 * 1024 * 1024;
@@ -35,7 +33,8 @@ const claimEvent =
 
 const writeAtOnce = (context, actor, target, work) =>
     writeInEvent(context, actor, target, async (scope) => {
-        const step = (stepWork) => stepWork({...scope, noteUndo: async () => {}});
+        const deleteAfterwards = (table, ids) => deleteByIds(scope.trx, table, ids);
+        const step = (stepWork) => stepWork({...scope, noteUndo: async () => {}, deleteAfterwards});
 
         return step(await work(step));
     });
@@ -50,33 +49,42 @@ const takeSteps = async (context, actor, target, work) => {
     const writeId = randomUUID();
     const eventId = opened.loaded.event.id;
 
+    const warn = (err) => context.log.error({err}, 'What a large write left behind will be cleared at the next start');
+
+    const scopeOfStep = (scope) => {
+        const note = (undo) => noteUndo(scope.trx, {writeId, eventId}, undo);
+        const deleteAfterwards = (table, ids) => note({table, ids});
+
+        return {...scope, ...opened.loaded, publish: (change) => scope.publish({eventId, ...change}), noteUndo: note, deleteAfterwards};
+    };
+
     const step = async (stepWork) => {
-        await setTimeout(PAUSE_MS);
+        await pauseBetweenSteps();
 
-        return transactAs(context, actor, (scope) => {
-            const publish = (change) => scope.publish({eventId, ...change});
+        return transactAs(context, actor, async (scope) => {
+            await putOffCheckpoint(scope.trx);
 
-            return stepWork({...scope, ...opened.loaded, publish, noteUndo: (undo) => noteUndo(scope.trx, writeId, undo)});
-        });
+            return stepWork(scopeOfStep(scope));
+        }).finally(() => catchUpOnCheckpoint(context.db).catch((err) => context.log.warn({err}, 'A checkpoint failed')));
     };
 
     try {
         const lastStep = await work(step);
 
         return await step(async (scope) => {
-            await deleteRows(scope.trx, 'undoSteps', {writeId});
+            await scope.noteUndo(END_MARK);
 
-            return remember(scope, actor, eventId, await lastStep(scope));
+            return remember(scope, actor, eventId, await lastStep({...scope, noteUndo: async () => {}}));
         });
-    } catch (error) {
-        await undoWrites(context, {writeId}).catch((err) => context.log.error({err}, 'A failed write will be undone at the next start'));
-        throw error;
+    } finally {
+        await settleWrites(context, {writeId}).catch(warn);
     }
 };
 
 /**
  * Like `writeInEvent`, for `work(step)`. It calls `step((scope) => …)` for each page of rows, and gives the function for the
  * last step, whose result is the answer. Any step but the last calls `scope.noteUndo(…)` for what it writes.
+ * The last may call `scope.deleteAfterwards(table, ids)`, for any number of records.
  */
 export const writeInSteps = async (context, actor, target, work) => {
     if (context.settings.databaseUrl) {
@@ -109,5 +117,24 @@ export const writeInSteps = async (context, actor, target, work) => {
         for (const eventId of shrunkIds) {
             await context.sizes.measure(eventId);
         }
+        await pauseBetweenSteps();
     }
+};
+
+const MOST_PLANS = 3;
+
+export class OutdatedPlan extends Error {}
+
+/** For a write that is planned beforehand, so that planning holds up nobody. `attempt()` plans and writes, and is run again if it throws OutdatedPlan. */
+export const planUntilCurrent = async (attempt, conflict) => {
+    for (let count = 0; count < MOST_PLANS; count++) {
+        try {
+            return await attempt();
+        } catch (error) {
+            if (!(error instanceof OutdatedPlan)) {
+                throw error;
+            }
+        }
+    }
+    throw conflict();
 };

@@ -17,9 +17,10 @@ const DERIVED_TABLES = /^(feed|touched)/;
 
 const isFreeText = (column) => !/^id$|Id$|At$/.test(column);
 
-const bytesOfEntry = ([column, value]) => (typeof value === 'string' && isFreeText(column) ? Buffer.byteLength(value) : 0);
+const sizeOfRow = (row) =>
+    Object.keys(row).reduce((sum, column) => (typeof row[column] === 'string' && isFreeText(column) ? sum + Buffer.byteLength(row[column]) : sum), ROW_BYTES);
 
-export const sizeOfRows = (rows) => rows.flatMap((row) => [ROW_BYTES, ...Object.entries(row).map(bytesOfEntry)]).reduce((sum, bytes) => sum + bytes, 0);
+export const sizeOfRows = (rows) => rows.reduce((sum, row) => sum + sizeOfRow(row), 0);
 
 const sumOf = async (query, expression) => (await query.select(sql`cast(coalesce(sum(${expression}), 0) as bigint)`.as('sum')).executeTakeFirst()).sum;
 

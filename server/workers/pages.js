@@ -6,11 +6,13 @@ import {groupIntoPages} from '../database/pages.js';
 export const servePages = (openPages) => {
     let pages;
 
-    return async (argument) => {
+    const serve = async (argument) => {
         pages ??= openPages(argument);
 
         return (await pages.next()).value;
     };
+
+    return Object.assign(serve, {close: () => pages?.return()});
 };
 
 /** Inside a task: the rows of all the pages that `calls[name]` serves. */

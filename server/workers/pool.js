@@ -61,15 +61,17 @@ export const createWorkerPool = ({threads, seconds, heapMb, folder = TASKS_FOLDE
         } finally {
             clearTimeout(timer);
             inbox.close();
+            await Promise.allSettled(Object.values(calls).map((call) => call.close?.()));
         }
     };
 
     /**
      * Runs the default export of tasks/NAME.js as `task(input, call)`, and gives its result or throws its Problem.
      * `input` is an object of plain data and Buffers. `await call(name, argument)` in the task runs `calls[name]` on this
-     * thread, to report progress or to fetch a page of rows. Aborting `signal` rejects at once, with its reason.
+     * thread, to report progress or to fetch a page of rows. A call's `close`, if it has one, is run at the end.
+     * Aborting `signal` rejects at once, with its reason.
      */
-    const run = async (name, input, {calls, signal} = {}) => {
+    const run = async (name, input, {calls = {}, signal} = {}) => {
         signal?.throwIfAborted();
         if (queue.pendingCount >= MOST_WAITING) {
             throw problems.serverBusy();

@@ -1,6 +1,7 @@
 import {planImport} from '../../missionSheet/plan.js';
 import {readTables} from '../../missionSheet/tables.js';
-import {collectPages, handOverPages} from '../pages.js';
+import {collectMissions} from '../missions.js';
+import {handOverPages} from '../pages.js';
 
 // Whole missions cross as text, which the main thread reads a page at a time.
 const packEntry = ({mission, stored, ...entry}) => {
@@ -12,7 +13,10 @@ const packEntry = ({mission, stored, ...entry}) => {
 
 export default async ({bytes, encoding, columns, language, ...options}, call) => {
     const loadStored = async (missions) => {
-        const stored = await collectPages(call, 'missions', new Set(missions.map(({number}) => number)));
+        const stored = await collectMissions(
+            call,
+            missions.map(({number}) => number),
+        );
 
         return new Map(stored.map((mission) => [mission.number, mission]));
     };

@@ -1,10 +1,10 @@
 import {missionsCsv, resultsCsv} from '../../missionSheet/exports.js';
-import {collectPages} from '../pages.js';
+import {collectMissions} from '../missions.js';
 
 const WRITERS = {missions: missionsCsv, results: resultsCsv};
 
 export default async ({kind, factions, timeZone, language}, call) => {
-    const missions = await collectPages(call, 'missions');
+    const missions = await collectMissions(call);
 
     return new TextEncoder().encode(WRITERS[kind]({factions, missions, timeZone}, language));
 };
