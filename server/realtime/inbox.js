@@ -4,7 +4,7 @@
  * A socket has one here at most, and `handleFrom` goes before its next message, so its messages keep their order.
  */
 export const createInbox = () => {
-    const waiting = new Map();
+    let waiting = new Map();
 
     return {
         hold: (socket, handle) => waiting.set(socket, handle),
@@ -14,7 +14,8 @@ export const createInbox = () => {
         },
         handleAll: () => {
             waiting.forEach((handle) => handle());
-            waiting.clear();
+            // An emptied long-lived map would carry what it held into the heap's old generation.
+            waiting = new Map();
         },
     };
 };
