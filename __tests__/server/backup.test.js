@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {mkdtemp, readdir, readFile, rm, writeFile} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
+import {findRows, insertRows} from '../../server/database/queries.js';
 import {HOUR_MS} from '../../server/services/time.js';
 import {runCommand} from '../support/commands.js';
 import {appear, until} from '../support/live.js';
@@ -56,6 +57,10 @@ test('a backup made while the server writes restores whole, with its photos and 
     await appear(player, event.id, FIELD);
     await ok(player.post(`/events/${event.id}/help-calls`, {kind: 'injury', note: 'Asthma', ...FIELD}));
 
+    const resetCode = {id: randomUUID(), userId: helper.user.id, purpose: 'reset', codeHash: 'hash', expiresAt: '2090-01-01T00:00:00.000Z'};
+
+    await insertRows(source.context.db, 'mailCodes', [resetCode]);
+
     const before = await ok(gameMaster.get(`/events/${event.id}/missions`));
     let outcome;
     let written = 0;
@@ -82,6 +87,7 @@ test('a backup made while the server writes restores whole, with its photos and 
     expect(await ok(again.get(`/events/${event.id}/positions`))).toEqual([]);
     expect(await ok(again.get('/me/help-calls'))).toMatchObject([{state: 'open', note: '', lat: null}]);
     expect((await server.withToken(gameMaster.token).get('/me')).status).toBe(401);
+    expect(await findRows(server.context.db, 'mailCodes', {})).toEqual([]);
     expect(await readdir(folder)).toEqual(['one.backup']);
 });
 

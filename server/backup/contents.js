@@ -30,6 +30,8 @@ const LEFT_OUT = [
 const ADAPTATIONS = {
     // A session may have been ended since. Players keep theirs, having no password to sign in with.
     sessions: (rows) => rows.filter(({userId}) => userId === null),
+    // It may have been used since, and would set the password once more.
+    mailCodes: (rows) => rows.filter(({purpose}) => purpose !== 'reset'),
     // A call may have been closed since.
     helpCalls: (rows) => rows.map((row) => ({...row, ...ERASED_ON_CLOSING})),
     // Codes may have been revoked since, and people removed. See services/restorePause.js.
