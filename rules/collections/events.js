@@ -32,9 +32,9 @@ export const events = {
     name: 'events',
     table: 'events',
     path: 'events',
-    flagColumns: ['playersSeeTeam', 'resultsPublished', 'pausedByRestore'],
+    flagColumns: ['playersSeeTeam', 'resultsPublished', 'restored'],
     audience: [
-        {group: 'staff', fields: [...FIELDS, 'ownerId', 'pausedByRestore']},
+        {group: 'staff', fields: [...FIELDS, 'ownerId', 'restored']},
         {group: 'generals', fields: [...FIELDS, 'ownerId']},
         {group: 'everyone', fields: FIELDS},
     ],

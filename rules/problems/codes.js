@@ -18,11 +18,6 @@ export const codeProblems = defineProblems({
         en: ({most}) => `This code has let in its ${most} players. Ask your game master for a new one.`,
         de: ({most}) => `Mit diesem Code sind schon ${most} Spieler beigetreten. Bitte die Spielleitung um einen neuen.`,
     },
-    pausedByRestore: {
-        status: 409,
-        en: () => 'This event was restored from a backup. Ask a game master to lift its pause, then try again.',
-        de: () => 'Dieses Event wurde aus einer Sicherung wiederhergestellt. Bitte die Spielleitung, die Pause aufzuheben, und versuche es dann noch einmal.',
-    },
     tooManyTokens: {
         status: 409,
         en: () => `A mission can have at most ${LIMITS.tokens} QR tokens. One token serves any number of players.`,

@@ -40,7 +40,7 @@ export const NewEvent = v.pipe(v.object({id: v.optional(id), ...eventFields, ...
 export const EventCopy = v.pipe(v.object({id: v.optional(id), name, startsAt: time, endsAt: time}), endsAfterStart);
 
 export const EventChange = v.partial(
-    v.object({...eventFields, state: v.picklist(EVENT_STATES), resultsPublished: v.boolean(), pausedByRestore: v.boolean(), ...EventOptions.entries}),
+    v.object({...eventFields, state: v.picklist(EVENT_STATES), resultsPublished: v.boolean(), restored: v.boolean(), ...EventOptions.entries}),
 );
 
 export const NewFaction = v.object({id: v.optional(id), name, color});

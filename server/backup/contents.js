@@ -34,8 +34,8 @@ const ADAPTATIONS = {
     mailCodes: (rows) => rows.filter(({purpose}) => purpose !== 'reset'),
     // A call may have been closed since.
     helpCalls: (rows) => rows.map((row) => ({...row, ...ERASED_ON_CLOSING})),
-    // Codes may have been revoked since, and people removed. See services/restorePause.js.
-    events: (rows) => rows.map((row) => ({...row, pausedByRestore: 1})),
+    // Only a game master knows who was removed since, and which codes were revoked. The app asks them.
+    events: (rows) => rows.map((row) => ({...row, restored: 1})),
     // Consent may have been withdrawn since.
     memberships: (rows) => rows.map((row) => ({...row, sharingSince: null})),
 };

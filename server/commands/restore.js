@@ -16,7 +16,5 @@ export const run = async (flags) => {
     const fill = (signal) => restore(settings, flags.from, {log: createLog(settings), signal});
     const {events, accounts, photos} = await runInterruptibly(fill, 'Stopped. The database is still empty.');
 
-    console.log(
-        `Restored ${flags.from} (events: ${events}, accounts: ${accounts}, photos: ${photos}). Account holders sign in again, and a game master lifts each event's pause.`,
-    );
+    console.log(`Restored ${flags.from} (events: ${events}, accounts: ${accounts}, photos: ${photos}). Account holders sign in again.`);
 };

@@ -60,7 +60,7 @@ export const enterAsGameMaster = async (scope, event) => eventFor(await enrol({.
 export const createEvent = (context, actor, fields) =>
     writeIntoEvent(context, actor, async (scope) => enterAsGameMaster(scope, await insertEvent(scope, fields)));
 
-const CHANGEABLE_AFTER_END = ['state', 'resultsPublished', 'pausedByRestore'];
+const CHANGEABLE_AFTER_END = ['state', 'resultsPublished', 'restored'];
 
 /** What follows from the state: an event that is not ended has no end and no published results. */
 const columnsOfState = (event, state, now) => {

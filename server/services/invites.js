@@ -4,7 +4,6 @@ import {generalProblems} from '../../rules/problems/general.js';
 import {deleteRows, findRow, lockRow} from '../database/queries.js';
 import {refuseCode} from './attempts.js';
 import {defaultRank, enrol, factionOfRole} from './members.js';
-import {requireNotPaused} from './restorePause.js';
 import {insertNew, readInEvent, writeInEvent, writeIntoEvent} from './scope.js';
 import {derivedCode, sha256} from './secrets.js';
 import {DAY_MS, timestamp} from './time.js';
@@ -88,7 +87,6 @@ export const redeemInvite = (context, actor, {code}) =>
         if (!invite || invite.expiresAt <= now) {
             throw refuseCode(context, user.id, actor.address);
         }
-        requireNotPaused(event);
         await deleteRows(trx, 'invites', {id: invite.id});
 
         return eventFor(await enrol({...scope, event}, user, {role: invite.role, factionId: invite.factionId, rank: invite.rank}), event);

@@ -4,7 +4,6 @@ import {countRows, findRow, lockRow, updateRows} from '../database/queries.js';
 import {refuseCode} from './attempts.js';
 import {factionTarget} from './factions.js';
 import {changeMember, enrol} from './members.js';
-import {requireNotPaused} from './restorePause.js';
 import {insertNew, readInEvent, transact, writeInEvent} from './scope.js';
 import {derivedToken, randomCode, sha256} from './secrets.js';
 import {findSession, startSession} from './sessions.js';
@@ -56,7 +55,7 @@ export const lookUpJoinCode = async (context, address, {code}) => {
         .selectFrom('joinCodes')
         .innerJoin('events', 'events.id', 'joinCodes.eventId')
         .innerJoin('factions', 'factions.id', 'joinCodes.factionId')
-        .select(['events.id as eventId', 'events.name as eventName', 'pausedByRestore', 'factions.id', 'factions.name', 'factions.color'])
+        .select(['events.id as eventId', 'events.name as eventName', 'factions.id', 'factions.name', 'factions.color'])
         .where((eb) => eb.and({code, active: 1}))
         .where('events.state', '!=', 'ended')
         .executeTakeFirst();
@@ -65,9 +64,7 @@ export const lookUpJoinCode = async (context, address, {code}) => {
         throw refuseCode(context, address);
     }
 
-    const {eventId, eventName, pausedByRestore, ...faction} = found;
-
-    requireNotPaused({pausedByRestore});
+    const {eventId, eventName, ...faction} = found;
 
     return {eventId, eventName, faction};
 };
@@ -107,7 +104,6 @@ const addPlayer = async (scope, {clock, settings}, {token, keyToken, session, de
     const known = await findPlayer(scope, session);
     const takesPlace = known?.joinCodeId !== joinCode.id;
 
-    requireNotPaused(scope.event);
     if (takesPlace && joinCode.joinedCount >= settings.playersPerJoinCode) {
         throw codeProblems.joinCodeFull({most: settings.playersPerJoinCode});
     }

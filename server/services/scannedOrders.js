@@ -17,7 +17,7 @@ const loadByToken = async ({db}, tokens) => {
         .innerJoin('factions', 'factions.id', 'missions.factionId')
         .innerJoin('events', 'events.id', 'missions.eventId')
         .selectAll('missions')
-        .select(['token', 'revoked', 'factions.name as factionName', 'color', 'events.state as eventState', 'pausedByRestore'])
+        .select(['token', 'revoked', 'factions.name as factionName', 'color', 'events.state as eventState'])
         .where('token', 'in', tokens);
 
     return new Map((tokens.length > 0 ? await query.execute() : []).map((row) => [row.token, row]));
@@ -36,7 +36,7 @@ const stateOf = (row) => {
     if (row.eventState === 'ended') {
         return 'ended';
     }
-    if (row.pausedByRestore || isNotOpenYet(row)) {
+    if (isNotOpenYet(row)) {
         return 'notOpen';
     }
 

@@ -6,7 +6,6 @@
 import {SHARING_GRACE_MS, sharingLapsesAt} from '../../rules/positions.js';
 import {Problem} from '../../rules/problems/problem.js';
 import {deleteRows, findRow, findRows, lockRow, updateRows} from '../database/queries.js';
-import {requireNotPaused} from './restorePause.js';
 import {transact, writeInEvent} from './scope.js';
 import {timestamp} from './time.js';
 
@@ -69,7 +68,6 @@ const switchSharing = (context, actor, eventId, on) =>
         const {event, membership} = scope;
 
         if (on) {
-            requireNotPaused(event);
             // Signing out on another device then leaves this sharing alone.
             await updateRows(scope.trx, 'memberships', {id: membership.id}, {sharingSessionId: actor.sessionId});
         }

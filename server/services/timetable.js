@@ -43,7 +43,7 @@ const selectWaiting = (db, now) =>
             ]),
         );
 
-const selectRunningEvents = (db) => db.selectFrom('events').select('id').where('state', '=', 'active').where('pausedByRestore', '=', 0).where(hasNoCeaseFire);
+const selectRunningEvents = (db) => db.selectFrom('events').select('id').where('state', '=', 'active').where(hasNoCeaseFire);
 
 /** `{eventId, at}` of the next step in one event, or else in each that has one. */
 const findNextSteps = (db, now, eventId) => {

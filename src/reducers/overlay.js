@@ -32,7 +32,7 @@ const BLANK = {
 
 // An event's state, like a mission's status, changes only when the server says so.
 const EDITED = {
-    events: (event, {state: _wanted, pausedByRestore: _lifted, ...fields}) => ({...event, ...fields}),
+    events: (event, {state: _wanted, restored: _reviewed, ...fields}) => ({...event, ...fields}),
     members: (member, {membershipIds: _ids, ...fields}) => ({...member, ...fields}),
     missions: (mission, {revision: _revision, base: _base, reason: _why, withRivals: _all, objectives = mission.objectives, ...fields}) => ({
         ...mission,

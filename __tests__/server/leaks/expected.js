@@ -61,7 +61,7 @@ export const EXPECTED = {
     events: {
         'the event': {
             write: (scene) => rename(scene.gameMaster, `/events/${scene.event.id}`),
-            gets: {...to(VIEWERS, EVENT), ...to(GENERALS, `${EVENT} ownerId`), ...to(STAFF, `${EVENT} ownerId pausedByRestore`)},
+            gets: {...to(VIEWERS, EVENT), ...to(GENERALS, `${EVENT} ownerId`), ...to(STAFF, `${EVENT} ownerId restored`)},
         },
     },
     factions: {

@@ -1,11 +1,11 @@
-// An event that waits after a restore, what was edited of an imported feature, and positions that leave no track.
+// The mark of a restored event, what was edited of an imported feature, and positions that leave no track.
 
 import {PostgresIntrospector, sql} from 'kysely';
 
 export const up = async (db) => {
     await db.schema
         .alterTable('events')
-        .addColumn('pausedByRestore', 'integer', (column) => column.notNull().defaultTo(0))
+        .addColumn('restored', 'integer', (column) => column.notNull().defaultTo(0))
         .execute();
     await db.schema.alterTable('layerFeatures').addColumn('editedFields', 'text').execute();
 

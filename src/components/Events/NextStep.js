@@ -5,9 +5,9 @@ import {Button} from '../Button/Button';
 import {IconAction} from '../IconAction/IconAction';
 import {HomeBar} from './HomeBar';
 
-const dueStep = ({state, startsAt, endsAt, pausedByRestore}, hasFactions, now) => {
-    if (pausedByRestore) {
-        return 'unpause';
+const dueStep = ({state, startsAt, endsAt, restored}, hasFactions, now) => {
+    if (restored) {
+        return 'review';
     }
     if (state === 'active' && now >= Date.parse(endsAt)) {
         return 'end';
@@ -24,7 +24,7 @@ export const NextStep = ({event, hasFactions, onChoose}) => {
     const {t} = useTranslation('events');
     const [dismissed, setDismissed] = useState(null);
     const step = dueStep(event, hasFactions, useNow());
-    const isUrgent = step === 'unpause';
+    const isUrgent = step === 'review';
 
     return step && step !== dismissed && !event.waiting ? (
         <HomeBar urgent={isUrgent} text={t(`due.${step}`)}>

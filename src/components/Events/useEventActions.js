@@ -7,7 +7,7 @@ import {useToast} from '../../hooks/useToast';
 import {useWrite} from '../../hooks/useWrite';
 
 const SCREEN_OF = {members: 'Members', team: 'Team', codes: 'EventCodes', print: 'Print', log: 'Log', results: 'Results'};
-const CHANGE_OF = {end: {state: 'ended'}, reopen: {state: 'active'}, unpause: {pausedByRestore: false}};
+const CHANGE_OF = {end: {state: 'ended'}, reopen: {state: 'active'}, review: {restored: false}};
 
 /** Carries out the event menu's entries. Those that cannot be wholly undone first give a `question` for Confirm. */
 export const useEventActions = (event) => {
@@ -58,7 +58,7 @@ export const useEventActions = (event) => {
             title: t(`ask.${asked}Title`),
             text: t(`ask.${asked}`, {name: event.name}),
             confirmLabel: t(`menu.${asked}`),
-            danger: !['reopen', 'unpause'].includes(asked),
+            danger: !['reopen', 'review'].includes(asked),
             onConfirm: confirm,
             onCancel: () => setAsked(null),
         };

@@ -7,7 +7,7 @@ const FORMS = {
     createEvent: () => ['EventForm', {}],
     // A copy is ordered under its original first.
     copyEvent: ({marks}) => ['EventForm', {mode: 'copy', eventId: marks[0]}],
-    updateEvent: ({eventId, request: {data}}) => (data.state || data.orgaColor || 'pausedByRestore' in data ? null : ['EventForm', {mode: 'edit', eventId}]),
+    updateEvent: ({eventId, request: {data}}) => (data.state || data.orgaColor || 'restored' in data ? null : ['EventForm', {mode: 'edit', eventId}]),
     createNotice: onScreen('Notices'),
     createFaction: onScreen('Members'),
     updateFaction: onScreen('Members'),
