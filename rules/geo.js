@@ -27,13 +27,19 @@ export const offsetM = ({lat, lng}, east, north) => ({
 });
 
 /** `[west, south, east, north]` around `[lng, lat]` pairs, or null when there are none. */
-export const boundsOf = (positions) =>
-    positions.length === 0
-        ? null
-        : positions.reduce(
-              ([west, south, east, north], [lng, lat]) => [Math.min(west, lng), Math.min(south, lat), Math.max(east, lng), Math.max(north, lat)],
-              [180, 90, -180, -90],
-          );
+export const boundsOf = (positions) => {
+    const box = [180, 90, -180, -90];
+
+    // In place, since a printed map asks this of a million points.
+    for (const position of positions) {
+        box[0] = Math.min(box[0], position[0]);
+        box[1] = Math.min(box[1], position[1]);
+        box[2] = Math.max(box[2], position[0]);
+        box[3] = Math.max(box[3], position[1]);
+    }
+
+    return positions.length === 0 ? null : box;
+};
 
 /** Every `[lng, lat]` of a GeoJSON geometry. */
 export const positionsOf = (geometry) => {

@@ -1,4 +1,3 @@
-import {randomUUID} from 'node:crypto';
 import {setImmediate, setTimeout} from 'node:timers/promises';
 import {sql} from 'kysely';
 
@@ -37,12 +36,6 @@ export const groupIntoPages = (items, size) => {
 };
 
 export const idsOf = (items) => items.map(({id}) => id);
-
-/**
- * Gives each item a new `id`, and the items in the order of those. A page of them then lies together in each index that has
- * the id, and its step writes a few blocks to the disk instead of one for each row.
- */
-export const orderByNewIds = (items) => items.map((item) => Object.assign(item, {id: randomUUID()})).sort((one, other) => (one.id < other.id ? -1 : 1));
 
 /** Splits `{id, bytes}` into pages of ids. SQLite answers at once, so other requests are let in between the pages. */
 export const splitIntoPages = async function* (items, size) {

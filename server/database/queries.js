@@ -15,9 +15,10 @@ export const updateRows = (db, table, where, values) => matching(db.updateTable(
 
 export const deleteRows = (db, table, where) => matching(db.deleteFrom(table), where).execute();
 
-export const deleteByIds = async (db, table, ids, where = {}) => {
+export const deleteByIds = async (db, table, ids) => {
     for (let start = 0; start < ids.length; start += VALUES_PER_STATEMENT) {
-        await matching(db.deleteFrom(table), where)
+        await db
+            .deleteFrom(table)
             .where('id', 'in', ids.slice(start, start + VALUES_PER_STATEMENT))
             .execute();
     }

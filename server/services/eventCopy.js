@@ -1,10 +1,11 @@
+import {randomUUID} from 'node:crypto';
 import {factions} from '../../rules/collections/factions.js';
 import {EVENT_COLLECTIONS} from '../../rules/collections/index.js';
 import {EventOptions} from '../../rules/schemas/events.js';
 import {addDaysInZone, daysBetween} from '../../rules/timeZones.js';
 import {requireRoomFor} from '../collections/limits.js';
 import {sizesOfEvent} from '../collections/records.js';
-import {groupIntoPages, orderByNewIds, STEP_SIZE} from '../database/pages.js';
+import {groupIntoPages, idsOf, STEP_SIZE} from '../database/pages.js';
 import {insertRows} from '../database/queries.js';
 import {enterAsGameMaster, insertEvent} from './events.js';
 import {PLANNED_PER_STEP} from './missionHistory.js';
@@ -40,8 +41,11 @@ const insertMissionCopies = (scope, rows) => {
     return insertMissions(scope, rows.map(copyOf));
 };
 
-const PLAINLY = {insert: insertPlainCopies, stepSize: STEP_SIZE};
-const OWN_WAYS = {missions: {insert: insertMissionCopies, stepSize: PLANNED_PER_STEP}};
+const INSERTERS = {missions: insertMissionCopies};
+const STEP_SIZES = {missions: PLANNED_PER_STEP};
+
+// It starts like the original's, so that a step's rows lie together in each index of ids and few blocks go to the disk.
+const idForCopyOf = ({id}) => id.slice(0, 4) + randomUUID().slice(4);
 
 const startCopy = async (scope, fields) => {
     const {event: original, noteUndo} = scope;
@@ -54,50 +58,46 @@ const startCopy = async (scope, fields) => {
 };
 
 /** Refuses a collection that would not fit, before any page is written. */
-const measureOriginals = async (scope, copy, collection) => {
+const planPages = async (scope, copy, collection) => {
     const sizes = await sizesOfEvent(scope.trx, collection, scope.event.id);
     const bytes = sizes.reduce((sum, size) => sum + size.bytes, 0);
 
     await requireRoomFor({...scope, event: copy}, collection, {count: sizes.length, bytes});
     await requireStorage({...scope, event: copy}, bytes);
 
-    return sizes.map((size) => ({originalId: size.id, bytes: size.bytes}));
-};
-
-const loadCopies = async (trx, {table}, page, {eventId, factionIds}) => {
-    const newIds = new Map(page.map(({originalId, id}) => [originalId, id]));
-    const rows = await trx
-        .selectFrom(table)
-        .selectAll()
-        .where('id', 'in', [...newIds.keys()])
-        .execute();
-
-    return rows.map((row) => Object.assign(row, {id: newIds.get(row.id), eventId}, row.factionId && {factionId: factionIds.get(row.factionId)}));
+    return groupIntoPages(sizes, STEP_SIZES[collection.name] ?? STEP_SIZE).map((page) => ({collection, ids: idsOf(page)}));
 };
 
 /** A new draft with each collection of another event that is declared as `copied`, and none of its people or history. */
 export const copyEvent = (context, actor, eventId, fields) =>
     writeInSteps(context, actor, {eventId, action: 'manageEvent', afterEnd: true}, async (step) => {
         const event = await step((scope) => startCopy(scope, fields));
-        const plans = new Map();
+        const factionIds = new Map();
+        const pages = [];
+
+        const copyOf = (row, collection) => {
+            const id = idForCopyOf(row);
+
+            if (collection === factions) {
+                factionIds.set(row.id, id);
+            }
+
+            return {...row, id, eventId: event.id, ...(row.factionId && {factionId: factionIds.get(row.factionId)})};
+        };
+
+        const copyPage = async (scope, {collection, ids}) => {
+            const rows = await scope.trx.selectFrom(collection.table).selectAll().where('id', 'in', ids).execute();
+            const copies = rows.map((row) => copyOf(row, collection));
+
+            scope.publish({type: 'bulk', eventId: event.id});
+            await (INSERTERS[collection.name] ?? insertPlainCopies)({...scope, event, original: scope.event}, copies, collection);
+        };
 
         for (const collection of EVENT_COLLECTIONS.filter(({copied}) => copied)) {
-            plans.set(collection, orderByNewIds(await step((scope) => measureOriginals(scope, event, collection))));
+            pages.push(...(await step((scope) => planPages(scope, event, collection))));
         }
-
-        const factionIds = new Map(plans.get(factions).map(({originalId, id}) => [originalId, id]));
-
-        for (const [collection, items] of plans) {
-            const {insert, stepSize} = OWN_WAYS[collection.name] ?? PLAINLY;
-
-            for (const page of groupIntoPages(items, stepSize)) {
-                await step(async (scope) => {
-                    const copies = await loadCopies(scope.trx, collection, page, {eventId: event.id, factionIds});
-
-                    scope.publish({type: 'bulk', eventId: event.id});
-                    await insert({...scope, event, original: scope.event}, copies, collection);
-                });
-            }
+        for (const page of pages) {
+            await step((scope) => copyPage(scope, page));
         }
 
         return (scope) => enterAsGameMaster(scope, event);

@@ -105,8 +105,10 @@ const storePlan = async (step, {pictures, pictureIds, pages, replacedIds, ids}) 
     for (const picture of pictures.filter(({id}) => pictureIds.includes(id))) {
         await step((scope) => storePicture(scope, picture));
     }
-    for (const page of pages) {
-        await step((scope) => storePage(scope, JSON.parse(page)));
+    for await (const page of oneByOne(pages)) {
+        const rows = JSON.parse(page);
+
+        await step((scope) => storePage(scope, rows));
     }
 
     return async (scope) => {

@@ -4,8 +4,8 @@ import {notForAPicture} from '../../rules/problems/layers.js';
 import {Audience, startingVisibility} from '../../rules/schemas/layers.js';
 import {parse} from '../../rules/validation.js';
 import {noteEdit} from '../layerImport/edits.js';
-import {deleteByIds} from '../database/queries.js';
-import {writeInEvent} from './scope.js';
+import {groupIntoPages, idsOf} from '../database/pages.js';
+import {writeInSteps} from './steps.js';
 
 export const layersTarget = (eventId) => ({eventId, action: layerFeatures.plainWrites.action});
 
@@ -24,9 +24,22 @@ export const layerFeatureRules = {
     },
 };
 
+const IDS_PER_STEP = {rows: 2500};
+
+const findInEvent = ({trx, event}, ids) => trx.selectFrom(layerFeatures.table).select('id').where('eventId', '=', event.id).where('id', 'in', ids).execute();
+
 /** Ids that are already gone, or of another event, are passed over. */
 export const deleteLayerFeatures = (context, actor, eventId, featureIds) =>
-    writeInEvent(context, actor, layersTarget(eventId), async ({trx, event, publish}) => {
-        await deleteByIds(trx, layerFeatures.table, featureIds, {eventId: event.id});
-        publish({type: 'bulk'});
+    writeInSteps(context, actor, layersTarget(eventId), async (step) => {
+        const listed = featureIds.map((id) => ({id, bytes: 0}));
+        const stored = [];
+
+        for (const page of groupIntoPages(listed, IDS_PER_STEP)) {
+            stored.push(...(await step((scope) => findInEvent(scope, idsOf(page)))));
+        }
+
+        return async ({deleteAfterwards, publish}) => {
+            await deleteAfterwards(layerFeatures.table, idsOf(stored));
+            publish({type: 'bulk'});
+        };
     });

@@ -1,6 +1,7 @@
+import {randomUUID} from 'node:crypto';
 import {layerFeatures} from '../../../rules/collections/layerFeatures.js';
 import {textFor} from '../../collections/records.js';
-import {groupIntoPages, idsOf, orderByNewIds, STEP_SIZE} from '../../database/pages.js';
+import {groupIntoPages, idsOf, STEP_SIZE} from '../../database/pages.js';
 import {describeShapes, planImport} from '../../layerImport/plan.js';
 import {readUploadedMap} from '../../layerImport/readUploadedMap.js';
 import {asEarlier, countRecognised} from '../../layerImport/replacing.js';
@@ -25,13 +26,17 @@ const preview = async (call, {shapes, earlier, target, membership}) => {
     return {growth, earlier: {count: earlier.length, recognised: earlier.length && countRecognised(earlier, shapes)}};
 };
 
+// A step's rows then lie together in each index of ids, so that it writes a few blocks to the disk and not one for each row.
+const inOrderOfIds = (items) => items.toSorted((one, other) => (one.id < other.id ? -1 : 1));
+
 const prepareSteps = async (call, {shapes, earlier, target}) => {
     // A file with nothing to import must not wipe what an earlier one brought.
     const {planned, replaced, growth} = planImport(shapes, target, shapes.length > 0 ? earlier : []);
+    const items = planned.map((item) => ({...item, id: randomUUID()}));
 
-    await handOver(call, groupIntoPages(orderByNewIds(planned), STEP_SIZE), (page) => JSON.stringify(page.map(({id, row}) => ({id, ...row}))));
+    await handOver(call, groupIntoPages(inOrderOfIds(items), STEP_SIZE), (page) => JSON.stringify(page.map(({id, row}) => ({id, ...row}))));
 
-    return {growth, ids: idsOf(planned), replacedIds: idsOf(replaced), pictureIds: planned.flatMap(({row}) => row.pictureId ?? [])};
+    return {growth, ids: idsOf(items), replacedIds: idsOf(replaced), pictureIds: planned.flatMap(({row}) => row.pictureId ?? [])};
 };
 
 /** Hands over pages: of a preview, its features as the member gets them, and else the rows for each step. */
