@@ -8,7 +8,7 @@ const MAY_IMPORT = {
     server: ['rules', 'tiles'],
     map: ['rules', 'public'],
     player: ['rules', 'public', 'src/lib', 'src/utils', 'src/device'],
-    web: ['App.js', 'app.json'],
+    web: ['App.js', 'app.json', 'src/lib/texts.web.js'],
     'src/Styles.js': [],
     'src/device': [],
     'src/utils': ['rules'],

@@ -2,7 +2,6 @@ import {Map as MapLibre} from 'maplibre-gl';
 import {MAP_PALETTES} from '../rules/map/palette.js';
 import {createCamera, fitOptions, homeOf} from './camera.js';
 import {SINGLY_FROM_ZOOM} from './crowd.js';
-import {createDrawing} from './drawing.js';
 import {createFeatureCard} from './featureCard.js';
 import {createFurniture} from './furniture.js';
 import {createGrid} from './grid.js';
@@ -35,7 +34,7 @@ const openMap = (scene, people, restored) => {
 };
 
 /** Shows a scene, and keeps up with changes to it. Nothing here is the only copy: the app can start another page with the same scene at any time. */
-export const createView = ({scene, people: firstPeople, camera: restored}, {send, ask}, tiles) => {
+export const createView = ({scene, people: firstPeople, camera: restored}, {send, ask}, {tiles, createDrawing}) => {
     const palette = MAP_PALETTES[scene.theme];
     const people = new Map(firstPeople.map((person) => [person.membershipId, person]));
 
@@ -54,7 +53,7 @@ export const createView = ({scene, people: firstPeople, camera: restored}, {send
     const grid = createGrid(map, furniture.foot);
     const featureCard = createFeatureCard(furniture.foot, scene);
     const showPictures = createPictures(map, scene, ask);
-    const drawing = createDrawing(map, palette, (geometry, finished) => send('drawing', {geometry, finished}));
+    const drawing = createDrawing?.(map, palette, (geometry, finished) => send('drawing', {geometry, finished}));
 
     const follow = () => scene.follow && scene.me && camera.show(scene.me, FOLLOW_ZOOM);
 
@@ -76,7 +75,7 @@ export const createView = ({scene, people: firstPeople, camera: restored}, {send
         [['orgaColor', 'selectedId', 'squadmateIds'], () => redraw('people')],
         [['layers'], () => grid.show(scene.layers.grid)],
         [['coverage', 'texts', 'coveredHeight'], furniture.refresh],
-        [['drawing'], () => drawing.set(scene.drawing)],
+        [['drawing'], () => drawing?.set(scene.drawing)],
         [['features', 'objectives', 'me', 'coverage'], camera.reconsider],
         [['fit'], () => Array.isArray(scene.fit) && camera.goHome(false)],
         [['objectives'], revealMovedObjectives],
@@ -96,7 +95,7 @@ export const createView = ({scene, people: firstPeople, camera: restored}, {send
 
     const ready = map.once('style.load').then(() => {
         grid.show(scene.layers.grid);
-        drawing.set(scene.drawing);
+        drawing?.set(scene.drawing);
         keepZoomOutOfDrawing(map, scene);
         showPictures();
         watchTaps(map, scene, reportPress);

@@ -24,9 +24,9 @@ export const findIconsInUse = async (sources = APP_SOURCES) => {
 export const buildIcons = async (output = inProject('dist/icons'), sources = APP_SOURCES) => {
     const glyphs = await findIconsInUse(sources);
     const wholeFont = await readFile(require.resolve(`${LIBRARY}/fonts/MaterialDesignIcons.ttf`));
-    const font = await subsetFont(wholeFont, String.fromCodePoint(...Object.values(glyphs)), {targetFormat: 'woff'});
+    const font = await subsetFont(wholeFont, String.fromCodePoint(...Object.values(glyphs)), {targetFormat: 'woff2'});
 
     await mkdir(output, {recursive: true});
     await writeFile(join(output, 'glyphs.json'), JSON.stringify(glyphs));
-    await writeFile(join(output, 'icons.woff'), font);
+    await writeFile(join(output, 'icons.woff2'), font);
 };

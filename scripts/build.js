@@ -5,17 +5,21 @@ import {promisify} from 'node:util';
 import {brotliCompress, constants, gzip} from 'node:zlib';
 import {build} from 'vite';
 import {buildIcons} from './build-icons.js';
-import {buildMap, MAP_PAGE} from './build-map.js';
+import {assemblePage, buildMap, MAP_PAGE} from './build-map.js';
 import {buildPlayer} from './build-player.js';
 import {inProject} from './inProject.js';
 import {INSTALL_FOLDER, installable} from './installable.js';
 
 const WEB = inProject('dist/web');
+const PLAYER_MAP = 'play/map.html';
 const TEXT_FILE = /\.(html|js|css|json|svg)$/;
 
-// Browsers take Brotli only over HTTPS, so a field network needs gzip. Brotli's top level saves 7% more in 20 times as long.
+// Brotli's top level saves 7% more in 20 times as long, so only small files get it.
+const brotliLevelFor = ({length}) => (length < 150000 ? 11 : 9);
+
+// Browsers take Brotli only over HTTPS, so a field network needs gzip.
 const ENCODERS = {
-    br: (bytes) => promisify(brotliCompress)(bytes, {params: {[constants.BROTLI_PARAM_QUALITY]: 9}}),
+    br: (bytes) => promisify(brotliCompress)(bytes, {params: {[constants.BROTLI_PARAM_QUALITY]: brotliLevelFor(bytes)}}),
     gz: (bytes) => promisify(gzip)(bytes, {level: 9}),
 };
 
@@ -57,6 +61,7 @@ await writeServiceWorker('sw.js', await servedFilesIn(WEB));
 
 const laterFiles = await buildPlayer(join(WEB, 'play'));
 
-await writeServiceWorker('play-sw.js', await servedFilesIn(join(WEB, 'play')), {game: laterFiles, map: ['map.html']});
+await writeFile(join(WEB, PLAYER_MAP), await assemblePage('map/playerMain.js'));
+await writeServiceWorker('play-sw.js', await servedFilesIn(join(WEB, 'play')), {game: laterFiles, map: [PLAYER_MAP]});
 
 await Promise.all((await filesIn(WEB)).filter((file) => TEXT_FILE.test(file)).map(compress));

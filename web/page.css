@@ -1,6 +1,6 @@
 @font-face {
     font-family: MaterialDesignIcons;
-    src: url('../dist/icons/icons.woff');
+    src: url('../dist/icons/icons.woff2');
     font-display: block;
 }
 

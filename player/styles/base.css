@@ -37,7 +37,7 @@
 
 @font-face {
     font-family: Icons;
-    src: url('../../dist/icons/player/icons.woff');
+    src: url('../../dist/icons/player/icons.woff2');
 }
 
 * { box-sizing: border-box; margin: 0; }

@@ -18,8 +18,14 @@ const PAGE_POLICY = {
     frameAncestors: ["'self'"],
 };
 
-// The map's frame inherits the app's policy, so the hash by which the map page allows its inline script must stand here too.
-const mapScriptHashes = async (webDir) => (await readFile(join(webDir, 'map.html'), 'utf8').catch(() => '')).match(/'sha256-[^']+'/g) ?? [];
+const MAP_PAGES = ['map.html', 'play/map.html'];
+
+// The map's frame inherits the app's policy, so the hash by which a map page allows its inline script must stand here too.
+const mapScriptHashes = async (webDir) => {
+    const pages = await Promise.all(MAP_PAGES.map((page) => readFile(join(webDir, page), 'utf8').catch(() => '')));
+
+    return pages.flatMap((page) => page.match(/'sha256-[^']+'/g) ?? []);
+};
 
 export const addSecurityHeaders = async (app, webDir) => {
     await app.register(helmet, {

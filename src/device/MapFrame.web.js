@@ -1,10 +1,12 @@
 import {useEffect, useImperativeHandle, useRef, useState} from 'react';
 
+// The app and the player app each have their own.
+const PAGE = `${import.meta.env.BASE_URL}map.html`;
 const RETRY_MS = 3000;
 const FILL = {position: 'absolute', width: '100%', height: '100%', border: 0};
 
 const downloadPage = () =>
-    fetch('/map.html')
+    fetch(PAGE)
         .then((response) => (response.ok ? response.text() : Promise.reject(new Error(`The map page answered ${response.status}`))))
         .catch(() => new Promise((resolve) => setTimeout(resolve, RETRY_MS)).then(downloadPage));
 

@@ -1,9 +1,5 @@
-// Hermes has no Intl.PluralRules, which i18next needs.
-import 'intl-pluralrules';
 import pLimit from 'p-limit';
 import {v4 as uuid} from 'uuid';
-import de from '../../public/locales/de';
-import en from '../../public/locales/en';
 import {pickLanguage} from '../../rules/problems/problem';
 import {createRecords} from '../database/records';
 import {openAccount} from './sync/account';
@@ -19,13 +15,14 @@ import {createRealtime} from './sync/realtime';
 import {createRegions} from './map/regions';
 import {orAfter, retryDelayMs} from './scheduling';
 import {createSessions} from './sync/sessions';
+import {firstTexts, loadTexts} from './texts';
 import {createTileSources} from './map/tileSource';
 import {createTranslator} from './translations';
 
 /** Builds what thunks and screens work with. Nothing here runs until `startApp`. */
 export const createServices = ({device, clock: timeSource, openSocket, callerWaitsMs}) => {
     const clock = createClock(timeSource);
-    const translator = createTranslator(pickLanguage(device.locale), {en, de});
+    const translator = createTranslator(pickLanguage(device.locale), firstTexts);
     const connection = createConnection();
     const api = createApi({clock, connection, translator});
     const realtime = createRealtime({openSocket, translator});
@@ -48,6 +45,7 @@ export const createServices = ({device, clock: timeSource, openSocket, callerWai
         device,
         clock,
         translator,
+        loadTexts: (language) => loadTexts(translator, language),
         connection,
         api,
         realtime,

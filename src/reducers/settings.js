@@ -4,28 +4,46 @@ import {outcomeOf} from './outcome';
 
 const STORED_AS = 'settings';
 
-const applySettings = (settings) => (dispatch, getState, services) => {
-    const {device, translator, realtime} = services;
+/** Where the texts cannot be loaded, the language stays as it is until the next start. */
+const followLanguage = () => async (_dispatch, getState, services) => {
+    const {device, translator, realtime, loadTexts} = services;
 
-    dispatch(settingsChanged(settings));
+    const wanted = () => {
+        const chosen = getState().settings.language;
 
-    const chosen = getState().settings.language;
-    const language = pickLanguage(chosen === 'system' ? device.locale : chosen);
+        return pickLanguage(chosen === 'system' ? device.locale : chosen);
+    };
 
-    if (language !== translator.language) {
+    const language = wanted();
+
+    if (language === translator.language) {
+        return;
+    }
+
+    const {state} = await outcomeOf(() => loadTexts(language), services);
+
+    // The user may have chosen again meanwhile.
+    if (state === 'sent' && language === wanted()) {
         translator.changeLanguage(language);
         // The socket names its language when it connects.
         realtime.reconnect({force: true});
     }
 };
 
-export const restoreSettings = () => async (dispatch, _getState, services) => dispatch(applySettings(await services.deviceStore.read(STORED_AS)));
+export const restoreSettings = () => async (dispatch, _getState, services) => {
+    dispatch(settingsChanged(await services.deviceStore.read(STORED_AS)));
+    await dispatch(followLanguage());
+};
 
 /** The change applies even if it cannot be stored: withdrawing consent must work on a full disk. */
-export const changeSettings = (partial) => (dispatch, getState, services) => {
-    dispatch(applySettings(partial));
+export const changeSettings = (partial) => async (dispatch, getState, services) => {
+    dispatch(settingsChanged(partial));
 
-    return outcomeOf(() => services.deviceStore.write(STORED_AS, getState().settings), services);
+    const storing = outcomeOf(() => services.deviceStore.write(STORED_AS, getState().settings), services);
+
+    await dispatch(followLanguage());
+
+    return storing;
 };
 
 const settingsSlice = createSlice({
