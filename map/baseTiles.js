@@ -2,6 +2,8 @@ import {toByteArray} from 'base64-js';
 
 export const TILE_PX = 512;
 
+const SLOW_MS = 1000;
+
 // Archives differ in depth. A sparse source enlarges the nearest coarser tile where one is missing.
 export const BASE_SOURCE = {type: 'vector', tiles: ['tile://{z}/{x}/{y}'], maxzoom: 15, sparse: true};
 
@@ -9,9 +11,18 @@ export const BASE_SOURCE = {type: 'vector', tiles: ['tile://{z}/{x}/{y}'], maxzo
 export const createBaseTiles = (channel) => {
     const early = new Map();
     let isOutdated = false;
+    let noteSlow;
+    const slow = new Promise((resolve) => (noteSlow = resolve));
 
-    // A tile that has failed is never loaded again, whereas a missing one is.
-    const ask = (tile, signal) => channel.ask('tile', tile, {signal}).catch(() => null);
+    const ask = async (tile, signal) => {
+        const timer = setTimeout(noteSlow, SLOW_MS);
+        // A tile that has failed is never loaded again, whereas a missing one is.
+        const encoded = await channel.ask('tile', tile, {signal}).catch(() => null);
+
+        clearTimeout(timer);
+
+        return encoded;
+    };
 
     // MapLibre keeps the old answer of a tile that is refreshed while it loads.
     const refreshOnceLoaded = (map) => {
@@ -24,6 +35,9 @@ export const createBaseTiles = (channel) => {
     };
 
     return {
+        /** Resolves when a tile has first kept the map waiting. */
+        slow,
+
         /** Asks for the view's tiles before the renderer does, so that they travel while the style is being read. */
         askEarly: (map) => {
             for (const {canonical} of map.coveringTiles({tileSize: TILE_PX, maxzoom: BASE_SOURCE.maxzoom})) {

@@ -1,5 +1,6 @@
 // The event's layer features as GeoJSON for the style. Pictures have sources of their own: see pictures.js.
 import {looksOf, middleOf, partsOf} from '../rules/map/featureLooks.js';
+import {LINE_LOOKS} from '../rules/map/palette.js';
 import {feature, point} from './geojson.js';
 import {imageId} from './images.js';
 import {faded} from './style/expressions.js';
@@ -10,7 +11,7 @@ const drawLayerFeature = ({id, geometry: whole, properties: details}, {factionCo
     const {name, kind} = details;
     const {look, color, tintOpacity, ink, casing} = looksOf(details, factionColors, palette);
     const properties = {
-        ...{id, layer: look, name, color, ink, tint: faded(color, tintOpacity)},
+        ...{id, layer: look, name, color, ink, tint: faded(color, tintOpacity), width: LINE_LOOKS.terrain.width},
         ...(casing && {casing}),
         ...(kind === 'noGo' && {hatching: imageId('hatching', palette.noGo)}),
     };

@@ -4,7 +4,7 @@ import {createBaseTiles} from './baseTiles.js';
 import {listenToApp, postToApp, startWorker} from './link.js';
 import {createView} from './view.js';
 
-const COMMANDS = ['scene', 'people', 'reloadTiles', 'goHome', 'show', 'showArea'];
+const COMMANDS = ['scene', 'people', 'reloadTiles', 'goHome', 'startOver', 'show', 'showArea'];
 const READY_AGAIN_MS = 500;
 
 /** Connects the page to the app, and shows the map once the app has sent its scene. */

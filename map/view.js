@@ -5,6 +5,7 @@ import {SINGLY_FROM_ZOOM} from './crowd.js';
 import {createFeatureCard} from './featureCard.js';
 import {createFurniture} from './furniture.js';
 import {createGrid} from './grid.js';
+import {openStyle} from './opening.js';
 import {createPictures} from './pictures.js';
 import {createSources} from './sources.js';
 import {keepZoomOutOfDrawing, watchObjectiveDrags, watchTaps} from './touch.js';
@@ -37,6 +38,7 @@ const openMap = (scene, people, restored) => {
 export const createView = ({scene, people: firstPeople, camera: restored}, {send, ask}, {tiles, createDrawing}) => {
     const palette = MAP_PALETTES[scene.theme];
     const people = new Map(firstPeople.map((person) => [person.membershipId, person]));
+    let arePeopleDue = false;
 
     Object.entries(palette).forEach(([name, color]) => document.body.style.setProperty(`--${name}`, color));
 
@@ -46,8 +48,7 @@ export const createView = ({scene, people: firstPeople, camera: restored}, {send
 
     const {style, redraw, followZoom} = createSources(map, scene, people, palette);
 
-    map.setStyle(style, {validate: false});
-
+    const painted = openStyle(map, style, tiles.slow);
     const camera = createCamera(map, scene, people, {restored, send});
     const furniture = createFurniture(map, scene);
     const grid = createGrid(map, furniture.foot);
@@ -88,6 +89,16 @@ export const createView = ({scene, people: firstPeople, camera: restored}, {send
         redraw('objectives');
     };
 
+    // A crowd that keeps moving must not put off the first frame.
+    const redrawPeople = async () => {
+        if (!arePeopleDue) {
+            arePeopleDue = true;
+            await painted;
+            arePeopleDue = false;
+            redraw('people');
+        }
+    };
+
     const reportPress = (press) => {
         featureCard.show(press.membershipIds.length + press.objectiveIds.length + press.markIds.length > 0 ? [] : press.featureIds);
         send('press', press);
@@ -115,11 +126,12 @@ export const createView = ({scene, people: firstPeople, camera: restored}, {send
         people: ({changed, removed}) => {
             changed.forEach((person) => people.set(person.membershipId, person));
             removed.forEach((membershipId) => people.delete(membershipId));
-            redraw('people');
+            redrawPeople();
             camera.reconsider();
         },
         reloadTiles: () => tiles.reload(map),
         goHome: () => camera.goHome(true),
+        startOver: () => camera.goHome(false),
         show: (place) => camera.show(place, SINGLY_FROM_ZOOM),
         showArea: camera.showArea,
     };

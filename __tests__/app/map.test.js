@@ -5,6 +5,7 @@ import {MapFrame} from '../../src/device/MapFrame.js';
 import {createSketch} from '../../src/lib/map/mapSketch.js';
 import {selectLoad} from '../../src/reducers/selectors.js';
 import {signOut} from '../../src/reducers/session.js';
+import {osmOf, postMap, tileAt} from '../support/fieldMap.js';
 import {appear} from '../support/live.js';
 import {FIELD, eventFields, eventually, ok, seedEvent, startPhone, startServer} from '../support/phone.js';
 
@@ -130,6 +131,17 @@ describe('the Map tab', () => {
         await pageStarts(2);
 
         expect(toPage('start')[0]).toMatchObject({camera: CAMERA, people: [{callsign: 'Pia'}], scene: {layers: {terrain: true}}});
+    });
+
+    test("the event's new own map reaches the page that is open", async () => {
+        await ok(postMap(world.gameMaster, world.event.id, {file: osmOf(1, 1)}));
+        await eventually(() => expect(toPage('startOver')).toHaveLength(1));
+        fromPage('tile', tileAt(FIELD, 14), 1);
+        await eventually(() => expect(toPage('reply')).toEqual([expect.any(String)]));
+
+        expect(toPage('reloadTiles').length).toBeGreaterThan(0);
+        expect(toPage('scene').findLast(({coverage}) => coverage).coverage.archives).toContainEqual(expect.objectContaining({own: true}));
+        expect(mockViews).toHaveLength(1);
     });
 
     test('a page that keeps dying is given up, until the user tries again', async () => {

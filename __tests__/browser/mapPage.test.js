@@ -3,7 +3,7 @@ import {boundsOfFeatures, boxGeometry} from '../../rules/boxes.js';
 import {distanceM} from '../../rules/geo.js';
 import {launchBrowser} from '../support/browser.js';
 import {until} from '../support/live.js';
-import {TAG_HEIGHT, cameraOf, drawn, inMap, lookAt, pixelOf, settled, waitForDrawn} from '../support/map.js';
+import {TAG_HEIGHT, cameraOf, colorAt, drawn, inMap, lookAt, pixelOf, settled, waitForDrawn} from '../support/map.js';
 import {at, boxAround, positionOf} from '../support/mapEvent.js';
 import {fetchTile, openMapPage, slideFinger, touch} from '../support/mapPage.js';
 import {startServer} from '../support/server.js';
@@ -62,7 +62,9 @@ test('people are drawn while no tile has come yet', async () => {
     await until(() => page.heard('shown').length > 0);
     page.send('people', {changed: [{membershipId: 'fox', callsign: 'Fox', role: 'player', rank: 'unit', stale: false, ...at(0, 0)}], removed: []});
 
-    expect((await waitForDrawn(page, 'people'))[0].callsign).toBe('Fox');
+    expect((await waitForDrawn(page, 'callsigns'))[0].callsign).toBe('Fox');
+    // Features are found in transparent layers too.
+    expect((await colorAt(page, at(0, 0)))[3]).toBe(255);
 });
 
 test.each([

@@ -6,6 +6,7 @@ import {boxGeometry} from '../../rules/boxes.js';
 import {offsetM} from '../../rules/geo.js';
 import {TRAINING_BBOX} from '../../tiles/trainingGround/landmarks.js';
 import {launchBrowser, see, seeNo, tap, waitForStored} from '../support/browser.js';
+import {osmOf, postMap} from '../support/fieldMap.js';
 import {appear, until} from '../support/live.js';
 import {colorAt, inMap, seeOnMap, tapMap, waitForDrawn} from '../support/map.js';
 import {importFile} from '../support/mapFiles.js';
@@ -37,7 +38,7 @@ afterAll(async () => {
     await rm(webDir, {recursive: true});
 });
 
-const waitUntilKept = (page) => until(() => page.evaluate(async () => Boolean(await caches.match('/map.html', {ignoreVary: true}))), 45000);
+const waitUntilKept = (page) => until(() => page.evaluate(async () => Boolean(await caches.match('/play/map.html', {ignoreVary: true}))), 45000);
 
 const withServerAway = async (work) => {
     await server.stop();
@@ -135,6 +136,11 @@ test('admission brings the orders, the score and the team, and taking it back em
     await ok(gameMaster.patch(`/events/${event.id}`, {playersSeeTeam: false}));
     await waitForDrawn(page, 'people', (people) => people.length === 0);
     expect(await storedText(page)).not.toContain('Mate');
+
+    // The event's new own map appears on the open page.
+    await seeOnMap(page, 'No map data here');
+    await ok(postMap(gameMaster, event.id, {file: osmOf(1, 1)}));
+    await waitForDrawn(page, 'landuse');
 
     const {token} = await ok(gameMaster.post(`/missions/${mission.id}/tokens`));
 

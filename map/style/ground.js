@@ -19,6 +19,14 @@ const cover = (palette) => ({
 const IS_MAJOR = ['to-boolean', ['get', 'major']];
 const isWaterway = (condition) => all(isShape('LineString'), ['!', ['to-boolean', ['get', 'is_tunnel']]], condition);
 const IS_DITCH = ['any', isKind('ditch', 'drain'), oneOf(DETAIL, ['ditch', 'drain']), ['to-boolean', ['get', 'intermittent']]];
+const IS_RIVER = isKind('river', 'canal');
+
+const flowing = (palette, id, condition, width) =>
+    water(id, 'line', {
+        filter: isWaterway(all(['!', IS_DITCH], condition)),
+        layout: {'line-cap': 'round', 'line-join': 'round'},
+        paint: lineLook(palette, {...LINE_LOOKS.stream, width}),
+    });
 
 /** Land cover, relief and water. */
 export const groundLayers = (palette) => [
@@ -44,14 +52,8 @@ export const groundLayers = (palette) => [
         },
     }),
     water('ditches', 'line', {minzoom: 13, filter: isWaterway(IS_DITCH), paint: lineLook(palette, LINE_LOOKS.ditch)}),
-    water('streams', 'line', {
-        filter: isWaterway(['!', IS_DITCH]),
-        layout: {'line-cap': 'round', 'line-join': 'round'},
-        paint: {
-            'line-color': palette.waterLine,
-            'line-width': scaled(choose(KIND, [[['river', 'canal'], 2 * LINE_LOOKS.stream.width]], LINE_LOOKS.stream.width)),
-        },
-    }),
+    flowing(palette, 'streams', ['!', IS_RIVER], LINE_LOOKS.stream.width),
+    flowing(palette, 'rivers', IS_RIVER, 2 * LINE_LOOKS.stream.width),
     water('water', 'fill', {filter: isShape('Polygon'), paint: {'fill-color': palette.water, 'fill-antialias': false}}),
     water('shores', 'line', {
         minzoom: 12,

@@ -3,6 +3,9 @@ import {nameLayers} from './names.js';
 import {OVERLAY_SOURCES, areaLayers, markerLayers} from './overlays.js';
 import {structureLayers} from './structures.js';
 
+// The renderer compiles a shader for each mix of fixed and per-feature paint, which is the largest cost of the first frame.
+// So a line's colour and width are either both fixed or both per feature.
+
 /** The whole style. `base` is the source of the tiles, and `dataOf(source)` gives an overlay's first data, so that the first frame has everything. */
 export const buildStyle = ({palette, base, dataOf, visibilityOf}) => ({
     version: 8,

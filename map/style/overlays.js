@@ -4,6 +4,7 @@ import {ALWAYS_DRAWN, all, byZoom, inked, isShape, text} from './expressions.js'
 export const OVERLAY_SOURCES = ['features', 'grid', 'zones', 'objectives', 'me', 'people', 'marks'];
 
 const COLOR = ['get', 'color'];
+const WIDTH = ['get', 'width'];
 const ICON = ['get', 'icon'];
 const IS_FIELD = ['==', ['get', 'layer'], 'field'];
 const IS_ZONE = ['==', ['get', 'layer'], 'zone'];
@@ -40,21 +41,24 @@ export const areaLayers = (palette) => [
     }),
     outline(features, 'feature-casings', all(HAS_OUTLINE, ['has', 'casing']), {
         'line-color': ['get', 'casing'],
-        'line-width': byZoom(12, 2.4, 16, LINE_LOOKS.terrain.width + 2),
+        'line-width': byZoom(12, ['+', WIDTH, 0.2], 16, ['+', WIDTH, 2]),
     }),
-    outline(features, 'field-glow', all(HAS_OUTLINE, IS_FIELD), {'line-width': byZoom(12, 4, 16, 11), 'line-opacity': 0.16}),
+    outline(features, 'field-glow', all(HAS_OUTLINE, IS_FIELD), {
+        'line-width': byZoom(12, ['+', WIDTH, 1.8], 16, ['+', WIDTH, 8.8]),
+        'line-opacity': 0.16,
+    }),
     outline(features, 'field-lines', all(HAS_OUTLINE, IS_FIELD), {
         'line-width': byZoom(12, 1.4, 16, LINE_LOOKS.field.width),
         'line-dasharray': LINE_LOOKS.field.dash,
     }),
-    outline(features, 'feature-lines', all(HAS_OUTLINE, ['!', IS_FIELD]), {'line-width': byZoom(12, 1.2, 16, LINE_LOOKS.terrain.width)}),
+    outline(features, 'feature-lines', all(HAS_OUTLINE, ['!', IS_FIELD]), {'line-width': byZoom(12, ['-', WIDTH, 1], 16, WIDTH)}),
     grid('grid', 'line', {
         metadata: {toggle: 'grid'},
         paint: {'line-color': palette.grid, 'line-opacity': 0.6, 'line-width': byZoom(12, GRID_WIDTH, 18, ['*', 1.3, GRID_WIDTH])},
     }),
     ...['zones', 'objectives', 'me', 'people', 'marks'].flatMap((source) => [
         tint(from(source), `${source}-areas`),
-        outline(from(source), `${source}-outlines`, HAS_OUTLINE, {'line-width': byZoom(12, ['*', 0.7, ['get', 'width']], 15, ['get', 'width'])}),
+        outline(from(source), `${source}-outlines`, HAS_OUTLINE, {'line-width': byZoom(12, ['*', 0.7, WIDTH], 15, WIDTH)}),
     ]),
 ];
 

@@ -40,22 +40,18 @@ const ticks = (layer, look, kinds, palette) => {
     });
 };
 
+const trail = (id, filter, minzoom, paint) => roads(id, 'line', {minzoom, filter, layout: {'line-join': 'round'}, paint});
+
+const bedLook = (palette, {bed, bedWidth}) => ({...lineLook(palette, {color: bed, width: bedWidth}), 'line-opacity': 0.62});
+
 /** Ways, buildings and obstacles. Tracks and paths lie on a pale bed, which lifts them off forest and contours. */
 export const structureLayers = (palette) => [
     earth('cliffs', 'line', {minzoom: 13, filter: all(IS_OUTLINE, isKind('cliff')), paint: lineLook(palette, LINE_LOOKS.cliff)}),
     ticks(earth, 'cliff', ['cliff'], palette),
-    roads('trail-beds', 'line', {
-        minzoom: 13,
-        filter: ['any', IS_TRACK, IS_PATH],
-        layout: {'line-join': 'round'},
-        paint: {
-            'line-color': palette.trailBed,
-            'line-opacity': 0.62,
-            'line-width': scaled(['case', IS_TRACK, LINE_LOOKS.track.bedWidth, LINE_LOOKS.path.bedWidth]),
-        },
-    }),
-    roads('paths', 'line', {minzoom: 12, filter: IS_PATH, layout: {'line-join': 'round'}, paint: lineLook(palette, LINE_LOOKS.path)}),
-    roads('tracks', 'line', {minzoom: 11, filter: IS_TRACK, layout: {'line-join': 'round'}, paint: lineLook(palette, LINE_LOOKS.track)}),
+    trail('path-beds', IS_PATH, 13, bedLook(palette, LINE_LOOKS.path)),
+    trail('track-beds', IS_TRACK, 13, bedLook(palette, LINE_LOOKS.track)),
+    trail('paths', IS_PATH, 12, lineLook(palette, LINE_LOOKS.path)),
+    trail('tracks', IS_TRACK, 11, lineLook(palette, LINE_LOOKS.track)),
     roads('road-edges', 'line', {
         minzoom: 10,
         filter: ['any', all(IS_ROAD, ['!', IN_TUNNEL]), all(isKind('rail'), ['!', IN_TUNNEL])],

@@ -71,8 +71,7 @@ export const createServices = ({device, clock: timeSource, openSocket, callerWai
     services.regions = createRegions(services);
     services.tiles = createTileSources(services);
     services.pictures = createPictures(services);
-    services.openMap = ({scope, ...options}) =>
-        createMapBridge({...services, tiles: services.tiles.of(scope), eventId: scope.eventId, appState: device.appState, ...options});
+    services.openMap = (options) => createMapBridge({...services, appState: device.appState, ...options});
 
     /** Ends what the other services hold or do for the user who is leaving. */
     services.releaseUser = () => Promise.allSettled([services.positions.forget(), services.push.unregister(), services.regions.close()]);

@@ -1,20 +1,22 @@
-import {useCallback, useEffect, useLayoutEffect, useRef, useState} from 'react';
+import {useCallback, useEffect, useEffectEvent, useLayoutEffect, useRef, useState} from 'react';
 import {useMapScope} from '../../hooks/useMapScope';
 import {useServices} from '../../hooks/useServices';
 
 /**
- * Keeps a bridge open to a map page, and replaces the page when it has gone or the theme or the event's own map changes.
+ * Keeps a bridge open to a map page, and replaces the page when it has gone or the theme changes.
  * `frameKey` and `frameProps` are for the device's MapFrame; `state` is loading, shown or failed.
  */
 export const useMapBridge = ({eventId, scene, people, filter, handlers}) => {
-    const {openMap} = useServices();
-    const scope = useMapScope(eventId);
+    const services = useServices();
+    const {openMap} = services;
+    const tiles = services.tiles.of(useMapScope(eventId));
+    const currentTiles = useEffectEvent(() => tiles);
     const frame = useRef(null);
     const latestHandlers = useRef(handlers);
     const [bridge, setBridge] = useState(null);
     const [attempt, setAttempt] = useState(0);
     const [state, setState] = useState('loading');
-    const frameKey = `${eventId} ${scope.ownMap?.id} ${scene.theme} ${attempt}`;
+    const frameKey = `${eventId} ${scene.theme} ${attempt}`;
     const restart = useCallback(() => setAttempt((count) => count + 1), []);
 
     useLayoutEffect(() => {
@@ -24,7 +26,8 @@ export const useMapBridge = ({eventId, scene, people, filter, handlers}) => {
     useEffect(() => {
         const own = {restart, shown: () => setState('shown'), failed: () => setState('failed')};
         const opened = openMap({
-            scope,
+            eventId,
+            tiles: currentTiles(),
             post: (text) => frame.current?.postMessage(text),
             onEvent: (name, data) => (own[name] ?? latestHandlers.current[name])?.(data),
         });
@@ -32,7 +35,7 @@ export const useMapBridge = ({eventId, scene, people, filter, handlers}) => {
         setBridge(opened);
 
         return opened.close;
-    }, [openMap, scope, restart]);
+    }, [openMap, eventId, restart]);
 
     useEffect(() => {
         setState('loading');
@@ -42,6 +45,10 @@ export const useMapBridge = ({eventId, scene, people, filter, handlers}) => {
     useEffect(() => {
         bridge?.update(scene);
     });
+
+    useEffect(() => {
+        bridge?.setTiles(tiles);
+    }, [bridge, tiles]);
 
     useEffect(() => {
         bridge?.setFilter(filter);

@@ -19,11 +19,13 @@ const isSame = (key, one, other) => one === other || (!/features$/i.test(key) &&
  * The app's side of one map. It holds everything that the page shows (scene, people, camera), so a page that dies can be replaced by an equal one.
  * `post(text)` reaches the page. `onEvent(name, data)` gets shown, restart, failed, counts, gap, camera, press, drawing, objectiveMoved, followEnded and escape.
  */
-export const createMapBridge = ({tiles, pictures, positions, clock, appState, eventId, post, onEvent}) => {
+export const createMapBridge = ({tiles: firstTiles, pictures, positions, clock, appState, eventId, post, onEvent}) => {
     const scene = {coverage: null};
     const sketch = createSketch();
+    let tiles = firstTiles;
     let camera = null;
     let running = false;
+    let closed = false;
     let wantsPeople = false;
     let restarts = [];
     let restartOnReturn = false;
@@ -154,19 +156,32 @@ export const createMapBridge = ({tiles, pictures, positions, clock, appState, ev
         }
     };
 
-    const subscriptions = [
-        appState.subscribe(handleAppState),
-        tiles.subscribe(() => {
-            tell('reloadTiles');
-            readCoverage();
-        }),
-    ];
+    const reloadTiles = () => {
+        tell('reloadTiles');
+
+        return readCoverage();
+    };
+
+    const stopFollowingApp = appState.subscribe(handleAppState);
+    let stopFollowingTiles = tiles.subscribe(reloadTiles);
+
+    /** Another map may lie elsewhere, so the view starts over. */
+    const setTiles = async (others) => {
+        if (others !== tiles && !closed) {
+            stopFollowingTiles();
+            tiles = others;
+            stopFollowingTiles = tiles.subscribe(reloadTiles);
+            await reloadTiles();
+            tell('startOver');
+        }
+    };
 
     readCoverage();
 
     return {
         receive: channel.receive,
         update,
+        setTiles,
         expectPage,
         pageGone,
         goHome: () => tell('goHome'),
@@ -180,8 +195,10 @@ export const createMapBridge = ({tiles, pictures, positions, clock, appState, ev
         },
 
         close: () => {
+            closed = true;
             coverageRequests++;
-            subscriptions.forEach((unsubscribe) => unsubscribe());
+            stopFollowingApp();
+            stopFollowingTiles();
             forgetPage();
             people.setWatching(false);
         },
