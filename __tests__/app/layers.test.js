@@ -145,9 +145,10 @@ test('an import shows what it hides and skips, saves once although its answer is
     await press(phone, 'Save');
     await eventually(async () => expect(await stored()).toContainEqual(expect.objectContaining({description: 'Ring twice', color: '#ffee33'})));
 
-    pick(phone, 'field (1).kml', kmlOf(placemarkAt('Main gate') + placemarkAt('Well', '9.53,47.1')));
+    pick(phone, 'field (1).kml', kmlOf(placemarkAt('Main gate', '47.1,9.52') + placemarkAt('Well', '9.53,47.1')));
     await press(phone, 'Import, export and more');
     await press(phone, /^Import a file/);
+    await press(phone, 'Swap latitude and longitude');
     await press(phone, 'Replace with 2');
     await phone.screen.findByRole('button', {name: 'Main gate, First aid · Everyone'});
     await phone.screen.findByRole('button', {name: 'Well, Terrain · Staff only'});

@@ -5,7 +5,7 @@ import {sendNow} from '../../src/reducers/outbox.js';
 import {callCeaseFire} from '../../src/reducers/safety.js';
 import {selectEvent, selectOutbox} from '../../src/reducers/selectors.js';
 import {eventually, ok, seedEvent, startPhone, startServer} from '../support/phone.js';
-import {enter, gone, press} from '../support/touch.js';
+import {choose, enter, gone, press} from '../support/touch.js';
 
 const ORDER = 'Stop playing. Make your weapon safe.';
 const NOT_SENT = 'Not sent: use the whistle and the radio';
@@ -128,6 +128,36 @@ test("a game master's unsent call gives way to a colleague's, whose roll call th
     await press(phone, 'Resume the game');
     await gone(phone, /^Cease-fire since/);
     expect((await onServer()).map(({kind}) => kind)).toEqual(['ceaseFire', 'resume']);
+});
+
+test('a roll call is narrowed by faction, squad and callsign, and counts what is left', async () => {
+    const players = [];
+
+    for (let index = 0; index < 14; index++) {
+        players.push(await game.joinPlayer(index < 3 ? game.red : game.blue, `Alder ${index}`));
+    }
+
+    const phone = await openEvent(game.helper);
+    const notice = await send(game.gameMaster, {kind: 'ceaseFire'});
+    const membershipIds = players.slice(0, 2).map(({membership}) => membership.id);
+
+    await ok(game.gameMaster.patch(`/factions/${game.red.id}/players`, {membershipIds, squad: 'Alpha'}));
+    await ok(players[0].post(`/notices/${notice.id}/acknowledge`));
+    await press(phone, 'I have stopped');
+    await press(phone, /^Cease-fire since/);
+    await choose(phone, 'Faction', game.red.id);
+    await see(phone, 'In this selection: 1 of 6');
+    await press(phone, 'Faction');
+    await choose(phone, 'Squad', 'Alpha');
+    await see(phone, 'In this selection: 1 of 2');
+    expect(phone.screen.getAllByText(/^Alder/).map(({props}) => props.children)).toEqual(['Alder 1', 'Alder 0']);
+
+    // The squad was Red's, and must not go on filtering unseen.
+    await choose(phone, 'Faction', game.blue.id);
+    await see(phone, 'In this selection: 0 of 12');
+    await enter(phone, 'Search by callsign', 'bruno');
+    await see(phone, 'In this selection: 0 of 1');
+    await see(phone, '3 of 20 acknowledged');
 });
 
 test('a general hears of a new notice but not of an old one, reads both, and writes to their side', async () => {

@@ -2,11 +2,13 @@ import {randomUUID} from 'node:crypto';
 import pg from 'pg';
 import {boxAround, boxGeometry} from '../../rules/boxes.js';
 import {ok} from '../support/client.js';
+import {osmOf, postMap, tileAt} from '../support/fieldMap.js';
 import {appear, fixAt, listen, until} from '../support/live.js';
 import {startPostgres} from '../support/postgres.js';
 import {startServerProcess} from '../support/processes.js';
 import {FIELD, seedEvent} from '../support/seed.js';
 import {createTcpLink} from '../support/tcpLink.js';
+import {decodeTile} from '../support/tiles.js';
 
 let postgres;
 let links;
@@ -117,6 +119,22 @@ describe('two nodes on one PostgreSQL', () => {
         expect(sameCall.id).toBe(call.id);
         expect(answers.map(({status}) => status).sort()).toEqual([200, 409]);
         await until(() => ears.every((ear) => ear.heard('help:call').some(({state}) => state === 'taken')));
+    });
+
+    it("serve an event's own map that the other has built, and then its successor", async () => {
+        const far = onSecond(seed.redGeneral);
+        const {z, x, y} = tileAt({lat: FIELD.lat + 0.001, lng: FIELD.lng}, 15);
+        const showsPeak = async (peak) => {
+            const tile = await ok(far.get(`/tiles/${z}/${x}/${y}.mvt?eventId=${eventId}`));
+
+            return tile && decodeTile(tile, [z, x, y]).some(({name}) => name === peak);
+        };
+
+        for (const peak of ['Hochkopf', 'Tiefkopf']) {
+            await ok(postMap(seed.gameMaster, eventId, {file: osmOf(5, 1).replace('Hochkopf', peak)}));
+            await until(async () => (await ok(far.get(`/events/${eventId}/map`))).state === 'ready', 120000);
+            expect(await showsPeak(peak)).toBe(true);
+        }
     });
 
     it('list the same people as out of bounds, whichever node has their fixes or the zones', async () => {
