@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {useFormat} from '../../hooks/useFormat';
 import {FactionTag} from '../FactionTag/FactionTag';
 import {Row} from '../Row/Row';
@@ -17,9 +18,18 @@ export const OutOfBoundsRow = ({row, faction, now, onPress}) => {
             {...LOOKS[reason]}
             title={callsign}
             detail={`${t(`bounds.${reason}`, lengthSince(since))}\n${t('bounds.lastFix', lengthSince(recordedAt))}`}
-            right={faction ? <FactionTag faction={faction} /> : null}
             aside={faction?.name}
             onPress={() => onPress({membershipId, callsign, lat, lng})}
-        />
+        >
+            {faction && (
+                <View style={styles.faction}>
+                    <FactionTag faction={faction} />
+                </View>
+            )}
+        </Row>
     );
 };
+
+const styles = StyleSheet.create({
+    faction: {flexDirection: 'row', paddingTop: 4},
+});
