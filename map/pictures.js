@@ -36,11 +36,20 @@ export const createPictures = (map, scene, ask) => {
         }
     };
 
+    // The base map's names would be printed over the picture's own.
+    const lowerBaseNames = () => {
+        const layerIds = map.getLayersOrder();
+        const above = layerIds.slice(layerIds.indexOf(LOWEST_OVERLAY));
+
+        above.filter((id) => map.getLayer(id).source === 'base').forEach((id) => map.moveLayer(id, LOWEST_OVERLAY));
+    };
+
     const add = (layerId, feature) => {
         const loading = new AbortController();
         const paint = {'raster-fade-duration': 0, 'raster-brightness-max': BRIGHTNESS[scene.theme]};
 
         loadings.set(layerId, loading);
+        lowerBaseNames();
         map.addSource(layerId, {type: 'image', coordinates: coordinatesOf(feature)});
         map.addLayer({id: layerId, type: 'raster', source: layerId, paint}, LOWEST_OVERLAY);
         load(layerId, feature.properties.pictureId, loading.signal);

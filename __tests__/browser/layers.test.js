@@ -4,7 +4,7 @@ import {offsetM} from '../../rules/geo.js';
 import {cornersOf} from '../../rules/pictureCorners.js';
 import {launchBrowser, openApp, see, tap, type} from '../support/browser.js';
 import {until} from '../support/live.js';
-import {colorAt, dragOnMap, lookAt, pixelOf, seeOnMap, tapMap, waitForDrawn} from '../support/map.js';
+import {colorAt, dragOnMap, inMap, lookAt, pixelOf, seeOnMap, tapMap, waitForDrawn} from '../support/map.js';
 import {kmlOf, placemarkAt} from '../support/mapFiles.js';
 import {picture} from '../support/photos.js';
 import {ok, seedEvent, startServer} from '../support/server.js';
@@ -163,6 +163,8 @@ test("a picture is placed by two spots and drawn on a general's map, where a tap
     await tap(general, 'Map', 'tab');
     await lookAt(general, {...at(0, 0), zoom: 14.5});
     await until(async () => (await isMostly(0, at(-120, -120))) && isMostly(2, at(120, 120)), 45000);
+    // The base map's names are not printed over it.
+    expect(await inMap(general, (map) => map.getLayersOrder().findLast((id) => /^(base|picture)/.test(map.getLayer(id).source)))).toMatch(/^picture/);
     await waitForDrawn(general, 'zone-symbols');
     await lookAt(general, {lat, lng, zoom: 17});
     await waitForDrawn(general, 'feature-names', isNamed('Barn'));

@@ -25,6 +25,13 @@ const isNamedFrom = (zoom) => ['any', ['>=', ['zoom'], zoom], ['get', 'named']];
 
 const shift = (unit) => ['semiliteral', ['shiftX', 'shiftY'].map((axis) => ['/', ['get', axis], unit])];
 
+const TAG = {
+    'icon-size': byZoom(...[13, 15].flatMap((zoom) => [zoom, ['*', tagSizeAt(zoom), ['get', 'size']]])),
+    'icon-anchor': 'bottom',
+    'icon-offset': shift(1),
+    'symbol-z-order': 'source',
+};
+
 const from = (source) => (id, type, rest) => ({id, type, source, ...rest});
 const [features, grid, zones, objectives, me, people, marks] = OVERLAY_SOURCES.map(from);
 
@@ -104,12 +111,7 @@ export const markerLayers = (palette) => [
     markers(zones, 'preview-points', true),
     markers(objectives, 'pins', IS_PIN, {'icon-anchor': 'bottom', 'icon-size': byZoom(13, 0.8, 16, 1.4)}),
     markers(features, 'headquarters', all(['has', 'icon'], ['==', ['get', 'layer'], 'hq']), {'icon-offset': [8, -13]}),
-    markers(objectives, 'objectives', ['!', IS_PIN], {
-        'icon-size': byZoom(...[13, 15].flatMap((zoom) => [zoom, ['*', tagSizeAt(zoom), ['get', 'size']]])),
-        'icon-anchor': 'bottom',
-        'icon-offset': shift(1),
-        'symbol-z-order': 'source',
-    }),
+    markers(objectives, 'objectives', ['!', IS_PIN], TAG),
     // People come above tags and flags: those are large enough to be read with a marker on them, but would hide one whole.
     markers(me, 'me', true),
     markers(people, 'people', ['!', IS_CLUSTER], {'icon-size': PERSON_SIZE, 'symbol-z-order': 'source'}),
@@ -126,6 +128,8 @@ export const markerLayers = (palette) => [
         {'text-color': ['get', 'ink']},
     ),
     markers(people, 'leaders', ['==', ['get', 'leader'], true], {'icon-size': PERSON_SIZE, 'symbol-z-order': 'source'}),
+    // The chosen mission's tags, which are the enlarged ones, once more above the crowd.
+    markers(objectives, 'chosen-objectives', all(['!', IS_PIN], ['>', ['get', 'size'], 1]), TAG),
     markers(people, 'selection', ['has', 'selected'], {'icon-image': ['get', 'selected'], 'icon-size': LARGEST_PERSON}),
     // Last, so that no crowd can hide a call for help.
     markers(
