@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {useFormat} from '../../hooks/useFormat';
 import {FactionTag} from '../FactionTag/FactionTag';
 import {Row} from '../Row/Row';
+import {Text} from '../Text/Text';
 
 const LOOKS = {noGo: {icon: 'cancel', tone: 'danger'}, outside: {icon: 'map-marker-alert-outline', tone: 'warning'}};
 
@@ -12,24 +13,24 @@ export const OutOfBoundsRow = ({row, faction, now, onPress}) => {
     const format = useFormat();
     const {membershipId, callsign, lat, lng, reason, since, recordedAt} = row;
     const lengthSince = (time) => ({duration: format.duration(now - Date.parse(time))});
+    const lastFix = t('bounds.lastFix', lengthSince(recordedAt));
 
     return (
         <Row
             {...LOOKS[reason]}
             title={callsign}
-            detail={`${t(`bounds.${reason}`, lengthSince(since))}\n${t('bounds.lastFix', lengthSince(recordedAt))}`}
-            aside={faction?.name}
+            detail={t(`bounds.${reason}`, lengthSince(since))}
+            aside={[lastFix, faction?.name].filter(Boolean).join(', ')}
             onPress={() => onPress({membershipId, callsign, lat, lng})}
         >
-            {faction && (
-                <View style={styles.faction}>
-                    <FactionTag faction={faction} />
-                </View>
-            )}
+            <View style={styles.facts}>
+                {faction && <FactionTag faction={faction} />}
+                <Text variant="caption">{lastFix}</Text>
+            </View>
         </Row>
     );
 };
 
 const styles = StyleSheet.create({
-    faction: {flexDirection: 'row', paddingTop: 4},
+    facts: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, rowGap: 2, paddingTop: 2},
 });
