@@ -135,7 +135,7 @@ test('admission brings the orders, the score and the team, and taking it back em
     const [mate, other] = [await joinAdmitted(red, 'Mate'), await joinAdmitted(red, 'Other')];
     const looksOf = (people) => Object.fromEntries(people.map(({callsign, icon}) => [callsign, JSON.parse(icon)[0]]));
 
-    const flag = await addMission({status: 'released', title: 'Raise the flag'});
+    const flag = await addMission({status: 'verified', title: 'Raise the flag'});
 
     await Promise.all([appear(mate, event.id, FIELD), appear(other, event.id, FIELD), change(mate.membership, {squad: 'Alpha'})]);
     expect(await storedText(page)).not.toContain('heron');
@@ -159,7 +159,7 @@ test('admission brings the orders, the score and the team, and taking it back em
     await tap(page, 'Orders', 'tab');
     await Promise.all([see(page, '100 points'), see(page, 'Finished'), see(page, /^\d\d:\d\d left$/)]);
     // The score follows by itself, although the player gets no mission's points.
-    await ok(gameMaster.patch(`/missions/${flag.id}`, {points: 150}));
+    await ok(gameMaster.patch(`/missions/${flag.id}`, {revision: flag.revision, points: 150, reason: 'Miscounted'}));
     await see(page, '150 points');
     await waitForStored(page, 'heron');
     await change(page.member, {admitted: false});
