@@ -90,6 +90,7 @@ describe('with a map in place', () => {
         ['an export of another place', () => ({file: OSM}), 'bbox=1,1,1.01,1.01', 'mapOutside'],
         ['an archive of another place', () => ({file: archive}), 'bbox=1,1,1.01,1.01', 'mapOutside'],
         ['a whole region with no box', () => ({file: OSM.replace(/maxlat="[\d.]+"/, 'maxlat="48"')}), '', 'mapAreaTooLarge'],
+        ['an empty file of heights', () => ({file: OSM, elevation: new File([], 'N47E009.hgt')}), '', 'mapElevation'],
         ['heights that are none', () => ({file: OSM, elevation: 'text'}), '', 'mapElevation'],
         ['a small file that unpacks to too much', () => ({file: gzipSync(Buffer.alloc(33 * 2 ** 20))}), '', 'mapTooDetailed'],
     ])('%s names its cause, and the old map stays', async (_name, files, query, code) => {

@@ -1,6 +1,6 @@
 // Turns the pictures of an upload into WebP files that a phone can draw, without their metadata.
 // This runs outside the worker pool: libvips has threads of its own, and memory that the pool's cap does not see.
-// So the header must show that a picture needs no more than about 250 MB, and only one is decoded at a time.
+// So the header must show that a picture needs less than 300 MB, and only one is decoded at a time.
 
 import pLimit from 'p-limit';
 import {cornersOf, fromPlane, geometryOfCorners, toPlane} from '../../rules/pictureCorners.js';

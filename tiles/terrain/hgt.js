@@ -55,9 +55,14 @@ const unzip = async ({name, path}, filter) => {
     }
 };
 
+// Or the app would say that the map file is at fault.
+const blameElevation = (error) => {
+    throw error instanceof MapError ? new MapError(error.message, {kind: 'elevation', cause: error}) : error;
+};
+
 /** The one-degree cells in a file or at a URL, as `{name, size, bbox, load}`. `load()` gives `heightAt(column, row)`, which is NaN in a void. */
 export const listCells = async (source, job) => {
-    const file = await localFile(source, job);
+    const file = await localFile(source, job).catch(blameElevation);
     const {size} = await stat(file.path);
 
     if (!(await signatureOf(file.path)).startsWith(ZIP)) {
