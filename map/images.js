@@ -40,8 +40,8 @@ const paintPart = (context, {path, text, size, fill, stroke, width, at = [0, 0]}
     context.restore();
 };
 
-/** Gives `provide(ids)`, which paints the images that the map lacks. Call it before handing over data that names them. */
-export const createImagePainter = (map, palette) => {
+/** Paints each image when the map first needs it. */
+export const paintImagesOnDemand = (map, palette) => {
     const pixelRatio = Math.max(2, Math.ceil(window.devicePixelRatio));
     const kinds = {...KINDS, zone: (kind) => [symbols.zoneSymbol(kind), 13, 13], landmark: (name) => [symbols.landmarkSymbol(name, palette), 10, 10]};
     const canvas = Object.assign(document.createElement('canvas'), {width: 128 * pixelRatio, height: 64 * pixelRatio});
@@ -60,5 +60,5 @@ export const createImagePainter = (map, palette) => {
         map.addImage(id, context.getImageData(0, 0, 2 * halfWidth, 2 * halfHeight), {pixelRatio});
     };
 
-    return (ids) => new Set(ids).forEach((id) => id && !map.hasImage(id) && paint(id));
+    map.setMissingStyleImageResolver(paint);
 };

@@ -2,16 +2,11 @@ import {MercatorCoordinate, Point} from 'maplibre-gl';
 import {BASE_SOURCE, TILE_PX} from './baseTiles.js';
 import {drawCrowd} from './crowd.js';
 import {collection} from './geojson.js';
-import {createImagePainter} from './images.js';
 import {drawFeatures} from './layerFeatures.js';
 import {drawMarks} from './marks.js';
 import {drawMe, drawObjectives, drawZones, makeRoomForFlags} from './overlays.js';
 import {createRoom} from './room.js';
 import {buildStyle} from './style/index.js';
-import {LANDMARK_IMAGES} from './style/names.js';
-import {OVERLAY_SOURCES} from './style/overlays.js';
-
-const imagesOf = ({features}) => features.flatMap(({properties}) => [properties.icon, properties.selected, properties.hatching]);
 
 /** Pixels at the map's present zoom and bearing. Unlike `map.project`, they stay the same when it pans. */
 const projectorOf = (map) => {
@@ -31,6 +26,7 @@ export const createSources = (map, scene, people, palette) => {
     let features = [];
     let fixedRoom = null;
     let drawnZoom = null;
+    let hasLabels = false;
     const holds = {};
 
     // Half steps, so that clusters hold still through small changes of zoom.
@@ -70,23 +66,13 @@ export const createSources = (map, scene, people, palette) => {
     const visibilityOf = ({type, source, metadata}) => {
         const isNeeded = metadata?.toggle ? scene.layers[metadata.toggle] : (holds[source]?.[type === 'symbol' ? 'points' : 'outlines'] ?? true);
 
-        return isNeeded ? 'visible' : 'none';
+        return isNeeded && (hasLabels || !metadata?.isLabel) ? 'visible' : 'none';
     };
 
     const style = buildStyle({palette, base: BASE_SOURCE, dataOf, visibilityOf});
 
-    const provideImages = createImagePainter(map, palette);
-
-    map.once('style.load', () => provideImages([...LANDMARK_IMAGES, ...OVERLAY_SOURCES.flatMap((source) => imagesOf(style.sources[source].data))]));
-
     const redraw = (...sources) => {
-        for (const source of sources) {
-            const data = dataOf(source);
-
-            provideImages(imagesOf(data));
-            map.getSource(source).setData(data);
-        }
-
+        sources.forEach((source) => map.getSource(source).setData(dataOf(source)));
         style.layers
             .filter((layer) => map.getLayoutProperty(layer.id, 'visibility') !== visibilityOf(layer))
             .forEach((layer) => map.setLayoutProperty(layer.id, 'visibility', visibilityOf(layer)));
@@ -97,6 +83,11 @@ export const createSources = (map, scene, people, palette) => {
     return {
         style,
         redraw,
+        /** Labels are slow to lay out, so they follow the first frame. */
+        showLabels: () => {
+            hasLabels = true;
+            redraw();
+        },
         followZoom: () => {
             map.on('zoom', () => Math.abs(crowdZoom() - drawnZoom) >= 1 && rearrange());
             map.on('zoomend', rearrange);

@@ -5,6 +5,7 @@ import {SINGLY_FROM_ZOOM} from './crowd.js';
 import {createFeatureCard} from './featureCard.js';
 import {createFurniture} from './furniture.js';
 import {createGrid} from './grid.js';
+import {paintImagesOnDemand} from './images.js';
 import {openStyle} from './opening.js';
 import {createPictures} from './pictures.js';
 import {createSources} from './sources.js';
@@ -45,10 +46,11 @@ export const createView = ({scene, people: firstPeople, camera: restored}, {send
     const map = openMap(scene, people, restored);
 
     tiles.askEarly(map);
+    paintImagesOnDemand(map, palette);
 
-    const {style, redraw, followZoom} = createSources(map, scene, people, palette);
+    const {style, redraw, showLabels, followZoom} = createSources(map, scene, people, palette);
 
-    const painted = openStyle(map, style, tiles.slow);
+    const painted = openStyle(map, style, tiles.slow).then(showLabels);
     const camera = createCamera(map, scene, people, {restored, send});
     const furniture = createFurniture(map, scene);
     const grid = createGrid(map, furniture.foot);

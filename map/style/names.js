@@ -4,8 +4,6 @@ import {DETAIL, KIND, all, byZoom, choose, fromTiles, fontOf, inked, isKind, isS
 
 const [contours, water, roads, pois, fieldDetail, places] = ['contours', 'water', 'roads', 'pois', 'field_detail', 'places'].map(fromTiles);
 
-export const LANDMARK_IMAGES = Object.keys(LANDMARK_KINDS).map((name) => imageId('landmark', name));
-
 const NAME = ['get', 'name'];
 const ALONG_LINE = {'symbol-placement': 'line', 'symbol-spacing': 360, 'text-max-angle': 32};
 

@@ -72,8 +72,8 @@ export const areaLayers = (palette) => [
 const markers = (layer, id, filter, layout, paint = {}) =>
     layer(id, 'symbol', {filter: all(isShape('Point'), filter), layout: {'icon-image': ICON, ...ALWAYS_DRAWN, ...layout}, paint});
 
-/** Markers are always drawn. Their names are layers of their own beneath them, so that a name takes only the room that the markers leave. */
-export const markerLayers = (palette) => [
+/** These lie beneath the markers, so that a name takes only the room that the markers leave. */
+export const markerNameLayers = (palette) => [
     features('feature-line-names', 'symbol', {
         minzoom: 13,
         filter: ['any', isShape('LineString'), all(isShape('Polygon'), IS_FIELD)],
@@ -106,6 +106,10 @@ export const markerLayers = (palette) => [
         layout: {...text(['get', 'label'], 12.5, 'bold'), 'text-anchor': 'top', 'text-offset': [0, 0.45], 'text-max-width': 9},
         paint: inked(palette, palette.ink, 2),
     }),
+];
+
+/** Markers are always drawn. */
+export const markerLayers = (palette) => [
     markers(features, 'feature-points', all(['has', 'icon'], ['!=', ['get', 'layer'], 'hq'], ['!', IS_ZONE]), {'icon-allow-overlap': false}),
     markers(features, 'zone-symbols', all(['has', 'icon'], IS_ZONE), {'icon-size': byZoom(12, 0.6, 15, 1)}),
     markers(zones, 'preview-points', true),
