@@ -1,11 +1,12 @@
 # What the lanes of .ci/run need. Each install does nothing where its work is already done.
 
 COMPILER_PACKAGES=(g++ make ccache)
-SYSTEM_PACKAGES=(chromium postgresql osmium-tool poppler-utils fonts-roboto-unhinted)
+SYSTEM_PACKAGES=(chromium-headless-shell libegl1 libgles2 libgl1-mesa-dri postgresql osmium-tool poppler-utils fonts-roboto-unhinted)
 seaweedfs=${XDG_CACHE_HOME:-$HOME/.cache}/tactical-event-companion/seaweedfs
 
-# Each install of the package compiles SQLite, for over a minute. With ccache only the first does.
+# Each install of the package compiles SQLite. With ccache only the first does, and -O1 halves that.
 PATH=/usr/lib/ccache:$PATH:$seaweedfs/bin
+export CFLAGS=-O1 CXXFLAGS=-O1
 
 as_root() { if [ "$(id -u)" = 0 ]; then "$@"; else sudo "$@"; fi; }
 # PostgreSQL refuses to run as root.
@@ -42,12 +43,12 @@ install_sqlite() { node -e "require('better-sqlite3')(':memory:')" 2>/dev/null |
 install_build() { node scripts/build.js; }
 
 # Loads the app and runs no test. That fills Jest's cache while SQLite compiles, or each part of `app` would compile React Native itself.
-install_babel() { node scripts/test.js app/map.test --testNamePattern='^$' --verbose=false; }
+install_babel() { run_tests app/map.test --testNamePattern='^$' --verbose=false; }
 
 # The tests that restart PostgreSQL bring their own, so this one need not survive a crash.
 install_database() {
     local cluster port
-    local options='-c listen_addresses=127.0.0.1 -c max_connections=300 -c fsync=off -c full_page_writes=off'
+    local options='-c listen_addresses=127.0.0.1 -c max_connections=300 -c fsync=off -c full_page_writes=off -c synchronous_commit=off'
 
     cluster=$(as_database_owner mktemp -d -p /tmp)
     port=$(node -e "const probe = net.createServer().listen(0, '127.0.0.1', () => { console.log(String(probe.address().port)); probe.close(); })")

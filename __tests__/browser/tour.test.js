@@ -8,6 +8,7 @@ import {waitForDrawn} from '../support/map.js';
 const AXE_OPTIONS = {
     runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'],
     iframes: false,
+    resultTypes: ['violations'],
 };
 
 // axe reads a control's text and its label at different moments, between which an age may tick, and skips the lines that a list's edge cuts off.
@@ -40,6 +41,8 @@ beforeAll(async () => {
     [demo, browser] = await Promise.all([startDemo({port: 0, players: 24}), launchBrowser()]);
 });
 
+afterEach(() => Promise.all(browser.contexts().map((context) => context.close())));
+
 afterAll(async () => {
     await browser.close();
     await demo.close();
@@ -64,7 +67,7 @@ const startTour = async (theme, language, textScale) => {
 
     const look = async (name) => {
         await page.screenshot({path: `screenshots/${theme}-${language}/${name}.png`});
-        await page.evaluate(axe.source);
+        await ((await page.evaluate('Boolean(window.axe)')) || page.evaluate(axe.source));
 
         const violations = await page.evaluate(findViolations, AXE_OPTIONS);
 
@@ -121,6 +124,9 @@ test.each(LOOKS)('every screen is accessible and talks to our server alone (%s, 
     }
 
     await visit('map-options', t('map:options'), dialog);
+    // The map takes a whole core while its players move, so the tour leaves it as soon as it can.
+    await tap(page, t('events:home.missions'), 'tab');
+    await page.getByText('Raid the enemy depot').waitFor();
     await visit('event-menu', t('events:menu.title'), dialog);
     await fromMenu('event-form', 'edit');
     await fromMenu('print', 'print');
@@ -134,8 +140,6 @@ test.each(LOOKS)('every screen is accessible and talks to our server alone (%s, 
             await visit('join-codes', t('codes:join.for', {name: 'Red Foxes'}), {then: () => visit('code', t('codes:showCode'))});
         },
     });
-    await tap(page, t('events:home.missions'), 'tab');
-    await page.getByText('Raid the enemy depot').waitFor();
     await look('missions');
     expect(
         await page
@@ -179,5 +183,4 @@ test.each(LOOKS)('the demo opens as an admitted player in one tap, whose views a
     expect(faults).toEqual([]);
     expect(page.errors).toEqual([]);
     expect([...hosts]).toEqual([new URL(demo.url).host]);
-    await page.context().close();
 });

@@ -55,11 +55,19 @@ export const waitForDrawn = (page, layers, test = (features) => features.length 
 };
 
 /** Waits until every tile in view has been answered and the camera is still. Use it before asserting that something is not drawn. */
-export const settled = (page) =>
-    until(
-        () => inMap(page, (map) => map.triggerRepaint() || map.once('render').then(() => map.isSourceLoaded('base') && !map.isMoving())),
+export const settled = (page) => {
+    // Only a frame tells which tiles are wanted. It is costly, so none is asked for while the answer is plainly no.
+    const staysStill = (map) => {
+        const isStill = () => map.isSourceLoaded('base') && !map.isMoving();
+
+        return isStill() && (map.triggerRepaint() || map.once('render').then(isStill));
+    };
+
+    return until(
+        () => inMap(page, staysStill),
         () => 'The map never settled',
     );
+};
 
 export const cameraOf = (page) => inMap(page, (map) => ({...map.getCenter(), zoom: map.getZoom(), bearing: map.getBearing()}));
 
