@@ -36,6 +36,7 @@ export const streamRows = async function* ({db, settings}, buildQuery) {
     if (page.length > 0) {
         yield page;
     }
+    await setImmediate();
 };
 
 /** All those rows, each as `convert(row)` gives it. */

@@ -1,9 +1,9 @@
+import {sql} from 'kysely';
 import {EVENT_COLLECTIONS} from '../../rules/collections/index.js';
 import {groupIntoPages, idsOf, textBytes} from '../database/pages.js';
 import {deleteRows, updateRows} from '../database/queries.js';
 import {describeTables} from '../database/schema.js';
-
-const ROWS_PER_STEP = 400;
+import {collectRows} from '../database/stream.js';
 
 const loadUserIds = async (trx, eventId) => {
     const members = await trx.selectFrom('memberships').select('userId').where('eventId', '=', eventId).where('userId', 'is not', null).execute();
@@ -23,26 +23,36 @@ export const eraseEvent = async ({trx, publish}, eventId, knownUserIds) => {
 
 const goesWithEvent = ({links}) => links.some(({column, onDelete}) => column === 'eventId' && onDelete === 'CASCADE');
 
-/** Deletes the first page of the event's rows in a SQLite table, and says whether there was one. */
-const deletePage = async (trx, {name, columns}, eventId) => {
-    const sizes = trx.selectFrom(name).select(['rowid as id', textBytes(columns).as('bytes')]);
-    const [page] = groupIntoPages(await sizes.where('eventId', '=', eventId).limit(ROWS_PER_STEP).execute());
+/** In the order in which they were stored, so that a step changes few blocks on the disk. */
+const listPages = async (context, {name, columns}, eventId) => {
+    const select = (db) =>
+        db
+            .selectFrom(name)
+            .select(['rowid as id', textBytes(columns).as('bytes')])
+            .where('eventId', '=', eventId);
 
-    if (page) {
-        await trx.deleteFrom(name).where('rowid', 'in', idsOf(page)).execute();
-        // Nobody will catch up with this event again.
-        await deleteRows(trx, 'touchedRecords', {eventId});
-    }
-
-    return Boolean(page);
+    return groupIntoPages((await collectRows(context, select)).sort((one, other) => one.id - other.id));
 };
 
-const emptyOnSqlite = async (step, eventId) => {
+const deletePage = async (trx, {name}, eventId, page) => {
+    // SQLite gives a deleted row's number to the next, which may be another event's. The plus keeps it from searching by the event.
+    await trx
+        .deleteFrom(name)
+        .where('rowid', 'in', idsOf(page))
+        .where(sql`+"eventId"`, '=', eventId)
+        .execute();
+    // Nobody will catch up with this event again.
+    await deleteRows(trx, 'touchedRecords', {eventId});
+};
+
+const emptyOnSqlite = async (context, step, eventId) => {
     const tables = await step(({trx}) => describeTables(trx));
 
     // Rows go before those that they refer to, so that no cascade is long.
     for (const table of tables.filter(goesWithEvent).reverse()) {
-        while (await step(({trx}) => deletePage(trx, table, eventId)));
+        for (const page of await listPages(context, table, eventId)) {
+            await step(({trx}) => deletePage(trx, table, eventId, page));
+        }
     }
 };
 
@@ -55,10 +65,10 @@ const emptyOnPostgres = async (step, eventId) => {
 };
 
 /** Deletes what an event holds, a part in each `step`, and gives the last step, which deletes the event. */
-export const eraseEventInSteps = async ({settings}, step, eventId) => {
+export const eraseEventInSteps = async (context, step, eventId) => {
     const userIds = await step(({trx}) => loadUserIds(trx, eventId));
 
-    await (settings.databaseUrl ? emptyOnPostgres : emptyOnSqlite)(step, eventId);
+    await (context.settings.databaseUrl ? emptyOnPostgres(step, eventId) : emptyOnSqlite(context, step, eventId));
 
     return (scope) => eraseEvent(scope, eventId, userIds);
 };
