@@ -1,3 +1,4 @@
+import {setImmediate} from 'node:timers/promises';
 import {Kysely, Migrator, sql} from 'kysely';
 import {SetupError} from '../settings.js';
 import * as tables from './migrations/001-tables.js';
@@ -56,6 +57,8 @@ export const purgeDeletedRows = async ({db, settings}) => {
     if (settings.databaseUrl) {
         return;
     }
+    // After a large write this takes a while, so the requests that waited for that write go first.
+    await setImmediate();
     await db.connection().execute(async (connection) => {
         const [{timeout}] = (await sql`pragma busy_timeout`.execute(connection)).rows;
 
