@@ -140,7 +140,11 @@ describe('the Map tab', () => {
         await eventually(() => expect(toPage('reply')).toEqual([expect.any(String)]));
 
         expect(toPage('reloadTiles').length).toBeGreaterThan(0);
-        expect(toPage('scene').findLast(({coverage}) => coverage).coverage.archives).toContainEqual(expect.objectContaining({own: true}));
+        await eventually(() =>
+            expect(toPage('scene').findLast(({coverage}) => coverage).coverage.archives).toContainEqual(
+                expect.objectContaining({own: true, attribution: '© OpenStreetMap contributors'}),
+            ),
+        );
         expect(mockViews).toHaveLength(1);
     });
 

@@ -9,7 +9,8 @@ import {useServices} from '../../hooks/useServices';
 export const useMapBridge = ({eventId, scene, people, filter, handlers}) => {
     const services = useServices();
     const {openMap} = services;
-    const tiles = services.tiles.of(useMapScope(eventId));
+    const scope = useMapScope(eventId);
+    const tiles = services.tiles.of(scope);
     const currentTiles = useEffectEvent(() => tiles);
     const frame = useRef(null);
     const latestHandlers = useRef(handlers);
@@ -47,8 +48,8 @@ export const useMapBridge = ({eventId, scene, people, filter, handlers}) => {
     });
 
     useEffect(() => {
-        bridge?.setTiles(tiles);
-    }, [bridge, tiles]);
+        bridge?.setTiles(tiles, scope.ownMap);
+    }, [bridge, tiles, scope]);
 
     useEffect(() => {
         bridge?.setFilter(filter);

@@ -158,21 +158,21 @@ export const createMapBridge = ({tiles: firstTiles, pictures, positions, clock, 
 
     const reloadTiles = () => {
         tell('reloadTiles');
-
-        return readCoverage();
+        readCoverage();
     };
 
     const stopFollowingApp = appState.subscribe(handleAppState);
     let stopFollowingTiles = tiles.subscribe(reloadTiles);
 
-    /** Another map may lie elsewhere, so the view starts over. */
-    const setTiles = async (others) => {
+    /** Another map may lie elsewhere, so the view starts over. The own map's box stands in until the server has said what it covers. */
+    const setTiles = (others, ownMap) => {
         if (others !== tiles && !closed) {
             stopFollowingTiles();
             tiles = others;
             stopFollowingTiles = tiles.subscribe(reloadTiles);
-            await reloadTiles();
+            update({coverage: ownMap && {offline: false, archives: [{bbox: ownMap.bbox, minZoom: 0, own: true}]}});
             tell('startOver');
+            reloadTiles();
         }
     };
 
