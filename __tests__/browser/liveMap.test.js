@@ -140,7 +140,7 @@ test('a tap on a spot with two people asks which, and the card then follows that
     await tap(page, /^Fox, /);
     await see(page, 'Machine gunner');
     await see(page, '± 12 m');
-    await see(page, /^\d+ (s|min) ago$/);
+    await see(page, /^\d+\s(s|min) ago$/);
     await waitForDrawn(page, 'people-areas', ([circle]) => circle?.accuracyM === 12);
     await tap(page, 'From me, Locate me');
     await tap(page, 'I agree');
