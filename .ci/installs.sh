@@ -4,9 +4,8 @@ COMPILER_PACKAGES=(g++ make ccache)
 SYSTEM_PACKAGES=(chromium-headless-shell libegl1 libgles2 libgl1-mesa-dri postgresql osmium-tool poppler-utils fonts-roboto-unhinted)
 seaweedfs=${XDG_CACHE_HOME:-$HOME/.cache}/tactical-event-companion/seaweedfs
 
-# Each install of the package compiles SQLite. With ccache only the first does, and -O1 halves that.
+# Each install of the package compiles SQLite, for over a minute. With ccache only the first does.
 PATH=/usr/lib/ccache:$PATH:$seaweedfs/bin
-export CFLAGS=-O1 CXXFLAGS=-O1
 
 as_root() { if [ "$(id -u)" = 0 ]; then "$@"; else sudo "$@"; fi; }
 # PostgreSQL refuses to run as root.
