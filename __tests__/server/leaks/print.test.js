@@ -35,11 +35,11 @@ test('every printed page says whom it is for, and holds nothing that they may no
         mark(side, (await ok(gameMaster.get(`/factions/${world[side].id}/join-codes`)))[0].code);
     }
 
-    // Signs at one place would hide each other's names.
+    // Signs at one place, or at the objectives, would lose their names.
     const {features} = await ok(gameMaster.get(`${path}/layers`));
 
     for (const [index, {id}] of features.entries()) {
-        await ok(gameMaster.patch(`/layers/${id}`, {geometry: {type: 'Point', coordinates: [9.52, 47.1 + index / 1000]}}));
+        await ok(gameMaster.patch(`/layers/${id}`, {geometry: {type: 'Point', coordinates: [9.52, 47.101 + index / 1000]}}));
     }
 
     const pages = (await textsOfPages(await ok(gameMaster.get(`${path}/print.pdf`)))).map((text) => ({
