@@ -6,7 +6,7 @@
 //   whenFree(eventId)
 
 import {setTimeout} from 'node:timers/promises';
-import {takeLock, tryToShareLock} from './database/postgres.js';
+import {takeLock, tryToShareLock} from './database/postgresLocks.js';
 
 const ASK_AGAIN_MS = 100;
 

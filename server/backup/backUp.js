@@ -2,20 +2,19 @@ import {existsSync} from 'node:fs';
 import {chmod, mkdtemp, open, rename, rm} from 'node:fs/promises';
 import {dirname, join} from 'node:path';
 import {Kysely, sql} from 'kysely';
-import {openDatabase} from '../database/index.js';
-import {postgresDialect} from '../database/postgres.js';
-import {sqliteDialect, sqliteFile} from '../database/sqlite.js';
+import {dialectFor, openDatabase} from '../database/index.js';
+import {sqliteFile} from '../database/sqlite.js';
 import {SetupError} from '../settings.js';
 import {copyContents, countContents, FILE_KINDS} from './contents.js';
 import {readPostgres, readSqlite, schemaVersionOf} from './tables.js';
 
 // Opened without migrating, since an older server may be running on it.
-const openSource = ({databaseUrl, dataDir}, log) => {
+const openSource = async ({databaseUrl, dataDir}, log) => {
     if (!databaseUrl && !existsSync(sqliteFile(dataDir))) {
         throw new SetupError(`There is no database in ${dataDir}. Name the server's folder with --data.`);
     }
 
-    return new Kysely({dialect: databaseUrl ? postgresDialect(databaseUrl, log) : sqliteDialect(dataDir)});
+    return new Kysely({dialect: await dialectFor({databaseUrl, dataDir}, log)});
 };
 
 const copySnapshot = async (source, copy, {onPostgres, signal}) => {
@@ -63,7 +62,7 @@ export const backUp = async (settings, file, {log, signal}) => {
         throw new SetupError(`${file} exists already. Choose another name with --out.`);
     }
 
-    const source = openSource(settings, log);
+    const source = await openSource(settings, log);
     const dataDir = await mkdtemp(join(dirname(file), '.backup-')).catch((error) =>
         Promise.reject(new SetupError(`${file} cannot be written: ${error.code}.`)),
     );

@@ -13,7 +13,7 @@ import {createHash, randomUUID} from 'node:crypto';
 import {readFileSync} from 'node:fs';
 import {audienceOfLine} from '../../rules/collections/audience.js';
 import {COLLECTIONS} from '../../rules/collections/index.js';
-import {takeLock} from '../database/postgres.js';
+import {takeLock} from '../database/postgresLocks.js';
 import {deleteRows, findRow, insertIfFree, lockRow, overwriteRows, updateRows} from '../database/queries.js';
 import {loadRecords, pagesOfEvent, pagesOfRecords, textOfLine} from './records.js';
 

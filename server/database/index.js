@@ -14,7 +14,6 @@ import * as eventMaps from './migrations/012-event-maps.js';
 import * as results from './migrations/013-results.js';
 import * as safeDefaults from './migrations/014-safe-defaults.js';
 import * as layerSizes from './migrations/015-layer-sizes.js';
-import {postgresDialect} from './postgres.js';
 import {sqliteDialect} from './sqlite.js';
 
 const MIGRATIONS = {
@@ -33,12 +32,13 @@ const MIGRATIONS = {
     '015-layer-sizes': layerSizes,
 };
 
+/** PostgreSQL's driver is loaded only where it is used, since it takes several megabytes. */
+export const dialectFor = async ({databaseUrl, dataDir}, log) =>
+    databaseUrl ? (await import('./postgres.js')).postgresDialect(databaseUrl, log) : sqliteDialect(dataDir);
+
 /** Opens PostgreSQL, or else SQLite in the data folder, and brings its tables up to date. */
 export const openDatabase = async (settings, log) => {
-    const db = new Kysely({
-        dialect: settings.databaseUrl ? postgresDialect(settings.databaseUrl, log) : sqliteDialect(settings.dataDir),
-        log: settings.onQuery,
-    });
+    const db = new Kysely({dialect: await dialectFor(settings, log), log: settings.onQuery});
     const {error} = await new Migrator({db, provider: {getMigrations: async () => MIGRATIONS}}).migrateToLatest();
 
     if (error) {
@@ -69,4 +69,18 @@ export const purgeDeletedRows = async ({db, settings}) => {
             await sql`pragma busy_timeout = ${sql.lit(timeout)}`.execute(connection);
         }
     });
+};
+
+/** Gives the function that runs `work` if another process may have written since it last succeeded. Only SQLite can tell that none has. */
+export const watchOtherWriters = ({db, settings}) => {
+    let known;
+
+    return async (work) => {
+        const version = settings.databaseUrl ? null : (await sql`pragma data_version`.execute(db)).rows[0].data_version;
+
+        if (version === null || version !== known) {
+            await work();
+            known = version;
+        }
+    };
 };

@@ -10,7 +10,6 @@ import {createDelivery} from './delivery.js';
 import {createHelpCallDelivery} from './helpCalls.js';
 import {createInbox} from './inbox.js';
 import {createMessageHandler, refusalOf} from './messages.js';
-import {connectPeers} from './peers.js';
 import {startErasing} from './positions/erasing.js';
 import {createPositions} from './positions/index.js';
 import {createRecovery} from './recovery.js';
@@ -89,6 +88,8 @@ export const attachRealtime = async (app, context) => {
     };
 
     if (context.settings.databaseUrl) {
+        const {connectPeers} = await import('./peers.js');
+
         peers = await connectPeers(io, context, {
             onChange: async (change) => isClosing || apply(change),
             onPositions: (eventId, reports) => isClosing || positions.adopt(eventId, reports).catch(recheckAfter),

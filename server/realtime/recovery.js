@@ -1,3 +1,5 @@
+import {watchOtherWriters} from '../database/index.js';
+
 const REVIEW_EVERY_MS = 30000;
 const CHECK_SESSIONS_EVERY_MS = 2000;
 
@@ -5,7 +7,8 @@ const CHECK_SESSIONS_EVERY_MS = 2000;
  * A change can be missed: the database was away, or a node died between its commit and telling the others.
  * From then on no positions are sent, until every socket has been checked against the database and told to refetch.
  */
-export const createRecovery = ({log}, {queues, connections, authority, positions, roster}) => {
+export const createRecovery = (context, {queues, connections, authority, positions, roster}) => {
+    const ifOthersWrote = watchOtherWriters(context);
     let rechecksRequested = 0;
     let rechecksDone = 0;
     let reviewedAt = performance.now();
@@ -16,10 +19,7 @@ export const createRecovery = ({log}, {queues, connections, authority, positions
 
     const reviewEvents = async () => {
         for (const eventId of new Set([...connections.eventIds(), ...positions.eventIds()])) {
-            await queues.run(eventId, async () => {
-                await authority.review(eventId);
-                positions.closeIfIdle(eventId);
-            });
+            await queues.run(eventId, () => authority.review(eventId));
         }
     };
 
@@ -40,7 +40,8 @@ export const createRecovery = ({log}, {queues, connections, authority, positions
 
         if (performance.now() - reviewedAt > REVIEW_EVERY_MS) {
             reviewedAt = performance.now();
-            await reviewEvents();
+            await ifOthersWrote(reviewEvents);
+            await Promise.all(positions.eventIds().map((eventId) => queues.run(eventId, () => positions.closeIfIdle(eventId))));
         }
     };
 
@@ -52,7 +53,7 @@ export const createRecovery = ({log}, {queues, connections, authority, positions
         tick: () => {
             if (!running && (needsRecheck() || performance.now() - sessionsCheckedAt > CHECK_SESSIONS_EVERY_MS)) {
                 running = (needsRecheck() ? recheck() : reviewRoutinely())
-                    .catch((err) => log.warn({err}, 'Open sockets could not be checked against the database'))
+                    .catch((err) => context.log.warn({err}, 'Open sockets could not be checked against the database'))
                     .then(() => {
                         running = null;
                     });

@@ -1,5 +1,5 @@
-import {setImmediate} from 'node:timers/promises';
 import {purgeDeletedRows} from '../../database/index.js';
+import {pauseBetweenSteps} from '../../database/pages.js';
 import {savePositions} from '../../database/positions.js';
 
 // A few positions are on disk within a second. A crowd waits longer, so that the cost of saving stays a small share of the work.
@@ -22,9 +22,10 @@ export const createWriteBehind = (context) => {
         field.unsaved.clear();
         try {
             for (let start = 0; start < reports.length; start += POSITIONS_PER_SAVE) {
+                await pauseBetweenSteps();
                 await savePositions(context, field.eventId, reports.slice(start, start + POSITIONS_PER_SAVE));
-                await setImmediate();
             }
+            await pauseBetweenSteps();
             // Otherwise SQLite's log would hold a track.
             await purgeDeletedRows(context);
         } catch (err) {
