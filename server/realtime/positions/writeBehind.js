@@ -25,7 +25,6 @@ export const createWriteBehind = (context) => {
                 await pauseBetweenSteps();
                 await savePositions(context, field.eventId, reports.slice(start, start + POSITIONS_PER_SAVE));
             }
-            await pauseBetweenSteps();
             // Otherwise SQLite's log would hold a track.
             await purgeDeletedRows(context);
         } catch (err) {
